@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { LANGUAGES } from '../text/language.ts';
+import { channelType } from './channels.ts';
+import { emailField, failsWith, nameField, timestamp, withoutBlanks } from './fields.ts';
+
+export const role = z.enum(['manager', 'head']);
+export type Role = z.infer<typeof role>;
+
+const language = z.enum(LANGUAGES);
+
+export const user = z.object({
+  userId: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  role: role.nullable(),
+  notificationsOn: z.boolean(),
+  language,
+});
+export type User = z.infer<typeof user>;
+
+export const company = z.object({ id: z.string(), name: z.string(), createdAt: timestamp });
+export type Company = z.infer<typeof company>;
+
+export const serverInfo = z.object({
+  pushRelay: z
+    .boolean()
+    .describe('Whether phones get pushes from the server. If not, the app raises alerts.'),
+  standInPath: z.string().nullable().describe('The "write as a client" page, in local mode.'),
+  channelTypes: z.array(channelType).describe('The types that can be connected.'),
+});
+export type ServerInfo = z.infer<typeof serverInfo>;
+
+export const me = z.object({ user, company: company.nullable(), server: serverInfo });
+export type Me = z.infer<typeof me>;
+
+export const signedIn = me.extend({ token: z.string() });
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const codeRequest = z.object({
+  email: emailField,
+  language: language.optional().describe('For the mail, and for a person who has not yet chosen one.'),
+});
+
+export const codeVerification = codeRequest.extend({
+  code: z
+    .string(failsWith('invalid_code'))
+    .overwrite((code) => withoutBlanks(code.normalize('NFKC')).replaceAll('-', ''))
+    .regex(/^\d{6}$/, failsWith('invalid_code')),
+});
+
+export const profileChange = z.object({
+  displayName: nameField(1, 80, 'invalid_display_name').optional(),
+  notificationsOn: z.boolean().optional(),
+  language: language.optional(),
+});
+export type ProfileChange = z.infer<typeof profileChange>;
+
+export const pushRegistration = z.object({
+  token: z.string().trim().min(1).max(4096),
+  platform: z.enum(['ios', 'android']),
+});
+export type PushRegistration = z.infer<typeof pushRegistration>;
+
+export const newCompany = z.object({ name: nameField(2, 80, 'invalid_company_name') });
