@@ -1,0 +1,26 @@
+import path from 'node:path';
+import { commandOf, root, run } from './run.mjs';
+
+/**
+ * Runs `expo export` without touching the network.
+ * @param {string[]} args
+ * @param {Record<string, string>} [env]
+ * @returns {void}
+ */
+export function expoExport(args, env = {}) {
+  const preload = JSON.stringify(path.join(root, 'scripts/lib/no-network.cjs'));
+  run(process.execPath, [commandOf('expo'), 'export', ...args], {
+    cwd: path.join(root, 'apps/mobile'),
+    // `npm pack` prints its result on standard output, so the build keeps off it.
+    stdio: ['ignore', process.stderr, process.stderr],
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} -r ${preload}`,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      ...env,
+    },
+  });
+}
