@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Button, ErrorText, Text } from '@/components/ui';
+import { commonStrings, useStrings } from '@/i18n';
+import { radius, space, themedStyles } from '@/theme';
+
+interface DialogProps {
+  visible?: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  destructive?: boolean;
+  busy?: boolean;
+  error?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** The back button and the backdrop only ever cancel. */
+export function Dialog(props: DialogProps): ReactElement | null {
+  const {
+    visible = true,
+    title,
+    message,
+    confirmLabel,
+    destructive,
+    busy,
+    error,
+    onConfirm,
+    onCancel,
+  } = props;
+  const styles = useStyles();
+  const common = useStrings(commonStrings);
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <View style={styles.backdrop}>
+        <View style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.words}>
+            <Text role="heading" variant="heading" color="title">
+              {title}
+            </Text>
+            <Text variant="preview">{message}</Text>
+            <ErrorText message={error} />
+          </ScrollView>
+          <View style={styles.actions}>
+            <Button variant="text" size="small" label={common.cancel} onPress={onCancel} />
+            <Button
+              variant={destructive ? 'dangerText' : 'text'}
+              size="small"
+              label={confirmLabel}
+              busy={busy}
+              onPress={onConfirm}
+            />
+          </View>
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    borderRadius: radius.xl,
+    backgroundColor: colors.page,
+  },
+  words: { gap: space.sm, padding: 20, paddingBottom: 0 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: space.md },
+}));

@@ -1,0 +1,72 @@
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable, type Glyph } from '@/components/ui';
+import { space } from '@/theme';
+
+interface RowProps {
+  label: string;
+  sublabel?: string;
+  icon?: Glyph;
+  /** In the icon's place, such as an avatar. */
+  leading?: ReactNode;
+  /** In the chevron's place, such as a switch. */
+  trailing?: ReactNode;
+  /** Further lines under the label. */
+  children?: ReactNode;
+  danger?: boolean;
+  /** Makes the row one option of several, with a tick when true. */
+  selected?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function Row(props: RowProps): ReactElement {
+  const { label, sublabel, icon, leading, trailing, children, danger, selected, disabled, onPress } = props;
+  const isOption = selected !== undefined;
+  const leadsOn = onPress && !isOption && !danger && !trailing;
+  const content = (
+    <>
+      {leading ?? (icon && <Icon glyph={icon} color={danger ? 'dangerText' : 'secondary'} />)}
+      <View style={styles.words}>
+        <Text color={danger ? 'dangerText' : 'title'} numberOfLines={2}>
+          {label}
+        </Text>
+        {sublabel ? (
+          <Text variant="footnote" color="secondary">
+            {sublabel}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+      {selected && <Icon glyph={IconCheck} color="accentText" />}
+      {leadsOn && <Icon glyph={IconChevronRight} size={16} />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isOption ? 'radio' : 'button'}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,111 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import IconX from '@tabler/icons-react-native/IconX';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Text } from '@/components/ui';
+import { useBackKey } from '@/hooks/useBackKey';
+import { commonStrings, useStrings } from '@/i18n';
+import { radius, space, themedStyles } from '@/theme';
+
+interface SheetProps {
+  visible?: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const MOTION = { duration: 250 };
+
+/** Open while mounted and `visible`. Its content scrolls, and stays above the keyboard. */
+export function Sheet({ visible = true, ...rest }: SheetProps): ReactElement | null {
+  return visible ? <OpenSheet {...rest} /> : null;
+}
+
+function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const common = useStrings(commonStrings);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const modal = useRef<BottomSheetModal>(null);
+
+  useBackKey(onClose);
+  useEffect(() => {
+    modal.current?.present();
+    return Keyboard.dismiss;
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top}
+      maxDynamicContentSize={(height - insets.top) * 0.92}
+      keyboardBlurBehavior="restore"
+      animationConfigs={MOTION}
+      backdropComponent={Backdrop}
+      backgroundComponent={null}
+      handleComponent={Handle}
+      style={styles.sheet}
+      // Once unmounted it slides away by itself, and must not then close a sheet that has opened since.
+      onDismiss={() => modal.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" color="title" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton glyph={IconX} label={common.close} color="secondary" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
+}
+
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.grip}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  sheet: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl, backgroundColor: colors.page },
+  grip: { paddingTop: space.sm, paddingBottom: space.xs },
+  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colors.rule },
+  content: { gap: space.lg, paddingHorizontal: space.lg },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },
+  title: { flex: 1 },
+}));

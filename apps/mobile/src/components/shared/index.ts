@@ -1,0 +1,5 @@
+export * from './ChannelMark';
+export * from './Dialog';
+export * from './Row';
+export * from './RowGroup';
+export * from './Sheet';

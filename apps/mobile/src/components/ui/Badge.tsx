@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { radius, useTheme, type ColorRole } from '@/theme';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+
+const TONES = {
+  danger: { fill: 'dangerFill', ink: 'onFill' },
+  neutral: { fill: 'control', ink: 'secondary' },
+  accent: { fill: 'selected', ink: 'accentText' },
+} satisfies Record<string, { fill: ColorRole; ink: ColorRole }>;
+
+interface BadgeProps extends ViewProps {
+  label: string;
+  tone?: keyof typeof TONES;
+  icon?: Glyph;
+}
+
+/** It never shrinks: the text beside it gives way. */
+export function Badge({ label, tone = 'danger', icon, style, ...rest }: BadgeProps): ReactElement {
+  const { colors } = useTheme();
+  const { fill, ink } = TONES[tone];
+  return (
+    <View {...rest} style={[styles.badge, { backgroundColor: colors[fill] }, style]}>
+      {icon && <Icon glyph={icon} size={12} color={ink} />}
+      <Text variant="badge" color={ink} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minHeight: 20,
+    minWidth: 20,
+    flexShrink: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: 6,
+    borderRadius: radius.full,
+  },
+});

@@ -1,0 +1,4 @@
+export type { ColorRole, Colors } from './colors';
+export * from './metrics';
+export * from './typography';
+export * from './useTheme';

@@ -1,0 +1,5 @@
+// The package's single-icon entry points name type files that it does not ship.
+declare module '@tabler/icons-react-native/*' {
+  const glyph: import('react').ComponentType<{ size: number; color: string; strokeWidth: number }>;
+  export default glyph;
+}
