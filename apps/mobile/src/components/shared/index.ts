@@ -1,5 +1,7 @@
 export * from './ChannelMark';
+export * from './ConfirmAction';
 export * from './Dialog';
+export * from './FormField';
 export * from './Row';
 export * from './RowGroup';
 export * from './Sheet';

@@ -5,7 +5,8 @@ import { ErrorText } from './ErrorText';
 import { SheetTextInput } from './SheetTextInput';
 import { Text } from './Text';
 
-interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  ref?: (input: TextInput | null | undefined) => void;
   label: string;
   help?: string;
   error?: string;
