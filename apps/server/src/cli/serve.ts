@@ -1,0 +1,51 @@
+import { fileURLToPath } from 'node:url';
+import { destination, type Logger, pino } from 'pino';
+import { hasErrorCode } from '../disk.ts';
+import { startServer } from '../server.ts';
+import type { Environment } from '../settings/reader.ts';
+import { readSettings, type Settings } from '../settings/settings.ts';
+import { StartupError } from '../startup-error.ts';
+import { banner } from './banner.ts';
+
+const STOP_LIMIT_MS = 40_000;
+
+/** Runs the server until a signal stops it. */
+export async function serve(env: Environment, options: { lan?: boolean }): Promise<void> {
+  const settings = readSettings(env, options);
+  const log = pino({ level: settings.logLevel }, destination({ dest: process.stderr.fd, sync: true }));
+  // The build puts the web export beside the server's bundle.
+  const webDir = env.WEB_DIR || fileURLToPath(new URL('../web', import.meta.url));
+  const server = await startServer({ settings, log, webDir }).catch((error: unknown) => {
+    throw explainListenFailure(error, settings);
+  });
+  const stopAsked = waitForSignal();
+  console.log(banner(settings, server));
+  await stopAsked;
+  console.log('Stopping, once the sends under way are done.');
+  setTimeout(() => giveUp(log), STOP_LIMIT_MS);
+  await server.close();
+}
+
+/** The listeners stay: under npm, one Ctrl+C arrives twice, and the second must not cut a send off. */
+function waitForSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+function giveUp(log: Logger): never {
+  log.error('Could not stop in time. Sends that were cut off are settled at the next start');
+  process.exit(1);
+}
+
+function explainListenFailure(error: unknown, { port, host }: Settings): unknown {
+  if ((error as NodeJS.ErrnoException | null)?.syscall !== 'listen') return error;
+  if (hasErrorCode(error, 'EADDRINUSE')) {
+    return new StartupError(
+      `Port ${port} is already in use. Stop the program that has it, or set PORT to another.`,
+    );
+  }
+  if (hasErrorCode(error, 'EACCES'))
+    return new StartupError(`This user may not use port ${port}. Set PORT to another.`);
+  if (hasErrorCode(error, 'EADDRNOTAVAIL'))
+    return new StartupError(`LISTEN_HOST (${host}) is not an address of this machine.`);
+  return error;
+}

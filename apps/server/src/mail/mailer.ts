@@ -1,0 +1,62 @@
+import type { Language } from '@sales-chat/core';
+import { createTransport } from 'nodemailer';
+import { isLoopbackHost } from '../settings/addresses.ts';
+import type { Settings } from '../settings/settings.ts';
+import { codeLetter, type Invitation, invitationLetter, type Letter } from './letters.ts';
+
+export interface Mailer {
+  sendCode(to: string, code: string, language: Language): Promise<void>;
+  sendInvitation(invitation: Invitation): Promise<void>;
+  close(): void;
+}
+
+/** Under the 10 s after which the app tells a person to try again. */
+const DEADLINE_MS = 7000;
+
+export function createMailer(mail: NonNullable<Settings['mail']>): Mailer {
+  const transport = createTransport(withDefaults(mail.smtpUrl));
+
+  function send(to: string, letter: Letter): Promise<void> {
+    return new Promise((resolve, reject) => {
+      // The transport's time limits are for each step, and a slow server can stay under every one.
+      const deadline = setTimeout(
+        () => reject(new Error('The mail server did not answer in time')),
+        DEADLINE_MS,
+      );
+      transport
+        .sendMail({
+          from: mail.from,
+          to: { name: '', address: to },
+          headers: { 'Auto-Submitted': 'auto-generated' },
+          ...letter,
+        })
+        .then(() => resolve(), reject)
+        .finally(() => clearTimeout(deadline));
+    });
+  }
+
+  return {
+    sendCode: (to, code, language) => send(to, codeLetter(code, language)),
+    sendInvitation: (invitation) => send(invitation.to, invitationLetter(invitation)),
+    close: () => transport.close(),
+  };
+}
+
+/** Nodemailer reads its options from the URL's query, where the operator's own take precedence. */
+function withDefaults(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  const isLocal = isLoopbackHost(url.hostname);
+  const defaults = {
+    dnsTimeout: DEADLINE_MS,
+    connectionTimeout: DEADLINE_MS,
+    greetingTimeout: DEADLINE_MS,
+    socketTimeout: DEADLINE_MS,
+    // A relay on this machine seldom has a valid certificate, and a password never crosses a network in the clear.
+    ignoreTLS: isLocal,
+    requireTLS: !isLocal && url.password !== '',
+  };
+  for (const [name, value] of Object.entries(defaults)) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
+  }
+  return url.href;
+}

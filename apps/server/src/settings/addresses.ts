@@ -1,0 +1,40 @@
+import { BlockList, isIP, isIPv6 } from 'node:net';
+import os from 'node:os';
+
+type AddressTest = (address: string) => boolean;
+
+const familyOf = (address: string): 'ipv4' | 'ipv6' => (isIPv6(address) ? 'ipv6' : 'ipv4');
+
+/** Takes addresses and CIDR ranges, and throws on anything else. */
+export function addressesIn(ranges: string[]): AddressTest {
+  const list = new BlockList();
+  for (const range of ranges) {
+    const [address = '', prefix] = range.split('/');
+    if (prefix === undefined) list.addAddress(address, familyOf(address));
+    else list.addSubnet(address, Number.parseInt(prefix), familyOf(address));
+  }
+  return (address) => isIP(address) !== 0 && list.check(address, familyOf(address));
+}
+
+const LOOPBACK = ['127.0.0.0/8', '::1'];
+const isLoopbackAddress = addressesIn(LOOPBACK);
+
+export const isPrivateAddress = addressesIn([
+  ...LOOPBACK,
+  '10.0.0.0/8',
+  '172.16.0.0/12',
+  '192.168.0.0/16',
+  'fc00::/7',
+]);
+
+/** `hostname` is a URL's, so an IPv6 address has its brackets. */
+export function isLoopbackHost(hostname: string): boolean {
+  return hostname === 'localhost' || hostname === '[::1]' || isLoopbackAddress(hostname);
+}
+
+export function lanAddresses(): string[] {
+  return Object.values(os.networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+}
