@@ -1,0 +1,94 @@
+import type { ChannelType } from '@sales-chat/core';
+import type { CallKind, Outcome, Refusal } from '../../src/stand-in/outcomes.ts';
+import type { ChatMessage } from '../../src/stand-in/simulation.ts';
+import type { AccountKey, Client } from '../../src/stand-in/wire.ts';
+
+export type { AccountKey, ChatMessage, Outcome, Refusal };
+export { postWebhook, signedRequest, webhooksFrom } from './webhook-bodies.ts';
+
+interface TestFile {
+  mime: string;
+  bytes: Buffer;
+  id?: string;
+}
+
+const encoded = ({ bytes, ...file }: TestFile) => ({ ...file, base64: bytes.toString('base64') });
+
+/** Drives the stand-in. Wherever it takes an account, a Channel from the API will do. */
+export function standInClient(serverUrl: string) {
+  async function call<T = unknown>(path: string, body?: object): Promise<T> {
+    const post = {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    };
+    const response = await fetch(`${serverUrl}/stand-in/api/${path}`, body && post);
+    if (!response.ok) throw new Error(`Stand-in ${path}: ${response.status} ${await response.text()}`);
+    return (await response.json()) as T;
+  }
+  const key = ({ type, accountRef }: AccountKey) => ({ type, accountRef });
+  const state = (account: AccountKey) =>
+    call<{ held: number; scripts: Partial<Record<CallKind, Outcome[]>> }>(
+      `state?${new URLSearchParams(key(account))}`,
+    );
+
+  /** Waits until that many calls are being held. */
+  async function untilHeld(account: AccountKey, count = 1): Promise<void> {
+    for (const deadline = Date.now() + 15_000; (await state(account)).held < count;) {
+      if (Date.now() > deadline) throw new Error('The stand-in holds no call.');
+      await new Promise((resolve) => setTimeout(resolve, 10));
+    }
+  }
+
+  return {
+    state,
+    untilHeld,
+
+    /** Returns once the server has stored the message. */
+    write(
+      account: AccountKey,
+      name: string,
+      text: string,
+      extra: { at?: Date | number; photo?: TestFile } = {},
+    ) {
+      const at = extra.at === undefined ? undefined : Number(extra.at);
+      const photo = extra.photo && encoded(extra.photo);
+      return call<ChatMessage>('messages', { ...key(account), name, text, at, photo });
+    },
+
+    /** The replies that reached one client, or any client of the account, oldest first. */
+    async received(account: AccountKey, name?: string): Promise<ChatMessage[]> {
+      const query = new URLSearchParams({ ...key(account), ...(name && { name }) });
+      const { items } = await call<{ items: ChatMessage[] }>(`messages?${query}`);
+      return items.filter(({ from }) => from === 'business');
+    },
+
+    /** Sets the outcomes of the account's next calls, in place of any still to come. */
+    script: (account: AccountKey, outcomes: Outcome[], kind: CallKind = 'send') =>
+      call('script', { ...key(account), outcomes, call: kind }),
+
+    /** Waits for a held call, then lets every held call go on with this outcome. */
+    async release(account: AccountKey, outcome: Exclude<Outcome, 'hold'> = 'accept'): Promise<void> {
+      await untilHeld(account);
+      await call('release', { ...key(account), outcome });
+    },
+
+    /** Reports an accepted messenger send as failed. Turn `autoEvents` off first, or it counts as delivered. */
+    failLater: (externalId: string, cause: Refusal = 'permanent') =>
+      call('failures', { id: externalId, cause }),
+
+    /** Whether messenger statuses and social_dm echoes follow each send. They do at first. */
+    autoEvents: (account: AccountKey, on: boolean) => call('auto-events', { ...key(account), on }),
+
+    /** Makes a name known to profile look-ups without writing. */
+    addClient: (type: ChannelType, name: string) => call<Client>('clients', { type, name }),
+
+    addFile: (file: TestFile) => call<{ id: string }>('files', encoded(file)),
+
+    async file(id: string): Promise<Buffer> {
+      return Buffer.from(await (await fetch(`${serverUrl}/stand-in/files/${id}`)).arrayBuffer());
+    },
+  };
+}
+
+export type StandInClient = ReturnType<typeof standInClient>;

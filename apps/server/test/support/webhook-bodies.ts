@@ -1,0 +1,76 @@
+import type { ChannelType } from '@sales-chat/core';
+import { type Refusal, refused } from '../../src/stand-in/outcomes.ts';
+import {
+  type AccountKey,
+  type Client,
+  clientNamed,
+  echoWebhook,
+  messageWebhook,
+  messengerMessage,
+  newMessageId,
+  signedRequest,
+  socialDmEvent,
+  statusWebhook,
+  type WireStatus,
+} from '../../src/stand-in/wire.ts';
+
+export { signedRequest };
+
+interface Stamp {
+  id?: string;
+  at?: Date | number;
+}
+
+/** Builds webhook bodies about one client. A name stands for the same person as in the stand-in. */
+export function webhooksFrom({ type, accountRef }: AccountKey, who: string | Client) {
+  const client = typeof who === 'string' ? clientNamed(type, who) : who;
+  const envelope = ({ id = newMessageId(type), at = Date.now() }: Stamp = {}) => ({
+    type,
+    accountRef,
+    client,
+    id,
+    at: Number(at),
+  });
+  const either = (stamp: Stamp | undefined, messenger: [string, object], socialDm: object) =>
+    type === 'messenger'
+      ? messengerMessage(envelope(stamp), ...messenger)
+      : socialDmEvent(envelope(stamp), socialDm);
+
+  return {
+    client,
+    text: (text: string, stamp?: Stamp) => messageWebhook(envelope(stamp), { text }),
+    echo: (text: string, stamp?: Stamp) => echoWebhook(envelope(stamp), { text }),
+
+    /** On social_dm every status is a read receipt. */
+    status(id: string, status: WireStatus, extra: { callId?: string | null; cause?: Refusal } = {}) {
+      const error = status === 'failed' ? refused(type, extra.cause ?? 'permanent').wire : undefined;
+      return statusWebhook(envelope({ id }), status, { callId: extra.callId, error });
+    },
+
+    reaction: (targetId: string, emoji: string | null, stamp?: Stamp) =>
+      either(stamp, ['reaction', { message_id: targetId, emoji: emoji ?? '' }], {
+        reaction: { mid: targetId, action: emoji ? 'react' : 'unreact', emoji: emoji ?? undefined },
+      }),
+
+    edit: (targetId: string, text: string, stamp?: Stamp & { count?: number }) =>
+      either(
+        stamp,
+        ['edit', { original_message_id: targetId, message: { type: 'text', text: { body: text } } }],
+        {
+          message_edit: { mid: targetId, text, num_edit: stamp?.count ?? 1 },
+        },
+      ),
+
+    deletion: (targetId: string, stamp?: Stamp) =>
+      either(stamp, ['revoke', { original_message_id: targetId }], {
+        message: { mid: targetId, is_deleted: true },
+      }),
+  };
+}
+
+/** Signs and posts a body, and gives the status of the answer. */
+export async function postWebhook(serverUrl: string, type: ChannelType, appSecret: string, body: unknown) {
+  const response = await fetch(`${serverUrl}/webhooks/${type}`, signedRequest(body, appSecret));
+  await response.arrayBuffer();
+  return response.status;
+}
