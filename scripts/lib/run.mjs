@@ -31,3 +31,12 @@ export function commandOf(packageName, command = packageName) {
   const { bin } = require(manifest);
   return path.join(path.dirname(manifest), typeof bin === 'string' ? bin : bin[command]);
 }
+
+/** @type {(args: string[], options?: import('node:child_process').SpawnSyncOptions) => string} */
+export function runNpm(args, options) {
+  const script = process.env.npm_execpath;
+  // On Windows, npm is a batch file that cannot be spawned, but it names its own script.
+  return script?.endsWith('npm-cli.js')
+    ? run(process.execPath, [script, ...args], options)
+    : run('npm', args, options);
+}

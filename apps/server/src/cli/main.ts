@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { parseArgs } from 'node:util';
 import { readEnvFile } from '../settings/env-file.ts';
 import { StartupError } from '../startup-error.ts';

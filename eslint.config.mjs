@@ -1,0 +1,40 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/test/**', '**/__tests__/**', '**/*.test.*', '**/jest*', 'e2e/**'];
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/test-output/', 'apps/mobile/ios/', 'apps/mobile/android/']),
+  js.configs.recommended,
+  { files: ['apps/mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['apps/server/src/**/*.ts'],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    // A promise that nobody awaits ends the process when it fails.
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  // Metro, Jest and Node's preloading take modules by require().
+  { files: ['**/*.cjs', 'apps/mobile/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: TESTS,
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-explicit-any': 'off' },
+  },
+);
