@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { getStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import { navigationRef } from '@/navigation/navigationRef';
+import { useAlerts } from '@/stores/alerts';
+import { fetchRow } from '@/stores/histories';
+import { useInbox } from '@/stores/inbox';
+import { useSession } from '@/stores/session';
+import { showToast } from '@/stores/toast';
+import { bestEffort } from '@/utils/pace';
+
+/** On a slow network the cached conversation opens, and closes again if the server then refuses it. */
+const ACCESS_CHECK_MS = 1500;
+
+export function returnToInboxAsReassigned(): void {
+  navigationRef.navigate('Tabs', { screen: 'Inbox' }, { pop: true });
+  showToast({ title: getStrings(conversationStrings).reassigned });
+}
+
+async function openTapped(conversationId: string): Promise<void> {
+  await Promise.race([
+    bestEffort(fetchRow(conversationId)),
+    new Promise((done) => setTimeout(done, ACCESS_CHECK_MS)),
+  ]);
+  if (!useSession.getState().me?.company || !navigationRef.isReady()) return;
+  if (useInbox.getState().data.known.get(conversationId)?.row === null) returnToInboxAsReassigned();
+  else navigationRef.navigate('Conversation', { conversationId }, { pop: true });
+}
+
+/** Call once, in the navigator. A tap that launched the app is held until a member's screens are there. */
+export function useAlertTaps(): void {
+  const tappedId = useAlerts((state) => state.tappedId);
+  const isMember = useSession(({ me }) => Boolean(me?.company));
+  useEffect(() => {
+    if (!tappedId || !isMember) return;
+    useAlerts.setState({ tappedId: null });
+    void openTapped(tappedId);
+  }, [tappedId, isMember]);
+}

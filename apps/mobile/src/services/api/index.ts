@@ -1,0 +1,3 @@
+export { api } from './endpoints';
+export { ApiError, hasStatus, isTemporary, UnreachableError } from './errors';
+export { serverUrl } from './serverUrl';

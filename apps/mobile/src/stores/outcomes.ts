@@ -1,0 +1,41 @@
+import type { Message } from '@sales-chat/core';
+import { describeProblem, getStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import type { ActionFailure, QueuedAction } from '@/services/outbox/actions';
+import { haptics } from '@/utils/haptics';
+import { knownRow, useInbox } from './inbox';
+import { showToast } from './toast';
+
+export function describeActionFailure(failure: ActionFailure): string {
+  const strings = getStrings(conversationStrings);
+  if (failure.code === 'forbidden') return strings.noLongerYours;
+  return failure.code === 'photo_lost' ? strings.photoLost : describeProblem(failure);
+}
+
+/** The open conversation shows these outcomes in place. Elsewhere they would go unnoticed without a toast. */
+export function reportConfirmed(action: QueuedAction, message: Message | undefined): void {
+  if (message?.status === 'failed') haptics.error();
+  const row = knownRow(action.conversationId);
+  if (!row || row.id === useInbox.getState().openId) return;
+
+  const strings = getStrings(conversationStrings);
+  const seenSeq =
+    action.kind === 'dismissal' ? action.seenSeq : message?.status === 'pending' ? null : message?.seenSeq;
+  if (message?.status === 'failed') {
+    showToast({ tone: 'error', title: strings.replyNotDeliveredTo(action.contactName) });
+  } else if (typeof seenSeq === 'number' && (row.waitingFromSeq ?? 0) > seenSeq) {
+    showToast({ title: strings.stillWaitingFor(action.contactName) });
+  }
+}
+
+export function reportFailed(action: QueuedAction, failure: ActionFailure): void {
+  haptics.error();
+  const strings = getStrings(conversationStrings);
+  const isShownInPlace = action.conversationId === useInbox.getState().openId && failure.code !== 'forbidden';
+  if (action.kind === 'undo' || action.kind === 'retry') {
+    showToast({ tone: 'error', title: describeActionFailure(failure) });
+  } else if (!isShownInPlace) {
+    const what = action.kind === 'reply' ? strings.replyNotSentTo : strings.dismissalNotSavedFor;
+    showToast({ tone: 'error', title: `${what(action.contactName)} ${describeActionFailure(failure)}` });
+  }
+}
