@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ErrorCode } from '@sales-chat/core';
+import { useEffect } from 'react';
 import { useForm, type Control, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeProblem, problemCode } from '@/i18n';
@@ -21,7 +22,7 @@ export interface SchemaForm<Values extends FieldValues> {
   reset: () => void;
 }
 
-/** A form checked by the API's own schema. Whatever goes wrong, what was typed stays. */
+/** A form checked by the API's own schema. What was typed stays until it has gone through. */
 export function useSchemaForm<Values extends FieldValues>(
   options: SchemaFormOptions<Values>,
 ): SchemaForm<Values> {
@@ -30,6 +31,11 @@ export function useSchemaForm<Values extends FieldValues>(
     resolver: zodResolver(schema),
     defaultValues: defaults,
   });
+
+  const { isSubmitSuccessful } = formState;
+  useEffect(() => {
+    if (isSubmitSuccessful) reset();
+  }, [isSubmitSuccessful, reset]);
 
   const send = handleSubmit(async (values) => {
     try {

@@ -2,6 +2,8 @@ export * from './ChannelMark';
 export * from './ConfirmAction';
 export * from './Dialog';
 export * from './FormField';
+export * from './FormFooter';
 export * from './Row';
 export * from './RowGroup';
 export * from './Sheet';
+export * from './TabPage';

@@ -5,6 +5,7 @@ export * from './Button';
 export * from './ErrorText';
 export * from './Icon';
 export * from './IconButton';
+export * from './Note';
 export * from './OfflineBanner';
 export * from './Pill';
 export * from './PillChoice';

@@ -10,8 +10,6 @@ export const dashboardStrings = defineStrings({
     repliesSent: 'Replies sent',
     dismissals: 'No reply needed',
     none: 'none',
-    seconds: (seconds: number): string => `${seconds} s`,
-    minutesAndSeconds: (minutes: number, seconds: number): string => `${minutes} min ${seconds} s`,
     nothingYet: 'No replies in this period, and nobody is waiting.',
     method:
       'First reply is counted from the client’s message. Unanswered and oldest wait are as of now, whatever the period. Days follow your time zone.',
@@ -25,8 +23,6 @@ export const dashboardStrings = defineStrings({
     repliesSent: 'Respuestas enviadas',
     dismissals: 'No requiere respuesta',
     none: 'sin datos',
-    seconds: (seconds) => `${seconds} s`,
-    minutesAndSeconds: (minutes, seconds) => `${minutes} min ${seconds} s`,
     nothingYet: 'No hay respuestas en este periodo y nadie está esperando.',
     method:
       'La primera respuesta se cuenta desde el mensaje del cliente. Las conversaciones sin responder y la espera más larga son de ahora, sea cual sea el periodo. Los días siguen tu zona horaria.',

@@ -6,6 +6,7 @@ export const LANGUAGE_NAMES: Translated = { en: 'English', es: 'Español' };
 
 export const settingsStrings = defineStrings({
   en: {
+    nameTitle: 'Your name',
     displayName: 'Display name',
     displayNameHelp: 'Your team sees it on your conversations and on the dashboard.',
     preferences: 'Preferences',
@@ -16,11 +17,14 @@ export const settingsStrings = defineStrings({
     language: 'Language',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
-    signOutMessage: 'Alerts stop on this device, and the conversations saved on it are erased.',
-    unsent: (count: number): string =>
-      `${plural(count, 'reply or “No reply needed” has', 'replies or “No reply needed” have')} not been sent and will be lost. ${count === 1 ? 'That client keeps' : 'Those clients keep'} waiting.`,
+    unsentReplies: (count: number): string => `${plural(count, 'reply has', 'replies have')} not been sent.`,
+    unsentDismissals: (count: number): string =>
+      `${plural(count, '“No reply needed” has', '“No reply needed” have')} not reached the server.`,
+    drafts: (count: number): string => `You have ${plural(count, 'draft', 'drafts')}.`,
+    signOutMessage: 'Signing out erases from this device whatever has not been sent.',
   },
   es: {
+    nameTitle: 'Tu nombre',
     displayName: 'Nombre visible',
     displayNameHelp: 'Tu equipo lo ve en tus conversaciones y en el panel.',
     preferences: 'Preferencias',
@@ -33,9 +37,10 @@ export const settingsStrings = defineStrings({
     language: 'Idioma',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',
-    signOutMessage:
-      'Las alertas se detienen en este dispositivo y se borran las conversaciones guardadas en él.',
-    unsent: (count) =>
-      `${plural(count, 'respuesta o «No requiere respuesta» no se ha enviado y se perderá', 'respuestas o «No requiere respuesta» no se han enviado y se perderán')}. ${count === 1 ? 'Ese cliente sigue' : 'Esos clientes siguen'} esperando.`,
+    unsentReplies: (count) => `Hay ${plural(count, 'respuesta', 'respuestas')} sin enviar.`,
+    unsentDismissals: (count) =>
+      `${plural(count, '«No requiere respuesta» no ha', '«No requiere respuesta» no han')} llegado al servidor.`,
+    drafts: (count) => `Tienes ${plural(count, 'borrador', 'borradores')}.`,
+    signOutMessage: 'Al cerrar sesión se borra de este dispositivo todo lo que no se haya enviado.',
   },
 });

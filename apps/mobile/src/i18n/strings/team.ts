@@ -1,5 +1,11 @@
 import { defineStrings } from '../defineStrings';
 
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}
+
 export const teamStrings = defineStrings({
   en: {
     statuses: { active: 'Active', invited: 'Invited', deactivated: 'Deactivated' },
@@ -17,21 +23,30 @@ export const teamStrings = defineStrings({
     },
     sendInvitation: 'Send invitation',
     invited: (email: string): string => `Invited ${email}`,
-    deactivate: 'Deactivate',
     reactivate: 'Reactivate',
-    deactivateTitle: (name: string): string => `Deactivate ${name}?`,
-    deactivateOther:
-      'They lose access at once. Their conversations become unassigned: clients who are waiting keep their place, and heads of sales get their alerts.',
-    deactivateSelf:
-      'You lose access at once, and only another head of sales can let you back in. Your conversations become unassigned, and clients who are waiting keep their place.',
-    withdraw: 'Withdraw invitation',
-    withdrawTitle: 'Withdraw the invitation?',
-    withdrawMessage: (email: string): string =>
-      `${email} will no longer be able to join. You can invite them again.`,
-    stepDown: 'Become a manager',
-    stepDownTitle: 'Become a manager?',
-    stepDownMessage:
-      'You will see only the conversations assigned to you. Only another head of sales can undo this.',
+    deactivate: (name: string): Question => ({
+      title: `Deactivate ${name}?`,
+      message:
+        'They lose access at once. Their conversations become unassigned: clients who are waiting keep their place, and heads of sales get their alerts.',
+      confirmLabel: 'Deactivate',
+    }),
+    leave: {
+      title: 'Deactivate yourself?',
+      message:
+        'You lose access at once, and only another head of sales can let you back in. Your conversations become unassigned, and clients who are waiting keep their place.',
+      confirmLabel: 'Deactivate',
+    },
+    withdraw: (email: string): Question => ({
+      title: 'Withdraw the invitation?',
+      message: `${email} will no longer be able to join. You can invite them again.`,
+      confirmLabel: 'Withdraw invitation',
+    }),
+    stepDown: {
+      title: 'Become a manager?',
+      message:
+        'You will see only the conversations assigned to you. Only another head of sales can undo this.',
+      confirmLabel: 'Become a manager',
+    },
   },
   es: {
     statuses: { active: 'En activo', invited: 'Invitación pendiente', deactivated: 'Cuenta desactivada' },
@@ -49,19 +64,29 @@ export const teamStrings = defineStrings({
     },
     sendInvitation: 'Enviar invitación',
     invited: (email) => `Invitaste a ${email}`,
-    deactivate: 'Desactivar',
     reactivate: 'Reactivar',
-    deactivateTitle: (name) => `¿Desactivar a ${name}?`,
-    deactivateOther:
-      'Pierde el acceso al instante. Sus conversaciones quedan sin asignar: los clientes que esperan conservan su puesto y la dirección de ventas recibe sus alertas.',
-    deactivateSelf:
-      'Pierdes el acceso al instante y solo otra persona de la dirección de ventas puede devolvértelo. Tus conversaciones quedan sin asignar y los clientes que esperan conservan su puesto.',
-    withdraw: 'Retirar invitación',
-    withdrawTitle: '¿Retirar la invitación?',
-    withdrawMessage: (email) => `${email} ya no podrá unirse. Puedes enviarle otra invitación.`,
-    stepDown: 'Pasar a comercial',
-    stepDownTitle: '¿Pasar a comercial?',
-    stepDownMessage:
-      'Solo verás las conversaciones que tengas asignadas. Solo otra persona de la dirección de ventas puede deshacerlo.',
+    deactivate: (name) => ({
+      title: `¿Desactivar a ${name}?`,
+      message:
+        'Pierde el acceso al instante. Sus conversaciones quedan sin asignar: los clientes que esperan conservan su puesto y la dirección de ventas recibe sus alertas.',
+      confirmLabel: 'Desactivar',
+    }),
+    leave: {
+      title: '¿Desactivar tu cuenta?',
+      message:
+        'Pierdes el acceso al instante y solo otra persona de la dirección de ventas puede devolvértelo. Tus conversaciones quedan sin asignar y los clientes que esperan conservan su puesto.',
+      confirmLabel: 'Desactivar',
+    },
+    withdraw: (email) => ({
+      title: '¿Retirar la invitación?',
+      message: `${email} ya no podrá unirse. Puedes enviarle otra invitación.`,
+      confirmLabel: 'Retirar invitación',
+    }),
+    stepDown: {
+      title: '¿Pasar a comercial?',
+      message:
+        'Solo verás las conversaciones que tengas asignadas. Solo otra persona de la dirección de ventas puede deshacerlo.',
+      confirmLabel: 'Pasar a comercial',
+    },
   },
 });

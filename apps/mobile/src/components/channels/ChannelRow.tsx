@@ -1,0 +1,44 @@
+import type { Channel } from '@sales-chat/core';
+import type { ReactElement } from 'react';
+import { ChannelMark, Row } from '@/components/shared';
+import { Text } from '@/components/ui';
+import { commonStrings, useLanguage, useStrings } from '@/i18n';
+import { channelStrings } from '@/i18n/strings/channels';
+import { useServerClock } from '@/stores/clock';
+import type { ColorRole } from '@/theme';
+import { formatDayAndClock } from '@/utils/time';
+
+const STATUS_INK: Record<Channel['status'], ColorRole> = {
+  active: 'successText',
+  error: 'dangerText',
+  disconnected: 'secondary',
+};
+
+export function ChannelRow({ channel, onPress }: { channel: Channel; onPress?: () => void }): ReactElement {
+  const words = useStrings(channelStrings);
+  const { channelTypes } = useStrings(commonStrings);
+  const language = useLanguage();
+  const { type, status, lastEventAt, errorMessage } = channel;
+  const lastEvent = useServerClock((now) =>
+    lastEventAt ? words.lastEvent(formatDayAndClock(lastEventAt, now, language)) : words.noEvents,
+  );
+
+  return (
+    <Row label={channel.displayName} leading={<ChannelMark type={type} size={40} />} onPress={onPress}>
+      <Text variant="footnote" color="secondary">
+        {`${channelTypes[type]} · `}
+        <Text variant="pill" color={STATUS_INK[status]}>
+          {words.statuses[status]}
+        </Text>
+      </Text>
+      <Text variant="footnote" color="secondary">
+        {lastEvent}
+      </Text>
+      {status === 'error' && (
+        <Text variant="footnote" color="dangerText">
+          {[errorMessage, words.mendHint].filter(Boolean).join('\n')}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ServerInfo } from '@sales-chat/core';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { FormField, FormFooter, Sheet, VERBATIM } from '@/components/shared';
+import { Note, PillChoice } from '@/components/ui';
+import { commonStrings, useStrings } from '@/i18n';
+import { channelStrings } from '@/i18n/strings/channels';
+import { CredentialField } from './CredentialField';
+import { useConnectForm } from './useConnectForm';
+
+interface ConnectSheetProps {
+  visible: boolean;
+  server: ServerInfo;
+  onClose: () => void;
+}
+
+/** Stays mounted while closed, so that a stray tap outside loses nothing typed. */
+export function ConnectSheet({ visible, server, onClose }: ConnectSheetProps): ReactElement {
+  const words = useStrings(channelStrings);
+  const common = useStrings(commonStrings);
+  const { channelTypes, standInPath } = server;
+  const form = useConnectForm({ type: channelTypes[0] ?? 'messenger', accountRef: '' }, onClose);
+  const { field: type } = useController({ control: form.control, name: 'type' });
+
+  return (
+    <Sheet visible={visible} title={words.connectTitle} onClose={onClose}>
+      {channelTypes.length === 0 ? (
+        <Note message={words.noTypes} />
+      ) : (
+        <>
+          {standInPath !== null && <Note message={words.localMode} />}
+          <PillChoice
+            label={words.type}
+            options={channelTypes}
+            names={common.channelTypes}
+            value={type.value}
+            onChange={type.onChange}
+          />
+          <FormField
+            {...VERBATIM}
+            inSheet
+            form={form}
+            name="accountRef"
+            label={words.account}
+            help={words.accountHelp[type.value]}
+            autoComplete="off"
+          />
+          <CredentialField form={form} />
+          <FormFooter form={form} label={words.connectSubmit} />
+        </>
+      )}
+    </Sheet>
+  );
+}

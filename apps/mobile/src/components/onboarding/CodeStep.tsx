@@ -1,0 +1,74 @@
+import { codeVerification } from '@sales-chat/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FormField, FormFooter } from '@/components/shared';
+import { Button, ErrorText } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useBackKey } from '@/hooks/useBackKey';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useLanguage, useStrings } from '@/i18n';
+import { onboardingStrings } from '@/i18n/strings/onboarding';
+import { api } from '@/services/api';
+import { signIn } from '@/stores/session';
+import { showToast } from '@/stores/toast';
+import { fonts } from '@/theme';
+import { OnboardingPage } from './OnboardingPage';
+
+interface CodeStepProps {
+  email: string;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
+  const words = useStrings(onboardingStrings);
+  const language = useLanguage();
+  const resend = useAction();
+  const form = useSchemaForm({
+    schema: codeVerification,
+    defaults: { email, code: '' },
+    fieldOf: { invalid_code: 'code' },
+    onSubmit: ({ code }) => signIn(email, code, language),
+  });
+  useBackKey(onBack);
+
+  async function sendAgain(): Promise<void> {
+    await api.requestCode(email, language);
+    form.reset();
+    showToast({ title: words.sentAgain, tone: 'success' });
+  }
+
+  return (
+    <OnboardingPage
+      title={words.codeTitle}
+      intro={words.codeSentTo(email)}
+      footer={<FormFooter form={form} label={words.signIn} />}
+    >
+      {/* No maxLength: it would cut a code that is pasted with spaces. */}
+      <FormField
+        form={form}
+        name="code"
+        label={words.code}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={styles.code}
+      />
+      <View style={styles.others}>
+        <Button
+          variant="text"
+          size="small"
+          label={words.sendAgain}
+          busy={resend.busy}
+          onPress={() => resend.run(sendAgain)}
+        />
+        <Button variant="text" size="small" label={words.changeAddress} onPress={onBack} />
+      </View>
+      <ErrorText message={resend.error} />
+    </OnboardingPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: fonts.semibold, fontSize: 22, letterSpacing: 6, textAlign: 'center' },
+  others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

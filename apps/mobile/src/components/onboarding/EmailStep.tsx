@@ -1,0 +1,46 @@
+import { codeRequest } from '@sales-chat/core';
+import type { ReactElement } from 'react';
+import { FormField, FormFooter, VERBATIM } from '@/components/shared';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { commonStrings, useLanguage, useStrings } from '@/i18n';
+import { onboardingStrings } from '@/i18n/strings/onboarding';
+import { api } from '@/services/api';
+import { OnboardingPage } from './OnboardingPage';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
+  const words = useStrings(onboardingStrings);
+  const common = useStrings(commonStrings);
+  const language = useLanguage();
+  const form = useSchemaForm({
+    schema: codeRequest,
+    defaults: { email: initialEmail },
+    fieldOf: { invalid_email: 'email' },
+    onSubmit: async ({ email }) => {
+      await api.requestCode(email, language);
+      onCodeSent(email);
+    },
+  });
+
+  return (
+    <OnboardingPage
+      title={common.appName}
+      intro={words.promise}
+      footer={<FormFooter form={form} label={words.continue} />}
+    >
+      <FormField
+        {...VERBATIM}
+        form={form}
+        name="email"
+        label={words.email}
+        placeholder={words.emailPlaceholder}
+        inputMode="email"
+        autoComplete="email"
+      />
+    </OnboardingPage>
+  );
+}

@@ -1,0 +1,24 @@
+import IconBellOff from '@tabler/icons-react-native/IconBellOff';
+import type { ReactElement } from 'react';
+import { Linking, Platform } from 'react-native';
+import { Banner } from '@/components/ui';
+import { useStrings } from '@/i18n';
+import { settingsStrings } from '@/i18n/strings/settings';
+import { enableAlerts, useAlerts } from '@/stores/alerts';
+import { showToast } from '@/stores/toast';
+
+export function PermissionBanner(): ReactElement | null {
+  const words = useStrings(settingsStrings);
+  const isDenied = useAlerts(({ permission }) => permission === 'denied');
+
+  function openSystemSettings(): void {
+    if (Platform.OS !== 'web') return void Linking.openSettings();
+    // A page cannot open the browser's settings, so it says where they are, and looks again.
+    showToast({ title: words.deniedInBrowser });
+    void enableAlerts();
+  }
+
+  return isDenied ? (
+    <Banner tone="warning" icon={IconBellOff} message={words.denied} onPress={openSystemSettings} />
+  ) : null;
+}

@@ -1,0 +1,47 @@
+import { invitation, type Invitation } from '@sales-chat/core';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { FormField, FormFooter, Sheet, VERBATIM } from '@/components/shared';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useStrings } from '@/i18n';
+import { teamStrings } from '@/i18n/strings/team';
+import { api } from '@/services/api';
+import { team } from '@/stores/team';
+import { showToast } from '@/stores/toast';
+import { RoleChoice } from './RoleChoice';
+
+/** Stays mounted while closed, so that a stray tap outside loses nothing typed. */
+export function InviteSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
+  const words = useStrings(teamStrings);
+  const form = useSchemaForm<Invitation>({
+    schema: invitation,
+    defaults: { email: '', role: 'manager' },
+    fieldOf: { invalid_email: 'email', already_member: 'email' },
+    onSubmit: async (values) => {
+      team.upsert(await api.invite(values));
+      showToast({ title: words.invited(values.email), tone: 'success' });
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet visible={visible} title={words.inviteTitle} onClose={onClose}>
+      <FormField
+        {...VERBATIM}
+        inSheet
+        form={form}
+        name="email"
+        label={words.email}
+        help={words.emailHelp}
+        inputMode="email"
+        autoComplete="off"
+      />
+      <Controller
+        control={form.control}
+        name="role"
+        render={({ field }) => <RoleChoice value={field.value} onChange={field.onChange} />}
+      />
+      <FormFooter form={form} label={words.sendInvitation} />
+    </Sheet>
+  );
+}

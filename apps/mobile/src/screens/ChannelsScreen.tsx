@@ -1,0 +1,71 @@
+import type { Channel } from '@sales-chat/core';
+import IconExternalLink from '@tabler/icons-react-native/IconExternalLink';
+import IconPlugConnected from '@tabler/icons-react-native/IconPlugConnected';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { ChannelRow } from '@/components/channels/ChannelRow';
+import { ChannelSheet } from '@/components/channels/ChannelSheet';
+import { ConnectSheet } from '@/components/channels/ConnectSheet';
+import { Row, RowGroup, TabPage } from '@/components/shared';
+import { Button, EmptyView } from '@/components/ui';
+import { useStrings } from '@/i18n';
+import { channelStrings } from '@/i18n/strings/channels';
+import { tabStrings } from '@/i18n/strings/tabs';
+import { serverUrl } from '@/services/api';
+import { channels, useChannels } from '@/stores/channels';
+import { useSession } from '@/stores/session';
+
+const isUnproven = ({ status, lastEventAt }: Channel): boolean => status === 'active' && lastEventAt === null;
+
+export function ChannelsScreen(): ReactElement {
+  const words = useStrings(channelStrings);
+  const { names } = useStrings(tabStrings);
+  const server = useSession(({ me }) => me?.server);
+  const { items, error } = useChannels();
+  const [isConnecting, setConnecting] = useState(false);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const open = items?.find(({ id }) => id === openId);
+  const startConnecting = (): void => setConnecting(true);
+
+  // Not every webhook sends a channel event, so the last event's time is fetched on each visit.
+  useFocusEffect(useCallback(() => void channels.load(), []));
+
+  const connect = items?.length !== 0 && (
+    <Button variant="text" size="small" icon={IconPlus} label={words.connect} onPress={startConnecting} />
+  );
+  return (
+    <>
+      <TabPage title={names.Channels} actions={connect} data={items} error={error} reload={channels.load}>
+        {(list) =>
+          list.length === 0 ? (
+            <EmptyView icon={IconPlugConnected} title={words.emptyTitle} help={words.emptyHelp}>
+              <Button icon={IconPlus} label={words.connect} onPress={startConnecting} />
+            </EmptyView>
+          ) : (
+            <>
+              <RowGroup footer={list.some(isUnproven) ? words.noEventsHelp : undefined}>
+                {list.map((channel) => (
+                  <ChannelRow key={channel.id} channel={channel} onPress={() => setOpenId(channel.id)} />
+                ))}
+              </RowGroup>
+              {server?.standInPath ? (
+                <RowGroup>
+                  <Row
+                    icon={IconExternalLink}
+                    label={words.writeAsClient}
+                    sublabel={words.writeAsClientHelp}
+                    onPress={() => void Linking.openURL(`${serverUrl()}${server.standInPath}`)}
+                  />
+                </RowGroup>
+              ) : null}
+            </>
+          )
+        }
+      </TabPage>
+      {server && <ConnectSheet visible={isConnecting} server={server} onClose={() => setConnecting(false)} />}
+      {open && <ChannelSheet key={open.id} channel={open} onClose={() => setOpenId(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import IconLanguage from '@tabler/icons-react-native/IconLanguage';
+import IconPencil from '@tabler/icons-react-native/IconPencil';
+import { useState, type ReactElement } from 'react';
+import { LanguageSheet } from '@/components/settings/LanguageSheet';
+import { NameSheet } from '@/components/settings/NameSheet';
+import { NotificationsRow } from '@/components/settings/NotificationsRow';
+import { PermissionBanner } from '@/components/settings/PermissionBanner';
+import { SignOutRow } from '@/components/settings/SignOutRow';
+import { Row, RowGroup, TabPage } from '@/components/shared';
+import { Avatar } from '@/components/ui';
+import { commonStrings, useStrings } from '@/i18n';
+import { LANGUAGE_NAMES, settingsStrings } from '@/i18n/strings/settings';
+import { tabStrings } from '@/i18n/strings/tabs';
+import { useSession } from '@/stores/session';
+import { resync } from '@/stores/sync';
+
+export function SettingsScreen(): ReactElement {
+  const words = useStrings(settingsStrings);
+  const { roles } = useStrings(commonStrings);
+  const { names } = useStrings(tabStrings);
+  const me = useSession((session) => session.me);
+  const [sheet, setSheet] = useState<'name' | 'language' | null>(null);
+  const close = (): void => setSheet(null);
+
+  return (
+    <TabPage title={names.Settings} toolbar={<PermissionBanner />} data={me} reload={resync}>
+      {({ user, company }) => (
+        <>
+          <RowGroup title={company?.name}>
+            <Row
+              leading={<Avatar name={user.displayName} />}
+              label={user.email}
+              sublabel={user.role ? roles[user.role] : undefined}
+            />
+            <Row
+              icon={IconPencil}
+              label={words.displayName}
+              sublabel={user.displayName}
+              onPress={() => setSheet('name')}
+            />
+          </RowGroup>
+          <RowGroup title={words.preferences} footer={words.notificationsHelp}>
+            <Row
+              icon={IconLanguage}
+              label={words.language}
+              sublabel={LANGUAGE_NAMES[user.language]}
+              onPress={() => setSheet('language')}
+            />
+            <NotificationsRow isOn={user.notificationsOn} />
+          </RowGroup>
+          <RowGroup>
+            <SignOutRow userId={user.userId} />
+          </RowGroup>
+          <NameSheet
+            key={user.displayName}
+            visible={sheet === 'name'}
+            displayName={user.displayName}
+            onClose={close}
+          />
+          {sheet === 'language' && <LanguageSheet onClose={close} />}
+        </>
+      )}
+    </TabPage>
+  );
+}
