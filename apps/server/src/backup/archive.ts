@@ -1,0 +1,66 @@
+import { createReadStream } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable, Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { constants, createGunzip, createGzip } from 'node:zlib';
+import { extract, pack } from 'tar-stream';
+import { syncToDisk } from '../disk.ts';
+import { StartupError } from '../startup-error.ts';
+
+export interface ArchiveWriter {
+  addText(name: string, text: string): Promise<void>;
+  addFile(name: string, file: fs.FileHandle): Promise<void>;
+}
+
+export interface ArchiveEntry {
+  name: string;
+  content: AsyncIterable<Buffer>;
+}
+
+/** Streams a .tar.gz. It takes the name `file` only once it is whole and on disk. */
+export async function writeArchive<T>(
+  file: string,
+  fill: (archive: ArchiveWriter) => Promise<T>,
+): Promise<T> {
+  const draft = `${file}.${process.pid}.partial`;
+  const output = await fs.open(draft, 'w', 0o600).catch((error: Error) => {
+    throw new StartupError(`${file} cannot be written. ${error.message}`);
+  });
+  const tar = pack();
+  const written = pipeline(
+    tar as unknown as Readable,
+    // Most of the bytes are photos, which do not compress.
+    createGzip({ level: constants.Z_BEST_SPEED }),
+    output.createWriteStream({ flush: true }),
+  );
+  const add = (name: string, size: number, content: Iterable<Buffer> | Readable): Promise<void> =>
+    pipeline(content, tar.entry({ name, size, mode: 0o600 }) as unknown as Writable);
+  const filled = fill({
+    addText: (name, text) => add(name, Buffer.byteLength(text), [Buffer.from(text)]),
+    addFile: async (name, handle) => add(name, (await handle.stat()).size, handle.createReadStream()),
+  });
+  try {
+    await Promise.all([written, filled.then(() => tar.finalize())]);
+    await fs.rename(draft, file);
+    await syncToDisk(path.dirname(file));
+    return await filled;
+  } finally {
+    tar.destroy();
+    await Promise.allSettled([written, filled]);
+    await fs.rm(draft, { force: true });
+  }
+}
+
+/** Each entry must be read to its end. A damaged file may fail only after the last one, at its checksum. */
+export async function* readArchive(file: string): AsyncGenerator<ArchiveEntry, void> {
+  const tar = extract();
+  const read = pipeline(createReadStream(file), createGunzip(), tar as unknown as Writable);
+  read.catch(() => undefined);
+  for await (const entry of tar) {
+    if (entry.header.type === 'file')
+      yield { name: entry.header.name, content: entry as AsyncIterable<Buffer> };
+    else entry.resume();
+  }
+  await read;
+}

@@ -1,0 +1,80 @@
+import pg from 'pg';
+
+export interface Table {
+  name: string;
+  /** Without the generated ones. */
+  columns: { name: string; type: string }[];
+}
+
+export const quoted = pg.escapeIdentifier;
+
+const SCHEMA = '(select oid from pg_namespace where nspname = current_schema())';
+
+/** Text forms that mean the same on every server, whatever its own settings. */
+export const PORTABLE_SESSION = `
+  set local datestyle = 'ISO, YMD';
+  set local intervalstyle = postgres;
+  set local timezone = 'UTC';
+  set local extra_float_digits = 3;
+  set local statement_timeout = 0;
+  set local idle_in_transaction_session_timeout = 0;
+  set local row_security = off`;
+
+/** Every table of ours has row-level security, which tells it from one that an operator or an extension added. */
+export async function listTables(client: pg.ClientBase): Promise<Table[]> {
+  const { rows } = await client.query<Table>(`
+    select relname as name,
+      json_agg(json_build_object('name', attname, 'type', format_type(atttypid, atttypmod)) order by attnum) as columns
+    from pg_class join pg_attribute on attrelid = pg_class.oid
+    where relnamespace = ${SCHEMA} and relkind = 'r' and relrowsecurity
+      and attnum > 0 and not attisdropped and attgenerated = ''
+    group by relname order by relname`);
+  return rows;
+}
+
+export async function listSequences(
+  client: pg.ClientBase,
+  tables: Table[],
+): Promise<{ name: string; value: string }[]> {
+  const { rows } = await client.query<{ name: string; value: string }>(
+    `
+    select sequencename as name, last_value::text as value
+    from pg_sequences join pg_depend on objid = format('%I.%I', schemaname, sequencename)::regclass
+    where classid = 'pg_class'::regclass and refobjid = any ($1::regclass[]) and last_value is not null order by 1`,
+    [tables.map(({ name }) => quoted(name))],
+  );
+  return rows;
+}
+
+/** Rows load in any order while these are off. Returns the function that puts them back, checking every row. */
+export async function suspendKeysAndTriggers(
+  client: pg.ClientBase,
+  tables: Table[],
+): Promise<() => Promise<void>> {
+  const { rows: keys } = await client.query<{ off: string; on: string }>(
+    `
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as off,
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as on
+    from pg_constraint where contype = 'f' and conrelid = any ($1::regclass[])`,
+    [tables.map(({ name }) => quoted(name))],
+  );
+  const triggers = tables.map(({ name }) => ({
+    off: `alter table ${quoted(name)} disable trigger user`,
+    on: `alter table ${quoted(name)} enable trigger user`,
+  }));
+  const switches = [...keys, ...triggers];
+  await client.query(switches.map(({ off }) => off).join(';'));
+  return async () => void (await client.query(switches.map(({ on }) => on).join(';')));
+}
+
+/** Drops our tables and their trigger functions, with the record of migrations. */
+export async function dropEverything(client: pg.ClientBase): Promise<void> {
+  const tables = (await listTables(client)).map(({ name }) => quoted(name));
+  const { rows: functions } = await client.query<{ name: string }>(
+    `select distinct tgfoid::regprocedure::text as name from pg_trigger
+     where not tgisinternal and tgrelid = any ($1::regclass[])`,
+    [tables],
+  );
+  await client.query(`drop table ${[...tables, 'kysely_migration', 'kysely_migration_lock'].join()} cascade`);
+  for (const { name } of functions) await client.query(`drop function ${name}`);
+}

@@ -1,0 +1,51 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { nullIfMissing, syncToDisk } from '../disk.ts';
+import type { ArchiveEntry, ArchiveWriter } from './archive.ts';
+import type { ReportProgress } from './manifest.ts';
+
+const MEDIA = 'media';
+
+async function filesIn(folder: string): Promise<string[]> {
+  const entries = await fs.readdir(folder, { recursive: true, withFileTypes: true }).catch(nullIfMissing);
+  return (entries ?? [])
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.relative(folder, path.join(entry.parentPath, entry.name)));
+}
+
+/** A photo is on disk before its row commits and never changes, so these cover any earlier snapshot. */
+export async function addPhotos(
+  archive: ArchiveWriter,
+  dataDir: string,
+  progress: ReportProgress,
+): Promise<number> {
+  const names = await filesIn(path.join(dataDir, MEDIA));
+  let added = 0;
+  for (const name of names) {
+    const file = await fs.open(path.join(dataDir, MEDIA, name)).catch(nullIfMissing);
+    if (!file) continue;
+    await archive.addFile([MEDIA, ...name.split(path.sep)].join('/'), file);
+    progress('Photos', ++added, names.length);
+  }
+  return added;
+}
+
+export async function stagePhoto(entry: ArchiveEntry, stagingDir: string): Promise<void> {
+  const file = path.join(stagingDir, entry.name);
+  if (!file.startsWith(path.join(stagingDir, MEDIA, path.sep)))
+    throw new Error(`the entry ${entry.name} is unknown`);
+  await fs.mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
+  await fs.writeFile(file, entry.content, { mode: 0o600, flush: true });
+}
+
+/** A photo's name is its id, so one that is already there is the same photo. None is removed. */
+export async function placeStagedPhotos(stagingDir: string, dataDir: string): Promise<void> {
+  const folders = new Set([dataDir]);
+  for (const name of await filesIn(stagingDir)) {
+    const file = path.join(dataDir, name);
+    await fs.mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
+    await fs.rename(path.join(stagingDir, name), file);
+    folders.add(path.dirname(file)).add(path.join(dataDir, MEDIA));
+  }
+  for (const folder of folders) await syncToDisk(folder);
+}

@@ -1,0 +1,114 @@
+import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { json, text } from 'node:stream/consumers';
+import type pg from 'pg';
+import { prepareDataDir } from '../disk.ts';
+import { findSecretKey } from '../settings/secret-key.ts';
+import type { StorageSettings } from '../settings/settings.ts';
+import { StartupError } from '../startup-error.ts';
+import { type ArchiveEntry, readArchive } from './archive.ts';
+import { dropEverything, listTables, quoted, suspendKeysAndTriggers } from './catalog.ts';
+import {
+  BACKUP_FORMAT,
+  fingerprintOf,
+  type Job,
+  type Manifest,
+  MANIFEST_ENTRY,
+  manifestSchema,
+  rowCountOf,
+  type Totals,
+} from './manifest.ts';
+import { placeStagedPhotos, stagePhoto } from './photos.ts';
+import { insertBatch } from './rows.ts';
+import { appliedMigrations, areKnownMigrations, inOneTransaction, migrateWithin } from './session.ts';
+
+type Entries = AsyncGenerator<ArchiveEntry, void>;
+
+/** All or nothing: the rows load into the schema that they were saved from, which is then migrated. */
+export async function restore(storage: StorageSettings, job: Job): Promise<Totals & { hasSameKey: boolean }> {
+  if (!existsSync(job.file)) throw new StartupError(`There is no file ${job.file}.`);
+  const entries = readArchive(job.file);
+  const manifest = await readManifest(entries, job.file);
+  await prepareDataDir(storage.dataDir);
+  const stagingDir = path.join(storage.dataDir, 'restoring');
+
+  const totals = await inOneTransaction(storage, 'read write', async (client) => {
+    await makeRoom(client, job.replace);
+    await fs.rm(stagingDir, { recursive: true, force: true });
+    try {
+      await migrateWithin(client, manifest.migrations.at(-1));
+      const loaded = await load(client, { manifest, entries, stagingDir }, job);
+      await migrateWithin(client);
+      await placeStagedPhotos(stagingDir, storage.dataDir);
+      return loaded;
+    } catch (error) {
+      throw new StartupError(
+        `${job.file} could not be restored, and no data was changed: ${(error as Error).message}`,
+      );
+    } finally {
+      await fs.rm(stagingDir, { recursive: true, force: true });
+    }
+  });
+  return { ...totals, hasSameKey: manifest.keyFingerprint === fingerprintOf(await findSecretKey(storage)) };
+}
+
+async function readManifest(entries: Entries, file: string): Promise<Manifest> {
+  const content = await entries
+    .next()
+    .then(({ value }) => (value?.name === MANIFEST_ENTRY ? json(value.content) : null))
+    .catch(() => null);
+  const manifest = manifestSchema.safeParse(content).data;
+  const format = Number((content as { format?: unknown } | null)?.format);
+  if (format > BACKUP_FORMAT || (manifest && !areKnownMigrations(manifest.migrations))) {
+    throw new StartupError(`${file} was made by a newer release. Upgrade, then restore it.`);
+  }
+  if (!manifest) throw new StartupError(`${file} is not a Sales Chat backup, or cannot be read.`);
+  return manifest;
+}
+
+async function makeRoom(client: pg.ClientBase, replace: boolean): Promise<void> {
+  const { rowCount: servers } = await client.query(`
+    select from pg_stat_activity
+    where datname = current_database() and application_name = 'sales-chat' and pid <> pg_backend_pid()`);
+  if (servers) throw new StartupError('A server is running on this database. Stop every one, then restore.');
+  if ((await appliedMigrations(client)).length === 0) return;
+  if (!replace) {
+    throw new StartupError(
+      'This database already holds data. Restore into a new DATA_DIR or database, or add --replace to delete that data.',
+    );
+  }
+  await dropEverything(client);
+}
+
+async function load(
+  client: pg.ClientBase,
+  { manifest, entries, stagingDir }: { manifest: Manifest; entries: Entries; stagingDir: string },
+  { progress }: Job,
+): Promise<Totals> {
+  const tables = await listTables(client);
+  const names = tables.map(({ name }) => quoted(name)).join();
+  const resume = await suspendKeysAndTriggers(client, tables);
+  // Rows that a migration put in are in the backup too.
+  await client.query(`truncate ${names}`);
+
+  const totals = { rows: 0, files: 0 };
+  for await (const entry of entries) {
+    const table = tables.find(({ name }) => entry.name.startsWith(`tables/${name}/`));
+    const saved = manifest.tables.find(({ name }) => name === table?.name);
+    if (table && saved) {
+      totals.rows += await insertBatch(client, table, saved.columns, await text(entry.content));
+      progress('Rows', totals.rows, rowCountOf(manifest));
+    } else {
+      await stagePhoto(entry, stagingDir);
+      progress('Photos', ++totals.files);
+    }
+  }
+  if (totals.rows !== rowCountOf(manifest)) throw new Error('some of its rows are missing');
+
+  for (const { name, value } of manifest.sequences)
+    await client.query('select setval($1, $2)', [quoted(name), value]);
+  await client.query(`analyze ${names}`);
+  await resume();
+  return totals;
+}

@@ -1,0 +1,51 @@
+import path from 'node:path';
+import { backUp } from '../backup/backup.ts';
+import type { Job, ReportProgress, Totals } from '../backup/manifest.ts';
+import { restore } from '../backup/restore.ts';
+import type { Environment } from '../settings/reader.ts';
+import { secretKeyFile } from '../settings/secret-key.ts';
+import { readStorageSettings } from '../settings/settings.ts';
+
+const PROGRESS_EVERY_MS = 1000;
+
+const count = (value: number): string => value.toLocaleString('en');
+const inWords = ({ rows, files }: Totals): string =>
+  `${count(rows)} rows and ${count(files)} ${files === 1 ? 'file' : 'files'}`;
+
+function jobFor(file: string, replace: boolean): Job {
+  let shown = { what: '', at: 0 };
+  const progress: ReportProgress = (what, done, total) => {
+    if (what === shown.what && done !== total && Date.now() - shown.at < PROGRESS_EVERY_MS) return;
+    shown = { what, at: Date.now() };
+    console.log(`${what}: ${count(done)}${total === undefined ? '' : ` of ${count(total)}`}`);
+  };
+  return { file: path.resolve(file), replace, progress };
+}
+
+export async function backupCommand(
+  env: Environment,
+  file: string | undefined,
+  replace: boolean,
+): Promise<void> {
+  const storage = readStorageSettings(env);
+  const job = jobFor(
+    file ?? `sales-chat-${new Date().toISOString().replace(/:|\.\d+/g, '')}.tar.gz`,
+    replace,
+  );
+  console.log(`Saved ${inWords(await backUp(storage, job))} to ${job.file}`);
+  const key = storage.secretKey ? 'SECRET_KEY' : secretKeyFile(storage.dataDir);
+  console.log(
+    `The secret key is not in the backup. Keep a copy of ${key} and of your other settings, apart from it.`,
+  );
+}
+
+export async function restoreCommand(env: Environment, file: string, replace: boolean): Promise<void> {
+  const storage = readStorageSettings(env);
+  const restored = await restore(storage, jobFor(file, replace));
+  console.log(`Restored ${inWords(restored)}.`);
+  if (restored.hasSameKey) return;
+  console.log(
+    `The secret key of this backup is not here. Before you start the server, set SECRET_KEY to it or copy it to ` +
+      `${secretKeyFile(storage.dataDir)}. Without it, every channel must be connected again.`,
+  );
+}

@@ -1,0 +1,71 @@
+// Installs the last commit in empty folders, from a tarball and from a git URL, and uses the command.
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { pathToFileURL } from 'node:url';
+import { root, run, runNpm } from './lib/run.mjs';
+
+const workDir = fs.mkdtempSync(path.join(os.tmpdir(), 'sales-chat-install-'));
+
+/** @type {(server: import('node:child_process').ChildProcess) => Promise<string>} */
+async function addressOf(server) {
+  for await (const line of createInterface(server.stdout)) {
+    const [, address] = /App:\s+(\S+)/.exec(line) ?? [];
+    if (address) return address;
+  }
+  throw new Error('The server ended before it printed its address.');
+}
+
+/** @type {(url: URL) => Promise<string>} */
+async function download(url) {
+  const response = await fetch(url);
+  assert.equal(response.status, 200, `${url} is served`);
+  return response.text();
+}
+
+/** @type {(address: string) => Promise<void>} */
+async function checkWebApp(address) {
+  await download(new URL('/health', address));
+  const [, script] = /<script src="([^"]+)"/.exec(await download(new URL(address))) ?? [];
+  assert.ok(script, 'the page loads the app');
+  const assets = (await download(new URL(script, address))).match(/(?<=")\/assets\/[^"]+\.\w+(?=")/g) ?? [];
+  assert.ok(assets.length > 0, 'the app names its fonts');
+  for (const asset of assets) await download(new URL(asset, address));
+}
+
+/** @type {(name: string, source: string) => Promise<void>} */
+async function checkInstall(name, source) {
+  const cwd = path.join(workDir, name);
+  fs.mkdirSync(cwd);
+  runNpm(['install', '--prefix', cwd, '--no-audit', '--no-fund', '--loglevel=error', source], { cwd });
+  assert.ok(!fs.existsSync(path.join(cwd, 'node_modules/expo')), 'Expo is not installed');
+
+  const command = path.join(cwd, 'node_modules/.bin/sales-chat');
+  const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: path.join(cwd, 'data') };
+  const server = spawn(command, { cwd, env, stdio: ['ignore', 'pipe', 'inherit'], timeout: 120_000 });
+  const exit = once(server, 'exit');
+  try {
+    await checkWebApp(await addressOf(server));
+  } finally {
+    server.stdout.resume();
+    server.kill();
+  }
+  assert.deepEqual(await exit, [0, null], 'the server stops cleanly');
+  run(command, ['backup', 'backup.tar.gz'], { cwd, env });
+  console.log(`Installed from the ${name}: the command serves the web app and makes a backup.`);
+}
+
+try {
+  const clone = path.join(workDir, 'clone');
+  run('git', ['clone', '--quiet', root, clone]);
+  await checkInstall('git-url', `git+${pathToFileURL(clone)}`);
+  runNpm(['pack', '--loglevel=error', '--pack-destination', workDir], { cwd: clone });
+  const tarball = fs.readdirSync(workDir).find((name) => name.endsWith('.tgz'));
+  await checkInstall('tarball', path.join(workDir, tarball));
+} finally {
+  fs.rmSync(workDir, { recursive: true, force: true });
+}
