@@ -23,6 +23,10 @@ export function useDraft(conversationId: string): Draft {
   return useDrafts(({ drafts }) => drafts.get(conversationId) ?? EMPTY_DRAFT);
 }
 
+export function useHasDraft(conversationId: string): boolean {
+  return useDrafts(({ drafts }) => !isBlank(drafts.get(conversationId) ?? EMPTY_DRAFT));
+}
+
 export function isBlank({ text, photos }: Draft): boolean {
   return text.trim() === '' && photos.length === 0;
 }

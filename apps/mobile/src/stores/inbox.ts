@@ -1,6 +1,6 @@
 import type { ConversationRow, InboxFilters, User } from '@sales-chat/core';
 import { create } from 'zustand';
-import { EMPTY_INBOX, type InboxData } from '@/services/inbox/inboxData';
+import { EMPTY_INBOX, listName, type InboxData } from '@/services/inbox/inboxData';
 import { listedRows, withRows } from '@/services/inbox/merge';
 import { nextMoment } from '@/services/moments';
 import { currentUser } from './sessionState';
@@ -68,6 +68,13 @@ export function useRow(id: string): ConversationRow | undefined {
 /** Whether the user has lost the right to see it. */
 export function useIsWithdrawn(id: string): boolean {
   return useInbox(({ data }) => data.known.get(id)?.row === null);
+}
+
+/** Whether the list on screen is known to its end. */
+export function useIsListWhole(): boolean {
+  return useInbox(
+    ({ data, filters }) => (data.extents[listName(filters)] ?? data.extents[listName({})])?.edge === null,
+  );
 }
 
 /** The server's count of all that the user may see, not the number of rows loaded. */

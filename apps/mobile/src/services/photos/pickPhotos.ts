@@ -33,13 +33,14 @@ async function prepare({ uri, fileSize }: ImagePickerAsset): Promise<SavedPhoto 
   return { id };
 }
 
-export async function pickPhotos(limit: number): Promise<PickedPhotos> {
+export async function pickPhotos(limit: number, onChosen: () => void): Promise<PickedPhotos> {
   if (limit < 1) return { photos: [], refusal: 'too_many_photos' };
   const options = { mediaTypes: ['images' as const], allowsMultipleSelection: true, selectionLimit: limit };
   // A browser's picker can hand over any file, which the library then throws on.
   const result = await launchImageLibraryAsync(options).catch(() => undefined);
   if (!result) return { photos: [], refusal: 'not_a_photo' };
 
+  onChosen();
   const assets = result.assets ?? [];
   const picked: PickedPhotos = { photos: [], refusal: assets.length > limit ? 'too_many_photos' : undefined };
   for (const asset of assets.slice(0, limit)) {

@@ -1,0 +1,77 @@
+import type { ConversationRow } from '@sales-chat/core';
+import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyView } from '@/components/ui';
+import { useTimelineScroll } from '@/hooks/useTimelineScroll';
+import { useStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import { isEndOfWaitPending } from '@/services/history/pendingAnswers';
+import { overlookedMessages, seenSeqOf } from '@/services/history/seen';
+import { markNoReplyNeeded, sendDraft } from '@/stores/answers';
+import { useIsOffline } from '@/stores/connection';
+import { useHistory } from '@/stores/histories';
+import { useActionsOf } from '@/stores/outbox';
+import { Composer } from './Composer';
+import { JumpToEnd } from './JumpToEnd';
+import { ReplyWindowNotice } from './ReplyWindowNotice';
+import { Timeline } from './Timeline';
+import { WaitStrip } from './WaitStrip';
+
+interface ConversationBodyProps {
+  row: ConversationRow;
+  /** Shown while there is no history. */
+  placeholder: ReactElement;
+}
+
+export function ConversationBody({ row, placeholder }: ConversationBodyProps): ReactElement {
+  const strings = useStrings(conversationStrings);
+  const { bottom } = useSafeAreaInsets();
+  const isOffline = useIsOffline();
+  const history = useHistory(row.id);
+  const actions = useActionsOf(row.id);
+  const scroll = useTimelineScroll();
+  const { displayedSeqs, isAtEnd, scrollToEnd } = scroll;
+
+  const seenSeq = useMemo(() => seenSeqOf(history, displayedSeqs), [history, displayedSeqs]);
+  const overlooked = useMemo(() => overlookedMessages(history, row), [history, row]);
+  const unseenCount = history.messages.filter(
+    ({ direction, seq }) => direction === 'in' && seq > seenSeq,
+  ).length;
+  const isWaitUnloaded = (history.messages.at(-1)?.seq ?? 0) < (row.waitingFromSeq ?? 0);
+
+  // What was seen is fixed at the tap, before the list moves to show the answer.
+  const answerWith = (answer: (row: ConversationRow, seenSeq: number) => Promise<void>) => (): void => {
+    void answer(row, seenSeq);
+    scrollToEnd();
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+      <View style={styles.fill}>
+        {history.fromSeq !== null || actions.length > 0 ? (
+          <Timeline row={row} history={history} actions={actions} overlooked={overlooked} scroll={scroll} />
+        ) : isOffline ? (
+          <EmptyView icon={IconWifiOff} title={strings.historyOffline} help={strings.historyOfflineHelp} />
+        ) : (
+          placeholder
+        )}
+        {!isAtEnd && <JumpToEnd unseenCount={unseenCount} onPress={scrollToEnd} />}
+      </View>
+      <View style={{ paddingBottom: bottom }}>
+        <WaitStrip
+          row={row}
+          overlooked={overlooked}
+          canDismiss={seenSeq > 0 && !isWaitUnloaded && !isEndOfWaitPending(row, history, actions)}
+          onDismiss={answerWith(markNoReplyNeeded)}
+        />
+        <ReplyWindowNotice row={row} />
+        <Composer conversationId={row.id} onSend={answerWith(sendDraft)} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

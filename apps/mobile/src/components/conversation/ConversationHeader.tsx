@@ -1,0 +1,89 @@
+import type { ConversationRow, Member } from '@sales-chat/core';
+import IconUserShare from '@tabler/icons-react-native/IconUserShare';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { ContactAvatar } from '@/components/inbox/ContactAvatar';
+import { ManagerPicker } from '@/components/inbox/ManagerPicker';
+import { Button, IconButton, PushedHeader } from '@/components/ui';
+import { commonStrings, describeProblem, useStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import { inboxStrings } from '@/i18n/strings/inbox';
+import { api } from '@/services/api';
+import { requestRow } from '@/stores/inbox';
+import { useIsHead } from '@/stores/session';
+import { showToast } from '@/stores/toast';
+
+/** On a narrower screen, or with larger text, the word would crowd out the client's name. */
+const WIDTH_FOR_LABEL = 360;
+
+export function ConversationHeader({
+  row,
+  onBack,
+}: {
+  row: ConversationRow | undefined;
+  onBack: () => void;
+}): ReactElement {
+  const strings = useStrings(conversationStrings);
+  const inbox = useStrings(inboxStrings);
+  const common = useStrings(commonStrings);
+  const isHead = useIsHead();
+  if (!row) return <PushedHeader title={strings.title} onBack={onBack} />;
+
+  const { name, phone, username } = row.contact;
+  const handle = phone ?? (username && `@${username}`);
+  const details = [common.channelTypes[row.channelType], handle !== name && handle]
+    .filter(Boolean)
+    .join(' · ');
+  const holder = row.assigneeName === null ? common.unassigned : inbox.assignedTo(row.assigneeName);
+  return (
+    <PushedHeader
+      title={name}
+      subtitle={isHead ? `${details}\n${holder}` : details}
+      leading={<ContactAvatar row={row} size={34} />}
+      actions={isHead && <Reassign row={row} />}
+      onBack={onBack}
+    />
+  );
+}
+
+function Reassign({ row }: { row: ConversationRow }): ReactElement {
+  const strings = useStrings(conversationStrings);
+  const common = useStrings(commonStrings);
+  const { width, fontScale } = useWindowDimensions();
+  const [isPicking, setIsPicking] = useState(false);
+
+  function startPicking(): void {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
+
+  function assign(member: Member | null): void {
+    requestRow(() => api.assign(row.id, member?.userId ?? null)).catch((error: unknown) =>
+      showToast({ tone: 'error', title: describeProblem(error) }),
+    );
+  }
+
+  return (
+    <>
+      {width / fontScale >= WIDTH_FOR_LABEL ? (
+        <Button variant="text" size="small" label={strings.reassign} onPress={startPicking} />
+      ) : (
+        <IconButton
+          glyph={IconUserShare}
+          color="accentText"
+          label={strings.reassign}
+          onPress={startPicking}
+        />
+      )}
+      {isPicking && (
+        <ManagerPicker
+          title={strings.reassignTo}
+          nobodyLabel={common.unassigned}
+          selectedId={row.assignedTo}
+          onPick={assign}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, type Glyph, type TextProps } from '@/components/ui';
+import { space } from '@/theme';
+
+interface NoteProps extends Pick<TextProps, 'color' | 'variant' | 'align'> {
+  glyph?: Glyph;
+  text: string;
+}
+
+/** A small line of words after an icon. */
+export function Note({
+  glyph,
+  text,
+  color = 'secondary',
+  variant = 'caption',
+  align,
+}: NoteProps): ReactElement {
+  return (
+    <View style={styles.note}>
+      {glyph && <Icon glyph={glyph} size={14} color={color} />}
+      <Text variant={variant} color={color} align={align} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { maxWidth: '100%', flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  text: { flexShrink: 1 },
+});

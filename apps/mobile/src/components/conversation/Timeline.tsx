@@ -1,0 +1,106 @@
+import type { ConversationRow } from '@sales-chat/core';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ListEnd } from '@/components/inbox/ListEnd';
+import type { TimelineScroll } from '@/hooks/useTimelineScroll';
+import { useStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import type { History } from '@/services/history/merge';
+import type { Overlooked } from '@/services/history/seen';
+import { buildTimeline, type TimelineItem } from '@/services/history/timeline';
+import type { QueuedAction } from '@/services/outbox/actions';
+import { useIsOffline } from '@/stores/connection';
+import { fetchOlderPage } from '@/stores/histories';
+import { useSession } from '@/stores/session';
+import { space } from '@/theme';
+import { DayLabel } from './DayLabel';
+import { DismissalMark, QueuedDismissalMark } from './DismissalMark';
+import { MessageBubble } from './MessageBubble';
+import { QueuedReplyBubble } from './QueuedReplyBubble';
+
+const FROM_BOTTOM = { startRenderingFromBottom: true };
+// The list keeps the reader's place by itself, and the browser must not do it a second time.
+const BROWSER_SCROLLING = Platform.select({ web: { style: { overflowAnchor: 'none' } as ViewStyle } });
+
+const keyOf = ({ key }: TimelineItem): string => key;
+
+interface TimelineProps {
+  row: ConversationRow;
+  history: History;
+  actions: QueuedAction[];
+  overlooked: Overlooked | null;
+  scroll: TimelineScroll;
+}
+
+export function Timeline({ row, history, actions, overlooked, scroll }: TimelineProps): ReactElement {
+  const strings = useStrings(conversationStrings);
+  const userId = useSession(({ me }) => me?.user.userId ?? '');
+  const items = useMemo(() => buildTimeline(history, actions, userId), [history, actions, userId]);
+  const { listRef, listProps, displayedSeqs } = scroll;
+  const { id, dismissalId, contact } = row;
+
+  const isOffline = useIsOffline();
+  const [error, setError] = useState<unknown>(null);
+  const isNearTop = history.messages.slice(0, 10).some(({ seq }) => displayedSeqs.has(seq));
+  useEffect(() => {
+    if (isNearTop && !isOffline && !error) fetchOlderPage(id).catch(setError);
+  }, [id, isNearTop, isOffline, error, history.olderCursor]);
+
+  const renderItem = useCallback<ListRenderItem<TimelineItem>>(
+    ({ item }) => (
+      <View style={[styles.item, item.startsRun && styles.runStart]}>
+        {item.startsDay && <DayLabel time={item.time} />}
+        {item.type === 'message' && (
+          <MessageBubble
+            key={item.key}
+            message={item.message}
+            contactName={contact.name}
+            endsRun={item.endsRun}
+            isOverlooked={overlooked?.seqs.includes(item.message.seq) ?? false}
+            isRetrying={actions.some(
+              (action) => action.kind === 'retry' && action.messageId === item.message.id,
+            )}
+          />
+        )}
+        {item.type === 'queuedReply' && <QueuedReplyBubble key={item.key} reply={item.action} />}
+        {item.type === 'dismissal' && (
+          <DismissalMark
+            dismissal={item.dismissal}
+            isLatestAnswer={item.dismissal.id === dismissalId}
+            isUndoing={actions.some(
+              (action) => action.kind === 'undo' && action.dismissalId === item.dismissal.id,
+            )}
+          />
+        )}
+        {item.type === 'queuedDismissal' && <QueuedDismissalMark action={item.action} />}
+      </View>
+    ),
+    [actions, contact.name, dismissalId, overlooked],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="timeline"
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={FROM_BOTTOM}
+      overrideProps={BROWSER_SCROLLING}
+      ListHeaderComponent={
+        history.fromSeq === 1 ? null : (
+          <ListEnd offlineText={strings.earlierOffline} error={error} onRetry={() => setError(null)} />
+        )
+      }
+      keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+      keyboardShouldPersistTaps="handled"
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: space.md, paddingBottom: 2 },
+  runStart: { paddingTop: 10 },
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
+import IconExternalLink from '@tabler/icons-react-native/IconExternalLink';
+import IconFilter from '@tabler/icons-react-native/IconFilter';
+import IconMessages from '@tabler/icons-react-native/IconMessages';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { Button, EmptyView, ErrorView, LoadingView } from '@/components/ui';
+import { describeProblem, useStrings } from '@/i18n';
+import { inboxStrings } from '@/i18n/strings/inbox';
+import { serverUrl } from '@/services/api';
+import { listName } from '@/services/inbox/inboxData';
+import { useChannels } from '@/stores/channels';
+import { setInboxFilters, useInbox, useIsListWhole } from '@/stores/inbox';
+import { refreshInbox } from '@/stores/inboxLoading';
+import { useSession } from '@/stores/session';
+import { bestEffort } from '@/utils/pace';
+
+export function InboxEmpty(): ReactElement {
+  const strings = useStrings(inboxStrings);
+  const filters = useInbox((state) => state.filters);
+  const error = useInbox((state) => state.error);
+  const isWhole = useIsListWhole();
+
+  // An empty list is never claimed unless the server has said so.
+  if (!isWhole)
+    return error ? <ErrorView message={describeProblem(error)} onRetry={refreshInbox} /> : <LoadingView />;
+  if (listName(filters) === listName({})) return <NoConversations />;
+  const showAll = <Button variant="text" label={strings.showAll} onPress={() => setInboxFilters({})} />;
+  return filters.filter === 'unanswered' ? (
+    <EmptyView icon={IconCircleCheck} title={strings.nobodyWaiting} help={strings.nobodyWaitingHelp}>
+      {showAll}
+    </EmptyView>
+  ) : (
+    <EmptyView icon={IconFilter} title={strings.noMatches}>
+      {showAll}
+    </EmptyView>
+  );
+}
+
+function NoConversations(): ReactElement {
+  const strings = useStrings(inboxStrings);
+  const navigation = useNavigation();
+  const standInPath = useSession(({ me }) => me?.server.standInPath);
+  const needsChannel = useChannels(({ items }) => items?.every(({ status }) => status === 'disconnected'));
+  return (
+    <EmptyView icon={IconMessages} title={strings.emptyTitle} help={strings.emptyHelp}>
+      {needsChannel && (
+        <Button
+          label={strings.connectChannel}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Channels' })}
+        />
+      )}
+      {standInPath ? (
+        <Button
+          role="link"
+          variant="text"
+          icon={IconExternalLink}
+          label={strings.writeAsClient}
+          onPress={() => void bestEffort(Linking.openURL(serverUrl() + standInPath))}
+        />
+      ) : null}
+    </EmptyView>
+  );
+}

@@ -1,0 +1,80 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { ActivityIndicator, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { usePullGesture } from '@/hooks/usePullGesture';
+import { useSteadyIds } from '@/hooks/useSteadyIds';
+import { listName } from '@/services/inbox/inboxData';
+import { useInbox } from '@/stores/inbox';
+import { loadNextPage } from '@/stores/inboxLoading';
+import { useTheme } from '@/theme';
+import { InboxEmpty } from './InboxEmpty';
+import { InboxFooter } from './InboxFooter';
+import { InboxRow } from './InboxRow';
+
+/** A list shorter than this may not fill the screen, and so never scrolls to ask for more. */
+const SCREENFUL = 20;
+// Anchoring would keep the old top row in place, and so hide a client who moves above it.
+const NO_ANCHORING = { disabled: true };
+const BROWSER_SCROLLING = Platform.select({
+  web: { style: { overflowAnchor: 'none', overscrollBehaviorY: 'contain' } as ViewStyle },
+});
+
+const keyOf = (id: string): string => id;
+
+interface InboxListProps {
+  isRefreshing: boolean;
+  onRefresh: () => void;
+  onOpen: (id: string) => void;
+}
+
+export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): ReactElement {
+  const { colors } = useTheme();
+  const list = useRef<FlashListRef<string>>(null);
+  const { ids, touchHandlers } = useSteadyIds();
+  const name = useInbox(({ filters }) => listName(filters));
+  const extent = useInbox(({ data }) => data.extents[name]);
+  const pull = usePullGesture(() => (list.current?.getAbsoluteLastScrollOffset() ?? 0) <= 0, onRefresh);
+  const renderItem = useCallback<ListRenderItem<string>>(
+    ({ item }) => <InboxRow id={item} onOpen={onOpen} />,
+    [onOpen],
+  );
+
+  const isShort = ids.length < SCREENFUL;
+  useEffect(() => {
+    if (!extent || isShort) void loadNextPage();
+  }, [name, extent, isShort]);
+
+  return (
+    <View style={styles.fill} {...pull.handlers}>
+      {pull.distance > 0 && (
+        <View style={[styles.pull, { height: pull.distance }]}>
+          <ActivityIndicator color={colors.accentText} />
+        </View>
+      )}
+      <View style={styles.fill} {...touchHandlers}>
+        <FlashList
+          key={name}
+          ref={list}
+          data={ids}
+          keyExtractor={keyOf}
+          renderItem={renderItem}
+          maintainVisibleContentPosition={NO_ANCHORING}
+          overrideProps={BROWSER_SCROLLING}
+          contentContainerStyle={ids.length === 0 ? styles.grow : undefined}
+          ListEmptyComponent={InboxEmpty}
+          ListFooterComponent={ids.length > 0 ? InboxFooter : undefined}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={2}
+          refreshing={isRefreshing}
+          onRefresh={onRefresh}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  pull: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,75 @@
+import type { Member } from '@sales-chat/core';
+import IconUsers from '@tabler/icons-react-native/IconUsers';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, RowGroup, Sheet } from '@/components/shared';
+import { Avatar, ErrorView, Icon, LoadingView } from '@/components/ui';
+import { commonStrings, describeProblem, useStrings } from '@/i18n';
+import { team, useTeam } from '@/stores/team';
+import { haptics } from '@/utils/haptics';
+
+const AVATAR_SIZE = 32;
+
+interface ManagerPickerProps {
+  title: string;
+  /** The option that picks no member. */
+  nobodyLabel: string;
+  selectedId: string | null;
+  onPick: (member: Member | null) => void;
+  onClose: () => void;
+}
+
+export function ManagerPicker({
+  title,
+  nobodyLabel,
+  selectedId,
+  onPick,
+  onClose,
+}: ManagerPickerProps): ReactElement {
+  const common = useStrings(commonStrings);
+  const { items, error } = useTeam();
+  useEffect(() => void team.load(), []);
+
+  function pick(member: Member | null): void {
+    haptics.selection();
+    onClose();
+    onPick(member);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {items ? (
+        <RowGroup>
+          <Row
+            label={nobodyLabel}
+            leading={
+              <View style={styles.nobody}>
+                <Icon glyph={IconUsers} />
+              </View>
+            }
+            selected={selectedId === null}
+            onPress={() => pick(null)}
+          />
+          {items
+            .filter(({ status }) => status === 'active')
+            .map((member) => (
+              <Row
+                key={member.userId}
+                label={member.displayName}
+                sublabel={common.roles[member.role]}
+                leading={<Avatar name={member.displayName} size={AVATAR_SIZE} />}
+                selected={member.userId === selectedId}
+                onPress={() => pick(member)}
+              />
+            ))}
+        </RowGroup>
+      ) : error ? (
+        <ErrorView message={describeProblem(error)} onRetry={team.load} />
+      ) : (
+        <LoadingView />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ nobody: { width: AVATAR_SIZE, alignItems: 'center' } });

@@ -1,0 +1,25 @@
+import { useLayoutEffect, useRef } from 'react';
+import type { TextInputProps } from 'react-native';
+
+const hasKeyboard = (): boolean => window.matchMedia('(pointer: fine)').matches;
+
+/** Makes a browser's text area grow with its text. With a real keyboard, Enter sends and Shift+Enter breaks the line. */
+export function useComposerKeys(text: string, onSend: () => void): TextInputProps {
+  const ref = useRef<HTMLTextAreaElement>(null);
+
+  useLayoutEffect(() => {
+    const field = ref.current;
+    if (!field) return;
+    field.style.height = 'auto';
+    if (text) field.style.height = `${field.scrollHeight}px`;
+  }, [text]);
+
+  const onKeyPress: TextInputProps['onKeyPress'] = (event) => {
+    const { key, shiftKey, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
+    if (key !== 'Enter' || shiftKey || isComposing || !hasKeyboard()) return;
+    event.preventDefault();
+    onSend();
+  };
+
+  return { ref, rows: 1, onKeyPress } as TextInputProps;
+}

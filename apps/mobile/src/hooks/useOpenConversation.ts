@@ -1,0 +1,64 @@
+import { useCallback, useEffect, useState } from 'react';
+import { unbrokenThrough } from '@/services/history/merge';
+import { onResync } from '@/services/realtime/events';
+import { restoreAlerts } from '@/stores/alerts';
+import { fetchNewestPage, fetchRow, useHistory } from '@/stores/histories';
+import { useInbox, useIsWithdrawn, useRow } from '@/stores/inbox';
+import { bestEffort } from '@/utils/pace';
+import { returnToInboxAsReassigned } from './useAlertTaps';
+
+/** A message's event may come just after its row's, and needs no fetch then. */
+const GAP_PATIENCE_MS = 600;
+const GAP_RETRY_MS = 5000;
+
+interface OpenConversation {
+  /** Why the latest fetch failed, if it did. */
+  error: unknown;
+  reload: () => void;
+}
+
+/** Keeps the conversation on screen current. It only reads: opening changes no state. */
+export function useOpenConversation(id: string): OpenConversation {
+  const [error, setError] = useState<unknown>(null);
+  const history = useHistory(id);
+  const lastSeq = Math.max(useRow(id)?.lastSeq ?? 0, history.messages.at(-1)?.seq ?? 0);
+  const hasGap = history.fromSeq !== null && unbrokenThrough(history) < lastSeq;
+  const isWithdrawn = useIsWithdrawn(id);
+
+  const load = useCallback(
+    (keepOlder: boolean): void => {
+      Promise.all([fetchRow(id), fetchNewestPage(id, { keepOlder })]).then(() => setError(null), setError);
+    },
+    [id],
+  );
+
+  useEffect(() => {
+    useInbox.setState({ openId: id });
+    load(false);
+    const stopListening = onResync(() => load(true));
+    return () => {
+      stopListening();
+      if (useInbox.getState().openId === id) useInbox.setState({ openId: null });
+      // The system removes an alert that is tapped, though the client may still be waiting.
+      void bestEffort(restoreAlerts([id]));
+    };
+  }, [id, load]);
+
+  useEffect(() => {
+    if (!hasGap) return undefined;
+    const timer = setTimeout(() => load(true), error ? GAP_RETRY_MS : GAP_PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [hasGap, lastSeq, error, load]);
+
+  useEffect(() => {
+    if (isWithdrawn) returnToInboxAsReassigned();
+  }, [isWithdrawn]);
+
+  return {
+    error,
+    reload: () => {
+      setError(null);
+      load(true);
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import IconRefresh from '@tabler/icons-react-native/IconRefresh';
+import { useCallback, useState, type ReactElement } from 'react';
+import { ChannelErrorBanner } from '@/components/inbox/ChannelErrorBanner';
+import { ConnectionBanner } from '@/components/inbox/ConnectionBanner';
+import { FilterChips } from '@/components/inbox/FilterChips';
+import { InboxList } from '@/components/inbox/InboxList';
+import { UnsentReplies } from '@/components/inbox/UnsentReplies';
+import { Badge, IconButton, Screen, TabHeader } from '@/components/ui';
+import { describeProblem, useStrings } from '@/i18n';
+import { inboxStrings } from '@/i18n/strings/inbox';
+import { reconnect, useConnection } from '@/stores/connection';
+import { useInbox, useUnansweredCount } from '@/stores/inbox';
+import { refreshInbox } from '@/stores/inboxLoading';
+import { showToast } from '@/stores/toast';
+import { haptics } from '@/utils/haptics';
+
+export function InboxScreen(): ReactElement {
+  const strings = useStrings(inboxStrings);
+  const navigation = useNavigation();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const open = useCallback(
+    (conversationId: string): void => {
+      haptics.light();
+      navigation.navigate('Conversation', { conversationId });
+    },
+    [navigation],
+  );
+
+  const refresh = useCallback(async (): Promise<void> => {
+    setIsRefreshing(true);
+    if (useConnection.getState().status === 'offline') reconnect();
+    await refreshInbox();
+    setIsRefreshing(false);
+    const { error } = useInbox.getState();
+    if (error) showToast({ tone: 'error', title: describeProblem(error) });
+  }, []);
+
+  return (
+    <Screen>
+      <TabHeader
+        title={strings.title}
+        accessory={<UnansweredCount />}
+        actions={
+          <IconButton
+            glyph={IconRefresh}
+            label={strings.refresh}
+            color={isRefreshing ? 'accentText' : 'secondary'}
+            aria-busy={isRefreshing}
+            disabled={isRefreshing}
+            onPress={refresh}
+          />
+        }
+      />
+      <ConnectionBanner />
+      <ChannelErrorBanner />
+      <UnsentReplies />
+      <FilterChips />
+      <InboxList isRefreshing={isRefreshing} onRefresh={refresh} onOpen={open} />
+    </Screen>
+  );
+}
+
+function UnansweredCount(): ReactElement | null {
+  const strings = useStrings(inboxStrings);
+  const count = useUnansweredCount();
+  return count > 0 ? <Badge label={strings.unansweredCount(count)} /> : null;
+}
