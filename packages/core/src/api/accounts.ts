@@ -41,6 +41,11 @@ export const codeRequest = z.object({
   language: language.optional().describe('For the mail, and for a person who has not yet chosen one.'),
 });
 
+export const codeRequested = z.object({
+  delivery: z.enum(['mail', 'fixed', 'terminal']).describe('Where the code is: the same for every email.'),
+});
+export type CodeRequested = z.infer<typeof codeRequested>;
+
 export const codeVerification = codeRequest.extend({
   code: z
     .string(failsWith('invalid_code'))

@@ -34,7 +34,15 @@ export type Attachment = z.infer<typeof attachment>;
 export const mediaLink = z.object({ url: z.string().describe('A path that needs no token for 10 minutes.') });
 
 export const sendFailure = z.object({
-  code: z.enum(['window_closed', 'access_lost', 'channel_busy', 'unconfirmed', 'refused', 'disconnected']),
+  code: z.enum([
+    'window_closed',
+    'access_lost',
+    'channel_busy',
+    'unconfirmed',
+    'refused',
+    'disconnected',
+    'interrupted',
+  ]),
   reason: z.string().nullable().describe('The channel’s own words.'),
   partsSent: z.int(),
   partsTotal: z.int(),

@@ -19,6 +19,7 @@ const CAUSES: Record<FailureCode, Translated> = {
     es: 'No se pudo confirmar la entrega.',
   },
   refused: { en: 'The channel refused this message.', es: 'El canal rechazó este mensaje.' },
+  interrupted: { en: 'Sending stopped partway.', es: 'El envío quedó a medias.' },
   disconnected: { en: 'The channel is disconnected.', es: 'El canal está desconectado.' },
 };
 

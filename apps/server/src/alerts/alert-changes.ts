@@ -1,0 +1,53 @@
+import { v7 as newId } from 'uuid';
+import type { LockedConversation } from '../conversations/locked-conversation.ts';
+import type { ConversationRecord, PushJobRecord } from '../database/schema.ts';
+import { emit, holderRoom, type Notice, type Rooms, viewerRooms } from '../realtime/notices.ts';
+
+/** An alert raised or cleared. It goes to open apps by socket, and to closed ones as a push. */
+export interface AlertChange {
+  conversation: Pick<ConversationRecord, 'id' | 'company_id'>;
+  reason: PushJobRecord['reason'];
+  pushTo: PushJobRecord['user_id'];
+  rooms: Rooms;
+  except?: string[];
+}
+
+export function alertChangesOf({ before, record, alertReason }: LockedConversation): AlertChange[] {
+  const waited = before.state === 'unanswered';
+  const waits = record.state === 'unanswered';
+  const formerHolders = holderRoom(record.company_id, before.assigned_to);
+  const holders = holderRoom(record.company_id, record.assigned_to);
+  const passedOn = formerHolders !== holders;
+
+  const changes: AlertChange[] = [];
+  const clear = { conversation: record, reason: 'clear', pushTo: before.assigned_to } as const;
+  const raise = { conversation: record, pushTo: null, rooms: [holders] satisfies Rooms };
+
+  if (!waits && (waited || (before.not_delivered && !record.not_delivered))) {
+    changes.push({ ...clear, rooms: viewerRooms(record.company_id, before.assigned_to) });
+  } else if (passedOn && (waited || before.not_delivered)) {
+    changes.push({ ...clear, rooms: [formerHolders], except: [holders] });
+  }
+
+  if (alertReason) changes.push({ ...raise, reason: alertReason });
+  else if (waits && (!waited || passedOn)) changes.push({ ...raise, reason: 'waiting' });
+  return changes;
+}
+
+export function toAlertNotice({ conversation, reason, rooms, except }: AlertChange): Notice {
+  const conversationId = conversation.id;
+  return reason === 'clear'
+    ? emit(rooms, 'alert:cleared', { conversationId }, except)
+    : emit(rooms, 'alert:raised', { conversationId, reason }, except);
+}
+
+export function toPushJob({ conversation, reason, pushTo }: AlertChange): PushJobRecord {
+  return {
+    id: newId(),
+    company_id: conversation.company_id,
+    conversation_id: conversation.id,
+    reason,
+    user_id: pushTo,
+    leased_until: null,
+  };
+}

@@ -1,0 +1,44 @@
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../context.ts';
+import type { Api } from '../http/api.ts';
+import { Refusal } from '../http/refusal.ts';
+import { MINUTE } from '../time.ts';
+import { headOf, type Identity, identityOfToken } from './identity.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route that needs a token. */
+    identity: Identity;
+  }
+}
+
+export async function authenticate({ db }: Context, request: FastifyRequest): Promise<Identity> {
+  const token = /^Bearer\s+(\S+)\s*$/i.exec(request.headers.authorization ?? '')?.[1];
+  const identity = token && (await identityOfToken(db, token));
+  if (!identity) throw new Refusal('unauthorized');
+  return identity;
+}
+
+/** Makes every route of this scope need a token, and counts its requests against the user's limit. */
+export async function requireSignIn(api: Api, context: Context): Promise<void> {
+  await api.register(rateLimit, { global: false });
+  api.decorateRequest('identity');
+  api.addHook('onRequest', async (request) => {
+    request.identity = await authenticate(context, request);
+  });
+  api.addHook(
+    'onRequest',
+    api.rateLimit({
+      max: context.settings.rateLimitPerMinute,
+      timeWindow: MINUTE,
+      keyGenerator: (request) => request.identity.user.userId,
+      errorResponseBuilder: () => new Refusal('too_many_requests'),
+    }),
+  );
+}
+
+/** A route option that refuses a manager before the input is looked at. */
+export const headOnly = {
+  preParsing: async (request: FastifyRequest): Promise<void> => void headOf(request.identity),
+};

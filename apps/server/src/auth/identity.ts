@@ -1,0 +1,76 @@
+import type { Company, Role, User } from '@sales-chat/core';
+import { sql } from 'kysely';
+import type { Database } from '../database/connect.ts';
+import { Refusal } from '../http/refusal.ts';
+import { hashToken } from '../vault.ts';
+
+export interface Profile {
+  user: User;
+  company: Company | null;
+}
+
+export interface Identity extends Profile {
+  sessionId: string;
+}
+
+/** An active member, acting within their company. */
+export interface Actor {
+  userId: string;
+  companyId: string;
+  role: Role;
+  displayName: string;
+}
+
+/** Read on every request, so that a deactivation or a role change takes effect at once. */
+async function findIdentity(
+  db: Database,
+  column: 's.token_hash' | 's.id' | 's.user_id',
+  value: string,
+): Promise<Identity | null> {
+  const found = await db
+    .selectFrom('sessions as s')
+    .innerJoin('users as u', 'u.id', 's.user_id')
+    .leftJoin('members as m', (join) =>
+      join.onRef('m.user_id', '=', 'u.id').on('m.status', '=', sql.lit('active')),
+    )
+    .leftJoin('companies as c', 'c.id', 'm.company_id')
+    .select(['s.id', 's.user_id', 'u.email', 'u.display_name', 'u.notifications_on', 'u.language'])
+    .select(['m.role', 'm.company_id', 'c.name', 'c.created_at'])
+    .where(column, '=', value)
+    .executeTakeFirst();
+  if (!found) return null;
+  const { company_id: id, name, created_at: createdAt } = found;
+  return {
+    sessionId: found.id,
+    user: {
+      userId: found.user_id,
+      email: found.email,
+      displayName: found.display_name,
+      role: found.role,
+      notificationsOn: found.notifications_on,
+      language: found.language ?? 'en',
+    },
+    company: id && name && createdAt ? { id, name, createdAt: createdAt.toISOString() } : null,
+  };
+}
+
+export const identityOfToken = (db: Database, token: string): Promise<Identity | null> =>
+  findIdentity(db, 's.token_hash', hashToken(token));
+
+export const identityOfSession = (db: Database, sessionId: string): Promise<Identity | null> =>
+  findIdentity(db, 's.id', sessionId);
+
+/** Null for a person who is signed in nowhere. */
+export const identityOfUser = (db: Database, userId: string): Promise<Identity | null> =>
+  findIdentity(db, 's.user_id', userId);
+
+export function memberOf({ user, company }: Profile): Actor {
+  if (!company || !user.role) throw new Refusal('no_company');
+  return { userId: user.userId, companyId: company.id, role: user.role, displayName: user.displayName };
+}
+
+export function headOf(profile: Profile): Actor {
+  const actor = memberOf(profile);
+  if (actor.role !== 'head') throw new Refusal('head_only');
+  return actor;
+}

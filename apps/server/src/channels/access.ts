@@ -1,0 +1,36 @@
+import type { Context } from '../context.ts';
+import type { ChannelRecord } from '../database/schema.ts';
+import type { CallFailure, ChannelAccount, ChannelAdapter } from './adapters/adapter.ts';
+
+/** What a call to a channel needs, or why none can be made. */
+export type ChannelAccess = { channel: ChannelRecord } & (
+  { failure: null; adapter: ChannelAdapter; account: ChannelAccount } | { failure: CallFailure }
+);
+
+export function accessTo({ channels, vault }: Context, channel: ChannelRecord): ChannelAccess {
+  const lost = (reason: string): ChannelAccess => ({ channel, failure: { code: 'access_lost', reason } });
+  if (channel.credential_sealed === null) return { channel, failure: { code: 'disconnected', reason: null } };
+
+  const setUp = channels.get(channel.type);
+  if (!setUp || (setUp.isStandIn && !channel.is_stand_in)) {
+    // The stand-in would accept the reply, and the client would count as answered with nothing sent.
+    return lost(`The server has no ${channel.type.toUpperCase()}_API_URL.`);
+  }
+  const credential = vault.open(channel.credential_sealed);
+  if (credential === null) return lost('SECRET_KEY has changed. Enter the access token again.');
+  return {
+    channel,
+    failure: null,
+    adapter: setUp.adapter,
+    account: { accountRef: channel.account_ref, credential },
+  };
+}
+
+export async function openChannel(context: Context, id: string): Promise<ChannelAccess> {
+  const channel = await context.db
+    .selectFrom('channels')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return accessTo(context, channel);
+}

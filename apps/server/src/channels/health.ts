@@ -1,0 +1,118 @@
+import type { Context } from '../context.ts';
+import { anyOf } from '../database/bulk.ts';
+import type { ChannelRecord } from '../database/schema.ts';
+import { DAY, HOUR, MINUTE, plus, SECOND } from '../time.ts';
+import { startLoop, type Stoppable } from '../work/loop.ts';
+import { accessTo, type ChannelAccess } from './access.ts';
+import { type CallFailure, ChannelError } from './adapters/adapter.ts';
+import { announceChannels, SHOWN_COLUMNS } from './shapes.ts';
+
+/** A credential can be renewed only once it is a day old. */
+export const CHECK_EVERY_MS = DAY + HOUR;
+export const CHECK_TIMEOUT_MS = 8 * SECOND;
+
+type CredentialInUse = Pick<ChannelRecord, 'id' | 'credential_sealed'>;
+
+/** Applies only while the credential is the same, so that a slow call cannot undo a head's mending. */
+async function setHealth(
+  context: Context,
+  channel: CredentialInUse,
+  errorMessage: string | null,
+): Promise<void> {
+  const changed = await context.db
+    .updateTable('channels')
+    .set({ status: errorMessage === null ? 'active' : 'error', error_message: errorMessage })
+    .where('id', '=', channel.id)
+    .where('credential_sealed', '=', channel.credential_sealed)
+    .where('error_message', 'is distinct from', errorMessage)
+    .returning(SHOWN_COLUMNS)
+    .execute();
+  announceChannels(context, changed);
+}
+
+export function reportAccessLost(
+  context: Context,
+  channel: CredentialInUse,
+  reason: string | null,
+): Promise<void> {
+  return setHealth(context, channel, reason ?? 'The channel no longer accepts the access token.');
+}
+
+/** A send that succeeds ends an error, and a dead credential starts one. */
+export async function noteCallResult(
+  context: Context,
+  { channel }: ChannelAccess,
+  failure: CallFailure | null,
+): Promise<void> {
+  if (failure?.code === 'access_lost') await reportAccessLost(context, channel, failure.reason);
+  else if (!failure && channel.status === 'error') await setHealth(context, channel, null);
+}
+
+/** Written at most once a second, so that a busy channel's row is no bottleneck. */
+export async function noteEvents(
+  context: Context,
+  heard: Pick<ChannelRecord, 'id' | 'last_event_at'>[],
+): Promise<void> {
+  const now = context.now();
+  const stale = heard.filter(({ last_event_at }) => !last_event_at || plus(last_event_at, SECOND) <= now);
+  if (stale.length === 0) return;
+  const changed = await context.db
+    .updateTable('channels')
+    .set({ last_event_at: now })
+    .where('id', '=', anyOf(stale.map(({ id }) => id)))
+    .returning(SHOWN_COLUMNS)
+    .execute();
+  announceChannels(context, changed);
+}
+
+/** Renews credentials that expire, and finds a dead one before a manager's reply does. */
+export function startChannelChecks(context: Context): Stoppable {
+  const { db, now, log } = context;
+  let settingsChecked = false;
+  return startLoop({ name: 'Checking channels', everyMs: MINUTE, log }, async () => {
+    if (!settingsChecked) await checkSettings(context);
+    settingsChecked = true;
+    // Moving the time on claims the check for this process, and is its retry should it not finish.
+    const due = await db
+      .updateTable('channels')
+      .set({ check_due_at: plus(now(), HOUR) })
+      .where('check_due_at', '<=', now())
+      .returningAll()
+      .execute();
+    await Promise.all(due.map((channel) => check(context, accessTo(context, channel))));
+  });
+}
+
+async function checkSettings(context: Context): Promise<void> {
+  const channels = await context.db
+    .selectFrom('channels')
+    .selectAll()
+    .where('status', '=', 'active')
+    .execute();
+  for (const access of channels.map((channel) => accessTo(context, channel))) {
+    if (access.failure) await noteCallResult(context, access, access.failure);
+  }
+}
+
+async function check(context: Context, access: ChannelAccess): Promise<void> {
+  if (access.failure) return noteCallResult(context, access, access.failure);
+  const { adapter, account, channel } = access;
+  try {
+    const signal = AbortSignal.timeout(CHECK_TIMEOUT_MS);
+    const renewed = await adapter.renewCredential?.(account, signal);
+    if (!renewed) await adapter.connect(account, signal);
+    await context.db
+      .updateTable('channels')
+      .set({
+        check_due_at: plus(context.now(), CHECK_EVERY_MS),
+        credential_sealed: renewed && context.vault.seal(renewed),
+      })
+      .where('id', '=', channel.id)
+      .where('credential_sealed', '=', channel.credential_sealed)
+      .execute();
+  } catch (error) {
+    if (!(error instanceof ChannelError)) throw error;
+    context.log.warn({ channelId: channel.id, reason: error.message }, 'A channel failed its daily check');
+    await noteCallResult(context, access, error.failure);
+  }
+}

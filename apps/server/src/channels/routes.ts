@@ -1,0 +1,42 @@
+import { channel, channelConnection, channelList } from '@sales-chat/core';
+import { headOnly } from '../auth/guard.ts';
+import { headOf } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
+import { type Api, idParams } from '../http/api.ts';
+import { connectChannel, disconnectChannel, listChannels } from './connections.ts';
+
+export function channelRoutes(api: Api, context: Context): void {
+  api.get(
+    '/channels',
+    { ...headOnly, schema: { summary: 'List channels', response: { 200: channelList } } },
+    async ({ identity }) => ({ items: await listChannels(context, headOf(identity)) }),
+  );
+
+  api.post(
+    '/channels',
+    {
+      ...headOnly,
+      schema: {
+        summary: 'Connect a channel, or replace its credential',
+        description:
+          '400 if the channel refuses the credential; 409 if another company has the account connected.',
+        body: channelConnection,
+        response: { 200: channel },
+      },
+    },
+    ({ identity, body }) => connectChannel(context, headOf(identity), body),
+  );
+
+  api.delete(
+    '/channels/:id',
+    {
+      ...headOnly,
+      schema: {
+        summary: 'Disconnect a channel and erase its credential',
+        params: idParams,
+        response: { 200: channel },
+      },
+    },
+    ({ identity, params }) => disconnectChannel(context, headOf(identity), params.id),
+  );
+}

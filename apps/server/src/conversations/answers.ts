@@ -1,0 +1,119 @@
+import { type Answer, type ClientMessage, judge, type Verdict } from '@sales-chat/core';
+import { sql } from 'kysely';
+import { insertAll, runTogether, updateAll } from '../database/bulk.ts';
+import type { Database } from '../database/connect.ts';
+import type { AnswerRecord } from '../database/schema.ts';
+import { toDate, toEpoch } from '../time.ts';
+import type { LockedConversation } from './locked-conversation.ts';
+
+/**
+ * The end of a conversation's history: all that a change to its answers can affect. The rules give the same
+ * verdict on it as on the whole, so a long history costs nothing.
+ */
+export class AnswerWindow {
+  private constructor(
+    private readonly tx: Database,
+    private readonly conversation: LockedConversation,
+    private readonly fromSeq: number,
+    private readonly messages: ClientMessage[],
+    private readonly standing: AnswerRecord[],
+  ) {}
+
+  /**
+   * Opens at the first waiting message, or lower at `reopenedSeq`: the first that an answer ending, or
+   * standing again, may uncover or cover. Answers that stay as they are must cover everything before that.
+   */
+  static async open(
+    tx: Database,
+    conversation: LockedConversation,
+    reopenedSeq = Infinity,
+  ): Promise<AnswerWindow> {
+    const { id, waiting_from_seq, last_seq } = conversation.record;
+    const fromSeq = Math.min(reopenedSeq, waiting_from_seq ?? last_seq + 1);
+    const stored = await tx
+      .selectFrom('messages')
+      .select(['seq', 'created_at'])
+      .where('conversation_id', '=', id)
+      .where('seq', '>=', fromSeq)
+      .where('direction', '=', 'in')
+      .orderBy('seq')
+      .execute();
+    const messages = [...stored, ...conversation.addedMessages.filter(({ direction }) => direction === 'in')];
+    // The last two name the state, also once the latest has ended.
+    const { rows: standing } = await sql<AnswerRecord>`
+      select * from answers where conversation_id = ${id} and ended_at is null and seen_seq >= ${fromSeq}
+      union
+      (select * from answers where conversation_id = ${id} and ended_at is null order by ordinal desc limit 2)
+      order by ordinal`.execute(tx);
+    const clientMessages = messages.map(({ seq, created_at }) => ({ seq, createdAt: created_at.getTime() }));
+    return new AnswerWindow(tx, conversation, fromSeq, clientMessages, standing);
+  }
+
+  get uncovered(): ClientMessage[] {
+    return judge(this.messages, this.standing.map(toAnswer)).uncovered;
+  }
+
+  /** Stores an answer that takes effect, ends or stands again, with the state and stats that follow. */
+  async apply(answer: AnswerRecord, { isNew }: { isNew: boolean }): Promise<void> {
+    const others = this.standing.filter(({ id }) => id !== answer.id);
+    const standing = answer.ended_at ? others : [...others, answer].sort((a, b) => a.ordinal - b.ordinal);
+    const verdict = judge(this.messages, standing.map(toAnswer));
+    this.conversation.answerState = verdict.answerState;
+    this.conversation.tick();
+
+    const restate = statSetter(verdict);
+    const restated = others
+      .filter(({ seen_seq }) => seen_seq >= this.fromSeq)
+      .filter((other) => toEpoch(restate(other).wait_started_at) !== toEpoch(other.wait_started_at));
+    await runTogether(
+      this.tx,
+      insertAll('answers', isNew ? [restate(answer)] : []),
+      updateAll('answers', (isNew ? restated : [answer, ...restated]).map(restate)),
+    );
+  }
+}
+
+function toAnswer({ id, kind, author_id: by, at, seen_seq, covered_seqs }: AnswerRecord): Answer {
+  return kind === 'reply'
+    ? { kind, id, by, at: at.getTime(), seenSeq: seen_seq }
+    : { kind, id, by, at: at.getTime(), coveredSeqs: covered_seqs ?? [] };
+}
+
+function statSetter({ replyStats }: Verdict): (answer: AnswerRecord) => AnswerRecord {
+  const stats = new Map(replyStats.map((stat) => [stat.replyId, stat]));
+  return (answer) => {
+    const stat = stats.get(answer.id);
+    return {
+      ...answer,
+      wait_started_at: toDate(stat?.waitStartedAt ?? null),
+      wait_seconds: stat?.seconds ?? null,
+    };
+  };
+}
+
+type AnswerFacts = Pick<
+  AnswerRecord,
+  'id' | 'kind' | 'author_id' | 'author_name' | 'client_id' | 'at' | 'seen_seq'
+>;
+
+/** An answer that takes effect now, after every other. */
+export function latestAnswer(
+  conversation: LockedConversation,
+  facts: AnswerFacts,
+  coveredSeqs: number[] | null = null,
+): AnswerRecord {
+  return {
+    ...facts,
+    company_id: conversation.record.company_id,
+    conversation_id: conversation.record.id,
+    ordinal: conversation.tick(),
+    covered_seqs: coveredSeqs,
+    ended_at: null,
+    wait_started_at: null,
+    wait_seconds: null,
+  };
+}
+
+export function readAnswer(tx: Database, id: string): Promise<AnswerRecord | undefined> {
+  return tx.selectFrom('answers').selectAll().where('id', '=', id).executeTakeFirst();
+}

@@ -1,0 +1,40 @@
+import type { ConversationRow, Role } from '@sales-chat/core';
+import type { Actor } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
+import type { Database } from '../database/connect.ts';
+import { Refusal } from '../http/refusal.ts';
+import { changeConversations } from './change-set.ts';
+import { toRow } from './shapes.ts';
+
+/** Holds the member's row, so that a deactivation cannot slip in and leave a client with nobody. */
+export function lockActiveMember(
+  tx: Database,
+  companyId: string,
+  userId: string,
+): Promise<{ userId: string; displayName: string; role: Role } | undefined> {
+  return tx
+    .selectFrom('members as m')
+    .innerJoin('users as u', 'u.id', 'm.user_id')
+    .select(['m.user_id as userId', 'u.display_name as displayName', 'm.role'])
+    .where('m.company_id', '=', companyId)
+    .where('m.user_id', '=', userId)
+    .where('m.status', '=', 'active')
+    .forShare('m')
+    .executeTakeFirst();
+}
+
+export function assign(
+  context: Context,
+  head: Actor,
+  id: string,
+  userId: string | null,
+): Promise<ConversationRow> {
+  return changeConversations(context, head, async (changes) => {
+    // Member first, then conversation: the order in which a deactivation takes them.
+    const assignee = userId === null ? null : await lockActiveMember(changes.tx, head.companyId, userId);
+    const conversation = await changes.lock(id);
+    if (assignee === undefined) throw new Refusal('invalid_assignee');
+    conversation.assign(assignee);
+    return toRow(conversation);
+  });
+}

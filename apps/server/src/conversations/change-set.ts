@@ -1,0 +1,139 @@
+import { sortKey } from '@sales-chat/core';
+import type { Insertable } from 'kysely';
+import { type AlertChange, alertChangesOf, toAlertNotice, toPushJob } from '../alerts/alert-changes.ts';
+import type { Actor } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
+import { anyOf, insertAll, runTogether, type Statement, updateAll } from '../database/bulk.ts';
+import type { Database } from '../database/connect.ts';
+import { lostRace } from '../database/errors.ts';
+import { asMember } from '../database/row-security.ts';
+import type { Schema } from '../database/schema.ts';
+import { isId } from '../http/api.ts';
+import { Refusal } from '../http/refusal.ts';
+import type { Notice } from '../realtime/notices.ts';
+import { toEpoch } from '../time.ts';
+import { noticesOf } from './events.ts';
+import { LockedConversation } from './locked-conversation.ts';
+import { readConversations } from './reading.ts';
+
+const RACE_TRIES = 5;
+
+/**
+ * The only way to change conversations. It locks them, writes their changes with the pushes that follow
+ * from them in one transaction, and sends the socket events after the commit.
+ */
+export async function changeConversations<T>(
+  context: Context,
+  actor: Actor | 'server',
+  work: (changes: ChangeSet) => Promise<T>,
+): Promise<T> {
+  const run = async (tx: Database): Promise<[ChangeSet, T]> => {
+    const changes = new ChangeSet(context, tx);
+    const result = await work(changes);
+    await changes.write();
+    return [changes, result];
+  };
+  for (let tries = 1; ; tries++) {
+    try {
+      const [changes, result] = await (actor === 'server'
+        ? context.db.transaction().execute(run)
+        : asMember(context, actor, run));
+      changes.announce();
+      return result;
+    } catch (error) {
+      if (!lostRace(error) || tries === RACE_TRIES) throw error;
+    }
+  }
+}
+
+export class ChangeSet {
+  readonly now: Date;
+  /** Sent ahead of the conversations' own events. */
+  readonly notices: Notice[] = [];
+  readonly alerts: AlertChange[] = [];
+  /** Run with the final write. */
+  readonly statements: (Statement | null)[] = [];
+  readonly afterCommit: (() => void)[] = [];
+  private readonly held = new Map<string, LockedConversation>();
+
+  constructor(
+    readonly context: Context,
+    readonly tx: Database,
+  ) {
+    this.now = context.now();
+  }
+
+  /** Refuses one that the transaction's role cannot see, or that does not exist. */
+  async lock(id: string): Promise<LockedConversation> {
+    const [conversation] = await this.lockAll(isId(id) ? [id] : []);
+    if (!conversation) throw new Refusal('forbidden');
+    return conversation;
+  }
+
+  /** Locks in id order, against deadlock. */
+  async lockAll(ids: string[]): Promise<LockedConversation[]> {
+    const missing = ids.filter((id) => !this.held.has(id.toLowerCase()));
+    if (missing.length > 0) {
+      const locked = await this.tx
+        .selectFrom('conversations')
+        .select('id')
+        .where('id', '=', anyOf(missing))
+        .orderBy('id')
+        .forNoKeyUpdate()
+        .execute();
+      // A statement that waited for a lock still joins other tables as they were, so reading is a second one.
+      const found = await readConversations(
+        this.tx,
+        locked.map(({ id }) => id),
+      );
+      for (const conversation of found) this.hold(new LockedConversation(conversation));
+    }
+    return ids.flatMap((id) => this.held.get(id.toLowerCase()) ?? []);
+  }
+
+  hold(conversation: LockedConversation): void {
+    this.held.set(conversation.record.id, conversation);
+  }
+
+  async write(): Promise<void> {
+    const changed = this.changed();
+    this.alerts.push(...changed.flatMap(alertChangesOf));
+    await runTogether(
+      this.tx,
+      ...this.statements,
+      insertAll('conversations', changed.filter(({ isNew }) => isNew).map(toColumns)),
+      updateAll('conversations', changed.filter(({ isNew }) => !isNew).map(toColumns)),
+      insertAll(
+        'messages',
+        changed.flatMap(({ addedMessages }) => addedMessages),
+      ),
+      updateAll(
+        'messages',
+        changed.flatMap(({ changedMessages }) => [...changedMessages.values()]),
+      ),
+      insertAll('push_jobs', this.context.settings.pushRelayUrl ? this.alerts.map(toPushJob) : []),
+    );
+  }
+
+  announce(): void {
+    const { publish, signals } = this.context;
+    const changed = this.changed();
+    const notices = [...this.notices, ...changed.flatMap(noticesOf), ...this.alerts.map(toAlertNotice)];
+    if (notices.length > 0) publish(notices);
+    if (this.alerts.length > 0) signals.emit('pushesQueued');
+    for (const { before, record } of changed) {
+      if (before.state !== record.state || before.assigned_to !== record.assigned_to) {
+        signals.emit('countsChanged', record.company_id, [before.assigned_to, record.assigned_to]);
+      }
+    }
+    for (const callback of this.afterCommit) callback();
+  }
+
+  private changed(): LockedConversation[] {
+    return [...this.held.values()].filter(({ changed }) => changed);
+  }
+}
+
+function toColumns({ record }: LockedConversation): Insertable<Schema['conversations']> {
+  return { ...record, sort_key: sortKey(toEpoch(record.unanswered_since), record.last_message_at.getTime()) };
+}

@@ -1,0 +1,46 @@
+import { type InboxPage, type InboxQuery, PAGE_SIZE, rowSortKey, WAITING_KEYS_END } from '@sales-chat/core';
+import { type RawBuilder, sql } from 'kysely';
+import type { Actor } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
+import { asMember } from '../database/row-security.ts';
+import { isId } from '../http/api.ts';
+import { Refusal } from '../http/refusal.ts';
+import { selectConversations } from './reading.ts';
+import { toRow } from './shapes.ts';
+import { countSeenBy, NOBODY, readWaitingCounts } from './waiting-counts.ts';
+
+function afterCursor(cursor: string): RawBuilder<unknown> {
+  const [, key, id] = /^(-?\d{1,16})_(.+)$/.exec(cursor) ?? [];
+  if (!isId(id)) throw new Refusal('invalid_cursor');
+  return sql`(c.sort_key, c.id) > (${key}::bigint, ${id}::uuid)`;
+}
+
+/** Names neither company nor assignee: row-level security adds them, and they lead every index. */
+export function inboxSelection(
+  { filter, channel, manager, cursor }: InboxQuery,
+  limit: number,
+): RawBuilder<unknown> {
+  const conditions = [
+    sql`true`,
+    filter === 'unanswered' && sql`c.sort_key < ${sql.lit(WAITING_KEYS_END)}`,
+    channel && sql`c.channel_type = ${channel}`,
+    manager && sql`c.holder = ${manager === 'none' ? NOBODY : manager}`,
+    cursor && afterCursor(cursor),
+  ].filter(Boolean);
+  return sql`where ${sql.join(conditions, sql` and `)} order by c.sort_key, c.id limit ${sql.lit(limit)}`;
+}
+
+export function readInbox(context: Context, actor: Actor, query: InboxQuery): Promise<InboxPage> {
+  const selection = inboxSelection(query, PAGE_SIZE + 1);
+  return asMember(context, actor, async (tx) => {
+    const found = await selectConversations(tx, selection);
+    const items = found.slice(0, PAGE_SIZE).map(toRow);
+    const last = found.length > PAGE_SIZE ? items.at(-1) : undefined;
+    return {
+      items,
+      nextCursor: last ? `${rowSortKey(last)}_${last.id}` : null,
+      ...countSeenBy(await readWaitingCounts(tx, actor.companyId), actor),
+      serverTime: context.now().toISOString(),
+    };
+  });
+}

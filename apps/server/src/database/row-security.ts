@@ -1,0 +1,39 @@
+import type { Role } from '@sales-chat/core';
+import { sql } from 'kysely';
+import type { Actor } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
+import type { Database } from './connect.ts';
+
+export type DatabaseRoles = Record<Role, string>;
+
+export async function readDatabaseRoles(db: Database): Promise<DatabaseRoles> {
+  const { rows } = await sql<{ policy: Role; role: string }>`
+    select polname::text as policy, polroles[1]::regrole::text as role
+    from pg_policy where polrelid = 'conversations'::regclass`.execute(db);
+  return Object.fromEntries(rows.map(({ policy, role }) => [policy, role])) as DatabaseRoles;
+}
+
+/** Runs a transaction in which the database itself shows and accepts only what this member may see. */
+export function asMember<T>(
+  { db, databaseRoles }: Pick<Context, 'db' | 'databaseRoles'>,
+  actor: Pick<Actor, 'userId' | 'companyId' | 'role'>,
+  work: (tx: Database) => Promise<T>,
+): Promise<T> {
+  return db.transaction().execute(async (tx) => {
+    await sql`select set_config('role', ${databaseRoles[actor.role]}, true),
+      set_config('app.company_id', ${actor.companyId}, true),
+      set_config('app.user_id', ${actor.userId}, true)`.execute(tx);
+    return work(tx);
+  });
+}
+
+/** For the rare step of a member's transaction that touches what no member may read. */
+export async function asOwner<T>(tx: Database, work: () => Promise<T>): Promise<T> {
+  const { role } = await tx
+    .selectNoFrom(sql<string>`current_setting('role')`.as('role'))
+    .executeTakeFirstOrThrow();
+  await sql`set local role none`.execute(tx);
+  const result = await work();
+  await sql`select set_config('role', ${role}, true)`.execute(tx);
+  return result;
+}

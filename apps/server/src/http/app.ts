@@ -1,0 +1,54 @@
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Context } from '../context.ts';
+import { SECOND } from '../time.ts';
+import type { Api } from './api.ts';
+import { sendError } from './errors.ts';
+import { isRefusedLocally } from './local-guard.ts';
+import { Refusal } from './refusal.ts';
+import { addSecurityHeaders } from './security-headers.ts';
+
+/** Room for the longest reply with every character escaped. */
+const MAX_JSON_BYTES = 128 * 1024;
+
+/** The HTTP server with its guards, and as yet no routes. */
+export async function createApp({ settings, log }: Pick<Context, 'settings' | 'log'>): Promise<Api> {
+  const app = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    // A request's address can hold a signature or a verify token.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+    bodyLimit: MAX_JSON_BYTES,
+    // Long enough for a 10 MB photo on a slow phone.
+    requestTimeout: 180 * SECOND,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  // The type check holds responses to their schemas. Doing so again on every Inbox page would double its time.
+  app.setSerializerCompiler(() => (response) => JSON.stringify(response));
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((_request, reply) => reply.code(404).send(new Refusal('not_found').toResponse()));
+
+  // Many HTTP clients label a call with no body as JSON.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, parsed) =>
+    body === '' ? parsed(null, undefined) : parseJson(request, body, parsed),
+  );
+
+  await addSecurityHeaders(app, settings);
+  app.addHook('onRequest', (request, _reply, next) =>
+    next(isRefusedLocally(request.raw, settings.mode) ? new Refusal('local_only') : undefined),
+  );
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Sales Chat Management', version: '1' },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      security: [{ token: [] }],
+    },
+  });
+  return app;
+}

@@ -1,0 +1,32 @@
+import { DISCONNECTED } from './channels/connections.ts';
+import type { Database } from './database/connect.ts';
+import type { Settings } from './settings/settings.ts';
+import { StartupError } from './startup-error.ts';
+
+/** The data remembers having been live, so that lost settings never open it to the fixed code. */
+export function enterMode(db: Database, mode: Settings['mode']): Promise<void> {
+  return db.transaction().execute(async (tx) => {
+    await tx
+      .insertInto('installation')
+      .values({ has_been_live: false })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const stored = await tx
+      .selectFrom('installation')
+      .select('has_been_live')
+      .forUpdate()
+      .executeTakeFirstOrThrow();
+    if (stored.has_been_live && mode !== 'live') {
+      throw new StartupError(
+        'This data has been live, and local mode would let anyone sign in to it. Set PUBLIC_URL and the other live settings, or use another DATA_DIR or DATABASE_URL.',
+      );
+    }
+    if (stored.has_been_live || mode !== 'live') return;
+
+    // Until now anyone could sign in as anyone.
+    await tx.deleteFrom('sessions').execute();
+    await tx.deleteFrom('sign_in_codes').execute();
+    await tx.updateTable('channels').set(DISCONNECTED).where('is_stand_in', 'is', true).execute();
+    await tx.updateTable('installation').set({ has_been_live: true }).execute();
+  });
+}

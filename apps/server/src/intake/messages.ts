@@ -1,0 +1,83 @@
+import { sql } from 'kysely';
+import type { MessageEvent } from '../channels/adapters/adapter.ts';
+import type { ChangeSet } from '../conversations/change-set.ts';
+import type { LockedConversation } from '../conversations/locked-conversation.ts';
+import { channelRefs } from '../database/bulk.ts';
+import { FetchRequests } from '../media/fetch-requests.ts';
+import { cappedAt } from '../time.ts';
+import { type ClientEvent, Directory } from './directory.ts';
+import { claimOwnEcho } from './own-echoes.ts';
+import type { Routed } from './routing.ts';
+
+/** Stores client messages, echoes and changes of identity, in the order given. */
+export async function storeClientEvents(changes: ChangeSet, events: Routed<ClientEvent>[]): Promise<void> {
+  const directory = await Directory.open(changes, events);
+  // Read under the conversations' locks, so that a copy arriving at another process is seen.
+  const stored = await findStoredIds(changes, events);
+  const fetches = new FetchRequests(changes);
+
+  for (const { channel, event } of events) {
+    if (event.type === 'identity') {
+      directory.changeIdentity({ channel, event });
+      continue;
+    }
+    const key = `${channel.id} ${event.externalId}`;
+    if (stored.has(key)) continue;
+    stored.add(key);
+
+    const at = cappedAt(changes.now, event.at);
+    const isEcho = event.type === 'echo';
+    const conversation = isEcho
+      ? directory.find(channel, event.client, at)
+      : directory.identify(channel, event.client, at);
+    if (!conversation || (isEcho && conversation.record.last_seq === 0)) continue;
+    if (isEcho && (await claimOwnEcho(changes, conversation, event))) continue;
+    if (await repeatsEditedText(changes, conversation, event)) continue;
+
+    const message = conversation.append({
+      direction: isEcho ? 'out' : 'in',
+      kind: event.content.kind,
+      text: event.content.text,
+      attachments: [],
+      external_id: event.externalId,
+      corrects: event.corrects,
+      created_at: at,
+      status: isEcho ? 'sent' : 'delivered',
+    });
+    message.attachments = event.content.attachments.map((incoming) => fetches.attachment(message, incoming));
+    if (fetches.refreshProfile(conversation)) directory.touch(conversation.contact);
+  }
+  directory.save();
+  fetches.save();
+}
+
+async function findStoredIds({ tx }: ChangeSet, events: Routed<ClientEvent>[]): Promise<Set<string>> {
+  const wanted = events.flatMap(({ channel, event }) =>
+    event.type === 'identity' ? [] : [[channel.id, event.externalId] as const],
+  );
+  const { rows } = await sql<{ channel_id: string; ref: string }>`
+    select wanted.* from ${channelRefs(wanted)}
+    where (select true from messages
+      where channel_id = wanted.channel_id and external_id = wanted.ref and sent_by is null)`.execute(tx);
+  return new Set(rows.map(({ channel_id, ref }) => `${channel_id} ${ref}`));
+}
+
+/** An edit counts as a client message only if it brings new text. */
+async function repeatsEditedText(
+  { tx }: ChangeSet,
+  { record, addedMessages }: LockedConversation,
+  { corrects, content }: MessageEvent,
+): Promise<boolean> {
+  if (corrects === null) return false;
+  const latest =
+    addedMessages.findLast((added) => added.corrects === corrects || added.external_id === corrects) ??
+    (await tx
+      .selectFrom('messages')
+      .select('text')
+      .where('channel_id', '=', record.channel_id)
+      .where(sql<boolean>`(corrects = ${corrects} or (external_id = ${corrects} and sent_by is null))`)
+      .orderBy(sql`corrects is null`)
+      .orderBy('seq', 'desc')
+      .executeTakeFirst());
+  return latest?.text === content.text;
+}

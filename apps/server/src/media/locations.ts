@@ -1,0 +1,33 @@
+import path from 'node:path';
+import type { Context } from '../context.ts';
+import { isId } from '../http/api.ts';
+import type { Settings } from '../settings/settings.ts';
+import { MINUTE } from '../time.ts';
+import { sameSecret } from '../vault.ts';
+
+const LINK_LIFE_MS = 10 * MINUTE;
+
+export const mediaFolder = ({ dataDir }: Pick<Settings, 'dataDir'>): string => path.join(dataDir, 'media');
+export const mediaFile = (settings: Pick<Settings, 'dataDir'>, id: string): string =>
+  path.join(mediaFolder(settings), id);
+export const mediaPath = (id: string): string => `/media/${id}`;
+
+/** Null for any address but one of this server's media. */
+export function mediaIdOf(url: string): string | null {
+  const id = /^\/media\/(.+)$/.exec(url)?.[1];
+  return isId(id) ? id.toLowerCase() : null;
+}
+
+export function signedMediaPath({ vault, now }: Context, id: string): string {
+  const expires = String(now().getTime() + LINK_LIFE_MS);
+  return `${mediaPath(id)}?expires=${expires}&signature=${vault.sign('media', id, expires)}`;
+}
+
+export function isValidLink(
+  { vault, now }: Context,
+  id: string,
+  expires: string,
+  signature: string,
+): boolean {
+  return Number(expires) > now().getTime() && sameSecret(signature, vault.sign('media', id, expires));
+}

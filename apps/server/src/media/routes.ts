@@ -1,0 +1,105 @@
+import { createReadStream } from 'node:fs';
+import multipart from '@fastify/multipart';
+import { attachment, MAX_PHOTO_BYTES, mediaLink } from '@sales-chat/core';
+import { z } from 'zod';
+import { authenticate } from '../auth/guard.ts';
+import { type Identity, memberOf } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
+import type { Database } from '../database/connect.ts';
+import { asMember } from '../database/row-security.ts';
+import type { MediaRecord } from '../database/schema.ts';
+import { type Api, idParams, isId } from '../http/api.ts';
+import { Refusal } from '../http/refusal.ts';
+import { isValidLink, mediaFile, signedMediaPath } from './locations.ts';
+import { storeUpload } from './uploads.ts';
+
+/** Types that a browser shows without running anything. Any other is sent as a download. */
+const INERT_TYPE = /^(image\/(jpeg|png|webp|gif)|(audio|video)\/[a-z0-9.-]+)(;[\w =.-]*)?$/;
+
+async function findMedia(db: Database, id: string): Promise<MediaRecord> {
+  const media =
+    isId(id) && (await db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst());
+  if (!media) throw new Refusal('forbidden');
+  if (media.size === null) throw new Refusal('media_not_ready');
+  return media;
+}
+
+const findVisibleMedia = (context: Context, identity: Identity, id: string): Promise<MediaRecord> =>
+  asMember(context, memberOf(identity), (tx) => findMedia(tx, id));
+
+export async function uploadRoutes(api: Api, context: Context): Promise<void> {
+  await api.register(multipart, {
+    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+    throwFileSizeLimit: false,
+  });
+
+  api.post(
+    '/attachments',
+    {
+      schema: {
+        summary: 'Upload a photo for a reply',
+        description: 'Multipart field `file`, up to 10 MB. 400 unless its content is a photo.',
+        response: { 200: attachment },
+      },
+    },
+    async (request) => {
+      const actor = memberOf(request.identity);
+      // The form's own framing is allowed for, so that only a file that cannot fit is refused unread.
+      if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + 65_536)
+        throw new Refusal('photo_too_large');
+      const malformed = (): never => {
+        throw new Refusal('bad_request', 'Send the photo as the multipart field "file".');
+      };
+      const part = (await request.file().catch(malformed)) ?? malformed();
+      const upload = await part.toBuffer().catch(malformed);
+      if (part.file.truncated) throw new Refusal('photo_too_large');
+      return storeUpload(context, actor, upload);
+    },
+  );
+
+  api.get(
+    '/media/:id/link',
+    {
+      schema: {
+        summary: 'Get a short-lived link to an attachment',
+        params: idParams,
+        response: { 200: mediaLink },
+      },
+    },
+    async ({ identity, params }) => ({
+      url: signedMediaPath(context, (await findVisibleMedia(context, identity, params.id)).id),
+    }),
+  );
+}
+
+export function mediaRoutes(api: Api, context: Context): void {
+  api.get(
+    '/media/:id',
+    {
+      schema: {
+        summary: 'Fetch an attachment, with the token or by a signed link',
+        params: idParams,
+        querystring: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+      },
+    },
+    async (request, reply) => {
+      const { id } = request.params;
+      const { expires = '', signature } = request.query;
+      if (signature !== undefined && !isValidLink(context, id, expires, signature))
+        throw new Refusal('forbidden');
+      const media = signature
+        ? await findMedia(context.db, id)
+        : await findVisibleMedia(context, await authenticate(context, request), id);
+
+      const isInert = INERT_TYPE.test(media.mime);
+      const name = encodeURIComponent(media.name ?? media.id).replace(/['()*]/g, '_');
+      return reply
+        .type(isInert ? media.mime : 'application/octet-stream')
+        .header('content-length', media.size)
+        .header('content-disposition', `${isInert ? 'inline' : 'attachment'}; filename*=UTF-8''${name}`)
+        .header('content-security-policy', "default-src 'none'; media-src 'self'; sandbox")
+        .header('cache-control', 'private, no-cache')
+        .send(createReadStream(mediaFile(context.settings, media.id)));
+    },
+  );
+}

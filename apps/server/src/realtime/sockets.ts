@@ -1,0 +1,101 @@
+import type { Server as HttpServer } from 'node:http';
+import { Server, type Socket } from 'socket.io';
+import { type Identity, identityOfSession, identityOfToken } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
+import { isRefusedLocally } from '../http/local-guard.ts';
+import { HEADS_ROOM_PREFIX, headsRoom, type Notice, sessionRoom, userRoom } from './notices.ts';
+
+type SocketContext = Pick<Context, 'db' | 'log' | 'settings'>;
+
+/** This process's sockets. Their rooms mirror what the database lets each person see. */
+export class Sockets {
+  readonly io: Server;
+
+  constructor(
+    http: HttpServer,
+    private readonly context: SocketContext,
+  ) {
+    this.io = new Server(http, {
+      serveClient: false,
+      // Clients send nothing but their token.
+      maxHttpBufferSize: 10_000,
+      allowRequest: (request, answer) => answer(null, !isRefusedLocally(request, context.settings.mode)),
+    });
+  }
+
+  /** Apart from the constructor, as the cluster's adapter must be set before any socket joins a room. */
+  admit(): void {
+    this.io.use((socket, next) => {
+      this.identify(socket).then(
+        (identity) => {
+          socket.data = identity;
+          next(identity ? undefined : new Error('unauthorized'));
+        },
+        (error: unknown) => {
+          this.context.log.error({ err: error }, 'A socket could not be checked');
+          next(new Error('unavailable'));
+        },
+      );
+    });
+    this.io.on('connection', (socket) => {
+      const identity = socket.data as Identity;
+      void socket.join([userRoom(identity.user.userId), sessionRoom(identity.sessionId)]);
+      seat(socket, companyHeadedBy(identity));
+      // A revocation between the handshake's check and the joins above found no socket to act on.
+      void this.recheck(socket);
+    });
+  }
+
+  deliver(notices: Notice[]): void {
+    const { rooms } = this.io.sockets.adapter;
+    for (const notice of notices) {
+      if (notice.type === 'disconnect') {
+        this.io.local.in(notice.room).disconnectSockets();
+      } else if (notice.type === 'seat') {
+        for (const id of rooms.get(userRoom(notice.userId)) ?? []) {
+          const socket = this.io.sockets.sockets.get(id);
+          if (socket) seat(socket, notice.headOfCompany);
+        }
+      } else if (notice.to.some((room) => rooms.has(room))) {
+        this.io.local.to(notice.to).except(notice.except).emit(notice.event, notice.payload);
+      }
+    }
+  }
+
+  /** For when notices may have been lost, revocations among them. */
+  async resynchronise(): Promise<void> {
+    for (const socket of [...this.io.sockets.sockets.values()]) {
+      await this.recheck(socket);
+      socket.emit('inbox:stale', {});
+    }
+  }
+
+  /** Closes the transports, which unlike a disconnect makes the apps come back by themselves. */
+  close(): void {
+    this.io.engine.close();
+  }
+
+  private async identify(socket: Socket): Promise<Identity | null> {
+    const token: unknown = socket.handshake.auth.token;
+    return typeof token === 'string' ? identityOfToken(this.context.db, token) : null;
+  }
+
+  private async recheck(socket: Socket): Promise<void> {
+    try {
+      const identity = await identityOfSession(this.context.db, (socket.data as Identity).sessionId);
+      if (!identity) socket.disconnect();
+      else if (socket.connected) seat(socket, companyHeadedBy(identity));
+    } catch {
+      socket.conn.close();
+    }
+  }
+}
+
+function companyHeadedBy({ user, company }: Identity): string | null {
+  return user.role === 'head' && company ? company.id : null;
+}
+
+function seat(socket: Socket, headOfCompany: string | null): void {
+  for (const room of socket.rooms) if (room.startsWith(HEADS_ROOM_PREFIX)) void socket.leave(room);
+  if (headOfCompany) void socket.join(headsRoom(headOfCompany));
+}

@@ -1,0 +1,94 @@
+import { effectiveSeenSeq, type NewReply } from '@sales-chat/core';
+import type { Actor } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
+import { type ChangeSet, changeConversations } from '../conversations/change-set.ts';
+import { isReplayedTap } from '../conversations/taps.ts';
+import { insertAll } from '../database/bulk.ts';
+import type { MessageRecord } from '../database/schema.ts';
+import { isId } from '../http/api.ts';
+import { Refusal } from '../http/refusal.ts';
+import { attachUploads } from '../media/uploads.ts';
+
+/** Stores a reply and queues it. The same `clientId` again gives the same message, and queues nothing. */
+export function storeReply(
+  context: Context,
+  actor: Actor,
+  conversationId: string,
+  reply: NewReply,
+): Promise<MessageRecord> {
+  return changeConversations(context, actor, async (changes) => {
+    const conversation = await changes.lock(conversationId);
+    const { record } = conversation;
+    const repeated = await changes.tx
+      .selectFrom('messages')
+      .selectAll()
+      .where('conversation_id', '=', record.id)
+      .where('client_id', '=', reply.clientId)
+      .executeTakeFirst();
+    if (repeated) return repeated;
+
+    const attachments = await attachUploads(changes.tx, record, reply.attachments);
+    const message = conversation.append({
+      direction: 'out',
+      kind: attachments.length > 0 ? 'photo' : 'text',
+      text: reply.text,
+      attachments,
+      created_at: changes.now,
+      status: 'pending',
+      sent_by: actor.userId,
+      sent_by_name: actor.displayName,
+      client_id: reply.clientId,
+      seen_seq: effectiveSeenSeq(reply.seenSeq, record.last_seq),
+      attempt: 1,
+      attempt_version: record.version,
+    });
+    enqueue(changes, message);
+    return message;
+  });
+}
+
+/** One more attempt for a failed reply. It keeps its `seenSeq`, and sends only the parts that did not go out. */
+export function storeRetry(
+  context: Context,
+  actor: Actor,
+  target: { id: string; messageId: string },
+  tapId: string | null | undefined,
+): Promise<MessageRecord> {
+  return changeConversations(context, actor, async (changes) => {
+    const conversation = await changes.lock(target.id);
+    const message =
+      isId(target.messageId) &&
+      (await changes.tx
+        .selectFrom('messages')
+        .selectAll()
+        .where('id', '=', target.messageId)
+        .where('conversation_id', '=', conversation.record.id)
+        .executeTakeFirst());
+    if (!message || !message.sent_by) throw new Refusal('not_found');
+
+    const replayed = await isReplayedTap(changes, conversation, 'retry', tapId && `${message.id} ${tapId}`);
+    if (replayed || message.status !== 'failed') return message;
+    conversation.revise(message, {
+      status: 'pending',
+      failure: null,
+      attempt: (message.attempt ?? 0) + 1,
+      attempt_version: conversation.record.version,
+    });
+    enqueue(changes, message);
+    return message;
+  });
+}
+
+function enqueue(changes: ChangeSet, message: MessageRecord): void {
+  const { id: message_id, company_id, channel_id, conversation_id, version: position } = message;
+  const entry = {
+    message_id,
+    company_id,
+    channel_id,
+    conversation_id,
+    position,
+    call_id: null,
+    due_at: changes.now,
+  };
+  changes.statements.push(insertAll('outbox', [entry]));
+}

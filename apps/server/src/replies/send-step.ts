@@ -1,0 +1,114 @@
+import { v7 as newId } from 'uuid';
+import type { ChangeSet } from '../conversations/change-set.ts';
+import { insertAll, runTogether, updateAll } from '../database/bulk.ts';
+import type { ContactRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
+import { plus, SECOND } from '../time.ts';
+import { CALL_TIMEOUT_MS, type Observation } from './delivery.ts';
+import { type ReplyRef, TrackedReply } from './tracked-reply.ts';
+
+/** After this, whoever was making the call is taken to have died. */
+export const CALL_LEASE_MS = CALL_TIMEOUT_MS + 5 * SECOND;
+const BUSY_RETRY_DELAYS_MS = [2 * SECOND, 8 * SECOND];
+
+export interface StartedCall {
+  call: SendCallRecord;
+  message: MessageRecord;
+  contact: ContactRecord;
+}
+
+/** Takes up a reply if it is due and first in its conversation. A call is on record before it is made. */
+export async function beginSending(changes: ChangeSet, ref: ReplyRef): Promise<StartedCall | null> {
+  const reply = await TrackedReply.load(changes, ref);
+  const entry = reply.outboxEntry;
+  if (!entry || entry.due_at > changes.now || (await isBehindAnother(changes, entry))) return null;
+  if (entry.call_id) {
+    const failure = { code: 'unconfirmed', reason: null } as const;
+    await reply.observe(entry.call_id, { outcome: 'unconfirmed', at: changes.now, failure });
+  }
+  return proceed(reply, entry);
+}
+
+export async function finishCall(
+  changes: ChangeSet,
+  call: SendCallRecord,
+  observation: Observation,
+): Promise<StartedCall | null> {
+  const reply = await TrackedReply.load(changes, call);
+  await reply.observe(call.id, observation);
+  if (reply.outboxEntry?.call_id === call.id) return proceed(reply, reply.outboxEntry);
+  await reply.settle();
+  return null;
+}
+
+async function proceed(reply: TrackedReply, entry: OutboxRecord): Promise<StartedCall | null> {
+  const { changes, message } = reply;
+  await fixParts(reply);
+  const { missing } = reply.delivery;
+  const tries = missing?.calls.filter(({ attempt }) => attempt === message.attempt) ?? [];
+  const last = tries.at(-1);
+  // Only a refusal proves that nothing went out. An unknown outcome is never sent again by itself.
+  const busy = last?.outcome === 'refused' && last.failure?.code === 'channel_busy';
+  const retryDelay = busy ? BUSY_RETRY_DELAYS_MS[tries.length - 1] : undefined;
+
+  let started: StartedCall | null = null;
+  if (!missing || (last && retryDelay === undefined)) {
+    await changes.tx.deleteFrom('outbox').where('message_id', '=', message.id).execute();
+    reply.outboxEntry = undefined;
+  } else if (retryDelay !== undefined && entry.call_id) {
+    await reschedule(reply, null, retryDelay);
+  } else {
+    started = { call: newCall(reply, missing.partIndex), message, contact: reply.conversation.contact };
+    changes.statements.push(insertAll('send_calls', [started.call]));
+    await reschedule(reply, started.call.id, CALL_LEASE_MS);
+  }
+  await reply.settle();
+  return started;
+}
+
+async function fixParts({ changes, conversation, message }: TrackedReply): Promise<void> {
+  const adapter = changes.context.channels.get(conversation.record.channel_type)?.adapter;
+  if (message.parts || !adapter) return;
+  message.parts = adapter.splitReply(message.text, message.attachments.length);
+  await runTogether(changes.tx, updateAll('messages', [{ id: message.id, parts: message.parts }]));
+}
+
+function newCall({ changes, message, calls }: TrackedReply, partIndex: number): SendCallRecord {
+  return {
+    id: newId(),
+    company_id: message.company_id,
+    channel_id: message.channel_id,
+    conversation_id: message.conversation_id,
+    message_id: message.id,
+    number: calls.length + 1,
+    attempt: message.attempt ?? 1,
+    part_index: partIndex,
+    outcome: 'sending',
+    failure: null,
+    external_id: null,
+    started_at: changes.now,
+    accepted_at: null,
+  };
+}
+
+async function reschedule(
+  { changes, message }: TrackedReply,
+  callId: string | null,
+  delayMs: number,
+): Promise<void> {
+  await changes.tx
+    .updateTable('outbox')
+    .set({ call_id: callId, due_at: plus(changes.now, delayMs) })
+    .where('message_id', '=', message.id)
+    .execute();
+}
+
+async function isBehindAnother({ tx }: ChangeSet, entry: OutboxRecord): Promise<boolean> {
+  const ahead = await tx
+    .selectFrom('outbox')
+    .select('message_id')
+    .where('conversation_id', '=', entry.conversation_id)
+    .where('position', '<', entry.position)
+    .limit(1)
+    .executeTakeFirst();
+  return ahead !== undefined;
+}

@@ -1,0 +1,129 @@
+import { EventEmitter } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import type { Logger } from 'pino';
+import { startPushQueue } from './alerts/push-queue.ts';
+import { startChannelChecks } from './channels/health.ts';
+import { ChannelRegistry, STAND_IN_PREFIX } from './channels/registry.ts';
+import { mountStandIn } from './channels/stand-in-mount.ts';
+import type { Context } from './context.ts';
+import { connect } from './database/connect.ts';
+import { migrate } from './database/migrate.ts';
+import { type OpenDatabase, openDatabase } from './database/open.ts';
+import { readDatabaseRoles } from './database/row-security.ts';
+import { createApp } from './http/app.ts';
+import { addRoutes } from './http/routes.ts';
+import { webApp } from './http/web-app.ts';
+import { enterMode } from './installation.ts';
+import { createMailer } from './mail/mailer.ts';
+import { startFetcher } from './media/fetcher.ts';
+import { Cluster } from './realtime/cluster.ts';
+import { startCountAnnouncer } from './realtime/counts.ts';
+import { Sockets } from './realtime/sockets.ts';
+import { Outbox } from './replies/outbox.ts';
+import { loadSecretKey } from './settings/secret-key.ts';
+import type { Settings } from './settings/settings.ts';
+import { startInvitationMail } from './team/invitation-mail.ts';
+import { Vault } from './vault.ts';
+import { startHousekeeping } from './work/housekeeping.ts';
+
+export interface ServerOptions {
+  settings: Settings;
+  log: Logger;
+  /** The app's web export. */
+  webDir?: string;
+  /** In place of the one that the settings name. The server closes it. */
+  database?: OpenDatabase;
+  now?: () => Date;
+}
+
+export interface RunningServer {
+  url: string;
+  port: number;
+  standInUrl: string | null;
+  context: Context;
+  /** Finishes the sends and requests under way. */
+  close(): Promise<void>;
+}
+
+type Closer = () => unknown;
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const closers: Closer[] = [];
+  const close = async (): Promise<void> => {
+    for (let closer; (closer = closers.pop());) await closer();
+  };
+  try {
+    return { ...(await assemble(options, (closer) => closers.push(closer))), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+/** Whatever is started here is closed in the reverse order. */
+async function assemble(
+  options: ServerOptions,
+  onClose: (closer: Closer) => void,
+): Promise<Omit<RunningServer, 'close'>> {
+  const { settings, log, webDir, now = (): Date => new Date() } = options;
+  const source = settings.databaseUrl ? { url: settings.databaseUrl } : { dataDir: settings.dataDir };
+  const database = options.database ?? (await openDatabase(source, log));
+  onClose(() => database.close());
+  const db = connect(database.pool);
+  await migrate(db);
+  await enterMode(db, settings.mode);
+
+  const app = await createApp({ settings, log });
+  const sockets = new Sockets(app.server, { db, log, settings });
+  const cluster = database.embedded ? null : new Cluster(sockets, database.pool, log);
+  onClose(() => cluster?.close());
+  sockets.admit();
+
+  let port = settings.port;
+  const origin = (): string => settings.publicUrl ?? `http://127.0.0.1:${port}`;
+  const context: Context = {
+    settings,
+    log,
+    now,
+    db,
+    origin,
+    databaseRoles: await readDatabaseRoles(db),
+    vault: new Vault(await loadSecretKey(settings)),
+    channels: new ChannelRegistry(settings, origin),
+    mailer: settings.mail && createMailer(settings.mail),
+    signals: new EventEmitter(),
+    publish(notices) {
+      sockets.deliver(notices);
+      cluster?.publish(notices);
+    },
+  };
+  onClose(() => context.mailer?.close());
+
+  const outbox = new Outbox(context);
+  await addRoutes(app, context, outbox);
+  await mountStandIn(app, context);
+  if (webDir) await app.register(webApp, { dir: webDir });
+  onClose(() => {
+    sockets.close();
+    return app.close();
+  });
+  await app.listen({ port, host: settings.host });
+  port = (app.server.address() as AddressInfo).port;
+
+  // They stop while HTTP is still up: a send under way may need it for its photo, or for the stand-in.
+  outbox.start();
+  const workers = [
+    outbox,
+    startCountAnnouncer(context),
+    startFetcher(context),
+    startChannelChecks(context),
+    startHousekeeping(context),
+    settings.pushRelayUrl ? startPushQueue(context) : null,
+    context.mailer && startInvitationMail(context, context.mailer),
+  ];
+  onClose(() => Promise.all(workers.map((worker) => worker?.stop())));
+  cluster?.beat();
+
+  const standInUrl = context.channels.standInTypes.length > 0 ? `${origin()}${STAND_IN_PREFIX}/` : null;
+  return { url: origin(), port, standInUrl, context };
+}

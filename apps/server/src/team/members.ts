@@ -1,0 +1,27 @@
+import type { Member } from '@sales-chat/core';
+import type { Database } from '../database/connect.ts';
+import { violates } from '../database/errors.ts';
+import { Refusal } from '../http/refusal.ts';
+
+/** The whole team, or one of it, as far as the transaction's role may see. */
+export function readMembers(tx: Database, userId?: string): Promise<Member[]> {
+  const team = tx
+    .selectFrom('members as m')
+    .innerJoin('users as u', 'u.id', 'm.user_id')
+    .select(['m.user_id as userId', 'm.company_id as companyId', 'u.email', 'u.display_name as displayName'])
+    .select(['m.role', 'm.status', 'u.notifications_on as notificationsOn'])
+    .orderBy((eb) => eb.fn('lower', ['u.display_name']))
+    .orderBy('u.email');
+  return (userId ? team.where('m.user_id', '=', userId) : team).execute();
+}
+
+export async function readMember(tx: Database, userId: string): Promise<Member> {
+  const [member] = await readMembers(tx, userId);
+  if (!member) throw new Refusal('forbidden');
+  return member;
+}
+
+/** A person is active or invited in one company at most, and the database is what makes sure of it. */
+export function isInAnotherCompany(error: unknown): boolean {
+  return violates(error, 'members_one_company');
+}

@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+import type { ChangeSet } from '../conversations/change-set.ts';
+import { inboxSelection } from '../conversations/inbox.ts';
+import { selectConversations } from '../conversations/reading.ts';
+import { toRow } from '../conversations/shapes.ts';
+import type { MemberRecord } from '../database/schema.ts';
+import { emit, type Rooms, userRoom } from '../realtime/notices.ts';
+
+/** The app starts afresh on `me:updated`. These events spare it a moment of wrong rows, so the top is enough. */
+const ROWS_TO_ANNOUNCE = 200;
+/** No tray shows more. */
+const ALERTS_TO_HAND_OVER = 50;
+
+/** A new head gains everyone's conversations and the alerts of unassigned ones. A former head loses them. */
+export async function followRoleChange(changes: ChangeSet, member: MemberRecord): Promise<void> {
+  const { user_id: userId, company_id: companyId } = member;
+  const isHead = member.role === 'head';
+  const rooms: Rooms = [userRoom(userId)];
+  changes.notices.push({ type: 'seat', userId, headOfCompany: isHead ? companyId : null });
+
+  const others = sql`where c.holder <> ${userId} order by c.sort_key, c.id limit ${sql.lit(ROWS_TO_ANNOUNCE)}`;
+  for (const row of (await selectConversations(changes.tx, others)).map(toRow)) {
+    const removal = { conversationId: row.id, version: row.version };
+    changes.notices.push(
+      isHead ? emit(rooms, 'conversation:updated', row) : emit(rooms, 'conversation:removed', removal),
+    );
+  }
+
+  const unassigned = inboxSelection({ filter: 'unanswered', manager: 'none' }, ALERTS_TO_HAND_OVER);
+  for (const { record } of await selectConversations(changes.tx, unassigned)) {
+    changes.alerts.push({
+      conversation: record,
+      reason: isHead ? 'waiting' : 'clear',
+      pushTo: userId,
+      rooms,
+    });
+  }
+}

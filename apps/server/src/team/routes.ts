@@ -1,0 +1,52 @@
+import { invitation, member, memberChange, memberList } from '@sales-chat/core';
+import { z } from 'zod';
+import { headOnly } from '../auth/guard.ts';
+import { headOf } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
+import { asMember } from '../database/row-security.ts';
+import type { Api } from '../http/api.ts';
+import { changeMember } from './changes.ts';
+import { invite, lapseInvitations } from './invitations.ts';
+import { readMembers } from './members.ts';
+
+export function teamRoutes(api: Api, context: Context): void {
+  api.get(
+    '/team',
+    { ...headOnly, schema: { summary: 'List members', response: { 200: memberList } } },
+    async ({ identity }) => {
+      await lapseInvitations(context);
+      return { items: await asMember(context, headOf(identity), readMembers) };
+    },
+  );
+
+  api.post(
+    '/team/invite',
+    {
+      ...headOnly,
+      schema: {
+        summary: 'Invite a person, for 14 days',
+        description: '409 if they are active or invited in any company.',
+        body: invitation,
+        response: { 200: member },
+      },
+    },
+    ({ identity, body }) => invite(context, headOf(identity), body),
+  );
+
+  api.patch(
+    '/team/:userId',
+    {
+      ...headOnly,
+      schema: {
+        summary: 'Change a member’s role or status',
+        description:
+          'Deactivating unassigns their conversations, or withdraws their invitation. 409 if no active head would be left.',
+        params: z.object({ userId: z.string() }),
+        body: memberChange,
+        response: { 200: member },
+      },
+    },
+    ({ identity, params, body }) =>
+      changeMember(context, headOf(identity), params.userId.toLowerCase(), body),
+  );
+}

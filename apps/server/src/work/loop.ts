@@ -1,0 +1,57 @@
+import type { Logger } from 'pino';
+
+export interface Stoppable {
+  /** Resolves once the work under way has ended. */
+  stop(): Promise<void>;
+}
+
+export interface Loop extends Stoppable {
+  wake(): void;
+}
+
+/** Runs one round at a time: now, when woken, while a round reports more to do, and otherwise by the clock. */
+export function startLoop(
+  options: { name: string; everyMs: number; log: Logger },
+  round: () => Promise<boolean | void>,
+): Loop {
+  let running: Promise<void> | null = null;
+  let wanted = false;
+  let resting = false;
+  let stopped = false;
+
+  async function drain(): Promise<void> {
+    while (wanted && !stopped) {
+      wanted = false;
+      try {
+        if (await round()) wanted = true;
+      } catch (error) {
+        options.log.error({ err: error }, `${options.name} failed, and will be tried again`);
+        // Waiting for the clock keeps a busy server from hammering whatever is down.
+        wanted = false;
+        resting = true;
+      }
+    }
+    running = null;
+  }
+
+  function wake(): void {
+    if (stopped || resting) return;
+    wanted = true;
+    running ??= drain();
+  }
+
+  const timer = setInterval(() => {
+    resting = false;
+    wake();
+  }, options.everyMs);
+  wake();
+
+  return {
+    wake,
+    async stop() {
+      stopped = true;
+      clearInterval(timer);
+      await running;
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, onTestFinished } from 'vitest';
+import type { Person } from './client.ts';
+import type { Company } from './company.ts';
+import { createPostgresDatabase, hasPostgres } from './postgres.ts';
+import { type Relay, startRelay } from './relay.ts';
+import { startTestServer, type TestServer } from './server.ts';
+
+export type DatabaseKind = 'PGlite' | 'PostgreSQL';
+
+/** For `describe.each`. The global set-up says so when there is no PostgreSQL. */
+export const DATABASES: DatabaseKind[] = hasPostgres ? ['PGlite', 'PostgreSQL'] : ['PGlite'];
+
+/** One server and push relay for the enclosing suite, and a new company for each of its tests. */
+export function useWorld(kind: DatabaseKind = 'PGlite', env: Record<string, string> = {}) {
+  let database: Awaited<ReturnType<typeof createPostgresDatabase>> | undefined;
+  const world = {
+    server: undefined as unknown as TestServer,
+    relay: undefined as unknown as Relay,
+    company: undefined as unknown as Company,
+
+    replyStats: async (conversationId: string) => {
+      const { rows } = await sql<{ messageId: string; managerId: string; seconds: number }>`
+        select message_id as "messageId", manager_id as "managerId", seconds
+        from reply_stats where conversation_id = ${conversationId} order by replied_at`.execute(
+        world.server.db,
+      );
+      return rows;
+    },
+
+    figuresOf: async (person: { userId: string | null }, query = 'range=today') => {
+      const { items } = await world.company.head.get(`/stats?${query}`);
+      return items.find(({ userId }: { userId: string }) => userId === person.userId);
+    },
+
+    /** Registers a phone once earlier pushes have left, and gives its token. */
+    async phoneOf(person: Person, platform = 'ios') {
+      await world.pushesSent();
+      const token = `device-${randomUUID()}`;
+      await person.put('/me/push-token', { token, platform });
+      return token;
+    },
+
+    pushesSent: () =>
+      expect.poll(() => world.server.db.selectFrom('push_jobs').select('id').execute()).toEqual([]),
+
+    /** A socket that closes with the test. `drain` waits until it has all that was sent to it so far. */
+    async socketOf(person: Person) {
+      const listener = await person.listen();
+      onTestFinished(listener.close);
+      const drain = async () => {
+        const seen = listener.payloads('me:updated').length;
+        await person.patch('/me', { notificationsOn: (await person.get('/me')).user.notificationsOn });
+        await expect
+          .poll(() => listener.payloads('me:updated').length, { interval: 5 })
+          .toBeGreaterThan(seen);
+      };
+      return { ...listener, drain };
+    },
+  };
+
+  beforeAll(async () => {
+    world.relay = await startRelay();
+    database = kind === 'PostgreSQL' ? await createPostgresDatabase() : undefined;
+    const storage: Record<string, string> = database ? { DATABASE_URL: database.url } : {};
+    world.server = await startTestServer({ env: { PUSH_RELAY_URL: world.relay.url, ...storage, ...env } });
+  });
+  beforeEach(async () => {
+    world.company = await world.server.newCompany();
+  });
+  afterEach(() => {
+    world.server.clock.reset();
+    world.relay.mode = 'up';
+  });
+  afterAll(async () => {
+    await world.server?.close();
+    await world.relay?.close();
+    await database?.drop();
+  });
+  return world;
+}
+
+export type World = ReturnType<typeof useWorld>;
