@@ -37,16 +37,19 @@ async function checkWebApp(address) {
   for (const asset of assets) await download(new URL(asset, address));
 }
 
-/** @type {(name: string, source: string) => Promise<void>} */
-async function checkInstall(name, source) {
-  const cwd = path.join(workDir, name);
-  fs.mkdirSync(cwd);
-  runNpm(['install', '--prefix', cwd, '--no-audit', '--no-fund', '--loglevel=error', source], { cwd });
-  assert.ok(!fs.existsSync(path.join(cwd, 'node_modules/expo')), 'Expo is not installed');
+/** @type {(cwd: string) => { cwd: string, env: Record<string, string | undefined> }} */
+const inFolder = (cwd) => ({
+  cwd,
+  env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: path.join(cwd, 'data') },
+});
 
-  const command = path.join(cwd, 'node_modules/.bin/sales-chat');
-  const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: path.join(cwd, 'data') };
-  const server = spawn(command, { cwd, env, stdio: ['ignore', 'pipe', 'inherit'], timeout: 120_000 });
+/** @type {(cwd: string, command: string, args?: string[]) => Promise<void>} */
+async function checkServer(cwd, command, args = []) {
+  const server = spawn(command, args, {
+    ...inFolder(cwd),
+    stdio: ['ignore', 'pipe', 'inherit'],
+    timeout: 300_000,
+  });
   const exit = once(server, 'exit');
   try {
     await checkWebApp(await addressOf(server));
@@ -54,8 +57,18 @@ async function checkInstall(name, source) {
     server.stdout.resume();
     server.kill();
   }
-  assert.deepEqual(await exit, [0, null], 'the server stops cleanly');
-  run(command, ['backup', 'backup.tar.gz'], { cwd, env });
+  assert.deepEqual(await exit, [0, null], 'SIGTERM stops the server cleanly');
+}
+
+/** @type {(name: string, source: string) => Promise<void>} */
+async function checkInstall(name, source) {
+  const cwd = path.join(workDir, name);
+  fs.mkdirSync(cwd);
+  runNpm(['install', '--prefix', cwd, '--no-audit', '--no-fund', '--loglevel=error', source], { cwd });
+  assert.ok(!fs.existsSync(path.join(cwd, 'node_modules/expo')), 'Expo is not installed');
+  const command = path.join(cwd, 'node_modules/.bin/sales-chat');
+  await checkServer(cwd, command);
+  run(command, ['backup', 'backup.tar.gz'], inFolder(cwd));
   console.log(`Installed from the ${name}: the command serves the web app and makes a backup.`);
 }
 
@@ -66,6 +79,8 @@ try {
   runNpm(['pack', '--loglevel=error', '--pack-destination', workDir], { cwd: clone });
   const tarball = fs.readdirSync(workDir).find((name) => name.endsWith('.tgz'));
   await checkInstall('tarball', path.join(workDir, tarball));
+  await checkServer(clone, 'npm', ['start']);
+  console.log('In the clone, npm start serves the web app and passes on SIGTERM.');
 } finally {
   fs.rmSync(workDir, { recursive: true, force: true });
 }

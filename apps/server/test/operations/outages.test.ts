@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { describe, it, vi } from 'vitest';
+import { startPostgresCluster } from '../support/postgres-cluster.ts';
+import { hasPostgres } from '../support/postgres.ts';
+import { clientOf, clientWrites, openShop, request, signIn } from './support/client.ts';
+import { DATABASES, newSite } from './support/site.ts';
+
+it.runIf(hasPostgres).concurrent(
+  'servers outlast a PostgreSQL crash, and recover by themselves',
+  async (test) => {
+    const { expect } = test;
+    const postgres = await startPostgresCluster();
+    test.onTestFinished(postgres.destroy);
+    const site = await newSite(test, 'embedded');
+    const env = { DATABASE_URL: (await postgres.createDatabase()).url };
+    const [one, two] = await Promise.all([site.start(env), site.start(env)]);
+    const head = await openShop(one);
+    const app = await site.openApp(two, head.token);
+    async function eventsCross(name) {
+      await clientWrites(one, name, `${name} ${randomUUID()}`);
+      return app.got('message:new').some(({ text }) => text.startsWith(name));
+    }
+    await vi.waitUntil(() => eventsCross('Ana'), { timeout: 20_000, interval: 200 });
+    const { id } = await head.rowOf('Ana');
+    void head.reply(id, 'hang in there').catch(() => undefined);
+    await expect.poll(() => site.outside.sends).toEqual(['hang in there']);
+    const refetches = app.got('inbox:stale').length;
+
+    await postgres.stop('immediate');
+    site.outside.releaseSends();
+    expect(await clientWrites(one, 'Ben', 'While it was down')).toBeGreaterThanOrEqual(500);
+    expect((await request(`${one.url}/health`)).status).toBeGreaterThanOrEqual(500);
+    expect((await head.call('GET', '/me')).status, 'a 401 would sign the phone out').toBeGreaterThanOrEqual(
+      500,
+    );
+    await postgres.start();
+
+    await expect.poll(() => clientWrites(one, 'Ben', 'While it was down')).toBe(200);
+    const ben = await head.rowOf('Ben');
+    const knowsOfBen = () =>
+      app.got('inbox:stale').length > refetches ||
+      app.got('conversation:updated').some((row) => row.id === ben.id);
+    await expect.poll(knowsOfBen, { timeout: 40_000 }).toBe(true);
+    await vi.waitUntil(() => eventsCross('Cem'), { timeout: 40_000, interval: 200 });
+    await expect
+      .poll(async () => (await head.history(id))[0])
+      .toMatchObject({ text: 'hang in there', status: 'sent' });
+    await expect.poll(() => site.outside.alertsFor(ben.id)).toHaveLength(1);
+    expect(site.outside.sends).toEqual(['hang in there']);
+    expect(
+      (await Promise.all([one.signal('SIGTERM'), two.signal('SIGTERM')])).map(({ code }) => code),
+    ).toEqual([0, 0]);
+  },
+);
+
+describe.concurrent.each(DATABASES)('on %s', (database) => {
+  it('a hanging channel, relay and mail server hold up nobody else, and all recover', async (test) => {
+    const { expect } = test;
+    const site = await newSite(test, database);
+    const { outside, smtp } = site;
+    await site.start(site.mail);
+    const head = await openShop(site, smtp.codeFor);
+    // More of each than the database has connections.
+    const names = Array.from({ length: 15 }, (_, index) => `Client ${index}`);
+    for (const name of names) await clientWrites(site, name, 'Hello');
+    const rows = await head.inbox();
+    await expect.poll(() => rows.every(({ id }) => outside.alertsFor(id).length > 0)).toBe(true);
+
+    outside.relayHangs = true;
+    smtp.behaviour = 'hang';
+    const replies = rows.map(({ id }) => head.reply(id, `hang ${id}`));
+    const codes = names.map((_, index) =>
+      clientOf(site).call('POST', '/auth/code/request', { email: `${index}@example.com` }),
+    );
+    await expect.poll(() => [outside.sends.length, smtp.hung]).toEqual([15, 15]);
+
+    expect(await clientWrites(site, 'Ana', 'Hello')).toBe(200);
+    expect(await clientWrites(site, 'Ben', 'Hello')).toBe(200);
+    expect(await head.reply((await head.rowOf('Ana')).id, 'Not held up')).toMatchObject({ status: 'sent' });
+    await expect.poll(() => outside.hungPushes).toBeGreaterThan(0);
+    expect(new Set((await Promise.all(codes)).map(({ body }) => body.error.code))).toEqual(
+      new Set(['mail_failed']),
+    );
+    expect(new Set((await Promise.all(replies)).map(({ status }) => status))).toEqual(new Set(['pending']));
+
+    outside.releaseSends();
+    outside.relayHangs = false;
+    smtp.behaviour = 'accept';
+    const ben = await head.rowOf('Ben');
+    await expect.poll(() => outside.alertsFor(ben.id)).toHaveLength(1);
+    await expect
+      .poll(async () => (await head.inbox()).filter(({ state }) => state === 'unanswered'))
+      .toMatchObject([{ id: ben.id }]);
+    expect(outside.sends).toHaveLength(16);
+    expect((await signIn(site, 'late@example.com', smtp.codeFor)).token).toEqual(expect.any(String));
+  });
+});

@@ -1,0 +1,93 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { io } from 'socket.io-client';
+import { afterAll, type TestContext } from 'vitest';
+import { createPostgresDatabase, hasPostgres } from '../../support/postgres.ts';
+import { startSmtpServer } from '../../support/smtp.ts';
+import { SECRET_KEY } from './client.ts';
+import { buildCommand, removeCommand, spawnCommand } from './command.ts';
+import { startOutsideWorld } from './outside.ts';
+
+export const DATABASES = hasPostgres ? ['embedded', 'postgres'] : ['embedded'];
+
+afterAll(removeCommand);
+
+/** One installation, with real server processes, that ends with the test. By default on the quicker database. */
+export async function newSite(test: TestContext, database = DATABASES.at(-1)) {
+  const [command, outside, smtp] = await Promise.all([
+    buildCommand(),
+    startOutsideWorld(),
+    startSmtpServer(),
+  ]);
+  const postgres = database === 'postgres' ? await createPostgresDatabase() : null;
+  const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'sales-chat-test-'));
+  const env = {
+    PORT: '0',
+    DATA_DIR: path.join(dir, 'data'),
+    DATABASE_URL: postgres?.url,
+    ...outside.settings,
+    RATE_LIMIT_PER_MINUTE: '1000000',
+  };
+  const [processes, sockets] = [[], []];
+
+  test.onTestFinished(async () => {
+    for (const socket of sockets) socket.close();
+    await Promise.all(processes.map((running) => running.signal('SIGKILL')));
+    if (test.task.result.state === 'fail')
+      console.log(processes.map(({ output }) => output.slice(-3000)).join('\n'));
+    outside.close();
+    await Promise.all([smtp.close(), postgres?.drop()]);
+    fs.rmSync(dir, { recursive: true });
+  });
+
+  function spawn(args: string[] = [], overrides = {}) {
+    processes.push(spawnCommand(command, args, { cwd: dir, env: { ...env, ...overrides } }));
+    return processes.at(-1);
+  }
+
+  async function start(overrides = {}, args: string[] = []) {
+    const running = spawn(args, overrides);
+    const [, live, local] = await running.printed(/Listening on: .* port (\d+)\n|App: +http:\S+:(\d+)\S*\n/);
+    site.url = `http://127.0.0.1:${live ?? local}`;
+    return Object.assign(running, { url: site.url });
+  }
+
+  /** An open app: its socket, and the events that it got. Gives the refusal instead, if there is one. */
+  async function openApp(server: { url: string }, token: string, options = {}) {
+    const socket = io(server.url, { auth: { token }, transports: ['websocket'], forceNew: true, ...options });
+    sockets.push(socket);
+    const events = [];
+    socket.onAny((name, payload) => events.push({ name, payload }));
+    await new Promise<void>((resolve, reject) =>
+      socket.once('connect', resolve).once('connect_error', reject),
+    );
+    return {
+      socket,
+      got: (event: string) => events.filter(({ name }) => name === event).map(({ payload }) => payload),
+    };
+  }
+
+  const mail = { SMTP_URL: smtp.url, MAIL_FROM: 'chat@example.com' };
+  const site = {
+    /** Of the server that started last. */
+    url: '',
+    dir,
+    env,
+    mail,
+    live: {
+      ...mail,
+      PUBLIC_URL: 'https://chat.example.com',
+      LISTEN_HOST: '127.0.0.1',
+      SECRET_KEY,
+      COMPANY_CREATORS: '*',
+    },
+    outside,
+    smtp,
+    spawn,
+    start,
+    openApp,
+    run: (args: string[] = [], overrides = {}) => spawn(args, overrides).ended,
+  };
+  return site;
+}
