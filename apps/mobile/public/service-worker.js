@@ -1,4 +1,3 @@
-/* global self, caches */
 // Lets the app start with no network. The server is always asked first, so an old build is never pinned.
 // The page fills the cache (src/shell/keepForOffline.web.ts). API calls do not pass through here.
 const APP_FILE = /^\/($|_expo\/|assets\/)/;

@@ -1,15 +1,15 @@
+import type { CodeRequested } from '@sales-chat/core';
 import { useState, type ReactElement } from 'react';
 import { CodeStep } from '@/components/onboarding/CodeStep';
 import { EmailStep } from '@/components/onboarding/EmailStep';
 
 export function SignInScreen(): ReactElement {
-  const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
-  return isCodeSent ? (
-    <CodeStep email={email} onBack={() => setProgress({ email, isCodeSent: false })} />
+  const [{ email, delivery }, setProgress] = useState<{ email: string } & Partial<CodeRequested>>({
+    email: '',
+  });
+  return delivery ? (
+    <CodeStep email={email} delivery={delivery} onBack={() => setProgress({ email })} />
   ) : (
-    <EmailStep
-      initialEmail={email}
-      onCodeSent={(sentTo) => setProgress({ email: sentTo, isCodeSent: true })}
-    />
+    <EmailStep initialEmail={email} onCodeSent={(to, how) => setProgress({ email: to, delivery: how })} />
   );
 }

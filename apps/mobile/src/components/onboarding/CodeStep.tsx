@@ -1,4 +1,4 @@
-import { codeVerification } from '@sales-chat/core';
+import { codeVerification, type CodeRequested } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormField, FormFooter } from '@/components/shared';
@@ -16,10 +16,11 @@ import { OnboardingPage } from './OnboardingPage';
 
 interface CodeStepProps {
   email: string;
+  delivery: CodeRequested['delivery'];
   onBack: () => void;
 }
 
-export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
+export function CodeStep({ email, delivery, onBack }: CodeStepProps): ReactElement {
   const words = useStrings(onboardingStrings);
   const language = useLanguage();
   const resend = useAction();
@@ -40,7 +41,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   return (
     <OnboardingPage
       title={words.codeTitle}
-      intro={words.codeSentTo(email)}
+      intro={words.whereCodeIs[delivery](email)}
       footer={<FormFooter form={form} label={words.signIn} />}
     >
       {/* No maxLength: it would cut a code that is pasted with spaces. */}

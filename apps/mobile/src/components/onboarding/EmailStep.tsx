@@ -1,4 +1,4 @@
-import { codeRequest } from '@sales-chat/core';
+import { codeRequest, codeRequested, type CodeRequested } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { FormField, FormFooter, VERBATIM } from '@/components/shared';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -9,7 +9,7 @@ import { OnboardingPage } from './OnboardingPage';
 
 interface EmailStepProps {
   initialEmail: string;
-  onCodeSent: (email: string) => void;
+  onCodeSent: (email: string, delivery: CodeRequested['delivery']) => void;
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
@@ -21,8 +21,8 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     defaults: { email: initialEmail },
     fieldOf: { invalid_email: 'email' },
     onSubmit: async ({ email }) => {
-      await api.requestCode(email, language);
-      onCodeSent(email);
+      const { delivery } = codeRequested.parse(await api.requestCode(email, language));
+      onCodeSent(email, delivery);
     },
   });
 

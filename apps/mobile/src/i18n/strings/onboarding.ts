@@ -7,8 +7,13 @@ export const onboardingStrings = defineStrings({
     email: 'Email',
     emailPlaceholder: 'name@company.com',
     continue: 'Continue',
-    codeTitle: 'Check your mail',
-    codeSentTo: (email: string): string => `Enter the 6 digits that we sent to ${email}.`,
+    codeTitle: 'Enter your code',
+    whereCodeIs: {
+      mail: (email: string): string => `We sent 6 digits to ${email}.`,
+      terminal: (email: string): string => `The 6 digits for ${email} are printed in the server’s terminal.`,
+      fixed: (email: string): string =>
+        `This server is in local mode and sends no mail. Sign in as ${email} with 000000.`,
+    },
     code: 'Code',
     sendAgain: 'Send again',
     sentAgain: 'A new code is on its way.',
@@ -26,8 +31,13 @@ export const onboardingStrings = defineStrings({
     email: 'Correo',
     emailPlaceholder: 'nombre@empresa.com',
     continue: 'Continuar',
-    codeTitle: 'Revisa tu buzón',
-    codeSentTo: (email) => `Escribe las 6 cifras que enviamos a ${email}.`,
+    codeTitle: 'Escribe tu código',
+    whereCodeIs: {
+      mail: (email) => `Enviamos 6 cifras a ${email}.`,
+      terminal: (email) => `Las 6 cifras para ${email} aparecen en la terminal del servidor.`,
+      fixed: (email) =>
+        `Este servidor está en modo local y no envía correos. Entra como ${email} con 000000.`,
+    },
     code: 'Código',
     sendAgain: 'Enviar de nuevo',
     sentAgain: 'Te enviamos un código nuevo.',
