@@ -2,9 +2,14 @@ import type { Context } from '../context.ts';
 import type { ChannelRecord } from '../database/schema.ts';
 import type { CallFailure, ChannelAccount, ChannelAdapter } from './adapters/adapter.ts';
 
+export interface OpenChannel {
+  adapter: ChannelAdapter;
+  account: ChannelAccount;
+}
+
 /** What a call to a channel needs, or why none can be made. */
 export type ChannelAccess = { channel: ChannelRecord } & (
-  { failure: null; adapter: ChannelAdapter; account: ChannelAccount } | { failure: CallFailure }
+  ({ failure: null } & OpenChannel) | { failure: CallFailure }
 );
 
 export function accessTo({ channels, vault }: Context, channel: ChannelRecord): ChannelAccess {

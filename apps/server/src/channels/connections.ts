@@ -6,6 +6,7 @@ import { violates } from '../database/errors.ts';
 import { asMember } from '../database/row-security.ts';
 import { isId } from '../http/api.ts';
 import { Refusal } from '../http/refusal.ts';
+import { resumeFetches } from '../media/fetcher.ts';
 import { plus } from '../time.ts';
 import { type ChannelAccount, type ChannelAdapter, ChannelError } from './adapters/adapter.ts';
 import { CHECK_EVERY_MS, CHECK_TIMEOUT_MS } from './health.ts';
@@ -71,6 +72,7 @@ export async function connectChannel(
     throw violates(error, 'channels_one_company') ? new Refusal('account_taken') : error;
   });
   announceChannels(context, [record]);
+  await resumeFetches(context, record.id);
   return toChannel(record);
 }
 

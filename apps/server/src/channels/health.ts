@@ -67,20 +67,23 @@ export async function noteEvents(
 
 /** Renews credentials that expire, and finds a dead one before a manager's reply does. */
 export function startChannelChecks(context: Context): Stoppable {
-  const { db, now, log } = context;
   let settingsChecked = false;
-  return startLoop({ name: 'Checking channels', everyMs: MINUTE, log }, async () => {
+  return startLoop({ name: 'Checking channels', everyMs: MINUTE, log: context.log }, async () => {
     if (!settingsChecked) await checkSettings(context);
     settingsChecked = true;
-    // Moving the time on claims the check for this process, and is its retry should it not finish.
-    const due = await db
-      .updateTable('channels')
-      .set({ check_due_at: plus(now(), HOUR) })
-      .where('check_due_at', '<=', now())
-      .returningAll()
-      .execute();
-    await Promise.all(due.map((channel) => check(context, accessTo(context, channel))));
+    await checkDueChannels(context);
   });
+}
+
+export async function checkDueChannels(context: Context): Promise<void> {
+  // Moving the time on claims the check for this process, and is its retry should it not finish.
+  const due = await context.db
+    .updateTable('channels')
+    .set({ check_due_at: plus(context.now(), HOUR) })
+    .where('check_due_at', '<=', context.now())
+    .returningAll()
+    .execute();
+  await Promise.all(due.map((channel) => check(context, accessTo(context, channel))));
 }
 
 async function checkSettings(context: Context): Promise<void> {
@@ -97,10 +100,12 @@ async function checkSettings(context: Context): Promise<void> {
 async function check(context: Context, access: ChannelAccess): Promise<void> {
   if (access.failure) return noteCallResult(context, access, access.failure);
   const { adapter, account, channel } = access;
+  let isConnected = false;
   try {
-    const signal = AbortSignal.timeout(CHECK_TIMEOUT_MS);
-    const renewed = await adapter.renewCredential?.(account, signal);
-    if (!renewed) await adapter.connect(account, signal);
+    // This also restores a subscription that the channel has dropped.
+    await adapter.connect(account, AbortSignal.timeout(CHECK_TIMEOUT_MS));
+    isConnected = true;
+    const renewed = await adapter.renewCredential?.(account, AbortSignal.timeout(CHECK_TIMEOUT_MS));
     await context.db
       .updateTable('channels')
       .set({
@@ -112,7 +117,9 @@ async function check(context: Context, access: ChannelAccess): Promise<void> {
       .execute();
   } catch (error) {
     if (!(error instanceof ChannelError)) throw error;
-    context.log.warn({ channelId: channel.id, reason: error.message }, 'A channel failed its daily check');
-    await noteCallResult(context, access, error.failure);
+    const { code, reason } = error.failure;
+    context.log.warn({ channelId: channel.id, reason }, 'A channel failed its daily check');
+    // Neither an outage nor a working credential that was not renewed is a loss of access.
+    if (!isConnected && code !== 'channel_busy') await reportAccessLost(context, channel, reason);
   }
 }

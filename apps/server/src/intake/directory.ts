@@ -11,11 +11,12 @@ import type { Routed } from './routing.ts';
 
 export type ClientEvent = MessageEvent | IdentityChange;
 
+const userIdKey = (userId: string): string => `id:${userId}`;
+const numberKey = (phone: string): string => `phone:${phoneKey(phone)}`;
+
 /** The channel's id comes first, as it is surer than a number, which can pass to someone else. */
 function keysOf({ userId, phone }: ClientIdentity): string[] {
-  return [userId && `id:${userId}`, phone && `phone:${phoneKey(phone)}`].filter(
-    (key) => typeof key === 'string',
-  );
+  return [userId && userIdKey(userId), phone && numberKey(phone)].filter((key) => typeof key === 'string');
 }
 
 const identitiesOf = (event: ClientEvent): ClientIdentity[] =>
@@ -87,10 +88,20 @@ export class Directory {
   changeIdentity({ channel, event: { previous, current, at: channelTime } }: Routed<IdentityChange>): void {
     const at = cappedAt(this.changes.now, channelTime);
     const conversation = this.find(channel, previous, at) ?? this.identify(channel, current, at);
+    // A repeated notice may name a number that has passed to someone else since.
+    const successor = this.find(channel, current, at) ?? conversation;
+    if (successor !== conversation && conversation.contact.identified_at > at) return;
+
     for (const key of keysOf(previous).filter((key) => !keysOf(current).includes(key))) {
       this.point(key, conversation.contact, at, at);
     }
     this.learn(conversation, current, at);
+
+    // With no new number given, replies go by the user id: the old number may be someone else's by now.
+    const { contact } = conversation;
+    if (contact.phone && this.isRetired(contact, numberKey(contact.phone))) {
+      this.amend(conversation, { phone: null });
+    }
   }
 
   touch(contact: ContactRecord): void {
@@ -113,24 +124,34 @@ export class Directory {
 
   private learn(conversation: LockedConversation, client: ClientIdentity, at: Date): void {
     const { contact } = conversation;
-    for (const key of keysOf(client)) this.point(key, contact, at, null);
+    // A delayed event may fill a gap, but not bring back an old name or number.
+    const isCurrent = at >= contact.identified_at;
+    for (const key of keysOf(client)) {
+      if (isCurrent || !this.keys.has(`${contact.channel_id} ${key}`)) this.point(key, contact, at, null);
+    }
 
     const told = {
-      channel_user_id: client.userId,
-      phone: client.phone,
+      channel_user_id:
+        client.userId && this.isRetired(contact, userIdKey(client.userId)) ? null : client.userId,
+      phone: client.phone && this.isRetired(contact, numberKey(client.phone)) ? null : client.phone,
       name: client.name,
       username: client.username,
     };
-    // A delayed event may fill a gap, but not bring back an old name or number.
-    const isCurrent = at >= contact.identified_at;
     const news = Object.entries(told).filter(([column, value]) => {
       const stored = contact[column as keyof typeof told];
       return value !== null && value !== stored && (isCurrent || stored === null);
     });
     if (news.length === 0) return;
-    Object.assign(contact, Object.fromEntries(news), isCurrent && { identified_at: at });
-    this.touch(contact);
+    this.amend(conversation, { ...Object.fromEntries(news), ...(isCurrent && { identified_at: at }) });
+  }
+
+  private amend(conversation: LockedConversation, columns: Partial<ContactRecord>): void {
+    this.touch(Object.assign(conversation.contact, columns));
     if (!conversation.isNew) conversation.tick();
+  }
+
+  private isRetired({ channel_id }: ContactRecord, key: string): boolean {
+    return Boolean(this.keys.get(`${channel_id} ${key}`)?.retired_at);
   }
 
   private point(key: string, contact: ContactRecord, at: Date, retiredAt: Date | null): void {

@@ -57,7 +57,8 @@ export class Intake {
     await applyParkedNews(
       this.context,
       events.flatMap(({ channel, event }) => {
-        return event.type === 'identity' ? [] : [[channel.id, event.externalId] as const];
+        const ids = event.type === 'identity' ? [] : [event.externalId, event.corrects];
+        return ids.filter((id) => id !== null).map((id) => [channel.id, id] as const);
       }),
     );
   }

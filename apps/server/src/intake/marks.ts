@@ -2,10 +2,11 @@ import { sql } from 'kysely';
 import type { MessageNews } from '../channels/adapters/adapter.ts';
 import type { Context } from '../context.ts';
 import { type ChangeSet, changeConversations } from '../conversations/change-set.ts';
-import type { LockedConversation } from '../conversations/locked-conversation.ts';
 import type { MessageRecord } from '../database/schema.ts';
 import { discardAttachments } from '../media/files.ts';
 import { cappedAt } from '../time.ts';
+
+export const DELETED = { kind: 'deleted' as const, text: '', attachments: [] };
 
 /**
  * Shows a reaction, a deletion or an echo's status on its message. None of them changes the answer state.
@@ -17,51 +18,52 @@ export async function markMessage(
   news: MessageNews,
   replyId: string | undefined,
 ): Promise<boolean> {
+  // A reply's text stays: it is the record of what answered the client.
+  if (replyId && news.type === 'deletion') return true;
+  const isItself = sql<boolean>`external_id = ${news.targetId} and sent_by is null`;
+  const isNamed = news.type === 'deletion' ? sql`(${isItself}) or corrects = ${news.targetId}` : isItself;
   const isTarget = replyId
     ? sql<boolean>`id = ${replyId}`
-    : sql<boolean>`channel_id = ${channelId} and external_id = ${news.targetId} and sent_by is null`;
-  const target = await context.db
+    : sql<boolean>`channel_id = ${channelId} and (${isNamed})`;
+  const targets = await context.db
     .selectFrom('messages')
-    .select('conversation_id')
+    .select(['id', 'conversation_id', 'corrects'])
     .where(isTarget)
-    .executeTakeFirst();
-  if (!target) return false;
+    .execute();
 
-  await changeConversations(context, 'server', async (changes) => {
-    const conversation = await changes.lock(target.conversation_id);
-    const message = await changes.tx
-      .selectFrom('messages')
-      .selectAll()
-      .where(isTarget)
-      .executeTakeFirstOrThrow();
-    if (news.type === 'reaction') {
-      const at = cappedAt(changes.now, news.at);
-      const isNews = message.reaction !== news.emoji && at >= (message.reaction_at ?? at);
-      if (isNews) conversation.revise(message, { reaction: news.emoji, reaction_at: at });
-    } else if (news.type === 'deletion') {
-      // A reply's text stays: it is the record of what answered the client.
-      if (!message.sent_by) await erase(changes, conversation, message);
-    } else if (news.status === 'delivered' && message.status === 'sent') {
-      conversation.revise(message, { status: 'delivered' });
-    }
-  });
-  return true;
+  for (const target of targets) {
+    await changeConversations(context, 'server', async (changes) => {
+      const conversation = await changes.lock(target.conversation_id);
+      const message = await changes.tx
+        .selectFrom('messages')
+        .selectAll()
+        .where('id', '=', target.id)
+        .executeTakeFirstOrThrow();
+      const mark = await markOf(changes, message, news);
+      if (mark) conversation.revise(message, mark);
+    });
+  }
+  // A deletion that has found only corrections still waits for their original.
+  return targets.some(({ corrects }) => corrects !== news.targetId);
 }
 
-async function erase(
+async function markOf(
   changes: ChangeSet,
-  conversation: LockedConversation,
-  original: MessageRecord,
-): Promise<void> {
-  const corrections = await changes.tx
-    .selectFrom('messages')
-    .selectAll()
-    .where('channel_id', '=', original.channel_id)
-    .where('corrects', '=', original.external_id)
-    .where('conversation_id', '=', original.conversation_id)
-    .execute();
-  for (const message of [original, ...corrections].filter(({ kind }) => kind !== 'deleted')) {
-    await discardAttachments(changes, message.attachments);
-    conversation.revise(message, { kind: 'deleted', text: '', attachments: [] });
+  message: MessageRecord,
+  news: MessageNews,
+): Promise<Partial<MessageRecord> | false> {
+  switch (news.type) {
+    case 'status':
+      return news.status === 'delivered' && message.status === 'sent' && { status: 'delivered' };
+    case 'deletion':
+      await discardAttachments(changes, message.attachments);
+      return message.kind !== 'deleted' && { ...DELETED };
+    case 'reaction': {
+      // The time is kept even if the emoji is the same, so that a delayed reaction cannot outlive its removal.
+      const at = cappedAt(changes.now, news.at);
+      const lead = at.getTime() - (message.reaction_at?.getTime() ?? 0);
+      const isNews = lead > 0 || (lead === 0 && message.reaction !== news.emoji);
+      return isNews && { reaction: news.emoji, reaction_at: at };
+    }
   }
 }

@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
-import type { MessageEvent } from '../channels/adapters/adapter.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import type { LockedConversation } from '../conversations/locked-conversation.ts';
 import { channelRefs } from '../database/bulk.ts';
+import type { MessageRecord } from '../database/schema.ts';
 import { FetchRequests } from '../media/fetch-requests.ts';
 import { cappedAt } from '../time.ts';
 import { type ClientEvent, Directory } from './directory.ts';
+import { DELETED } from './marks.ts';
 import { claimOwnEcho } from './own-echoes.ts';
 import type { Routed } from './routing.ts';
 
@@ -32,19 +33,22 @@ export async function storeClientEvents(changes: ChangeSet, events: Routed<Clien
       : directory.identify(channel, event.client, at);
     if (!conversation || (isEcho && conversation.record.last_seq === 0)) continue;
     if (isEcho && (await claimOwnEcho(changes, conversation, event))) continue;
-    if (await repeatsEditedText(changes, conversation, event)) continue;
+    const corrected = event.corrects ? await findCorrected(changes, conversation, event.corrects) : undefined;
+    // An edit counts only if it brings new text, and a delayed one never shows what was deleted since.
+    if (corrected?.text === event.content.text) continue;
+    const content = corrected?.kind === 'deleted' ? DELETED : event.content;
 
     const message = conversation.append({
       direction: isEcho ? 'out' : 'in',
-      kind: event.content.kind,
-      text: event.content.text,
+      kind: content.kind,
+      text: content.text,
       attachments: [],
       external_id: event.externalId,
       corrects: event.corrects,
       created_at: at,
       status: isEcho ? 'sent' : 'delivered',
     });
-    message.attachments = event.content.attachments.map((incoming) => fetches.attachment(message, incoming));
+    message.attachments = content.attachments.map((incoming) => fetches.attachment(message, incoming));
     if (fetches.refreshProfile(conversation)) directory.touch(conversation.contact);
   }
   directory.save();
@@ -62,22 +66,21 @@ async function findStoredIds({ tx }: ChangeSet, events: Routed<ClientEvent>[]): 
   return new Set(rows.map(({ channel_id, ref }) => `${channel_id} ${ref}`));
 }
 
-/** An edit counts as a client message only if it brings new text. */
-async function repeatsEditedText(
+/** The latest stored version of the message that an edit corrects. */
+async function findCorrected(
   { tx }: ChangeSet,
   { record, addedMessages }: LockedConversation,
-  { corrects, content }: MessageEvent,
-): Promise<boolean> {
-  if (corrects === null) return false;
-  const latest =
+  corrects: string,
+): Promise<Pick<MessageRecord, 'kind' | 'text'> | undefined> {
+  return (
     addedMessages.findLast((added) => added.corrects === corrects || added.external_id === corrects) ??
     (await tx
       .selectFrom('messages')
-      .select('text')
+      .select(['kind', 'text'])
       .where('channel_id', '=', record.channel_id)
       .where(sql<boolean>`(corrects = ${corrects} or (external_id = ${corrects} and sent_by is null))`)
       .orderBy(sql`corrects is null`)
       .orderBy('seq', 'desc')
-      .executeTakeFirst());
-  return latest?.text === content.text;
+      .executeTakeFirst())
+  );
 }

@@ -75,14 +75,7 @@ function applyStatus(context: Context, call: SendCallRecord, news: StatusNews): 
     at: cappedAt(context.now(), news.at),
     externalId: news.targetId,
   };
-  if (news.status === 'failed') {
-    // A reported failure is final, whatever its class would mean in the response to a send.
-    const { code, reason } = news.failure;
-    observation.failure = {
-      code: code === 'channel_busy' || code === 'unconfirmed' ? 'refused' : code,
-      reason,
-    };
-  }
+  if (news.status === 'failed') observation.failure = news.failure;
   return changeConversations(context, 'server', async (changes) => {
     const reply = await TrackedReply.load(changes, call);
     await reply.observe(call.id, observation);

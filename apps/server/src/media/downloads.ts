@@ -1,5 +1,5 @@
 import type { Attachment } from '@sales-chat/core';
-import type { ChannelAccount, ChannelAdapter } from '../channels/adapters/adapter.ts';
+import type { OpenChannel } from '../channels/access.ts';
 import type { Context } from '../context.ts';
 import { changeConversations } from '../conversations/change-set.ts';
 import type { FetchJobRecord } from '../database/schema.ts';
@@ -13,10 +13,14 @@ export class FileTooLarge extends Error {
   override message = 'The file is over 100 MB.';
 }
 
-async function* limited(body: AsyncIterable<Uint8Array>): AsyncIterable<Uint8Array> {
+async function* limited(source: {
+  size: number | null;
+  body: AsyncIterable<Uint8Array>;
+}): AsyncIterable<Uint8Array> {
   let received = 0;
-  for await (const chunk of body) {
-    if ((received += chunk.length) > MAX_DOWNLOAD_BYTES) throw new FileTooLarge();
+  for await (const chunk of source.body) {
+    received += chunk.length;
+    if (Math.max(received, source.size ?? 0) > MAX_DOWNLOAD_BYTES) throw new FileTooLarge();
     yield chunk;
   }
 }
@@ -24,12 +28,12 @@ async function* limited(body: AsyncIterable<Uint8Array>): AsyncIterable<Uint8Arr
 export async function download(
   context: Context,
   job: FetchJobRecord,
-  { adapter, account }: { adapter: ChannelAdapter; account: ChannelAccount },
+  { adapter, account }: OpenChannel,
   signal: AbortSignal,
 ): Promise<void> {
   const source = await adapter.openMedia?.(account, job.source_ref, signal);
-  if (!source || (source.size ?? 0) > MAX_DOWNLOAD_BYTES) throw new FileTooLarge();
-  const size = await writeMediaFile(context, job.id, limited(source.body));
+  if (!source) return finishDownload(context, job, null);
+  const size = await writeMediaFile(context, job.id, limited(source));
   await finishDownload(context, job, { mime: source.mime, size });
 }
 

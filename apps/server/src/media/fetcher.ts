@@ -1,23 +1,21 @@
 import { sql } from 'kysely';
 import { openChannel } from '../channels/access.ts';
-import { type ChannelAdapter, ChannelError } from '../channels/adapters/adapter.ts';
+import { ChannelError } from '../channels/adapters/adapter.ts';
 import { noteCallResult } from '../channels/health.ts';
 import type { Context } from '../context.ts';
-import { changeConversations } from '../conversations/change-set.ts';
-import { updateAll } from '../database/bulk.ts';
 import type { FetchJobRecord } from '../database/schema.ts';
 import { HOUR, MINUTE, plus, SECOND } from '../time.ts';
 import { ChannelLanes } from '../work/channel-lanes.ts';
 import { startLoop, type Stoppable } from '../work/loop.ts';
 import { download, FileTooLarge, finishDownload } from './downloads.ts';
+import { lookUpProfile } from './profiles.ts';
 
 const FETCHES_PER_CHANNEL = 4;
 const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE;
 const LOOK_UP_TIMEOUT_MS = 10 * SECOND;
+const LEASE_MARGIN_MS = 5 * SECOND;
 /** About three days in all, which leaves time to mend a credential before the channel drops the file. */
 const RETRY_DELAYS_MS = [2 * SECOND, 10 * SECOND, MINUTE, 10 * MINUTE, HOUR, 6 * HOUR, 24 * HOUR, 48 * HOUR];
-
-type Profile = Awaited<ReturnType<NonNullable<ChannelAdapter['lookUpProfile']>>>;
 
 /** Runs the queued downloads and profile look-ups. */
 export function startFetcher(context: Context): Stoppable {
@@ -46,24 +44,25 @@ async function attempt(context: Context, job: FetchJobRecord, stopping: AbortSig
   const timeoutMs = job.message_id ? DOWNLOAD_TIMEOUT_MS : LOOK_UP_TIMEOUT_MS;
   const scheduling = db.updateTable('fetch_jobs').where('id', '=', job.id);
   const claimed = await scheduling
-    .set({ tries: job.tries + 1, due_at: plus(now(), timeoutMs + 5 * SECOND) })
+    .set({ tries: job.tries + 1, due_at: plus(now(), timeoutMs + LEASE_MARGIN_MS) })
     .where('tries', '=', job.tries)
     .executeTakeFirstOrThrow();
   if (!claimed.numUpdatedRows) return;
 
   const access = await openChannel(context, job.channel_id);
+  // Held until the end, as Node 20 may collect a timeout that only `AbortSignal.any` refers to.
+  const timeout = AbortSignal.timeout(timeoutMs);
   try {
     if (access.failure) throw new ChannelError(access.failure);
-    const signal = AbortSignal.any([stopping, AbortSignal.timeout(timeoutMs)]);
-    if (job.message_id) await download(context, job, access, signal);
-    else
-      await storeProfile(
-        context,
-        job,
-        await access.adapter.lookUpProfile?.(access.account, job.source_ref, signal),
-      );
+    await (job.message_id ? download : lookUpProfile)(
+      context,
+      job,
+      access,
+      AbortSignal.any([stopping, timeout]),
+    );
   } catch (error) {
-    context.log.warn({ jobId: job.id, reason: (error as Error).message }, 'A fetch from a channel failed');
+    const reason = timeout.aborted ? 'It took too long.' : (error as Error).message;
+    context.log.warn({ jobId: job.id, reason }, 'A fetch from a channel failed');
     if (error instanceof ChannelError) await noteCallResult(context, access, error.failure);
     const delay = error instanceof FileTooLarge ? undefined : RETRY_DELAYS_MS[job.tries];
     if (delay !== undefined) return void (await scheduling.set({ due_at: plus(now(), delay) }).execute());
@@ -72,22 +71,13 @@ async function attempt(context: Context, job: FetchJobRecord, stopping: AbortSig
   await db.deleteFrom('fetch_jobs').where('id', '=', job.id).execute();
 }
 
-function storeProfile(context: Context, job: FetchJobRecord, profile: Profile | undefined): Promise<void> {
-  return changeConversations(context, 'server', async (changes) => {
-    const conversation = await changes.lock(job.conversation_id);
-    const { contact } = conversation;
-    const found = {
-      name: profile?.name ?? contact.name,
-      username: profile?.username ?? contact.username,
-      avatar_url: profile?.avatarUrl ?? null,
-    };
-    if (
-      found.name === contact.name &&
-      found.username === contact.username &&
-      found.avatar_url === contact.avatar_url
-    )
-      return;
-    changes.statements.push(updateAll('contacts', [Object.assign(contact, found)]));
-    conversation.tick();
-  });
+/** For a channel that has a new credential: fetches that were waiting long for their next try start now. */
+export async function resumeFetches({ db, now, signals }: Context, channelId: string): Promise<void> {
+  await db
+    .updateTable('fetch_jobs')
+    .set({ due_at: now() })
+    .where('channel_id', '=', channelId)
+    .where('due_at', '>', plus(now(), DOWNLOAD_TIMEOUT_MS + LEASE_MARGIN_MS))
+    .execute();
+  signals.emit('fetchesQueued');
 }

@@ -1,5 +1,5 @@
-import { createReadStream } from 'node:fs';
 import multipart from '@fastify/multipart';
+import staticFiles from '@fastify/static';
 import { attachment, MAX_PHOTO_BYTES, mediaLink } from '@sales-chat/core';
 import { z } from 'zod';
 import { authenticate } from '../auth/guard.ts';
@@ -10,7 +10,7 @@ import { asMember } from '../database/row-security.ts';
 import type { MediaRecord } from '../database/schema.ts';
 import { type Api, idParams, isId } from '../http/api.ts';
 import { Refusal } from '../http/refusal.ts';
-import { isValidLink, mediaFile, signedMediaPath } from './locations.ts';
+import { isValidLink, mediaFolder, signedMediaPath } from './locations.ts';
 import { storeUpload } from './uploads.ts';
 
 /** Types that a browser shows without running anything. Any other is sent as a download. */
@@ -73,6 +73,9 @@ export async function uploadRoutes(api: Api, context: Context): Promise<void> {
 }
 
 export function mediaRoutes(api: Api, context: Context): void {
+  // It answers range requests, without which Safari plays no audio or video.
+  void api.register(staticFiles, { serve: false, contentType: false, cacheControl: false });
+
   api.get(
     '/media/:id',
     {
@@ -95,11 +98,10 @@ export function mediaRoutes(api: Api, context: Context): void {
       const name = encodeURIComponent(media.name ?? media.id).replace(/['()*]/g, '_');
       return reply
         .type(isInert ? media.mime : 'application/octet-stream')
-        .header('content-length', media.size)
         .header('content-disposition', `${isInert ? 'inline' : 'attachment'}; filename*=UTF-8''${name}`)
         .header('content-security-policy', "default-src 'none'; media-src 'self'; sandbox")
         .header('cache-control', 'private, no-cache')
-        .send(createReadStream(mediaFile(context.settings, media.id)));
+        .sendFile(media.id, mediaFolder(context.settings));
     },
   );
 }

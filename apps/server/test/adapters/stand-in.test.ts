@@ -25,7 +25,7 @@ async function start(type: ChannelType) {
   const app = Fastify({ forceCloseConnections: true });
   await app.register(standIn, {
     prefix: '/stand-in',
-    appSecret: 'signing',
+    appSecret: (signed) => `${signed} secret`,
     serverUrl: () => url,
     listAccounts: async () => [],
   });
@@ -35,7 +35,7 @@ async function start(type: ChannelType) {
     );
     scope.get('/photo', () => png);
     scope.post<{ Body: Buffer }>(`/webhooks/${type}`, ({ body, headers }, reply) => {
-      if (!hasValidSignature(body, `${headers['x-hub-signature-256']}`, 'signing'))
+      if (!hasValidSignature(body, `${headers['x-hub-signature-256']}`, `${type} secret`))
         return reply.code(401).send();
       events.push(...adapter.parseWebhook(JSON.parse(body.toString())).events);
       return reply.send();

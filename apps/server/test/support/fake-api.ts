@@ -1,7 +1,8 @@
+import { once } from 'node:events';
 import http from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
-import { listenOnLoopback } from './ports.ts';
 
 export interface SeenRequest {
   method: string;
@@ -15,7 +16,10 @@ export function json(response: http.ServerResponse, status: number, body: unknow
 }
 
 /** A loopback server for the running test, to play a channel that misbehaves. */
-export async function fakeApi(answer: (response: http.ServerResponse, request: SeenRequest) => unknown) {
+export async function fakeApi(
+  answer: (response: http.ServerResponse, request: SeenRequest) => unknown,
+  port = 0,
+) {
   const requests: SeenRequest[] = [];
   const server = http.createServer(async (incoming, response) => {
     const { method = '', url = '', headers } = incoming;
@@ -23,7 +27,8 @@ export async function fakeApi(answer: (response: http.ServerResponse, request: S
     requests.push(request);
     answer(response, request);
   });
-  const origin = `http://127.0.0.1:${await listenOnLoopback(server)}`;
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   onTestFinished(() => {
     server.close().closeAllConnections();
   });

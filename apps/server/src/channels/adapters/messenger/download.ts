@@ -26,7 +26,8 @@ export async function openDownload(
     }).catch(() => {
       throw new ChannelError(UNREACHABLE);
     });
-    if (response.ok && response.body) return response.body;
+    // Locked at once: Node ends an unlocked body, with no error, when its response is garbage-collected.
+    if (response.ok && response.body) return response.body.values();
 
     await response.body?.cancel().catch(() => undefined);
     const location = response.headers.get('location');

@@ -18,6 +18,9 @@ const api = channelApi({
   refused: [100, 230, 551],
 });
 
+/** One client who blocks the account makes a permission error, which says nothing of the channel's health. */
+const profileApi = channelApi({ access_lost: [190] });
+
 export function createSocialDmAdapter(baseUrl: string): ChannelAdapter {
   return {
     echoesOwnSends: true,
@@ -58,7 +61,7 @@ export function createSocialDmAdapter(baseUrl: string): ChannelAdapter {
 
     async lookUpProfile(account, userId, signal) {
       const url = objectUrl(baseUrl, userId, '?fields=name,username,profile_pic');
-      const { name, username, profile_pic } = await api.ask(url, { account, signal });
+      const { name, username, profile_pic } = await profileApi.ask(url, { account, signal });
       return { name: labelOf(name), username: labelOf(username), avatarUrl: webUrlOf(profile_pic) };
     },
   };

@@ -1,0 +1,125 @@
+import { sql } from 'kysely';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { signWebhook } from '../../src/channels/adapters/signature.ts';
+import { APP_SECRET } from '../support/company.ts';
+import { sample } from '../support/samples.ts';
+import { webhooksFrom } from '../support/stand-in.ts';
+import { useWorld } from '../support/suite.ts';
+import { addressedTo, channelOf, lastMessage, messagesOf, postRaw, rowsOf, statusOf } from './helpers.ts';
+
+const world = useWorld();
+const batchOf = (bodies: object[]) => ({
+  entry: bodies.flatMap((body) => (body as { entry: object[] }).entry),
+});
+
+describe.each(['messenger', 'social_dm'] as const)('%s', (type) => {
+  const channel = () => channelOf(world.company, type);
+
+  test('the handshake returns the bare challenge, and only for the verify token', async () => {
+    const ask = (query: string) =>
+      fetch(`${world.server.url}/webhooks/${type}?hub.challenge=%3Cb%3E7&${query}`);
+    const answer = await ask('hub.mode=subscribe&hub.verify_token=test-verify-token');
+    expect(await answer.text()).toBe('<b>7');
+    expect(answer.headers.get('content-type')).toMatch(/^text\/plain/);
+    for (const query of [
+      'hub.mode=subscribe&hub.verify_token=no',
+      'hub.verify_token=test-verify-token',
+      '',
+    ]) {
+      expect((await ask(query)).status).toBe(403);
+    }
+  });
+
+  test('a signature must be over the very bytes, and a bad one is logged with the setting to check', async () => {
+    const { server, company } = world;
+    const body = addressedTo(company, sample(`${type}/01`));
+    const rewritten = JSON.stringify(JSON.parse(body));
+    for (const signature of [
+      null,
+      'sha256=',
+      signWebhook(body, 'other'),
+      signWebhook(rewritten, APP_SECRET),
+    ]) {
+      expect(await postRaw(server, type, body, signature)).toBe(401);
+    }
+    expect(server.logs.join()).toContain(`Check ${type.toUpperCase()}_APP_SECRET`);
+    expect(await rowsOf(company)).toEqual([]);
+    expect((await statusOf(company, channel())).lastEventAt).toBeNull();
+
+    expect(await postRaw(server, type, body)).toBe(200);
+    expect((await statusOf(company, channel())).lastEventAt).not.toBeNull();
+  });
+
+  test('an unknown account or event is answered 200, and a body that is not JSON 400', async () => {
+    for (const body of [sample(`${type}/01`).raw, '{}', 'null', '[1]']) {
+      expect(await postRaw(world.server, type, body)).toBe(200);
+    }
+    expect(await postRaw(world.server, type, '{"entry":')).toBe(400);
+    expect(await rowsOf(world.company)).toEqual([]);
+  });
+
+  test('one batch serves several companies, each with its own contact', async () => {
+    const companies = [world.company, await world.server.newCompany()];
+    const bodies = companies.map((company) => webhooksFrom(channelOf(company, type), 'Ana').text(company.id));
+    await world.company.deliver(channel(), batchOf(bodies));
+    for (const company of companies)
+      expect(await rowsOf(company)).toMatchObject([{ lastPreview: company.id }]);
+  });
+
+  test('a batch of 1,000 messages and 3 MB is stored whole', async () => {
+    const ana = webhooksFrom(channel(), 'Ana');
+    const bodies = Array.from({ length: 1000 }, (_, index) => ana.text(`${index} ${'x'.repeat(3000)}`));
+    await world.company.deliver(channel(), batchOf(bodies));
+    expect(await rowsOf(world.company)).toMatchObject([{ lastSeq: 1000, waitingFromSeq: 1 }]);
+  });
+
+  test('if storing fails the answer is 5xx, the rest is kept, and the repeat completes it', async () => {
+    const { server, company } = world;
+    const lift = async () =>
+      void (await sql`alter table messages drop constraint if exists jam`.execute(server.db));
+    await sql`alter table messages add constraint jam check (text <> 'Jammed') not valid`.execute(server.db);
+    onTestFinished(lift);
+    const body = JSON.stringify(
+      batchOf(['Ana', 'Jammed'].map((name) => webhooksFrom(channel(), name).text(name))),
+    );
+
+    expect(await postRaw(server, type, body)).toBe(500);
+    expect(await rowsOf(company)).toMatchObject([{ lastPreview: 'Ana' }]);
+    await lift();
+    expect(await postRaw(server, type, body)).toBe(200);
+    expect(await rowsOf(company)).toMatchObject([{ lastSeq: 1 }, { lastSeq: 1 }]);
+  });
+
+  test.each([
+    ['text', 'edit', 'deletion'],
+    ['text', 'deletion', 'edit'],
+    ['edit', 'text', 'deletion'],
+    ['edit', 'deletion', 'text'],
+    ['deletion', 'text', 'edit'],
+    ['deletion', 'edit', 'text'],
+    ['deletion', 'edit'],
+    ['edit', 'deletion'],
+  ])(
+    'no deleted words stay and the client waits, in the order %# of text, edit and deletion',
+    async (...order) => {
+      const ana = webhooksFrom(channel(), 'Ana');
+      const bodies = {
+        text: ana.text('6', { id: 'a' }),
+        edit: ana.edit('a', '8'),
+        deletion: ana.deletion('a'),
+      };
+      for (const step of order) await world.company.deliver(channel(), bodies[step as keyof typeof bodies]);
+      const [row] = await rowsOf(world.company);
+      expect(row).toMatchObject({ state: 'unanswered', lastPreview: 'Message deleted' });
+      const kinds = (await messagesOf(world.company, row!.id)).map((message) => message.kind);
+      expect(kinds).toEqual(order.slice(1).map(() => 'deleted'));
+    },
+  );
+
+  test('a delayed reaction does not outlive its removal', async () => {
+    const ana = await world.company.client('Ana', { channel: channel(), id: 'a' });
+    await ana.send(ana.bodies.reaction('a', null, { at: Date.now() - 5000 }));
+    await ana.send(ana.bodies.reaction('a', '👍', { at: Date.now() - 9000 }));
+    expect((await lastMessage(world.company, ana.id)).reaction).toBeNull();
+  });
+});
