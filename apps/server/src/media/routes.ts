@@ -16,6 +16,9 @@ import { storeUpload } from './uploads.ts';
 /** Types that a browser shows without running anything. Any other is sent as a download. */
 const INERT_TYPE = /^(image\/(jpeg|png|webp|gif)|(audio|video)\/[a-z0-9.-]+)(;[\w =.-]*)?$/;
 
+/** Without its own origin, the browser's player may not fetch the file that it is to play. */
+const NO_SCRIPT_POLICY = "default-src 'none'; media-src 'self'; sandbox allow-same-origin";
+
 async function findMedia(db: Database, id: string): Promise<MediaRecord> {
   const media =
     isId(id) && (await db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst());
@@ -99,7 +102,7 @@ export function mediaRoutes(api: Api, context: Context): void {
       return reply
         .type(isInert ? media.mime : 'application/octet-stream')
         .header('content-disposition', `${isInert ? 'inline' : 'attachment'}; filename*=UTF-8''${name}`)
-        .header('content-security-policy', "default-src 'none'; media-src 'self'; sandbox")
+        .header('content-security-policy', NO_SCRIPT_POLICY)
         .header('cache-control', 'private, no-cache')
         .sendFile(media.id, mediaFolder(context.settings));
     },

@@ -60,7 +60,7 @@ test.each(['text/html', 'image/svg+xml', 'application/pdf'])(
     expect(Object.fromEntries(headers)).toMatchObject({
       'content-type': 'application/octet-stream',
       'content-disposition': expect.stringMatching(/^attachment;/),
-      'content-security-policy': expect.stringMatching(/default-src 'none'.*sandbox/),
+      'content-security-policy': expect.stringMatching(/default-src 'none'.*sandbox allow-same-origin$/),
       'x-content-type-options': 'nosniff',
     });
   },
