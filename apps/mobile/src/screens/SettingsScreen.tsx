@@ -11,6 +11,7 @@ import { Avatar } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { LANGUAGE_NAMES, settingsStrings } from '@/i18n/strings/settings';
 import { tabStrings } from '@/i18n/strings/tabs';
+import { useAlerts } from '@/stores/alerts';
 import { useSession } from '@/stores/session';
 import { resync } from '@/stores/sync';
 
@@ -19,25 +20,21 @@ export function SettingsScreen(): ReactElement {
   const { roles } = useStrings(commonStrings);
   const { names } = useStrings(tabStrings);
   const me = useSession((session) => session.me);
+  const isDenied = useAlerts(({ permission }) => permission === 'denied');
   const [sheet, setSheet] = useState<'name' | 'language' | null>(null);
   const close = (): void => setSheet(null);
 
   return (
-    <TabPage title={names.Settings} toolbar={<PermissionBanner />} data={me} reload={resync}>
+    <TabPage title={names.Settings} banner={isDenied && <PermissionBanner />} data={me} reload={resync}>
       {({ user, company }) => (
         <>
           <RowGroup title={company?.name}>
             <Row
               leading={<Avatar name={user.displayName} />}
-              label={user.email}
-              sublabel={user.role ? roles[user.role] : undefined}
+              label={user.displayName}
+              sublabel={`${roles[user.role ?? 'manager']}\n${user.email}`}
             />
-            <Row
-              icon={IconPencil}
-              label={words.displayName}
-              sublabel={user.displayName}
-              onPress={() => setSheet('name')}
-            />
+            <Row icon={IconPencil} label={words.changeName} onPress={() => setSheet('name')} />
           </RowGroup>
           <RowGroup title={words.preferences} footer={words.notificationsHelp}>
             <Row

@@ -14,7 +14,7 @@ const STATUS_INK: Record<Channel['status'], ColorRole> = {
   disconnected: 'secondary',
 };
 
-export function ChannelRow({ channel, onPress }: { channel: Channel; onPress?: () => void }): ReactElement {
+export function ChannelRow({ channel, onPress }: { channel: Channel; onPress: () => void }): ReactElement {
   const words = useStrings(channelStrings);
   const { channelTypes } = useStrings(commonStrings);
   const language = useLanguage();

@@ -1,4 +1,4 @@
-import { codeRequest, codeRequested, type CodeRequested } from '@sales-chat/core';
+import { codeRequest, type CodeRequested } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { FormField, FormFooter, VERBATIM } from '@/components/shared';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -21,7 +21,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     defaults: { email: initialEmail },
     fieldOf: { invalid_email: 'email' },
     onSubmit: async ({ email }) => {
-      const { delivery } = codeRequested.parse(await api.requestCode(email, language));
+      const { delivery } = await api.requestCode(email, language);
       onCodeSent(email, delivery);
     },
   });

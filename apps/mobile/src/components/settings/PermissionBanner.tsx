@@ -4,12 +4,11 @@ import { Linking, Platform } from 'react-native';
 import { Banner } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { settingsStrings } from '@/i18n/strings/settings';
-import { enableAlerts, useAlerts } from '@/stores/alerts';
+import { enableAlerts } from '@/stores/alerts';
 import { showToast } from '@/stores/toast';
 
-export function PermissionBanner(): ReactElement | null {
+export function PermissionBanner(): ReactElement {
   const words = useStrings(settingsStrings);
-  const isDenied = useAlerts(({ permission }) => permission === 'denied');
 
   function openSystemSettings(): void {
     if (Platform.OS !== 'web') return void Linking.openSettings();
@@ -18,7 +17,5 @@ export function PermissionBanner(): ReactElement | null {
     void enableAlerts();
   }
 
-  return isDenied ? (
-    <Banner tone="warning" icon={IconBellOff} message={words.denied} onPress={openSystemSettings} />
-  ) : null;
+  return <Banner tone="warning" icon={IconBellOff} message={words.denied} onPress={openSystemSettings} />;
 }

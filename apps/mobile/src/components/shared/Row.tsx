@@ -41,7 +41,9 @@ export function Row(props: RowProps): ReactElement {
         {children}
       </View>
       {trailing}
-      {selected && <Icon glyph={IconCheck} color="accentText" />}
+      {isOption && (
+        <View style={styles.tick}>{selected && <Icon glyph={IconCheck} color="accentText" />}</View>
+      )}
       {leadsOn && <Icon glyph={IconChevronRight} size={16} />}
     </>
   );
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  tick: { width: 20 },
   words: { flex: 1, gap: 1 },
 });

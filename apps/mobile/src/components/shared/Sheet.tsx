@@ -5,8 +5,8 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components/ui';
 import { useBackKey } from '@/hooks/useBackKey';
@@ -35,9 +35,14 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
 
   useBackKey(onClose);
-  useEffect(() => {
-    modal.current?.present();
-    return Keyboard.dismiss;
+  useLayoutEffect(() => {
+    const sheet = modal.current;
+    sheet?.present();
+    // Unmounted alone, a sheet that has not begun to rise would stay behind, with nothing to close it.
+    return () => {
+      Keyboard.dismiss();
+      sheet?.dismiss();
+    };
   }, []);
 
   return (
@@ -60,6 +65,8 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          ref={takeFocus}
+          tabIndex={-1}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -76,6 +83,11 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** So that a browser's Tab key and screen reader go on from the sheet, not from the page under it. */
+function takeFocus(content: unknown): void {
+  if (Platform.OS === 'web' && content instanceof HTMLElement) content.focus({ preventScroll: true });
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -105,7 +117,7 @@ const useStyles = themedStyles(({ colors }) => ({
   sheet: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl, backgroundColor: colors.page },
   grip: { paddingTop: space.sm, paddingBottom: space.xs },
   handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colors.rule },
-  content: { gap: space.lg, paddingHorizontal: space.lg },
+  content: { gap: space.lg, paddingHorizontal: space.lg, outlineStyle: 'solid', outlineWidth: 0 },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },
   title: { flex: 1 },
 }));

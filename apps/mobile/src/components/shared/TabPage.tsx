@@ -1,6 +1,6 @@
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { Banner, ErrorView, LoadingView, OfflineBanner, Screen, TabHeader } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { describeProblem, useLanguage } from '@/i18n';
@@ -10,6 +10,7 @@ import { space, useTheme } from '@/theme';
 interface TabPageProps<Data> {
   title: string;
   actions?: ReactNode;
+  banner?: ReactNode;
   /** Stays in place above whatever scrolls. */
   toolbar?: ReactNode;
   /** Null until first loaded. */
@@ -21,7 +22,7 @@ interface TabPageProps<Data> {
 
 /** A tab's header and scrolling content, with its loading, error and offline states. */
 export function TabPage<Data>(props: TabPageProps<Data>): ReactElement {
-  const { title, actions, toolbar, data, error, reload, children } = props;
+  const { title, actions, banner, toolbar, data, error, reload, children } = props;
   const { colors } = useTheme();
   const isOffline = useIsOffline();
   const pull = useAction();
@@ -32,8 +33,13 @@ export function TabPage<Data>(props: TabPageProps<Data>): ReactElement {
   return (
     <Screen>
       <TabHeader title={title} actions={actions} />
-      {isOffline && <OfflineBanner />}
-      {isOutdated && <Banner tone="warning" icon={IconRefresh} message={problem} onPress={retry} />}
+      {(isOffline || isOutdated || banner) && (
+        <View style={styles.banners}>
+          {isOffline && <OfflineBanner />}
+          {isOutdated && <Banner tone="warning" icon={IconRefresh} message={problem} onPress={retry} />}
+          {banner}
+        </View>
+      )}
       {toolbar}
       <ScrollView
         contentContainerStyle={styles.content}
@@ -58,5 +64,6 @@ export function TabPage<Data>(props: TabPageProps<Data>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  banners: { gap: 1, marginBottom: space.sm },
   content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },
 });

@@ -11,8 +11,7 @@ export const onboardingStrings = defineStrings({
     whereCodeIs: {
       mail: (email: string): string => `We sent 6 digits to ${email}.`,
       terminal: (email: string): string => `The 6 digits for ${email} are printed in the server’s terminal.`,
-      fixed: (email: string): string =>
-        `This server is in local mode and sends no mail. Sign in as ${email} with 000000.`,
+      fixed: (email: string): string => `In local mode no mail is sent. The code for ${email} is 000000.`,
     },
     code: 'Code',
     sendAgain: 'Send again',
@@ -35,8 +34,7 @@ export const onboardingStrings = defineStrings({
     whereCodeIs: {
       mail: (email) => `Enviamos 6 cifras a ${email}.`,
       terminal: (email) => `Las 6 cifras para ${email} aparecen en la terminal del servidor.`,
-      fixed: (email) =>
-        `Este servidor está en modo local y no envía correos. Entra como ${email} con 000000.`,
+      fixed: (email) => `En modo local no se envían correos. El código de ${email} es 000000.`,
     },
     code: 'Código',
     sendAgain: 'Enviar de nuevo',

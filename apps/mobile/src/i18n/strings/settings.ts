@@ -6,6 +6,7 @@ export const LANGUAGE_NAMES: Translated = { en: 'English', es: 'Español' };
 
 export const settingsStrings = defineStrings({
   en: {
+    changeName: 'Change display name',
     nameTitle: 'Your name',
     displayName: 'Display name',
     displayNameHelp: 'Your team sees it on your conversations and on the dashboard.',
@@ -24,6 +25,7 @@ export const settingsStrings = defineStrings({
     signOutMessage: 'Signing out erases from this device whatever has not been sent.',
   },
   es: {
+    changeName: 'Cambiar el nombre visible',
     nameTitle: 'Tu nombre',
     displayName: 'Nombre visible',
     displayNameHelp: 'Tu equipo lo ve en tus conversaciones y en el panel.',

@@ -1,0 +1,98 @@
+import { describe, expect, test } from 'vitest';
+import type { Phone } from './support/phone.ts';
+import { connectChannel, storedText } from './support/shell-steps.ts';
+import { useStage } from './support/stage.ts';
+
+describe('Channels', () => {
+  const stage = useStage();
+
+  async function openChannels() {
+    const phone = await stage.phoneOf(stage.company.head);
+    await phone.openTab('Channels');
+    return phone;
+  }
+  const rowOf = (phone: Phone, account: string) => phone.button(new RegExp(account));
+  const wordsOf = (phone: Phone, account: string) => () => rowOf(phone, account).innerText();
+
+  test('a new channel shows "No events yet" until a client writes, and its token is stored nowhere', async () => {
+    const phone = await openChannels();
+    await connectChannel(phone, 'Social DM', ' 1700 42 ', 'Bearer very-secret-token');
+    await expect.poll(wordsOf(phone, '170042')).toMatch(/Social DM · Active\s+No events yet/);
+    expect(await storedText(phone)).not.toContain('very-secret-token');
+
+    await stage.company.standIn.write({ type: 'social_dm', accountRef: '170042' }, 'Maria', 'Hello');
+    await expect.poll(wordsOf(phone, '170042')).toMatch(/Last event: \d+:\d\d [AP]M/);
+    await phone.button('Connect').click();
+    expect(await phone.field('Access token').inputValue()).toBe('');
+  });
+
+  test('the form says where each value comes from, and that local mode takes any', async () => {
+    const phone = await openChannels();
+    await phone.button('Connect').click();
+    const form = phone.dialog('Connect a channel');
+    expect(await form.innerText()).toMatch(/any account ID and any token[^]*Phone number ID[^]*System users/);
+    await phone.radio('Social DM').click();
+    expect(await form.innerText()).toContain('Generate token');
+  });
+
+  test('empty fields and a refusal by the channel are explained, and what was typed outlives closing', async () => {
+    const phone = await openChannels();
+    await phone.button('Connect').click();
+    await phone.button('Connect channel').click();
+    await phone.text('Enter the account ID').waitFor();
+    await phone.text('Enter the access token').waitFor();
+
+    await stage.company.standIn.script(
+      { type: 'messenger', accountRef: '4711' },
+      ['dead_credential'],
+      'connect',
+    );
+    await phone.field('Account ID').fill('4711');
+    await phone.field('Access token').fill('expired');
+    await phone.page.keyboard.press('Enter');
+    await phone.text('The channel refused the connection.').waitFor();
+
+    await phone.button('Close').click();
+    await phone.dialog('Connect a channel').waitFor({ state: 'detached' });
+    await phone.button('Connect').click();
+    expect(await phone.field('Account ID').inputValue()).toBe('4711');
+  });
+
+  test('the Inbox banner leads to a channel in error, whose reason shows, and a new token mends it', async () => {
+    const { head, messenger, standIn } = stage.company;
+    const maria = await stage.company.client('Maria');
+    const phone = await stage.phoneOf(head);
+    await standIn.script(messenger, ['dead_credential']);
+    await head.reply(maria.id, 'Hello');
+    await phone.button(/connection error/).click();
+
+    const { items } = await head.get('/channels');
+    const { errorMessage } = items.find(({ id }: { id: string }) => id === messenger.id);
+    await expect.poll(wordsOf(phone, messenger.accountRef)).toContain('Messenger · Error');
+    expect(await wordsOf(phone, messenger.accountRef)()).toContain(errorMessage);
+
+    await rowOf(phone, messenger.accountRef).click();
+    await phone.field('Access token').fill('fresh-token');
+    await phone.button('Replace token').click();
+    await expect.poll(() => phone.button(/Messenger · Active/).count()).toBe(1);
+  });
+
+  test('Disconnect asks first, and the same account can be connected again', async () => {
+    const phone = await openChannels();
+    const askToDisconnect = async () => {
+      await phone.button(/Messenger · Active/).click();
+      await phone.button('Disconnect').click();
+      return phone.dialog(/^Disconnect .*\?$/);
+    };
+
+    await (await askToDisconnect()).getByRole('button', { name: 'Cancel' }).click();
+    const { items } = await stage.company.head.get('/channels');
+    expect(items.map(({ status }: { status: string }) => status)).toEqual(['active', 'active']);
+
+    await (await askToDisconnect()).getByRole('button', { name: 'Disconnect' }).click();
+    await phone.button(/Messenger · Disconnected/).click();
+    await phone.field('Access token').fill('another');
+    await phone.button('Reconnect').click();
+    await phone.button(/Messenger · Active/).waitFor();
+  });
+});
