@@ -76,3 +76,8 @@ export function deliveryOf(partsTotal: number, calls: SendCallRecord[], inOutbox
   const failure = { code: cause.code, reason: cause.reason, partsSent: sent.length, partsTotal };
   return { status: 'failed', failure, externalId, acceptedAt: null, missing };
 }
+
+/** Whether the channel took every part at some time, whatever it reported since. */
+export function wasAccepted(partsTotal: number, calls: SendCallRecord[]): boolean {
+  return new Set(calls.filter((call) => call.accepted_at).map((call) => call.part_index)).size === partsTotal;
+}

@@ -6,7 +6,7 @@ import type { LockedConversation } from '../conversations/locked-conversation.ts
 import { mendNotDelivered } from '../conversations/not-delivered.ts';
 import { runTogether, updateAll } from '../database/bulk.ts';
 import type { AnswerRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
-import { type Delivery, deliveryOf, type Observation, observe } from './delivery.ts';
+import { type Delivery, deliveryOf, type Observation, observe, wasAccepted } from './delivery.ts';
 
 export interface ReplyRef {
   conversation_id: string;
@@ -44,15 +44,21 @@ export class TrackedReply {
     return new TrackedReply(changes, conversation, message, calls, entry);
   }
 
+  private get partsTotal(): number {
+    return this.message.parts?.length ?? 1;
+  }
+
   get delivery(): Delivery {
-    return deliveryOf(this.message.parts?.length ?? 1, this.calls, this.outboxEntry !== undefined);
+    return deliveryOf(this.partsTotal, this.calls, this.outboxEntry !== undefined);
   }
 
   async observe(callId: string, observation: Observation): Promise<void> {
     const call = this.calls.find(({ id }) => id === callId);
     const observed = call && observe(call, observation);
     if (!call || !observed || isDeepStrictEqual(call, observed)) return;
+    const isAcceptance = !call.accepted_at && observed.accepted_at;
     await runTogether(this.changes.tx, updateAll('send_calls', [Object.assign(call, observed)]));
+    if (isAcceptance) await this.assignToItsHead();
   }
 
   /** Brings the message, the conversation and the stats in line with the calls. */
@@ -88,25 +94,28 @@ export class TrackedReply {
     const earlier = await readAnswer(changes.tx, id);
     if (earlier?.at.getTime() === acceptedAt.getTime()) {
       // Reported failed and then delivered: it takes its old place, as if the reports had come the other way round.
-      await (await this.windowAround(earlier)).apply({ ...earlier, ended_at: null }, { isNew: false });
-    } else {
-      const facts = {
-        id,
-        kind: 'reply',
-        author_id,
-        author_name,
-        client_id: null,
-        at: acceptedAt,
-        seen_seq,
-      } as const;
-      const window = await AnswerWindow.open(changes.tx, conversation);
-      await window.apply(latestAnswer(conversation, facts), { isNew: !earlier });
+      return (await this.windowAround(earlier)).apply({ ...earlier, ended_at: null }, { isNew: false });
     }
+    const facts = {
+      id,
+      kind: 'reply',
+      author_id,
+      author_name,
+      client_id: null,
+      at: acceptedAt,
+      seen_seq,
+    } as const;
+    const window = await AnswerWindow.open(changes.tx, conversation);
+    await window.apply(latestAnswer(conversation, facts), { isNew: !earlier });
+  }
 
-    if (conversation.record.assigned_to === null) {
-      const author = await lockActiveMember(changes.tx, message.company_id, author_id);
-      if (author?.role === 'head') conversation.assign(author);
-    }
+  /** Goes by acceptance and not by standing, as a report of failure can beat the send's own response. */
+  private async assignToItsHead(): Promise<void> {
+    const { changes, conversation, message } = this;
+    if (conversation.record.assigned_to !== null || message.sent_by === null) return;
+    if (!wasAccepted(this.partsTotal, this.calls)) return;
+    const author = await lockActiveMember(changes.tx, message.company_id, message.sent_by);
+    if (author?.role === 'head') conversation.assign(author);
   }
 
   private async withdraw(): Promise<void> {

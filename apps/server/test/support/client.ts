@@ -3,7 +3,6 @@ import { io } from 'socket.io-client';
 
 export interface Reply {
   status: number;
-  // eslint-disable-next-line @typescript-eslint/no-explicit-any
   body: any;
 }
 
