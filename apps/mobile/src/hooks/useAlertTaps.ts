@@ -12,8 +12,12 @@ import { bestEffort } from '@/utils/pace';
 /** On a slow network the cached conversation opens, and closes again if the server then refuses it. */
 const ACCESS_CHECK_MS = 1500;
 
-export function returnToInboxAsReassigned(): void {
+function returnToInbox(): void {
   navigationRef.navigate('Tabs', { screen: 'Inbox' }, { pop: true });
+}
+
+export function returnToInboxAsReassigned(): void {
+  returnToInbox();
   showToast({ title: getStrings(conversationStrings).reassigned });
 }
 
@@ -23,8 +27,12 @@ async function openTapped(conversationId: string): Promise<void> {
     new Promise((done) => setTimeout(done, ACCESS_CHECK_MS)),
   ]);
   if (!useSession.getState().me?.company || !navigationRef.isReady()) return;
-  if (useInbox.getState().data.known.get(conversationId)?.row === null) returnToInboxAsReassigned();
-  else navigationRef.navigate('Conversation', { conversationId }, { pop: true });
+  const { data, openId } = useInbox.getState();
+  if (data.known.get(conversationId)?.row === null) return returnToInboxAsReassigned();
+  if (openId === conversationId) return;
+  // One conversation is open at a time, so that none counts as seen from under another.
+  returnToInbox();
+  navigationRef.navigate('Conversation', { conversationId });
 }
 
 /** Call once, in the navigator. A tap that launched the app is held until a member's screens are there. */

@@ -36,13 +36,13 @@ function seqsInView(list: List, isAtEnd: boolean): number[] {
 
 export function useTimelineScroll(): TimelineScroll {
   const listRef = useRef<List>(null);
-  const position = useRef({ offset: 0, isAtEnd: true, isLaidOut: false });
+  const position = useRef({ offset: 0, isAtEnd: true, laidOutSize: '' });
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [displayedSeqs, setDisplayedSeqs] = useState<ReadonlySet<number>>(new Set());
 
   const noteDisplayed = useCallback((): void => {
     const list = listRef.current;
-    if (!list || !position.current.isLaidOut) return;
+    if (!list || !position.current.laidOutSize) return;
     const seqs = seqsInView(list, position.current.isAtEnd);
     setDisplayedSeqs((known) => (seqs.every((seq) => known.has(seq)) ? known : new Set([...known, ...seqs])));
   }, []);
@@ -69,14 +69,12 @@ export function useTimelineScroll(): TimelineScroll {
       setIsAtEnd(isAtEndNow);
       noteDisplayed();
     };
-    let laidOutSize = '';
     const onCommitLayoutEffect = (): void => {
       const list = listRef.current;
       if (!list) return;
-      position.current.isLaidOut = true;
       const size = `${list.getWindowSize().height} ${list.getChildContainerDimensions().height}`;
-      if (size === laidOutSize) return noteDisplayed();
-      laidOutSize = size;
+      if (size === position.current.laidOutSize) return noteDisplayed();
+      position.current.laidOutSize = size;
       follow();
     };
     return { onScroll, onCommitLayoutEffect, onContentSizeChange: follow };

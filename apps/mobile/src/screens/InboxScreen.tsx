@@ -5,6 +5,7 @@ import { ChannelErrorBanner } from '@/components/inbox/ChannelErrorBanner';
 import { ConnectionBanner } from '@/components/inbox/ConnectionBanner';
 import { FilterChips } from '@/components/inbox/FilterChips';
 import { InboxList } from '@/components/inbox/InboxList';
+import { ManagerFilter } from '@/components/inbox/ManagerFilter';
 import { UnsentReplies } from '@/components/inbox/UnsentReplies';
 import { Badge, IconButton, Screen, TabHeader } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
@@ -12,12 +13,14 @@ import { inboxStrings } from '@/i18n/strings/inbox';
 import { reconnect, useConnection } from '@/stores/connection';
 import { useInbox, useUnansweredCount } from '@/stores/inbox';
 import { refreshInbox } from '@/stores/inboxLoading';
+import { useIsHead } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { haptics } from '@/utils/haptics';
 
 export function InboxScreen(): ReactElement {
   const strings = useStrings(inboxStrings);
   const navigation = useNavigation();
+  const isHead = useIsHead();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const open = useCallback(
@@ -43,14 +46,17 @@ export function InboxScreen(): ReactElement {
         title={strings.title}
         accessory={<UnansweredCount />}
         actions={
-          <IconButton
-            glyph={IconRefresh}
-            label={strings.refresh}
-            color={isRefreshing ? 'accentText' : 'secondary'}
-            aria-busy={isRefreshing}
-            disabled={isRefreshing}
-            onPress={refresh}
-          />
+          <>
+            {isHead && <ManagerFilter />}
+            <IconButton
+              glyph={IconRefresh}
+              label={strings.refresh}
+              color={isRefreshing ? 'accentText' : 'secondary'}
+              aria-busy={isRefreshing}
+              disabled={isRefreshing}
+              onPress={refresh}
+            />
+          </>
         }
       />
       <ConnectionBanner />

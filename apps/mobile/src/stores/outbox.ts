@@ -89,7 +89,10 @@ export async function removeAction(clientId: string): Promise<void> {
 
 /** Gives an action that failed for good its three tries again. */
 export function retryAction(clientId: string): Promise<void> {
-  return changeAction(clientId, { tries: 0, failure: null });
+  const action = queuedAction(clientId);
+  // The server drops an upload that no reply has used for long.
+  const uploadAgain = action?.kind === 'reply' && { photos: action.photos.map(({ id }) => ({ id })) };
+  return changeAction(clientId, { ...uploadAgain, tries: 0, failure: null });
 }
 
 export function useActionsOf(conversationId: string): QueuedAction[] {

@@ -3,6 +3,7 @@ import { describeProblem, getStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import type { ActionFailure, QueuedAction } from '@/services/outbox/actions';
 import { haptics } from '@/utils/haptics';
+import { historyOf } from './histories';
 import { knownRow, useInbox } from './inbox';
 import { showToast } from './toast';
 
@@ -29,6 +30,11 @@ export function reportConfirmed(action: QueuedAction, message: Message | undefin
 }
 
 export function reportFailed(action: QueuedAction, failure: ActionFailure): void {
+  // An Undo whose answer was lost is refused when it is tried again, having worked.
+  const { dismissals } = historyOf(action.conversationId);
+  if (action.kind === 'undo' && dismissals.some(({ id, undoneAt }) => id === action.dismissalId && undoneAt))
+    return;
+
   haptics.error();
   const strings = getStrings(conversationStrings);
   const isShownInPlace = action.conversationId === useInbox.getState().openId && failure.code !== 'forbidden';

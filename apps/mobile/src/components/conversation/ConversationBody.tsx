@@ -42,11 +42,16 @@ export function ConversationBody({ row, placeholder }: ConversationBodyProps): R
   ).length;
   const isWaitUnloaded = (history.messages.at(-1)?.seq ?? 0) < (row.waitingFromSeq ?? 0);
 
-  // What was seen is fixed at the tap, before the list moves to show the answer.
-  const answerWith = (answer: (row: ConversationRow, seenSeq: number) => Promise<void>) => (): void => {
-    void answer(row, seenSeq);
+  function send(): void {
+    void sendDraft(row, seenSeq);
     scrollToEnd();
-  };
+  }
+
+  function dismiss(): void {
+    void markNoReplyNeeded(row, seenSeq);
+    // Scrolling to an unseen message would let the second half of a double tap dismiss it too.
+    if (unseenCount === 0) scrollToEnd();
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
@@ -65,10 +70,10 @@ export function ConversationBody({ row, placeholder }: ConversationBodyProps): R
           row={row}
           overlooked={overlooked}
           canDismiss={seenSeq > 0 && !isWaitUnloaded && !isEndOfWaitPending(row, history, actions)}
-          onDismiss={answerWith(markNoReplyNeeded)}
+          onDismiss={dismiss}
         />
         <ReplyWindowNotice row={row} />
-        <Composer conversationId={row.id} onSend={answerWith(sendDraft)} />
+        <Composer conversationId={row.id} onSend={send} />
       </View>
     </KeyboardAvoidingView>
   );

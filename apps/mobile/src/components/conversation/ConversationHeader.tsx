@@ -13,8 +13,8 @@ import { requestRow } from '@/stores/inbox';
 import { useIsHead } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
-/** On a narrower screen, or with larger text, the word would crowd out the client's name. */
-const WIDTH_FOR_LABEL = 360;
+/** On a narrower screen, or with larger text, icons stand in for the channel's name and "Reassign". */
+const WIDTH_FOR_LABELS = 360;
 
 export function ConversationHeader({
   row,
@@ -27,29 +27,29 @@ export function ConversationHeader({
   const inbox = useStrings(inboxStrings);
   const common = useStrings(commonStrings);
   const isHead = useIsHead();
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width / fontScale >= WIDTH_FOR_LABELS;
   if (!row) return <PushedHeader title={strings.title} onBack={onBack} />;
 
   const { name, phone, username } = row.contact;
   const handle = phone ?? (username && `@${username}`);
-  const details = [common.channelTypes[row.channelType], handle !== name && handle]
-    .filter(Boolean)
-    .join(' · ');
+  const channel = common.channelTypes[row.channelType];
+  const details = handle && handle !== name ? (isRoomy ? `${channel} · ${handle}` : handle) : channel;
   const holder = row.assigneeName === null ? common.unassigned : inbox.assignedTo(row.assigneeName);
   return (
     <PushedHeader
       title={name}
       subtitle={isHead ? `${details}\n${holder}` : details}
       leading={<ContactAvatar row={row} size={34} />}
-      actions={isHead && <Reassign row={row} />}
+      actions={isHead && <Reassign row={row} hasLabel={isRoomy} />}
       onBack={onBack}
     />
   );
 }
 
-function Reassign({ row }: { row: ConversationRow }): ReactElement {
+function Reassign({ row, hasLabel }: { row: ConversationRow; hasLabel: boolean }): ReactElement {
   const strings = useStrings(conversationStrings);
   const common = useStrings(commonStrings);
-  const { width, fontScale } = useWindowDimensions();
   const [isPicking, setIsPicking] = useState(false);
 
   function startPicking(): void {
@@ -65,7 +65,7 @@ function Reassign({ row }: { row: ConversationRow }): ReactElement {
 
   return (
     <>
-      {width / fontScale >= WIDTH_FOR_LABEL ? (
+      {hasLabel ? (
         <Button variant="text" size="small" label={strings.reassign} onPress={startPicking} />
       ) : (
         <IconButton

@@ -2,6 +2,7 @@ import { REPLY_WINDOW_MS, type ConversationRow } from '@sales-chat/core';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, Text } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
@@ -17,7 +18,9 @@ export function ReplyWindowNotice({ row }: { row: ConversationRow }): ReactEleme
   const isClosed = useServerClock(
     (now) => lastInboundAt !== null && now - Date.parse(lastInboundAt) > REPLY_WINDOW_MS,
   );
-  if (!isClosed) return null;
+  // It is read before typing, and on a small phone would leave no room for the messages above a keyboard.
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  if (!isClosed || isTyping) return null;
   return (
     <View style={styles.notice}>
       <Text variant="footnote" style={styles.words}>

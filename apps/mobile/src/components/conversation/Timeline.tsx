@@ -93,6 +93,7 @@ export function Timeline({ row, history, actions, overlooked, scroll }: Timeline
           <ListEnd offlineText={strings.earlierOffline} error={error} onRetry={() => setError(null)} />
         )
       }
+      contentContainerStyle={styles.content}
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
       keyboardShouldPersistTaps="handled"
       {...listProps}
@@ -101,6 +102,7 @@ export function Timeline({ row, history, actions, overlooked, scroll }: Timeline
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: space.xs },
   item: { paddingHorizontal: space.md, paddingBottom: 2 },
   runStart: { paddingTop: 10 },
 });

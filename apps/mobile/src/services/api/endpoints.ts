@@ -2,6 +2,7 @@ import type {
   Attachment,
   Channel,
   ChannelConnection,
+  CodeRequested,
   ConversationRow,
   DismissalTap,
   Figures,
@@ -34,7 +35,7 @@ const conversation = (id: string): string => `/conversations/${encodeURIComponen
 export const api = {
   health: (): Promise<unknown> => request('GET', '/health', { token: null }),
 
-  requestCode: (email: string, language: Language): Promise<unknown> =>
+  requestCode: (email: string, language: Language): Promise<CodeRequested> =>
     request('POST', '/auth/code/request', { body: { email, language }, token: null }),
   verifyCode: (email: string, code: string, language: Language): Promise<SignedIn> =>
     request('POST', '/auth/code/verify', { body: { email, code, language }, token: null }),

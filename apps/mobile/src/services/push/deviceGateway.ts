@@ -1,4 +1,5 @@
 import { ALERT_CHANNEL_ID } from '@sales-chat/core';
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { getStrings } from '@/i18n';
@@ -53,6 +54,8 @@ export const deviceGateway: PushGateway = {
   unregister: Notifications.unregisterForNotificationsAsync,
 
   onTokenChange(listener) {
+    // Expo Go has no device token, and on Android throws for asking. There the app raises its own alerts.
+    if (isRunningInExpoGo()) return () => undefined;
     const subscription = Notifications.addPushTokenListener(({ data }) => listener(String(data)));
     return () => subscription.remove();
   },

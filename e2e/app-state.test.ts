@@ -1,0 +1,164 @@
+import type { InboxFilters, InboxQuery, User } from '@sales-chat/core';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import {
+  EMPTY_HISTORY,
+  withDismissals,
+  withMessages,
+  withNewestPage,
+} from '../apps/mobile/src/services/history/merge.ts';
+import { fetchFromTop } from '../apps/mobile/src/services/inbox/fetchPages.ts';
+import { EMPTY_INBOX, listName } from '../apps/mobile/src/services/inbox/inboxData.ts';
+import {
+  listedRows,
+  withCount,
+  withFreshStart,
+  withoutRow,
+  withPage,
+  withRows,
+} from '../apps/mobile/src/services/inbox/merge.ts';
+import { nextMoment } from '../apps/mobile/src/services/moments.ts';
+import type { Person } from '../apps/server/test/support/client.ts';
+import type { TestClient } from '../apps/server/test/support/company.ts';
+import { useWorld } from '../apps/server/test/support/suite.ts';
+
+const world = useWorld();
+
+/** More than a page, so that rows cross the edge of what is loaded. */
+const CLIENTS = 56;
+const ACTIVE = [0, 1, 25, 49, 50, 55];
+
+/** The app's own merging, fed by a real socket. A page that it asks for lands a step late, after newer events. */
+async function deviceOf(person: Person, filters: InboxFilters, watchedId: string) {
+  const viewer: User = (await person.get('/me')).user;
+  const socket = await world.socketOf(person);
+  const fetchPage = (query: InboxQuery) =>
+    person.inbox(new URLSearchParams(JSON.parse(JSON.stringify(query))).toString());
+  let data = EMPTY_INBOX;
+  let history = EMPTY_HISTORY;
+  let isListening = true;
+  const landing: (() => void)[] = [];
+
+  socket.socket.onAny((name, payload) => {
+    if (!isListening) return;
+    if (name === 'conversation:updated') data = withRows(data, viewer, [payload]);
+    if (name === 'conversation:removed') data = withoutRow(data, payload.conversationId, payload);
+    if (name === 'inbox:count') data = withCount(data, payload);
+    if (payload.conversationId !== watchedId) return;
+    if (name.startsWith('message:')) history = withMessages(history, [payload]);
+    if (name === 'dismissal:updated') history = withDismissals(history, [payload]);
+  });
+
+  async function resync() {
+    isListening = true;
+    const startedAt = nextMoment();
+    const page = await fetchFromTop(fetchPage, filters, listedRows(data, filters).length);
+    landing.push(() => (data = withFreshStart(data, viewer, [page], startedAt)));
+    if (viewer.role !== 'head') return;
+    const askedAt = nextMoment();
+    const messages = await person.history(watchedId);
+    landing.push(() => (history = withNewestPage(history, messages, askedAt, true)));
+  }
+
+  async function nextPage() {
+    const after = data.extents[listName(filters)];
+    if (!after?.cursor) return;
+    const askedAt = nextMoment();
+    const page = await fetchPage({ ...filters, cursor: after.cursor });
+    landing.push(() => (data = withPage(data, viewer, { filters, after, page, askedAt })));
+  }
+
+  /** Newest first, as the slowest answer may be the oldest. */
+  const land = () =>
+    landing
+      .splice(0)
+      .reverse()
+      .forEach((apply) => apply());
+
+  async function expectSameAsFreshFetch() {
+    if (!isListening) await resync();
+    await socket.drain();
+    land();
+    const fresh = (await fetchFromTop(fetchPage, filters, Infinity)).page;
+    const shown = listedRows(data, filters);
+    expect(shown).toEqual(fresh.items.slice(0, shown.length));
+    await nextPage();
+    land();
+    expect(listedRows(data, filters)).toEqual(fresh.items);
+    await expect.poll(() => data.count?.value).toBe(fresh.unansweredCount);
+    if (viewer.role !== 'head') return;
+    const { items, dismissals } = await person.history(watchedId);
+    expect(history.messages.slice(-items.length)).toEqual(items.toReversed());
+    expect(history.dismissals).toEqual(expect.arrayContaining(dismissals));
+  }
+
+  /** As after a restart with an empty cache. */
+  async function startOver() {
+    data = EMPTY_INBOX;
+    await resync();
+    land();
+  }
+
+  return {
+    resync,
+    nextPage,
+    land,
+    startOver,
+    expectSameAsFreshFetch,
+    drain: socket.drain,
+    goOffline: () => void (isListening = false),
+  };
+}
+
+test('for every role, the app’s old state plus the events it received equals a fresh fetch', async () => {
+  const { company } = world;
+  const { head, standIn } = company;
+  const [ann, bob] = [await company.hire('Ann'), await company.hire('Bob')];
+  await standIn.autoEvents(company.messenger, false);
+  const clients: TestClient[] = [];
+  for (let index = 0; index < CLIENTS; index++) {
+    clients.push(
+      await company.client(`Client ${index}`, { at: Date.now() - (200 - index) * 60_000, assignee: ann }),
+    );
+  }
+  const watchedId = clients[0].id;
+  const devices = [
+    await deviceOf(head, {}, watchedId),
+    await deviceOf(head, { filter: 'unanswered', manager: ann.userId }, watchedId),
+    await deviceOf(ann, {}, watchedId),
+    await deviceOf(bob, { channel: 'messenger' }, watchedId),
+  ];
+
+  const changes: Record<string, (client: TestClient) => Promise<unknown>> = {
+    write: (client) => client.write('More'),
+    writeLate: (client) => client.write('Delayed', { at: Date.now() - 300 * 60_000 }),
+    reply: ({ id }) => head.reply(id, 'Hi'),
+    refusedReply: ({ id, channel }) =>
+      standIn.script(channel, ['permanent']).then(() => head.reply(id, 'Hi')),
+    lateFailure: async ({ id }) => standIn.failLater((await head.reply(id, 'Hi')).externalId),
+    dismiss: ({ id }) => head.dismiss(id),
+    undo: ({ id }) => head.call('DELETE', `/conversations/${id}/dismiss`),
+    toAnn: ({ id }) => head.assign(id, ann),
+    toBob: ({ id }) => head.assign(id, bob),
+    unassign: ({ id }) => head.assign(id, null),
+  };
+  const step = fc.record({
+    change: fc.constantFrom(...Object.keys(changes)),
+    client: fc.constantFrom(...ACTIVE),
+    device: fc.nat(devices.length - 1),
+    move: fc.constantFrom('resync' as const, 'nextPage' as const, 'goOffline' as const, 'land' as const),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 6, maxLength: 14 }), async (steps) => {
+      await Promise.all(devices.map((device) => device.startOver()));
+      for (const { change, client, device, move } of steps) {
+        await devices[device][move]();
+        await changes[change](clients[client]);
+        await devices[device].drain();
+      }
+      await Promise.all(devices.map((device) => device.expectSameAsFreshFetch()));
+    }),
+    { seed: 2027, numRuns: 25, endOnFailure: true },
+  );
+});

@@ -1,0 +1,88 @@
+import type { Page } from 'playwright-core';
+import type { PhoneOptions } from './phone.ts';
+import type { useStage } from './stage.ts';
+
+export const MINUTE = 60_000;
+export const minutesAgo = (minutes: number) => Date.now() - minutes * MINUTE;
+
+declare global {
+  interface Window {
+    tray: Map<string, Notification>;
+  }
+}
+
+/** The browser's own notifications, noted down, as a page cannot list them. */
+function watchTray(page: Page) {
+  return page.addInitScript(() => {
+    window.tray = new Map();
+    window.Notification = class extends Notification {
+      constructor(title: string, options: NotificationOptions) {
+        super(title, options);
+        window.tray.set(this.tag, this);
+      }
+      close() {
+        super.close();
+        window.tray.delete(this.tag);
+      }
+    };
+  });
+}
+
+/** A signed-in phone, with the moves of the Inbox and the Conversation. */
+export async function chatOf(
+  stage: ReturnType<typeof useStage>,
+  person: { email: string },
+  options: PhoneOptions = {},
+) {
+  const prepare = async (page: Page) => {
+    await watchTray(page);
+    await options.prepare?.(page);
+  };
+  const phone = await stage.phoneOf(person, { ...options, prepare });
+  const { page, button, field, context } = phone;
+  const row = (name: string) => page.getByRole('button', { name: new RegExp(`^${name},`) });
+
+  return {
+    ...phone,
+    row,
+    rowText: (name: string) => row(name).innerText(),
+    bubble: (text: string | RegExp) => page.getByTestId('message').filter({ hasText: text }),
+
+    /** By position, as the list reuses its elements in any order. */
+    names: () =>
+      page
+        .getByTestId('inbox-row')
+        .evaluateAll((rows) =>
+          rows
+            .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+            .map((one) => one.ariaLabel?.split(',')[0]),
+        ),
+
+    async open(name: string) {
+      await row(name).click();
+      await page.getByTestId('message').first().waitFor();
+    },
+    back: () => button('Back').click(),
+    async send(text: string) {
+      await field('Message').fill(text);
+      await button('Send').click();
+    },
+    dismiss: () => button('No reply needed').click(),
+
+    async setOffline(offline: boolean) {
+      await context.setOffline(offline);
+      await phone.text(/^Offline/).waitFor({ state: offline ? 'visible' : 'hidden' });
+    },
+
+    /** All that the app has saved in this browser. */
+    stored: () => page.evaluate(() => JSON.stringify(localStorage)),
+    tray: () =>
+      page.evaluate(() =>
+        [...window.tray.values()].map(({ title, body, silent }) => ({ title, body, silent })),
+      ),
+    tapAlert: (conversationId: string) =>
+      page.evaluate((id) => window.tray.get(id)!.dispatchEvent(new Event('click')), conversationId),
+  };
+}
+
+export type Chat = Awaited<ReturnType<typeof chatOf>>;
