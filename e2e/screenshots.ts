@@ -51,10 +51,11 @@ try {
   await card(phone, 'Unassigned').waitFor();
   await take(phone, 'dashboard');
 
-  for (const tab of ['Settings', 'Team', 'Channels']) {
+  for (const tab of ['Settings', 'Team']) {
     await phone.openTab(tab);
     await take(phone, tab.toLowerCase());
   }
+  await phone.openTab('Channels');
   await phone.button('Connect').click();
   await take(phone, 'connect');
 } finally {

@@ -34,7 +34,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/splash.png' },
   plugins: [
     'expo-image',
-    'expo-navigation-bar',
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(PHOTOS_REASON) }],
     [

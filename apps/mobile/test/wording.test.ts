@@ -20,6 +20,7 @@ test('a refusal that only a newer server knows is shown as the server worded it'
 
 test('only a request with no answer is blamed on the connection', () => {
   expect(describeProblem(new UnreachableError(), 'en')).toContain('Check your connection');
+  expect(describeProblem({ code: 'unreachable' }, 'en')).toContain('Check your connection');
   expect(describeProblem(new Error('The disk is full'), 'en')).toBe('Something went wrong. Try again.');
 });
 

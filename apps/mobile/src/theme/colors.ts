@@ -20,10 +20,9 @@ export const lightColors = {
   dangerFill: red[600],
   dangerText: red[700],
   dangerTint: red[100],
-  successFill: green[700],
   successText: green[700],
   warningFill: amber[400],
-  /** On the accent, danger and success fills. */
+  /** On the accent and danger fills. */
   onFill: white,
   onWarning: black,
 };

@@ -21,7 +21,7 @@ export function EmptyView({ icon, title, help, children }: EmptyViewProps): Reac
       <Icon glyph={icon} size={48} />
       {/* One run of text, so that it is read, found and copied as the sentences that it is. */}
       <Text variant="help" color="secondary" align="center" style={styles.words}>
-        <Text variant="heading" color="title" style={styles.title}>
+        <Text variant="heading" color="title" align="center" style={styles.title}>
           {title}
         </Text>
         {help ? `\n${help}` : null}

@@ -18,7 +18,8 @@ export const channelStrings = defineStrings({
     accountHelp: {
       messenger:
         'The “Phone number ID” under WhatsApp › API Setup in your developer app. It is not the phone number.',
-      social_dm: 'The number under the account’s name in Instagram › API setup in your developer app.',
+      social_dm:
+        'The account’s numeric ID, under Instagram › API setup in your developer app. It is not the username.',
     },
     credential: 'Access token',
     credentialHelp: {
@@ -58,7 +59,7 @@ export const channelStrings = defineStrings({
       messenger:
         'El «Identificador del número de teléfono», en WhatsApp › Configuración de la API de tu app de desarrollador. No es el número de teléfono.',
       social_dm:
-        'El número bajo el nombre de la cuenta, en Instagram › Configuración de la API de tu app de desarrollador.',
+        'El ID numérico de la cuenta, en Instagram › Configuración de la API de tu app de desarrollador. No es el nombre de usuario.',
     },
     credential: 'Token de acceso',
     credentialHelp: {
