@@ -6,7 +6,6 @@ import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
 import { syncToDisk } from '../disk.ts';
-import { StartupError } from '../startup-error.ts';
 
 export interface ArchiveWriter {
   addText(name: string, text: string): Promise<void>;
@@ -24,9 +23,7 @@ export async function writeArchive<T>(
   fill: (archive: ArchiveWriter) => Promise<T>,
 ): Promise<T> {
   const draft = `${file}.${process.pid}.partial`;
-  const output = await fs.open(draft, 'w', 0o600).catch((error: Error) => {
-    throw new StartupError(`${file} cannot be written. ${error.message}`);
-  });
+  const output = await fs.open(draft, 'w', 0o600);
   const tar = pack();
   const written = pipeline(
     tar as unknown as Readable,
@@ -38,7 +35,11 @@ export async function writeArchive<T>(
     pipeline(content, tar.entry({ name, size, mode: 0o600 }) as unknown as Writable);
   const filled = fill({
     addText: (name, text) => add(name, Buffer.byteLength(text), [Buffer.from(text)]),
-    addFile: async (name, handle) => add(name, (await handle.stat()).size, handle.createReadStream()),
+    async addFile(name, handle) {
+      // A download that is still being written is cut at this size, and fetched again after a restore.
+      const { size } = await handle.stat();
+      await add(name, size, size === 0 ? [] : handle.createReadStream({ end: size - 1 }));
+    },
   });
   try {
     await Promise.all([written, filled.then(() => tar.finalize())]);

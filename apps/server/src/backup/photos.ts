@@ -24,7 +24,7 @@ export async function addPhotos(
   for (const name of names) {
     const file = await fs.open(path.join(dataDir, MEDIA, name)).catch(nullIfMissing);
     if (!file) continue;
-    await archive.addFile([MEDIA, ...name.split(path.sep)].join('/'), file);
+    await archive.addFile([MEDIA, ...name.split(path.sep)].join('/'), file).finally(() => file.close());
     progress('Photos', ++added, names.length);
   }
   return added;

@@ -14,7 +14,7 @@ export async function inOneTransaction<T>(
 ): Promise<T> {
   const database = await openDatabase(
     databaseUrl ? { url: databaseUrl } : { dataDir },
-    pino({ level: 'silent' }),
+    pino({ level: 'fatal' }),
   );
   try {
     const client = await database.pool.connect();

@@ -9,8 +9,8 @@ import { readStorageSettings } from '../settings/settings.ts';
 const PROGRESS_EVERY_MS = 1000;
 
 const count = (value: number): string => value.toLocaleString('en');
-const inWords = ({ rows, files }: Totals): string =>
-  `${count(rows)} rows and ${count(files)} ${files === 1 ? 'file' : 'files'}`;
+const counted = (value: number, noun: string): string => `${count(value)} ${noun}${value === 1 ? '' : 's'}`;
+const inWords = ({ rows, files }: Totals): string => `${counted(rows, 'row')} and ${counted(files, 'file')}`;
 
 function jobFor(file: string, replace: boolean): Job {
   let shown = { what: '', at: 0 };

@@ -39,7 +39,9 @@ function describeFailure(error: unknown): unknown {
   if (hasErrorCode(error, 'ERR_PARSE_ARGS_UNKNOWN_OPTION', 'ERR_PARSE_ARGS_INVALID_OPTION_VALUE')) {
     return `${(error as Error).message.split('. ')[0]}.\n\n${USAGE}`;
   }
-  return error instanceof StartupError ? error.message : error;
+  // What the OS refused, such as a full disk or a missing folder, needs no stack either.
+  const isPlain = error instanceof StartupError || (error instanceof Error && 'syscall' in error);
+  return isPlain ? error.message : error;
 }
 
 try {

@@ -105,6 +105,16 @@ describe('the embedded database', () => {
     database = await openDatabase({ dataDir }, log);
     expect(await value('select body from notes where id = 3')).toBe('still here');
   });
+
+  it('ends the process when its log cannot be synced', async () => {
+    const exit = vi.spyOn(process, 'exit').mockImplementation(() => undefined as never);
+    vi.spyOn(fs, 'fsyncSync').mockImplementationOnce(() => {
+      throw new Error('The disk failed');
+    });
+    onTestFinished(() => void vi.restoreAllMocks());
+    await expect(database.pool.query(`insert into notes values (4, 'unsynced')`)).rejects.toThrow('fsync');
+    expect(exit).toHaveBeenCalledWith(1);
+  });
 });
 
 it('refuses a folder of a newer PostgreSQL, and leaves it as it is', async () => {
