@@ -51,6 +51,24 @@ test('the list pages to its end while rows change, and counts more than it has l
   await expect.poll(lastNames).toEqual(['Client 69', 'Client 70', 'Client 1']);
 });
 
+test('the list keeps its place, and draws no more rows, while a conversation covers it', async () => {
+  for (let index = 1; index <= 45; index++)
+    await stage.company.client(`Client ${index}`, { at: minutesAgo(200 - index) });
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.row('Client 3').hover();
+  await phone.page.mouse.wheel(0, 1500);
+  await phone.row('Client 22').hover();
+  const place = await phone.row('Client 22').boundingBox();
+
+  await phone.open('Client 22');
+  await phone.send('Hello');
+  await phone.text(/^(Sent|Delivered)$/).waitFor();
+  expect(await phone.page.getByTestId('inbox-row').count()).toBeLessThan(30);
+  await phone.back();
+
+  await expect.poll(() => phone.row('Client 23').boundingBox()).toEqual(place);
+});
+
 test('pulling the list down fetches it again', async () => {
   await stage.company.client('Carla');
   const phone = await chatOf(stage, stage.company.head);

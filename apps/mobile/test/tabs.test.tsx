@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchAs, press, world } from './support/app';
 import { scriptedGateway } from './support/scriptedGateway';
@@ -9,6 +9,21 @@ test('on a phone, the denied-permission banner opens the system settings', async
   await press('Settings');
   await press(/^Notifications are blocked/);
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a tapped alert closes the sheet that was open, which keeps what was typed', async () => {
+  const carla = await world.company.client('Carla');
+  const { push } = await launchAs(world.company.head);
+  await press('Team');
+  await press('Invite');
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'ann@');
+
+  push.tap(carla.id);
+  await screen.findByLabelText('Message');
+  await waitFor(() => expect(screen.queryByLabelText('Email', { includeHiddenElements: true })).toBeNull());
+  await press('Back');
+  await press('Invite');
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('ann@');
 });
 
 test('a burst of events makes an open dashboard fetch once', async () => {

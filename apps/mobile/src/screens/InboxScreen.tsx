@@ -6,6 +6,7 @@ import { ConnectionBanner } from '@/components/inbox/ConnectionBanner';
 import { FilterChips } from '@/components/inbox/FilterChips';
 import { InboxList } from '@/components/inbox/InboxList';
 import { ManagerFilter } from '@/components/inbox/ManagerFilter';
+import { PausedWhenCovered } from '@/components/inbox/PausedWhenCovered';
 import { UnsentReplies } from '@/components/inbox/UnsentReplies';
 import { Badge, IconButton, Screen, TabHeader } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
@@ -63,7 +64,9 @@ export function InboxScreen(): ReactElement {
       <ChannelErrorBanner />
       <UnsentReplies />
       <FilterChips />
-      <InboxList isRefreshing={isRefreshing} onRefresh={refresh} onOpen={open} />
+      <PausedWhenCovered>
+        <InboxList isRefreshing={isRefreshing} onRefresh={refresh} onOpen={open} />
+      </PausedWhenCovered>
     </Screen>
   );
 }

@@ -25,7 +25,12 @@ export const useInbox = create<InboxState>(() => ({
 }));
 
 export function setInbox(change: Partial<Pick<InboxState, 'data' | 'filters' | 'error'>>): void {
-  const state = { ...useInbox.getState(), ...change };
+  const before = useInbox.getState();
+  const state = { ...before, ...change };
+  const { known, extents } = state.data;
+  const isSameList =
+    known === before.data.known && extents === before.data.extents && state.filters === before.filters;
+  if (isSameList) return useInbox.setState(change);
   const ids = listedRows(state.data, state.filters).map(({ id }) => id);
   const isSameOrder = ids.length === state.ids.length && ids.every((id, index) => id === state.ids[index]);
   useInbox.setState(isSameOrder ? change : { ...change, ids });

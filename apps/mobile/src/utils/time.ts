@@ -3,6 +3,8 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/es';
 import { plural } from '@/i18n/defineStrings';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 type Unit = 'd' | 'h' | 'min';
 
 interface TimeWords {
@@ -73,13 +75,13 @@ export function formatClock(time: Time, language: Language): string {
   return dayjs(time).format(WORDS[language].clock);
 }
 
-export function isSameDay(a: Time, b: Time): boolean {
-  return new Date(a).toDateString() === new Date(b).toDateString();
+/** By the calendar, so that a day on which the clocks change counts as one. */
+function dayNumber(time: Time): number {
+  const date = new Date(time);
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
 }
 
-// Rounded, as a day on which the clocks change has 23 or 25 hours.
-const daysAgo = (time: Time, now: number): number =>
-  Math.round(dayjs(now).startOf('day').diff(dayjs(time).startOf('day'), 'hour') / 24);
+const daysAgo = (time: Time, now: number): number => dayNumber(now) - dayNumber(time);
 
 function formatDate(time: Time, now: number, language: Language): string {
   const { date, dateWithYear } = WORDS[language];
@@ -102,5 +104,5 @@ export function formatDay(time: Time, now: number, language: Language): string {
 /** The clock time, after the day unless it is today. */
 export function formatDayAndClock(time: Time, now: number, language: Language): string {
   const clock = formatClock(time, language);
-  return isSameDay(time, now) ? clock : `${formatDay(time, now, language)}, ${clock}`;
+  return daysAgo(time, now) === 0 ? clock : `${formatDay(time, now, language)}, ${clock}`;
 }

@@ -19,6 +19,7 @@ import { DismissalMark, QueuedDismissalMark } from './DismissalMark';
 import { MessageBubble } from './MessageBubble';
 import { QueuedReplyBubble } from './QueuedReplyBubble';
 
+const DRAW_DISTANCE = 250;
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 // The list keeps the reader's place by itself, and the browser must not do it a second time.
 const BROWSER_SCROLLING = Platform.select({ web: { style: { overflowAnchor: 'none' } as ViewStyle } });
@@ -46,6 +47,15 @@ export function Timeline({ row, history, actions, overlooked, scroll }: Timeline
   useEffect(() => {
     if (isNearTop && !isOffline && !error) fetchOlderPage(id).catch(setError);
   }, [id, isNearTop, isOffline, error, history.olderCursor]);
+
+  const isWhole = history.fromSeq === 1;
+  const header = useMemo(
+    () =>
+      isWhole ? null : (
+        <ListEnd offlineText={strings.earlierOffline} error={error} onRetry={() => setError(null)} />
+      ),
+    [isWhole, strings, error],
+  );
 
   const renderItem = useCallback<ListRenderItem<TimelineItem>>(
     ({ item }) => (
@@ -88,12 +98,8 @@ export function Timeline({ row, history, actions, overlooked, scroll }: Timeline
       renderItem={renderItem}
       maintainVisibleContentPosition={FROM_BOTTOM}
       overrideProps={BROWSER_SCROLLING}
-      ListHeaderComponent={
-        history.fromSeq === 1 ? null : (
-          <ListEnd offlineText={strings.earlierOffline} error={error} onRetry={() => setError(null)} />
-        )
-      }
-      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
       keyboardShouldPersistTaps="handled"
       {...listProps}

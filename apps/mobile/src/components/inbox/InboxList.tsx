@@ -13,6 +13,7 @@ import { InboxRow } from './InboxRow';
 
 /** A list shorter than this may not fill the screen, and so never scrolls to ask for more. */
 const SCREENFUL = 20;
+const DRAW_DISTANCE = 250;
 // Anchoring would keep the old top row in place, and so hide a client who moves above it.
 const NO_ANCHORING = { disabled: true };
 const BROWSER_SCROLLING = Platform.select({
@@ -63,6 +64,7 @@ export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): 
           contentContainerStyle={ids.length === 0 ? styles.grow : undefined}
           ListEmptyComponent={InboxEmpty}
           ListFooterComponent={ids.length > 0 ? InboxFooter : undefined}
+          drawDistance={DRAW_DISTANCE}
           onEndReached={loadNextPage}
           onEndReachedThreshold={2}
           refreshing={isRefreshing}

@@ -2,13 +2,17 @@ import { createSignal } from '../signal';
 import type { AlertPermission, PushGateway } from './gateway';
 
 const tray = new Map<string, Notification>();
+/** As last read: reading it blocks the page until the browser's own process answers. */
+let isAllowed = false;
 const taps = createSignal<string>();
 const never = (): (() => void) => () => undefined;
 
 // Safari on a phone has no notifications for a page.
 function permission(): AlertPermission {
   if (typeof Notification === 'undefined') return 'denied';
-  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+  const answer = Notification.permission;
+  isAllowed = answer === 'granted';
+  return answer === 'default' ? 'undetermined' : answer;
 }
 
 /** A browser has no token for the relay, so the running app raises every alert itself. */
@@ -25,7 +29,7 @@ export const deviceGateway: PushGateway = {
   onOpen: taps.listen,
 
   async present({ conversationId, title, body, silent }) {
-    if (permission() !== 'granted') return;
+    if (!isAllowed) return;
     const options = { body, silent, tag: conversationId, renotify: !silent, requireInteraction: true };
     const notification = new Notification(title, options);
     const forget = (): void => {
