@@ -14,7 +14,7 @@ const LEASE_MS = RELAY_TIMEOUT_MS + 3 * SECOND;
 /** Feeds stored pushes to the relay, for as long as it takes the relay to accept them. */
 export function startPushQueue(context: Context): Stoppable {
   const { db, log } = context;
-  const loop = startLoop({ name: 'Sending pushes', everyMs: 2 * SECOND, log }, async () => {
+  const loop = startLoop({ name: 'Sending pushes', everyMs: 2 * SECOND, pauseMs: 50, log }, async () => {
     const jobs = await claimJobs(context);
     if (jobs.length === 0) return false;
     const ids = anyOf(jobs.map(({ id }) => id));
@@ -26,7 +26,7 @@ export function startPushQueue(context: Context): Stoppable {
       throw error;
     }
     await db.deleteFrom('push_jobs').where('id', '=', ids).execute();
-    return true;
+    return jobs.length === JOBS_PER_ROUND;
   });
   context.signals.on('pushesQueued', loop.wake);
   return loop;

@@ -81,14 +81,16 @@ export class ChangeSet {
         .orderBy('id')
         .forNoKeyUpdate()
         .execute();
-      // A statement that waited for a lock still joins other tables as they were, so reading is a second one.
-      const found = await readConversations(
-        this.tx,
-        locked.map(({ id }) => id),
-      );
-      for (const conversation of found) this.hold(new LockedConversation(conversation));
+      await this.readLocked(locked.map(({ id }) => id));
     }
     return ids.flatMap((id) => this.held.get(id.toLowerCase()) ?? []);
+  }
+
+  /** A statement that waited for a lock still joins other tables as they were, so reading is a second one. */
+  async readLocked(ids: string[]): Promise<LockedConversation[]> {
+    const found = (await readConversations(this.tx, ids)).map((stored) => new LockedConversation(stored));
+    for (const conversation of found) this.hold(conversation);
+    return found;
   }
 
   hold(conversation: LockedConversation): void {

@@ -35,19 +35,28 @@ export class Directory {
     private readonly conversations: Map<string, LockedConversation>,
   ) {}
 
-  /** Locks the conversation of every client that the events name. */
+  /** Locks the conversation of every client that the events name, in id order. */
   static async open(changes: ChangeSet, events: Routed<ClientEvent>[]): Promise<Directory> {
     const wanted = events.flatMap(({ channel, event }) =>
       identitiesOf(event)
         .flatMap(keysOf)
         .map((key) => [channel.id, key] as const),
     );
-    const { rows: keys } = await sql<ContactKeyRecord>`
-      select k.* from ${channelRefs(wanted)} cross join lateral (
-        select * from contact_keys where channel_id = wanted.channel_id and key = wanted.ref limit 1
-      ) k`.execute(changes.tx);
+    const { rows } = await sql<ContactKeyRecord & { locked_id: string | null }>`
+      select known.*, locked.id as locked_id from (
+        select k.* from ${channelRefs(wanted)} cross join lateral (
+          select * from contact_keys where channel_id = wanted.channel_id and key = wanted.ref limit 1
+        ) k order by contact_id
+      ) known
+      left join lateral (select id from conversations where id = known.contact_id for no key update) locked on true`.execute(
+      changes.tx,
+    );
+    const keys = rows.map(({ locked_id, ...key }) => key);
+    const lockedIds = rows.flatMap(({ locked_id }) => locked_id ?? []);
     const ids = [...new Set(keys.map(({ contact_id }) => contact_id))];
-    const conversations = new Map((await changes.lockAll(ids)).map((locked) => [locked.record.id, locked]));
+    const conversations = new Map(
+      (await changes.readLocked(lockedIds)).map((locked) => [locked.record.id, locked]),
+    );
 
     // Known only from a change of number that came before their first message.
     const silentIds = ids.filter((id) => !conversations.has(id));

@@ -16,6 +16,13 @@ const EVENTS_PER_TRANSACTION = 500;
 const namesClient = (routed: Routed): routed is Routed<ClientEvent> =>
   ['message', 'echo', 'identity'].includes(routed.event.type);
 
+function storedIds(events: Routed<ClientEvent>[]): (readonly [channelId: string, externalId: string])[] {
+  return events.flatMap(({ channel, event }) => {
+    const ids = event.type === 'identity' ? [] : [event.externalId, event.corrects];
+    return ids.filter((id) => id !== null).map((id) => [channel.id, id] as const);
+  });
+}
+
 /** Takes in webhooks. `receive` resolves only once all of one is committed, and rejects if any of it was not. */
 export class Intake {
   private readonly batcher = new Batcher<Webhook>(WEBHOOKS_PER_BATCH, (webhooks) =>
@@ -36,8 +43,11 @@ export class Intake {
       await this.store(clientEvents.slice(start, start + EVENTS_PER_TRANSACTION), refused);
     }
 
+    const parkedNewsApplied = applyParkedNews(this.context, storedIds(clientEvents));
+
     // News comes after the messages that it may be about, and outside the batch, which it would hold up.
     return routedByWebhook.map((routed) => async () => {
+      await parkedNewsApplied;
       const errors = routed.filter((item) => refused.has(item)).map((item) => refused.get(item));
       for (const item of routed) await this.takeNews(item).catch((error: unknown) => errors.push(error));
       if (errors.length > 0) throw errors[0];
@@ -54,13 +64,6 @@ export class Intake {
       await this.store(events.slice(0, events.length >> 1), refused);
       return this.store(events.slice(events.length >> 1), refused);
     }
-    await applyParkedNews(
-      this.context,
-      events.flatMap(({ channel, event }) => {
-        const ids = event.type === 'identity' ? [] : [event.externalId, event.corrects];
-        return ids.filter((id) => id !== null).map((id) => [channel.id, id] as const);
-      }),
-    );
   }
 
   private async takeNews({ channel, event }: Routed): Promise<void> {

@@ -8,20 +8,23 @@ import { emit, headsRoom, userRoom } from './notices.ts';
 export function startCountAnnouncer(context: Context): Stoppable {
   const changed = new Map<string, Set<string>>();
 
-  const loop = startLoop({ name: 'Announcing counts', everyMs: SECOND, log: context.log }, async () => {
-    for (const [companyId, assignees] of [...changed]) {
-      changed.delete(companyId);
-      const counts = await readWaitingCounts(context.db, companyId).catch((error: unknown) => {
-        note(companyId, [...assignees]);
-        throw error;
-      });
-      const heads = headsRoom(companyId);
-      context.publish([
-        emit([heads], 'inbox:count', countFor(counts, null)),
-        ...[...assignees].map((id) => emit([userRoom(id)], 'inbox:count', countFor(counts, id), [heads])),
-      ]);
-    }
-  });
+  const loop = startLoop(
+    { name: 'Announcing counts', everyMs: SECOND, pauseMs: 100, log: context.log },
+    async () => {
+      for (const [companyId, assignees] of [...changed]) {
+        changed.delete(companyId);
+        const counts = await readWaitingCounts(context.db, companyId).catch((error: unknown) => {
+          note(companyId, [...assignees]);
+          throw error;
+        });
+        const heads = headsRoom(companyId);
+        context.publish([
+          emit([heads], 'inbox:count', countFor(counts, null)),
+          ...[...assignees].map((id) => emit([userRoom(id)], 'inbox:count', countFor(counts, id), [heads])),
+        ]);
+      }
+    },
+  );
 
   function note(companyId: string, assignees: (string | null)[]): void {
     const noted = changed.get(companyId) ?? new Set();

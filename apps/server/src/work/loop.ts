@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
 export interface Stoppable {
@@ -9,9 +10,12 @@ export interface Loop extends Stoppable {
   wake(): void;
 }
 
-/** Runs one round at a time: now, when woken, while a round reports more to do, and otherwise by the clock. */
+/**
+ * Runs one round at a time: now, when woken, while a round reports more to do, and otherwise by the clock.
+ * `pauseMs` after a round lets a burst of wakes share the next one.
+ */
 export function startLoop(
-  options: { name: string; everyMs: number; log: Logger },
+  options: { name: string; everyMs: number; log: Logger; pauseMs?: number },
   round: () => Promise<boolean | void>,
 ): Loop {
   let running: Promise<void> | null = null;
@@ -24,6 +28,7 @@ export function startLoop(
       wanted = false;
       try {
         if (await round()) wanted = true;
+        else if (options.pauseMs) await sleep(options.pauseMs);
       } catch (error) {
         options.log.error({ err: error }, `${options.name} failed, and will be tried again`);
         // Waiting for the clock keeps a busy server from hammering whatever is down.
