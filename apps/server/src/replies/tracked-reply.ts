@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { REPLY_WAIT_MS } from '@sales-chat/core';
 import { lockActiveMember } from '../conversations/assignment.ts';
 import { AnswerWindow, latestAnswer, readAnswer } from '../conversations/answers.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
@@ -6,6 +7,7 @@ import type { LockedConversation } from '../conversations/locked-conversation.ts
 import { mendNotDelivered } from '../conversations/not-delivered.ts';
 import { runTogether, updateAll } from '../database/bulk.ts';
 import type { AnswerRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
+import { plus } from '../time.ts';
 import { type Delivery, deliveryOf, type Observation, observe, wasAccepted } from './delivery.ts';
 
 export interface ReplyRef {
@@ -80,9 +82,10 @@ export class TrackedReply {
     if (status === 'failed' && was !== 'failed') {
       message.failed_version = conversation.tick();
       conversation.record.not_delivered = true;
-      // A plain refusal reaches its author in the response. Anything later may find the app closed.
-      const refusedAtOnce = missing?.calls.at(-1)?.outcome === 'refused' && failure?.code !== 'channel_busy';
-      if (!refusedAtOnce || stands(was)) conversation.alertReason = 'undelivered';
+      // A prompt refusal reaches its author in the response. Anything else may find the app closed.
+      const isPrompt = changes.now < plus(message.created_at, REPLY_WAIT_MS) || message.attempt !== 1;
+      const isRefusal = missing?.calls.at(-1)?.outcome === 'refused' && failure?.code !== 'channel_busy';
+      if (!isPrompt || !isRefusal || stands(was)) conversation.alertReason = 'undelivered';
     }
   }
 

@@ -134,6 +134,24 @@ describe('answered means delivered', () => {
       .toMatchObject([{ id: message.id, status: 'sent' }]);
   });
 
+  it('alerts to a refusal that comes after the request has answered pending, and not to a prompt one', async () => {
+    const client = await world.company.client('Zoë');
+    await head.reply(client.id, 'Answer');
+    const phone = await world.phoneOf(head);
+    await standIn.script(messenger, ['permanent', 'hold']);
+    await head.reply(client.id, 'Refused at once');
+    await world.pushesSent();
+    expect(world.relay.kindsTo(phone)).toEqual([]);
+
+    const slow = head.reply(client.id, 'Refused late');
+    await standIn.untilHeld(messenger);
+    world.server.clock.advance(9000);
+    await standIn.release(messenger, 'permanent');
+    await slow;
+
+    await expect.poll(() => world.relay.kindsTo(phone)).toEqual(['undelivered']);
+  });
+
   it('case 23: in error, messages come in and a send that succeeds ends the error', async () => {
     const client = await world.company.client('Zoë');
     const status = async () =>
