@@ -77,6 +77,23 @@ describe('Channels', () => {
     await expect.poll(() => phone.button(/Messenger · Active/).count()).toBe(1);
   });
 
+  test('on a small phone a finger scrolls the form to its button', async () => {
+    const phone = await stage.phoneOf(stage.company.head, { viewport: { width: 320, height: 480 } });
+    await phone.openTab('Channels');
+    await phone.button('Connect').click();
+    await phone.radio('Social DM').click();
+    const buttonBottom = () =>
+      phone.button('Connect channel').evaluate((button) => button.getBoundingClientRect().bottom);
+    expect(await buttonBottom()).toBeGreaterThan(480);
+
+    const touch = await phone.context.newCDPSession(phone.page);
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 8, y: 450 }] });
+    for (let y = 440; y > 100; y -= 10)
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 8, y }] });
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect.poll(buttonBottom).toBeLessThanOrEqual(480);
+  });
+
   test('Disconnect asks first, and the same account can be connected again', async () => {
     const phone = await openChannels();
     const askToDisconnect = async () => {

@@ -8,7 +8,7 @@ const TABS = [
   { tab: 'Channels', call: '**/channels', content: 'Messenger · Active' },
 ];
 
-describe('Loading, error and offline states', () => {
+describe('States, schemes and sizes', () => {
   const stage = useStage();
 
   test.each(TABS)(
@@ -71,6 +71,14 @@ describe('Loading, error and offline states', () => {
     await expect
       .poll(() => phone.page.evaluate(async () => Boolean(await caches.match('/_expo/older.js'))))
       .toBe(false);
+  });
+
+  test('light and dark follow the system while the app is open', async () => {
+    const phone = await stage.phoneOf(stage.company.head);
+    const titleColor = () => phone.heading('Inbox').evaluate((title) => getComputedStyle(title).color);
+    expect(await titleColor()).toBe('rgb(59, 59, 59)');
+    await phone.page.emulateMedia({ colorScheme: 'dark' });
+    await expect.poll(titleColor).toBe('rgb(248, 247, 250)');
   });
 
   test('on a desktop window the app and its sheets keep a phone’s width', async () => {

@@ -30,6 +30,7 @@ const config: ExpoConfig = {
     },
     // The cache holds clients' messages, which must not be copied to a cloud backup.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/splash.png' },
   plugins: [

@@ -20,8 +20,11 @@ test('a tapped alert closes the sheet that was open, which keeps what was typed'
 
   push.tap(carla.id);
   await screen.findByLabelText('Message');
-  await waitFor(() => expect(screen.queryByLabelText('Email', { includeHiddenElements: true })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Email', { includeHiddenElements: true }).length).toBe(0),
+  );
   await press('Back');
+  await press('Team');
   await press('Invite');
   expect(await screen.findByLabelText('Email')).toHaveDisplayValue('ann@');
 });

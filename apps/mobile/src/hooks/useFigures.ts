@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { Figures, StatsRange } from '@sales-chat/core';
 import { getCalendars } from 'expo-localization';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { api } from '@/services/api';
 import { nextMoment } from '@/services/moments';
 import { onResync, serverEvents } from '@/services/realtime/events';
@@ -48,14 +48,14 @@ export function useFigures(range: StatsRange): Omit<Answer, 'askedAt'> & { reloa
     });
   }, [range, period]);
 
-  useFocusEffect(
-    useCallback(() => {
-      const reloadSoon = paced(() => void reload(), REFETCH_PACE_MS);
-      const stops = [serverEvents.listen(reloadSoon), onResync(() => void reload()), reloadSoon.cancel];
-      void reload();
-      return () => stops.forEach((stop) => stop());
-    }, [reload]),
-  );
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    const reloadSoon = paced(() => void reload(), REFETCH_PACE_MS);
+    const stops = [serverEvents.listen(reloadSoon), onResync(() => void reload()), reloadSoon.cancel];
+    void reload();
+    return () => stops.forEach((stop) => stop());
+  }, [isFocused, reload]);
 
   return { items: answers[period]?.items ?? null, error: answers[period]?.error, reload };
 }

@@ -2,8 +2,8 @@ import type { Channel } from '@sales-chat/core';
 import IconExternalLink from '@tabler/icons-react-native/IconExternalLink';
 import IconPlugConnected from '@tabler/icons-react-native/IconPlugConnected';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { ChannelRow } from '@/components/channels/ChannelRow';
 import { ChannelSheet } from '@/components/channels/ChannelSheet';
@@ -23,6 +23,7 @@ export function ChannelsScreen(): ReactElement {
   const words = useStrings(channelStrings);
   const { names } = useStrings(tabStrings);
   const server = useSession(({ me }) => me?.server);
+  const isFocused = useIsFocused();
   const { items, error } = useChannels();
   const [isConnecting, setConnecting] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
@@ -30,7 +31,9 @@ export function ChannelsScreen(): ReactElement {
   const startConnecting = (): void => setConnecting(true);
 
   // Not every webhook sends a channel event, so the last event's time is fetched on each visit.
-  useFocusEffect(useCallback(() => void channels.load(), []));
+  useEffect(() => {
+    if (isFocused) void channels.load();
+  }, [isFocused]);
 
   const connect = items?.length !== 0 && (
     <Button variant="text" size="small" icon={IconPlus} label={words.connect} onPress={startConnecting} />

@@ -9,11 +9,13 @@ export async function keepForOffline(): Promise<void> {
     .getEntriesByType('resource')
     .map(({ name }) => new URL(name))
     .filter(({ origin, pathname }) => origin === location.origin && BUILD_FILE.test(pathname));
-  const files = new Set([`${location.origin}/`, ...loaded.map(({ href }) => href)]);
+  const page = `${location.origin}/`;
+  const files = new Set(loaded.map(({ href }) => href));
 
   const cache = await caches.open(CACHE_NAME);
-  await cache.addAll([...files]);
-  const outdated = (await cache.keys()).filter(({ url }) => !files.has(url));
-  await Promise.all(outdated.map((request) => cache.delete(request)));
+  const kept = (await cache.keys()).map(({ url }) => url);
+  // A build's files are named by their content, so only the page itself can change under one name.
+  await cache.addAll([page, ...[...files].filter((url) => !kept.includes(url))]);
+  await Promise.all(kept.filter((url) => url !== page && !files.has(url)).map((url) => cache.delete(url)));
   await navigator.serviceWorker.register('/service-worker.js');
 }

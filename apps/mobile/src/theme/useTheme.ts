@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { darkColors, lightColors, type Colors } from './colors';
 
 export interface Theme {
@@ -9,8 +10,14 @@ export interface Theme {
 const light: Theme = { scheme: 'light', colors: lightColors };
 const dark: Theme = { scheme: 'dark', colors: darkColors };
 
+const systemTheme = (): Theme => (Appearance.getColorScheme() === 'dark' ? dark : light);
+
+// One listener for the whole app: on the web, `useColorScheme` subscribes anew at each render of each caller.
+const useSystemTheme = create<Theme>(systemTheme);
+Appearance.addChangeListener(() => useSystemTheme.setState(systemTheme(), true));
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useSystemTheme();
 }
 
 /** Builds a style sheet once per scheme, and returns the hook that picks the current one. */

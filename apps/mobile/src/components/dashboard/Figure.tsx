@@ -6,14 +6,18 @@ export interface FigureProps {
   label: string;
   /** Null shows a dash. */
   value: string | null;
+  /** A time needs more room than a count. */
+  isTime?: boolean;
   isAlarming?: boolean;
 }
 
-export function Figure({ label, value, isAlarming }: FigureProps): ReactElement {
+const NO_BREAK_SPACE = '\u00a0';
+
+export function Figure({ label, value, isTime, isAlarming }: FigureProps): ReactElement {
   return (
-    <View style={styles.figure}>
+    <View style={isTime ? styles.time : styles.count}>
       <Text variant="title" color={isAlarming ? 'dangerText' : value === null ? 'secondary' : 'title'}>
-        {value ?? '–'}
+        {value?.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`) ?? '–'}
       </Text>
       <Text variant="footnote" color="secondary">
         {label}
@@ -22,4 +26,4 @@ export function Figure({ label, value, isAlarming }: FigureProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ figure: { flex: 1 } });
+const styles = StyleSheet.create({ count: { flex: 5 }, time: { flex: 6 } });

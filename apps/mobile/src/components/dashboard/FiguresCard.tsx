@@ -25,13 +25,14 @@ export function FiguresCard({ line, onPress }: { line: LiveFigures; onPress: () 
 
   const now: FigureProps[] = [
     { label: words.unansweredNow, value: String(line.unansweredNow), isAlarming },
-    { label: words.oldestWait, value: isAlarming ? formatWait(waited) : null, isAlarming },
+    { label: words.oldestWait, value: isAlarming ? formatWait(waited) : null, isTime: true, isAlarming },
   ];
   const inRange: FigureProps[] = [
     { label: words.repliesSent, value: String(line.repliesSent) },
     {
       label: words.medianReply,
       value: line.medianReplySeconds === null ? null : formatReplyTime(line.medianReplySeconds),
+      isTime: true,
     },
   ];
   const dismissals = { label: words.dismissals, value: String(line.dismissals) };

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.xl },
   welcome: { gap: space.sm, marginBottom: 20 },
   mark: { alignSelf: 'center', width: 80, height: 80, marginBottom: space.md },
-  footer: { paddingHorizontal: space.xl },
+  footer: { paddingHorizontal: space.xl, paddingTop: space.md },
 });

@@ -4,13 +4,15 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components/ui';
 import { useBackKey } from '@/hooks/useBackKey';
 import { commonStrings, useStrings } from '@/i18n';
+import { hideToast } from '@/stores/toast';
 import { radius, space, themedStyles } from '@/theme';
 
 interface SheetProps {
@@ -30,14 +32,21 @@ export function Sheet({ visible = true, ...rest }: SheetProps): ReactElement | n
 function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const common = useStrings(commonStrings);
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
 
   useBackKey(onClose);
+  // A tapped alert opens a conversation from anywhere, and the sheet must not stay on top of it.
+  useEffect(() => {
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
   useLayoutEffect(() => {
     const sheet = modal.current;
     sheet?.present();
+    // An earlier toast would lie over the sheet's controls.
+    hideToast();
     // Unmounted alone, a sheet that has not begun to rise would stay behind, with nothing to close it.
     return () => {
       Keyboard.dismiss();
