@@ -2,14 +2,16 @@ import { useCallback, useEffect, useState } from 'react';
 import { unbrokenThrough } from '@/services/history/merge';
 import { onResync } from '@/services/realtime/events';
 import { restoreAlerts } from '@/stores/alerts';
-import { fetchNewestPage, fetchRow, useHistory } from '@/stores/histories';
-import { useInbox, useIsWithdrawn, useRow } from '@/stores/inbox';
+import { fetchNewestPage, fetchRow, historyOf, useHistory } from '@/stores/histories';
+import { knownRow, useInbox, useIsWithdrawn, useRow } from '@/stores/inbox';
 import { bestEffort } from '@/utils/pace';
 import { returnToInboxAsReassigned } from './useAlertTaps';
 
 /** A message's event may come just after its row's, and needs no fetch then. */
 const GAP_PATIENCE_MS = 600;
 const GAP_RETRY_MS = 5000;
+/** A history that looks complete is drawn before it is checked. */
+const DRAWING_HEAD_START_MS = 200;
 
 interface OpenConversation {
   /** Why the latest fetch failed, if it did. */
@@ -34,9 +36,11 @@ export function useOpenConversation(id: string): OpenConversation {
 
   useEffect(() => {
     useInbox.setState({ openId: id });
-    load(false);
+    const isCached = unbrokenThrough(historyOf(id)) >= (knownRow(id)?.lastSeq ?? Infinity);
+    const firstLoad = setTimeout(() => load(false), isCached ? DRAWING_HEAD_START_MS : 0);
     const stopListening = onResync(() => load(true));
     return () => {
+      clearTimeout(firstLoad);
       stopListening();
       if (useInbox.getState().openId === id) useInbox.setState({ openId: null });
       // The system removes an alert that is tapped, though the client may still be waiting.

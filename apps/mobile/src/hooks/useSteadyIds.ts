@@ -1,10 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { useInbox } from '@/stores/inbox';
-import { paced } from '@/utils/pace';
 
 /** Long enough for the tap to be delivered after the finger lifts. */
 const RELEASE_DELAY_MS = 120;
+/** A touch whose row is taken away may never report its end, and the list must not stay still for good. */
+const MAX_HOLD_MS = 10_000;
 
 /**
  * The Inbox's order, held still while a finger is on the list, so that a tap opens the row that was
@@ -14,17 +15,21 @@ export function useSteadyIds(): { ids: string[]; touchHandlers: ViewProps } {
   const [ids, setIds] = useState(() => useInbox.getState().ids);
 
   const { follow, touchHandlers } = useMemo(() => {
-    const finger = { isDown: false };
+    const finger: { isDown: boolean; release?: ReturnType<typeof setTimeout> } = { isDown: false };
     const catchUp = (): void => {
       if (!finger.isDown) setIds(useInbox.getState().ids);
     };
-    const lift = paced(() => {
-      finger.isDown = false;
-      catchUp();
-    }, RELEASE_DELAY_MS);
+    const releaseIn = (milliseconds: number): void => {
+      clearTimeout(finger.release);
+      finger.release = setTimeout(() => {
+        finger.isDown = false;
+        catchUp();
+      }, milliseconds);
+    };
+    const lift = (): void => releaseIn(RELEASE_DELAY_MS);
     const press = (): void => {
-      lift.cancel();
       finger.isDown = true;
+      releaseIn(MAX_HOLD_MS);
     };
     return {
       follow: (): (() => void) => {

@@ -19,6 +19,7 @@ import { DismissalMark, QueuedDismissalMark } from './DismissalMark';
 import { MessageBubble } from './MessageBubble';
 import { QueuedReplyBubble } from './QueuedReplyBubble';
 
+/** Bubbles beyond the screen are drawn only once the reader scrolls, so that opening draws no more than it shows. */
 const DRAW_DISTANCE = 250;
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 // The list keeps the reader's place by itself, and the browser must not do it a second time.
@@ -99,7 +100,7 @@ export function Timeline({ row, history, actions, overlooked, scroll }: Timeline
       maintainVisibleContentPosition={FROM_BOTTOM}
       overrideProps={BROWSER_SCROLLING}
       ListHeaderComponent={header}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={scroll.isAtEnd ? 0 : DRAW_DISTANCE}
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
       keyboardShouldPersistTaps="handled"
       {...listProps}

@@ -29,7 +29,7 @@ export const deviceGateway: PushGateway = {
   onOpen: taps.listen,
 
   async present({ conversationId, title, body, silent }) {
-    if (!isAllowed) return;
+    if (!isAllowed && permission() !== 'granted') return;
     const options = { body, silent, tag: conversationId, renotify: !silent, requireInteraction: true };
     const notification = new Notification(title, options);
     const forget = (): void => {
