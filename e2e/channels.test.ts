@@ -81,7 +81,9 @@ describe('Channels', () => {
     const phone = await stage.phoneOf(stage.company.head, { viewport: { width: 320, height: 480 } });
     await phone.openTab('Channels');
     await phone.button('Connect').click();
-    await phone.radio('Social DM').click();
+    await expect
+      .poll(async () => (await phone.heading('Connect a channel').boundingBox())?.y)
+      .toBeLessThan(70);
     const buttonBottom = () =>
       phone.button('Connect channel').evaluate((button) => button.getBoundingClientRect().bottom);
     expect(await buttonBottom()).toBeGreaterThan(480);
@@ -92,6 +94,10 @@ describe('Channels', () => {
       await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 8, y }] });
     await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect.poll(buttonBottom).toBeLessThanOrEqual(480);
+
+    // Bringing a control into view, as focus does, scrolls the form and never shifts the sheet itself.
+    await phone.button('Connect channel').evaluate((button) => button.scrollIntoView());
+    expect(await buttonBottom()).toBeGreaterThan(455);
   });
 
   test('Disconnect asks first, and the same account can be connected again', async () => {

@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* A box that only hides its overflow still scrolls to a focused field, which would shift the whole sheet. */
+      [data-testid='sheet-host'] > div {
+        overflow: clip !important;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #241f27;

@@ -52,8 +52,12 @@ export function useFigures(range: StatsRange): Omit<Answer, 'askedAt'> & { reloa
   useEffect(() => {
     if (!isFocused) return;
     const reloadSoon = paced(() => void reload(), REFETCH_PACE_MS);
-    const stops = [serverEvents.listen(reloadSoon), onResync(() => void reload()), reloadSoon.cancel];
-    void reload();
+    const reloadNow = (): void => {
+      reloadSoon();
+      reloadSoon.flush();
+    };
+    const stops = [serverEvents.listen(reloadSoon), onResync(reloadNow), reloadSoon.cancel];
+    reloadNow();
     return () => stops.forEach((stop) => stop());
   }, [isFocused, reload]);
 

@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
@@ -14,6 +9,7 @@ import { useBackKey } from '@/hooks/useBackKey';
 import { commonStrings, useStrings } from '@/i18n';
 import { hideToast } from '@/stores/toast';
 import { radius, space, themedStyles } from '@/theme';
+import { Backdrop, Handle, Host } from './sheetParts';
 
 interface SheetProps {
   visible?: boolean;
@@ -65,6 +61,7 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
       maxDynamicContentSize={(height - insets.top) * 0.92}
       keyboardBlurBehavior="restore"
       animationConfigs={MOTION}
+      containerComponent={Host}
       backdropComponent={Backdrop}
       backgroundComponent={null}
       handleComponent={Handle}
@@ -99,33 +96,8 @@ function takeFocus(content: unknown): void {
   if (Platform.OS === 'web' && content instanceof HTMLElement) content.focus({ preventScroll: true });
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-    />
-  );
-}
-
-function Handle(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.grip}>
-      <View style={styles.handle} />
-    </View>
-  );
-}
-
 const useStyles = themedStyles(({ colors }) => ({
   sheet: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl, backgroundColor: colors.page },
-  grip: { paddingTop: space.sm, paddingBottom: space.xs },
-  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colors.rule },
   content: { gap: space.lg, paddingHorizontal: space.lg, outlineStyle: 'solid', outlineWidth: 0 },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },
   title: { flex: 1 },
