@@ -1,5 +1,9 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { freePort } from '../apps/server/test/support/ports.ts';
+import { startTestServer } from '../apps/server/test/support/server.ts';
+import { tempDir } from '../apps/server/test/support/temp-dir.ts';
 import { chatOf, minutesAgo } from './support/chat.ts';
+import { WEB_DIR } from './support/phone.ts';
 import { useStage } from './support/stage.ts';
 
 const stage = useStage();
@@ -76,4 +80,27 @@ test('a reconnect fetches what the open conversation and the list missed', async
   await phone.bubble('Sent meanwhile').waitFor();
   await phone.back();
   await expect.poll(phone.names).toEqual(['Carla', 'Dora']);
+});
+
+test('while the server restarts the app is offline and keeps a reply pending, then goes on by itself', async () => {
+  const options = { env: { DATA_DIR: tempDir(), PORT: String(await freePort()) }, webDir: WEB_DIR };
+  let server = await startTestServer(options);
+  onTestFinished(() => server.close());
+  const company = await server.newCompany();
+  const client = await company.client('Carla');
+  const phone = await stage.newPhone();
+  await phone.page.goto(server.url);
+  await phone.signIn(company.head.email);
+  await phone.button(/^Carla,/).click();
+  await phone.field('Message').fill('Back in a moment');
+
+  await server.close();
+  await phone.button('Send').click();
+  await phone.text('Offline · 1 waiting to be sent').waitFor();
+  server = await startTestServer(options);
+
+  await expect.poll(client.received).toEqual(['Back in a moment']);
+  await phone.text(/^Offline/).waitFor({ state: 'hidden' });
+  await client.write('Live again');
+  await phone.text('Live again').waitFor();
 });

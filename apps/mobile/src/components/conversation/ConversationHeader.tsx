@@ -40,7 +40,7 @@ export function ConversationHeader({
     <PushedHeader
       title={name}
       subtitle={isHead ? `${details}\n${holder}` : details}
-      leading={<ContactAvatar row={row} size={34} />}
+      leading={<ContactAvatar row={row} size={40} />}
       actions={isHead && <Reassign row={row} hasLabel={isRoomy} />}
       onBack={onBack}
     />
