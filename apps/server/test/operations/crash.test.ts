@@ -24,7 +24,6 @@ function startLoad(step: (label: string) => Promise<boolean>, name: string) {
 
 it.concurrent.for(DATABASES)(
   'repeated kill -9 under load on %s loses and doubles nothing',
-  { timeout: 240_000 },
   async (database, test) => {
     const { expect } = test;
     const site = await newSite(test, database);
