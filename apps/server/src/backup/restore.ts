@@ -4,6 +4,7 @@ import path from 'node:path';
 import { json, text } from 'node:stream/consumers';
 import type pg from 'pg';
 import { prepareDataDir } from '../disk.ts';
+import { DOUBT_QUEUED_REPLIES } from '../replies/send-step.ts';
 import { findSecretKey } from '../settings/secret-key.ts';
 import type { StorageSettings } from '../settings/settings.ts';
 import { StartupError } from '../startup-error.ts';
@@ -40,6 +41,7 @@ export async function restore(storage: StorageSettings, job: Job): Promise<Total
       await migrateWithin(client, manifest.migrations.at(-1));
       const loaded = await load(client, { manifest, entries, stagingDir }, job);
       await migrateWithin(client);
+      await client.query(DOUBT_QUEUED_REPLIES);
       await placeStagedPhotos(stagingDir, storage.dataDir);
       return loaded;
     } catch (error) {

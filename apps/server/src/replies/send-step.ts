@@ -21,11 +21,23 @@ export async function beginSending(changes: ChangeSet, ref: ReplyRef): Promise<S
   const reply = await TrackedReply.load(changes, ref);
   const entry = reply.outboxEntry;
   if (!entry || entry.due_at > changes.now || (await isBehindAnother(changes, entry))) return null;
-  if (entry.call_id) {
-    const failure = { code: 'unconfirmed', reason: null } as const;
-    await reply.observe(entry.call_id, { outcome: 'unconfirmed', at: changes.now, failure });
-  }
+  await fixParts(reply);
+  if (entry.call_id) await giveUpOnCall(reply, entry.call_id);
   return proceed(reply, entry);
+}
+
+/** For restored data: its queued replies may have gone out since the backup, in calls that it has no record of. */
+export const DOUBT_QUEUED_REPLIES = `update outbox set call_id = coalesce(call_id, gen_random_uuid()), due_at = 'epoch'`;
+
+async function giveUpOnCall(reply: TrackedReply, id: string): Promise<void> {
+  const { missing } = reply.delivery;
+  if (missing && !reply.calls.some((call) => call.id === id)) {
+    const unrecorded = { ...newCall(reply, missing.partIndex), id };
+    await runTogether(reply.changes.tx, insertAll('send_calls', [unrecorded]));
+    reply.calls.push(unrecorded);
+  }
+  const failure = { code: 'unconfirmed', reason: null } as const;
+  await reply.observe(id, { outcome: 'unconfirmed', at: reply.changes.now, failure });
 }
 
 export async function finishCall(
@@ -42,7 +54,6 @@ export async function finishCall(
 
 async function proceed(reply: TrackedReply, entry: OutboxRecord): Promise<StartedCall | null> {
   const { changes, message } = reply;
-  await fixParts(reply);
   const { missing } = reply.delivery;
   const tries = missing?.calls.filter(({ attempt }) => attempt === message.attempt) ?? [];
   const last = tries.at(-1);

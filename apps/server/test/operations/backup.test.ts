@@ -5,7 +5,7 @@ import { describe, it } from 'vitest';
 import { readArchive, writeArchive } from '../../src/backup/archive.ts';
 import { queryOnce } from '../support/postgres-cluster.ts';
 import { hasPostgres } from '../support/postgres.ts';
-import { clientOf, clientWrites, SECRET_KEY, signIn } from './support/client.ts';
+import { clientOf, clientWrites, openShop, SECRET_KEY, signIn } from './support/client.ts';
 import { fillShop, readShop } from './support/sample-shop.ts';
 import { DATABASES, newSite } from './support/site.ts';
 
@@ -114,6 +114,33 @@ describe.concurrent('a backup', () => {
     });
     await to.start(key);
     expect(await readShop(clientOf(to, head.token))).toEqual(before);
+  });
+
+  it.runIf(hasPostgres)('with queued replies does not send them a second time', async (test) => {
+    const { expect } = test;
+    const [from, to] = await Promise.all([newSite(test, 'postgres'), newSite(test, 'postgres')]);
+    const file = path.join(from.dir, 'queued.tar.gz');
+    await from.start(withKey);
+    const head = await openShop(from);
+    await clientWrites(from, 'Ana', 'Hello');
+    const { id } = await head.rowOf('Ana');
+    const replies = [];
+    for (const text of ['hang', 'behind it']) {
+      replies.push(head.reply(id, text));
+      await expect.poll(() => head.history(id)).toHaveLength(1 + replies.length);
+    }
+    await from.run(['backup', file]);
+    from.outside.releaseSends();
+    await Promise.all(replies);
+
+    await to.run(['restore', file], withKey);
+    await to.start(withKey);
+
+    const unconfirmed = { status: 'failed', failure: { code: 'unconfirmed' } };
+    await expect
+      .poll(() => clientOf(to, head.token).history(id))
+      .toMatchObject([unconfirmed, unconfirmed, {}]);
+    expect(to.outside.sends).toEqual([]);
   });
 
   it.runIf(hasPostgres)('of a busy PostgreSQL is one snapshot of every table', async (test) => {
