@@ -1,7 +1,7 @@
 import { countCharacters, MAX_PHOTOS_PER_REPLY, MAX_REPLY_CHARACTERS } from '@sales-chat/core';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 import { ErrorText, IconButton, Text } from '@/components/ui';
 import { useComposerKeys } from '@/hooks/useComposerKeys';
@@ -14,7 +14,7 @@ import { DraftPhotos } from './DraftPhotos';
 
 const COUNTER_FROM = MAX_REPLY_CHARACTERS - 200;
 
-export function Composer({
+export const Composer = memo(function Composer({
   conversationId,
   onSend,
 }: {
@@ -98,7 +98,7 @@ export function Composer({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   composer: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyView } from '@/components/ui';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useTimelineScroll } from '@/hooks/useTimelineScroll';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
@@ -42,10 +43,10 @@ export function ConversationBody({ row, placeholder }: ConversationBodyProps): R
   ).length;
   const isWaitUnloaded = (history.messages.at(-1)?.seq ?? 0) < (row.waitingFromSeq ?? 0);
 
-  function send(): void {
+  const send = useSteadyCallback(() => {
     void sendDraft(row, seenSeq);
     scrollToEnd();
-  }
+  });
 
   function dismiss(): void {
     void markNoReplyNeeded(row, seenSeq);
