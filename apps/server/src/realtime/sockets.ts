@@ -3,6 +3,7 @@ import { Server, type Socket } from 'socket.io';
 import { type Identity, identityOfSession, identityOfToken } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { isRefusedLocally } from '../http/local-guard.ts';
+import { joinWrites } from './joined-writes.ts';
 import { HEADS_ROOM_PREFIX, headsRoom, type Notice, sessionRoom, userRoom } from './notices.ts';
 
 type SocketContext = Pick<Context, 'db' | 'log' | 'settings'>;
@@ -38,6 +39,7 @@ export class Sockets {
       );
     });
     this.io.on('connection', (socket) => {
+      joinWrites(socket);
       const identity = socket.data as Identity;
       void socket.join([userRoom(identity.user.userId), sessionRoom(identity.sessionId)]);
       seat(socket, companyHeadedBy(identity));
