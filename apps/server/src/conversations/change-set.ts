@@ -103,8 +103,9 @@ export class ChangeSet {
     await runTogether(
       this.tx,
       ...this.statements,
-      insertAll('conversations', changed.filter(({ isNew }) => isNew).map(toColumns)),
+      // PostgreSQL runs these last to first, so the counts are locked unassigned first, as everywhere else.
       updateAll('conversations', changed.filter(({ isNew }) => !isNew).map(toColumns)),
+      insertAll('conversations', changed.filter(({ isNew }) => isNew).map(toColumns)),
       insertAll(
         'messages',
         changed.flatMap(({ addedMessages }) => addedMessages),

@@ -37,7 +37,7 @@ export async function createApp({ settings, log }: Pick<Context, 'settings' | 'l
     body === '' ? parsed(null, undefined) : parseJson(request, body, parsed),
   );
 
-  await addSecurityHeaders(app, settings);
+  addSecurityHeaders(app, settings);
   app.addHook('onRequest', (request, _reply, next) =>
     next(isRefusedLocally(request.raw, settings.mode) ? new Refusal('local_only') : undefined),
   );

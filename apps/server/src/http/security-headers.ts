@@ -1,13 +1,14 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings/settings.ts';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-export async function addSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
+export function addSecurityHeaders(app: FastifyInstance, settings: Settings): void {
   const isHttps = settings.publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  // Fastify's own plugin for helmet builds these headers anew for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults upgrade every request to HTTPS, which local mode does not have.
       useDefaults: false,
@@ -34,4 +35,5 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
     referrerPolicy: { policy: 'same-origin' },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, next) => setHeaders(request.raw, reply.raw, () => next()));
 }

@@ -17,7 +17,7 @@ async function serve(overrides = {}) {
     fs.writeFileSync(path.join(dir, `${name}.gz`), gzipSync(name));
   }
   const app = Fastify();
-  await addSecurityHeaders(app, { ...readSettings({}), ...overrides });
+  addSecurityHeaders(app, { ...readSettings({}), ...overrides });
   await app.register(webApp, { dir });
   return (url, headers = {}) => app.inject({ url, headers });
 }
