@@ -163,3 +163,19 @@ test('after 24 hours the composer warns of the reply window, offers the phone nu
   await phone.send('Sorry for the delay');
   await expect.poll(client.received).toEqual(['Sorry for the delay']);
 });
+
+test('a toast covers neither the newest message nor "No reply needed"', async () => {
+  const { client, phone } = await openConversation();
+  await phone.setOffline(true);
+  await phone.dismiss();
+  await phone.back();
+  await client.write('And 6 chairs');
+  await phone.setOffline(false);
+  const toast = phone.text('Carla is still waiting, with a message you had not seen.');
+  await toast.waitFor();
+
+  await phone.open('Carla');
+
+  const { y, height } = await toast.boundingBox();
+  expect(y + height).toBeLessThan((await phone.bubble('And 6 chairs').boundingBox()).y);
+});

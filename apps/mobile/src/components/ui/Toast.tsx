@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInbox } from '@/stores/inbox';
 import { hideToast, useToastStore, type ToastMessage } from '@/stores/toast';
 import { radius, space, themedStyles } from '@/theme';
 import { Button } from './Button';
@@ -14,6 +15,7 @@ import { Touchable } from './Touchable';
 
 const SHOWN_MS = 5000;
 const ABOVE_BOTTOM = 90;
+const BELOW_TOP = 100;
 
 const TONES = {
   info: { glyph: IconInfoCircle, color: 'accentText' },
@@ -25,13 +27,15 @@ const TONES = {
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
-  const { bottom } = useSafeAreaInsets();
+  const isInConversation = useInbox(({ openId }) => openId !== null);
+  const { top, bottom } = useSafeAreaInsets();
+  if (!toast) return null;
+  // At the foot of a conversation it would hide the newest message, which would still count as seen.
+  const place = isInConversation ? { top: top + BELOW_TOP } : { bottom: bottom + ABOVE_BOTTOM };
   return (
-    toast && (
-      <KeyboardStickyView style={[styles.host, { bottom: bottom + ABOVE_BOTTOM }]}>
-        <Toast toast={toast} />
-      </KeyboardStickyView>
-    )
+    <KeyboardStickyView enabled={!isInConversation} style={[styles.host, place]}>
+      <Toast toast={toast} />
+    </KeyboardStickyView>
   );
 }
 
