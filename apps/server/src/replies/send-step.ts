@@ -7,7 +7,7 @@ import { CALL_TIMEOUT_MS, type Observation } from './delivery.ts';
 import { type ReplyRef, TrackedReply } from './tracked-reply.ts';
 
 /** After this, whoever was making the call is taken to have died. */
-export const CALL_LEASE_MS = CALL_TIMEOUT_MS + 5 * SECOND;
+const CALL_LEASE_MS = CALL_TIMEOUT_MS + 5 * SECOND;
 const BUSY_RETRY_DELAYS_MS = [2 * SECOND, 8 * SECOND];
 
 export interface StartedCall {
