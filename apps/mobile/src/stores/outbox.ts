@@ -107,11 +107,6 @@ export function useFailedReplies(): QueuedReply[] {
   return useOutbox(useShallow(({ actions }) => actions.filter(isReply).filter(({ failure }) => failure)));
 }
 
-/** Replies that signing out would lose. */
-export function useUnsentReplyCount(): number {
-  return useOutbox(({ actions }) => actions.filter(isReply).length);
-}
-
 export function usePendingActionCount(): number {
   return useOutbox(({ actions }) => actions.filter(({ failure }) => !failure).length);
 }

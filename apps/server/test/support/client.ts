@@ -81,8 +81,6 @@ export async function listen(url: string, token: string, options: { reconnection
   };
 }
 
-export type Listener = Awaited<ReturnType<typeof listen>>;
-
 /** Signs in with the fixed code, unless `readCode` gives the one that was mailed. */
 export async function signIn(url: string, email: string, readCode = async () => '000000') {
   await apiClient(url).post('/auth/code/request', { email });

@@ -90,5 +90,3 @@ export function standInClient(serverUrl: string) {
     },
   };
 }
-
-export type StandInClient = ReturnType<typeof standInClient>;

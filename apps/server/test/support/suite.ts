@@ -80,5 +80,3 @@ export function useWorld(kind: DatabaseKind = 'PGlite', env: Record<string, stri
   });
   return world;
 }
-
-export type World = ReturnType<typeof useWorld>;

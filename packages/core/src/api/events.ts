@@ -34,4 +34,3 @@ export interface ServerEventPayloads {
 }
 
 export type ServerEventName = keyof ServerEventPayloads;
-export type ServerEvents = { [Name in ServerEventName]: (payload: ServerEventPayloads[Name]) => void };
