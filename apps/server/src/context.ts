@@ -1,12 +1,14 @@
 import type { EventEmitter } from 'node:events';
+import { REPLY_WAIT_MS } from '@sales-chat/core';
 import type { Logger } from 'pino';
-import type { ChannelRegistry } from './channels/registry.ts';
+import type { ChannelRegistry } from './adapters/registry.ts';
+import { SECOND } from './common/time.ts';
+import type { Vault } from './common/vault.ts';
 import type { Database } from './database/connect.ts';
 import type { DatabaseRoles } from './database/row-security.ts';
 import type { Mailer } from './mail/mailer.ts';
-import type { Notice } from './realtime/notices.ts';
+import type { Notice } from './notices.ts';
 import type { Settings } from './settings/settings.ts';
-import type { Vault } from './vault.ts';
 
 /** Raised after a commit, so that background work starts at once instead of at its next poll. */
 export interface Signals {
@@ -16,10 +18,24 @@ export interface Signals {
   countsChanged: [companyId: string, assignees: (string | null)[]];
 }
 
+/** Waits that tests shorten. They are not settings: the app and the docs rely on the defaults. */
+export interface Timings {
+  /** How long a request to send a reply waits for the channel before it answers `pending`. */
+  replyWaitMs: number;
+  /** The waits before a call is repeated to a channel that was busy. */
+  sendRetryDelaysMs: number[];
+}
+
+export const DEFAULT_TIMINGS: Timings = {
+  replyWaitMs: REPLY_WAIT_MS,
+  sendRetryDelaysMs: [2 * SECOND, 8 * SECOND],
+};
+
 export interface Context {
   settings: Settings;
   log: Logger;
   now: () => Date;
+  timings: Timings;
   /** As the tables' owner, outside row-level security. Members' requests go through `asMember`. */
   db: Database;
   databaseRoles: DatabaseRoles;

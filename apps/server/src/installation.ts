@@ -1,7 +1,7 @@
 import { DISCONNECTED } from './channels/connections.ts';
+import { StartupError } from './common/errors.ts';
 import type { Database } from './database/connect.ts';
 import type { Settings } from './settings/settings.ts';
-import { StartupError } from './startup-error.ts';
 
 /** The data remembers having been live, so that lost settings never open it to the fixed code. */
 export function enterMode(db: Database, mode: Settings['mode']): Promise<void> {

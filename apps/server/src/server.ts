@@ -1,30 +1,31 @@
 import { EventEmitter } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
-import { startPushQueue } from './alerts/push-queue.ts';
+import { ChannelRegistry, STAND_IN_PREFIX } from './adapters/registry.ts';
 import { startChannelChecks } from './channels/health.ts';
-import { ChannelRegistry, STAND_IN_PREFIX } from './channels/registry.ts';
-import { mountStandIn } from './channels/stand-in-mount.ts';
-import type { Context } from './context.ts';
+import { Vault } from './common/vault.ts';
+import { type Context, DEFAULT_TIMINGS, type Timings } from './context.ts';
+import { startCountAnnouncer } from './conversations/waiting-counts.ts';
 import { connect } from './database/connect.ts';
 import { migrate } from './database/migrate.ts';
-import { type OpenDatabase, openDatabase } from './database/open.ts';
+import { openDatabase } from './database/open.ts';
+import type { OpenDatabase } from './database/pool.ts';
 import { readDatabaseRoles } from './database/row-security.ts';
 import { createApp } from './http/app.ts';
-import { addRoutes } from './http/routes.ts';
 import { webApp } from './http/web-app.ts';
 import { enterMode } from './installation.ts';
 import { createMailer } from './mail/mailer.ts';
 import { startFetcher } from './media/fetcher.ts';
+import { startPushQueue } from './pushes/push-queue.ts';
 import { Cluster } from './realtime/cluster.ts';
-import { startCountAnnouncer } from './realtime/counts.ts';
 import { Sockets } from './realtime/sockets.ts';
 import { Outbox } from './replies/outbox.ts';
+import { addRoutes } from './routes.ts';
 import { loadSecretKey } from './settings/secret-key.ts';
 import type { Settings } from './settings/settings.ts';
+import { mountStandIn } from './stand-in/mount.ts';
 import { startInvitationMail } from './team/invitation-mail.ts';
-import { Vault } from './vault.ts';
-import { startHousekeeping } from './work/housekeeping.ts';
+import { startHousekeeping } from './workers.ts';
 
 export interface ServerOptions {
   settings: Settings;
@@ -34,6 +35,7 @@ export interface ServerOptions {
   /** In place of the one that the settings name. The server closes it. */
   database?: OpenDatabase;
   now?: () => Date;
+  timings?: Partial<Timings>;
 }
 
 export interface RunningServer {
@@ -85,6 +87,7 @@ async function assemble(
     settings,
     log,
     now,
+    timings: { ...DEFAULT_TIMINGS, ...options.timings },
     db,
     origin,
     databaseRoles: await readDatabaseRoles(db),

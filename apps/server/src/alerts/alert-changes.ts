@@ -1,7 +1,7 @@
+import type { AlertReason } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
-import type { LockedConversation } from '../conversations/locked-conversation.ts';
 import type { ConversationRecord, PushJobRecord } from '../database/schema.ts';
-import { emit, holderRoom, type Notice, type Rooms, viewerRooms } from '../realtime/notices.ts';
+import { emit, holderRoom, type Notice, type Rooms, viewerRooms } from '../notices.ts';
 
 /** An alert raised or cleared. It goes to open apps by socket, and to closed ones as a push. */
 export interface AlertChange {
@@ -12,7 +12,14 @@ export interface AlertChange {
   except?: string[];
 }
 
-export function alertChangesOf({ before, record, alertReason }: LockedConversation): AlertChange[] {
+/** What one transaction did to a conversation. */
+interface ConversationChange {
+  before: ConversationRecord;
+  record: ConversationRecord;
+  alertReason: AlertReason | null;
+}
+
+export function alertChangesOf({ before, record, alertReason }: ConversationChange): AlertChange[] {
   const waited = before.state === 'unanswered';
   const waits = record.state === 'unanswered';
   const formerHolders = holderRoom(record.company_id, before.assigned_to);

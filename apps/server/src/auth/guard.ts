@@ -1,9 +1,9 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
+import { Refusal } from '../common/errors.ts';
+import { MINUTE } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { Api } from '../http/api.ts';
-import { Refusal } from '../http/refusal.ts';
-import { MINUTE } from '../time.ts';
 import { headOf, type Identity, identityOfToken } from './identity.ts';
 
 declare module 'fastify' {

@@ -1,8 +1,8 @@
 import type { Company, Role, User } from '@sales-chat/core';
 import { sql } from 'kysely';
+import { Refusal } from '../common/errors.ts';
+import { hashToken } from '../common/vault.ts';
 import type { Database } from '../database/connect.ts';
-import { Refusal } from '../http/refusal.ts';
-import { hashToken } from '../vault.ts';
 
 export interface Profile {
   user: User;

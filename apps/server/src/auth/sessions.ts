@@ -1,8 +1,8 @@
 import type { PushRegistration } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
+import { hashToken, randomToken } from '../common/vault.ts';
 import type { Context } from '../context.ts';
-import { sessionRoom } from '../realtime/notices.ts';
-import { hashToken, randomToken } from '../vault.ts';
+import { sessionRoom } from '../notices.ts';
 
 const NO_PUSH_TOKEN = { push_token_hash: null, push_token_sealed: null, push_platform: null };
 

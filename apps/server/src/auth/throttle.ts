@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import { Refusal } from '../common/errors.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
-import { Refusal } from '../http/refusal.ts';
-import { plus } from '../time.ts';
 
 export interface Limit {
   name: string;

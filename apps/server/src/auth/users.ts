@@ -1,10 +1,12 @@
-import type { Language, ProfileChange } from '@sales-chat/core';
+import type { Language, Me, ProfileChange } from '@sales-chat/core';
+import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
-import { emit, headsRoom, userRoom } from '../realtime/notices.ts';
-import { type Identity, identityOfUser } from './identity.ts';
+import { emit, headsRoom, userRoom } from '../notices.ts';
+import { type Identity, identityOfSession, identityOfUser, type Profile } from './identity.ts';
 
 /** Gives the id of the person with this email. `language` counts only if they have none yet. */
 export async function ensureUser(db: Database, email: string, language: Language | null): Promise<string> {
@@ -54,4 +56,19 @@ export async function announceProfile(context: Context, userId: string): Promise
     emit([userRoom(userId)], 'me:updated', { user, company }),
     ...(company ? [emit([headsRoom(company.id)], 'team:changed', {})] : []),
   ]);
+}
+
+export function toMe(context: Context, request: FastifyRequest, { user, company }: Profile): Me {
+  const server = {
+    pushRelay: context.settings.pushRelayUrl !== null,
+    standInPath: context.channels.standInPathFor(request.ip),
+    channelTypes: context.channels.types,
+  };
+  return { user, company, server };
+}
+
+export async function readMe(context: Context, request: FastifyRequest, sessionId: string): Promise<Me> {
+  const identity = await identityOfSession(context.db, sessionId);
+  if (!identity) throw new Refusal('unauthorized');
+  return toMe(context, request, identity);
 }

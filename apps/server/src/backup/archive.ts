@@ -5,7 +5,7 @@ import type { Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
-import { syncToDisk } from '../disk.ts';
+import { syncToDisk } from '../common/disk.ts';
 
 export interface ArchiveWriter {
   addText(name: string, text: string): Promise<void>;

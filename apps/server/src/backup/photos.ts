@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { nullIfMissing, syncToDisk } from '../disk.ts';
+import { nullIfMissing, syncToDisk } from '../common/disk.ts';
 import type { ArchiveEntry, ArchiveWriter } from './archive.ts';
 import type { ReportProgress } from './manifest.ts';
 

@@ -3,11 +3,11 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { json, text } from 'node:stream/consumers';
 import type pg from 'pg';
-import { prepareDataDir } from '../disk.ts';
-import { DOUBT_QUEUED_REPLIES } from '../replies/send-step.ts';
+import { prepareDataDir } from '../common/disk.ts';
+import { StartupError } from '../common/errors.ts';
+import { MARK_QUEUED_REPLIES_UNCONFIRMED } from '../replies/send-step.ts';
 import { findSecretKey } from '../settings/secret-key.ts';
 import type { StorageSettings } from '../settings/settings.ts';
-import { StartupError } from '../startup-error.ts';
 import { type ArchiveEntry, readArchive } from './archive.ts';
 import { dropEverything, listTables, quoted, suspendKeysAndTriggers } from './catalog.ts';
 import {
@@ -22,7 +22,7 @@ import {
 } from './manifest.ts';
 import { placeStagedPhotos, stagePhoto } from './photos.ts';
 import { insertBatch } from './rows.ts';
-import { appliedMigrations, areKnownMigrations, inOneTransaction, migrateWithin } from './session.ts';
+import { appliedMigrations, areKnownMigrations, inOneTransaction, migrateWithin } from './transaction.ts';
 
 type Entries = AsyncGenerator<ArchiveEntry, void>;
 
@@ -35,13 +35,13 @@ export async function restore(storage: StorageSettings, job: Job): Promise<Total
   const stagingDir = path.join(storage.dataDir, 'restoring');
 
   const totals = await inOneTransaction(storage, 'read write', async (client) => {
-    await makeRoom(client, job.replace);
+    await requireEmptyDatabase(client, job.replace);
     await fs.rm(stagingDir, { recursive: true, force: true });
     try {
       await migrateWithin(client, manifest.migrations.at(-1));
       const loaded = await load(client, { manifest, entries, stagingDir }, job);
       await migrateWithin(client);
-      await client.query(DOUBT_QUEUED_REPLIES);
+      await client.query(MARK_QUEUED_REPLIES_UNCONFIRMED);
       await placeStagedPhotos(stagingDir, storage.dataDir);
       return loaded;
     } catch (error) {
@@ -69,7 +69,7 @@ async function readManifest(entries: Entries, file: string): Promise<Manifest> {
   return manifest;
 }
 
-async function makeRoom(client: pg.ClientBase, replace: boolean): Promise<void> {
+async function requireEmptyDatabase(client: pg.ClientBase, replace: boolean): Promise<void> {
   const { rowCount: servers } = await client.query(`
     select from pg_stat_activity
     where datname = current_database() and application_name = 'sales-chat' and pid <> pg_backend_pid()`);

@@ -1,6 +1,6 @@
+import type { CallFailure, ChannelAccount, ChannelAdapter } from '../adapters/shared/adapter.ts';
 import type { Context } from '../context.ts';
 import type { ChannelRecord } from '../database/schema.ts';
-import type { CallFailure, ChannelAccount, ChannelAdapter } from './adapters/adapter.ts';
 
 export interface OpenChannel {
   adapter: ChannelAdapter;

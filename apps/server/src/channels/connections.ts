@@ -1,16 +1,15 @@
 import type { Channel, ChannelConnection } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
+import { type ChannelAccount, type ChannelAdapter, ChannelError } from '../adapters/shared/adapter.ts';
 import type { Actor } from '../auth/identity.ts';
+import { Refusal } from '../common/errors.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { violates } from '../database/errors.ts';
+import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
-import { isId } from '../http/api.ts';
-import { Refusal } from '../http/refusal.ts';
-import { resumeFetches } from '../media/fetcher.ts';
-import { plus } from '../time.ts';
-import { type ChannelAccount, type ChannelAdapter, ChannelError } from './adapters/adapter.ts';
 import { CHECK_EVERY_MS, CHECK_TIMEOUT_MS } from './health.ts';
-import { announceChannels, SHOWN_COLUMNS, toChannel } from './shapes.ts';
+import { announceChannels, SHOWN_COLUMNS, toChannel } from './serializers.ts';
 
 export const DISCONNECTED = {
   status: 'disconnected',
@@ -72,7 +71,6 @@ export async function connectChannel(
     throw violates(error, 'channels_one_company') ? new Refusal('account_taken') : error;
   });
   announceChannels(context, [record]);
-  await resumeFetches(context, record.id);
   return toChannel(record);
 }
 

@@ -1,11 +1,11 @@
+import { type CallFailure, ChannelError } from '../adapters/shared/adapter.ts';
+import { DAY, HOUR, MINUTE, plus, SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
-import { anyOf } from '../database/bulk.ts';
+import { anyOf } from '../database/queries.ts';
 import type { ChannelRecord } from '../database/schema.ts';
-import { DAY, HOUR, MINUTE, plus, SECOND } from '../time.ts';
 import { startLoop, type Stoppable } from '../work/loop.ts';
 import { accessTo, type ChannelAccess } from './access.ts';
-import { type CallFailure, ChannelError } from './adapters/adapter.ts';
-import { announceChannels, SHOWN_COLUMNS } from './shapes.ts';
+import { announceChannels, SHOWN_COLUMNS } from './serializers.ts';
 
 /** A credential can be renewed only once it is a day old. */
 export const CHECK_EVERY_MS = DAY + HOUR;
@@ -39,7 +39,7 @@ export function reportAccessLost(
 }
 
 /** A send that succeeds ends an error, and a dead credential starts one. */
-export async function noteCallResult(
+export async function recordCallResult(
   context: Context,
   { channel }: ChannelAccess,
   failure: CallFailure | null,
@@ -49,7 +49,7 @@ export async function noteCallResult(
 }
 
 /** Written at most once a second, so that a busy channel's row is no bottleneck. */
-export async function noteEvents(
+export async function recordLastEvent(
   context: Context,
   heard: Pick<ChannelRecord, 'id' | 'last_event_at'>[],
 ): Promise<void> {
@@ -93,12 +93,12 @@ async function checkSettings(context: Context): Promise<void> {
     .where('status', '=', 'active')
     .execute();
   for (const access of channels.map((channel) => accessTo(context, channel))) {
-    if (access.failure) await noteCallResult(context, access, access.failure);
+    if (access.failure) await recordCallResult(context, access, access.failure);
   }
 }
 
 async function check(context: Context, access: ChannelAccess): Promise<void> {
-  if (access.failure) return noteCallResult(context, access, access.failure);
+  if (access.failure) return recordCallResult(context, access, access.failure);
   const { adapter, account, channel } = access;
   let isConnected = false;
   try {

@@ -5,7 +5,12 @@ import type { Context } from '../context.ts';
 import { type Api, idParams } from '../http/api.ts';
 import { connectChannel, disconnectChannel, listChannels } from './connections.ts';
 
-export function channelRoutes(api: Api, context: Context): void {
+/** `afterConnect` restarts work that was waiting for a working credential. */
+export function channelRoutes(
+  api: Api,
+  context: Context,
+  afterConnect: (context: Context, channelId: string) => Promise<void>,
+): void {
   api.get(
     '/channels',
     { ...headOnly, schema: { summary: 'List channels', response: { 200: channelList } } },
@@ -24,7 +29,11 @@ export function channelRoutes(api: Api, context: Context): void {
         response: { 200: channel },
       },
     },
-    ({ identity, body }) => connectChannel(context, headOf(identity), body),
+    async ({ identity, body }) => {
+      const connected = await connectChannel(context, headOf(identity), body);
+      await afterConnect(context, connected.id);
+      return connected;
+    },
   );
 
   api.delete(

@@ -1,8 +1,7 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import { hasErrorCode } from '../disk.ts';
+import { hasErrorCode, StartupError } from '../common/errors.ts';
 import { readEnvFile } from '../settings/env-file.ts';
-import { StartupError } from '../startup-error.ts';
 import { backupCommand, restoreCommand } from './backups.ts';
 import { serve } from './serve.ts';
 

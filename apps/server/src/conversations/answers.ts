@@ -1,16 +1,16 @@
 import { type Answer, type ClientMessage, judge, type Verdict } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { insertAll, runTogether, updateAll } from '../database/bulk.ts';
+import { toDate, toEpoch } from '../common/time.ts';
 import type { Database } from '../database/connect.ts';
+import { insertAll, runTogether, updateAll } from '../database/queries.ts';
 import type { AnswerRecord } from '../database/schema.ts';
-import { toDate, toEpoch } from '../time.ts';
 import type { LockedConversation } from './locked-conversation.ts';
 
 /**
  * The end of a conversation's history: all that a change to its answers can affect. The rules give the same
  * verdict on it as on the whole, so a long history costs nothing.
  */
-export class AnswerWindow {
+export class RecentHistory {
   private constructor(
     private readonly tx: Database,
     private readonly conversation: LockedConversation,
@@ -27,7 +27,7 @@ export class AnswerWindow {
     tx: Database,
     conversation: LockedConversation,
     reopenedSeq = Infinity,
-  ): Promise<AnswerWindow> {
+  ): Promise<RecentHistory> {
     const { id, waiting_from_seq, last_seq } = conversation.record;
     const fromSeq = Math.min(reopenedSeq, waiting_from_seq ?? last_seq + 1);
     const stored = await tx
@@ -46,7 +46,7 @@ export class AnswerWindow {
       (select * from answers where conversation_id = ${id} and ended_at is null order by ordinal desc limit 2)
       order by ordinal`.execute(tx);
     const clientMessages = messages.map(({ seq, created_at }) => ({ seq, createdAt: created_at.getTime() }));
-    return new AnswerWindow(tx, conversation, fromSeq, clientMessages, standing);
+    return new RecentHistory(tx, conversation, fromSeq, clientMessages, standing);
   }
 
   get uncovered(): ClientMessage[] {
@@ -59,7 +59,7 @@ export class AnswerWindow {
     const standing = answer.ended_at ? others : [...others, answer].sort((a, b) => a.ordinal - b.ordinal);
     const verdict = judge(this.messages, standing.map(toAnswer));
     this.conversation.answerState = verdict.answerState;
-    this.conversation.tick();
+    this.conversation.bumpVersion();
 
     const restate = statSetter(verdict);
     const restated = others
@@ -106,7 +106,7 @@ export function latestAnswer(
     ...facts,
     company_id: conversation.record.company_id,
     conversation_id: conversation.record.id,
-    ordinal: conversation.tick(),
+    ordinal: conversation.bumpVersion(),
     covered_seqs: coveredSeqs,
     ended_at: null,
     wait_started_at: null,
@@ -116,4 +116,29 @@ export function latestAnswer(
 
 export function readAnswer(tx: Database, id: string): Promise<AnswerRecord | undefined> {
   return tx.selectFrom('answers').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/**
+ * The row says "Not delivered" from a failure until a reply, retry or dismissal made after it succeeds.
+ * `madeAtVersion` is when the one that has just succeeded was made.
+ */
+export async function clearNotDelivered(
+  tx: Database,
+  conversation: LockedConversation,
+  madeAtVersion: number,
+): Promise<void> {
+  const { record, changedMessages } = conversation;
+  if (!record.not_delivered) return;
+  record.mended_version = Math.max(record.mended_version, madeAtVersion);
+  const stored = await tx
+    .selectFrom('messages')
+    .select(['id', 'failed_version'])
+    .where('conversation_id', '=', record.id)
+    .where('failed_version', '>', record.mended_version)
+    .execute();
+  record.not_delivered = [
+    ...stored.filter(({ id }) => !changedMessages.has(id)),
+    ...changedMessages.values(),
+  ].some(({ failed_version }) => (failed_version ?? 0) > record.mended_version);
+  conversation.bumpVersion();
 }

@@ -1,10 +1,10 @@
 import type { ConversationRow, Role } from '@sales-chat/core';
 import type { Actor } from '../auth/identity.ts';
+import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
-import { Refusal } from '../http/refusal.ts';
 import { changeConversations } from './change-set.ts';
-import { toRow } from './shapes.ts';
+import { toRow } from './serializers.ts';
 
 /** Holds the member's row, so that a deactivation cannot slip in and leave a client with nobody. */
 export function lockActiveMember(

@@ -2,19 +2,18 @@ import { sortKey } from '@sales-chat/core';
 import type { Insertable } from 'kysely';
 import { type AlertChange, alertChangesOf, toAlertNotice, toPushJob } from '../alerts/alert-changes.ts';
 import type { Actor } from '../auth/identity.ts';
+import { Refusal } from '../common/errors.ts';
+import { toEpoch } from '../common/time.ts';
 import type { Context } from '../context.ts';
-import { anyOf, insertAll, runTogether, type Statement, updateAll } from '../database/bulk.ts';
 import type { Database } from '../database/connect.ts';
 import { lostRace } from '../database/errors.ts';
+import { anyOf, insertAll, isId, runTogether, type Statement, updateAll } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import type { Schema } from '../database/schema.ts';
-import { isId } from '../http/api.ts';
-import { Refusal } from '../http/refusal.ts';
-import type { Notice } from '../realtime/notices.ts';
-import { toEpoch } from '../time.ts';
-import { noticesOf } from './events.ts';
+import { emit, headsRoom, type Notice, userRoom, viewerRooms } from '../notices.ts';
 import { LockedConversation } from './locked-conversation.ts';
-import { readConversations } from './reading.ts';
+import { readConversations } from './queries.ts';
+import { toMessage, toRow } from './serializers.ts';
 
 const RACE_TRIES = 5;
 
@@ -139,4 +138,39 @@ export class ChangeSet {
 
 function toColumns({ record }: LockedConversation): Insertable<Schema['conversations']> {
   return { ...record, sort_key: sortKey(toEpoch(record.unanswered_since), record.last_message_at.getTime()) };
+}
+
+/** The socket events of one conversation's committed changes, addressed to those who may see it now. */
+function noticesOf(conversation: LockedConversation): Notice[] {
+  const { before, record, addedMessages, changedMessages, changedDismissals } = conversation;
+  const viewers = viewerRooms(record.company_id, record.assigned_to);
+  const notices = [
+    ...addedMessages.map((message) => emit(viewers, 'message:new', toMessage(message))),
+    ...[...changedMessages.values()].map((message) => emit(viewers, 'message:updated', toMessage(message))),
+    ...changedDismissals.map((dismissal) => emit(viewers, 'dismissal:updated', dismissal)),
+    emit(viewers, 'conversation:updated', toRow(conversation)),
+  ];
+  if (before.assigned_to && before.assigned_to !== record.assigned_to) {
+    const removal = { conversationId: record.id, version: record.version };
+    notices.push(
+      emit([userRoom(before.assigned_to)], 'conversation:removed', removal, [headsRoom(record.company_id)]),
+    );
+  }
+  return notices;
+}
+
+/** Remembers a tap, even one with no effect: its replay must not act on whatever has happened since. */
+export async function isRepeatedAction(
+  { tx }: ChangeSet,
+  { record }: LockedConversation,
+  action: Schema['handled_taps']['action'],
+  clientId: string | null | undefined,
+): Promise<boolean> {
+  if (!clientId) return false;
+  const { numInsertedOrUpdatedRows } = await tx
+    .insertInto('handled_taps')
+    .values({ company_id: record.company_id, conversation_id: record.id, action, client_id: clientId })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return !numInsertedOrUpdatedRows;
 }

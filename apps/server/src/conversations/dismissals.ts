@@ -6,13 +6,11 @@ import {
 } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
 import type { Actor } from '../auth/identity.ts';
+import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
-import { Refusal } from '../http/refusal.ts';
-import { AnswerWindow, latestAnswer, readAnswer } from './answers.ts';
-import { changeConversations } from './change-set.ts';
-import { mendNotDelivered } from './not-delivered.ts';
-import { toDismissal, toRow } from './shapes.ts';
-import { isReplayedTap } from './taps.ts';
+import { clearNotDelivered, latestAnswer, readAnswer, RecentHistory } from './answers.ts';
+import { changeConversations, isRepeatedAction } from './change-set.ts';
+import { toDismissal, toRow } from './serializers.ts';
 
 export function dismiss(
   context: Context,
@@ -22,11 +20,11 @@ export function dismiss(
 ): Promise<ConversationRow> {
   return changeConversations(context, actor, async (changes) => {
     const conversation = await changes.lock(id);
-    if (await isReplayedTap(changes, conversation, 'dismiss', tap.clientId)) return toRow(conversation);
+    if (await isRepeatedAction(changes, conversation, 'dismiss', tap.clientId)) return toRow(conversation);
 
     const { record, before } = conversation;
     const seenSeq = effectiveSeenSeq(tap.seenSeq, record.last_seq);
-    const window = await AnswerWindow.open(changes.tx, conversation);
+    const window = await RecentHistory.open(changes.tx, conversation);
     const coveredSeqs = dismissalCoverage(window.uncovered, { fromSeq: tap.fromSeq, seenSeq });
     if (coveredSeqs.length > 0) {
       const author = {
@@ -49,7 +47,11 @@ export function dismiss(
     // A wait that starts before the one that its author saw came back after the tap, with a failure.
     const predatesFailure = (record.waiting_from_seq ?? Infinity) < (tap.fromSeq ?? 0);
     if (!predatesFailure) {
-      await mendNotDelivered(changes.tx, conversation, Math.min(tap.seenVersion ?? Infinity, before.version));
+      await clearNotDelivered(
+        changes.tx,
+        conversation,
+        Math.min(tap.seenVersion ?? Infinity, before.version),
+      );
     }
     return toRow(conversation);
   });
@@ -69,7 +71,7 @@ export function undoDismissal(
     if (!latest) throw new Refusal('nothing_to_undo');
 
     const undone = { ...latest, ended_at: changes.now };
-    const window = await AnswerWindow.open(changes.tx, conversation, latest.covered_seqs?.[0]);
+    const window = await RecentHistory.open(changes.tx, conversation, latest.covered_seqs?.[0]);
     await window.apply(undone, { isNew: false });
     conversation.changedDismissals.push(toDismissal(undone));
     return toRow(conversation);

@@ -1,11 +1,11 @@
 import { type HistoryPage, PAGE_SIZE } from '@sales-chat/core';
 import { sql } from 'kysely';
 import type { Actor } from '../auth/identity.ts';
+import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
+import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
-import { isId } from '../http/api.ts';
-import { Refusal } from '../http/refusal.ts';
-import { toDismissal, toMessage } from './shapes.ts';
+import { toDismissal, toMessage } from './serializers.ts';
 
 /** Seqs have no gaps, so a page is a range of them, and the cursor is the lowest of the page before. */
 export function readHistory(

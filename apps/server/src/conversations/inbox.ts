@@ -1,12 +1,12 @@
 import { type InboxPage, type InboxQuery, PAGE_SIZE, rowSortKey, WAITING_KEYS_END } from '@sales-chat/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Actor } from '../auth/identity.ts';
+import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
+import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
-import { isId } from '../http/api.ts';
-import { Refusal } from '../http/refusal.ts';
-import { selectConversations } from './reading.ts';
-import { toRow } from './shapes.ts';
+import { selectConversations } from './queries.ts';
+import { toRow } from './serializers.ts';
 import { countSeenBy, NOBODY, readWaitingCounts } from './waiting-counts.ts';
 
 function afterCursor(cursor: string): RawBuilder<unknown> {

@@ -8,9 +8,9 @@ import {
   withUncovered,
 } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
+import { laterOf, toDate, toEpoch } from '../common/time.ts';
 import type { ContactRecord, ConversationRecord, MessageRecord } from '../database/schema.ts';
-import { laterOf, toDate, toEpoch } from '../time.ts';
-import type { FullConversation } from './reading.ts';
+import type { FullConversation } from './queries.ts';
 
 const PREVIEW_LENGTH = 200;
 
@@ -48,7 +48,7 @@ export class LockedConversation implements FullConversation {
   }
 
   /** Marks the row as changed, and gives a reading of its logical clock that no other change shares. */
-  tick(): number {
+  bumpVersion(): number {
     return ++this.record.version;
   }
 
@@ -85,7 +85,7 @@ export class LockedConversation implements FullConversation {
       channel_id: record.channel_id,
       conversation_id: record.id,
       seq: ++record.last_seq,
-      version: this.tick(),
+      version: this.bumpVersion(),
       ...UNSET_MESSAGE_COLUMNS,
       ...content,
     };
@@ -108,7 +108,7 @@ export class LockedConversation implements FullConversation {
 
   /** Changes a message that an earlier transaction stored. */
   revise(message: MessageRecord, change: Partial<MessageRecord>): void {
-    Object.assign(message, change, { version: this.tick() });
+    Object.assign(message, change, { version: this.bumpVersion() });
     this.changedMessages.set(message.id, message);
     if (message.seq === this.record.preview_seq) this.preview(message);
   }
@@ -117,7 +117,7 @@ export class LockedConversation implements FullConversation {
     if (this.record.assigned_to === (assignee?.userId ?? null)) return;
     this.record.assigned_to = assignee?.userId ?? null;
     this.assigneeName = assignee?.displayName ?? null;
-    this.tick();
+    this.bumpVersion();
   }
 
   private preview({ seq, created_at, direction, kind, text }: MessageRecord): void {

@@ -17,8 +17,8 @@ import { assign } from './assignment.ts';
 import { dismiss, undoDismissal } from './dismissals.ts';
 import { readHistory } from './history.ts';
 import { readInbox } from './inbox.ts';
-import { readConversation } from './reading.ts';
-import { toRow } from './shapes.ts';
+import { readConversation } from './queries.ts';
+import { toRow } from './serializers.ts';
 
 const givesRow = { params: idParams, response: { 200: conversationRow } };
 

@@ -1,5 +1,5 @@
 import { type Migration, Migrator } from 'kysely';
-import { StartupError } from '../startup-error.ts';
+import { StartupError } from '../common/errors.ts';
 import type { Database } from './connect.ts';
 import { initial } from './migrations/0001-initial.ts';
 

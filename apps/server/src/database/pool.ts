@@ -1,6 +1,13 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+export interface OpenDatabase {
+  pool: pg.Pool;
+  /** If so, the pool has one connection: a query outside the open transaction waits for it to end. */
+  embedded: boolean;
+  close(): Promise<void>;
+}
+
 /** A pool whose broken connections fail their query and get replaced, and never end the process. */
 export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   const pool = new pg.Pool(config);

@@ -1,7 +1,5 @@
 import type { Role } from '@sales-chat/core';
 import { sql } from 'kysely';
-import type { Actor } from '../auth/identity.ts';
-import type { Context } from '../context.ts';
 import type { Database } from './connect.ts';
 
 export type DatabaseRoles = Record<Role, string>;
@@ -15,8 +13,8 @@ export async function readDatabaseRoles(db: Database): Promise<DatabaseRoles> {
 
 /** Runs a transaction in which the database itself shows and accepts only what this member may see. */
 export function asMember<T>(
-  { db, databaseRoles }: Pick<Context, 'db' | 'databaseRoles'>,
-  actor: Pick<Actor, 'userId' | 'companyId' | 'role'>,
+  { db, databaseRoles }: { db: Database; databaseRoles: DatabaseRoles },
+  actor: { userId: string; companyId: string; role: Role },
   work: (tx: Database) => Promise<T>,
 ): Promise<T> {
   return db.transaction().execute(async (tx) => {

@@ -13,7 +13,7 @@ import type {
   SendFailure,
 } from '@sales-chat/core';
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { CallFailure, MessageNews, ReplyPart } from '../channels/adapters/adapter.ts';
+import type { CallFailure, MessageUpdate, ReplyPart } from '../adapters/shared/adapter.ts';
 
 interface OfCompany {
   company_id: string;
@@ -224,7 +224,7 @@ export interface Schema {
   handled_taps: OfCompany & { conversation_id: string; action: 'dismiss' | 'retry'; client_id: string };
   outbox: OutboxRecord;
   send_calls: SendCallRecord;
-  parked_news: OfChannel & { id: string; target_id: string; news: MessageNews; received_at: Date };
+  parked_news: OfChannel & { id: string; target_id: string; news: MessageUpdate; received_at: Date };
   push_jobs: PushJobRecord;
   media: MediaRecord;
   fetch_jobs: FetchJobRecord;

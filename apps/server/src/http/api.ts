@@ -14,10 +14,3 @@ export type Api = FastifyInstance<
 export const idParams = z.object({ id: z.string() });
 export const done = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
-
-const guid = z.guid();
-
-/** Anything else would make PostgreSQL throw, where the caller should hear that there is no such thing. */
-export function isId(value: string | null | undefined): value is string {
-  return guid.safeParse(value).success;
-}

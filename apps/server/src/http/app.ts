@@ -1,19 +1,26 @@
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
+import { isErrorCode } from '@sales-chat/core';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Context } from '../context.ts';
-import { SECOND } from '../time.ts';
+import type { Logger } from 'pino';
+import { Refusal } from '../common/errors.ts';
+import { SECOND } from '../common/time.ts';
+import type { Settings } from '../settings/settings.ts';
 import type { Api } from './api.ts';
-import { sendError } from './errors.ts';
 import { isRefusedLocally } from './local-guard.ts';
-import { Refusal } from './refusal.ts';
 import { addSecurityHeaders } from './security-headers.ts';
 
 /** Room for the longest reply with every character escaped. */
 const MAX_JSON_BYTES = 128 * 1024;
 
 /** The HTTP server with its guards, and as yet no routes. */
-export async function createApp({ settings, log }: Pick<Context, 'settings' | 'log'>): Promise<Api> {
+export async function createApp({ settings, log }: { settings: Settings; log: Logger }): Promise<Api> {
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
     // A request's address can hold a signature or a verify token.
@@ -51,4 +58,27 @@ export async function createApp({ settings, log }: Pick<Context, 'settings' | 'l
     },
   });
   return app;
+}
+
+function toRefusal(error: FastifyError | Refusal): Refusal {
+  if (error instanceof Refusal) return error;
+  const issue = error.validation?.[0];
+  if (issue?.message) {
+    if (isErrorCode(issue.message)) return new Refusal(issue.message);
+    const field = issue.instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
+    return new Refusal('bad_request', `${field}: ${issue.message}`);
+  }
+  if (error.statusCode === 413) return new Refusal('too_large');
+  if (error.statusCode === 404) return new Refusal('not_found');
+  if (error.statusCode && error.statusCode < 500) return new Refusal('bad_request', error.message);
+  return new Refusal('server_error');
+}
+
+function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = toRefusal(error);
+  if (refusal.code === 'server_error') {
+    // The route's pattern, as a query string can hold a signature or a verify token.
+    request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  }
+  void reply.code(refusal.statusCode).type('application/json').send(refusal.toResponse());
 }

@@ -1,13 +1,13 @@
 import type { ChannelType } from '@sales-chat/core';
-import type { ParsedWebhook } from '../channels/adapters/adapter.ts';
+import type { ParsedWebhook } from '../adapters/shared/adapter.ts';
 import { reportAccessLost } from '../channels/health.ts';
 import type { Context } from '../context.ts';
 import { changeConversations } from '../conversations/change-set.ts';
 import { refusedData } from '../database/errors.ts';
+import { applyParkedUpdates, receiveUpdate } from '../delivery/message-updates.ts';
 import { Batcher } from './batcher.ts';
-import type { ClientEvent } from './directory.ts';
+import type { ClientEvent } from './contact-matcher.ts';
 import { storeClientEvents } from './messages.ts';
-import { applyParkedNews, receiveNews } from './news.ts';
 import { type Routed, routeEvents, type Webhook } from './routing.ts';
 
 const WEBHOOKS_PER_BATCH = 200;
@@ -43,13 +43,14 @@ export class Intake {
       await this.store(clientEvents.slice(start, start + EVENTS_PER_TRANSACTION), refused);
     }
 
-    const parkedNewsApplied = applyParkedNews(this.context, storedIds(clientEvents));
+    const parkedUpdatesApplied = applyParkedUpdates(this.context, storedIds(clientEvents));
 
     // News comes after the messages that it may be about, and outside the batch, which it would hold up.
     return routedByWebhook.map((routed) => async () => {
-      await parkedNewsApplied;
+      await parkedUpdatesApplied;
       const errors = routed.filter((item) => refused.has(item)).map((item) => refused.get(item));
-      for (const item of routed) await this.takeNews(item).catch((error: unknown) => errors.push(error));
+      for (const item of routed)
+        await this.applyOtherEvent(item).catch((error: unknown) => errors.push(error));
       if (errors.length > 0) throw errors[0];
     });
   }
@@ -66,8 +67,8 @@ export class Intake {
     }
   }
 
-  private async takeNews({ channel, event }: Routed): Promise<void> {
+  private async applyOtherEvent({ channel, event }: Routed): Promise<void> {
     if (event.type === 'access_lost') await reportAccessLost(this.context, channel, event.reason);
-    else if ('targetId' in event) await receiveNews(this.context, channel, event);
+    else if ('targetId' in event) await receiveUpdate(this.context, channel, event);
   }
 }

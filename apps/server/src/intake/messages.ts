@@ -1,18 +1,18 @@
 import { sql } from 'kysely';
+import { cappedAt } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import type { LockedConversation } from '../conversations/locked-conversation.ts';
-import { channelRefs } from '../database/bulk.ts';
+import { channelRefs } from '../database/queries.ts';
 import type { MessageRecord } from '../database/schema.ts';
+import { DELETED } from '../delivery/message-updates.ts';
 import { FetchRequests } from '../media/fetch-requests.ts';
-import { cappedAt } from '../time.ts';
-import { type ClientEvent, Directory } from './directory.ts';
-import { DELETED } from './marks.ts';
+import { type ClientEvent, ContactMatcher } from './contact-matcher.ts';
 import { claimOwnEcho } from './own-echoes.ts';
 import type { Routed } from './routing.ts';
 
 /** Stores client messages, echoes and changes of identity, in the order given. */
 export async function storeClientEvents(changes: ChangeSet, events: Routed<ClientEvent>[]): Promise<void> {
-  const directory = await Directory.open(changes, events);
+  const directory = await ContactMatcher.open(changes, events);
   // Read under the conversations' locks, so that a copy arriving at another process is seen.
   const stored = await findStoredIds(changes, events);
   const fetches = new FetchRequests(changes);

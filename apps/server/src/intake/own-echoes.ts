@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
-import type { MessageEvent } from '../channels/adapters/adapter.ts';
+import type { MessageEvent } from '../adapters/shared/adapter.ts';
+import { cappedAt, MINUTE, plus } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import type { LockedConversation } from '../conversations/locked-conversation.ts';
-import { findCall } from '../replies/calls.ts';
-import { TrackedReply } from '../replies/tracked-reply.ts';
-import { cappedAt, MINUTE, plus } from '../time.ts';
+import { findCall, TrackedReply } from '../delivery/tracked-reply.ts';
 
 const CLOCK_SKEW_MS = 5 * MINUTE;
 

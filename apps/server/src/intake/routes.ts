@@ -1,10 +1,10 @@
 import { channelType } from '@sales-chat/core';
 import { z } from 'zod';
-import { hasValidSignature } from '../channels/adapters/signature.ts';
+import { hasValidSignature } from '../adapters/shared/signature.ts';
+import { Refusal } from '../common/errors.ts';
+import { sameSecret } from '../common/vault.ts';
 import type { Context } from '../context.ts';
-import { type Api, DONE, done } from '../http/api.ts';
-import { Refusal } from '../http/refusal.ts';
-import { sameSecret } from '../vault.ts';
+import { type Api, done, DONE } from '../http/api.ts';
 import { Intake } from './intake.ts';
 
 const MAX_WEBHOOK_BYTES = 5 * 1024 * 1024;

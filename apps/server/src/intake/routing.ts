@@ -1,9 +1,9 @@
 import type { ChannelType } from '@sales-chat/core';
 import { sql } from 'kysely';
-import type { ChannelEvent, ParsedWebhook } from '../channels/adapters/adapter.ts';
-import { noteEvents } from '../channels/health.ts';
+import type { ChannelEvent, ParsedWebhook } from '../adapters/shared/adapter.ts';
+import { recordLastEvent } from '../channels/health.ts';
 import type { Context } from '../context.ts';
-import { anyOf } from '../database/bulk.ts';
+import { anyOf } from '../database/queries.ts';
 import type { ChannelRecord } from '../database/schema.ts';
 
 export interface Webhook extends ParsedWebhook {
@@ -39,7 +39,7 @@ export async function routeEvents(context: Context, webhooks: Webhook[]): Promis
       if (parentRef && parentRef !== channel.parent_ref) await rememberParent(context, channel, parentRef);
     }
   }
-  await noteEvents(context, [...heard]);
+  await recordLastEvent(context, [...heard]);
 
   return webhooks.map(({ type, events }) =>
     events.flatMap((event) => {

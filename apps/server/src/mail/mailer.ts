@@ -2,7 +2,7 @@ import type { Language } from '@sales-chat/core';
 import { createTransport } from 'nodemailer';
 import { isLoopbackHost } from '../settings/addresses.ts';
 import type { Settings } from '../settings/settings.ts';
-import { codeLetter, type Invitation, invitationLetter, type Letter } from './letters.ts';
+import { codeEmail, type Email, type Invitation, invitationEmail } from './emails.ts';
 
 export interface Mailer {
   sendCode(to: string, code: string, language: Language): Promise<void>;
@@ -16,7 +16,7 @@ const DEADLINE_MS = 7000;
 export function createMailer(mail: NonNullable<Settings['mail']>): Mailer {
   const transport = createTransport(withDefaults(mail.smtpUrl));
 
-  function send(to: string, letter: Letter): Promise<void> {
+  function send(to: string, email: Email): Promise<void> {
     return new Promise((resolve, reject) => {
       // The transport's time limits are for each step, and a slow server can stay under every one.
       const deadline = setTimeout(
@@ -28,7 +28,7 @@ export function createMailer(mail: NonNullable<Settings['mail']>): Mailer {
           from: mail.from,
           to: { name: '', address: to },
           headers: { 'Auto-Submitted': 'auto-generated' },
-          ...letter,
+          ...email,
         })
         .then(() => resolve(), reject)
         .finally(() => clearTimeout(deadline));
@@ -36,8 +36,8 @@ export function createMailer(mail: NonNullable<Settings['mail']>): Mailer {
   }
 
   return {
-    sendCode: (to, code, language) => send(to, codeLetter(code, language)),
-    sendInvitation: (invitation) => send(invitation.to, invitationLetter(invitation)),
+    sendCode: (to, code, language) => send(to, codeEmail(code, language)),
+    sendInvitation: (invitation) => send(invitation.to, invitationEmail(invitation)),
     close: () => transport.close(),
   };
 }

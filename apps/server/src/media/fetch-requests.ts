@@ -1,11 +1,11 @@
 import type { Attachment } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
-import type { IncomingAttachment } from '../channels/adapters/adapter.ts';
+import type { IncomingAttachment } from '../adapters/shared/adapter.ts';
+import { DAY, plus } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import type { LockedConversation } from '../conversations/locked-conversation.ts';
-import { insertAll } from '../database/bulk.ts';
+import { insertAll } from '../database/queries.ts';
 import type { FetchJobRecord, MediaRecord, MessageRecord } from '../database/schema.ts';
-import { DAY, plus } from '../time.ts';
 import { mediaPath } from './locations.ts';
 
 /** A profile picture's address lasts a few days. */

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
+import { ChannelError } from '../adapters/shared/adapter.ts';
 import { openChannel } from '../channels/access.ts';
-import { ChannelError } from '../channels/adapters/adapter.ts';
-import { noteCallResult } from '../channels/health.ts';
+import { recordCallResult } from '../channels/health.ts';
+import { HOUR, MINUTE, plus, SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { FetchJobRecord } from '../database/schema.ts';
-import { HOUR, MINUTE, plus, SECOND } from '../time.ts';
-import { ChannelLanes } from '../work/channel-lanes.ts';
+import { ChannelLimiter } from '../work/channel-limiter.ts';
 import { startLoop, type Stoppable } from '../work/loop.ts';
 import { download, FileTooLarge, finishDownload } from './downloads.ts';
 import { lookUpProfile } from './profiles.ts';
@@ -21,12 +21,12 @@ const RETRY_DELAYS_MS = [2 * SECOND, 10 * SECOND, MINUTE, 10 * MINUTE, HOUR, 6 *
 export function startFetcher(context: Context): Stoppable {
   const { db, log, now } = context;
   const stopping = new AbortController();
-  const lanes = new ChannelLanes(FETCHES_PER_CHANNEL, log, () => loop.wake());
+  const limiter = new ChannelLimiter(FETCHES_PER_CHANNEL, log, () => loop.wake());
   const loop = startLoop({ name: 'Fetching from channels', everyMs: SECOND, log }, async () => {
     const { rows: due } = await sql<FetchJobRecord>`
-      select * from fetch_jobs where due_at <= ${now()} and channel_id <> all (${lanes.fullChannelIds})
+      select * from fetch_jobs where due_at <= ${now()} and channel_id <> all (${limiter.fullChannelIds})
       order by due_at limit 20`.execute(db);
-    for (const job of due) lanes.run(job.id, job.channel_id, () => attempt(context, job, stopping.signal));
+    for (const job of due) limiter.run(job.id, job.channel_id, () => attempt(context, job, stopping.signal));
   });
   context.signals.on('fetchesQueued', loop.wake);
 
@@ -34,7 +34,7 @@ export function startFetcher(context: Context): Stoppable {
     async stop() {
       await loop.stop();
       stopping.abort();
-      await lanes.finished();
+      await limiter.finished();
     },
   };
 }
@@ -63,7 +63,7 @@ async function attempt(context: Context, job: FetchJobRecord, stopping: AbortSig
   } catch (error) {
     const reason = timeout.aborted ? 'It took too long.' : (error as Error).message;
     context.log.warn({ jobId: job.id, reason }, 'A fetch from a channel failed');
-    if (error instanceof ChannelError) await noteCallResult(context, access, error.failure);
+    if (error instanceof ChannelError) await recordCallResult(context, access, error.failure);
     const delay = error instanceof FileTooLarge ? undefined : RETRY_DELAYS_MS[job.tries];
     if (delay !== undefined) return void (await scheduling.set({ due_at: plus(now(), delay) }).execute());
     if (job.message_id) await finishDownload(context, job, null);

@@ -1,9 +1,9 @@
 import fs from 'node:fs/promises';
 import type { Attachment } from '@sales-chat/core';
+import { syncToDisk } from '../common/disk.ts';
 import type { Context } from '../context.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
-import { anyOf } from '../database/bulk.ts';
-import { syncToDisk } from '../disk.ts';
+import { anyOf } from '../database/queries.ts';
 import { mediaFile, mediaFolder, mediaIdOf } from './locations.ts';
 
 /** The file is on disk before any row says so. Gives its size. */

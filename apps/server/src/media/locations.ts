@@ -1,9 +1,9 @@
 import path from 'node:path';
+import { MINUTE } from '../common/time.ts';
+import { sameSecret } from '../common/vault.ts';
 import type { Context } from '../context.ts';
-import { isId } from '../http/api.ts';
+import { isId } from '../database/queries.ts';
 import type { Settings } from '../settings/settings.ts';
-import { MINUTE } from '../time.ts';
-import { sameSecret } from '../vault.ts';
 
 const LINK_LIFE_MS = 10 * MINUTE;
 

@@ -1,4 +1,4 @@
-import { Refusal } from '../http/refusal.ts';
+import { Refusal } from '../common/errors.ts';
 
 const MAX_PIXELS = 100_000_000;
 /** The smaller of the two channels' limits, so that one stored file serves both. */

@@ -1,7 +1,7 @@
 import type { OpenChannel } from '../channels/access.ts';
 import type { Context } from '../context.ts';
 import { changeConversations } from '../conversations/change-set.ts';
-import { updateAll } from '../database/bulk.ts';
+import { updateAll } from '../database/queries.ts';
 import type { FetchJobRecord } from '../database/schema.ts';
 
 export async function lookUpProfile(
@@ -23,6 +23,6 @@ export async function lookUpProfile(
     if (Object.entries(found).every(([column, value]) => contact[column as keyof typeof found] === value))
       return;
     changes.statements.push(updateAll('contacts', [Object.assign(contact, found)]));
-    conversation.tick();
+    conversation.bumpVersion();
   });
 }

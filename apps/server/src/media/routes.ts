@@ -4,12 +4,13 @@ import { attachment, MAX_PHOTO_BYTES, mediaLink } from '@sales-chat/core';
 import { z } from 'zod';
 import { authenticate } from '../auth/guard.ts';
 import { type Identity, memberOf } from '../auth/identity.ts';
+import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
+import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import type { MediaRecord } from '../database/schema.ts';
-import { type Api, idParams, isId } from '../http/api.ts';
-import { Refusal } from '../http/refusal.ts';
+import { type Api, idParams } from '../http/api.ts';
 import { isValidLink, mediaFolder, signedMediaPath } from './locations.ts';
 import { storeUpload } from './uploads.ts';
 

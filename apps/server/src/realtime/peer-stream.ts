@@ -1,4 +1,4 @@
-import type { Notice } from './notices.ts';
+import type { Notice } from '../notices.ts';
 
 export interface Bundle {
   origin: string;

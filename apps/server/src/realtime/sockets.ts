@@ -3,8 +3,7 @@ import { Server, type Socket } from 'socket.io';
 import { type Identity, identityOfSession, identityOfToken } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { isRefusedLocally } from '../http/local-guard.ts';
-import { joinWrites } from './joined-writes.ts';
-import { HEADS_ROOM_PREFIX, headsRoom, type Notice, sessionRoom, userRoom } from './notices.ts';
+import { HEADS_ROOM_PREFIX, headsRoom, type Notice, sessionRoom, userRoom } from '../notices.ts';
 
 type SocketContext = Pick<Context, 'db' | 'log' | 'settings'>;
 
@@ -100,4 +99,24 @@ function companyHeadedBy({ user, company }: Identity): string | null {
 function seat(socket: Socket, headOfCompany: string | null): void {
   for (const room of socket.rooms) if (room.startsWith(HEADS_ROOM_PREFIX)) void socket.leave(room);
   if (headOfCompany) void socket.join(headsRoom(headOfCompany));
+}
+
+/**
+ * Sends all of a commit's events to a phone in one TCP write. Engine.IO makes one for each, and with a
+ * thousand phones those system calls were over half of the server's time.
+ */
+function joinWrites({ conn }: Socket): void {
+  const tcp = conn.request.socket;
+  conn.on('packetCreate', () => {
+    const { transport } = conn;
+    if (transport.name !== 'websocket' || !transport.writable) return;
+    // Packets queue while a transport is busy, and leave together when it says that it is ready.
+    transport.writable = false;
+    process.nextTick(() => {
+      tcp.cork();
+      transport.writable = true;
+      transport.emit('ready');
+      tcp.uncork();
+    });
+  });
 }

@@ -1,16 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { REPLY_WAIT_MS } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { noteCallResult } from '../channels/health.ts';
+import type { CallResult, OutgoingCall } from '../adapters/shared/adapter.ts';
+import { type ChannelAccess, openChannel } from '../channels/access.ts';
+import { recordCallResult } from '../channels/health.ts';
+import { SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { changeConversations } from '../conversations/change-set.ts';
 import type { MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
-import { applyParkedNews } from '../intake/news.ts';
-import { SECOND } from '../time.ts';
-import { ChannelLanes } from '../work/channel-lanes.ts';
+import { applyParkedUpdates } from '../delivery/message-updates.ts';
+import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
+import { mediaFile, mediaIdOf, signedMediaPath } from '../media/locations.ts';
+import { ChannelLimiter } from '../work/channel-limiter.ts';
 import { type Loop, startLoop, type Stoppable } from '../work/loop.ts';
-import { callChannel } from './channel-call.ts';
-import type { Observation } from './delivery.ts';
 import { beginSending, finishCall, type StartedCall } from './send-step.ts';
 
 const SENDS_PER_CHANNEL = 50;
@@ -21,12 +22,12 @@ type QueuedReply = Pick<OutboxRecord, 'message_id' | 'conversation_id' | 'channe
 
 /** Sends stored replies: each conversation's in the order written, and different conversations' side by side. */
 export class Outbox implements Stoppable {
-  private readonly lanes: ChannelLanes;
+  private readonly limiter: ChannelLimiter;
   private loop: Loop | null = null;
   private stopping = false;
 
   constructor(private readonly context: Context) {
-    this.lanes = new ChannelLanes(SENDS_PER_CHANNEL, context.log, () => this.loop?.wake());
+    this.limiter = new ChannelLimiter(SENDS_PER_CHANNEL, context.log, () => this.loop?.wake());
   }
 
   start(): void {
@@ -43,12 +44,12 @@ export class Outbox implements Stoppable {
    * enough. It is read as the owner: an author who loses the conversation meanwhile must still hear that it left.
    */
   async outcomeOf(stored: MessageRecord): Promise<MessageRecord> {
-    const deadline = performance.now() + REPLY_WAIT_MS;
+    const deadline = performance.now() + this.context.timings.replyWaitMs;
     const query = this.context.db.selectFrom('messages').selectAll().where('id', '=', stored.id);
     let current = stored;
     if (current.status === 'pending' && !this.stopping) this.send({ ...stored, message_id: stored.id });
     while (current.status === 'pending' && performance.now() < deadline) {
-      const underWay = this.lanes.underWay(stored.id);
+      const underWay = this.limiter.underWay(stored.id);
       if (this.stopping && !underWay) break;
       // Another process may be the one that sends it.
       await Promise.race([sleep(OUTCOME_POLL_MS), ...(underWay ? [underWay] : [])]);
@@ -59,14 +60,14 @@ export class Outbox implements Stoppable {
 
   private send(reply: QueuedReply): void {
     const { context } = this;
-    this.lanes.run(reply.message_id, reply.channel_id, async () => {
+    this.limiter.run(reply.message_id, reply.channel_id, async () => {
       let started = await changeConversations(context, 'server', (changes) => beginSending(changes, reply));
       while (started) {
         const { observation, access } = await callChannel(context, started);
         started = await this.record(started.call, observation);
-        await noteCallResult(context, access, observation.failure ?? null);
+        await recordCallResult(context, access, observation.failure ?? null);
         if (observation.externalId)
-          await applyParkedNews(context, [[reply.channel_id, observation.externalId]]);
+          await applyParkedUpdates(context, [[reply.channel_id, observation.externalId]]);
       }
     });
   }
@@ -74,7 +75,7 @@ export class Outbox implements Stoppable {
   async stop(): Promise<void> {
     this.stopping = true;
     await this.loop?.stop();
-    await this.lanes.finished();
+    await this.limiter.finished();
   }
 
   /** The channel's answer exists only in memory, so it is worth outlasting a database restart for. */
@@ -96,8 +97,50 @@ export class Outbox implements Stoppable {
       select message_id, conversation_id, channel_id
       from (select distinct on (conversation_id) * from outbox order by conversation_id, position) first_in_line
       where due_at <= ${this.context.now()}
-        and message_id <> all (${this.lanes.busyIds}) and channel_id <> all (${this.lanes.fullChannelIds})
+        and message_id <> all (${this.limiter.busyIds}) and channel_id <> all (${this.limiter.fullChannelIds})
       order by due_at limit 200`.execute(this.context.db);
     return rows;
   }
+}
+
+function toOutgoingCall(context: Context, { call, message, contact }: StartedCall): OutgoingCall {
+  const part = message.parts?.[call.part_index];
+  if (!part) throw new Error(`Reply ${message.id} has no part ${call.part_index}`);
+  const attachment = part.photoIndex === null ? undefined : message.attachments[part.photoIndex];
+  const mediaId = attachment && mediaIdOf(attachment.url);
+  return {
+    callId: call.id,
+    recipient: { userId: contact.channel_user_id, phone: contact.phone },
+    text: part.text,
+    photo: mediaId
+      ? {
+          path: mediaFile(context.settings, mediaId),
+          mime: attachment.mime,
+          url: context.origin() + signedMediaPath(context, mediaId),
+        }
+      : null,
+  };
+}
+
+/** Makes one call, outside any transaction. */
+async function callChannel(
+  context: Context,
+  started: StartedCall,
+): Promise<{ observation: Observation; access: ChannelAccess }> {
+  const access = await openChannel(context, started.call.channel_id);
+  const result: CallResult = access.failure
+    ? { accepted: false, ...access.failure }
+    : await access.adapter.send(
+        access.account,
+        toOutgoingCall(context, started),
+        AbortSignal.timeout(CALL_TIMEOUT_MS),
+      );
+
+  const at = context.now();
+  if (result.accepted) return { access, observation: { outcome: 'sent', at, externalId: result.externalId } };
+  const failure = { code: result.code, reason: result.reason };
+  return {
+    access,
+    observation: { outcome: result.code === 'unconfirmed' ? 'unconfirmed' : 'refused', at, failure },
+  };
 }

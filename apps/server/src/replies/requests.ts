@@ -1,12 +1,10 @@
 import { effectiveSeenSeq, type NewReply } from '@sales-chat/core';
 import type { Actor } from '../auth/identity.ts';
+import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
-import { type ChangeSet, changeConversations } from '../conversations/change-set.ts';
-import { isReplayedTap } from '../conversations/taps.ts';
-import { insertAll } from '../database/bulk.ts';
+import { changeConversations, type ChangeSet, isRepeatedAction } from '../conversations/change-set.ts';
+import { insertAll, isId } from '../database/queries.ts';
 import type { MessageRecord } from '../database/schema.ts';
-import { isId } from '../http/api.ts';
-import { Refusal } from '../http/refusal.ts';
 import { attachUploads } from '../media/uploads.ts';
 
 /** Stores a reply and queues it. The same `clientId` again gives the same message, and queues nothing. */
@@ -52,7 +50,7 @@ export function storeRetry(
   context: Context,
   actor: Actor,
   target: { id: string; messageId: string },
-  tapId: string | null | undefined,
+  clientId: string | null | undefined,
 ): Promise<MessageRecord> {
   return changeConversations(context, actor, async (changes) => {
     const conversation = await changes.lock(target.id);
@@ -66,7 +64,12 @@ export function storeRetry(
         .executeTakeFirst());
     if (!message || !message.sent_by) throw new Refusal('not_found');
 
-    const replayed = await isReplayedTap(changes, conversation, 'retry', tapId && `${message.id} ${tapId}`);
+    const replayed = await isRepeatedAction(
+      changes,
+      conversation,
+      'retry',
+      clientId && `${message.id} ${clientId}`,
+    );
     if (replayed || message.status !== 'failed') return message;
     conversation.revise(message, {
       status: 'pending',

@@ -2,7 +2,7 @@ import { message, newReply, retryTap } from '@sales-chat/core';
 import { z } from 'zod';
 import { memberOf } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
-import { toMessage } from '../conversations/shapes.ts';
+import { toMessage } from '../conversations/serializers.ts';
 import { type Api, idParams } from '../http/api.ts';
 import type { Outbox } from './outbox.ts';
 import { storeReply, storeRetry } from './requests.ts';

@@ -1,14 +1,13 @@
 import { v7 as newId } from 'uuid';
+import { plus, SECOND } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
-import { insertAll, runTogether, updateAll } from '../database/bulk.ts';
+import { insertAll, runTogether, updateAll } from '../database/queries.ts';
 import type { ContactRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
-import { plus, SECOND } from '../time.ts';
-import { CALL_TIMEOUT_MS, type Observation } from './delivery.ts';
-import { type ReplyRef, TrackedReply } from './tracked-reply.ts';
+import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
+import { type ReplyRef, TrackedReply } from '../delivery/tracked-reply.ts';
 
 /** After this, whoever was making the call is taken to have died. */
 const CALL_LEASE_MS = CALL_TIMEOUT_MS + 5 * SECOND;
-const BUSY_RETRY_DELAYS_MS = [2 * SECOND, 8 * SECOND];
 
 export interface StartedCall {
   call: SendCallRecord;
@@ -21,15 +20,15 @@ export async function beginSending(changes: ChangeSet, ref: ReplyRef): Promise<S
   const reply = await TrackedReply.load(changes, ref);
   const entry = reply.outboxEntry;
   if (!entry || entry.due_at > changes.now || (await isBehindAnother(changes, entry))) return null;
-  await fixParts(reply);
-  if (entry.call_id) await giveUpOnCall(reply, entry.call_id);
+  await splitIntoParts(reply);
+  if (entry.call_id) await markCallUnconfirmed(reply, entry.call_id);
   return proceed(reply, entry);
 }
 
 /** For restored data: its queued replies may have gone out since the backup, in calls that it has no record of. */
-export const DOUBT_QUEUED_REPLIES = `update outbox set call_id = coalesce(call_id, gen_random_uuid()), due_at = 'epoch'`;
+export const MARK_QUEUED_REPLIES_UNCONFIRMED = `update outbox set call_id = coalesce(call_id, gen_random_uuid()), due_at = 'epoch'`;
 
-async function giveUpOnCall(reply: TrackedReply, id: string): Promise<void> {
+async function markCallUnconfirmed(reply: TrackedReply, id: string): Promise<void> {
   const { missing } = reply.delivery;
   if (missing && !reply.calls.some((call) => call.id === id)) {
     const unrecorded = { ...newCall(reply, missing.partIndex), id };
@@ -59,7 +58,7 @@ async function proceed(reply: TrackedReply, entry: OutboxRecord): Promise<Starte
   const last = tries.at(-1);
   // Only a refusal proves that nothing went out. An unknown outcome is never sent again by itself.
   const busy = last?.outcome === 'refused' && last.failure?.code === 'channel_busy';
-  const retryDelay = busy ? BUSY_RETRY_DELAYS_MS[tries.length - 1] : undefined;
+  const retryDelay = busy ? changes.context.timings.sendRetryDelaysMs[tries.length - 1] : undefined;
 
   let started: StartedCall | null = null;
   if (!missing || (last && retryDelay === undefined)) {
@@ -76,7 +75,7 @@ async function proceed(reply: TrackedReply, entry: OutboxRecord): Promise<Starte
   return started;
 }
 
-async function fixParts({ changes, conversation, message }: TrackedReply): Promise<void> {
+async function splitIntoParts({ changes, conversation, message }: TrackedReply): Promise<void> {
   const adapter = changes.context.channels.get(conversation.record.channel_type)?.adapter;
   if (message.parts || !adapter) return;
   message.parts = adapter.splitReply(message.text, message.attachments.length);

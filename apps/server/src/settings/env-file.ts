@@ -1,8 +1,8 @@
 import fs from 'node:fs/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { parse } from 'dotenv';
-import { nullIfMissing } from '../disk.ts';
-import { StartupError } from '../startup-error.ts';
+import { nullIfMissing } from '../common/disk.ts';
+import { StartupError } from '../common/errors.ts';
 import type { Environment } from './reader.ts';
 
 /** The settings in a .env file, or none if there is no such file. */

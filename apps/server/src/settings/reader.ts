@@ -1,4 +1,4 @@
-import { StartupError } from '../startup-error.ts';
+import { StartupError } from '../common/errors.ts';
 import type { ValueKind } from './values.ts';
 
 export type Environment = Record<string, string | undefined>;

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { hasErrorCode, nullIfMissing, prepareDataDir, syncToDisk } from '../disk.ts';
-import { StartupError } from '../startup-error.ts';
+import { nullIfMissing, prepareDataDir, syncToDisk } from '../common/disk.ts';
+import { hasErrorCode, StartupError } from '../common/errors.ts';
 import type { Settings } from './settings.ts';
 import { longSecret } from './values.ts';
 

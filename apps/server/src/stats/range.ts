@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import type { StatsRange } from '@sales-chat/core';
-import { Refusal } from '../http/refusal.ts';
+import { Refusal } from '../common/errors.ts';
 
 const DAYS_BEFORE_TODAY: Record<StatsRange, number> = { today: 0, '7d': 6, '30d': 29 };
 

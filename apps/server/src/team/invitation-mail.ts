@@ -1,8 +1,8 @@
 import type { Language } from '@sales-chat/core';
 import { sql } from 'kysely';
+import { MINUTE, plus, SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { Mailer } from '../mail/mailer.ts';
-import { MINUTE, plus, SECOND } from '../time.ts';
 import { startLoop, type Stoppable } from '../work/loop.ts';
 
 interface DueInvitation {

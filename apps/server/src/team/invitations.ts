@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import type { Actor } from '../auth/identity.ts';
 import { type Limit, throttle } from '../auth/throttle.ts';
 import { announceProfile, ensureUser } from '../auth/users.ts';
+import { Refusal } from '../common/errors.ts';
+import { DAY, plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { asMember } from '../database/row-security.ts';
 import type { MemberRecord } from '../database/schema.ts';
-import { Refusal } from '../http/refusal.ts';
-import { emit, headsRoom } from '../realtime/notices.ts';
-import { DAY, plus } from '../time.ts';
+import { emit, headsRoom } from '../notices.ts';
 import { isInAnotherCompany, readMember } from './members.ts';
 
 const INVITATION_LIFE_MS = 14 * DAY;
@@ -17,7 +17,7 @@ const MAILED_INVITATIONS: Limit = { name: 'invitations', hits: 500, perMs: DAY }
 const isInvited = sql<boolean>`status = 'invited'`;
 
 /** Run before anything that an open invitation would decide. */
-export async function lapseInvitations({ db, now }: Context): Promise<void> {
+export async function expireInvitations({ db, now }: Context): Promise<void> {
   await db
     .updateTable('members')
     .set({ status: 'deactivated' })
@@ -40,7 +40,7 @@ export function freshInvitation(
 
 export async function invite(context: Context, head: Actor, { email, role }: Invitation): Promise<Member> {
   if (context.mailer) await throttle(context, MAILED_INVITATIONS, head.companyId);
-  await lapseInvitations(context);
+  await expireInvitations(context);
   const userId = await ensureUser(context.db, email, null);
   const invited = { role, ...freshInvitation(context, head) };
 

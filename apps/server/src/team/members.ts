@@ -1,7 +1,7 @@
 import type { Member } from '@sales-chat/core';
+import { Refusal } from '../common/errors.ts';
 import type { Database } from '../database/connect.ts';
 import { violates } from '../database/errors.ts';
-import { Refusal } from '../http/refusal.ts';
 
 /** The whole team, or one of it, as far as the transaction's role may see. */
 export function readMembers(tx: Database, userId?: string): Promise<Member[]> {

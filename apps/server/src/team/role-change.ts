@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import { inboxSelection } from '../conversations/inbox.ts';
-import { selectConversations } from '../conversations/reading.ts';
-import { toRow } from '../conversations/shapes.ts';
+import { selectConversations } from '../conversations/queries.ts';
+import { toRow } from '../conversations/serializers.ts';
 import type { MemberRecord } from '../database/schema.ts';
-import { emit, type Rooms, userRoom } from '../realtime/notices.ts';
+import { emit, type Rooms, userRoom } from '../notices.ts';
 
 /** The app starts afresh on `me:updated`. These events spare it a moment of wrong rows, so the top is enough. */
 const ROWS_TO_ANNOUNCE = 200;

@@ -5,8 +5,8 @@ import { headOf } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { asMember } from '../database/row-security.ts';
 import type { Api } from '../http/api.ts';
-import { changeMember } from './changes.ts';
-import { invite, lapseInvitations } from './invitations.ts';
+import { expireInvitations, invite } from './invitations.ts';
+import { changeMember } from './member-changes.ts';
 import { readMembers } from './members.ts';
 
 export function teamRoutes(api: Api, context: Context): void {
@@ -14,7 +14,7 @@ export function teamRoutes(api: Api, context: Context): void {
     '/team',
     { ...headOnly, schema: { summary: 'List members', response: { 200: memberList } } },
     async ({ identity }) => {
-      await lapseInvitations(context);
+      await expireInvitations(context);
       return { items: await asMember(context, headOf(identity), readMembers) };
     },
   );

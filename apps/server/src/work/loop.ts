@@ -20,7 +20,7 @@ export function startLoop(
 ): Loop {
   let running: Promise<void> | null = null;
   let wanted = false;
-  let resting = false;
+  let pausedByError = false;
   let stopped = false;
 
   async function drain(): Promise<void> {
@@ -33,20 +33,20 @@ export function startLoop(
         options.log.error({ err: error }, `${options.name} failed, and will be tried again`);
         // Waiting for the clock keeps a busy server from hammering whatever is down.
         wanted = false;
-        resting = true;
+        pausedByError = true;
       }
     }
     running = null;
   }
 
   function wake(): void {
-    if (stopped || resting) return;
+    if (stopped || pausedByError) return;
     wanted = true;
     running ??= drain();
   }
 
   const timer = setInterval(() => {
-    resting = false;
+    pausedByError = false;
     wake();
   }, options.everyMs);
   wake();

@@ -1,6 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { createAdapter } from '../../src/channels/adapters/index.ts';
+import { createAdapter } from '../../src/adapters/registry.ts';
 import { fakeApi, json } from '../support/fake-api.ts';
 
 const account = { accountRef: '1001', credential: 'secret-credential' };

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { createAdapter } from '../../src/channels/adapters/index.ts';
+import { createAdapter } from '../../src/adapters/registry.ts';
 import { sample } from '../support/samples.ts';
 
 const { parseWebhook } = createAdapter('messenger', '');

@@ -1,8 +1,8 @@
 import { storableText } from '@sales-chat/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { ParsedWebhook } from '../../src/channels/adapters/adapter.ts';
-import { createAdapter } from '../../src/channels/adapters/index.ts';
+import type { ParsedWebhook } from '../../src/adapters/shared/adapter.ts';
+import { createAdapter } from '../../src/adapters/registry.ts';
 import { ODD_VALUES, pathsIn, samples, withField } from '../support/samples.ts';
 
 function stringsIn(value: unknown): string[] {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createAdapter } from '../../src/channels/adapters/index.ts';
+import { createAdapter } from '../../src/adapters/registry.ts';
 
 const { parseWebhook } = createAdapter('social_dm', '');
 const event = (fields: object) => ({ sender: { id: '88' }, recipient: { id: '17' }, ...fields });

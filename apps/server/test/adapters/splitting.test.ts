@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createAdapter } from '../../src/channels/adapters/index.ts';
-import { splitText } from '../../src/channels/adapters/split.ts';
+import { createAdapter } from '../../src/adapters/registry.ts';
+import { splitText } from '../../src/adapters/shared/reply-parts.ts';
 
 const messenger = createAdapter('messenger', '');
 const socialDm = createAdapter('social_dm', '');

@@ -5,11 +5,11 @@ import type { ChannelType } from '@sales-chat/core';
 import Fastify from 'fastify';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import type { ChannelEvent, OutgoingCall } from '../../src/channels/adapters/adapter.ts';
-import { createAdapter } from '../../src/channels/adapters/index.ts';
-import { hasValidSignature } from '../../src/channels/adapters/signature.ts';
+import type { ChannelEvent, OutgoingCall } from '../../src/adapters/shared/adapter.ts';
+import { createAdapter } from '../../src/adapters/registry.ts';
+import { hasValidSignature } from '../../src/adapters/shared/signature.ts';
 import { standIn } from '../../src/stand-in/index.ts';
-import { Recent } from '../../src/stand-in/recent.ts';
+import { BoundedMap } from '../../src/stand-in/bounded-map.ts';
 import { fakeApi } from '../support/fake-api.ts';
 import { standInClient, webhooksFrom } from '../support/stand-in.ts';
 import { tempDir } from '../support/temp-dir.ts';
@@ -150,7 +150,7 @@ test('social_dm gives names and new credentials, and fetches photos from its own
 });
 
 test('its memory is bounded: the oldest entries go first', () => {
-  const recent = new Recent<string>(5, (text) => text.length);
+  const recent = new BoundedMap<string>(5, (text) => text.length);
   for (const text of ['aa', 'bb', 'aa', 'ccc']) recent.set(text, text);
   expect(recent.values()).toEqual(['aa', 'ccc']);
 });

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Channel } from '@sales-chat/core';
 import { describe, expect, test } from 'vitest';
 import { CHECK_EVERY_MS, checkDueChannels } from '../../src/channels/health.ts';
-import { HOUR } from '../../src/time.ts';
+import { HOUR } from '../../src/common/time.ts';
 import { fakeApi, json } from '../support/fake-api.ts';
 import { startTestServer } from '../support/server.ts';
 import { webhooksFrom } from '../support/stand-in.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { MINUTE } from '../../src/time.ts';
+import { MINUTE } from '../../src/common/time.ts';
 import type { Person } from '../support/client.ts';
 import { useWorld } from '../support/suite.ts';
 import { lastMessage, picture, rowsOf } from './helpers.ts';

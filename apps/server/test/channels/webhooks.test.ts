@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { signWebhook } from '../../src/channels/adapters/signature.ts';
+import { signWebhook } from '../../src/adapters/shared/signature.ts';
 import { APP_SECRET } from '../support/company.ts';
 import { sample } from '../support/samples.ts';
 import { webhooksFrom } from '../support/stand-in.ts';

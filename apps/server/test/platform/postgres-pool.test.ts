@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { expect, it, onTestFinished } from 'vitest';
 import { openDatabase } from '../../src/database/open.ts';
-import { StartupError } from '../../src/startup-error.ts';
+import { StartupError } from '../../src/common/errors.ts';
 import { freePort } from '../support/ports.ts';
 import { queryOnce } from '../support/postgres-cluster.ts';
 import { createPostgresDatabase, hasPostgres } from '../support/postgres.ts';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { inboxSelection } from '../../src/conversations/inbox.ts';
-import { selectConversations } from '../../src/conversations/reading.ts';
+import { selectConversations } from '../../src/conversations/queries.ts';
 import { asMember } from '../../src/database/row-security.ts';
 import { DATABASES, useWorld } from '../support/suite.ts';
 

@@ -1,7 +1,7 @@
 import type { ChannelType } from '@sales-chat/core';
 import type { CallKind, Outcome, Refusal } from '../../src/stand-in/outcomes.ts';
 import type { ChatMessage } from '../../src/stand-in/simulation.ts';
-import type { AccountKey, Client } from '../../src/stand-in/wire.ts';
+import type { AccountKey, Client } from '../../src/stand-in/webhooks.ts';
 
 export type { AccountKey, ChatMessage, Outcome, Refusal };
 export { postWebhook, signedRequest, webhooksFrom } from './webhook-bodies.ts';

@@ -12,7 +12,7 @@ import {
   socialDmEvent,
   statusWebhook,
   type WireStatus,
-} from '../../src/stand-in/wire.ts';
+} from '../../src/stand-in/webhooks.ts';
 
 export { signedRequest };
 

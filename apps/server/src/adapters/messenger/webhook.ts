@@ -1,0 +1,80 @@
+import type { ParsedWebhook } from '../shared/adapter.ts';
+import { Batch, type ParsedItem } from '../shared/batch.ts';
+import { readFailure } from '../shared/failures.ts';
+import { type Fields, fieldsOf, idOf, itemsOf, textOf, timeOf } from '../shared/lenient-json.ts';
+import { MESSENGER_ERRORS } from './errors.ts';
+import { clientFinder, identityOf } from './identity.ts';
+import { readMessage } from './messages.ts';
+
+const ACCESS_LOSSES = new Map([
+  ['PARTNER_REMOVED', 'The business removed this app’s access to its account.'],
+  ['PARTNER_APP_UNINSTALLED', 'The business uninstalled this app from its account.'],
+  ['ACCOUNT_OFFBOARDED', 'The account was taken off the channel’s API.'],
+  ['ACCOUNT_DELETED', 'The business account was deleted.'],
+]);
+
+function readStatus(item: Fields, accountRef: string): ParsedItem {
+  const callId = idOf(item.biz_opaque_callback_data);
+  const targetId = idOf(item.id);
+  if (!targetId) return null;
+  const base = { type: 'status', accountRef, at: timeOf(item.timestamp), targetId, callId } as const;
+
+  switch (textOf(item.status).toLowerCase()) {
+    case 'sent':
+      return { ...base, status: 'sent' };
+    case 'delivered':
+    case 'read':
+    case 'played':
+      return { ...base, status: 'delivered' };
+    case 'failed': {
+      const { code, reason } = readFailure(fieldsOf(itemsOf(item.errors)[0]), MESSENGER_ERRORS, 'refused');
+      // This is a verdict: the outcome is known, and nothing tries it again by itself.
+      const isTelling = code === 'window_closed' || code === 'access_lost';
+      return { ...base, status: 'failed', failure: { code: isTelling ? code : 'refused', reason } };
+    }
+    default:
+      return null;
+  }
+}
+
+function readUserIdUpdate(item: Fields, accountRef: string): ParsedItem {
+  const userIds = fieldsOf(item.user_id);
+  const previous = identityOf(item.wa_id, userIds.previous);
+  const current = identityOf(item.wa_id, userIds.current);
+  if (!previous || !current?.userId) return null;
+  return { type: 'identity', accountRef, at: timeOf(item.timestamp), previous, current };
+}
+
+function readAccountUpdate(value: Fields, ownerRef: string | null, at: number | null): ParsedItem {
+  const reason = ACCESS_LOSSES.get(textOf(value.event));
+  return reason && ownerRef ? { type: 'access_lost', accountRef: ownerRef, at, reason } : null;
+}
+
+function readChange(change: Fields, entry: Fields, batch: Batch): void {
+  const value = fieldsOf(change.value);
+  const field = typeof change.field === 'string' && change.field !== '' ? change.field : 'messages';
+  const accountRef = idOf(fieldsOf(value.metadata).phone_number_id);
+  if (accountRef) batch.addAccount(accountRef, idOf(entry.id));
+
+  if (field === 'account_update') {
+    const ownerRef = accountRef ?? idOf(fieldsOf(value.waba_info).waba_id) ?? idOf(entry.id);
+    return batch.readEach(value, () => readAccountUpdate(value, ownerRef, timeOf(entry.time)));
+  }
+  if (field === 'history') return;
+  const messages = field === 'messages' ? value.messages : [];
+  if (!accountRef) return batch.readEach(messages, () => 'unusable');
+
+  const findClient = clientFinder(value.contacts);
+  batch.readEach(value.user_id_update, (item) => readUserIdUpdate(item, accountRef));
+  batch.readEach(messages, (item) => readMessage(item, 'message', accountRef, findClient));
+  batch.readEach(value.message_echoes, (item) => readMessage(item, 'echo', accountRef, findClient));
+  batch.readEach(value.statuses, (item) => readStatus(item, accountRef));
+}
+
+export function parseMessengerWebhook(body: unknown): ParsedWebhook {
+  const batch = new Batch();
+  for (const entry of itemsOf(fieldsOf(body).entry)) {
+    for (const change of itemsOf(entry.changes)) readChange(change, entry, batch);
+  }
+  return batch.finish();
+}

@@ -1,0 +1,69 @@
+import type { ContentKind } from '@sales-chat/core';
+import type { IncomingAttachment, IncomingContent } from '../shared/adapter.ts';
+import {
+  type Fields,
+  fieldsOf,
+  isFields,
+  isTrue,
+  itemsOf,
+  joinLines,
+  labelOf,
+  textOf,
+  webUrlOf,
+  wordsIn,
+} from '../shared/lenient-json.ts';
+
+const UNKNOWN_MIME = 'application/octet-stream';
+const SHARES = ['share', 'ig_post', 'ig_reel', 'reel', 'ig_story', 'post', 'story'];
+
+/** The channel gives no MIME type, so each is the usual one of its kind. */
+const ATTACHMENT_TYPES = new Map<string, { kind: ContentKind; mime: string }>([
+  ['image', { kind: 'photo', mime: 'image/jpeg' }],
+  ['video', { kind: 'video', mime: 'video/mp4' }],
+  ['audio', { kind: 'voice', mime: 'audio/mp4' }],
+  ['file', { kind: 'file', mime: UNKNOWN_MIME }],
+  ['story_mention', { kind: 'story_mention', mime: UNKNOWN_MIME }],
+  ...SHARES.map((type) => [type, { kind: 'share', mime: UNKNOWN_MIME }] as const),
+]);
+
+function linkTo(address: unknown, mime = UNKNOWN_MIME): IncomingAttachment[] {
+  const url = webUrlOf(address);
+  return url ? [{ url, mime }] : [];
+}
+
+function withSource(text: string, referral: unknown): string {
+  const title = labelOf(fieldsOf(fieldsOf(referral).ads_context_data).ad_title);
+  return joinLines([text, title && `↪ ${title}`], '\n\n');
+}
+
+function kindOf(message: Fields, firstAttachment: Fields | undefined, text: string): ContentKind {
+  if (isTrue(message.is_unsupported)) return 'unsupported';
+  if (isFields(fieldsOf(message.reply_to).story)) return 'story_reply';
+  if (firstAttachment) return ATTACHMENT_TYPES.get(textOf(firstAttachment.type))?.kind ?? 'unsupported';
+  if (isFields(message.quick_reply)) return 'button';
+  return text === '' ? 'unsupported' : 'text';
+}
+
+export function readContent(message: Fields): IncomingContent {
+  const attachments = itemsOf(message.attachments);
+  const text = joinLines([
+    wordsIn(message) || fieldsOf(message.quick_reply).payload,
+    ...attachments.map(({ payload }) => wordsIn(payload)),
+  ]);
+  return {
+    kind: kindOf(message, attachments[0], text),
+    text: withSource(text, message.referral),
+    attachments: [
+      ...attachments.flatMap(({ type, payload }) => {
+        const { url, story_media_url } = fieldsOf(payload);
+        return linkTo(url ?? story_media_url, ATTACHMENT_TYPES.get(textOf(type))?.mime);
+      }),
+      ...linkTo(fieldsOf(fieldsOf(message.reply_to).story).url),
+    ],
+  };
+}
+
+export function readPostback(postback: Fields): IncomingContent {
+  const text = textOf(postback.title) || textOf(postback.payload);
+  return { kind: 'button', text: withSource(text, postback.referral), attachments: [] };
+}

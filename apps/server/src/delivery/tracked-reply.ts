@@ -1,0 +1,157 @@
+import { isDeepStrictEqual } from 'node:util';
+import { plus } from '../common/time.ts';
+import { clearNotDelivered, latestAnswer, readAnswer, RecentHistory } from '../conversations/answers.ts';
+import { lockActiveMember } from '../conversations/assignment.ts';
+import type { ChangeSet } from '../conversations/change-set.ts';
+import type { LockedConversation } from '../conversations/locked-conversation.ts';
+import type { Database } from '../database/connect.ts';
+import { isId, runTogether, updateAll } from '../database/queries.ts';
+import type { AnswerRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
+import { type Observation, observe, type SendStatus, sendStatusOf, wasAccepted } from './send-status.ts';
+
+export interface ReplyRef {
+  conversation_id: string;
+  message_id: string;
+}
+
+const stands = (status: MessageRecord['status']): boolean => status === 'sent' || status === 'delivered';
+
+/** A reply with its calls, under its conversation's lock. It counts as an answer only while all of it is out. */
+export class TrackedReply {
+  private constructor(
+    readonly changes: ChangeSet,
+    readonly conversation: LockedConversation,
+    readonly message: MessageRecord,
+    readonly calls: SendCallRecord[],
+    public outboxEntry: OutboxRecord | undefined,
+  ) {}
+
+  static async load(
+    changes: ChangeSet,
+    { conversation_id, message_id: id }: ReplyRef,
+  ): Promise<TrackedReply> {
+    const { tx } = changes;
+    const conversation = await changes.lock(conversation_id);
+    const message =
+      conversation.changedMessages.get(id) ??
+      (await tx.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
+    const calls = await tx
+      .selectFrom('send_calls')
+      .selectAll()
+      .where('message_id', '=', id)
+      .orderBy('number')
+      .execute();
+    const entry = await tx.selectFrom('outbox').selectAll().where('message_id', '=', id).executeTakeFirst();
+    return new TrackedReply(changes, conversation, message, calls, entry);
+  }
+
+  private get partsTotal(): number {
+    return this.message.parts?.length ?? 1;
+  }
+
+  get delivery(): SendStatus {
+    return sendStatusOf(this.partsTotal, this.calls, this.outboxEntry !== undefined);
+  }
+
+  async observe(callId: string, observation: Observation): Promise<void> {
+    const call = this.calls.find(({ id }) => id === callId);
+    const observed = call && observe(call, observation);
+    if (!call || !observed || isDeepStrictEqual(call, observed)) return;
+    const isAcceptance = !call.accepted_at && observed.accepted_at;
+    await runTogether(this.changes.tx, updateAll('send_calls', [Object.assign(call, observed)]));
+    if (isAcceptance) await this.assignToReplyingHead();
+  }
+
+  /** Brings the message, the conversation and the stats in line with the calls. */
+  async settle(): Promise<void> {
+    const { changes, conversation, message } = this;
+    const { status, failure, externalId, acceptedAt, missing } = this.delivery;
+    const was = message.status;
+    const shown = { status, failure, external_id: externalId };
+    if (isDeepStrictEqual(shown, { status: was, failure: message.failure, external_id: message.external_id }))
+      return;
+    conversation.revise(message, shown);
+
+    if (acceptedAt && !stands(was)) {
+      message.failed_version = null;
+      await this.takeEffect(acceptedAt);
+      await clearNotDelivered(changes.tx, conversation, message.attempt_version ?? 0);
+    }
+    if (!acceptedAt && stands(was)) await this.withdraw();
+    if (status === 'failed' && was !== 'failed') {
+      message.failed_version = conversation.bumpVersion();
+      conversation.record.not_delivered = true;
+      // A prompt refusal reaches its author in the response. Anything else may find the app closed.
+      const isPrompt =
+        changes.now < plus(message.created_at, changes.context.timings.replyWaitMs) || message.attempt !== 1;
+      const isRefusal = missing?.calls.at(-1)?.outcome === 'refused' && failure?.code !== 'channel_busy';
+      if (!isPrompt || !isRefusal || stands(was)) conversation.alertReason = 'undelivered';
+    }
+  }
+
+  private async takeEffect(acceptedAt: Date): Promise<void> {
+    const { changes, conversation, message } = this;
+    const { id, sent_by: author_id, sent_by_name: author_name, seen_seq } = message;
+    if (author_id === null || author_name === null || seen_seq === null) throw new Error(`${id} is no reply`);
+
+    const earlier = await readAnswer(changes.tx, id);
+    if (earlier?.at.getTime() === acceptedAt.getTime()) {
+      // Reported failed and then delivered: it takes its old place, as if the reports had come the other way round.
+      return (await this.historyAround(earlier)).apply({ ...earlier, ended_at: null }, { isNew: false });
+    }
+    const facts = {
+      id,
+      kind: 'reply',
+      author_id,
+      author_name,
+      client_id: null,
+      at: acceptedAt,
+      seen_seq,
+    } as const;
+    const window = await RecentHistory.open(changes.tx, conversation);
+    await window.apply(latestAnswer(conversation, facts), { isNew: !earlier });
+  }
+
+  /** Goes by acceptance and not by standing, as a report of failure can beat the send's own response. */
+  private async assignToReplyingHead(): Promise<void> {
+    const { changes, conversation, message } = this;
+    if (conversation.record.assigned_to !== null || message.sent_by === null) return;
+    if (!wasAccepted(this.partsTotal, this.calls)) return;
+    const author = await lockActiveMember(changes.tx, message.company_id, message.sent_by);
+    if (author?.role === 'head') conversation.assign(author);
+  }
+
+  private async withdraw(): Promise<void> {
+    const answer = await readAnswer(this.changes.tx, this.message.id);
+    if (!answer) throw new Error(`${this.message.id} went out but has no answer`);
+    await (
+      await this.historyAround(answer)
+    ).apply({ ...answer, ended_at: this.changes.now }, { isNew: false });
+  }
+
+  /** Whatever a reply that took effect before this one covers is not this one's to give or take. */
+  private async historyAround(answer: AnswerRecord): Promise<RecentHistory> {
+    const covering = await this.changes.tx
+      .selectFrom('answers')
+      .select('seen_seq')
+      .where('conversation_id', '=', answer.conversation_id)
+      .where('kind', '=', 'reply')
+      .where('ended_at', 'is', null)
+      .where('ordinal', '<', answer.ordinal)
+      .orderBy('seen_seq', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+    return RecentHistory.open(this.changes.tx, this.conversation, (covering?.seen_seq ?? 0) + 1);
+  }
+}
+
+/** Our own id finds a call whose response never came, and the channel's finds any other. */
+export async function findCall(
+  db: Database,
+  channelId: string,
+  { callId, externalId }: { callId: string | null; externalId: string },
+): Promise<SendCallRecord | undefined> {
+  const calls = db.selectFrom('send_calls').selectAll().where('channel_id', '=', channelId);
+  const byOwnId = isId(callId) ? await calls.where('id', '=', callId).executeTakeFirst() : undefined;
+  return byOwnId ?? calls.where('external_id', '=', externalId).executeTakeFirst();
+}

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import { accountRoutes, signInRoutes } from './account/routes.ts';
+import { requireSignIn } from './auth/guard.ts';
+import { channelRoutes } from './channels/routes.ts';
+import { companyRoutes } from './company/routes.ts';
+import type { Context } from './context.ts';
+import { conversationRoutes } from './conversations/routes.ts';
+import { type Api, done, DONE } from './http/api.ts';
+import { webhookRoutes } from './intake/routes.ts';
+import { resumeFetches } from './media/fetcher.ts';
+import { mediaRoutes, uploadRoutes } from './media/routes.ts';
+import { alertRoutes } from './pushes/routes.ts';
+import type { Outbox } from './replies/outbox.ts';
+import { replyRoutes } from './replies/routes.ts';
+import { statsRoutes } from './stats/routes.ts';
+import { teamRoutes } from './team/routes.ts';
+
+export async function addRoutes(app: Api, context: Context, outbox: Outbox): Promise<void> {
+  app.get(
+    '/health',
+    { schema: { summary: 'Check that the server can serve', security: [], response: { 200: done } } },
+    async () => {
+      await sql`select`.execute(context.db);
+      return DONE;
+    },
+  );
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  signInRoutes(app, context);
+  mediaRoutes(app, context);
+  await app.register(async (scope: Api) => webhookRoutes(scope, context));
+
+  await app.register(async (signedIn: Api) => {
+    await requireSignIn(signedIn, context);
+    // What a browser keeps of a response would outlast a sign-out or a reassignment.
+    signedIn.addHook('onRequest', (_request, reply, next) => {
+      void reply.header('cache-control', 'no-store');
+      next();
+    });
+    accountRoutes(signedIn, context);
+    companyRoutes(signedIn, context);
+    alertRoutes(signedIn, context);
+    conversationRoutes(signedIn, context);
+    replyRoutes(signedIn, context, outbox);
+    statsRoutes(signedIn, context);
+    channelRoutes(signedIn, context, resumeFetches);
+    teamRoutes(signedIn, context);
+    await signedIn.register((scope: Api) => uploadRoutes(scope, context));
+  });
+}

@@ -1,0 +1,85 @@
+import type { Member, MemberChange } from '@sales-chat/core';
+import type { Actor } from '../auth/identity.ts';
+import { announceProfile } from '../auth/users.ts';
+import { Refusal } from '../common/errors.ts';
+import type { Context } from '../context.ts';
+import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
+import { isId } from '../database/queries.ts';
+import { asOwner } from '../database/row-security.ts';
+import type { MemberRecord } from '../database/schema.ts';
+import { emit, headsRoom, userRoom } from '../notices.ts';
+import { expireInvitations, freshInvitation } from './invitations.ts';
+import { isInAnotherCompany, readMember } from './members.ts';
+import { followRoleChange } from './role-change.ts';
+
+const isActiveHead = ({ role, status }: MemberRecord): boolean => role === 'head' && status === 'active';
+
+export async function changeMember(
+  context: Context,
+  head: Actor,
+  userId: string,
+  change: MemberChange,
+): Promise<Member> {
+  if (!isId(userId)) throw new Refusal('forbidden');
+  await expireInvitations(context);
+  const member = await changeConversations(context, head, async (changes) => {
+    const { tx } = changes;
+    // One change at a time, so that two heads cannot each leave the other as the last.
+    await tx.selectFrom('companies').select('id').forNoKeyUpdate().execute();
+    const team = await tx.selectFrom('members').selectAll().execute();
+    const before = await tx
+      .selectFrom('members')
+      .selectAll()
+      .where('user_id', '=', userId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!before) throw new Refusal('forbidden');
+
+    const after = {
+      ...before,
+      role: change.role ?? before.role,
+      ...statusChange(context, head, before, change),
+    };
+    const others = team.filter(({ user_id }) => user_id !== before.user_id);
+    if (![...others, after].some(isActiveHead)) throw new Refusal('last_head');
+    if (!team.some((member) => member.user_id === head.userId && isActiveHead(member)))
+      throw new Refusal('head_only');
+
+    const { company_id: _company, user_id: _user, ...columns } = after;
+    await tx.updateTable('members').set(columns).where('user_id', '=', userId).execute();
+    if (before.status === 'active' && after.status === 'deactivated') await deactivate(changes, after);
+    else if (after.status === 'active' && isActiveHead(before) !== isActiveHead(after))
+      await followRoleChange(changes, after);
+    return readMember(tx, userId);
+  }).catch((error: unknown) => {
+    throw isInAnotherCompany(error) ? new Refusal('already_member') : error;
+  });
+
+  if (member.status === 'invited') context.signals.emit('invitationQueued');
+  if (member.status === 'active') await announceProfile(context, member.userId);
+  context.publish([emit([headsRoom(head.companyId)], 'team:changed', {})]);
+  return member;
+}
+
+/** Nobody becomes active without having signed in to join, so a withdrawn invitation comes back as one. */
+function statusChange(
+  context: Context,
+  head: Actor,
+  member: MemberRecord,
+  { status }: MemberChange,
+): Partial<MemberRecord> {
+  if (status === 'deactivated') return { status };
+  if (status !== 'active' || member.status !== 'deactivated') return {};
+  return member.joined_at ? { status } : freshInvitation(context, head);
+}
+
+/** Their conversations keep their waits and pass to the heads, and their tokens and sockets end. */
+async function deactivate(changes: ChangeSet, { user_id: userId }: MemberRecord): Promise<void> {
+  const { tx } = changes;
+  const held = await tx.selectFrom('conversations').select('id').where('holder', '=', userId).execute();
+  for (const conversation of await changes.lockAll(held.map(({ id }) => id))) {
+    if (conversation.record.assigned_to === userId) conversation.assign(null);
+  }
+  await asOwner(tx, () => tx.deleteFrom('sessions').where('user_id', '=', userId).execute());
+  changes.notices.push({ type: 'disconnect', room: userRoom(userId) });
+}
