@@ -3,7 +3,10 @@ export default [
   // Plumbing
   'common', // time, errors, the disk and cryptography
   'settings', // environment variables, .env and the secret key
-  'adapters', // each channel type's wire format, behind one interface
+  'adapters/shared', // the interface of a channel type, and the parts that all types use
+  'adapters/messenger', // one channel type's API and webhooks
+  'adapters/social-dm', // the other's
+  'adapters', // which adapter and address each channel type uses
   'database', // connections, migrations, table types and row-level security
   'mail', // the SMTP transport and the emails' texts
   'http', // the HTTP server with its guards, and no routes

@@ -6,15 +6,13 @@ import { SECOND } from './common/time.ts';
 import type { Vault } from './common/vault.ts';
 import type { Database } from './database/connect.ts';
 import type { DatabaseRoles } from './database/row-security.ts';
+import type { Schema } from './database/schema.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { Notice } from './notices.ts';
 import type { Settings } from './settings/settings.ts';
 
 /** Raised after a commit, so that background work starts at once instead of at its next poll. */
-export interface Signals {
-  pushesQueued: [];
-  fetchesQueued: [];
-  invitationQueued: [];
+export interface Signals extends Record<`queued:${keyof Schema}`, []> {
   countsChanged: [companyId: string, assignees: (string | null)[]];
 }
 
@@ -22,7 +20,7 @@ export interface Signals {
 export interface Timings {
   /** How long a request to send a reply waits for the channel before it answers `pending`. */
   replyWaitMs: number;
-  /** The waits before a call is repeated to a channel that was busy. */
+  /** The waits before a call is repeated to a channel that was busy. Each is shorter than a call's lease. */
   sendRetryDelaysMs: number[];
 }
 

@@ -5,7 +5,7 @@ export type Notice =
   | { type: 'emit'; to: string[]; except: string[]; event: ServerEventName; payload: unknown }
   | { type: 'disconnect'; room: string }
   /** Puts a person's sockets in the heads' room of this company, and of no other. */
-  | { type: 'seat'; userId: string; headOfCompany: string | null };
+  | { type: 'set-heads-room'; userId: string; headOfCompany: string | null };
 
 export const HEADS_ROOM_PREFIX = 'heads:';
 

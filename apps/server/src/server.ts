@@ -2,10 +2,8 @@ import { EventEmitter } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { ChannelRegistry, STAND_IN_PREFIX } from './adapters/registry.ts';
-import { startChannelChecks } from './channels/health.ts';
 import { Vault } from './common/vault.ts';
 import { type Context, DEFAULT_TIMINGS, type Timings } from './context.ts';
-import { startCountAnnouncer } from './conversations/waiting-counts.ts';
 import { connect } from './database/connect.ts';
 import { migrate } from './database/migrate.ts';
 import { openDatabase } from './database/open.ts';
@@ -15,8 +13,6 @@ import { createApp } from './http/app.ts';
 import { webApp } from './http/web-app.ts';
 import { enterMode } from './installation.ts';
 import { createMailer } from './mail/mailer.ts';
-import { startFetcher } from './media/fetcher.ts';
-import { startPushQueue } from './pushes/push-queue.ts';
 import { Cluster } from './realtime/cluster.ts';
 import { Sockets } from './realtime/sockets.ts';
 import { Outbox } from './replies/outbox.ts';
@@ -24,8 +20,7 @@ import { addRoutes } from './routes.ts';
 import { loadSecretKey } from './settings/secret-key.ts';
 import type { Settings } from './settings/settings.ts';
 import { mountStandIn } from './stand-in/mount.ts';
-import { startInvitationMail } from './team/invitation-mail.ts';
-import { startHousekeeping } from './workers.ts';
+import { startWorkers } from './workers.ts';
 
 export interface ServerOptions {
   settings: Settings;
@@ -79,7 +74,7 @@ async function assemble(
   const sockets = new Sockets(app.server, { db, log, settings });
   const cluster = database.embedded ? null : new Cluster(sockets, database.pool, log);
   onClose(() => cluster?.close());
-  sockets.admit();
+  sockets.acceptConnections();
 
   let port = settings.port;
   const origin = (): string => settings.publicUrl ?? `http://127.0.0.1:${port}`;
@@ -113,18 +108,9 @@ async function assemble(
   await app.listen({ port, host: settings.host });
   port = (app.server.address() as AddressInfo).port;
 
-  // They stop while HTTP is still up: a send under way may need it for its photo, or for the stand-in.
-  outbox.start();
-  const workers = [
-    outbox,
-    startCountAnnouncer(context),
-    startFetcher(context),
-    startChannelChecks(context),
-    startHousekeeping(context),
-    settings.pushRelayUrl ? startPushQueue(context) : null,
-    context.mailer && startInvitationMail(context, context.mailer),
-  ];
-  onClose(() => Promise.all(workers.map((worker) => worker?.stop())));
+  // Workers stop while HTTP is still up: a send under way may need it for its photo, or for the stand-in.
+  const workers = startWorkers(context, outbox);
+  onClose(() => workers.stop());
   cluster?.beat();
 
   const standInUrl = context.channels.standInTypes.length > 0 ? `${origin()}${STAND_IN_PREFIX}/` : null;

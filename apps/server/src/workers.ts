@@ -1,33 +1,43 @@
-import { sql } from 'kysely';
-import { DAY, MINUTE, plus } from './common/time.ts';
+import { deleteExpiredCodes } from './account/sign-in-codes.ts';
+import { deleteEndedThrottles } from './auth/throttle.ts';
+import { startChannelChecks } from './channels/health.ts';
+import { MINUTE } from './common/time.ts';
 import type { Context } from './context.ts';
-import { applyUpdatesOfRecordedCalls } from './delivery/message-updates.ts';
-import { removeMediaFiles } from './media/files.ts';
+import { startCountAnnouncer } from './conversations/waiting-counts.ts';
+import { cleanUpParkedUpdates } from './delivery/message-updates.ts';
+import { startFetcher } from './media/fetcher.ts';
+import { deleteUnsentUploads } from './media/uploads.ts';
+import { startPushQueue } from './pushes/push-queue.ts';
+import type { Outbox } from './replies/outbox.ts';
+import { startInvitationMail } from './team/invitation-mail.ts';
 import { startLoop, type Stoppable } from './work/loop.ts';
 
-/** As long as a channel goes on retrying the webhook of the message that the news is about. */
-const PARKED_UPDATE_LIFE_MS = 7 * DAY;
-const UNSENT_UPLOAD_LIFE_MS = 30 * DAY;
+/** A worker gives null when the settings leave it nothing to do. */
+const WORKERS: ((context: Context) => Stoppable | null)[] = [
+  startCountAnnouncer,
+  startFetcher,
+  startChannelChecks,
+  startPushQueue,
+  startInvitationMail,
+  startHousekeeping,
+];
 
-export function startHousekeeping(context: Context): Stoppable {
-  const { db, now, log } = context;
-  return startLoop({ name: 'Housekeeping', everyMs: MINUTE, log }, async () => {
-    await applyUpdatesOfRecordedCalls(context);
-    await db
-      .deleteFrom('parked_news')
-      .where('received_at', '<', plus(now(), -PARKED_UPDATE_LIFE_MS))
-      .execute();
-    await db.deleteFrom('sign_in_codes').where('expires_at', '<', now()).execute();
-    await db.deleteFrom('throttles').where('ends_at', '<', now()).execute();
-    const unsent = await db
-      .deleteFrom('media')
-      .where(sql<boolean>`conversation_ids = '{}'`)
-      .where('created_at', '<', plus(now(), -UNSENT_UPLOAD_LIFE_MS))
-      .returning('id')
-      .execute();
-    await removeMediaFiles(
-      context,
-      unsent.map(({ id }) => id),
-    );
+/** Each runs once a minute, in every process. */
+const HOUSEKEEPING: ((context: Context) => Promise<void>)[] = [
+  cleanUpParkedUpdates,
+  deleteExpiredCodes,
+  deleteEndedThrottles,
+  deleteUnsentUploads,
+];
+
+function startHousekeeping(context: Context): Stoppable {
+  return startLoop({ name: 'Housekeeping', everyMs: MINUTE, log: context.log }, async () => {
+    for (const task of HOUSEKEEPING) await task(context);
   });
+}
+
+export function startWorkers(context: Context, outbox: Outbox): Stoppable {
+  outbox.start();
+  const workers = [outbox, ...WORKERS.map((start) => start(context))];
+  return { stop: async () => void (await Promise.all(workers.map((worker) => worker?.stop()))) };
 }

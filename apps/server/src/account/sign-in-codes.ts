@@ -51,7 +51,7 @@ export async function issueCode(
   if (context.settings.mode === 'lan') process.stdout.write(`Sign-in code for ${email}: ${code}\n`);
   await context.mailer?.sendCode(email, code, language).catch((error: Error & { command?: string }) => {
     context.log.error(`A sign-in code was not mailed. Check SMTP_URL and MAIL_FROM: ${error.message}`);
-    // A refused recipient gets the usual answer, which would otherwise tell who has a mailbox.
+    // A refused recipient gets the usual answer, as an error would reveal which mailboxes exist.
     if (error.command !== 'RCPT TO') throw new Refusal('mail_failed');
   });
 }
@@ -92,4 +92,8 @@ async function spendCode(
     .where('code_hash', '=', stored.code_hash)
     .executeTakeFirstOrThrow();
   return numDeletedRows > 0;
+}
+
+export async function deleteExpiredCodes({ db, now }: Context): Promise<void> {
+  await db.deleteFrom('sign_in_codes').where('expires_at', '<', now()).execute();
 }

@@ -25,3 +25,7 @@ export async function throttle({ db, now }: Context, limit: Limit, subject: stri
     .executeTakeFirstOrThrow();
   if (hits > limit.hits) throw new Refusal('too_many_requests');
 }
+
+export async function deleteEndedThrottles({ db, now }: Context): Promise<void> {
+  await db.deleteFrom('throttles').where('ends_at', '<', now()).execute();
+}

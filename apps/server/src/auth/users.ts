@@ -52,7 +52,7 @@ export async function announceProfile(context: Context, userId: string): Promise
   const { user, company } = identity;
   const headOfCompany = company && user.role === 'head' ? company.id : null;
   context.publish([
-    { type: 'seat', userId, headOfCompany },
+    { type: 'set-heads-room', userId, headOfCompany },
     emit([userRoom(userId)], 'me:updated', { user, company }),
     ...(company ? [emit([headsRoom(company.id)], 'team:changed', {})] : []),
   ]);

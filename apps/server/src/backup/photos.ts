@@ -13,7 +13,7 @@ async function filesIn(folder: string): Promise<string[]> {
     .map((entry) => path.relative(folder, path.join(entry.parentPath, entry.name)));
 }
 
-/** A photo is on disk before its row commits and never changes, so these cover any earlier snapshot. */
+/** A photo is on disk before its row commits and never changes, so the files read now include all that the snapshot names. */
 export async function addPhotos(
   archive: ArchiveWriter,
   dataDir: string,

@@ -3,7 +3,8 @@ import { DAY, HOUR, MINUTE, plus, SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { anyOf } from '../database/queries.ts';
 import type { ChannelRecord } from '../database/schema.ts';
-import { startLoop, type Stoppable } from '../work/loop.ts';
+import { DueWork } from '../work/due-work.ts';
+import type { Stoppable } from '../work/loop.ts';
 import { accessTo, type ChannelAccess } from './access.ts';
 import { announceChannels, SHOWN_COLUMNS } from './serializers.ts';
 
@@ -13,7 +14,7 @@ export const CHECK_TIMEOUT_MS = 8 * SECOND;
 
 type CredentialInUse = Pick<ChannelRecord, 'id' | 'credential_sealed'>;
 
-/** Applies only while the credential is the same, so that a slow call cannot undo a head's mending. */
+/** Applies only while the credential is the same, so that a slow call cannot put a replaced one in error. */
 async function setHealth(
   context: Context,
   channel: CredentialInUse,
@@ -65,10 +66,20 @@ export async function recordLastEvent(
   announceChannels(context, changed);
 }
 
+const channelChecks = new DueWork({
+  name: 'Checking channels',
+  table: 'channels',
+  dueColumn: 'check_due_at',
+  pollMs: MINUTE,
+  // A check that fails keeps its lease, and is tried again when that ends.
+  leaseMs: HOUR,
+  longestWaitMs: CHECK_EVERY_MS,
+});
+
 /** Renews credentials that expire, and finds a dead one before a manager's reply does. */
 export function startChannelChecks(context: Context): Stoppable {
   let settingsChecked = false;
-  return startLoop({ name: 'Checking channels', everyMs: MINUTE, log: context.log }, async () => {
+  return channelChecks.start(context, async () => {
     if (!settingsChecked) await checkSettings(context);
     settingsChecked = true;
     await checkDueChannels(context);
@@ -76,16 +87,11 @@ export function startChannelChecks(context: Context): Stoppable {
 }
 
 export async function checkDueChannels(context: Context): Promise<void> {
-  // Moving the time on claims the check for this process, and is its retry should it not finish.
-  const due = await context.db
-    .updateTable('channels')
-    .set({ check_due_at: plus(context.now(), HOUR) })
-    .where('check_due_at', '<=', context.now())
-    .returningAll()
-    .execute();
+  const due = await channelChecks.claim(context.db, context.now());
   await Promise.all(due.map((channel) => check(context, accessTo(context, channel))));
 }
 
+/** Finds channels that this start's settings cannot serve, as after a change of the secret key. */
 async function checkSettings(context: Context): Promise<void> {
   const channels = await context.db
     .selectFrom('channels')

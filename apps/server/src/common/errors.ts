@@ -41,7 +41,7 @@ export class Refusal extends Error {
   }
 }
 
-/** A fault that the operator can mend. The command prints its message alone, with no stack. */
+/** A fault that the operator can fix. The command prints its message alone, with no stack. */
 export class StartupError extends Error {
   override name = 'StartupError';
 }

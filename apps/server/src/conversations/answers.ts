@@ -20,8 +20,8 @@ export class RecentHistory {
   ) {}
 
   /**
-   * Opens at the first waiting message, or lower at `reopenedSeq`: the first that an answer ending, or
-   * standing again, may uncover or cover. Answers that stay as they are must cover everything before that.
+   * Reads from the first waiting message on. A caller that will end or restore an answer passes `reopenedSeq`,
+   * the first message which that may affect. Every message before it must be covered by other answers.
    */
   static async open(
     tx: Database,
@@ -39,7 +39,7 @@ export class RecentHistory {
       .orderBy('seq')
       .execute();
     const messages = [...stored, ...conversation.addedMessages.filter(({ direction }) => direction === 'in')];
-    // The last two name the state, also once the latest has ended.
+    // The latest standing answer decides between "answered" and "dismissed". Two are read, as the caller may end one.
     const { rows: standing } = await sql<AnswerRecord>`
       select * from answers where conversation_id = ${id} and ended_at is null and seen_seq >= ${fromSeq}
       union
@@ -96,7 +96,7 @@ type AnswerFacts = Pick<
   'id' | 'kind' | 'author_id' | 'author_name' | 'client_id' | 'at' | 'seen_seq'
 >;
 
-/** An answer that takes effect now, after every other. */
+/** Builds the record of a new answer, ordered after all earlier ones. */
 export function latestAnswer(
   conversation: LockedConversation,
   facts: AnswerFacts,
@@ -120,7 +120,7 @@ export function readAnswer(tx: Database, id: string): Promise<AnswerRecord | und
 
 /**
  * The row says "Not delivered" from a failure until a reply, retry or dismissal made after it succeeds.
- * `madeAtVersion` is when the one that has just succeeded was made.
+ * `madeAtVersion` is the conversation's version when the one that has just succeeded was made.
  */
 export async function clearNotDelivered(
   tx: Database,

@@ -6,7 +6,7 @@ import type { Database } from '../database/connect.ts';
 import { changeConversations } from './change-set.ts';
 import { toRow } from './serializers.ts';
 
-/** Holds the member's row, so that a deactivation cannot slip in and leave a client with nobody. */
+/** Locks the member's row, so that they cannot be deactivated while a client is being assigned to them. */
 export function lockActiveMember(
   tx: Database,
   companyId: string,

@@ -69,7 +69,7 @@ export class ChangeSet {
     return conversation;
   }
 
-  /** Locks in id order, against deadlock. */
+  /** Locks in id order, to avoid deadlocks. */
   async lockAll(ids: string[]): Promise<LockedConversation[]> {
     const missing = ids.filter((id) => !this.held.has(id.toLowerCase()));
     if (missing.length > 0) {
@@ -85,7 +85,7 @@ export class ChangeSet {
     return ids.flatMap((id) => this.held.get(id.toLowerCase()) ?? []);
   }
 
-  /** A statement that waited for a lock still joins other tables as they were, so reading is a second one. */
+  /** Separate from the locking statement, which after waiting for a lock would join stale rows of other tables. */
   async readLocked(ids: string[]): Promise<LockedConversation[]> {
     const found = (await readConversations(this.tx, ids)).map((stored) => new LockedConversation(stored));
     for (const conversation of found) this.hold(conversation);
@@ -102,7 +102,8 @@ export class ChangeSet {
     await runTogether(
       this.tx,
       ...this.statements,
-      // PostgreSQL runs these last to first, so the counts are locked unassigned first, as everywhere else.
+      // PostgreSQL runs these last to first. So new conversations lock the unassigned waiting count before any
+      // member's is locked, the order that every transaction keeps to avoid deadlocks.
       updateAll('conversations', changed.filter(({ isNew }) => !isNew).map(toColumns)),
       insertAll('conversations', changed.filter(({ isNew }) => isNew).map(toColumns)),
       insertAll(
@@ -122,7 +123,7 @@ export class ChangeSet {
     const changed = this.changed();
     const notices = [...this.notices, ...changed.flatMap(noticesOf), ...this.alerts.map(toAlertNotice)];
     if (notices.length > 0) publish(notices);
-    if (this.alerts.length > 0) signals.emit('pushesQueued');
+    if (this.alerts.length > 0) signals.emit('queued:push_jobs');
     for (const { before, record } of changed) {
       if (before.state !== record.state || before.assigned_to !== record.assigned_to) {
         signals.emit('countsChanged', record.company_id, [before.assigned_to, record.assigned_to]);
@@ -159,7 +160,7 @@ function noticesOf(conversation: LockedConversation): Notice[] {
   return notices;
 }
 
-/** Remembers a tap, even one with no effect: its replay must not act on whatever has happened since. */
+/** Records an action, even one with no effect, so that a repeat of its request cannot act on later messages. */
 export async function isRepeatedAction(
   { tx }: ChangeSet,
   { record }: LockedConversation,

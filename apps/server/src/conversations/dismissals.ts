@@ -16,21 +16,22 @@ export function dismiss(
   context: Context,
   actor: Actor,
   id: string,
-  tap: DismissalTap,
+  request: DismissalTap,
 ): Promise<ConversationRow> {
   return changeConversations(context, actor, async (changes) => {
     const conversation = await changes.lock(id);
-    if (await isRepeatedAction(changes, conversation, 'dismiss', tap.clientId)) return toRow(conversation);
+    if (await isRepeatedAction(changes, conversation, 'dismiss', request.clientId))
+      return toRow(conversation);
 
     const { record, before } = conversation;
-    const seenSeq = effectiveSeenSeq(tap.seenSeq, record.last_seq);
-    const window = await RecentHistory.open(changes.tx, conversation);
-    const coveredSeqs = dismissalCoverage(window.uncovered, { fromSeq: tap.fromSeq, seenSeq });
+    const seenSeq = effectiveSeenSeq(request.seenSeq, record.last_seq);
+    const recent = await RecentHistory.open(changes.tx, conversation);
+    const coveredSeqs = dismissalCoverage(recent.uncovered, { fromSeq: request.fromSeq, seenSeq });
     if (coveredSeqs.length > 0) {
       const author = {
         author_id: actor.userId,
         author_name: actor.displayName,
-        client_id: tap.clientId ?? null,
+        client_id: request.clientId ?? null,
       };
       const facts = {
         id: newId(),
@@ -40,17 +41,17 @@ export function dismiss(
         seen_seq: seenSeq,
       } as const;
       const dismissal = latestAnswer(conversation, facts, coveredSeqs);
-      await window.apply(dismissal, { isNew: true });
+      await recent.apply(dismissal, { isNew: true });
       conversation.changedDismissals.push(toDismissal(dismissal));
     }
 
-    // A wait that starts before the one that its author saw came back after the tap, with a failure.
-    const predatesFailure = (record.waiting_from_seq ?? Infinity) < (tap.fromSeq ?? 0);
+    // If the wait starts earlier than its author saw, a reply has failed since: "Not delivered" must stay.
+    const predatesFailure = (record.waiting_from_seq ?? Infinity) < (request.fromSeq ?? 0);
     if (!predatesFailure) {
       await clearNotDelivered(
         changes.tx,
         conversation,
-        Math.min(tap.seenVersion ?? Infinity, before.version),
+        Math.min(request.seenVersion ?? Infinity, before.version),
       );
     }
     return toRow(conversation);
@@ -71,8 +72,8 @@ export function undoDismissal(
     if (!latest) throw new Refusal('nothing_to_undo');
 
     const undone = { ...latest, ended_at: changes.now };
-    const window = await RecentHistory.open(changes.tx, conversation, latest.covered_seqs?.[0]);
-    await window.apply(undone, { isNew: false });
+    const recent = await RecentHistory.open(changes.tx, conversation, latest.covered_seqs?.[0]);
+    await recent.apply(undone, { isNew: false });
     conversation.changedDismissals.push(toDismissal(undone));
     return toRow(conversation);
   });

@@ -7,7 +7,7 @@ import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import { toDismissal, toMessage } from './serializers.ts';
 
-/** Seqs have no gaps, so a page is a range of them, and the cursor is the lowest of the page before. */
+/** Seqs have no gaps, so a page is a range of them, and the cursor is the lowest seq of the previous page. */
 export function readHistory(
   context: Context,
   actor: Actor,

@@ -15,7 +15,7 @@ function afterCursor(cursor: string): RawBuilder<unknown> {
   return sql`(c.sort_key, c.id) > (${key}::bigint, ${id}::uuid)`;
 }
 
-/** Names neither company nor assignee: row-level security adds them, and they lead every index. */
+/** Row-level security adds the conditions on company and assignee, which are the first columns of each index. */
 export function inboxSelection(
   { filter, channel, manager, cursor }: InboxQuery,
   limit: number,

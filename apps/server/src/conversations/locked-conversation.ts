@@ -47,7 +47,7 @@ export class LockedConversation implements FullConversation {
     return this.record.version !== this.before.version;
   }
 
-  /** Marks the row as changed, and gives a reading of its logical clock that no other change shares. */
+  /** Marks the row as changed, and gives its new version, which no other change shares. */
   bumpVersion(): number {
     return ++this.record.version;
   }
@@ -65,7 +65,7 @@ export class LockedConversation implements FullConversation {
     };
   }
 
-  /** Takes only what the answer rules returned. */
+  /** Set this only to a result of the answer rules. */
   set answerState(state: AnswerState) {
     const { record } = this;
     record.state = state.state;
@@ -154,7 +154,7 @@ const UNSET_MESSAGE_COLUMNS = {
   failed_version: null,
 };
 
-/** It is stored only once a client message has been appended. */
+/** A conversation with no messages. It is stored only once a client message has been appended. */
 export function emptyConversation(
   contact: ContactRecord,
   type: ConversationRecord['channel_type'],

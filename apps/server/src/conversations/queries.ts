@@ -1,8 +1,8 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 import { Refusal } from '../common/errors.ts';
 import type { Database } from '../database/connect.ts';
 import { anyOf, isId } from '../database/queries.ts';
-import type { ContactRecord, ConversationRecord } from '../database/schema.ts';
+import type { ContactRecord, ConversationRecord, Schema } from '../database/schema.ts';
 
 /** A conversation with everything that its Inbox row shows. */
 export interface FullConversation {
@@ -11,7 +11,8 @@ export interface FullConversation {
   assigneeName: string | null;
 }
 
-type Joined = ConversationRecord & ContactRecord & { assignee_name: string | null };
+/** The columns that both tables have (`id`, `company_id` and `channel_id`) hold the same values in both. */
+type Joined = Selectable<Schema['conversations']> & ContactRecord & { assignee_name: string | null };
 
 /** `selection` is SQL that follows `from conversations c`, and must bound the rows by an index. */
 export async function selectConversations(
@@ -19,19 +20,14 @@ export async function selectConversations(
   selection: RawBuilder<unknown>,
 ): Promise<FullConversation[]> {
   const { rows } = await sql<Joined>`
-    select c.id, c.company_id, c.channel_id, c.channel_type, c.assigned_to, c.version, c.last_seq,
-      c.last_message_at, c.last_inbound_at, c.preview_seq, c.preview_at, c.preview_direction, c.preview_kind,
-      c.preview_text, c.state, c.unanswered_since, c.waiting_from_seq, c.answered_by, c.answered_at,
-      c.dismissed_by, c.dismissal_id, c.not_delivered, c.mended_version,
-      k.channel_user_id, k.phone, k.name, k.username, k.avatar_url, k.identified_at, k.looked_up_at,
-      (select display_name from users where id = c.assigned_to) as assignee_name
+    select c.*, k.*, (select display_name from users where id = c.assigned_to) as assignee_name
     from (select * from conversations c ${selection}) c
     cross join lateral (select * from contacts where id = c.id limit 1) k
     order by c.sort_key, c.id`.execute(db);
 
   return rows.map((row) => {
     const { channel_user_id, phone, name, username, avatar_url, identified_at, looked_up_at, ...rest } = row;
-    const { assignee_name: assigneeName, ...record } = rest;
+    const { assignee_name: assigneeName, holder, sort_key, ...record } = rest;
     const { id, company_id, channel_id } = record;
     const details = { channel_user_id, phone, name, username, avatar_url, identified_at, looked_up_at };
     return { record, contact: { id, company_id, channel_id, ...details }, assigneeName };

@@ -47,7 +47,7 @@ export function startCountAnnouncer(context: Context): Stoppable {
       for (const [companyId, assignees] of [...changed]) {
         changed.delete(companyId);
         const counts = await readWaitingCounts(context.db, companyId).catch((error: unknown) => {
-          note(companyId, [...assignees]);
+          remember(companyId, [...assignees]);
           throw error;
         });
         const heads = headsRoom(companyId);
@@ -59,14 +59,14 @@ export function startCountAnnouncer(context: Context): Stoppable {
     },
   );
 
-  function note(companyId: string, assignees: (string | null)[]): void {
-    const noted = changed.get(companyId) ?? new Set();
-    for (const userId of assignees) if (userId) noted.add(userId);
-    changed.set(companyId, noted);
+  function remember(companyId: string, assignees: (string | null)[]): void {
+    const userIds = changed.get(companyId) ?? new Set();
+    for (const userId of assignees) if (userId) userIds.add(userId);
+    changed.set(companyId, userIds);
   }
 
   context.signals.on('countsChanged', (companyId, assignees) => {
-    note(companyId, assignees);
+    remember(companyId, assignees);
     loop.wake();
   });
   return loop;

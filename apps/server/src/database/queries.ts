@@ -55,7 +55,7 @@ export function channelRefs(pairs: readonly (readonly [channelId: string, ref: s
 
 const guid = z.guid();
 
-/** Anything else would make PostgreSQL throw, where the caller should hear that there is no such thing. */
+/** Check an id from outside before a query: PostgreSQL throws on a malformed UUID instead of finding no row. */
 export function isId(value: string | null | undefined): value is string {
   return guid.safeParse(value).success;
 }

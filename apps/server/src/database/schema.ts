@@ -12,7 +12,7 @@ import type {
   Role,
   SendFailure,
 } from '@sales-chat/core';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 import type { CallFailure, MessageUpdate, ReplyPart } from '../adapters/shared/adapter.ts';
 
 interface OfCompany {
@@ -70,7 +70,7 @@ export interface ConversationRecord extends OfChannel {
   id: string;
   channel_type: ChannelType;
   assigned_to: string | null;
-  /** Also the conversation's logical clock: the other `_version` columns are readings of it. */
+  /** Rises with every change. The other `_version` columns store its value when something happened. */
   version: number;
   last_seq: number;
   last_message_at: Date;
@@ -88,7 +88,7 @@ export interface ConversationRecord extends OfChannel {
   dismissed_by: string | null;
   dismissal_id: string | null;
   not_delivered: boolean;
-  /** When the latest reply, retry or dismissal that succeeded was made. */
+  /** The version at which the latest successful reply, retry or dismissal was made. Failures up to it are dealt with. */
   mended_version: number;
 }
 
@@ -117,7 +117,7 @@ export interface MessageRecord extends OfChannel {
   attempt: number | null;
   attempt_version: number | null;
   failure: SendFailure | null;
-  /** Kept through a retry, until the reply goes out. */
+  /** The conversation's version when the reply failed. It is kept through a retry, until the reply goes out. */
   failed_version: number | null;
 }
 
@@ -192,6 +192,7 @@ export interface FetchJobRecord extends OfChannel {
   due_at: Date;
 }
 
+/** A test compares this with the migrated database, column by column. */
 export interface Schema {
   installation: { singleton: Generated<boolean>; has_been_live: boolean };
   users: {
@@ -217,13 +218,19 @@ export interface Schema {
   channels: ChannelRecord;
   contacts: ContactRecord;
   contact_keys: ContactKeyRecord;
-  conversations: ConversationRecord & { holder: GeneratedAlways<string>; sort_key: number };
+  conversations: ConversationRecord & {
+    holder: GeneratedAlways<string>;
+    /** A bigint, which the driver reads as text. */
+    sort_key: ColumnType<string, number, number>;
+  };
   waiting_counts: OfCompany & { holder: string; waiting: number; version: string };
   messages: MessageRecord;
   answers: AnswerRecord;
+  /** Dismissals and retries already handled, by the id that the app gave each. */
   handled_taps: OfCompany & { conversation_id: string; action: 'dismiss' | 'retry'; client_id: string };
   outbox: OutboxRecord;
   send_calls: SendCallRecord;
+  /** Statuses, reactions and deletions that arrived before their message. */
   parked_news: OfChannel & { id: string; target_id: string; news: MessageUpdate; received_at: Date };
   push_jobs: PushJobRecord;
   media: MediaRecord;

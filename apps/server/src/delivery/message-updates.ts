@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { MessageUpdate } from '../adapters/shared/adapter.ts';
 import { reportAccessLost } from '../channels/health.ts';
-import { cappedAt } from '../common/time.ts';
+import { cappedAt, DAY, plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
 import { channelRefs, insertAll, runTogether } from '../database/queries.ts';
@@ -10,6 +10,11 @@ import type { ChannelRecord, MessageRecord, Schema, SendCallRecord } from '../da
 import { discardAttachments } from '../media/files.ts';
 import type { Observation } from './send-status.ts';
 import { findCall, TrackedReply } from './tracked-reply.ts';
+
+/** As long as a channel goes on retrying the webhook of the message that an update is about. */
+const PARKED_UPDATE_LIFE_MS = 7 * DAY;
+
+export const DELETED = { kind: 'deleted' as const, text: '', attachments: [] };
 
 type StatusUpdate = Extract<MessageUpdate, { type: 'status' }>;
 
@@ -19,17 +24,17 @@ export async function receiveUpdate(
   channel: ChannelRecord,
   received: MessageUpdate,
 ): Promise<void> {
-  const news = { ...received, at: cappedAt(context.now(), received.at).getTime() };
-  if (await apply(context, channel.id, news)) {
-    const failure = news.type === 'status' && news.status === 'failed' ? news.failure : null;
+  const update = { ...received, at: cappedAt(context.now(), received.at).getTime() };
+  if (await apply(context, channel.id, update)) {
+    const failure = update.type === 'status' && update.status === 'failed' ? update.failure : null;
     if (failure?.code === 'access_lost') await reportAccessLost(context, channel, failure.reason);
     return;
   }
   const owner = { id: newId(), company_id: channel.company_id, channel_id: channel.id };
-  const parked = { ...owner, target_id: news.targetId, news, received_at: context.now() };
+  const parked = { ...owner, target_id: update.targetId, news: update, received_at: context.now() };
   await runTogether(context.db, insertAll('parked_news', [parked]));
-  // Its message may have been committed meanwhile. Each side looks for the other after its own commit.
-  await applyParkedUpdates(context, [[channel.id, news.targetId]]);
+  // Its message may have been committed meanwhile. Intake looks for parked updates after its commit, so one of us finds the other.
+  await applyParkedUpdates(context, [[channel.id, update.targetId]]);
 }
 
 export async function applyParkedUpdates(
@@ -41,14 +46,14 @@ export async function applyParkedUpdates(
     select parked.* from ${channelRefs(targets)} cross join lateral (
       select * from parked_news where channel_id = wanted.channel_id and target_id = wanted.ref offset 0
     ) parked order by parked.id`.execute(context.db);
-  for (const { id, channel_id, news } of rows) {
-    if (await apply(context, channel_id, news))
+  for (const { id, channel_id, news: update } of rows) {
+    if (await apply(context, channel_id, update))
       await context.db.deleteFrom('parked_news').where('id', '=', id).execute();
   }
 }
 
-/** For a process that died between recording a send and looking for its news. */
-export async function applyUpdatesOfRecordedCalls(context: Context): Promise<void> {
+/** For a process that died between recording a send and looking for its updates. */
+async function applyUpdatesOfRecordedCalls(context: Context): Promise<void> {
   const { rows } = await sql<{ channel_id: string; target_id: string }>`
     select distinct channel_id, target_id from parked_news parked
     where exists (select from send_calls where channel_id = parked.channel_id and external_id = parked.target_id)
@@ -60,21 +65,21 @@ export async function applyUpdatesOfRecordedCalls(context: Context): Promise<voi
 }
 
 /** False if its message is not known. */
-async function apply(context: Context, channelId: string, news: MessageUpdate): Promise<boolean> {
-  const callId = news.type === 'status' ? news.callId : null;
-  const call = await findCall(context.db, channelId, { callId, externalId: news.targetId });
-  if (!call || news.type !== 'status') return updateMessage(context, channelId, news, call?.message_id);
-  await applyStatus(context, call, news);
+async function apply(context: Context, channelId: string, update: MessageUpdate): Promise<boolean> {
+  const callId = update.type === 'status' ? update.callId : null;
+  const call = await findCall(context.db, channelId, { callId, externalId: update.targetId });
+  if (!call || update.type !== 'status') return updateMessage(context, channelId, update, call?.message_id);
+  await applyStatus(context, call, update);
   return true;
 }
 
-function applyStatus(context: Context, call: SendCallRecord, news: StatusUpdate): Promise<void> {
+function applyStatus(context: Context, call: SendCallRecord, update: StatusUpdate): Promise<void> {
   const observation: Observation = {
-    outcome: news.status,
-    at: cappedAt(context.now(), news.at),
-    externalId: news.targetId,
+    outcome: update.status,
+    at: cappedAt(context.now(), update.at),
+    externalId: update.targetId,
   };
-  if (news.status === 'failed') observation.failure = news.failure;
+  if (update.status === 'failed') observation.failure = update.failure;
   return changeConversations(context, 'server', async (changes) => {
     const reply = await TrackedReply.load(changes, call);
     await reply.observe(call.id, observation);
@@ -82,22 +87,20 @@ function applyStatus(context: Context, call: SendCallRecord, news: StatusUpdate)
   });
 }
 
-export const DELETED = { kind: 'deleted' as const, text: '', attachments: [] };
-
 /**
  * Shows a reaction, a deletion or an echo's status on its message. None of them changes the answer state.
- * `replyId` is our own reply, if the news is about one. False if the message is not known.
+ * `replyId` is our own reply, if the update is about one. False if the message is not known.
  */
 async function updateMessage(
   context: Context,
   channelId: string,
-  news: MessageUpdate,
+  update: MessageUpdate,
   replyId: string | undefined,
 ): Promise<boolean> {
   // A reply's text stays: it is the record of what answered the client.
-  if (replyId && news.type === 'deletion') return true;
-  const isItself = sql<boolean>`external_id = ${news.targetId} and sent_by is null`;
-  const isNamed = news.type === 'deletion' ? sql`(${isItself}) or corrects = ${news.targetId}` : isItself;
+  if (replyId && update.type === 'deletion') return true;
+  const isItself = sql<boolean>`external_id = ${update.targetId} and sent_by is null`;
+  const isNamed = update.type === 'deletion' ? sql`(${isItself}) or corrects = ${update.targetId}` : isItself;
   const isTarget = replyId
     ? sql<boolean>`id = ${replyId}`
     : sql<boolean>`channel_id = ${channelId} and (${isNamed})`;
@@ -115,31 +118,37 @@ async function updateMessage(
         .selectAll()
         .where('id', '=', target.id)
         .executeTakeFirstOrThrow();
-      const mark = await changeFor(changes, message, news);
-      if (mark) conversation.revise(message, mark);
+      const change = await changeFor(changes, message, update);
+      if (change) conversation.revise(message, change);
     });
   }
-  // A deletion that has found only corrections still waits for their original.
-  return targets.some(({ corrects }) => corrects !== news.targetId);
+  // If a deletion found only edits of its message, it stays parked until the original arrives.
+  return targets.some(({ corrects }) => corrects !== update.targetId);
 }
 
 async function changeFor(
   changes: ChangeSet,
   message: MessageRecord,
-  news: MessageUpdate,
+  update: MessageUpdate,
 ): Promise<Partial<MessageRecord> | false> {
-  switch (news.type) {
+  switch (update.type) {
     case 'status':
-      return news.status === 'delivered' && message.status === 'sent' && { status: 'delivered' };
+      return update.status === 'delivered' && message.status === 'sent' && { status: 'delivered' };
     case 'deletion':
       await discardAttachments(changes, message.attachments);
       return message.kind !== 'deleted' && { ...DELETED };
     case 'reaction': {
       // The time is kept even if the emoji is the same, so that a delayed reaction cannot outlive its removal.
-      const at = cappedAt(changes.now, news.at);
-      const lead = at.getTime() - (message.reaction_at?.getTime() ?? 0);
-      const isNewer = lead > 0 || (lead === 0 && message.reaction !== news.emoji);
-      return isNewer && { reaction: news.emoji, reaction_at: at };
+      const at = cappedAt(changes.now, update.at);
+      const newerByMs = at.getTime() - (message.reaction_at?.getTime() ?? 0);
+      const isNewer = newerByMs > 0 || (newerByMs === 0 && message.reaction !== update.emoji);
+      return isNewer && { reaction: update.emoji, reaction_at: at };
     }
   }
+}
+
+export async function cleanUpParkedUpdates(context: Context): Promise<void> {
+  await applyUpdatesOfRecordedCalls(context);
+  const oldest = plus(context.now(), -PARKED_UPDATE_LIFE_MS);
+  await context.db.deleteFrom('parked_news').where('received_at', '<', oldest).execute();
 }

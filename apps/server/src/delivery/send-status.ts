@@ -3,7 +3,7 @@ import type { CallFailure } from '../adapters/shared/adapter.ts';
 import { SECOND } from '../common/time.ts';
 import type { SendCallRecord } from '../database/schema.ts';
 
-/** What a reply's calls to the channel add up to. Pure: news gives the same result in any order. */
+/** What a reply's calls to the channel add up to. Responses and statuses give the same result in any order. */
 
 export const CALL_TIMEOUT_MS = 20 * SECOND;
 
@@ -29,7 +29,7 @@ export function observe(
   call: SendCallRecord,
   { outcome, at, externalId, failure }: Observation,
 ): SendCallRecord {
-  // Any status shows that the channel took the call, and it did so while the call was open.
+  // Any status proves that the channel accepted the call, which it can only have done before the call timed out.
   const started = call.started_at.getTime();
   const acceptedAt = new Date(Math.min(Math.max(at.getTime(), started), started + CALL_TIMEOUT_MS));
   return {
@@ -71,7 +71,7 @@ export function sendStatusOf(partsTotal: number, calls: SendCallRecord[], inOutb
 
   const missing = { partIndex, calls: parts[partIndex] ?? [] };
   if (inOutbox) return { status: 'pending', failure: null, externalId, acceptedAt: null, missing };
-  // A part may have no call at all, when late proof for the one before it came after the reply had stopped.
+  // A part has no call if sending stopped at the part before it, and that part was confirmed only later.
   const cause = missing.calls.at(-1)?.failure ?? { code: 'interrupted', reason: null };
   const failure = { code: cause.code, reason: cause.reason, partsSent: sent.length, partsTotal };
   return { status: 'failed', failure, externalId, acceptedAt: null, missing };

@@ -14,7 +14,7 @@ export interface ReplyRef {
   message_id: string;
 }
 
-const stands = (status: MessageRecord['status']): boolean => status === 'sent' || status === 'delivered';
+const hasGoneOut = (status: MessageRecord['status']): boolean => status === 'sent' || status === 'delivered';
 
 /** A reply with its calls, under its conversation's lock. It counts as an answer only while all of it is out. */
 export class TrackedReply {
@@ -49,7 +49,7 @@ export class TrackedReply {
     return this.message.parts?.length ?? 1;
   }
 
-  get delivery(): SendStatus {
+  get sendStatus(): SendStatus {
     return sendStatusOf(this.partsTotal, this.calls, this.outboxEntry !== undefined);
   }
 
@@ -65,19 +65,19 @@ export class TrackedReply {
   /** Brings the message, the conversation and the stats in line with the calls. */
   async settle(): Promise<void> {
     const { changes, conversation, message } = this;
-    const { status, failure, externalId, acceptedAt, missing } = this.delivery;
+    const { status, failure, externalId, acceptedAt, missing } = this.sendStatus;
     const was = message.status;
     const shown = { status, failure, external_id: externalId };
     if (isDeepStrictEqual(shown, { status: was, failure: message.failure, external_id: message.external_id }))
       return;
     conversation.revise(message, shown);
 
-    if (acceptedAt && !stands(was)) {
+    if (acceptedAt && !hasGoneOut(was)) {
       message.failed_version = null;
       await this.takeEffect(acceptedAt);
       await clearNotDelivered(changes.tx, conversation, message.attempt_version ?? 0);
     }
-    if (!acceptedAt && stands(was)) await this.withdraw();
+    if (!acceptedAt && hasGoneOut(was)) await this.withdraw();
     if (status === 'failed' && was !== 'failed') {
       message.failed_version = conversation.bumpVersion();
       conversation.record.not_delivered = true;
@@ -85,7 +85,7 @@ export class TrackedReply {
       const isPrompt =
         changes.now < plus(message.created_at, changes.context.timings.replyWaitMs) || message.attempt !== 1;
       const isRefusal = missing?.calls.at(-1)?.outcome === 'refused' && failure?.code !== 'channel_busy';
-      if (!isPrompt || !isRefusal || stands(was)) conversation.alertReason = 'undelivered';
+      if (!isPrompt || !isRefusal || hasGoneOut(was)) conversation.alertReason = 'undelivered';
     }
   }
 
@@ -108,11 +108,11 @@ export class TrackedReply {
       at: acceptedAt,
       seen_seq,
     } as const;
-    const window = await RecentHistory.open(changes.tx, conversation);
-    await window.apply(latestAnswer(conversation, facts), { isNew: !earlier });
+    const recent = await RecentHistory.open(changes.tx, conversation);
+    await recent.apply(latestAnswer(conversation, facts), { isNew: !earlier });
   }
 
-  /** Goes by acceptance and not by standing, as a report of failure can beat the send's own response. */
+  /** Assigns once the channel has accepted the reply, even if it has failed since: that report may arrive first. */
   private async assignToReplyingHead(): Promise<void> {
     const { changes, conversation, message } = this;
     if (conversation.record.assigned_to !== null || message.sent_by === null) return;
@@ -129,7 +129,7 @@ export class TrackedReply {
     ).apply({ ...answer, ended_at: this.changes.now }, { isNew: false });
   }
 
-  /** Whatever a reply that took effect before this one covers is not this one's to give or take. */
+  /** Starts after the messages that earlier replies cover, as a change to this answer cannot affect those. */
   private async historyAround(answer: AnswerRecord): Promise<RecentHistory> {
     const covering = await this.changes.tx
       .selectFrom('answers')

@@ -5,7 +5,7 @@ interface Waiting<Item> {
 
 /**
  * Group commit. An item that arrives while a batch is running joins the next one, so a lone item waits for
- * nothing and a crowd shares one transaction. `run` gives each item's own outcome, in order.
+ * nothing and a crowd shares one transaction. For each item in order, `run` gives a function that finishes it.
  */
 export class Batcher<Item> {
   private readonly waiting: Waiting<Item>[] = [];

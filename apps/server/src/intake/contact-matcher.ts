@@ -22,7 +22,7 @@ function keysOf({ userId, phone }: ClientIdentity): string[] {
 const identitiesOf = (event: ClientEvent): ClientIdentity[] =>
   event.type === 'identity' ? [event.previous, event.current] : [event.client];
 
-/** Who is who among one batch's clients. One person is one contact, whichever of their ids an event carries. */
+/** Matches one batch's clients to contacts. One person is one contact, whichever of their ids an event carries. */
 export class ContactMatcher {
   private readonly newContacts = new Set<ContactRecord>();
   private readonly changedContacts = new Set<ContactRecord>();
@@ -58,15 +58,15 @@ export class ContactMatcher {
       (await changes.readLocked(lockedIds)).map((locked) => [locked.record.id, locked]),
     );
 
-    // Known only from a change of number that came before their first message.
-    const silentIds = ids.filter((id) => !conversations.has(id));
-    if (silentIds.length > 0) {
-      const silent = await changes.tx
+    // Contacts with no conversation yet: a change of number came before their first message.
+    const idsWithoutMessages = ids.filter((id) => !conversations.has(id));
+    if (idsWithoutMessages.length > 0) {
+      const contacts = await changes.tx
         .selectFrom('contacts')
         .selectAll()
-        .where('id', '=', anyOf(silentIds))
+        .where('id', '=', anyOf(idsWithoutMessages))
         .execute();
-      for (const contact of silent) {
+      for (const contact of contacts) {
         const channel = events.find(({ channel }) => channel.id === contact.channel_id)?.channel;
         if (channel) conversations.set(contact.id, startConversation(changes, contact, channel));
       }
@@ -87,10 +87,10 @@ export class ContactMatcher {
     return match && this.conversations.get(match.contact_id);
   }
 
-  /** Finds or makes the client's conversation, and learns what the event says of them. */
+  /** Finds or makes the client's conversation, and stores the details that the event gives. */
   identify(channel: ChannelRecord, client: ClientIdentity, at: Date): LockedConversation {
     const conversation = this.find(channel, client, at) ?? this.addContact(channel, at);
-    this.learn(conversation, client, at);
+    this.updateContact(conversation, client, at);
     return conversation;
   }
 
@@ -102,18 +102,18 @@ export class ContactMatcher {
     if (successor !== conversation && conversation.contact.identified_at > at) return;
 
     for (const key of keysOf(previous).filter((key) => !keysOf(current).includes(key))) {
-      this.point(key, conversation.contact, at, at);
+      this.assignKey(key, conversation.contact, at, at);
     }
-    this.learn(conversation, current, at);
+    this.updateContact(conversation, current, at);
 
     // With no new number given, replies go by the user id: the old number may be someone else's by now.
     const { contact } = conversation;
     if (contact.phone && this.isRetired(contact, numberKey(contact.phone))) {
-      this.amend(conversation, { phone: null });
+      this.changeContact(conversation, { phone: null });
     }
   }
 
-  touch(contact: ContactRecord): void {
+  markChanged(contact: ContactRecord): void {
     if (!this.newContacts.has(contact)) this.changedContacts.add(contact);
   }
 
@@ -131,31 +131,34 @@ export class ContactMatcher {
     );
   }
 
-  private learn(conversation: LockedConversation, client: ClientIdentity, at: Date): void {
+  private updateContact(conversation: LockedConversation, client: ClientIdentity, at: Date): void {
     const { contact } = conversation;
     // A delayed event may fill a gap, but not bring back an old name or number.
     const isCurrent = at >= contact.identified_at;
     for (const key of keysOf(client)) {
-      if (isCurrent || !this.keys.has(`${contact.channel_id} ${key}`)) this.point(key, contact, at, null);
+      if (isCurrent || !this.keys.has(`${contact.channel_id} ${key}`)) this.assignKey(key, contact, at, null);
     }
 
-    const told = {
+    const given = {
       channel_user_id:
         client.userId && this.isRetired(contact, userIdKey(client.userId)) ? null : client.userId,
       phone: client.phone && this.isRetired(contact, numberKey(client.phone)) ? null : client.phone,
       name: client.name,
       username: client.username,
     };
-    const news = Object.entries(told).filter(([column, value]) => {
-      const stored = contact[column as keyof typeof told];
+    const changed = Object.entries(given).filter(([column, value]) => {
+      const stored = contact[column as keyof typeof given];
       return value !== null && value !== stored && (isCurrent || stored === null);
     });
-    if (news.length === 0) return;
-    this.amend(conversation, { ...Object.fromEntries(news), ...(isCurrent && { identified_at: at }) });
+    if (changed.length === 0) return;
+    this.changeContact(conversation, {
+      ...Object.fromEntries(changed),
+      ...(isCurrent && { identified_at: at }),
+    });
   }
 
-  private amend(conversation: LockedConversation, columns: Partial<ContactRecord>): void {
-    this.touch(Object.assign(conversation.contact, columns));
+  private changeContact(conversation: LockedConversation, columns: Partial<ContactRecord>): void {
+    this.markChanged(Object.assign(conversation.contact, columns));
     if (!conversation.isNew) conversation.bumpVersion();
   }
 
@@ -163,7 +166,7 @@ export class ContactMatcher {
     return Boolean(this.keys.get(`${channel_id} ${key}`)?.retired_at);
   }
 
-  private point(key: string, contact: ContactRecord, at: Date, retiredAt: Date | null): void {
+  private assignKey(key: string, contact: ContactRecord, at: Date, retiredAt: Date | null): void {
     const { id: contact_id, channel_id, company_id } = contact;
     const stored = this.keys.get(`${channel_id} ${key}`);
     if (!stored) {

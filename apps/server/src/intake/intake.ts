@@ -45,7 +45,7 @@ export class Intake {
 
     const parkedUpdatesApplied = applyParkedUpdates(this.context, storedIds(clientEvents));
 
-    // News comes after the messages that it may be about, and outside the batch, which it would hold up.
+    // Updates are applied after the messages that they may be about, and outside the batch so as not to delay it.
     return routedByWebhook.map((routed) => async () => {
       await parkedUpdatesApplied;
       const errors = routed.filter((item) => refused.has(item)).map((item) => refused.get(item));
@@ -55,7 +55,7 @@ export class Intake {
     });
   }
 
-  /** If the database refuses a value, the events are halved until the odd one is alone. */
+  /** If the database refuses a value, the events are halved until the one that has it is alone. */
   private async store(events: Routed<ClientEvent>[], refused: Map<Routed, unknown>): Promise<void> {
     try {
       await changeConversations(this.context, 'server', (changes) => storeClientEvents(changes, events));

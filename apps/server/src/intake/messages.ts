@@ -12,14 +12,14 @@ import type { Routed } from './routing.ts';
 
 /** Stores client messages, echoes and changes of identity, in the order given. */
 export async function storeClientEvents(changes: ChangeSet, events: Routed<ClientEvent>[]): Promise<void> {
-  const directory = await ContactMatcher.open(changes, events);
+  const contacts = await ContactMatcher.open(changes, events);
   // Read under the conversations' locks, so that a copy arriving at another process is seen.
   const stored = await findStoredIds(changes, events);
   const fetches = new FetchRequests(changes);
 
   for (const { channel, event } of events) {
     if (event.type === 'identity') {
-      directory.changeIdentity({ channel, event });
+      contacts.changeIdentity({ channel, event });
       continue;
     }
     const key = `${channel.id} ${event.externalId}`;
@@ -29,8 +29,8 @@ export async function storeClientEvents(changes: ChangeSet, events: Routed<Clien
     const at = cappedAt(changes.now, event.at);
     const isEcho = event.type === 'echo';
     const conversation = isEcho
-      ? directory.find(channel, event.client, at)
-      : directory.identify(channel, event.client, at);
+      ? contacts.find(channel, event.client, at)
+      : contacts.identify(channel, event.client, at);
     if (!conversation || (isEcho && conversation.record.last_seq === 0)) continue;
     if (isEcho && (await claimOwnEcho(changes, conversation, event))) continue;
     const corrected = event.corrects ? await findCorrected(changes, conversation, event.corrects) : undefined;
@@ -49,9 +49,9 @@ export async function storeClientEvents(changes: ChangeSet, events: Routed<Clien
       status: isEcho ? 'sent' : 'delivered',
     });
     message.attachments = content.attachments.map((incoming) => fetches.attachment(message, incoming));
-    if (fetches.refreshProfile(conversation)) directory.touch(conversation.contact);
+    if (fetches.refreshProfile(conversation)) contacts.markChanged(conversation.contact);
   }
-  directory.save();
+  contacts.save();
   fetches.save();
 }
 

@@ -60,7 +60,7 @@ export class FetchRequests {
     if (this.jobs.length === 0) return;
     const { statements, afterCommit, context } = this.changes;
     statements.push(insertAll('media', this.media), insertAll('fetch_jobs', this.jobs));
-    afterCommit.push(() => context.signals.emit('fetchesQueued'));
+    afterCommit.push(() => context.signals.emit('queued:fetch_jobs'));
   }
 
   private queue(job: Omit<FetchJobRecord, 'tries' | 'due_at'>): void {

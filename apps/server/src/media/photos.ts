@@ -25,7 +25,7 @@ export async function preparePhoto(upload: Buffer): Promise<{ bytes: Buffer; mim
       .rotate()
       .resize(side, side, { fit: 'inside', withoutEnlargement: true })
       .toColourspace('srgb');
-    // A PNG is usually a screenshot, which JPEG would blur. One that is too large as PNG is not.
+    // A PNG is usually a screenshot, which JPEG would blur. If it is too large as PNG, it becomes a JPEG.
     const asPng = format === 'png' && attempt === 0;
     const encoded = asPng ? upright.png() : upright.flatten({ background: 'white' }).jpeg({ quality: 85 });
     const bytes = await encoded.toBuffer().catch(notAPhoto);

@@ -3,14 +3,17 @@ import { sql } from 'kysely';
 import { v4 as newUnguessableId } from 'uuid';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
+import { DAY, plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
 import { anyOf } from '../database/queries.ts';
 import { asMember, asOwner } from '../database/row-security.ts';
 import type { ConversationRecord } from '../database/schema.ts';
-import { writeMediaFile } from './files.ts';
+import { removeMediaFiles, writeMediaFile } from './files.ts';
 import { mediaIdOf, mediaPath } from './locations.ts';
 import { preparePhoto } from './photos.ts';
+
+const UNSENT_UPLOAD_LIFE_MS = 30 * DAY;
 
 export async function storeUpload(context: Context, actor: Actor, upload: Buffer): Promise<Attachment> {
   const { bytes, mime } = await preparePhoto(upload);
@@ -50,4 +53,15 @@ export async function attachUploads(
     if (!upload) throw new Refusal('unknown_attachment');
     return { url: mediaPath(upload.id), mime: upload.mime, size: upload.size ?? 0 };
   });
+}
+
+export async function deleteUnsentUploads(context: Context): Promise<void> {
+  const unsent = await context.db
+    .deleteFrom('media')
+    .where(sql<boolean>`conversation_ids = '{}'`)
+    .where('created_at', '<', plus(context.now(), -UNSENT_UPLOAD_LIFE_MS))
+    .returning('id')
+    .execute();
+  const ids = unsent.map(({ id }) => id);
+  await removeMediaFiles(context, ids);
 }

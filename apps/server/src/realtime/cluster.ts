@@ -27,7 +27,7 @@ export class Cluster {
   }
 
   publish(notices: Notice[]): void {
-    // The number is spent even so: a process that we have not heard from yet sees what it missed.
+    // With no peers nothing is sent, but the number rises, so that a process just starting can tell that it missed some.
     if (this.peers.size === 0) this.published++;
     else this.send(notices);
   }

@@ -23,8 +23,8 @@ export class Sockets {
     });
   }
 
-  /** Apart from the constructor, as the cluster's adapter must be set before any socket joins a room. */
-  admit(): void {
+  /** Not part of the constructor, as the cluster's adapter must be set before any socket joins a room. */
+  acceptConnections(): void {
     this.io.use((socket, next) => {
       this.identify(socket).then(
         (identity) => {
@@ -41,7 +41,7 @@ export class Sockets {
       joinWrites(socket);
       const identity = socket.data as Identity;
       void socket.join([userRoom(identity.user.userId), sessionRoom(identity.sessionId)]);
-      seat(socket, companyHeadedBy(identity));
+      setHeadsRoom(socket, companyHeadedBy(identity));
       // A revocation between the handshake's check and the joins above found no socket to act on.
       void this.recheck(socket);
     });
@@ -52,10 +52,10 @@ export class Sockets {
     for (const notice of notices) {
       if (notice.type === 'disconnect') {
         this.io.local.in(notice.room).disconnectSockets();
-      } else if (notice.type === 'seat') {
+      } else if (notice.type === 'set-heads-room') {
         for (const id of rooms.get(userRoom(notice.userId)) ?? []) {
           const socket = this.io.sockets.sockets.get(id);
-          if (socket) seat(socket, notice.headOfCompany);
+          if (socket) setHeadsRoom(socket, notice.headOfCompany);
         }
       } else if (notice.to.some((room) => rooms.has(room))) {
         this.io.local.to(notice.to).except(notice.except).emit(notice.event, notice.payload);
@@ -85,7 +85,7 @@ export class Sockets {
     try {
       const identity = await identityOfSession(this.context.db, (socket.data as Identity).sessionId);
       if (!identity) socket.disconnect();
-      else if (socket.connected) seat(socket, companyHeadedBy(identity));
+      else if (socket.connected) setHeadsRoom(socket, companyHeadedBy(identity));
     } catch {
       socket.conn.close();
     }
@@ -96,7 +96,7 @@ function companyHeadedBy({ user, company }: Identity): string | null {
   return user.role === 'head' && company ? company.id : null;
 }
 
-function seat(socket: Socket, headOfCompany: string | null): void {
+function setHeadsRoom(socket: Socket, headOfCompany: string | null): void {
   for (const room of socket.rooms) if (room.startsWith(HEADS_ROOM_PREFIX)) void socket.leave(room);
   if (headOfCompany) void socket.join(headsRoom(headOfCompany));
 }

@@ -11,8 +11,8 @@ import { applyParkedUpdates } from '../delivery/message-updates.ts';
 import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
 import { mediaFile, mediaIdOf, signedMediaPath } from '../media/locations.ts';
 import { ChannelLimiter } from '../work/channel-limiter.ts';
-import { type Loop, startLoop, type Stoppable } from '../work/loop.ts';
-import { beginSending, finishCall, type StartedCall } from './send-step.ts';
+import type { Loop, Stoppable } from '../work/loop.ts';
+import { beginSending, finishCall, outboxEntries, type StartedCall } from './send-step.ts';
 
 const SENDS_PER_CHANNEL = 50;
 const RECORDING_TRIES = 20;
@@ -31,12 +31,9 @@ export class Outbox implements Stoppable {
   }
 
   start(): void {
-    this.loop = startLoop(
-      { name: 'Sending replies', everyMs: SECOND / 2, log: this.context.log },
-      async () => {
-        for (const reply of await this.findDue()) this.send(reply);
-      },
-    );
+    this.loop = outboxEntries.start(this.context, async () => {
+      for (const reply of await this.findDue()) this.send(reply);
+    });
   }
 
   /**
@@ -92,14 +89,12 @@ export class Outbox implements Stoppable {
     }
   }
 
-  private async findDue(): Promise<QueuedReply[]> {
-    const { rows } = await sql<QueuedReply>`
-      select message_id, conversation_id, channel_id
-      from (select distinct on (conversation_id) * from outbox order by conversation_id, position) first_in_line
-      where due_at <= ${this.context.now()}
-        and message_id <> all (${this.limiter.busyIds}) and channel_id <> all (${this.limiter.fullChannelIds})
-      order by due_at limit 200`.execute(this.context.db);
-    return rows;
+  private findDue(): Promise<QueuedReply[]> {
+    const { context, limiter } = this;
+    const canStart = sql`message_id <> all (${limiter.busyIds}) and channel_id <> all (${limiter.fullChannelIds})
+      and not exists (select from outbox ahead
+        where ahead.conversation_id = outbox.conversation_id and ahead.position < outbox.position)`;
+    return outboxEntries.findDue(context.db, context.now(), 200, canStart);
   }
 }
 

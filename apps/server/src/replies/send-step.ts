@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { plus, SECOND } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
@@ -5,9 +6,22 @@ import { insertAll, runTogether, updateAll } from '../database/queries.ts';
 import type { ContactRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
 import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
 import { type ReplyRef, TrackedReply } from '../delivery/tracked-reply.ts';
+import { DueWork, nextRetryAt } from '../work/due-work.ts';
 
 /** After this, whoever was making the call is taken to have died. */
 const CALL_LEASE_MS = CALL_TIMEOUT_MS + 5 * SECOND;
+
+/** An entry is claimed in `beginSending`, under its conversation's lock, in the transaction that records the call. */
+export const outboxEntries = new DueWork({
+  name: 'Sending replies',
+  table: 'outbox',
+  dueColumn: 'due_at',
+  pollMs: SECOND / 2,
+  leaseMs: CALL_LEASE_MS,
+  longestWaitMs: CALL_LEASE_MS,
+  // A lease that ends marks its call unconfirmed, so a call under way must get its full time.
+  isLeased: sql`call_id is not null`,
+});
 
 export interface StartedCall {
   call: SendCallRecord;
@@ -15,7 +29,7 @@ export interface StartedCall {
   contact: ContactRecord;
 }
 
-/** Takes up a reply if it is due and first in its conversation. A call is on record before it is made. */
+/** Starts sending a reply if it is due and first in its conversation. A call is on record before it is made. */
 export async function beginSending(changes: ChangeSet, ref: ReplyRef): Promise<StartedCall | null> {
   const reply = await TrackedReply.load(changes, ref);
   const entry = reply.outboxEntry;
@@ -29,7 +43,7 @@ export async function beginSending(changes: ChangeSet, ref: ReplyRef): Promise<S
 export const MARK_QUEUED_REPLIES_UNCONFIRMED = `update outbox set call_id = coalesce(call_id, gen_random_uuid()), due_at = 'epoch'`;
 
 async function markCallUnconfirmed(reply: TrackedReply, id: string): Promise<void> {
-  const { missing } = reply.delivery;
+  const { missing } = reply.sendStatus;
   if (missing && !reply.calls.some((call) => call.id === id)) {
     const unrecorded = { ...newCall(reply, missing.partIndex), id };
     await runTogether(reply.changes.tx, insertAll('send_calls', [unrecorded]));
@@ -51,25 +65,30 @@ export async function finishCall(
   return null;
 }
 
+/** Takes the entry off the outbox, puts it off for a retry, or records the next call and gives it. */
 async function proceed(reply: TrackedReply, entry: OutboxRecord): Promise<StartedCall | null> {
   const { changes, message } = reply;
-  const { missing } = reply.delivery;
+  const { missing } = reply.sendStatus;
   const tries = missing?.calls.filter(({ attempt }) => attempt === message.attempt) ?? [];
   const last = tries.at(-1);
   // Only a refusal proves that nothing went out. An unknown outcome is never sent again by itself.
   const busy = last?.outcome === 'refused' && last.failure?.code === 'channel_busy';
-  const retryDelay = busy ? changes.context.timings.sendRetryDelaysMs[tries.length - 1] : undefined;
+  const retryAt = busy
+    ? nextRetryAt(changes.now, changes.context.timings.sendRetryDelaysMs, tries.length)
+    : null;
+  const thisEntry = { message_id: message.id };
 
   let started: StartedCall | null = null;
-  if (!missing || (last && retryDelay === undefined)) {
+  if (!missing || (last && !retryAt)) {
     await changes.tx.deleteFrom('outbox').where('message_id', '=', message.id).execute();
     reply.outboxEntry = undefined;
-  } else if (retryDelay !== undefined && entry.call_id) {
-    await reschedule(reply, null, retryDelay);
+  } else if (retryAt && entry.call_id) {
+    await outboxEntries.reschedule(changes.tx, thisEntry, retryAt, { call_id: null });
   } else {
     started = { call: newCall(reply, missing.partIndex), message, contact: reply.conversation.contact };
     changes.statements.push(insertAll('send_calls', [started.call]));
-    await reschedule(reply, started.call.id, CALL_LEASE_MS);
+    const leaseEnd = plus(changes.now, CALL_LEASE_MS);
+    await outboxEntries.reschedule(changes.tx, thisEntry, leaseEnd, { call_id: started.call.id });
   }
   await reply.settle();
   return started;
@@ -98,18 +117,6 @@ function newCall({ changes, message, calls }: TrackedReply, partIndex: number): 
     started_at: changes.now,
     accepted_at: null,
   };
-}
-
-async function reschedule(
-  { changes, message }: TrackedReply,
-  callId: string | null,
-  delayMs: number,
-): Promise<void> {
-  await changes.tx
-    .updateTable('outbox')
-    .set({ call_id: callId, due_at: plus(changes.now, delayMs) })
-    .where('message_id', '=', message.id)
-    .execute();
 }
 
 async function isBehindAnother({ tx }: ChangeSet, entry: OutboxRecord): Promise<boolean> {

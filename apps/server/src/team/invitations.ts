@@ -16,7 +16,7 @@ const MAILED_INVITATIONS: Limit = { name: 'invitations', hits: 500, perMs: DAY }
 
 const isInvited = sql<boolean>`status = 'invited'`;
 
-/** Run before anything that an open invitation would decide. */
+/** Call it before reading who is invited, so that an expired invitation no longer counts. */
 export async function expireInvitations({ db, now }: Context): Promise<void> {
   await db
     .updateTable('members')
@@ -60,7 +60,7 @@ export async function invite(context: Context, head: Actor, { email, role }: Inv
   }).catch((error: unknown) => {
     throw isInAnotherCompany(error) ? new Refusal('already_member') : error;
   });
-  context.signals.emit('invitationQueued');
+  context.signals.emit('queued:members');
   context.publish([emit([headsRoom(head.companyId)], 'team:changed', {})]);
   return member;
 }

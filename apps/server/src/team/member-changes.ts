@@ -55,13 +55,13 @@ export async function changeMember(
     throw isInAnotherCompany(error) ? new Refusal('already_member') : error;
   });
 
-  if (member.status === 'invited') context.signals.emit('invitationQueued');
+  if (member.status === 'invited') context.signals.emit('queued:members');
   if (member.status === 'active') await announceProfile(context, member.userId);
   context.publish([emit([headsRoom(head.companyId)], 'team:changed', {})]);
   return member;
 }
 
-/** Nobody becomes active without having signed in to join, so a withdrawn invitation comes back as one. */
+/** Reactivating someone who never joined invites them again, as only signing in makes a member active. */
 function statusChange(
   context: Context,
   head: Actor,

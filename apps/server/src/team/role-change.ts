@@ -6,9 +6,9 @@ import { toRow } from '../conversations/serializers.ts';
 import type { MemberRecord } from '../database/schema.ts';
 import { emit, type Rooms, userRoom } from '../notices.ts';
 
-/** The app starts afresh on `me:updated`. These events spare it a moment of wrong rows, so the top is enough. */
+/** The app reloads on `me:updated`. These events only correct its Inbox until then, so the first rows are enough. */
 const ROWS_TO_ANNOUNCE = 200;
-/** No tray shows more. */
+/** A phone's notification tray shows no more than this. */
 const ALERTS_TO_HAND_OVER = 50;
 
 /** A new head gains everyone's conversations and the alerts of unassigned ones. A former head loses them. */
@@ -16,7 +16,7 @@ export async function followRoleChange(changes: ChangeSet, member: MemberRecord)
   const { user_id: userId, company_id: companyId } = member;
   const isHead = member.role === 'head';
   const rooms: Rooms = [userRoom(userId)];
-  changes.notices.push({ type: 'seat', userId, headOfCompany: isHead ? companyId : null });
+  changes.notices.push({ type: 'set-heads-room', userId, headOfCompany: isHead ? companyId : null });
 
   const others = sql`where c.holder <> ${userId} order by c.sort_key, c.id limit ${sql.lit(ROWS_TO_ANNOUNCE)}`;
   for (const row of (await selectConversations(changes.tx, others)).map(toRow)) {

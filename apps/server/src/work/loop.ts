@@ -11,7 +11,7 @@ export interface Loop extends Stoppable {
 }
 
 /**
- * Runs one round at a time: now, when woken, while a round reports more to do, and otherwise by the clock.
+ * Runs one round at a time: now, when woken, while a round reports more to do, and otherwise every `everyMs`.
  * `pauseMs` after a round lets a burst of wakes share the next one.
  */
 export function startLoop(
@@ -31,7 +31,7 @@ export function startLoop(
         else if (options.pauseMs) await sleep(options.pauseMs);
       } catch (error) {
         options.log.error({ err: error }, `${options.name} failed, and will be tried again`);
-        // Waiting for the clock keeps a busy server from hammering whatever is down.
+        // Waiting for the next poll keeps a busy server from hammering whatever is down.
         wanted = false;
         pausedByError = true;
       }

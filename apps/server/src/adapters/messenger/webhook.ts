@@ -28,9 +28,9 @@ function readStatus(item: Fields, accountRef: string): ParsedItem {
       return { ...base, status: 'delivered' };
     case 'failed': {
       const { code, reason } = readFailure(fieldsOf(itemsOf(item.errors)[0]), MESSENGER_ERRORS, 'refused');
-      // This is a verdict: the outcome is known, and nothing tries it again by itself.
-      const isTelling = code === 'window_closed' || code === 'access_lost';
-      return { ...base, status: 'failed', failure: { code: isTelling ? code : 'refused', reason } };
+      // A failed status is final, so it is never classed as busy or unconfirmed.
+      const hasOwnWording = code === 'window_closed' || code === 'access_lost';
+      return { ...base, status: 'failed', failure: { code: hasOwnWording ? code : 'refused', reason } };
     }
     default:
       return null;

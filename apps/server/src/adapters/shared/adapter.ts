@@ -20,7 +20,7 @@ export interface IncomingContent {
   attachments: IncomingAttachment[];
 }
 
-/** The channel's verdict on a call. `channel_busy` means that it is safe to try again. */
+/** Why a call to the channel failed. `channel_busy` means that it is safe to try again. */
 export interface CallFailure {
   code: FailureCode;
   reason: string | null;
@@ -42,7 +42,7 @@ export interface MessageEvent extends EventBase {
   content: IncomingContent;
 }
 
-/** News about the earlier message whose id is `targetId`. */
+/** A status, reaction or deletion for the earlier message whose id is `targetId`. */
 export type MessageUpdate = EventBase & { targetId: string } & (
     | { type: 'status'; status: 'sent' | 'delivered'; callId: string | null }
     | { type: 'status'; status: 'failed'; callId: string | null; failure: CallFailure }

@@ -1,7 +1,7 @@
 import type { ChannelEvent, ParsedWebhook } from './adapter.ts';
 import { type Fields, itemsOf } from './lenient-json.ts';
 
-/** What one item of a webhook means: an event, nothing, or a message with nobody to file it under. */
+/** What one item of a webhook means: an event, nothing, or a message that names no sender or account. */
 export type ParsedItem = ChannelEvent | null | 'unusable';
 
 /** Collects a webhook's events so that one odd item never costs the rest. */
@@ -17,9 +17,9 @@ export class Batch {
   readEach(items: unknown, read: (item: Fields) => ParsedItem): void {
     for (const item of itemsOf(items)) {
       try {
-        const reading = read(item);
-        if (reading === 'unusable') this.unusable++;
-        else if (reading) this.events.push(reading);
+        const parsed = read(item);
+        if (parsed === 'unusable') this.unusable++;
+        else if (parsed) this.events.push(parsed);
       } catch {
         this.unusable++;
       }

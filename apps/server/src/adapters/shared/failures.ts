@@ -6,7 +6,7 @@ import { type Fields, fieldsOf, isTrue, labelOf, numberOf, textOf } from './leni
 export type ErrorClasses = Partial<Record<FailureCode, readonly (string | number)[]>>;
 
 const MAX_REASON_LENGTH = 300;
-/** Hiding anything shorter would only garble words: no channel issues such a credential. */
+/** A shorter credential is not masked in errors: no channel issues one, and masking it would garble words. */
 const MIN_SECRET_LENGTH = 6;
 const NEVER_CONNECTED =
   /^(ECONNREFUSED|UND_ERR_CONNECT_TIMEOUT|ERR_SSL_WRONG_VERSION_NUMBER|UNABLE_TO_VERIFY_LEAF_SIGNATURE)$|CERT/;

@@ -45,7 +45,7 @@ export function splitText(text: string, limit: TextLimit): string[] {
   return [...parts, words + lastWord].filter((part) => part.trim() !== '');
 }
 
-/** Photos go first. Text that fits a caption rides on the last one; other text follows in its own calls. */
+/** Photos go first. Text that fits a caption goes with the last one; other text follows in its own calls. */
 export function replyParts(
   text: string,
   photoCount: number,

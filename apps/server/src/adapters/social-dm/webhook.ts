@@ -62,12 +62,12 @@ function readEvent(event: Fields, entryRef: string | null, batch: Batch): Parsed
     const targetId = idOf(message.mid);
     return targetId ? { ...base, type: 'deletion', targetId } : null;
   }
-  const said = readMessage(event);
-  if (said) {
+  const parsed = readMessage(event);
+  if (parsed) {
     const [userId, person] = isOwn ? [recipientId, recipient] : [senderId, sender];
     if (!userId) return isOwn ? null : 'unusable';
     const client = { userId, phone: null, name: null, username: labelOf(person.username) };
-    return { ...base, ...said, type: isOwn ? 'echo' : 'message', client };
+    return { ...base, ...parsed, type: isOwn ? 'echo' : 'message', client };
   }
 
   const targetId = idOf(fieldsOf(event.reaction ?? event.read).mid);
