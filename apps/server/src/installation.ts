@@ -3,7 +3,10 @@ import { StartupError } from './common/errors.ts';
 import type { Database } from './database/connect.ts';
 import type { Settings } from './settings/settings.ts';
 
-/** The database records that it has been live, so that missing settings cannot open it to local mode's 000000 code. */
+/**
+ * The database records that it has been live, so that missing settings cannot open it to local mode's 000000
+ * code.
+ */
 export function enterMode(db: Database, mode: Settings['mode']): Promise<void> {
   return db.transaction().execute(async (tx) => {
     await tx

@@ -20,7 +20,9 @@ export const PORTABLE_SESSION = `
   set local idle_in_transaction_session_timeout = 0;
   set local row_security = off`;
 
-/** Every table of ours has row-level security, which tells it from one that an operator or an extension added. */
+/**
+ * Every table of ours has row-level security, which tells it from one that an operator or an extension added.
+ */
 export async function listTables(client: pg.ClientBase): Promise<Table[]> {
   const { rows } = await client.query<Table>(`
     select relname as name,

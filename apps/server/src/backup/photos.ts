@@ -13,7 +13,10 @@ async function filesIn(folder: string): Promise<string[]> {
     .map((entry) => path.relative(folder, path.join(entry.parentPath, entry.name)));
 }
 
-/** A photo is on disk before its row commits and never changes, so the files read now include all that the snapshot names. */
+/**
+ * A photo is on disk before its row commits and never changes, so the files read now include all that the
+ * snapshot names.
+ */
 export async function addPhotos(
   archive: ArchiveWriter,
   dataDir: string,

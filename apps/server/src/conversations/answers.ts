@@ -39,7 +39,8 @@ export class RecentHistory {
       .orderBy('seq')
       .execute();
     const messages = [...stored, ...conversation.addedMessages.filter(({ direction }) => direction === 'in')];
-    // The latest standing answer decides between "answered" and "dismissed". Two are read, as the caller may end one.
+    // The latest standing answer decides between "answered" and "dismissed". Two are read, as the caller may
+    // end one.
     const { rows: standing } = await sql<AnswerRecord>`
       select * from answers where conversation_id = ${id} and ended_at is null and seen_seq >= ${fromSeq}
       union

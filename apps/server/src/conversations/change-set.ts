@@ -85,7 +85,10 @@ export class ChangeSet {
     return ids.flatMap((id) => this.held.get(id.toLowerCase()) ?? []);
   }
 
-  /** Separate from the locking statement, which after waiting for a lock would join stale rows of other tables. */
+  /**
+   * Separate from the locking statement, which after waiting for a lock would join stale rows of other
+   * tables.
+   */
   async readLocked(ids: string[]): Promise<LockedConversation[]> {
     const found = (await readConversations(this.tx, ids)).map((stored) => new LockedConversation(stored));
     for (const conversation of found) this.hold(conversation);

@@ -15,7 +15,9 @@ function afterCursor(cursor: string): RawBuilder<unknown> {
   return sql`(c.sort_key, c.id) > (${key}::bigint, ${id}::uuid)`;
 }
 
-/** Row-level security adds the conditions on company and assignee, which are the first columns of each index. */
+/**
+ * Row-level security adds the conditions on company and assignee, which are the first columns of each index.
+ */
 export function inboxSelection(
   { filter, channel, manager, cursor }: InboxQuery,
   limit: number,

@@ -88,7 +88,10 @@ export interface ConversationRecord extends OfChannel {
   dismissed_by: string | null;
   dismissal_id: string | null;
   not_delivered: boolean;
-  /** The version at which the latest successful reply, retry or dismissal was made. Failures up to it are dealt with. */
+  /**
+   * The version at which the latest successful reply, retry or dismissal was made. Failures up to it are
+   * dealt with.
+   */
   mended_version: number;
 }
 

@@ -33,7 +33,8 @@ export async function receiveUpdate(
   const owner = { id: newId(), company_id: channel.company_id, channel_id: channel.id };
   const parked = { ...owner, target_id: update.targetId, news: update, received_at: context.now() };
   await runTogether(context.db, insertAll('parked_news', [parked]));
-  // Its message may have been committed meanwhile. Intake looks for parked updates after its commit, so one of us finds the other.
+  // Its message may have been committed meanwhile. Intake looks for parked updates after its commit, so one
+  // of us finds the other.
   await applyParkedUpdates(context, [[channel.id, update.targetId]]);
 }
 

@@ -29,7 +29,8 @@ export function observe(
   call: SendCallRecord,
   { outcome, at, externalId, failure }: Observation,
 ): SendCallRecord {
-  // Any status proves that the channel accepted the call, which it can only have done before the call timed out.
+  // Any status proves that the channel accepted the call, which it can only have done before the call timed
+  // out.
   const started = call.started_at.getTime();
   const acceptedAt = new Date(Math.min(Math.max(at.getTime(), started), started + CALL_TIMEOUT_MS));
   return {

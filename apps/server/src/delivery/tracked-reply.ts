@@ -16,7 +16,9 @@ export interface ReplyRef {
 
 const hasGoneOut = (status: MessageRecord['status']): boolean => status === 'sent' || status === 'delivered';
 
-/** A reply with its calls, under its conversation's lock. It counts as an answer only while all of it is out. */
+/**
+ * A reply with its calls, under its conversation's lock. It counts as an answer only while all of it is out.
+ */
 export class TrackedReply {
   private constructor(
     readonly changes: ChangeSet,
@@ -96,7 +98,8 @@ export class TrackedReply {
 
     const earlier = await readAnswer(changes.tx, id);
     if (earlier?.at.getTime() === acceptedAt.getTime()) {
-      // Reported failed and then delivered: it takes its old place, as if the reports had come the other way round.
+      // Reported failed and then delivered: it takes its old place, as if the reports had come the other way
+      // round.
       return (await this.historyAround(earlier)).apply({ ...earlier, ended_at: null }, { isNew: false });
     }
     const facts = {
@@ -112,7 +115,10 @@ export class TrackedReply {
     await recent.apply(latestAnswer(conversation, facts), { isNew: !earlier });
   }
 
-  /** Assigns once the channel has accepted the reply, even if it has failed since: that report may arrive first. */
+  /**
+   * Assigns once the channel has accepted the reply, even if it has failed since: that report may arrive
+   * first.
+   */
   private async assignToReplyingHead(): Promise<void> {
     const { changes, conversation, message } = this;
     if (conversation.record.assigned_to !== null || message.sent_by === null) return;

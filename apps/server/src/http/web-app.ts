@@ -4,7 +4,10 @@ import type { FastifyInstance } from 'fastify';
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
-/** Serves the app's web export. A file named by its content is kept for good, and any other is checked each time. */
+/**
+ * Serves the app's web export. A file named by its content is kept for good, and any other is checked each
+ * time.
+ */
 export async function webApp(app: FastifyInstance, { dir }: { dir: string }): Promise<void> {
   await app.register(fastifyStatic, {
     root: path.resolve(dir),

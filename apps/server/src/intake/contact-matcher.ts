@@ -22,7 +22,10 @@ function keysOf({ userId, phone }: ClientIdentity): string[] {
 const identitiesOf = (event: ClientEvent): ClientIdentity[] =>
   event.type === 'identity' ? [event.previous, event.current] : [event.client];
 
-/** Matches one batch's clients to contacts. One person is one contact, whichever of their ids an event carries. */
+/**
+ * Matches one batch's clients to contacts. One person is one contact, whichever of their ids an event
+ * carries.
+ */
 export class ContactMatcher {
   private readonly newContacts = new Set<ContactRecord>();
   private readonly changedContacts = new Set<ContactRecord>();

@@ -23,7 +23,9 @@ function storedIds(events: Routed<ClientEvent>[]): (readonly [channelId: string,
   });
 }
 
-/** Takes in webhooks. `receive` resolves only once all of one is committed, and rejects if any of it was not. */
+/**
+ * Takes in webhooks. `receive` resolves only once all of one is committed, and rejects if any of it was not.
+ */
 export class Intake {
   private readonly batcher = new Batcher<Webhook>(WEBHOOKS_PER_BATCH, (webhooks) =>
     this.storeBatch(webhooks),
@@ -45,7 +47,8 @@ export class Intake {
 
     const parkedUpdatesApplied = applyParkedUpdates(this.context, storedIds(clientEvents));
 
-    // Updates are applied after the messages that they may be about, and outside the batch so as not to delay it.
+    // Updates are applied after the messages that they may be about, and outside the batch so as not to delay
+    // it.
     return routedByWebhook.map((routed) => async () => {
       await parkedUpdatesApplied;
       const errors = routed.filter((item) => refused.has(item)).map((item) => refused.get(item));

@@ -8,8 +8,8 @@ import { findCall, TrackedReply } from '../delivery/tracked-reply.ts';
 const CLOCK_SKEW_MS = 5 * MINUTE;
 
 /**
- * Whether an echo is of our own send, and so adds no bubble. One that comes before the send's response, or follows
- * a send with no response, is known by its text, and proves that the send went out.
+ * Whether an echo is of our own send, and so adds no bubble. One that comes before the send's response, or
+ * follows a send with no response, is known by its text, and proves that the send went out.
  */
 export async function claimOwnEcho(
   changes: ChangeSet,

@@ -51,7 +51,8 @@ function withDefaults(smtpUrl: string): string {
     connectionTimeout: DEADLINE_MS,
     greetingTimeout: DEADLINE_MS,
     socketTimeout: DEADLINE_MS,
-    // A relay on this machine seldom has a valid certificate, and a password never crosses a network in the clear.
+    // A relay on this machine seldom has a valid certificate, and a password never crosses a network in the
+    // clear.
     ignoreTLS: isLocal,
     requireTLS: !isLocal && url.password !== '',
   };

@@ -6,7 +6,10 @@ const MAX_SENT_BYTES = 5_000_000;
 const LONGEST_SIDES = [4096, 2560, 1600, 1024];
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'gif']);
 
-/** Judges an upload by its content, and re-encodes it upright, within the channels' limits and with no metadata. */
+/**
+ * Judges an upload by its content, and re-encodes it upright, within the channels' limits and with no
+ * metadata.
+ */
 export async function preparePhoto(upload: Buffer): Promise<{ bytes: Buffer; mime: string }> {
   // Loaded on first use: it is the server's slowest import.
   const { default: sharp } = await import('sharp');

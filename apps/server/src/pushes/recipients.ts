@@ -21,7 +21,10 @@ interface Recipient {
   device: PushRegistration;
 }
 
-/** Decides from the present state who gets what, so that an alert held up by an outage is not sent after the reply. */
+/**
+ * Decides from the present state who gets what, so that an alert held up by an outage is not sent after the
+ * reply.
+ */
 export async function buildPushes(context: Context, jobs: PushJobRecord[]): Promise<Push[]> {
   const pushes: Push[] = [];
   for (const companyId of new Set(jobs.map(({ company_id }) => company_id))) {

@@ -27,7 +27,8 @@ export class Cluster {
   }
 
   publish(notices: Notice[]): void {
-    // With no peers nothing is sent, but the number rises, so that a process just starting can tell that it missed some.
+    // With no peers nothing is sent, but the number rises, so that a process just starting can tell that it
+    // missed some.
     if (this.peers.size === 0) this.published++;
     else this.send(notices);
   }

@@ -20,7 +20,9 @@ const OUTCOME_POLL_MS = 100;
 
 type QueuedReply = Pick<OutboxRecord, 'message_id' | 'conversation_id' | 'channel_id'>;
 
-/** Sends stored replies: each conversation's in the order written, and different conversations' side by side. */
+/**
+ * Sends stored replies: each conversation's in the order written, and different conversations' side by side.
+ */
 export class Outbox implements Stoppable {
   private readonly limiter: ChannelLimiter;
   private loop: Loop | null = null;

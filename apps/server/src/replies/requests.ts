@@ -45,7 +45,9 @@ export function storeReply(
   });
 }
 
-/** One more attempt for a failed reply. It keeps its `seenSeq`, and sends only the parts that did not go out. */
+/**
+ * One more attempt for a failed reply. It keeps its `seenSeq`, and sends only the parts that did not go out.
+ */
 export function storeRetry(
   context: Context,
   actor: Actor,

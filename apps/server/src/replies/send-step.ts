@@ -11,7 +11,10 @@ import { DueWork, nextRetryAt } from '../work/due-work.ts';
 /** After this, whoever was making the call is taken to have died. */
 const CALL_LEASE_MS = CALL_TIMEOUT_MS + 5 * SECOND;
 
-/** An entry is claimed in `beginSending`, under its conversation's lock, in the transaction that records the call. */
+/**
+ * An entry is claimed in `beginSending`, under its conversation's lock, in the transaction that records the
+ * call.
+ */
 export const outboxEntries = new DueWork({
   name: 'Sending replies',
   table: 'outbox',
@@ -39,7 +42,10 @@ export async function beginSending(changes: ChangeSet, ref: ReplyRef): Promise<S
   return proceed(reply, entry);
 }
 
-/** For restored data: its queued replies may have gone out since the backup, in calls that it has no record of. */
+/**
+ * For restored data: its queued replies may have gone out since the backup, in calls that it has no record
+ * of.
+ */
 export const MARK_QUEUED_REPLIES_UNCONFIRMED = `update outbox set call_id = coalesce(call_id, gen_random_uuid()), due_at = 'epoch'`;
 
 async function markCallUnconfirmed(reply: TrackedReply, id: string): Promise<void> {

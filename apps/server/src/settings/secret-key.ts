@@ -29,7 +29,10 @@ export async function loadSecretKey(settings: KeySettings): Promise<string> {
   return loadSecretKey(settings);
 }
 
-/** A link appears whole and never replaces a file, so processes that start together all read the first one's key. */
+/**
+ * A link appears whole and never replaces a file, so processes that start together all read the first one's
+ * key.
+ */
 async function generateKey(file: string): Promise<void> {
   const draft = `${file}.${randomBytes(6).toString('hex')}`;
   await fs.writeFile(draft, `${randomBytes(32).toString('base64url')}\n`, { mode: 0o600, flush: true });

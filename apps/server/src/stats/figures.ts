@@ -5,7 +5,9 @@ import type { Database } from '../database/connect.ts';
 
 type Line = Omit<Figures, 'oldestWaitSeconds'> & { oldestWaitSince: Date | null };
 
-/** Every active member, a deactivated one while they have figures in the range, and last the Unassigned line. */
+/**
+ * Every active member, a deactivated one while they have figures in the range, and last the Unassigned line.
+ */
 export async function readFigures(tx: Database, since: Date, now: Date): Promise<Figures[]> {
   const { rows } = await sql<Line>`
     select person.user_id as "userId", person.name as "displayName",

@@ -6,7 +6,10 @@ import { toRow } from '../conversations/serializers.ts';
 import type { MemberRecord } from '../database/schema.ts';
 import { emit, type Rooms, userRoom } from '../notices.ts';
 
-/** The app reloads on `me:updated`. These events only correct its Inbox until then, so the first rows are enough. */
+/**
+ * The app reloads on `me:updated`. These events only correct its Inbox until then, so the first rows are
+ * enough.
+ */
 const ROWS_TO_ANNOUNCE = 200;
 /** A phone's notification tray shows no more than this. */
 const ALERTS_TO_HAND_OVER = 50;

@@ -29,7 +29,7 @@ interface DueWorkOptions<Table extends keyof Schema> {
   leaseMs: number;
   /**
    * The longest lease or back-off that a row can be given. A row that is due later than that shows that the
-   * clock has stepped back, and is made due now. Leave it out if rows are due at a time of day that someone chose.
+   * clock has stepped back, and is made due now. Leave it out if rows are due at a chosen time.
    */
   longestWaitMs?: number | Sql;
   /** Rows that must not be taken from their holder early. After a step back they get one new lease instead. */
@@ -65,7 +65,10 @@ export class DueWork<Table extends keyof Schema> {
     return loop;
   }
 
-  /** The longest overdue first. It claims nothing: `claim` each, or check it again under its conversation's lock. */
+  /**
+   * The longest overdue first. It claims nothing: `claim` each, or check it again under its conversation's
+   * lock.
+   */
   async findDue(db: Database, now: Date, limit: number, where: Where<Table> = {}): Promise<Row<Table>[]> {
     const { rows } = await sql<Row<Table>>`
       select * from ${this.table} where ${this.isDue(now)} and ${this.matches(where)}
