@@ -1,23 +1,6 @@
-import type { InboxFilters, InboxQuery, User } from '@sales-chat/core';
+import type { InboxFilters, InboxQuery } from '@sales-chat/core';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import {
-  EMPTY_HISTORY,
-  withDismissals,
-  withMessages,
-  withNewestPage,
-} from '../apps/mobile/src/services/history/merge.ts';
-import { fetchFromTop } from '../apps/mobile/src/services/inbox/fetchPages.ts';
-import { EMPTY_INBOX, listName } from '../apps/mobile/src/services/inbox/inboxData.ts';
-import {
-  listedRows,
-  withCount,
-  withFreshStart,
-  withoutRow,
-  withPage,
-  withRows,
-} from '../apps/mobile/src/services/inbox/merge.ts';
-import { nextMoment } from '../apps/mobile/src/services/moments.ts';
+import { expect, test, vi } from 'vitest';
 import type { Person } from '../apps/server/test/support/client.ts';
 import type { TestClient } from '../apps/server/test/support/company.ts';
 import { useWorld } from '../apps/server/test/support/suite.ts';
@@ -28,44 +11,67 @@ const world = useWorld();
 const CLIENTS = 56;
 const ACTIVE = [0, 1, 25, 49, 50, 55];
 
-/** The app's own merging, fed by a real socket. A page that it asks for lands a step late, after newer events. */
+/** A copy of the app's stores that no other device shares. */
+async function newStores() {
+  vi.resetModules();
+  return {
+    ...(await import('@/stores/history/feature')),
+    ...(await import('@/stores/history/histories')),
+    ...(await import('@/stores/history/merge')),
+    ...(await import('@/stores/inbox/feature')),
+    ...(await import('@/stores/inbox/inbox')),
+    ...(await import('@/stores/inbox/loading')),
+    ...(await import('@/stores/inbox/merge')),
+    ...(await import('@/stores/session/session')),
+    ...(await import('@/stores/shared/feature')),
+    ...(await import('@/utils/logicalClock')),
+  };
+}
+
+/** The app's own event handling, fed by a real socket. A page that it asks for lands a step late, after newer events. */
 async function deviceOf(person: Person, filters: InboxFilters, watchedId: string) {
-  const viewer: User = (await person.get('/me')).user;
+  const app = await newStores();
+  const { fetchFromTop, listedRows, nextLogicalTime } = app;
+  const me = await person.get('/me');
+  const viewer = me.user;
+  app.useSession.setState({ status: 'signedIn', me });
+  app.editHistories((histories) => histories.set(watchedId, app.EMPTY_HISTORY));
+  const data = () => app.useInbox.getState().data;
+  const history = () => app.historyOf(watchedId);
+
   const socket = await world.socketOf(person);
   const fetchPage = (query: InboxQuery) =>
     person.inbox(new URLSearchParams(JSON.parse(JSON.stringify(query))).toString());
-  let data = EMPTY_INBOX;
-  let history = EMPTY_HISTORY;
   let isListening = true;
   const landing: (() => void)[] = [];
 
   socket.socket.onAny((name, payload) => {
-    if (!isListening) return;
-    if (name === 'conversation:updated') data = withRows(data, viewer, [payload]);
-    if (name === 'conversation:removed') data = withoutRow(data, payload.conversationId, payload);
-    if (name === 'inbox:count') data = withCount(data, payload);
-    if (payload.conversationId !== watchedId) return;
-    if (name.startsWith('message:')) history = withMessages(history, [payload]);
-    if (name === 'dismissal:updated') history = withDismissals(history, [payload]);
+    if (isListening) app.applyServerEvent([app.inboxFeature, app.historyFeature], { name, payload });
   });
 
   async function resync() {
     isListening = true;
-    const startedAt = nextMoment();
-    const page = await fetchFromTop(fetchPage, filters, listedRows(data, filters).length);
-    landing.push(() => (data = withFreshStart(data, viewer, [page], startedAt)));
+    const startedAt = nextLogicalTime();
+    const page = await fetchFromTop(fetchPage, filters, listedRows(data(), filters).length);
+    landing.push(() => app.changeInbox((held) => app.withFreshStart(held, viewer, [page], startedAt)));
     if (viewer.role !== 'head') return;
-    const askedAt = nextMoment();
+    const requestedAt = nextLogicalTime();
     const messages = await person.history(watchedId);
-    landing.push(() => (history = withNewestPage(history, messages, askedAt, true)));
+    landing.push(() =>
+      app.editHistories((all) =>
+        all.set(watchedId, app.withNewestPage(history(), messages, requestedAt, true)),
+      ),
+    );
   }
 
   async function nextPage() {
-    const after = data.extents[listName(filters)];
+    const after = data().ranges[app.listName(filters)];
     if (!after?.cursor) return;
-    const askedAt = nextMoment();
+    const requestedAt = nextLogicalTime();
     const page = await fetchPage({ ...filters, cursor: after.cursor });
-    landing.push(() => (data = withPage(data, viewer, { filters, after, page, askedAt })));
+    landing.push(() =>
+      app.changeInbox((held) => app.withPage(held, viewer, { filters, after, page, requestedAt })),
+    );
   }
 
   /** Newest first, as the slowest answer may be the oldest. */
@@ -80,21 +86,21 @@ async function deviceOf(person: Person, filters: InboxFilters, watchedId: string
     await socket.drain();
     land();
     const fresh = (await fetchFromTop(fetchPage, filters, Infinity)).page;
-    const shown = listedRows(data, filters);
+    const shown = listedRows(data(), filters);
     expect(shown).toEqual(fresh.items.slice(0, shown.length));
     await nextPage();
     land();
-    expect(listedRows(data, filters)).toEqual(fresh.items);
-    await expect.poll(() => data.count?.value).toBe(fresh.unansweredCount);
+    expect(listedRows(data(), filters)).toEqual(fresh.items);
+    await expect.poll(() => data().count?.value).toBe(fresh.unansweredCount);
     if (viewer.role !== 'head') return;
     const { items, dismissals } = await person.history(watchedId);
-    expect(history.messages.slice(-items.length)).toEqual(items.toReversed());
-    expect(history.dismissals).toEqual(expect.arrayContaining(dismissals));
+    expect(history().messages.slice(-items.length)).toEqual(items.toReversed());
+    expect(history().dismissals).toEqual(expect.arrayContaining(dismissals));
   }
 
   /** As after a restart with an empty cache. */
   async function startOver() {
-    data = EMPTY_INBOX;
+    app.changeInbox(() => app.EMPTY_INBOX);
     await resync();
     land();
   }

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { api } from '@/services/api';
-import { setMe } from '@/stores/session';
+import { sessionApi } from '@/services/api/session';
+import { setMe } from '@/stores/session/profile';
 import { findRow, kill, launch, launchAs, press, world } from './support/app';
 import { scriptedGateway } from './support/scriptedGateway';
 
@@ -60,7 +60,7 @@ test('a reconnect makes the tray match the server', async () => {
 test('the notification switch stops alerts, and nothing else', async () => {
   const { push, raise } = await managerWithAlert();
 
-  await act(async () => setMe(await api.updateMe({ notificationsOn: false })));
+  await act(async () => setMe(await sessionApi.updateMe({ notificationsOn: false })));
   raise();
 
   await waitFor(() => expect(push.tray.size).toBe(0));

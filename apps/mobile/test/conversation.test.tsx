@@ -105,7 +105,7 @@ test('only web addresses open, in text and in attachments', async () => {
   );
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const [first] = (await head.history(client.id)).items;
-  const attachments = [{ url: 'intent://scan', mime: 'video/mp4', size: 0 }];
+  const attachments = [{ url: 'actionInput://scan', mime: 'video/mp4', size: 0 }];
   socket.emit('message:new', { ...first, id: 'video', seq: 2, kind: 'video', text: '', attachments });
 
   expect(await screen.findByRole('link', { name: /Video/ })).toBeDisabled();

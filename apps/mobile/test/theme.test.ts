@@ -1,4 +1,5 @@
-import { darkColors, lightColors, type ColorRole } from '@/theme/colors';
+import type { ColorRole } from '@/theme';
+import { darkColors, lightColors } from '@/theme/colors';
 import { avatarFills, channelFills, white } from '@/theme/ramps';
 
 const GROUNDS_OF: Partial<Record<ColorRole, ColorRole[]>> = {

@@ -1,4 +1,4 @@
-import { formatDay, formatRowTime, formatWait, speakWait } from '@/utils/time';
+import { formatDay, formatLastMessageTime, formatWait, speakWait } from '@/i18n/time';
 
 test.each([
   [0, '<1 min', 'less than a minute'],
@@ -21,7 +21,7 @@ test('a row shows the clock today, then days, then the date, with the year once 
     new Date(2026, 11, 31),
   ].map(Number);
 
-  expect(times.map((time) => formatRowTime(time, now, 'en'))).toEqual([
+  expect(times.map((time) => formatLastMessageTime(time, now, 'en'))).toEqual([
     '12:05 AM',
     '1 d',
     'Jan 3',

@@ -1,7 +1,7 @@
 import { newCompany } from '@sales-chat/core';
-import { formatReplyTime } from '@/components/dashboard/formatReplyTime';
 import { describeProblem } from '@/i18n';
-import { ApiError, UnreachableError } from '@/services/api';
+import { formatReplyTime } from '@/i18n/time';
+import { ApiError, UnreachableError } from '@/utils/errors';
 
 test('a schema’s refusal is worded in the language asked for', () => {
   const { error } = newCompany.safeParse({ name: 'A' });

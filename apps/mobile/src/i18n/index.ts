@@ -1,4 +1,3 @@
-export * from './defineStrings';
+export * from './commonStrings';
 export * from './describeProblem';
-export * from './strings/common';
-export * from './useStrings';
+export * from './language';

@@ -9,9 +9,9 @@ import { Platform, View } from 'react-native';
 import { Badge, Icon, Text, Touchable, type Glyph } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { tabStrings } from '@/i18n/strings/tabs';
-import { useUnansweredCount } from '@/stores/inbox';
+import type { TabParams } from '@/routes';
+import { useUnansweredCount } from '@/stores/inbox/inbox';
 import { space, themedStyles } from '@/theme';
-import type { TabParams } from './types';
 
 const GLYPHS: Record<keyof TabParams, Glyph> = {
   Inbox: IconInbox,

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import type { TabParams } from '@/routes';
 import { ChannelsScreen } from '@/screens/ChannelsScreen';
 import { DashboardScreen } from '@/screens/DashboardScreen';
 import { InboxScreen } from '@/screens/InboxScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TeamScreen } from '@/screens/TeamScreen';
-import { useIsHead } from '@/stores/session';
+import { useIsHead } from '@/stores/session/session';
 import { TabBar } from './TabBar';
-import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

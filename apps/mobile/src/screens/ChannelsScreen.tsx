@@ -1,30 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Channel } from '@sales-chat/core';
 import IconExternalLink from '@tabler/icons-react-native/IconExternalLink';
 import IconPlugConnected from '@tabler/icons-react-native/IconPlugConnected';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { ChannelRow } from '@/components/channels/ChannelRow';
 import { ChannelSheet } from '@/components/channels/ChannelSheet';
 import { ConnectSheet } from '@/components/channels/ConnectSheet';
-import { Row, RowGroup, TabPage } from '@/components/shared';
+import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
+import { TabPage } from '@/components/shared/TabPage';
 import { Button, EmptyView } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
 import { tabStrings } from '@/i18n/strings/tabs';
-import { serverUrl } from '@/services/api';
-import { channels, useChannels } from '@/stores/channels';
-import { useSession } from '@/stores/session';
+import { openServerPage } from '@/services/device/links';
+import { channelsList, useChannels } from '@/stores/channels/channels';
+import { useSession } from '@/stores/session/session';
 
-const isUnproven = ({ status, lastEventAt }: Channel): boolean => status === 'active' && lastEventAt === null;
+const hasNoEventsYet = ({ status, lastEventAt }: Channel): boolean =>
+  status === 'active' && lastEventAt === null;
 
 export function ChannelsScreen(): ReactElement {
   const words = useStrings(channelStrings);
   const { names } = useStrings(tabStrings);
   const server = useSession(({ me }) => me?.server);
+  const standInPath = server?.standInPath;
   const isFocused = useIsFocused();
-  const { items, error } = useChannels();
+  const { data: items, error } = useChannels();
   const [isConnecting, setConnecting] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
   const open = items?.find(({ id }) => id === openId);
@@ -32,7 +35,7 @@ export function ChannelsScreen(): ReactElement {
 
   // Not every webhook sends a channel event, so the last event's time is fetched on each visit.
   useEffect(() => {
-    if (isFocused) void channels.load();
+    if (isFocused) void channelsList.refresh();
   }, [isFocused]);
 
   const connect = items?.length !== 0 && (
@@ -40,7 +43,13 @@ export function ChannelsScreen(): ReactElement {
   );
   return (
     <>
-      <TabPage title={names.Channels} actions={connect} data={items} error={error} reload={channels.load}>
+      <TabPage
+        title={names.Channels}
+        actions={connect}
+        data={items}
+        error={error}
+        reload={channelsList.refresh}
+      >
         {(list) =>
           list.length === 0 ? (
             <EmptyView icon={IconPlugConnected} title={words.emptyTitle} help={words.emptyHelp}>
@@ -48,18 +57,18 @@ export function ChannelsScreen(): ReactElement {
             </EmptyView>
           ) : (
             <>
-              <RowGroup footer={list.some(isUnproven) ? words.noEventsHelp : undefined}>
+              <RowGroup footer={list.some(hasNoEventsYet) ? words.noEventsHelp : undefined}>
                 {list.map((channel) => (
                   <ChannelRow key={channel.id} channel={channel} onPress={() => setOpenId(channel.id)} />
                 ))}
               </RowGroup>
-              {server?.standInPath ? (
+              {standInPath ? (
                 <RowGroup>
                   <Row
                     icon={IconExternalLink}
                     label={words.writeAsClient}
                     sublabel={words.writeAsClientHelp}
-                    onPress={() => void Linking.openURL(`${serverUrl()}${server.standInPath}`)}
+                    onPress={() => openServerPage(standInPath)}
                   />
                 </RowGroup>
               ) : null}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ConversationBody } from '@/components/conversation/ConversationBody';
 import { ConversationHeader } from '@/components/conversation/ConversationHeader';
-import { ConnectionBanner } from '@/components/inbox/ConnectionBanner';
+import { ConnectionBanner } from '@/components/queue/ConnectionBanner';
 import { ErrorView, LoadingView, Screen } from '@/components/ui';
-import { useOpenConversation } from '@/hooks/useOpenConversation';
+import { useOpenConversation } from '@/hooks/history/useOpenConversation';
 import { describeProblem } from '@/i18n';
-import type { RootScreenProps } from '@/navigation/types';
-import { useRow } from '@/stores/inbox';
+import type { RootScreenProps } from '@/routes';
+import { useRow } from '@/stores/inbox/inbox';
 
 export function ConversationScreen({ route, navigation }: RootScreenProps<'Conversation'>): ReactElement {
   const { conversationId } = route.params;

@@ -1,14 +1,15 @@
 import { newCompany } from '@sales-chat/core';
 import type { ReactElement } from 'react';
+import { FormField, FormFooter } from '@/components/forms/Form';
 import { OnboardingPage } from '@/components/onboarding/OnboardingPage';
-import { FormField, FormFooter } from '@/components/shared';
 import { Button } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { useStrings } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
 import { settingsStrings } from '@/i18n/strings/settings';
-import { api } from '@/services/api';
-import { setMe, signOut, useSession } from '@/stores/session';
+import { signOut } from '@/stores/lifecycle/signIn';
+import { createCompany } from '@/stores/session/profile';
+import { useSession } from '@/stores/session/session';
 
 export function CreateCompanyScreen(): ReactElement {
   const words = useStrings(onboardingStrings);
@@ -18,7 +19,7 @@ export function CreateCompanyScreen(): ReactElement {
     schema: newCompany,
     defaults: { name: '' },
     fieldOf: { invalid_company_name: 'name' },
-    onSubmit: async ({ name }) => setMe(await api.createCompany(name)),
+    onSubmit: ({ name }) => createCompany(name),
   });
 
   return (

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { statsRange, type Figures, type StatsRange } from '@sales-chat/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FiguresCard } from '@/components/dashboard/FiguresCard';
-import { TabPage } from '@/components/shared';
+import { TabPage } from '@/components/shared/TabPage';
 import { PillChoice, Text } from '@/components/ui';
-import { useFigures } from '@/hooks/useFigures';
 import { useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { tabStrings } from '@/i18n/strings/tabs';
-import { setInboxFilters } from '@/stores/inbox';
+import { useFigures } from '@/stores/dashboard/figures';
+import { setInboxFilters } from '@/stores/inbox/inbox';
 import { space } from '@/theme';
 
 const isIdle = (line: Figures): boolean => line.unansweredNow + line.repliesSent + line.dismissals === 0;
@@ -23,7 +23,7 @@ export function DashboardScreen(): ReactElement {
   const { names } = useStrings(tabStrings);
   const navigation = useNavigation();
   const [range, setRange] = useState<StatsRange>('today');
-  const { items, error, reload } = useFigures(range);
+  const { data, error, refetch } = useFigures(range, useIsFocused());
 
   function openInbox({ userId }: Figures): void {
     setInboxFilters({ manager: userId ?? 'none' });
@@ -42,7 +42,7 @@ export function DashboardScreen(): ReactElement {
     </View>
   );
   return (
-    <TabPage title={names.Dashboard} toolbar={ranges} data={items} error={error} reload={reload}>
+    <TabPage title={names.Dashboard} toolbar={ranges} data={data} error={error} reload={refetch}>
       {(lines) => (
         <View style={styles.cards}>
           {lines.every(isIdle) && (

@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { useCallback, useState, type ReactElement } from 'react';
-import { ChannelErrorBanner } from '@/components/inbox/ChannelErrorBanner';
-import { ConnectionBanner } from '@/components/inbox/ConnectionBanner';
+import { ChannelErrorBanner } from '@/components/channels/ChannelErrorBanner';
 import { FilterChips } from '@/components/inbox/FilterChips';
 import { InboxList } from '@/components/inbox/InboxList';
 import { ManagerFilter } from '@/components/inbox/ManagerFilter';
 import { PausedWhenCovered } from '@/components/inbox/PausedWhenCovered';
-import { UnsentReplies } from '@/components/inbox/UnsentReplies';
+import { ConnectionBanner } from '@/components/queue/ConnectionBanner';
+import { UnsentReplies } from '@/components/queue/UnsentReplies';
 import { Badge, IconButton, Screen, TabHeader } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { reconnect, useConnection } from '@/stores/connection';
-import { useInbox, useUnansweredCount } from '@/stores/inbox';
-import { refreshInbox } from '@/stores/inboxLoading';
-import { useIsHead } from '@/stores/session';
-import { showToast } from '@/stores/toast';
-import { haptics } from '@/utils/haptics';
+import { useInbox, useUnansweredCount } from '@/stores/inbox/inbox';
+import { refreshInbox } from '@/stores/inbox/loading';
+import { useIsHead } from '@/stores/session/session';
+import { reconnect, useConnection } from '@/stores/shared/connection';
+import { showToast } from '@/stores/shared/toast';
+import { vibrate } from '@/utils/vibrate';
 
 export function InboxScreen(): ReactElement {
   const strings = useStrings(inboxStrings);
@@ -26,7 +26,7 @@ export function InboxScreen(): ReactElement {
 
   const open = useCallback(
     (conversationId: string): void => {
-      haptics.light();
+      vibrate('tap');
       navigation.navigate('Conversation', { conversationId });
     },
     [navigation],

@@ -1,25 +1,29 @@
 import IconLanguage from '@tabler/icons-react-native/IconLanguage';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import { useState, type ReactElement } from 'react';
+import { NotificationsRow } from '@/components/alerts/NotificationsRow';
+import { PermissionBanner } from '@/components/alerts/PermissionBanner';
 import { LanguageSheet } from '@/components/settings/LanguageSheet';
 import { NameSheet } from '@/components/settings/NameSheet';
-import { NotificationsRow } from '@/components/settings/NotificationsRow';
-import { PermissionBanner } from '@/components/settings/PermissionBanner';
 import { SignOutRow } from '@/components/settings/SignOutRow';
-import { Row, RowGroup, TabPage } from '@/components/shared';
+import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
+import { TabPage } from '@/components/shared/TabPage';
 import { Avatar } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
+import { alertStrings } from '@/i18n/strings/alerts';
 import { LANGUAGE_NAMES, settingsStrings } from '@/i18n/strings/settings';
 import { tabStrings } from '@/i18n/strings/tabs';
-import { useAlerts } from '@/stores/alerts';
-import { useSession } from '@/stores/session';
-import { resync } from '@/stores/sync';
+import { useAlerts } from '@/stores/alerts/alerts';
+import { resync } from '@/stores/lifecycle/resync';
+import { useSession } from '@/stores/session/session';
 
 export function SettingsScreen(): ReactElement {
   const words = useStrings(settingsStrings);
+  const alertWords = useStrings(alertStrings);
   const { roles } = useStrings(commonStrings);
   const { names } = useStrings(tabStrings);
-  const me = useSession((session) => session.me);
+  const me = useSession((session) => session.me ?? undefined);
   const isDenied = useAlerts(({ permission }) => permission === 'denied');
   const [sheet, setSheet] = useState<'name' | 'language' | null>(null);
   const close = (): void => setSheet(null);
@@ -36,7 +40,7 @@ export function SettingsScreen(): ReactElement {
             />
             <Row icon={IconPencil} label={words.changeName} onPress={() => setSheet('name')} />
           </RowGroup>
-          <RowGroup title={words.preferences} footer={words.notificationsHelp}>
+          <RowGroup title={words.preferences} footer={alertWords.notificationsHelp}>
             <Row
               icon={IconLanguage}
               label={words.language}
@@ -46,7 +50,7 @@ export function SettingsScreen(): ReactElement {
             <NotificationsRow isOn={user.notificationsOn} />
           </RowGroup>
           <RowGroup>
-            <SignOutRow userId={user.userId} />
+            <SignOutRow />
           </RowGroup>
           <NameSheet
             key={user.displayName}

@@ -2,7 +2,8 @@ import type { Member } from '@sales-chat/core';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useState, type ReactElement } from 'react';
-import { RowGroup, TabPage } from '@/components/shared';
+import { RowGroup } from '@/components/shared/RowGroup';
+import { TabPage } from '@/components/shared/TabPage';
 import { InviteSheet } from '@/components/team/InviteSheet';
 import { MemberRow } from '@/components/team/MemberRow';
 import { MemberSheet } from '@/components/team/MemberSheet';
@@ -10,7 +11,7 @@ import { Button, EmptyView } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { tabStrings } from '@/i18n/strings/tabs';
 import { teamStrings } from '@/i18n/strings/team';
-import { team, useTeam } from '@/stores/team';
+import { teamList, useTeam } from '@/stores/team/team';
 
 const STATUS_ORDER: Member['status'][] = ['active', 'invited', 'deactivated'];
 
@@ -24,7 +25,7 @@ function byStatusThenName(a: Member, b: Member): number {
 export function TeamScreen(): ReactElement {
   const words = useStrings(teamStrings);
   const { names } = useStrings(tabStrings);
-  const { items, error } = useTeam();
+  const { data: items, error } = useTeam();
   const [isInviting, setInviting] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
   const open = items?.find(({ userId }) => userId === openId);
@@ -40,7 +41,7 @@ export function TeamScreen(): ReactElement {
   );
   return (
     <>
-      <TabPage title={names.Team} actions={invite} data={items} error={error} reload={team.load}>
+      <TabPage title={names.Team} actions={invite} data={items} error={error} reload={teamList.refresh}>
         {(members) => (
           <>
             <RowGroup>

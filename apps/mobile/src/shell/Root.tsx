@@ -1,15 +1,19 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from '@/components/ui';
 import { Navigation } from '@/navigation/Navigation';
+import { CrashScreen } from '@/screens/CrashScreen';
+import { queryClient } from '@/stores/shared/queries';
 import { MAX_APP_WIDTH, themedStyles, useTheme } from '@/theme';
-import { bestEffort } from '@/utils/pace';
+import { bestEffort, logUnexpected } from '@/utils/errors';
+import { ToastHost } from './ToastHost';
 
 /** All that is on screen, once the app has started. */
 export function Root(): ReactElement {
@@ -25,8 +29,12 @@ export function Root(): ReactElement {
           <StatusBar style="auto" />
           <NavigationBar style="auto" />
           <View style={styles.app}>
-            <Navigation />
-            <ToastHost />
+            <ErrorBoundary FallbackComponent={CrashScreen} onError={logUnexpected}>
+              <QueryClientProvider client={queryClient}>
+                <Navigation />
+                <ToastHost />
+              </QueryClientProvider>
+            </ErrorBoundary>
           </View>
         </KeyboardProvider>
       </SafeAreaProvider>

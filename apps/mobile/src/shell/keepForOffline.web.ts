@@ -1,3 +1,5 @@
+import { UnreachableError } from '@/utils/errors';
+
 const CACHE_NAME = 'app-files';
 const BUILD_FILE = /^\/(_expo|assets)\//;
 
@@ -15,7 +17,10 @@ export async function keepForOffline(): Promise<void> {
   const cache = await caches.open(CACHE_NAME);
   const kept = (await cache.keys()).map(({ url }) => url);
   // A build's files are named by their content, so only the page itself can change under one name.
-  await cache.addAll([page, ...[...files].filter((url) => !kept.includes(url))]);
+  await cache.addAll([page, ...[...files].filter((url) => !kept.includes(url))]).catch((cause: unknown) => {
+    // A failed download is a TypeError, as after an offline launch.
+    throw cause instanceof TypeError ? new UnreachableError(cause) : cause;
+  });
   await Promise.all(kept.filter((url) => url !== page && !files.has(url)).map((url) => cache.delete(url)));
   await navigator.serviceWorker.register('/service-worker.js');
 }

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Root } from '@/shell/Root';
-import { useConnection } from '@/stores/connection';
-import { signIn, useSession } from '@/stores/session';
-import { startApp } from '@/stores/startApp';
-import { hideToast } from '@/stores/toast';
+import { signIn } from '@/stores/lifecycle/signIn';
+import { startApp } from '@/stores/lifecycle/startApp';
+import { useSession } from '@/stores/session/session';
+import { useConnection } from '@/stores/shared/connection';
+import { hideToast } from '@/stores/shared/toast';
 import { newCompany, type Company } from '../../../server/test/support/company.ts';
 import { emitterTransport } from './emitterTransport';
 import { scriptedGateway } from './scriptedGateway';

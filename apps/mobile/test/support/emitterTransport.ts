@@ -1,5 +1,5 @@
-import { act } from '@testing-library/react-native';
 import type { ServerEventName, ServerEventPayloads } from '@sales-chat/core';
+import { act } from '@testing-library/react-native';
 import type { RealtimeListener, RealtimeTransport, ServerEvent } from '@/services/realtime/transport';
 
 /** The socket, in process: the test decides which events arrive, and when. */

@@ -1,6 +1,6 @@
 import type { PushBody } from '@sales-chat/core';
 import type { AlertPermission, LocalAlert, PushGateway } from '@/services/push/gateway';
-import { createSignal } from '@/services/signal';
+import { createSignal } from '@/utils/signal';
 
 /** A phone's tray, driven by the test. */
 export function scriptedGateway(permission: AlertPermission = 'granted') {

@@ -22,5 +22,7 @@ export function describeAlert(
   language: Language,
 ): { title: string; body: string } {
   const preview = describeContent(row.lastPreviewKind, row.lastPreview, language);
-  return { title: row.contact.name, body: BODIES[reason][language](preview) };
+  // A newer server may give a reason that an installed app lacks.
+  const body = BODIES[reason] ?? BODIES.waiting;
+  return { title: row.contact.name, body: body[language](preview) };
 }

@@ -23,14 +23,19 @@ const LABELS: Record<ContentKind, Translated> = {
   deleted: { en: 'Message deleted', es: 'Mensaje eliminado' },
 };
 
+/** A newer server may send kinds that an installed app lacks. */
+export function knownKind(kind: ContentKind): ContentKind {
+  return Object.hasOwn(LABELS, kind) ? kind : 'unsupported';
+}
+
 /** Empty for plain text, which needs no label. */
 export function contentLabel(kind: ContentKind, language: Language): string {
-  return LABELS[kind][language];
+  return LABELS[knownKind(kind)][language];
 }
 
 /** The API puts the English label where a message has no words, so that any program can show it. */
 export function ownWords(kind: ContentKind, text: string): string {
-  return text === LABELS[kind].en ? '' : text;
+  return text === contentLabel(kind, 'en') ? '' : text;
 }
 
 export function describeContent(kind: ContentKind, text: string, language: Language): string {

@@ -23,6 +23,12 @@ const CAUSES: Record<FailureCode, Translated> = {
   disconnected: { en: 'The channel is disconnected.', es: 'El canal está desconectado.' },
 };
 
+/** For a code that only a newer server knows. */
+const UNKNOWN_CAUSE: Translated = {
+  en: 'This message was not delivered.',
+  es: 'Este mensaje no se entregó.',
+};
+
 const PARTS_SENT: Translated<(sent: number, total: number) => string> = {
   en: (sent, total) => `${sent} of ${total} parts went out. Retry sends only the rest.`,
   es: (sent, total) =>
@@ -31,7 +37,8 @@ const PARTS_SENT: Translated<(sent: number, total: number) => string> = {
 
 export function describeFailure(failure: SendFailure, language: Language): string {
   const { code, reason, partsSent, partsTotal } = failure;
-  return [CAUSES[code][language], reason, partsSent > 0 && PARTS_SENT[language](partsSent, partsTotal)]
+  const cause = CAUSES[code] ?? UNKNOWN_CAUSE;
+  return [cause[language], reason, partsSent > 0 && PARTS_SENT[language](partsSent, partsTotal)]
     .filter(Boolean)
     .join(' ');
 }

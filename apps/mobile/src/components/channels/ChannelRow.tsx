@@ -1,12 +1,13 @@
 import type { Channel } from '@sales-chat/core';
 import type { ReactElement } from 'react';
-import { ChannelMark, Row } from '@/components/shared';
+import { ChannelMark } from '@/components/shared/ChannelMark';
+import { Row } from '@/components/shared/Row';
 import { Text } from '@/components/ui';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
-import { useServerClock } from '@/stores/clock';
+import { formatDayAndClock } from '@/i18n/time';
+import { useServerClock } from '@/stores/shared/clock';
 import type { ColorRole } from '@/theme';
-import { formatDayAndClock } from '@/utils/time';
 
 const STATUS_INK: Record<Channel['status'], ColorRole> = {
   active: 'successText',
@@ -36,7 +37,7 @@ export function ChannelRow({ channel, onPress }: { channel: Channel; onPress: ()
       </Text>
       {status === 'error' && (
         <Text variant="footnote" color="dangerText">
-          {[errorMessage, words.mendHint].filter(Boolean).join('\n')}
+          {[errorMessage, words.fixHint].filter(Boolean).join('\n')}
         </Text>
       )}
     </Row>

@@ -1,16 +1,18 @@
 import type { Channel } from '@sales-chat/core';
 import IconPlugConnectedX from '@tabler/icons-react-native/IconPlugConnectedX';
 import { useState, type ReactElement } from 'react';
-import { ConfirmAction, FormFooter, Row, RowGroup, Sheet } from '@/components/shared';
+import { FormFooter } from '@/components/forms/Form';
+import { ConfirmAction } from '@/components/shared/Dialog';
+import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
+import { Sheet } from '@/components/shared/Sheet';
 import { ErrorText, Text } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
-import { api } from '@/services/api';
-import { channels } from '@/stores/channels';
-import { CredentialField } from './CredentialField';
-import { useConnectForm } from './useConnectForm';
+import { disconnectChannel } from '@/stores/channels/channels';
+import { CredentialField, useConnectForm } from './connectForm';
 
-/** Connecting the same account again is what replaces its credential, mends it, or resumes it. */
+/** Connecting the same account again is what replaces its credential, clears its error, or resumes it. */
 export function ChannelSheet({ channel, onClose }: { channel: Channel; onClose: () => void }): ReactElement {
   const words = useStrings(channelStrings);
   const { channelTypes } = useStrings(commonStrings);
@@ -24,7 +26,7 @@ export function ChannelSheet({ channel, onClose }: { channel: Channel; onClose: 
         title={words.disconnectTitle(displayName)}
         message={words.disconnectMessage}
         confirmLabel={words.disconnect}
-        action={async () => channels.upsert(await api.disconnectChannel(id))}
+        action={() => disconnectChannel(id)}
         onClose={onClose}
       />
     );

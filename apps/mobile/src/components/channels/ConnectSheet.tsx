@@ -1,12 +1,12 @@
 import type { ServerInfo } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { FormField, FormFooter, Sheet, VERBATIM } from '@/components/shared';
-import { Note, PillChoice } from '@/components/ui';
+import { FormField, FormFooter, VERBATIM } from '@/components/forms/Form';
+import { Sheet } from '@/components/shared/Sheet';
+import { InfoBox, PillChoice } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
-import { CredentialField } from './CredentialField';
-import { useConnectForm } from './useConnectForm';
+import { CredentialField, useConnectForm } from './connectForm';
 
 interface ConnectSheetProps {
   visible: boolean;
@@ -25,10 +25,10 @@ export function ConnectSheet({ visible, server, onClose }: ConnectSheetProps): R
   return (
     <Sheet visible={visible} title={words.connectTitle} onClose={onClose}>
       {channelTypes.length === 0 ? (
-        <Note message={words.noTypes} />
+        <InfoBox message={words.noTypes} />
       ) : (
         <>
-          {standInPath !== null && <Note message={words.localMode} />}
+          {standInPath !== null && <InfoBox message={words.localMode} />}
           <PillChoice
             label={words.type}
             options={channelTypes}

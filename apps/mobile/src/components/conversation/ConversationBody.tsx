@@ -4,20 +4,20 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Composer } from '@/components/queue/Composer';
+import { ReplyWindowNotice } from '@/components/queue/ReplyWindowNotice';
 import { EmptyView } from '@/components/ui';
-import { useSteadyCallback } from '@/hooks/useSteadyCallback';
-import { useTimelineScroll } from '@/hooks/useTimelineScroll';
+import { useTimelineScroll } from '@/hooks/history/useTimelineScroll';
+import { useStableCallback } from '@/hooks/shared/useStableCallback';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { isEndOfWaitPending } from '@/services/history/pendingAnswers';
-import { overlookedMessages, seenSeqOf } from '@/services/history/seen';
-import { markNoReplyNeeded, sendDraft } from '@/stores/answers';
-import { useIsOffline } from '@/stores/connection';
-import { useHistory } from '@/stores/histories';
-import { useActionsOf } from '@/stores/outbox';
-import { Composer } from './Composer';
+import { useHistory } from '@/stores/history/histories';
+import { overlookedMessages, seenSeqOf } from '@/stores/history/seen';
+import { markNoReplyNeeded, sendDraft } from '@/stores/queue/answers';
+import { useActionsOf } from '@/stores/queue/queue';
+import { useIsOffline } from '@/stores/shared/connection';
+import { isEndOfWaitPending } from '@/stores/timeline/timeline';
 import { JumpToEnd } from './JumpToEnd';
-import { ReplyWindowNotice } from './ReplyWindowNotice';
 import { Timeline } from './Timeline';
 import { WaitStrip } from './WaitStrip';
 
@@ -43,7 +43,7 @@ export function ConversationBody({ row, placeholder }: ConversationBodyProps): R
   ).length;
   const isWaitUnloaded = (history.messages.at(-1)?.seq ?? 0) < (row.waitingFromSeq ?? 0);
 
-  const send = useSteadyCallback(() => {
+  const send = useStableCallback(() => {
     void sendDraft(row, seenSeq);
     scrollToEnd();
   });

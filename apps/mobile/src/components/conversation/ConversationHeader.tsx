@@ -2,16 +2,15 @@ import type { ConversationRow, Member } from '@sales-chat/core';
 import IconUserShare from '@tabler/icons-react-native/IconUserShare';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { ContactAvatar } from '@/components/inbox/ContactAvatar';
-import { ManagerPicker } from '@/components/inbox/ManagerPicker';
+import { ContactAvatar } from '@/components/shared/ContactAvatar';
+import { ManagerPicker } from '@/components/team/ManagerPicker';
 import { Button, IconButton, PushedHeader } from '@/components/ui';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { api } from '@/services/api';
-import { requestRow } from '@/stores/inbox';
-import { useIsHead } from '@/stores/session';
-import { showToast } from '@/stores/toast';
+import { assignConversation } from '@/stores/inbox/inbox';
+import { useIsHead } from '@/stores/session/session';
+import { showToast } from '@/stores/shared/toast';
 
 /** On a narrower screen, or with larger text, icons stand in for the channel's name and "Reassign". */
 const WIDTH_FOR_LABELS = 360;
@@ -58,7 +57,7 @@ function Reassign({ row, hasLabel }: { row: ConversationRow; hasLabel: boolean }
   }
 
   function assign(member: Member | null): void {
-    requestRow(() => api.assign(row.id, member?.userId ?? null)).catch((error: unknown) =>
+    assignConversation(row.id, member?.userId ?? null).catch((error: unknown) =>
       showToast({ tone: 'error', title: describeProblem(error) }),
     );
   }

@@ -5,12 +5,12 @@ import { Button, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import type { QueuedDismissal } from '@/services/outbox/actions';
-import { undoDismissal } from '@/stores/answers';
-import { useServerClock } from '@/stores/clock';
-import { removeAction, retryAction } from '@/stores/outbox';
+import { formatDayAndClock } from '@/i18n/time';
+import type { QueuedDismissal } from '@/stores/queue/actions';
+import { undoDismissal } from '@/stores/queue/answers';
+import { removeAction, retryAction } from '@/stores/queue/queue';
+import { useServerClock } from '@/stores/shared/clock';
 import { radius, space, themedStyles, type ColorRole } from '@/theme';
-import { formatDayAndClock } from '@/utils/time';
 
 interface DismissalMarkProps {
   dismissal: Dismissal;

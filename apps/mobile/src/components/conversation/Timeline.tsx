@@ -2,22 +2,24 @@ import type { ConversationRow } from '@sales-chat/core';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { ListEnd } from '@/components/inbox/ListEnd';
-import type { TimelineScroll } from '@/hooks/useTimelineScroll';
-import { useStrings } from '@/i18n';
+import { MessageBubble } from '@/components/messages/MessageBubble';
+import { QueuedReplyBubble } from '@/components/queue/QueuedReplyBubble';
+import { ListEnd } from '@/components/shared/ListEnd';
+import { Text } from '@/components/ui';
+import type { TimelineScroll } from '@/hooks/history/useTimelineScroll';
+import { useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import type { History } from '@/services/history/merge';
-import type { Overlooked } from '@/services/history/seen';
-import { buildTimeline, type TimelineItem } from '@/services/history/timeline';
-import type { QueuedAction } from '@/services/outbox/actions';
-import { useIsOffline } from '@/stores/connection';
-import { fetchOlderPage } from '@/stores/histories';
-import { useSession } from '@/stores/session';
+import { formatDay } from '@/i18n/time';
+import { fetchOlderPage } from '@/stores/history/histories';
+import type { History } from '@/stores/history/merge';
+import type { Overlooked } from '@/stores/history/seen';
+import type { QueuedAction } from '@/stores/queue/actions';
+import { useSession } from '@/stores/session/session';
+import { useServerClock } from '@/stores/shared/clock';
+import { useIsOffline } from '@/stores/shared/connection';
+import { buildTimeline, type TimelineItem } from '@/stores/timeline/timeline';
 import { space } from '@/theme';
-import { DayLabel } from './DayLabel';
 import { DismissalMark, QueuedDismissalMark } from './DismissalMark';
-import { MessageBubble } from './MessageBubble';
-import { QueuedReplyBubble } from './QueuedReplyBubble';
 
 /** Bubbles beyond the screen are drawn only once the reader scrolls, so that opening draws no more than it shows. */
 const DRAW_DISTANCE = 250;
@@ -108,8 +110,17 @@ export function Timeline({ row, history, actions, overlooked, scroll }: Timeline
   );
 }
 
+function DayLabel({ time }: { time: number }): ReactElement {
+  const language = useLanguage();
+  return (
+    <Text variant="captionStrong" color="secondary" align="center" style={styles.dayLabel}>
+      {useServerClock((now) => formatDay(time, now, language))}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: { paddingBottom: space.xs },
+  dayLabel: { paddingTop: space.xs, paddingBottom: space.md },
   item: { paddingHorizontal: space.md, paddingBottom: 2 },
   runStart: { paddingTop: 10 },
 });

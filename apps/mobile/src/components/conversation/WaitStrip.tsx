@@ -2,12 +2,12 @@ import type { ConversationRow } from '@sales-chat/core';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { WaitBadge } from '@/components/inbox/WaitBadge';
+import { WaitBadge } from '@/components/shared/WaitBadge';
 import { Badge, Button, ErrorText } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import type { Overlooked } from '@/services/history/seen';
+import type { Overlooked } from '@/stores/history/seen';
 import { radius, space, themedStyles } from '@/theme';
 
 interface WaitStripProps {
@@ -17,7 +17,7 @@ interface WaitStripProps {
   onDismiss: () => void;
 }
 
-/** Also shown when a reply failed but another stands, as the same choice ends the row's "Not delivered". */
+/** Also shown on an answered row that says "Not delivered", as "No reply needed" clears that too. */
 export function WaitStrip({ row, overlooked, canDismiss, onDismiss }: WaitStripProps): ReactElement | null {
   const strings = useStrings(conversationStrings);
   const inbox = useStrings(inboxStrings);

@@ -3,14 +3,13 @@ import IconUserQuestion from '@tabler/icons-react-native/IconUserQuestion';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Icon, Text, Touchable } from '@/components/ui';
-import type { LiveFigures } from '@/hooks/useFigures';
 import { commonStrings, useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
-import { useWaitSeconds } from '@/stores/clock';
+import { formatReplyTime, formatWait } from '@/i18n/time';
+import type { LiveFigures } from '@/stores/dashboard/figures';
+import { useWaitSeconds } from '@/stores/shared/clock';
 import { radius, space, themedStyles } from '@/theme';
-import { formatWait } from '@/utils/time';
 import { Figure, type FigureProps } from './Figure';
-import { formatReplyTime } from './formatReplyTime';
 
 const AVATAR_SIZE = 32;
 

@@ -1,12 +1,12 @@
 import { channelType, type InboxFilters } from '@sales-chat/core';
 import type { ReactElement } from 'react';
-import { CHANNEL_GLYPHS } from '@/components/shared';
+import { CHANNEL_GLYPHS } from '@/components/shared/ChannelMark';
 import { PillRow, type PillRowItem } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { listName } from '@/services/inbox/inboxData';
-import { setInboxFilters, useInbox } from '@/stores/inbox';
-import { useIsHead } from '@/stores/session';
+import { setInboxFilters, useInbox } from '@/stores/inbox/inbox';
+import { listName } from '@/stores/inbox/merge';
+import { useIsHead } from '@/stores/session/session';
 
 export function FilterChips(): ReactElement {
   const strings = useStrings(inboxStrings);

@@ -4,17 +4,15 @@ import IconExternalLink from '@tabler/icons-react-native/IconExternalLink';
 import IconFilter from '@tabler/icons-react-native/IconFilter';
 import IconMessages from '@tabler/icons-react-native/IconMessages';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { Button, EmptyView, ErrorView, LoadingView } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { serverUrl } from '@/services/api';
-import { listName } from '@/services/inbox/inboxData';
-import { useChannels } from '@/stores/channels';
-import { setInboxFilters, useInbox, useIsListWhole } from '@/stores/inbox';
-import { refreshInbox } from '@/stores/inboxLoading';
-import { useSession } from '@/stores/session';
-import { bestEffort } from '@/utils/pace';
+import { openServerPage } from '@/services/device/links';
+import { useChannels } from '@/stores/channels/channels';
+import { setInboxFilters, useInbox, useIsListWhole } from '@/stores/inbox/inbox';
+import { refreshInbox } from '@/stores/inbox/loading';
+import { listName } from '@/stores/inbox/merge';
+import { useSession } from '@/stores/session/session';
 
 export function InboxEmpty(): ReactElement {
   const strings = useStrings(inboxStrings);
@@ -42,7 +40,7 @@ function NoConversations(): ReactElement {
   const strings = useStrings(inboxStrings);
   const navigation = useNavigation();
   const standInPath = useSession(({ me }) => me?.server.standInPath);
-  const needsChannel = useChannels(({ items }) => items?.every(({ status }) => status === 'disconnected'));
+  const needsChannel = useChannels().data?.every(({ status }) => status === 'disconnected');
   return (
     <EmptyView icon={IconMessages} title={strings.emptyTitle} help={strings.emptyHelp}>
       {needsChannel && (
@@ -57,7 +55,7 @@ function NoConversations(): ReactElement {
           variant="text"
           icon={IconExternalLink}
           label={strings.writeAsClient}
-          onPress={() => void bestEffort(Linking.openURL(serverUrl() + standInPath))}
+          onPress={() => openServerPage(standInPath)}
         />
       ) : null}
     </EmptyView>

@@ -1,14 +1,16 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { usePullGesture } from '@/hooks/usePullGesture';
-import { useSteadyIds } from '@/hooks/useSteadyIds';
-import { listName } from '@/services/inbox/inboxData';
-import { useInbox } from '@/stores/inbox';
-import { loadNextPage } from '@/stores/inboxLoading';
+import { ListEnd } from '@/components/shared/ListEnd';
+import { usePullGesture } from '@/hooks/inbox/usePullGesture';
+import { useStableOrder } from '@/hooks/inbox/useStableOrder';
+import { useStrings } from '@/i18n';
+import { inboxStrings } from '@/i18n/strings/inbox';
+import { useInbox, useIsListWhole } from '@/stores/inbox/inbox';
+import { loadNextPage } from '@/stores/inbox/loading';
+import { listName } from '@/stores/inbox/merge';
 import { useTheme } from '@/theme';
 import { InboxEmpty } from './InboxEmpty';
-import { InboxFooter } from './InboxFooter';
 import { InboxRow } from './InboxRow';
 
 /** A list shorter than this may not fill the screen, and so never scrolls to ask for more. */
@@ -31,9 +33,9 @@ interface InboxListProps {
 export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): ReactElement {
   const { colors } = useTheme();
   const list = useRef<FlashListRef<string>>(null);
-  const { ids, touchHandlers } = useSteadyIds();
+  const { ids, touchHandlers } = useStableOrder();
   const name = useInbox(({ filters }) => listName(filters));
-  const extent = useInbox(({ data }) => data.extents[name]);
+  const range = useInbox(({ data }) => data.ranges[name]);
   const pull = usePullGesture(() => (list.current?.getAbsoluteLastScrollOffset() ?? 0) <= 0, onRefresh);
   const renderItem = useCallback<ListRenderItem<string>>(
     ({ item }) => <InboxRow id={item} onOpen={onOpen} />,
@@ -42,8 +44,8 @@ export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): 
 
   const isShort = ids.length < SCREENFUL;
   useEffect(() => {
-    if (!extent || isShort) void loadNextPage();
-  }, [name, extent, isShort]);
+    if (!range || isShort) void loadNextPage();
+  }, [name, range, isShort]);
 
   return (
     <View style={styles.fill} {...pull.handlers}>
@@ -72,6 +74,14 @@ export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): 
         />
       </View>
     </View>
+  );
+}
+
+function InboxFooter(): ReactElement | null {
+  const strings = useStrings(inboxStrings);
+  const error = useInbox((state) => state.error);
+  return useIsListWhole() ? null : (
+    <ListEnd offlineText={strings.moreOffline} error={error} onRetry={loadNextPage} />
   );
 }
 

@@ -2,17 +2,17 @@ import { describeContent, type ConversationRow } from '@sales-chat/core';
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ContactAvatar } from '@/components/shared/ContactAvatar';
+import { useSpokenWait, WaitBadge } from '@/components/shared/WaitBadge';
 import { Badge, Icon, Text, Touchable } from '@/components/ui';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { useServerClock } from '@/stores/clock';
-import { useRow } from '@/stores/inbox';
-import { useIsHead } from '@/stores/session';
+import { formatLastMessageTime } from '@/i18n/time';
+import { useRow } from '@/stores/inbox/inbox';
+import { useIsHead } from '@/stores/session/session';
+import { useServerClock } from '@/stores/shared/clock';
 import { space } from '@/theme';
-import { formatRowTime } from '@/utils/time';
-import { ContactAvatar } from './ContactAvatar';
 import { useRowNote } from './useRowNote';
-import { useSpokenWait, WaitBadge } from './WaitBadge';
 
 const MIN_HEIGHT = 68;
 
@@ -34,7 +34,7 @@ function RowContent({ row, onPress }: { row: ConversationRow; onPress: () => voi
   const language = useLanguage();
   const isHead = useIsHead();
   const note = useRowNote(row);
-  const time = useServerClock((now) => formatRowTime(row.lastMessageAt, now, language));
+  const time = useServerClock((now) => formatLastMessageTime(row.lastMessageAt, now, language));
   const preview = describeContent(row.lastPreviewKind, row.lastPreview, language).replace(/\s+/g, ' ');
   const state =
     useSpokenWait(row.unansweredSince) ??

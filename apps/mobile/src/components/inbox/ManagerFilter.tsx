@@ -1,12 +1,12 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ManagerPicker } from '@/components/team/ManagerPicker';
 import { Pill } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { setInboxFilters, useInbox } from '@/stores/inbox';
-import { useTeam } from '@/stores/team';
-import { ManagerPicker } from './ManagerPicker';
+import { setInboxFilters, useInbox } from '@/stores/inbox/inbox';
+import { useTeam } from '@/stores/team/team';
 
 /** It sits in the header, where a filter that hides other managers' clients cannot scroll out of sight. */
 export function ManagerFilter(): ReactElement {
@@ -14,7 +14,7 @@ export function ManagerFilter(): ReactElement {
   const filters = useInbox((state) => state.filters);
   const [isPicking, setIsPicking] = useState(false);
   const managerId = filters.manager === 'none' ? undefined : filters.manager;
-  const name = useTeam(({ items }) => items?.find(({ userId }) => userId === managerId)?.displayName);
+  const name = useTeam().data?.find(({ userId }) => userId === managerId)?.displayName;
   return (
     <>
       <Pill

@@ -5,9 +5,9 @@ import IconPencil from '@tabler/icons-react-native/IconPencil';
 import type { Glyph } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import type { QueuedAction } from '@/services/outbox/actions';
-import { useHasDraft } from '@/stores/drafts';
-import { useActionsOf } from '@/stores/outbox';
+import type { QueuedAction } from '@/stores/queue/actions';
+import { useHasDraft } from '@/stores/queue/drafts';
+import { useActionsOf } from '@/stores/queue/queue';
 import type { ColorRole } from '@/theme';
 
 export interface RowNote {

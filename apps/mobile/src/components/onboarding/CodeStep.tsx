@@ -1,16 +1,15 @@
 import { codeVerification, type CodeRequested } from '@sales-chat/core';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FormField, FormFooter } from '@/components/shared';
-import { Button, ErrorText } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useBackKey } from '@/hooks/useBackKey';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { FormField, FormFooter } from '@/components/forms/Form';
+import { Button, RequestError } from '@/components/ui';
+import { useBackKey } from '@/hooks/shared/useBackKey';
+import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { useLanguage, useStrings } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
-import { api } from '@/services/api';
-import { signIn } from '@/stores/session';
-import { showToast } from '@/stores/toast';
+import { requestSignInCode, signIn } from '@/stores/lifecycle/signIn';
+import { showToast } from '@/stores/shared/toast';
 import { fonts } from '@/theme';
 import { OnboardingPage } from './OnboardingPage';
 
@@ -23,7 +22,7 @@ interface CodeStepProps {
 export function CodeStep({ email, delivery, onBack }: CodeStepProps): ReactElement {
   const words = useStrings(onboardingStrings);
   const language = useLanguage();
-  const resend = useAction();
+  const resend = useMutation({ mutationFn: sendAgain });
   const form = useSchemaForm({
     schema: codeVerification,
     defaults: { email, code: '' },
@@ -33,7 +32,7 @@ export function CodeStep({ email, delivery, onBack }: CodeStepProps): ReactEleme
   useBackKey(onBack);
 
   async function sendAgain(): Promise<void> {
-    await api.requestCode(email, language);
+    await requestSignInCode(email, language);
     form.reset();
     showToast({ title: words.sentAgain, tone: 'success' });
   }
@@ -59,12 +58,12 @@ export function CodeStep({ email, delivery, onBack }: CodeStepProps): ReactEleme
           variant="text"
           size="small"
           label={words.sendAgain}
-          busy={resend.busy}
-          onPress={() => resend.run(sendAgain)}
+          busy={resend.isPending}
+          onPress={() => resend.mutate()}
         />
         <Button variant="text" size="small" label={words.changeAddress} onPress={onBack} />
       </View>
-      <ErrorText message={resend.error} />
+      <RequestError error={resend.error} />
     </OnboardingPage>
   );
 }

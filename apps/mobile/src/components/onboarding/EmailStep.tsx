@@ -1,10 +1,10 @@
 import { codeRequest, type CodeRequested } from '@sales-chat/core';
 import type { ReactElement } from 'react';
-import { FormField, FormFooter, VERBATIM } from '@/components/shared';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { FormField, FormFooter, VERBATIM } from '@/components/forms/Form';
+import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
-import { api } from '@/services/api';
+import { requestSignInCode } from '@/stores/lifecycle/signIn';
 import { OnboardingPage } from './OnboardingPage';
 
 interface EmailStepProps {
@@ -21,7 +21,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     defaults: { email: initialEmail },
     fieldOf: { invalid_email: 'email' },
     onSubmit: async ({ email }) => {
-      const { delivery } = await api.requestCode(email, language);
+      const { delivery } = await requestSignInCode(email, language);
       onCodeSent(email, delivery);
     },
   });

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner, Screen, Text } from '@/components/ui';
-import { useConnection } from '@/stores/connection';
+import { useConnection } from '@/stores/shared/connection';
 import { space } from '@/theme';
 import mark from '../../../assets/splash.png';
 

@@ -1,17 +1,18 @@
 import { LANGUAGES } from '@sales-chat/core';
 import type { ReactElement } from 'react';
-import { Row, RowGroup, Sheet } from '@/components/shared';
-import { ErrorText } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
+import { Sheet } from '@/components/shared/Sheet';
+import { RequestError } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { LANGUAGE_NAMES, settingsStrings } from '@/i18n/strings/settings';
-import { saveProfile } from './saveProfile';
+import { useSaveProfile } from '@/stores/session/profile';
 
 /** The language is kept on the server, which words pushes and mail in it too. */
 export function LanguageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const words = useStrings(settingsStrings);
   const current = useLanguage();
-  const { busy, error, run } = useAction();
+  const { isPending, error, mutate } = useSaveProfile();
   return (
     <Sheet title={words.language} onClose={onClose}>
       <RowGroup>
@@ -20,12 +21,12 @@ export function LanguageSheet({ onClose }: { onClose: () => void }): ReactElemen
             key={language}
             label={LANGUAGE_NAMES[language]}
             selected={language === current}
-            disabled={busy}
-            onPress={() => run(() => saveProfile({ language }).then(onClose))}
+            disabled={isPending}
+            onPress={() => mutate({ language }, { onSuccess: onClose })}
           />
         ))}
       </RowGroup>
-      <ErrorText message={error} />
+      <RequestError error={error} />
     </Sheet>
   );
 }

@@ -1,10 +1,11 @@
 import { profileChange } from '@sales-chat/core';
 import type { ReactElement } from 'react';
-import { FormField, FormFooter, Sheet } from '@/components/shared';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { FormField, FormFooter } from '@/components/forms/Form';
+import { Sheet } from '@/components/shared/Sheet';
+import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { commonStrings, useStrings } from '@/i18n';
 import { settingsStrings } from '@/i18n/strings/settings';
-import { saveProfile } from './saveProfile';
+import { saveProfile } from '@/stores/session/profile';
 
 interface NameSheetProps {
   visible: boolean;

@@ -1,20 +1,21 @@
 import IconLogout from '@tabler/icons-react-native/IconLogout';
 import { useState, type ReactElement } from 'react';
-import { Dialog, Row } from '@/components/shared';
+import { Dialog } from '@/components/shared/Dialog';
+import { Row } from '@/components/shared/Row';
 import { useStrings } from '@/i18n';
 import { settingsStrings } from '@/i18n/strings/settings';
-import { draftShelf } from '@/services/outbox/actions';
-import { useOutbox } from '@/stores/outbox';
-import { signOut } from '@/stores/session';
+import { signOut } from '@/stores/lifecycle/signIn';
+import { countDrafts } from '@/stores/queue/drafts';
+import { useQueue } from '@/stores/queue/queue';
 
 /** Signing out erases whatever has not left the phone, so it asks first if there is any. */
-export function SignOutRow({ userId }: { userId: string }): ReactElement {
+export function SignOutRow(): ReactElement {
   const words = useStrings(settingsStrings);
   const [warning, setWarning] = useState<string | null>(null);
 
-  async function warnOrSignOut(): Promise<void> {
-    const drafts = (await draftShelf.readAll(userId)).size;
-    const { actions } = useOutbox.getState();
+  function warnOrSignOut(): void {
+    const drafts = countDrafts();
+    const { actions } = useQueue.getState();
     const dismissals = actions.filter(({ kind }) => kind === 'dismissal').length;
     const replies = actions.length - dismissals;
     const losses = [
@@ -22,13 +23,13 @@ export function SignOutRow({ userId }: { userId: string }): ReactElement {
       dismissals > 0 && words.unsentDismissals(dismissals),
       drafts > 0 && words.drafts(drafts),
     ].filter(Boolean);
-    if (losses.length === 0) await signOut();
+    if (losses.length === 0) void signOut();
     else setWarning([...losses, words.signOutMessage].join(' '));
   }
 
   return (
     <>
-      <Row danger icon={IconLogout} label={words.signOut} onPress={() => void warnOrSignOut()} />
+      <Row danger icon={IconLogout} label={words.signOut} onPress={warnOrSignOut} />
       {warning !== null && (
         <Dialog
           destructive

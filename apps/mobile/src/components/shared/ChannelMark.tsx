@@ -12,8 +12,17 @@ export const CHANNEL_GLYPHS: Record<ChannelType, Glyph> = { messenger: IconMessa
 /** Decorative: whatever shows it also names the channel in words. */
 export function ChannelMark({ type, size = 18 }: { type: ChannelType; size?: number }): ReactElement {
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: channelFills[type] }]}>
-      <Icon glyph={CHANNEL_GLYPHS[type]} size={Math.round(size * 0.3) * 2 + 2} color="onFill" />
+    <View
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: channelFills[type] ?? channelFills.messenger },
+      ]}
+    >
+      <Icon
+        glyph={CHANNEL_GLYPHS[type] ?? IconMessageCircle}
+        size={Math.round(size * 0.3) * 2 + 2}
+        color="onFill"
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Button, ErrorText, Text } from '@/components/ui';
+import { Button, RequestError, Text } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { radius, space, themedStyles } from '@/theme';
 
@@ -11,7 +12,7 @@ interface DialogProps {
   confirmLabel: string;
   destructive?: boolean;
   busy?: boolean;
-  error?: string;
+  error?: Error | null;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -48,7 +49,7 @@ export function Dialog(props: DialogProps): ReactElement | null {
               {title}
             </Text>
             <Text variant="preview">{message}</Text>
-            <ErrorText message={error} />
+            <RequestError error={error ?? null} />
           </ScrollView>
           <View style={styles.actions}>
             <Button variant="text" size="small" label={common.cancel} onPress={onCancel} />
@@ -86,3 +87,26 @@ const useStyles = themedStyles(({ colors }) => ({
   words: { gap: space.sm, padding: 20, paddingBottom: 0 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: space.md },
 }));
+
+interface ConfirmActionProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  action: () => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks before a destructive request, and stays open with the reason if it fails. */
+export function ConfirmAction({ action, onClose, ...words }: ConfirmActionProps): ReactElement {
+  const { isPending, error, mutate } = useMutation({ mutationFn: () => action().then(onClose) });
+  return (
+    <Dialog
+      {...words}
+      destructive
+      busy={isPending}
+      error={error}
+      onConfirm={() => mutate()}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,15 +1,26 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components/ui';
-import { useBackKey } from '@/hooks/useBackKey';
+import { useBackKey } from '@/hooks/shared/useBackKey';
 import { commonStrings, useStrings } from '@/i18n';
-import { hideToast } from '@/stores/toast';
+import { hideToast } from '@/stores/shared/toast';
 import { radius, space, themedStyles } from '@/theme';
-import { Backdrop, Handle, Host } from './sheetParts';
 
 interface SheetProps {
   visible?: boolean;
@@ -101,4 +112,43 @@ const useStyles = themedStyles(({ colors }) => ({
   content: { gap: space.lg, paddingHorizontal: space.lg, outlineStyle: 'solid', outlineWidth: 0 },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },
   title: { flex: 1 },
+}));
+
+/** Keeps VoiceOver off the screen underneath. On the web, public/index.html styles it by its id. */
+function Host({ children }: PropsWithChildren): ReactElement {
+  const styles = usePartStyles();
+  return (
+    <View testID="sheet-host" accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.host]}>
+      {children}
+    </View>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
+}
+
+function Handle(): ReactElement {
+  const styles = usePartStyles();
+  return (
+    <View style={styles.grip}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const usePartStyles = themedStyles(({ colors }) => ({
+  host: { pointerEvents: 'box-none' },
+  grip: { paddingTop: space.sm, paddingBottom: space.xs },
+  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colors.rule },
 }));

@@ -1,10 +1,10 @@
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { Banner, ErrorView, LoadingView, OfflineBanner, Screen, TabHeader } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
 import { describeProblem, useLanguage } from '@/i18n';
-import { useIsOffline } from '@/stores/connection';
+import { useIsOffline } from '@/stores/shared/connection';
 import { space, useTheme } from '@/theme';
 
 interface TabPageProps<Data> {
@@ -13,10 +13,10 @@ interface TabPageProps<Data> {
   banner?: ReactNode;
   /** Stays in place above whatever scrolls. */
   toolbar?: ReactNode;
-  /** Null until first loaded. */
-  data: Data | null;
+  /** Undefined until first loaded. */
+  data: Data | undefined;
   error?: unknown;
-  reload: () => Promise<void>;
+  reload: () => Promise<unknown>;
   children: (data: Data) => ReactNode;
 }
 
@@ -25,10 +25,10 @@ export function TabPage<Data>(props: TabPageProps<Data>): ReactElement {
   const { title, actions, banner, toolbar, data, error, reload, children } = props;
   const { colors } = useTheme();
   const isOffline = useIsOffline();
-  const pull = useAction();
+  const pull = useMutation({ mutationFn: () => reload() });
   const problem = describeProblem(error, useLanguage());
   const retry = (): void => void reload();
-  const isOutdated = data !== null && Boolean(error) && !isOffline;
+  const isOutdated = data !== undefined && Boolean(error) && !isOffline;
 
   return (
     <Screen>
@@ -45,13 +45,13 @@ export function TabPage<Data>(props: TabPageProps<Data>): ReactElement {
         contentContainerStyle={styles.content}
         refreshControl={
           <RefreshControl
-            refreshing={pull.busy}
+            refreshing={pull.isPending}
             tintColor={colors.secondary}
-            onRefresh={() => pull.run(reload)}
+            onRefresh={() => pull.mutate()}
           />
         }
       >
-        {data !== null ? (
+        {data !== undefined ? (
           children(data)
         ) : error ? (
           <ErrorView message={problem} onRetry={retry} />

@@ -1,13 +1,13 @@
 import { invitation, type Invitation } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { FormField, FormFooter, Sheet, VERBATIM } from '@/components/shared';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { FormField, FormFooter, VERBATIM } from '@/components/forms/Form';
+import { Sheet } from '@/components/shared/Sheet';
+import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { useStrings } from '@/i18n';
 import { teamStrings } from '@/i18n/strings/team';
-import { api } from '@/services/api';
-import { team } from '@/stores/team';
-import { showToast } from '@/stores/toast';
+import { showToast } from '@/stores/shared/toast';
+import { inviteMember } from '@/stores/team/team';
 import { RoleChoice } from './RoleChoice';
 
 /** Stays mounted while closed, so that a stray tap outside loses nothing typed. */
@@ -18,7 +18,7 @@ export function InviteSheet({ visible, onClose }: { visible: boolean; onClose: (
     defaults: { email: '', role: 'manager' },
     fieldOf: { invalid_email: 'email', already_member: 'email' },
     onSubmit: async (values) => {
-      team.upsert(await api.invite(values));
+      await inviteMember(values);
       showToast({ title: words.invited(values.email), tone: 'success' });
       onClose();
     },

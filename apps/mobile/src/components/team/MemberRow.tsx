@@ -1,19 +1,32 @@
 import type { Member } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/shared';
+import { Row } from '@/components/shared/Row';
 import { Avatar, Text } from '@/components/ui';
-import { useMemberWords } from './useMemberWords';
+import { commonStrings, useStrings } from '@/i18n';
+import { teamStrings } from '@/i18n/strings/team';
+import { useSession } from '@/stores/session/session';
+
+export function useMemberWords(member: Member): { isSelf: boolean; name: string; roleAndStatus: string } {
+  const words = useStrings(teamStrings);
+  const { roles } = useStrings(commonStrings);
+  const isSelf = useSession(({ me }) => me?.user.userId === member.userId);
+  return {
+    isSelf,
+    name: isSelf ? words.you(member.displayName) : member.displayName,
+    roleAndStatus: `${roles[member.role]} · ${words.statuses[member.status]}`,
+  };
+}
 
 export function MemberRow({ member, onPress }: { member: Member; onPress: () => void }): ReactElement {
-  const { name, standing } = useMemberWords(member);
+  const { name, roleAndStatus } = useMemberWords(member);
   const avatar = (
-    <View style={member.status !== 'active' && styles.away}>
+    <View style={member.status !== 'active' && styles.inactive}>
       <Avatar name={member.displayName} size={40} />
     </View>
   );
   return (
-    <Row label={name} sublabel={standing} leading={avatar} onPress={onPress}>
+    <Row label={name} sublabel={roleAndStatus} leading={avatar} onPress={onPress}>
       <Text variant="footnote" color="secondary" numberOfLines={1}>
         {member.email}
       </Text>
@@ -21,4 +34,4 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
   );
 }
 
-const styles = StyleSheet.create({ away: { opacity: 0.45 } });
+const styles = StyleSheet.create({ inactive: { opacity: 0.45 } });

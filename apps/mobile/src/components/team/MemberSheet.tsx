@@ -2,34 +2,33 @@ import type { Member, MemberChange, Role } from '@sales-chat/core';
 import IconUserCheck from '@tabler/icons-react-native/IconUserCheck';
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import { useState, type ReactElement } from 'react';
-import { ConfirmAction, Row, RowGroup, Sheet } from '@/components/shared';
-import { ErrorText, Text } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { ConfirmAction } from '@/components/shared/Dialog';
+import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
+import { Sheet } from '@/components/shared/Sheet';
+import { RequestError, Text } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { teamStrings, type Question } from '@/i18n/strings/team';
-import { api } from '@/services/api';
-import { team } from '@/stores/team';
+import { changeMember, useChangeMember } from '@/stores/team/team';
+import { useMemberWords } from './MemberRow';
 import { RoleChoice } from './RoleChoice';
-import { useMemberWords } from './useMemberWords';
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }): ReactElement {
   const words = useStrings(teamStrings);
-  const { isSelf, name, standing } = useMemberWords(member);
-  const { busy, error, run } = useAction();
+  const { isSelf, name, roleAndStatus } = useMemberWords(member);
+  const { isPending, error, mutate } = useChangeMember(member.userId);
   const [question, setQuestion] = useState<(Question & { change: MemberChange }) | null>(null);
-
-  async function apply(change: MemberChange): Promise<void> {
-    team.upsert(await api.updateMember(member.userId, change));
-  }
 
   function chooseRole(role: Role): void {
     if (isSelf) setQuestion({ ...words.stepDown, change: { role } });
-    else run(() => apply({ role }));
+    else mutate({ role });
   }
 
   if (question) {
     const { change, ...wording } = question;
-    return <ConfirmAction {...wording} action={() => apply(change)} onClose={onClose} />;
+    return (
+      <ConfirmAction {...wording} action={() => changeMember(member.userId, change)} onClose={onClose} />
+    );
   }
 
   const removal =
@@ -41,17 +40,17 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   return (
     <Sheet title={name} onClose={onClose}>
       <Text variant="help" color="secondary">
-        {`${member.email}\n${standing}`}
+        {`${member.email}\n${roleAndStatus}`}
       </Text>
-      <RoleChoice value={member.role} disabled={busy} onChange={chooseRole} />
-      <ErrorText message={error} />
+      <RoleChoice value={member.role} disabled={isPending} onChange={chooseRole} />
+      <RequestError error={error} />
       <RowGroup>
         {member.status === 'deactivated' ? (
           <Row
             icon={IconUserCheck}
             label={words.reactivate}
-            disabled={busy}
-            onPress={() => run(() => apply({ status: 'active' }).then(onClose))}
+            disabled={isPending}
+            onPress={() => mutate({ status: 'active' }, { onSuccess: onClose })}
           />
         ) : (
           <Row

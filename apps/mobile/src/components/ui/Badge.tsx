@@ -16,7 +16,7 @@ interface BadgeProps extends ViewProps {
   icon?: Glyph;
 }
 
-/** It never shrinks: the text beside it gives way. */
+/** It never shrinks, so the text beside it is what gets cut short. */
 export function Badge({ label, tone = 'danger', icon, style, ...rest }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { fill, ink } = TONES[tone];

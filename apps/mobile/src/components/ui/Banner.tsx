@@ -1,6 +1,8 @@
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { commonStrings, useStrings } from '@/i18n';
 import { space, TOUCH_TARGET, useTheme, type ColorRole } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -57,3 +59,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
 });
+
+/** `detail` follows the word, such as how many replies wait to be sent. */
+export function OfflineBanner({ detail }: { detail?: string }): ReactElement {
+  const { offline } = useStrings(commonStrings);
+  return <Banner tone="warning" icon={IconWifiOff} message={detail ? `${offline} · ${detail}` : offline} />;
+}

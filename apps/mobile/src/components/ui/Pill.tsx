@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
-import { haptics } from '@/utils/haptics';
+import { vibrate } from '@/utils/vibrate';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -27,7 +27,7 @@ export function Pill(props: PillProps): ReactElement {
       {...rest}
       style={[styles.target, style]}
       onPress={() => {
-        haptics.selection();
+        vibrate('choice');
         onPress();
       }}
     >

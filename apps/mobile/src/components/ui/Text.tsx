@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { describeProblem } from '@/i18n';
 import { typography, useTheme, type ColorRole, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -19,4 +20,21 @@ export function Text({
   const { colors } = useTheme();
   const tone = { color: colors[color], textAlign: align === 'auto' ? undefined : align };
   return <NativeText {...rest} style={[typography[variant], tone, style]} />;
+}
+
+/** Shows nothing without a message. A screen reader hears each new one. */
+export function ErrorText({ message }: { message?: string }): ReactElement | null {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return message ? (
+    <Text role="alert" variant="footnote" color="dangerText">
+      {message}
+    </Text>
+  ) : null;
+}
+
+/** Why a request failed, in words. Shows nothing while `error` is null. */
+export function RequestError({ error }: { error: Error | null }): ReactElement {
+  return <ErrorText message={error ? describeProblem(error) : undefined} />;
 }

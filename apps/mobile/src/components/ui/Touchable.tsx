@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TOUCH_TARGET, type ColorRole } from '@/theme';
+import { Icon, type Glyph } from './Icon';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -11,3 +13,29 @@ export function Touchable({ style, role = 'button', ...rest }: TouchableProps): 
 }
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });
+
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+  glyph: Glyph;
+  label: string;
+  size?: number;
+  color?: ColorRole;
+}
+
+export function IconButton({
+  glyph,
+  label,
+  size = 22,
+  color = 'title',
+  style,
+  ...rest
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} {...rest} style={[iconButtonStyles.target, style]}>
+      <Icon glyph={glyph} size={size} color={color} />
+    </Touchable>
+  );
+}
+
+const iconButtonStyles = StyleSheet.create({
+  target: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,4 +1,4 @@
-import { defineStrings } from '../defineStrings';
+import { defineStrings } from '@/i18n';
 
 export const channelStrings = defineStrings({
   en: {
@@ -33,13 +33,15 @@ export const channelStrings = defineStrings({
       'This server is not set up for any channel. Ask its operator to set MESSENGER_API_URL or SOCIAL_DM_API_URL.',
     writeAsClient: 'Write as a client',
     writeAsClientHelp: 'Opens the test page of local mode.',
-    mendHint: 'Tap to enter a new access token.',
+    fixHint: 'Tap to enter a new access token.',
     replace: 'Replace token',
     reconnect: 'Reconnect',
     disconnect: 'Disconnect',
     disconnectTitle: (name: string): string => `Disconnect ${name}?`,
     disconnectMessage:
       'New messages stop arriving and replies cannot be sent. Its conversations stay, and clients who are waiting keep waiting.',
+    channelDown: (names: string, count: number): string =>
+      `${names} ${count === 1 ? 'has' : 'have'} a connection error. Open Channels to fix it.`,
   },
   es: {
     statuses: { active: 'Activo', error: 'Error', disconnected: 'Desconectado' },
@@ -73,12 +75,14 @@ export const channelStrings = defineStrings({
       'Este servidor no está configurado para ningún canal. Pide a quien lo administra que defina MESSENGER_API_URL o SOCIAL_DM_API_URL.',
     writeAsClient: 'Escribir como cliente',
     writeAsClientHelp: 'Abre la página de pruebas del modo local.',
-    mendHint: 'Toca para escribir un token de acceso nuevo.',
+    fixHint: 'Toca para escribir un token de acceso nuevo.',
     replace: 'Cambiar token',
     reconnect: 'Volver a conectar',
     disconnect: 'Desconectar',
     disconnectTitle: (name) => `¿Desconectar ${name}?`,
     disconnectMessage:
       'Dejarán de llegar mensajes y no se podrán enviar respuestas. Sus conversaciones se conservan y los clientes que esperan siguen esperando.',
+    channelDown: (names, count) =>
+      `${names} ${count === 1 ? 'tiene' : 'tienen'} un error de conexión. Abre Canales para resolverlo.`,
   },
 });

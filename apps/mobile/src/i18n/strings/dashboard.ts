@@ -1,4 +1,4 @@
-import { defineStrings } from '../defineStrings';
+import { defineStrings } from '@/i18n';
 
 export const dashboardStrings = defineStrings({
   en: {

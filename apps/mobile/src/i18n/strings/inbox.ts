@@ -1,9 +1,8 @@
-import { defineStrings, plural } from '../defineStrings';
+import { defineStrings } from '@/i18n';
 
 export const inboxStrings = defineStrings({
   en: {
     title: 'Inbox',
-    alertChannel: 'Waiting clients',
     unansweredCount: (count: number): string => `${count} unanswered`,
     all: 'All',
     unanswered: 'Unanswered',
@@ -21,13 +20,6 @@ export const inboxStrings = defineStrings({
     replyNotSent: 'Reply not sent',
     dismissalPending: '“No reply needed” pending',
     dismissalNotSaved: '“No reply needed” not saved',
-    pendingCount: (count: number): string => `${count} waiting to be sent`,
-    channelDown: (names: string, count: number): string =>
-      `${names} ${count === 1 ? 'has' : 'have'} a connection error. Open Channels to fix it.`,
-    unsentBanner: (count: number): string => `${plural(count, 'reply was', 'replies were')} not sent`,
-    unsentTitle: 'Unsent replies',
-    unsentTo: (name: string): string => `To ${name}`,
-    photoCount: (count: number): string => plural(count, 'photo', 'photos'),
     emptyTitle: 'No conversations yet.',
     emptyHelp: 'They appear when clients write to a connected channel.',
     writeAsClient: 'Write as a client',
@@ -36,11 +28,10 @@ export const inboxStrings = defineStrings({
     nobodyWaitingHelp: 'Every client here has a reply, or needs none.',
     noMatches: 'Nothing matches these filters',
     showAll: 'Show all conversations',
-    restOffline: 'The rest of the list needs a connection.',
+    moreOffline: 'The rest of the list needs a connection.',
   },
   es: {
     title: 'Bandeja',
-    alertChannel: 'Clientes en espera',
     unansweredCount: (count) => `${count} sin responder`,
     all: 'Todas',
     unanswered: 'Sin responder',
@@ -58,13 +49,6 @@ export const inboxStrings = defineStrings({
     replyNotSent: 'Respuesta no enviada',
     dismissalPending: '«No requiere respuesta» pendiente',
     dismissalNotSaved: '«No requiere respuesta» no se guardó',
-    pendingCount: (count) => `${count} por enviar`,
-    channelDown: (names, count) =>
-      `${names} ${count === 1 ? 'tiene' : 'tienen'} un error de conexión. Abre Canales para resolverlo.`,
-    unsentBanner: (count) => plural(count, 'respuesta no se envió', 'respuestas no se enviaron'),
-    unsentTitle: 'Respuestas sin enviar',
-    unsentTo: (name) => `Para ${name}`,
-    photoCount: (count) => plural(count, 'foto', 'fotos'),
     emptyTitle: 'Aún no hay conversaciones.',
     emptyHelp: 'Aparecen cuando los clientes escriben a un canal conectado.',
     writeAsClient: 'Escribir como cliente',
@@ -73,6 +57,6 @@ export const inboxStrings = defineStrings({
     nobodyWaitingHelp: 'Aquí todos los clientes tienen respuesta o no la necesitan.',
     noMatches: 'Nada coincide con estos filtros',
     showAll: 'Ver todas las conversaciones',
-    restOffline: 'El resto de la lista necesita conexión.',
+    moreOffline: 'El resto de la lista necesita conexión.',
   },
 });

@@ -1,5 +1,5 @@
 import type { Translated } from '@sales-chat/core';
-import { defineStrings, plural } from '../defineStrings';
+import { defineStrings, plural } from '@/i18n';
 
 /** Each in its own language, so that anyone can find theirs. */
 export const LANGUAGE_NAMES: Translated = { en: 'English', es: 'Español' };
@@ -11,10 +11,6 @@ export const settingsStrings = defineStrings({
     displayName: 'Display name',
     displayNameHelp: 'Your team sees it on your conversations and on the dashboard.',
     preferences: 'Preferences',
-    notifications: 'Notifications',
-    notificationsHelp: 'With notifications off, waiting clients still stay on top of the Inbox.',
-    denied: 'Notifications are blocked. Allow them in system settings.',
-    deniedInBrowser: 'To allow notifications, open this site’s settings from the browser’s address bar.',
     language: 'Language',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
@@ -30,12 +26,6 @@ export const settingsStrings = defineStrings({
     displayName: 'Nombre visible',
     displayNameHelp: 'Tu equipo lo ve en tus conversaciones y en el panel.',
     preferences: 'Preferencias',
-    notifications: 'Notificaciones',
-    notificationsHelp:
-      'Con las notificaciones desactivadas, los clientes que esperan siguen arriba en la bandeja.',
-    denied: 'Las notificaciones están bloqueadas. Permítelas en los ajustes del sistema.',
-    deniedInBrowser:
-      'Para permitir las notificaciones, abre los ajustes de este sitio desde la barra de direcciones.',
     language: 'Idioma',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',

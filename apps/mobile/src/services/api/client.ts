@@ -1,6 +1,6 @@
 import { errorResponse } from '@sales-chat/core';
-import { createSignal } from '../signal';
-import { ApiError, UnreachableError } from './errors';
+import { createStore } from 'zustand';
+import { ApiError, UnreachableError } from '@/utils/errors';
 import { serverUrl } from './serverUrl';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
@@ -13,27 +13,29 @@ export interface RequestOptions {
   token?: string | null;
 }
 
-let sessionToken: string | null = null;
-
-export function setSessionToken(token: string | null): void {
-  sessionToken = token;
+interface ApiSession {
+  token: string | null;
+  /** Called when the server no longer accepts the token. */
+  onRefused?: () => void;
 }
 
-export function authorization(token: string | null = sessionToken): Record<string, string> {
+export const apiSession = createStore<ApiSession>(() => ({ token: null }));
+
+export function authorization(token: string | null = apiSession.getState().token): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-/** The server no longer accepts the session's token. */
-export const sessionRefused = createSignal();
+export const conversationPath = (id: string): string => `/conversations/${encodeURIComponent(id)}`;
 
 export async function request<T>(method: string, path: string, options: RequestOptions = {}): Promise<T> {
-  const { token = sessionToken } = options;
+  const { token = apiSession.getState().token } = options;
   const { status, text } = await exchange(method, path, { ...options, token });
 
   if (options.token === undefined) {
+    const session = apiSession.getState();
     // One person's slow answer must not land in the next person's session.
-    if (token !== sessionToken) throw new ApiError(401, { code: 'unauthorized', message: 'Signed out.' });
-    if (status === 401) sessionRefused.emit();
+    if (token !== session.token) throw new ApiError(401, { code: 'unauthorized', message: 'Signed out.' });
+    if (status === 401) session.onRefused?.();
   }
 
   const body = parseJson(text);

@@ -1,15 +1,14 @@
 import { MAX_PHOTO_BYTES, type ErrorCode } from '@sales-chat/core';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
-import { newId } from '../ids';
-import type { SavedPhoto } from '../outbox/actions';
+import { newId } from '@/utils/ids';
 import { keepPhoto, sizeOfPicked } from './photoFiles';
 
 /** More than either channel shows, and small enough that the JPEG stays far below the upload limit. */
 const LONGEST_SIDE = 2560;
 
 export interface PickedPhotos {
-  photos: SavedPhoto[];
+  photos: { id: string }[];
   /** Why a photo was left out, if one was. */
   refusal?: ErrorCode;
 }
@@ -24,7 +23,7 @@ async function redraw(uri: string): Promise<string> {
   return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
 }
 
-async function prepare({ uri, fileSize }: ImagePickerAsset): Promise<SavedPhoto | ErrorCode> {
+async function prepare({ uri, fileSize }: ImagePickerAsset): Promise<{ id: string } | ErrorCode> {
   if ((fileSize ?? (await sizeOfPicked(uri))) > MAX_PHOTO_BYTES) return 'photo_too_large';
   const jpeg = await redraw(uri).catch(() => undefined);
   if (!jpeg) return 'not_a_photo';

@@ -3,10 +3,9 @@ import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { getStrings } from '@/i18n';
-import { inboxStrings } from '@/i18n/strings/inbox';
-import { CLEARING_TASK } from './clearingTask';
+import { alertStrings } from '@/i18n/strings/alerts';
 import type { AlertPermission, PushGateway } from './gateway';
-import { bodyOf, clearFromTray } from './tray';
+import { bodyOf, clearFromTray, CLEARING_TASK } from './tray';
 
 // Without a handler nothing is shown while the app is open. On Android a silent push comes here too.
 Notifications.setNotificationHandler({
@@ -22,8 +21,8 @@ Notifications.setNotificationHandler({
   },
 });
 
-/** Put once a launch at most. */
-let question: Promise<unknown> | undefined;
+/** The system's permission prompt, which is shown once a launch at most. */
+let permissionPrompt: Promise<unknown> | undefined;
 
 async function permission(): Promise<AlertPermission> {
   return (await Notifications.getPermissionsAsync()).status;
@@ -41,12 +40,12 @@ export const deviceGateway: PushGateway = {
   async register() {
     // Android asks for permission only once the app has a channel.
     await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
-      name: getStrings(inboxStrings).alertChannel,
+      name: getStrings(alertStrings).alertChannel,
       importance: Notifications.AndroidImportance.HIGH,
     });
     // Android 13 reports "denied" before the first question, so it is `canAskAgain` that decides.
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (!granted && canAskAgain) await (question ??= Notifications.requestPermissionsAsync());
+    if (!granted && canAskAgain) await (permissionPrompt ??= Notifications.requestPermissionsAsync());
     if ((await permission()) !== 'granted') return null;
     await Notifications.registerTaskAsync(CLEARING_TASK);
     return String((await Notifications.getDevicePushTokenAsync()).data);

@@ -1,4 +1,4 @@
-import { createSignal } from '../signal';
+import { createSignal } from '@/utils/signal';
 import type { AlertPermission, PushGateway } from './gateway';
 
 const tray = new Map<string, Notification>();

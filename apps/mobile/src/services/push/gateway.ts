@@ -1,5 +1,5 @@
 import type { PushBody, PushRegistration } from '@sales-chat/core';
-import type { Unsubscribe } from '../signal';
+import type { Unsubscribe } from '@/utils/signal';
 
 export type AlertPermission = 'granted' | 'denied' | 'undetermined';
 

@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
-import { REQUEST_TIMEOUT_MS } from '../api/client';
-import { serverUrl } from '../api/serverUrl';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/client';
+import { serverUrl } from '@/services/api/serverUrl';
 import type { RealtimeTransport, ServerEvent } from './transport';
 
 const RECONNECT_DELAY_MS = 1000;

@@ -1,0 +1,43 @@
+// The folders of src, from the bottom up. Each may import only from those listed before it.
+export default [
+  'types', // Declarations for imported images and icons
+  'utils', // Small helpers that know nothing of the product: errors, ids, throttling
+  'theme', // Colours, type, spacing and themed style sheets
+  'i18n', // The current language, shared words, and the wording of times and errors
+  'i18n/strings', // Each feature's words, in both languages
+  'services/api', // The HTTP client, and each feature's calls
+  'services/storage', // Records on disk, and the keychain
+  'services/realtime', // The socket
+  'services/device', // The network's state, and opening links
+  'services/photos', // Picking photos, and keeping them until they are sent
+  'services/push', // The phone's or the browser's notifications
+  'stores/shared', // The Feature interface, the query client, the connection, the clock and toasts
+  'stores/session', // Who is signed in: the profile and the saved token
+  'stores/team', // The members, for heads
+  'stores/channels', // The connected channels, for heads
+  'stores/dashboard', // The figures
+  'stores/inbox', // Rows, filters and the count: merging, paging and their cache
+  'stores/history', // Messages and dismissals: merging, paging, prefetching and their cache
+  'stores/queue', // Drafts, and the actions that wait to reach the server
+  'stores/timeline', // A history and its queued actions, as one list to draw
+  'stores/alerts', // What is in the tray, and the device's push token
+  'stores/lifecycle', // Launch, sign-in, resync and sign-out, which drive every feature
+  'routes', // Route names and parameters, and navigating from outside a screen
+  'hooks', // React hooks, in a folder per feature
+  'components/ui', // Primitives: text, buttons, pills, banners
+  'components/forms', // Text fields, and their link to a form
+  'components/shared', // Sheets, dialogs, row groups and other parts that several features use
+  'components/onboarding', // Sign-in's steps and page
+  'components/settings', // Settings' rows and sheets
+  'components/alerts', // The notifications switch and the permission banner
+  'components/team', // Members, invitations and the manager picker
+  'components/channels', // Channel rows, the connect form and the error banner
+  'components/dashboard', // The figures' cards
+  'components/messages', // A message's bubble and what it holds
+  'components/queue', // The composer, and replies that are not sent yet
+  'components/inbox', // The list, its rows and its filters
+  'components/conversation', // The header, the timeline and the wait strip
+  'screens', // One file per screen
+  'navigation', // The stack and the tabs
+  'shell', // The root component: fonts, providers, the toast and the error boundary
+];

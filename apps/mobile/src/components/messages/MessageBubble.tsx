@@ -1,0 +1,93 @@
+import { describeFailure, type Message } from '@sales-chat/core';
+import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconLabel, Text } from '@/components/ui';
+import { useLanguage, useStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import { useSession } from '@/stores/session/session';
+import { radius, themedStyles } from '@/theme';
+import { Bubble, INK } from './Bubble';
+import { BubbleFooter } from './BubbleFooter';
+import { contentOf, MessageContent } from './MessageContent';
+import { ServerPhoto } from './Photo';
+import { RetryButton } from './RetryButton';
+
+interface MessageBubbleProps {
+  message: Message;
+  contactName: string;
+  endsRun: boolean;
+  isOverlooked: boolean;
+  isRetrying: boolean;
+}
+
+export const MessageBubble = memo(function MessageBubble(props: MessageBubbleProps): ReactElement {
+  const { message, contactName, endsRun, isOverlooked, isRetrying } = props;
+  const strings = useStrings(conversationStrings);
+  const language = useLanguage();
+  const styles = useStyles();
+  const isMine = useSession(({ me }) => me?.user.userId === message.sentBy);
+
+  const isInbound = message.direction === 'in';
+  const status = isRetrying && message.status === 'failed' ? 'pending' : message.status;
+  const look = isInbound ? 'inbound' : status === 'failed' ? 'failed' : 'outbound';
+  const author = message.sentBy === null ? strings.fromChannelApp : isMine ? null : message.sentByName;
+  const reason = message.failure ? describeFailure(message.failure, language) : message.error;
+  const content = contentOf(message);
+
+  const footer = (
+    <>
+      {message.reaction ? (
+        <View accessible role="img" aria-label={strings.reacted(message.reaction)} style={styles.reaction}>
+          <Text variant="footnote">{message.reaction}</Text>
+        </View>
+      ) : null}
+      {isInbound ? (
+        endsRun && <BubbleFooter time={message.createdAt} />
+      ) : (
+        <BubbleFooter
+          time={message.createdAt}
+          author={author}
+          status={status}
+          reason={look === 'failed' ? reason : null}
+        />
+      )}
+      {isOverlooked && (
+        <IconLabel glyph={IconEyeOff} text={strings.notSeen} color="dangerText" variant="captionStrong" />
+      )}
+      {look === 'failed' && message.sentBy !== null && <RetryButton message={message} />}
+    </>
+  );
+
+  return (
+    <Bubble
+      look={look}
+      photos={content.photos.map(({ url }) => (
+        <ServerPhoto key={url} url={url} isSticker={message.kind === 'sticker'} />
+      ))}
+      footer={footer}
+    >
+      {content.needsBubble && (
+        <MessageContent
+          message={message}
+          content={content}
+          ink={INK[look]}
+          speaker={isInbound ? contactName : (author ?? strings.you)}
+        />
+      )}
+    </Bubble>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  reaction: {
+    marginTop: -10,
+    marginHorizontal: 8,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: colors.page,
+    backgroundColor: colors.control,
+  },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { Text } from '@/components/ui';
+import { splitAtLinks } from '@/services/device/links';
+import type { ColorRole } from '@/theme';
+import { followLink } from './AttachmentLink';
+
+interface MessageTextProps {
+  text: string;
+  ink: ColorRole;
+  /** Said first by a screen reader, which cannot tell by the side that the bubble is on. */
+  speaker: string;
+}
+
+export function MessageText({ text, ink, speaker }: MessageTextProps): ReactElement {
+  // A browser ignores a label on plain text.
+  const label = Platform.OS === 'web' ? undefined : `${speaker}: ${text}`;
+  return (
+    <Text selectable color={ink} align="auto" aria-label={label} style={styles.words}>
+      {splitAtLinks(text).map((piece, index) =>
+        index % 2 === 0 ? (
+          piece
+        ) : (
+          <Text key={index} role="link" color={ink} style={styles.link} onPress={() => followLink(piece)}>
+            {piece}
+          </Text>
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: Platform.select({ web: { overflowWrap: 'anywhere' } as TextStyle, default: {} }),
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,40 @@
+import type { Message } from '@sales-chat/core';
+import IconRefresh from '@tabler/icons-react-native/IconRefresh';
+import { useState, type ReactElement } from 'react';
+import { Dialog } from '@/components/shared/Dialog';
+import { Button } from '@/components/ui';
+import { useStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import { retryMessage } from '@/stores/queue/answers';
+
+export function RetryButton({ message }: { message: Message }): ReactElement {
+  const strings = useStrings(conversationStrings);
+  const [isWarning, setIsWarning] = useState(false);
+  const mayHaveGoneOut = message.failure?.code === 'unconfirmed';
+
+  function retry(): void {
+    setIsWarning(false);
+    void retryMessage(message.conversationId, message.id);
+  }
+
+  return (
+    <>
+      <Button
+        variant="text"
+        size="small"
+        icon={IconRefresh}
+        label={strings.retry}
+        onPress={mayHaveGoneOut ? () => setIsWarning(true) : retry}
+      />
+      {isWarning && (
+        <Dialog
+          title={strings.resendTitle}
+          message={strings.resendHelp}
+          confirmLabel={strings.resend}
+          onConfirm={retry}
+          onCancel={() => setIsWarning(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Member } from '@sales-chat/core';
+import IconUsers from '@tabler/icons-react-native/IconUsers';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
+import { Sheet } from '@/components/shared/Sheet';
+import { Avatar, ErrorView, Icon, LoadingView } from '@/components/ui';
+import { commonStrings, describeProblem, useStrings } from '@/i18n';
+import { teamList, useTeam } from '@/stores/team/team';
+import { vibrate } from '@/utils/vibrate';
+
+const AVATAR_SIZE = 32;
+
+interface ManagerPickerProps {
+  title: string;
+  /** The option that picks no member. */
+  nobodyLabel: string;
+  selectedId: string | null;
+  onPick: (member: Member | null) => void;
+  onClose: () => void;
+}
+
+export function ManagerPicker({
+  title,
+  nobodyLabel,
+  selectedId,
+  onPick,
+  onClose,
+}: ManagerPickerProps): ReactElement {
+  const common = useStrings(commonStrings);
+  const { data: items, error } = useTeam();
+  useEffect(() => void teamList.refresh(), []);
+
+  function pick(member: Member | null): void {
+    vibrate('choice');
+    onClose();
+    onPick(member);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {items ? (
+        <RowGroup>
+          <Row
+            label={nobodyLabel}
+            leading={
+              <View style={styles.nobody}>
+                <Icon glyph={IconUsers} />
+              </View>
+            }
+            selected={selectedId === null}
+            onPress={() => pick(null)}
+          />
+          {items
+            .filter(({ status }) => status === 'active')
+            .map((member) => (
+              <Row
+                key={member.userId}
+                label={member.displayName}
+                sublabel={common.roles[member.role]}
+                leading={<Avatar name={member.displayName} size={AVATAR_SIZE} />}
+                selected={member.userId === selectedId}
+                onPress={() => pick(member)}
+              />
+            ))}
+        </RowGroup>
+      ) : error ? (
+        <ErrorView message={describeProblem(error)} onRetry={teamList.refresh} />
+      ) : (
+        <LoadingView />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ nobody: { width: AVATAR_SIZE, alignItems: 'center' } });

@@ -1,0 +1,117 @@
+import type { Language, Translated } from '@sales-chat/core';
+import dayjs from 'dayjs';
+import { plural } from './language';
+import 'dayjs/locale/es';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+type Unit = 'd' | 'h' | 'min';
+
+interface TimeWords {
+  clock: string;
+  date: string;
+  dateWithYear: string;
+  today: string;
+  yesterday: string;
+  underAMinute: string;
+  units: Record<Unit, [one: string, other: string]>;
+}
+
+const WORDS: Translated<TimeWords> = {
+  en: {
+    clock: 'h:mm A',
+    date: 'MMM D',
+    dateWithYear: 'MMM D, YYYY',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    underAMinute: 'less than a minute',
+    units: { d: ['day', 'days'], h: ['hour', 'hours'], min: ['minute', 'minutes'] },
+  },
+  es: {
+    clock: 'H:mm',
+    date: 'D MMM',
+    dateWithYear: 'D MMM YYYY',
+    today: 'Hoy',
+    yesterday: 'Ayer',
+    underAMinute: 'menos de un minuto',
+    units: { d: ['día', 'días'], h: ['hora', 'horas'], min: ['minuto', 'minutos'] },
+  },
+};
+
+type Time = string | number;
+
+function waitParts(seconds: number): [amount: number, unit: Unit][] {
+  const minutes = Math.floor(seconds / 60);
+  const hours = Math.floor(minutes / 60);
+  const parts: [number, Unit][] =
+    hours >= 24
+      ? [
+          [Math.floor(hours / 24), 'd'],
+          [hours % 24, 'h'],
+        ]
+      : [
+          [hours, 'h'],
+          [minutes % 60, 'min'],
+        ];
+  return parts.filter(([amount]) => amount > 0);
+}
+
+/** "<1 min", "12 min", "3 h 5 min" or "2 d 4 h", which read the same in English and Spanish. */
+export function formatWait(seconds: number): string {
+  return waitParts(seconds).flat().join(' ') || '<1 min';
+}
+
+/** In whole words, for a screen reader. */
+export function speakWait(seconds: number, language: Language): string {
+  const { units, underAMinute } = WORDS[language];
+  return (
+    waitParts(seconds)
+      .map(([amount, unit]) => plural(amount, ...units[unit]))
+      .join(' ') || underAMinute
+  );
+}
+
+export function formatClock(time: Time, language: Language): string {
+  return dayjs(time).format(WORDS[language].clock);
+}
+
+/** By the calendar, so that a day on which the clocks change counts as one. */
+function dayNumber(time: Time): number {
+  const date = new Date(time);
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+}
+
+const daysAgo = (time: Time, now: number): number => dayNumber(now) - dayNumber(time);
+
+function formatDate(time: Time, now: number, language: Language): string {
+  const { date, dateWithYear } = WORDS[language];
+  return dayjs(time)
+    .locale(language)
+    .format(dayjs(time).isSame(now, 'year') ? date : dateWithYear);
+}
+
+export function formatLastMessageTime(time: Time, now: number, language: Language): string {
+  const days = daysAgo(time, now);
+  if (days <= 0) return formatClock(time, language);
+  return days <= 6 ? `${days} d` : formatDate(time, now, language);
+}
+
+export function formatDay(time: Time, now: number, language: Language): string {
+  const { today, yesterday } = WORDS[language];
+  return [today, yesterday][daysAgo(time, now)] ?? formatDate(time, now, language);
+}
+
+/** The clock time, after the day unless it is today. */
+export function formatDayAndClock(time: Time, now: number, language: Language): string {
+  const clock = formatClock(time, language);
+  return daysAgo(time, now) === 0 ? clock : `${formatDay(time, now, language)}, ${clock}`;
+}
+
+/** Like a wait, but to the second under an hour, where teams differ by seconds. */
+export function formatReplyTime(exactSeconds: number): string {
+  const seconds = Math.round(exactSeconds);
+  if (seconds < 60) return `${seconds} s`;
+  return seconds < 3600 && seconds % 60 > 0
+    ? `${formatWait(seconds)} ${seconds % 60} s`
+    : formatWait(seconds);
+}

@@ -1,0 +1,44 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { getStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import { showToast } from '@/stores/shared/toast';
+
+export type TabParams = {
+  Inbox: undefined;
+  Dashboard: undefined;
+  Team: undefined;
+  Channels: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  SignIn: undefined;
+  CreateCompany: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Conversation: { conversationId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its routes from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParams {}
+  }
+}
+
+export const navigationRef = createNavigationContainerRef<RootStackParams>();
+
+export function returnToInbox(): void {
+  navigationRef.navigate('Tabs', { screen: 'Inbox' }, { pop: true });
+}
+
+export function returnToInboxAsReassigned(): void {
+  returnToInbox();
+  showToast({ title: getStrings(conversationStrings).reassigned });
+}

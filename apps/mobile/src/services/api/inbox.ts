@@ -1,0 +1,9 @@
+import type { ConversationRow, InboxPage, InboxQuery } from '@sales-chat/core';
+import { conversationPath, request } from './client';
+
+export const inboxApi = {
+  listConversations: (query: InboxQuery): Promise<InboxPage> => request('GET', '/conversations', { query }),
+  getConversation: (id: string): Promise<ConversationRow> => request('GET', conversationPath(id)),
+  assign: (id: string, userId: string | null): Promise<ConversationRow> =>
+    request('POST', `${conversationPath(id)}/assign`, { body: { userId } }),
+};

@@ -1,0 +1,34 @@
+import { Linking } from 'react-native';
+import { authorization } from '@/services/api/client';
+import { historyApi } from '@/services/api/history';
+import { serverUrl } from '@/services/api/serverUrl';
+import { bestEffort } from '@/utils/errors';
+
+const WEB_ADDRESS = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]'])/i;
+
+const isOnOurServer = (url: string): boolean => url.startsWith('/');
+
+/** Clients write these addresses, so nothing but a web page is ever opened. */
+export function isOpenable(url: string): boolean {
+  return isOnOurServer(url) || /^https?:\/\//i.test(url);
+}
+
+export async function openLink(url: string): Promise<void> {
+  if (!isOpenable(url)) throw new Error('Not a web address.');
+  await Linking.openURL(isOnOurServer(url) ? serverUrl() + (await historyApi.getMediaLink(url)).url : url);
+}
+
+/** The token goes to our own server only. */
+export function imageSourceOf(url: string): { uri: string; headers?: Record<string, string> } {
+  return isOnOurServer(url) ? { uri: serverUrl() + url, headers: authorization() } : { uri: url };
+}
+
+/** Text and web addresses in turn: every odd piece is an address. */
+export function splitAtLinks(text: string): string[] {
+  return text.split(WEB_ADDRESS);
+}
+
+/** Opens a page of our server that needs no sign-in, such as the stand-in's. */
+export function openServerPage(path: string): void {
+  void bestEffort(Linking.openURL(serverUrl() + path));
+}

@@ -1,0 +1,103 @@
+import {
+  PAGE_SIZE,
+  type ContentKind,
+  type Dismissal,
+  type FailureCode,
+  type Message,
+  type User,
+} from '@sales-chat/core';
+import * as z from 'zod/mini';
+import {
+  CACHE_SAVE_DELAY_MS,
+  defineRecordStore,
+  nullableText,
+  openEnum,
+} from '@/services/storage/recordStore';
+import { currentUser, perSession } from '@/stores/session/session';
+import { bestEffort } from '@/utils/errors';
+import { throttle } from '@/utils/throttle';
+import { useHistories } from './histories';
+import { newestPart, type History } from './merge';
+
+const MAX_HISTORY_CHARACTERS = 24_000;
+
+const storedMessage: z.ZodMiniType<Message> = z.looseObject({
+  id: z.string(),
+  conversationId: z.string(),
+  seq: z.int(),
+  version: z.int(),
+  externalId: nullableText,
+  clientId: nullableText,
+  direction: openEnum<Message['direction']>(),
+  kind: openEnum<ContentKind>(),
+  text: z.string(),
+  attachments: z.array(z.looseObject({ url: z.string(), mime: z.string(), size: z.int() })),
+  isCorrection: z.boolean(),
+  reaction: nullableText,
+  sentBy: nullableText,
+  sentByName: nullableText,
+  seenSeq: z.nullable(z.int()),
+  createdAt: z.string(),
+  status: openEnum<Message['status']>(),
+  error: nullableText,
+  failure: z.nullable(
+    z.looseObject({
+      code: openEnum<FailureCode>(),
+      reason: nullableText,
+      partsSent: z.int(),
+      partsTotal: z.int(),
+    }),
+  ),
+});
+
+const storedDismissal: z.ZodMiniType<Dismissal> = z.looseObject({
+  id: z.string(),
+  conversationId: z.string(),
+  clientId: nullableText,
+  by: z.string(),
+  byName: z.string(),
+  at: z.string(),
+  seenSeq: z.int(),
+  undoneAt: nullableText,
+});
+
+export const storedHistories = defineRecordStore<History>(
+  'history',
+  1,
+  z.object({
+    messages: z.array(storedMessage),
+    dismissals: z.array(storedDismissal),
+    fromSeq: z.nullable(z.int()),
+    olderCursor: nullableText,
+    rowVersion: z.int(),
+  }),
+);
+
+/** What is on disk, so that only the histories that changed are written. */
+const cacheState = perSession<{ saved: ReadonlyMap<string, History> }>(() => ({ saved: new Map() }));
+
+export async function loadCachedHistories({ userId }: User): Promise<void> {
+  const histories = await storedHistories.readAll(userId);
+  cacheState().saved = histories;
+  useHistories.setState({ histories });
+}
+
+function saveHistories(userId: string): Promise<void>[] {
+  const { histories } = useHistories.getState();
+  const { saved } = cacheState();
+  const removals = [...saved.keys()]
+    .filter((id) => !histories.has(id))
+    .map((id) => storedHistories.remove(userId, id));
+  const writes = [...histories]
+    .filter(([id, history]) => history !== saved.get(id) && history.fromSeq !== null)
+    .map(([id, history]) =>
+      storedHistories.write(userId, id, newestPart(history, PAGE_SIZE, MAX_HISTORY_CHARACTERS)),
+    );
+  cacheState().saved = histories;
+  return [...removals, ...writes];
+}
+
+export const saveHistoriesSoon = throttle(() => {
+  const user = currentUser();
+  if (user) void bestEffort(...saveHistories(user.userId));
+}, CACHE_SAVE_DELAY_MS);

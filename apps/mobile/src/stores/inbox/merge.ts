@@ -1,0 +1,202 @@
+import {
+  matchesFilters,
+  maySee,
+  rowSortKey,
+  type ConversationRow,
+  type InboxFilters,
+  type InboxPage,
+  type User,
+  type WaitingCount,
+} from '@sales-chat/core';
+import { nextLogicalTime, NO_LOGICAL_TIME, supersedes, type Versioned } from '@/utils/logicalClock';
+
+/** A place in the Inbox's order. */
+export interface SortPosition {
+  key: number;
+  id: string;
+}
+
+export interface KnownRow extends Versioned, SortPosition {
+  /** Null once the user may no longer see it, so that a slower, older copy cannot bring it back. */
+  row: ConversationRow | null;
+  /** The logical time at which this copy was last known to be current. */
+  currentAt: number;
+  /** A page showed that the row is no longer where this copy puts it. */
+  outdated: boolean;
+}
+
+/** How far one filter's list has been loaded with no row missing. */
+export interface LoadedRange {
+  /** The last row loaded, or null once the whole list is. */
+  edge: SortPosition | null;
+  cursor: string | null;
+}
+
+export interface InboxData {
+  known: ReadonlyMap<string, KnownRow>;
+  ranges: Readonly<Record<string, LoadedRange>>;
+  count: (Versioned & { value: number }) | undefined;
+  /** Answers to requests made before this logical time are ignored. */
+  ignoreBefore: number;
+}
+
+export const EMPTY_INBOX: InboxData = { known: new Map(), ranges: {}, count: undefined, ignoreBefore: 0 };
+
+export function listName({ filter, channel, manager }: InboxFilters): string {
+  return [filter ?? 'all', channel, manager].join('/');
+}
+
+export function comparePositions(a: SortPosition, b: SortPosition): number {
+  return a.key - b.key || Number(a.id > b.id) - Number(a.id < b.id);
+}
+
+export function isUpTo(place: SortPosition, edge: SortPosition | null): boolean {
+  return edge === null || comparePositions(place, edge) <= 0;
+}
+
+type Viewer = Pick<User, 'userId' | 'role'>;
+
+const isTooOld = (data: InboxData, requestedAt: number): boolean =>
+  requestedAt !== NO_LOGICAL_TIME && requestedAt < data.ignoreBefore;
+
+export function withRows(
+  data: InboxData,
+  viewer: Viewer,
+  rows: readonly ConversationRow[],
+  requestedAt: number = NO_LOGICAL_TIME,
+): InboxData {
+  if (isTooOld(data, requestedAt)) return data;
+  const known = new Map(data.known);
+  for (const row of rows) {
+    const { id, version } = row;
+    const held = known.get(id);
+    const confirmsHeld = held?.row?.version === version;
+    const receivedAt = nextLogicalTime();
+    const currentAt = Math.max(
+      held?.currentAt ?? NO_LOGICAL_TIME,
+      requestedAt === NO_LOGICAL_TIME ? receivedAt : requestedAt,
+    );
+    if (held && !confirmsHeld && !supersedes(held, version, requestedAt)) {
+      if (requestedAt !== NO_LOGICAL_TIME) known.set(id, { ...held, currentAt });
+      continue;
+    }
+    // Keeping the same object spares the row on screen a render.
+    const kept = confirmsHeld && JSON.stringify(held.row) === JSON.stringify(row) ? held.row : row;
+    known.set(id, {
+      id,
+      version,
+      key: rowSortKey(row),
+      receivedAt,
+      currentAt,
+      row: maySee(viewer, row) ? kept : null,
+      outdated: false,
+    });
+  }
+  return { ...data, known };
+}
+
+/** Removes a row, on the proof of a removal event's version or of a 403's request time, unless the row is newer. */
+export function withoutRow(
+  data: InboxData,
+  id: string,
+  proof: { version: number } | { requestedAt: number },
+): InboxData {
+  const held = data.known.get(id);
+  const isPast =
+    'version' in proof ? held && held.version > proof.version : held && held.receivedAt > proof.requestedAt;
+  if (isPast) return data;
+  const version = 'version' in proof ? proof.version : (held?.version ?? 0);
+  const receivedAt = nextLogicalTime();
+  const gone: KnownRow = {
+    id,
+    version,
+    key: 0,
+    receivedAt,
+    currentAt: receivedAt,
+    row: null,
+    outdated: false,
+  };
+  return { ...data, known: new Map(data.known).set(id, gone) };
+}
+
+export function withCount(
+  data: InboxData,
+  count: WaitingCount,
+  requestedAt: number = NO_LOGICAL_TIME,
+): InboxData {
+  if (isTooOld(data, requestedAt) || !supersedes(data.count, count.countVersion, requestedAt)) return data;
+  return {
+    ...data,
+    count: { value: count.unansweredCount, version: count.countVersion, receivedAt: nextLogicalTime() },
+  };
+}
+
+export interface FetchedPage {
+  filters: InboxFilters;
+  /** What the page continues, unless it is the first. */
+  after?: LoadedRange;
+  page: InboxPage;
+  requestedAt: number;
+}
+
+/** A known row that should lie within the page, and is not on it, is marked as outdated. */
+export function withPage(
+  data: InboxData,
+  viewer: Viewer,
+  { filters, after, page, requestedAt }: FetchedPage,
+): InboxData {
+  if (isTooOld(data, requestedAt)) return data;
+  const merged = withCount(withRows(data, viewer, page.items, requestedAt), page, requestedAt);
+  const last = page.items.at(-1);
+  const edge = last && page.nextCursor !== null ? { key: rowSortKey(last), id: last.id } : null;
+
+  const known = new Map(merged.known);
+  for (const held of merged.known.values()) {
+    const isCovered = isUpTo(held, edge) && !(after && isUpTo(held, after.edge));
+    if (held.row && held.currentAt < requestedAt && isCovered && matchesFilters(held.row, filters)) {
+      known.set(held.id, { ...held, outdated: true });
+    }
+  }
+
+  const name = listName(filters);
+  const isContinuous = !after || after.cursor === data.ranges[name]?.cursor;
+  const ranges = isContinuous ? { ...data.ranges, [name]: { edge, cursor: page.nextCursor } } : data.ranges;
+  return { ...merged, known, ranges };
+}
+
+/** After events may have been missed: keeps the lists just fetched, and only the rows received since. */
+export function withFreshStart(
+  data: InboxData,
+  viewer: Viewer,
+  pages: readonly FetchedPage[],
+  startedAt: number,
+  keepId?: string | null,
+): InboxData {
+  if (isTooOld(data, startedAt)) return data;
+  const merged = pages.reduce<InboxData>((sum, page) => withPage(sum, viewer, page), {
+    ...data,
+    ranges: {},
+  });
+  const known = new Map(
+    [...merged.known].filter(([id, { currentAt }]) => currentAt > startedAt || id === keepId),
+  );
+  return { ...merged, known, ignoreBefore: startedAt };
+}
+
+/** What a person whose role changed may still see. The count and the loaded ranges were the old role's. */
+export function forNewRole(data: InboxData, viewer: Viewer): InboxData {
+  const known = new Map(data.known);
+  for (const held of data.known.values()) {
+    if (held.row && !maySee(viewer, held.row)) known.set(held.id, { ...held, row: null });
+  }
+  return { known, ranges: {}, count: undefined, ignoreBefore: nextLogicalTime() };
+}
+
+/** In order, and never past the list's edge, where rows may be missing. A list not yet fetched shows all that is known. */
+export function listedRows(data: InboxData, filters: InboxFilters): ConversationRow[] {
+  const edge = data.ranges[listName(filters)]?.edge ?? null;
+  return [...data.known.values()]
+    .filter((held) => held.row && !held.outdated && isUpTo(held, edge) && matchesFilters(held.row, filters))
+    .sort(comparePositions)
+    .flatMap(({ row }) => row ?? []);
+}

@@ -1,0 +1,21 @@
+import { alertsFeature } from '@/stores/alerts/feature';
+import { channelsFeature } from '@/stores/channels/channels';
+import { dashboardFeature } from '@/stores/dashboard/figures';
+import { historyFeature } from '@/stores/history/feature';
+import { inboxFeature } from '@/stores/inbox/feature';
+import { queueFeature } from '@/stores/queue/feature';
+import { profileFeature } from '@/stores/session/profile';
+import type { Feature } from '@/stores/shared/feature';
+import { teamFeature } from '@/stores/team/team';
+
+/** Each step of a session, and each socket event, reaches these in this order. */
+export const FEATURES: readonly Feature[] = [
+  profileFeature,
+  teamFeature,
+  channelsFeature,
+  dashboardFeature,
+  inboxFeature,
+  historyFeature,
+  queueFeature,
+  alertsFeature,
+];

@@ -1,0 +1,46 @@
+import { useInbox } from '@/stores/inbox/inbox';
+import { refreshInbox } from '@/stores/inbox/loading';
+import { currentUser, useSession } from '@/stores/session/session';
+import { connect, disconnect, isOnline, useConnection } from '@/stores/shared/connection';
+import { applyServerEvent } from '@/stores/shared/feature';
+import { bestEffort, isTemporary } from '@/utils/errors';
+import type { Unsubscribe } from '@/utils/signal';
+import { throttle } from '@/utils/throttle';
+import { FEATURES } from './features';
+
+const RESYNC_RETRY_MS = 5000;
+
+/** With the socket up, no reconnect will come to repeat a fetch that failed. */
+const resyncSoon = throttle(() => {
+  if (isOnline()) void resync();
+}, RESYNC_RETRY_MS);
+
+/** Fetches everything again, as events may have been missed. Never rejects. */
+export async function resync(): Promise<void> {
+  const user = currentUser();
+  if (!user) return;
+  useConnection.setState(({ resyncCount }) => ({ resyncCount: resyncCount + 1 }));
+  FEATURES.forEach(({ onResync }) => onResync?.(user));
+  if (!user.role) return;
+
+  await refreshInbox();
+  const { error } = useInbox.getState();
+  if (error) return isTemporary(error) ? resyncSoon() : undefined;
+  await bestEffort(...FEATURES.map(({ afterResync }) => afterResync?.()));
+}
+
+/** Connects the socket, and keeps every feature current until the returned functions are called. */
+export function startSync(token: string, onUnauthorized: () => void): Unsubscribe[] {
+  connect(token, {
+    onConnect: () => void resync(),
+    onEvent: (event) => (event.name === 'inbox:stale' ? void resync() : applyServerEvent(FEATURES, event)),
+    onUnauthorized,
+  });
+  const stopWatchingRole = useSession.subscribe(({ me }, { me: before }) => {
+    if (!me || !before || (me.user.role === before.user.role && me.company?.id === before.company?.id))
+      return;
+    FEATURES.forEach(({ onRoleChange }) => onRoleChange?.());
+    void resync();
+  });
+  return [disconnect, stopWatchingRole, resyncSoon.cancel];
+}

@@ -1,0 +1,113 @@
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { deletePhoto } from '@/services/photos/photoFiles';
+import { storedHistories } from '@/stores/history/cache';
+import { currentUser, perSession } from '@/stores/session/session';
+import { serverNow } from '@/stores/shared/clock';
+import { bestEffort } from '@/utils/errors';
+import { newId } from '@/utils/ids';
+import {
+  MAX_QUEUED_ACTIONS,
+  storedActions,
+  type ActionFailure,
+  type ActionInput,
+  type QueuedAction,
+  type QueuedReply,
+} from './actions';
+
+/** What the user did that the server has not confirmed, in the order done. */
+export const useQueue = create<{ actions: readonly QueuedAction[] }>(() => ({ actions: [] }));
+
+export class QueueFullError extends Error {}
+
+const queueState = perSession(() => ({ lastOrder: 0 }));
+
+function setActions(actions: readonly QueuedAction[]): void {
+  useQueue.setState({ actions: [...actions].sort((a, b) => a.order - b.order) });
+}
+
+export async function loadQueue(userId: string): Promise<void> {
+  setActions([...(await storedActions.readAll(userId)).values()]);
+}
+
+export function resetQueue(): void {
+  setActions([]);
+}
+
+export function queuedAction(clientId: string): QueuedAction | undefined {
+  return useQueue.getState().actions.find((action) => action.clientId === clientId);
+}
+
+/** Resolves once it is on disk, and only then is it tried. When it rejects, nothing was queued. */
+export async function enqueue(
+  conversation: { id: string; contact: { name: string } },
+  actionInput: ActionInput,
+  failure: ActionFailure | null = null,
+): Promise<void> {
+  const userId = currentUser()?.userId;
+  const { actions } = useQueue.getState();
+  if (!userId || actions.length >= MAX_QUEUED_ACTIONS) throw new QueueFullError();
+
+  const state = queueState();
+  state.lastOrder = Math.max(Date.now(), state.lastOrder + 1, (actions.at(-1)?.order ?? 0) + 1);
+  const action: QueuedAction = {
+    ...actionInput,
+    clientId: newId(),
+    conversationId: conversation.id,
+    contactName: conversation.contact.name,
+    order: state.lastOrder,
+    queuedAt: serverNow(),
+    tries: 0,
+    attempted: false,
+    failure,
+  };
+  const save = (): Promise<void> => storedActions.write(userId, action.clientId, action);
+  // On a full disk, the cached histories are deleted to make room.
+  await save().catch(() => storedHistories.clear(userId).then(save));
+  if (userId === currentUser()?.userId) setActions([...useQueue.getState().actions, action]);
+}
+
+export async function changeAction(
+  clientId: string,
+  change: Partial<Pick<QueuedReply, 'tries' | 'attempted' | 'failure' | 'photos'>>,
+): Promise<void> {
+  const userId = currentUser()?.userId;
+  const held = queuedAction(clientId);
+  if (!userId || !held) return;
+  const changed = { ...held, ...change };
+  setActions(useQueue.getState().actions.map((action) => (action === held ? changed : action)));
+  await bestEffort(storedActions.write(userId, clientId, changed));
+}
+
+export async function removeAction(clientId: string): Promise<void> {
+  const userId = currentUser()?.userId;
+  const held = queuedAction(clientId);
+  if (!userId || !held) return;
+  setActions(useQueue.getState().actions.filter((action) => action !== held));
+  await bestEffort(storedActions.remove(userId, clientId));
+  if (held.kind === 'reply') await bestEffort(...held.photos.map(({ id }) => deletePhoto(id)));
+}
+
+/** Gives an action that failed for good its three tries again. */
+export function retryAction(clientId: string): Promise<void> {
+  const action = queuedAction(clientId);
+  // The server drops an upload that no reply has used for long.
+  const uploadAgain = action?.kind === 'reply' && { photos: action.photos.map(({ id }) => ({ id })) };
+  return changeAction(clientId, { ...uploadAgain, tries: 0, failure: null });
+}
+
+export function useActionsOf(conversationId: string): QueuedAction[] {
+  return useQueue(
+    useShallow(({ actions }) => actions.filter((action) => action.conversationId === conversationId)),
+  );
+}
+
+const isReply = (action: QueuedAction): action is QueuedReply => action.kind === 'reply';
+
+export function useFailedReplies(): QueuedReply[] {
+  return useQueue(useShallow(({ actions }) => actions.filter(isReply).filter(({ failure }) => failure)));
+}
+
+export function usePendingActionCount(): number {
+  return useQueue(({ actions }) => actions.filter(({ failure }) => !failure).length);
+}

@@ -1,0 +1,47 @@
+import type { Message } from '@sales-chat/core';
+import { describeProblem, getStrings } from '@/i18n';
+import { queueStrings } from '@/i18n/strings/queue';
+import { historyOf } from '@/stores/history/histories';
+import { knownRow, useInbox } from '@/stores/inbox/inbox';
+import { showToast } from '@/stores/shared/toast';
+import { vibrate } from '@/utils/vibrate';
+import type { ActionFailure, QueuedAction } from './actions';
+
+export function describeActionFailure(failure: ActionFailure): string {
+  const strings = getStrings(queueStrings);
+  if (failure.code === 'forbidden') return strings.noLongerYours;
+  return failure.code === 'photo_lost' ? strings.photoLost : describeProblem(failure);
+}
+
+/** The open conversation shows these outcomes in place. Elsewhere they would go unnoticed without a toast. */
+export function reportConfirmed(action: QueuedAction, message: Message | undefined): void {
+  if (message?.status === 'failed') vibrate('failed');
+  const row = knownRow(action.conversationId);
+  if (!row || row.id === useInbox.getState().openId) return;
+
+  const strings = getStrings(queueStrings);
+  const seenSeq =
+    action.kind === 'dismissal' ? action.seenSeq : message?.status === 'pending' ? null : message?.seenSeq;
+  if (message?.status === 'failed') {
+    showToast({ tone: 'error', title: strings.replyNotDeliveredTo(action.contactName) });
+  } else if (typeof seenSeq === 'number' && (row.waitingFromSeq ?? 0) > seenSeq) {
+    showToast({ title: strings.stillWaitingFor(action.contactName) });
+  }
+}
+
+export function reportFailed(action: QueuedAction, failure: ActionFailure): void {
+  // An Undo whose answer was lost is refused when it is tried again, having worked.
+  const { dismissals } = historyOf(action.conversationId);
+  if (action.kind === 'undo' && dismissals.some(({ id, undoneAt }) => id === action.dismissalId && undoneAt))
+    return;
+
+  vibrate('failed');
+  const strings = getStrings(queueStrings);
+  const isShownInPlace = action.conversationId === useInbox.getState().openId && failure.code !== 'forbidden';
+  if (action.kind === 'undo' || action.kind === 'retry') {
+    showToast({ tone: 'error', title: describeActionFailure(failure) });
+  } else if (!isShownInPlace) {
+    const what = action.kind === 'reply' ? strings.replyNotSentTo : strings.dismissalNotSavedFor;
+    showToast({ tone: 'error', title: `${what(action.contactName)} ${describeActionFailure(failure)}` });
+  }
+}

@@ -1,0 +1,67 @@
+import { LANGUAGES, type ChannelType, type Me, type ProfileChange, type Role } from '@sales-chat/core';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import * as z from 'zod/mini';
+import { sessionApi } from '@/services/api/session';
+import { defineRecordStore, nullableText, openEnum, SOLE_RECORD } from '@/services/storage/recordStore';
+import type { Feature } from '@/stores/shared/feature';
+import { bestEffort } from '@/utils/errors';
+import { revokeSignedOutTokens } from './credentials';
+import { useSession } from './session';
+
+export const storedProfile = defineRecordStore<Me>(
+  'me',
+  1,
+  z.looseObject({
+    user: z.looseObject({
+      userId: z.string(),
+      email: z.string(),
+      displayName: z.string(),
+      role: z.nullable(openEnum<Role>()),
+      notificationsOn: z.boolean(),
+      language: z.catch(z.enum(LANGUAGES), 'en'),
+    }),
+    company: z.nullable(z.looseObject({ id: z.string(), name: z.string(), createdAt: z.string() })),
+    server: z.looseObject({
+      pushRelay: z.boolean(),
+      standInPath: nullableText,
+      channelTypes: z.array(openEnum<ChannelType>()),
+    }),
+  }),
+);
+
+/** Takes the answer of any call that returns `Me`. */
+export function setMe(me: Me): void {
+  const current = useSession.getState().me;
+  if (current?.user.userId !== me.user.userId || JSON.stringify(current) === JSON.stringify(me)) return;
+  useSession.setState({ me });
+  void bestEffort(storedProfile.write(me.user.userId, SOLE_RECORD, me));
+}
+
+async function refreshMe(): Promise<void> {
+  const before = useSession.getState().me;
+  const me = await sessionApi.getMe();
+  // A change that came meanwhile is newer than this answer.
+  if (useSession.getState().me === before) setMe(me);
+}
+
+export async function saveProfile(change: ProfileChange): Promise<void> {
+  setMe(await sessionApi.updateMe(change));
+}
+
+export function useSaveProfile(): UseMutationResult<void, Error, ProfileChange> {
+  return useMutation({ mutationFn: saveProfile });
+}
+
+export async function createCompany(name: string): Promise<void> {
+  setMe(await sessionApi.createCompany(name));
+}
+
+export const profileFeature: Feature = {
+  events: {
+    'me:updated': (change) => {
+      const { me } = useSession.getState();
+      if (me) setMe({ ...me, ...change });
+    },
+  },
+  onResync: () => void bestEffort(revokeSignedOutTokens(), refreshMe()),
+};

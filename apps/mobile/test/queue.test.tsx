@@ -1,0 +1,189 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { knownRow } from '@/stores/inbox/inbox';
+import { signOut } from '@/stores/lifecycle/signIn';
+import { MAX_QUEUED_ACTIONS } from '@/stores/queue/actions';
+import { enqueue, useQueue } from '@/stores/queue/queue';
+import {
+  cutNetwork,
+  findRow,
+  kill,
+  launch,
+  launchAs,
+  open,
+  press,
+  send,
+  signInAs,
+  stored,
+  world,
+} from './support/app';
+
+async function openConversation() {
+  const ann = await world.company.hire('Ann');
+  const client = await world.company.client('Carla', { assignee: ann });
+  const phone = await launchAs(ann);
+  await open('Carla');
+  await screen.findByRole('button', { name: 'No reply needed', disabled: false });
+  return { ...phone, ann, client };
+}
+
+const isSend = (call: string) => /^POST .*messages$/.test(call);
+
+test('a reply is on disk before it is tried', async () => {
+  const { client } = await openConversation();
+  let diskAtRequest = '';
+  world.intercept = async (call, pass) => {
+    if (isSend(call)) diskAtRequest = await stored();
+    return pass();
+  };
+
+  await send('Saved first');
+
+  await waitFor(async () => expect(await client.received()).toEqual(['Saved first']));
+  expect(diskAtRequest).toContain('Saved first');
+});
+
+test('attempts made while the server is out of reach use none of the three tries', async () => {
+  const { client } = await openConversation();
+  let attempts = 0;
+  world.intercept = (call, pass) => {
+    if (isSend(call)) attempts++;
+    return attempts > 4 ? pass() : Promise.reject(new Error('No route'));
+  };
+
+  await send('Patient');
+
+  await waitFor(async () => expect(await client.received()).toEqual(['Patient']));
+  expect(attempts).toBe(5);
+});
+
+test('a reply whose answer was lost is not sent twice', async () => {
+  const { client } = await openConversation();
+  let attempts = 0;
+  world.intercept = async (call, pass) => {
+    const response = await pass();
+    if (isSend(call) && ++attempts === 1) throw new Error('Connection reset');
+    return response;
+  };
+
+  await send('Only once');
+
+  await screen.findByText(/^(Sent|Delivered)$/);
+  expect(await client.received()).toEqual(['Only once']);
+  expect(screen.getAllByText('Only once')).toHaveLength(1);
+});
+
+test('a dismissal that fails three tries leaves the client waiting, and the row says so', async () => {
+  await openConversation();
+  world.intercept = (call, pass) =>
+    call.endsWith('/dismiss') ? Promise.resolve(new Response('', { status: 502 })) : pass();
+
+  await press('No reply needed');
+  await press('Back');
+
+  expect(await findRow('Carla', 'not saved')).toHaveTextContent(/Unanswered/);
+});
+
+test('a queued dismissal survives the app being killed, and keeps what its author had seen', async () => {
+  const { ann, client } = await openConversation();
+  const restore = cutNetwork();
+  await press('No reply needed');
+  await screen.findByText('“No reply needed” pending');
+  kill();
+  await client.write('Written meanwhile');
+  restore();
+
+  await launch();
+
+  await waitFor(async () => expect(await ann.row(client.id)).toMatchObject({ waitingFromSeq: 2 }));
+});
+
+test('after a 401 the unsent reply waits for the same person, and nobody else sees or sends it', async () => {
+  const { ann, client, socket } = await openConversation();
+  const restore = cutNetwork();
+  await send('Ann’s words');
+  await screen.findByText('Pending');
+  await world.company.head.patch(`/team/${ann.userId}`, { status: 'deactivated' });
+  restore();
+  socket.setUp(true);
+  await screen.findByLabelText('Email');
+
+  await signInAs(world.company.head);
+  await open('Carla');
+  expect(screen.queryByText('Ann’s words')).toBeNull();
+  await act(signOut);
+  expect(await client.received()).toEqual([]);
+
+  await world.company.head.patch(`/team/${ann.userId}`, { status: 'active' });
+  await world.company.head.assign(client.id, ann);
+  await signInAs(ann);
+  await waitFor(async () => expect(await client.received()).toEqual(['Ann’s words']));
+});
+
+test('signing out offline erases the phone and ends its pushes, and the server is told at the next launch', async () => {
+  const { push } = await openConversation();
+  const { session } = JSON.parse([...jest.requireMock('expo-secure-store').keychain.values()][0]);
+  const statusOfToken = async () =>
+    (
+      await fetch(`${process.env.EXPO_PUBLIC_SERVER_URL}/me`, {
+        headers: { authorization: `Bearer ${session.token}` },
+      })
+    ).status;
+  const restore = cutNetwork();
+  await send('Never sent');
+  await screen.findByText('Pending');
+
+  await act(signOut);
+
+  expect(await stored()).toBe('[]');
+  expect(push.state).toMatchObject({ isRegistered: false, badge: 0 });
+  expect(await statusOfToken()).toBe(200);
+  kill();
+  restore();
+  await launch();
+  await waitFor(async () => expect(await statusOfToken()).toBe(401));
+});
+
+test('a full queue drops nothing: the next reply is refused and stays in the composer', async () => {
+  const { client } = await openConversation();
+  cutNetwork();
+  const elsewhere = { ...knownRow(client.id)!, id: 'another' };
+  for (let count = 0; count < MAX_QUEUED_ACTIONS; count++)
+    await enqueue(elsewhere, { kind: 'reply', text: `${count}`, photos: [], seenSeq: 1 });
+
+  await send('One too many');
+
+  await screen.findByText(/too much is waiting to be sent/);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('One too many');
+  expect(useQueue.getState().actions).toHaveLength(MAX_QUEUED_ACTIONS);
+});
+
+test('a reply queued by version 1 is sent, whatever is damaged around it', async () => {
+  const { ann, client } = await openConversation();
+  kill();
+  const shelf = `sales-chat/${ann.userId}`;
+  const queued = {
+    kind: 'reply',
+    text: 'From version 1',
+    photos: [],
+    seenSeq: 1,
+    clientId: 'c1',
+    conversationId: client.id,
+    contactName: 'Carla',
+    order: 1,
+    queuedAt: 1,
+    tries: 0,
+    attempted: false,
+    failure: null,
+  };
+  await AsyncStorage.multiSet([
+    [`${shelf}/outbox/v1/c0`, '{"kind":"rep'],
+    [`${shelf}/outbox/v1/c1`, JSON.stringify(queued)],
+    [`${shelf}/inbox/v1/current`, '{"rows":{}}'],
+  ]);
+
+  await launch();
+
+  expect(await findRow('Carla', 'Answered')).toBeOnTheScreen();
+  expect(await client.received()).toEqual(['From version 1']);
+});
