@@ -27,7 +27,6 @@ test('a crash shows Reload, and loses neither the queue nor a draft', async () =
   });
   await phone.button('Refresh').click();
   await phone.text('The app ran into a problem').waitFor();
-  await page.screenshot({ path: '/tmp/app/crash.png' });
 
   const reloaded = page.waitForEvent('load');
   await page.unroute(/\/conversations$/);

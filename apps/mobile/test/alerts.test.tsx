@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { alertsApi } from '@/services/api/alerts';
 import { sessionApi } from '@/services/api/session';
 import { setMe } from '@/stores/session/profile';
 import { findRow, kill, launch, launchAs, press, world } from './support/app';
@@ -35,7 +36,7 @@ test('with no relay the app raises the alert, and clears it when the server says
 
 test('with a relay the app gives the server its token and raises nothing itself', async () => {
   pretendServerHasRelay();
-  const putPushToken = jest.spyOn(api, 'putPushToken');
+  const putPushToken = jest.spyOn(alertsApi, 'putPushToken');
   const { client, push, raise } = await managerWithAlert();
   push.push({ kind: 'clear', conversationId: client.id });
 

@@ -1,13 +1,23 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import IconChartBar from '@tabler/icons-react-native/IconChartBar';
+import IconInbox from '@tabler/icons-react-native/IconInbox';
+import IconPlugConnected from '@tabler/icons-react-native/IconPlugConnected';
+import IconSettings from '@tabler/icons-react-native/IconSettings';
+import IconUsers from '@tabler/icons-react-native/IconUsers';
 import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { Badge, Icon, Text, Touchable, type Glyph } from '@/components/ui';
+import { useStrings } from '@/i18n';
+import { tabStrings } from '@/i18n/strings/tabs';
 import type { TabParams } from '@/routes';
 import { ChannelsScreen } from '@/screens/ChannelsScreen';
 import { DashboardScreen } from '@/screens/DashboardScreen';
 import { InboxScreen } from '@/screens/InboxScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TeamScreen } from '@/screens/TeamScreen';
+import { useUnansweredCount } from '@/stores/inbox/inbox';
 import { useIsHead } from '@/stores/session/session';
-import { TabBar } from './TabBar';
+import { space, themedStyles } from '@/theme';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -32,3 +42,68 @@ export function Tabs({ isNewCompany }: { isNewCompany: boolean }): ReactElement 
     </Tab.Navigator>
   );
 }
+
+const GLYPHS: Record<keyof TabParams, Glyph> = {
+  Inbox: IconInbox,
+  Dashboard: IconChartBar,
+  Team: IconUsers,
+  Channels: IconPlugConnected,
+  Settings: IconSettings,
+};
+/** VoiceOver has no trait for a tab, and would not say that it can be pressed. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const words = useStrings(tabStrings);
+  const unanswered = useUnansweredCount();
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParams;
+        const isCurrent = index === state.index;
+        const count = name === 'Inbox' ? unanswered : 0;
+        const ink = isCurrent ? 'accentText' : 'secondary';
+        return (
+          <Touchable
+            key={route.key}
+            role={TAB_ROLE}
+            aria-selected={isCurrent}
+            aria-label={count ? `${words.names[name]}, ${words.unanswered(count)}` : words.names[name]}
+            style={styles.tab}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(name);
+            }}
+          >
+            <Icon glyph={GLYPHS[name]} size={24} color={ink} />
+            <Text
+              variant="tab"
+              color={ink}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {words.names[name]}
+            </Text>
+            {count > 0 && <Badge label={count > 999 ? '999+' : String(count)} style={styles.count} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', backgroundColor: colors.tabBar },
+  tab: {
+    flex: 1,
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.xs,
+  },
+  count: { position: 'absolute', top: 2, left: '50%', marginLeft: space.xs },
+}));

@@ -2,7 +2,7 @@ import type { Member } from '@sales-chat/core';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useState, type ReactElement } from 'react';
-import { RowGroup } from '@/components/shared/RowGroup';
+import { RowGroup } from '@/components/shared/Row';
 import { TabPage } from '@/components/shared/TabPage';
 import { InviteSheet } from '@/components/team/InviteSheet';
 import { MemberRow } from '@/components/team/MemberRow';

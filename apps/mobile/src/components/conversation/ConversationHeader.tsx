@@ -2,7 +2,7 @@ import type { ConversationRow, Member } from '@sales-chat/core';
 import IconUserShare from '@tabler/icons-react-native/IconUserShare';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { ContactAvatar } from '@/components/shared/ContactAvatar';
+import { ContactAvatar } from '@/components/shared/ChannelMark';
 import { ManagerPicker } from '@/components/team/ManagerPicker';
 import { Button, IconButton, PushedHeader } from '@/components/ui';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';

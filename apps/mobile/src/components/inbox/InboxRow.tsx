@@ -2,7 +2,7 @@ import { describeContent, type ConversationRow } from '@sales-chat/core';
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ContactAvatar } from '@/components/shared/ContactAvatar';
+import { ContactAvatar } from '@/components/shared/ChannelMark';
 import { useSpokenWait, WaitBadge } from '@/components/shared/WaitBadge';
 import { Badge, Icon, Text, Touchable } from '@/components/ui';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Bubble, INK } from '@/components/messages/Bubble';
-import { BubbleFooter } from '@/components/messages/BubbleFooter';
+import { Bubble, BubbleFooter, INK } from '@/components/messages/Bubble';
 import { MessageText } from '@/components/messages/MessageText';
 import { UnsentPhoto } from '@/components/messages/Photo';
 import { useStrings } from '@/i18n';

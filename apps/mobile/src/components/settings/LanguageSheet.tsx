@@ -1,7 +1,6 @@
 import { LANGUAGES } from '@sales-chat/core';
 import type { ReactElement } from 'react';
-import { Row } from '@/components/shared/Row';
-import { RowGroup } from '@/components/shared/RowGroup';
+import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { RequestError } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';

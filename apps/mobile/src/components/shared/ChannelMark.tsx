@@ -1,10 +1,10 @@
-import type { ChannelType } from '@sales-chat/core';
+import type { ChannelType, ConversationRow } from '@sales-chat/core';
 import IconAt from '@tabler/icons-react-native/IconAt';
 import IconMessageCircle from '@tabler/icons-react-native/IconMessageCircle';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type Glyph } from '@/components/ui';
-import { radius } from '@/theme';
+import { Avatar, Icon, type Glyph } from '@/components/ui';
+import { radius, themedStyles } from '@/theme';
 import { channelFills } from '@/theme/ramps';
 
 export const CHANNEL_GLYPHS: Record<ChannelType, Glyph> = { messenger: IconMessageCircle, social_dm: IconAt };
@@ -30,3 +30,26 @@ export function ChannelMark({ type, size = 18 }: { type: ChannelType; size?: num
 const styles = StyleSheet.create({
   disc: { borderRadius: radius.full, alignItems: 'center', justifyContent: 'center' },
 });
+
+export function ContactAvatar({ row, size = 48 }: { row: ConversationRow; size?: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View>
+      <Avatar name={row.contact.name} url={row.contact.avatarUrl} size={size} />
+      <View style={styles.ring}>
+        <ChannelMark type={row.channelType} size={size < 48 ? 14 : 18} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  ring: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    padding: 2,
+    borderRadius: radius.full,
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,9 +1,9 @@
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable, type Glyph } from '@/components/ui';
-import { space } from '@/theme';
+import { radius, space, themedStyles } from '@/theme';
 
 interface RowProps {
   label: string;
@@ -73,3 +73,42 @@ const styles = StyleSheet.create({
   tick: { width: 20 },
   words: { flex: 1, gap: 1 },
 });
+
+interface RowGroupProps {
+  title?: string;
+  footer?: string;
+  children: ReactNode;
+}
+
+export function RowGroup({ title, footer, children }: RowGroupProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      {title ? (
+        <Text role="heading" variant="pill" color="secondary" style={[styles.aside, styles.title]}>
+          {title}
+        </Text>
+      ) : null}
+      <View style={styles.group}>
+        <View style={styles.rows}>
+          {Children.map(children, (row) => row && <View style={styles.row}>{row}</View>)}
+        </View>
+      </View>
+      {footer ? (
+        <Text variant="footnote" color="secondary" style={styles.aside}>
+          {footer}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  section: { gap: space.sm },
+  aside: { paddingHorizontal: space.xs },
+  title: { textTransform: 'uppercase', letterSpacing: 0.4 },
+  group: { borderRadius: radius.group, overflow: 'hidden', backgroundColor: colors.card },
+  // Every row has a rule above it, and the first one's is tucked out of sight.
+  rows: { marginTop: -1 },
+  row: { borderTopWidth: 1, borderTopColor: colors.divider },
+}));

@@ -1,7 +1,6 @@
 import { role, type Role } from '@sales-chat/core';
 import type { ReactElement } from 'react';
-import { Row } from '@/components/shared/Row';
-import { RowGroup } from '@/components/shared/RowGroup';
+import { Row, RowGroup } from '@/components/shared/Row';
 import { commonStrings, useStrings } from '@/i18n';
 import { teamStrings } from '@/i18n/strings/team';
 

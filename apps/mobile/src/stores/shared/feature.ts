@@ -1,5 +1,5 @@
 import type { ServerEventName, ServerEventPayloads, User } from '@sales-chat/core';
-import type { ServerEvent } from '@/services/realtime/transport';
+import type { ServerEvent } from '@/services/realtime/socket';
 import type { Unsubscribe } from '@/utils/signal';
 
 /** What a feature does at each step of a session. `stores/lifecycle/features.ts` lists them all. */
