@@ -10,7 +10,7 @@ const WEB = {
   output: 'dist/web',
   inputs: [...SHARED_INPUTS, 'apps/mobile', 'scripts/lib/web.mjs', 'scripts/lib/expo.mjs'],
 };
-const SERVER = {
+export const SERVER = {
   output: 'dist/server',
   inputs: [...SHARED_INPUTS, 'apps/server/src', 'scripts/lib/server-bundle.mjs'],
 };

@@ -28,7 +28,7 @@ beforeEach(async () => {
     return url === '/file' ? sendFile(response) : json(response, 200, { verified_name: 'Shop' });
   }, port);
 });
-const world = useWorld('PGlite', { MESSENGER_API_URL: `http://127.0.0.1:${port}/v25.0` });
+const world = useWorld('any', { MESSENGER_API_URL: `http://127.0.0.1:${port}/v25.0` });
 
 async function voiceMessage() {
   const { company, server } = world;

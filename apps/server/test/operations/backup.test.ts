@@ -5,7 +5,8 @@ import { describe, it } from 'vitest';
 import { readArchive, writeArchive } from '../../src/backup/archive.ts';
 import { queryOnce } from '../support/postgres-cluster.ts';
 import { hasPostgres } from '../support/postgres.ts';
-import { clientOf, clientWrites, openShop, SECRET_KEY, signIn } from './support/client.ts';
+import { apiClient, signIn } from '../support/client.ts';
+import { clientWrites, openShop, SECRET_KEY } from './support/shop.ts';
 import { fillShop, readShop } from './support/sample-shop.ts';
 import { DATABASES, newSite } from './support/site.ts';
 
@@ -37,11 +38,11 @@ describe.concurrent.each(DATABASES)('on %s', (database) => {
     const head = await signIn(site, 'head@example.com');
     expect(await readShop(head)).toMatchObject(contentOf(backup));
     const manager = await signIn(site, 'mia@example.com');
-    expect((await manager.inbox()).map(({ contact }) => contact.name)).toEqual(['Cem', 'Ana']);
+    expect((await manager.allRows()).map(({ contact }) => contact.name)).toEqual(['Cem', 'Ana']);
     expect(await manager.reply((await manager.rowOf('Cem')).id, 'Sorry for the wait')).toMatchObject({
       status: 'sent',
     });
-    expect((await head.ok('GET', '/conversations')).unansweredCount).toBe(1);
+    expect((await head.get('/conversations')).unansweredCount).toBe(1);
     expect(site.outside.sends).toEqual(['Sorry for the wait']);
   });
 
@@ -113,7 +114,7 @@ describe.concurrent('a backup', () => {
       output: expect.not.stringContaining('secret key'),
     });
     await to.start(key);
-    expect(await readShop(clientOf(to, head.token))).toEqual(before);
+    expect(await readShop(apiClient(to, head.token))).toEqual(before);
   });
 
   it.runIf(hasPostgres)('with queued replies does not send them a second time', async (test) => {
@@ -127,7 +128,7 @@ describe.concurrent('a backup', () => {
     const replies = [];
     for (const text of ['hang', 'behind it']) {
       replies.push(head.reply(id, text));
-      await expect.poll(() => head.history(id)).toHaveLength(1 + replies.length);
+      await expect.poll(() => head.allMessages(id)).toHaveLength(1 + replies.length);
     }
     await from.run(['backup', file]);
     from.outside.releaseSends();
@@ -138,7 +139,7 @@ describe.concurrent('a backup', () => {
 
     const unconfirmed = { status: 'failed', failure: { code: 'unconfirmed' } };
     await expect
-      .poll(() => clientOf(to, head.token).history(id))
+      .poll(() => apiClient(to, head.token).allMessages(id))
       .toMatchObject([unconfirmed, unconfirmed, {}]);
     expect(to.outside.sends).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { it, vi } from 'vitest';
-import { clientWrites, openShop } from './support/client.ts';
+import { clientWrites, openShop } from './support/shop.ts';
 import { DATABASES, newSite } from './support/site.ts';
 
 const CLIENTS = ['Ana', 'Ben', 'Cem', 'Dov', 'Eli', 'Fay'];
@@ -45,7 +45,9 @@ it.concurrent.for(DATABASES)(
     );
     const repliers = ids
       .slice(0, 3)
-      .map((id) => startLoad(async (text) => Boolean(await head.reply(id, text, text)), `to-${id}`));
+      .map((id) =>
+        startLoad(async (text) => Boolean(await head.reply(id, text, { clientId: text })), `to-${id}`),
+      );
     const loads = [...writers, ...repliers];
     test.onTestFinished(() => loads.forEach(({ stop }) => void stop()));
     const progress = () => loads.reduce((sum, { acknowledged }) => sum + acknowledged.length, 0);
@@ -59,7 +61,7 @@ it.concurrent.for(DATABASES)(
     const restartedAt = Date.now();
     await Promise.all(loads.map(({ stop }) => stop()));
 
-    const histories = () => Promise.all([...ids, cutOff.id].map(head.history));
+    const histories = () => Promise.all([...ids, cutOff.id].map(head.allMessages));
     const pending = async () => (await histories()).flat().filter(({ status }) => status === 'pending');
     await expect.poll(pending, { timeout: 30_000 - (Date.now() - restartedAt), interval: 500 }).toEqual([]);
 

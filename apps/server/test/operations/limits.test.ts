@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { MAX_PHOTO_BYTES } from '@sales-chat/core';
 import { it } from 'vitest';
-import { clientWrites, openShop, request, signIn } from './support/client.ts';
+import { request, signIn } from '../support/client.ts';
+import { clientWrites, openShop } from './support/shop.ts';
 import { newSite } from './support/site.ts';
 
 it.concurrent('an oversized body gets 413 before it has been sent', async (test) => {
@@ -48,6 +49,6 @@ it.concurrent(
     expect(new Set(await times((index) => clientWrites(site, 'Ana', `Message ${index}`)))).toEqual(
       new Set([200]),
     );
-    expect(await head.inbox()).toHaveLength(1);
+    expect(await head.allRows()).toHaveLength(1);
   },
 );

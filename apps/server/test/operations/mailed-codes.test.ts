@@ -1,7 +1,7 @@
 import { describe, it } from 'vitest';
 import { queryOnce } from '../support/postgres-cluster.ts';
 import { hasPostgres } from '../support/postgres.ts';
-import { clientOf } from './support/client.ts';
+import { apiClient } from '../support/client.ts';
 import { newSite } from './support/site.ts';
 
 const OFFICE = '203.0.113.7';
@@ -14,11 +14,9 @@ async function behindProxy(test) {
   let claims = 0;
   const post = async (path, body, address) =>
     (
-      await clientOf(site, undefined, { 'x-forwarded-for': `198.51.100.${claims++ % 250}, ${address}` }).call(
-        'POST',
-        path,
-        body,
-      )
+      await apiClient(site, undefined, {
+        'x-forwarded-for': `198.51.100.${claims++ % 250}, ${address}`,
+      }).call('POST', path, body)
     ).status;
   return {
     site,

@@ -4,8 +4,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import project from '../../../../package.json' with { type: 'json' };
-import { SECRET_KEY } from './support/client.ts';
-import { buildCommand, removeCommand, spawnCommand } from './support/command.ts';
+import { SECRET_KEY } from './support/shop.ts';
+import { buildCommand, spawnCommand } from './support/command.ts';
 import { startOutsideWorld } from './support/outside.ts';
 import { fillShop, readShop } from './support/sample-shop.ts';
 
@@ -26,6 +26,5 @@ try {
 } finally {
   await server.signal('SIGKILL');
   outside.close();
-  removeCommand();
   fs.rmSync(cwd, { recursive: true });
 }

@@ -1,8 +1,9 @@
 import { describe, it } from 'vitest';
-import { ACCOUNT, clientOf, openShop, request, signIn } from './support/client.ts';
+import { apiClient, request, signIn } from '../support/client.ts';
+import { ACCOUNT, openShop } from './support/shop.ts';
 import { newSite } from './support/site.ts';
 
-const verify = (server, email, code) => clientOf(server).call('POST', '/auth/code/verify', { email, code });
+const verify = (server, email, code) => apiClient(server).call('POST', '/auth/code/verify', { email, code });
 
 describe.concurrent('modes', () => {
   it('local mode refuses proxies, other hosts and other sites, on every path and on sockets', async (test) => {
@@ -16,7 +17,7 @@ describe.concurrent('modes', () => {
       { origin: 'https://example.com' },
     ]) {
       for (const path of ['/', '/me', '/stand-in/', '/missing', '/socket.io/?EIO=4&transport=polling']) {
-        const { status } = await clientOf(site, head.token, headers).call('GET', path);
+        const { status } = await apiClient(site, head.token, headers).call('GET', path);
         test.expect([path, headers, status]).toEqual([path, headers, 403]);
       }
       await test.expect(site.openApp(site, head.token, { extraHeaders: headers })).rejects.toThrow();
@@ -35,7 +36,7 @@ describe.concurrent('modes', () => {
       'ana@example.com',
       async () => (await server.printed(/ana@example\.com: (\d{6})/))[1],
     );
-    test.expect((await ana.ok('GET', '/me')).user.email).toBe('ana@example.com');
+    test.expect((await ana.get('/me')).user.email).toBe('ana@example.com');
     test.expect((await request(site.url, 'GET', undefined, { host: 'chat.example.com' })).status).toBe(403);
   });
 
@@ -78,7 +79,7 @@ describe.concurrent('modes', () => {
       credential: 'any',
     });
     expect(unset.body.error.code).toBe('channel_not_set_up');
-    await head.ok('POST', '/team/invite', { email: 'mia@example.com', role: 'manager' });
+    await head.post('/team/invite', { email: 'mia@example.com', role: 'manager' });
     await expect
       .poll(() => site.smtp.mailsTo('mia@example.com'))
       .toMatchObject([{ text: expect.stringContaining(site.live.PUBLIC_URL) }]);
@@ -94,7 +95,7 @@ describe.concurrent('modes', () => {
     const live = await site.start(site.live);
     expect((await trial.call('GET', '/me')).status).toBe(401);
     const head = await signIn(site, 'head@example.com', site.smtp.codeFor);
-    expect((await head.ok('GET', '/channels')).items).toMatchObject([{ ...ACCOUNT, status: 'disconnected' }]);
+    expect((await head.get('/channels')).items).toMatchObject([{ ...ACCOUNT, status: 'disconnected' }]);
     await live.signal('SIGTERM');
 
     for (const args of [[], ['--lan']]) {

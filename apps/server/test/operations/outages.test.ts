@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, it, vi } from 'vitest';
 import { startPostgresCluster } from '../support/postgres-cluster.ts';
 import { hasPostgres } from '../support/postgres.ts';
-import { clientOf, clientWrites, openShop, request, signIn } from './support/client.ts';
+import { apiClient, request, signIn } from '../support/client.ts';
+import { clientWrites, openShop } from './support/shop.ts';
 import { DATABASES, newSite } from './support/site.ts';
 
 it.runIf(hasPostgres).concurrent(
@@ -18,13 +19,13 @@ it.runIf(hasPostgres).concurrent(
     const app = await site.openApp(two, head.token);
     async function eventsCross(name) {
       await clientWrites(one, name, `${name} ${randomUUID()}`);
-      return app.got('message:new').some(({ text }) => text.startsWith(name));
+      return app.payloads('message:new').some(({ text }) => text.startsWith(name));
     }
     await vi.waitUntil(() => eventsCross('Ana'), { timeout: 20_000, interval: 200 });
     const { id } = await head.rowOf('Ana');
     void head.reply(id, 'hang in there').catch(() => undefined);
     await expect.poll(() => site.outside.sends).toEqual(['hang in there']);
-    const refetches = app.got('inbox:stale').length;
+    const refetches = app.payloads('inbox:stale').length;
 
     await postgres.stop('immediate');
     site.outside.releaseSends();
@@ -38,12 +39,12 @@ it.runIf(hasPostgres).concurrent(
     await expect.poll(() => clientWrites(one, 'Ben', 'While it was down')).toBe(200);
     const ben = await head.rowOf('Ben');
     const knowsOfBen = () =>
-      app.got('inbox:stale').length > refetches ||
-      app.got('conversation:updated').some((row) => row.id === ben.id);
+      app.payloads('inbox:stale').length > refetches ||
+      app.payloads('conversation:updated').some((row) => row.id === ben.id);
     await expect.poll(knowsOfBen, { timeout: 40_000 }).toBe(true);
     await vi.waitUntil(() => eventsCross('Cem'), { timeout: 40_000, interval: 200 });
     await expect
-      .poll(async () => (await head.history(id))[0])
+      .poll(async () => (await head.allMessages(id))[0])
       .toMatchObject({ text: 'hang in there', status: 'sent' });
     await expect.poll(() => site.outside.alertsFor(ben.id)).toHaveLength(1);
     expect(site.outside.sends).toEqual(['hang in there']);
@@ -63,14 +64,14 @@ describe.concurrent.each(DATABASES)('on %s', (database) => {
     // More of each than the database has connections.
     const names = Array.from({ length: 15 }, (_, index) => `Client ${index}`);
     for (const name of names) await clientWrites(site, name, 'Hello');
-    const rows = await head.inbox();
+    const rows = await head.allRows();
     await expect.poll(() => rows.every(({ id }) => outside.alertsFor(id).length > 0)).toBe(true);
 
     outside.relayHangs = true;
     smtp.behaviour = 'hang';
     const replies = rows.map(({ id }) => head.reply(id, `hang ${id}`));
     const codes = names.map((_, index) =>
-      clientOf(site).call('POST', '/auth/code/request', { email: `${index}@example.com` }),
+      apiClient(site).call('POST', '/auth/code/request', { email: `${index}@example.com` }),
     );
     await expect.poll(() => [outside.sends.length, smtp.hung]).toEqual([15, 15]);
 
@@ -89,7 +90,7 @@ describe.concurrent.each(DATABASES)('on %s', (database) => {
     const ben = await head.rowOf('Ben');
     await expect.poll(() => outside.alertsFor(ben.id)).toHaveLength(1);
     await expect
-      .poll(async () => (await head.inbox()).filter(({ state }) => state === 'unanswered'))
+      .poll(async () => (await head.allRows()).filter(({ state }) => state === 'unanswered'))
       .toMatchObject([{ id: ben.id }]);
     expect(outside.sends).toHaveLength(16);
     expect((await signIn(site, 'late@example.com', smtp.codeFor)).token).toEqual(expect.any(String));

@@ -5,7 +5,8 @@ import { pino } from 'pino';
 import { describe, it, vi } from 'vitest';
 import { openDatabase } from '../../src/database/open.ts';
 import { listenOnLoopback } from '../support/ports.ts';
-import { clientWrites, openShop, request } from './support/client.ts';
+import { request } from '../support/client.ts';
+import { clientWrites, openShop } from './support/shop.ts';
 import { DATABASES, newSite } from './support/site.ts';
 
 describe.concurrent.each(DATABASES)('on %s', (database) => {
@@ -15,7 +16,7 @@ describe.concurrent.each(DATABASES)('on %s', (database) => {
     const server = await site.start();
     const head = await openShop(site);
     for (const name of ['Ana', 'Ben', 'Cem']) await clientWrites(site, name, 'Hello');
-    await head.ok('POST', `/conversations/${(await head.rowOf('Ben')).id}/dismiss`, {});
+    await head.post(`/conversations/${(await head.rowOf('Ben')).id}/dismiss`, {});
     const [ana, ben, cem] = await Promise.all(['Ana', 'Ben', 'Cem'].map(head.rowOf));
     const app = await site.openApp(server, head.token);
     const reply = head.reply(cem.id, 'hang on');

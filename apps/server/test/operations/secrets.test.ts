@@ -3,16 +3,16 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { it } from 'vitest';
 import { postWebhook } from '../support/webhook-bodies.ts';
+import { request } from '../support/client.ts';
 import {
   APP_SECRET,
   clientWrites,
   CREDENTIAL,
   openShop,
   PUSH_TOKEN,
-  request,
   SECRET_KEY,
   VERIFY_TOKEN,
-} from './support/client.ts';
+} from './support/shop.ts';
 import { newSite } from './support/site.ts';
 
 const MAIL_PASSWORD = 'mail-password-of-the-test';
@@ -34,7 +34,7 @@ it('no credential, token or code is in a log line, a response, a stored file or 
   site.smtp.behaviour = 'refuse';
   await head.call('POST', '/auth/code/request', { email: 'refused@example.com' });
   const responses = await Promise.all(
-    ['/me', '/channels', '/team', '/conversations'].map((url) => head.ok('GET', url)),
+    ['/me', '/channels', '/team', '/conversations'].map((url) => head.get(url)),
   );
   responses.push(await head.call('POST', '/channels', { type: 'wrong', credential: CREDENTIAL }));
   const { output } = await server.signal('SIGTERM');

@@ -10,6 +10,7 @@ beforeAll(() => {
   vi.spyOn(os, 'networkInterfaces').mockReturnValue({
     wifi: [{ address: '192.168.1.20', family: 'IPv4', internal: false }],
   } as any);
+  return () => vi.restoreAllMocks();
 });
 
 it.each([

@@ -113,7 +113,7 @@ describe.each(DATABASES)('acceptance checks on %s', (kind) => {
     ];
 
     const denied = { status: 403, body: { error: { code: 'forbidden', message: expect.any(String) } } };
-    expect(answers).toEqual(answers.map(() => denied));
+    expect(answers.map(({ status, body }) => ({ status, body }))).toEqual(answers.map(() => denied));
     expect(await idsIn(ana, `manager=${ben.userId}`)).toEqual([]);
     expect((await ben.row(id)).state).toBe('unanswered');
   });

@@ -124,6 +124,8 @@ describe('answered means delivered', () => {
     const client = await world.company.client('Zoë');
     const socket = await world.socketOf(head);
     await standIn.script(messenger, ['hold']);
+    expect(world.server.context.timings.replyWaitMs).toBe(8000);
+    world.server.shortenWaits({ replyWaitMs: 200 });
 
     const message = await head.reply(client.id, 'Yes');
     expect([message.status, (await head.row(client.id)).state]).toEqual(['pending', 'unanswered']);

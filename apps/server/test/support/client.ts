@@ -1,29 +1,50 @@
 import { randomUUID } from 'node:crypto';
-import { io } from 'socket.io-client';
+import http from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { io, type ManagerOptions } from 'socket.io-client';
 
 export interface Reply {
   status: number;
+  headers: http.IncomingHttpHeaders;
   body: any;
 }
 
+/** An address, or an object whose `url` is read at each call, as a restart changes it. */
+export type ServerAddress = string | { url: string };
+
+const urlOf = (server: ServerAddress) => (typeof server === 'string' ? server : server.url);
+
+async function encode(body: unknown): Promise<{ type?: string; bytes: Buffer }> {
+  if (body === undefined) return { bytes: Buffer.alloc(0) };
+  if (!(body instanceof FormData))
+    return { type: 'application/json', bytes: Buffer.from(JSON.stringify(body)) };
+  const form = new Response(body);
+  return { type: form.headers.get('content-type')!, bytes: Buffer.from(await form.arrayBuffer()) };
+}
+
+/** Unlike fetch, it can set any header, Host included. */
+export async function request(url: string, method = 'GET', body?: unknown, extra = {}): Promise<Reply> {
+  const { type, bytes } = await encode(body);
+  const headers = { ...(type && { 'content-type': type, 'content-length': bytes.length }), ...extra };
+  const response = await new Promise<http.IncomingMessage>((resolve, reject) => {
+    http.request(url, { method, headers }, resolve).on('error', reject).end(bytes);
+  });
+  const answer = await buffer(response);
+  const isJson = response.headers['content-type']?.includes('json');
+  return {
+    status: response.statusCode!,
+    headers: response.headers,
+    body: isJson ? JSON.parse(`${answer}`) : answer,
+  };
+}
+
 /** Calls the REST API. `get` and its kin give the body and throw on an error; `call` gives any answer. */
-export function apiClient(url: string, token?: string) {
-  async function call(method: string, path: string, body?: unknown): Promise<Reply> {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(url + path, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-      },
-      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+export function apiClient(server: ServerAddress, token?: string, headers = {}) {
+  const call = (method: string, path: string, body?: unknown) =>
+    request(urlOf(server) + path, method, body, {
+      ...headers,
+      ...(token && { authorization: `Bearer ${token}` }),
     });
-    const answersJson = response.headers.get('content-type')?.includes('json');
-    return {
-      status: response.status,
-      body: answersJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
-    };
-  }
 
   const expectingSuccess = (method: string) => async (path: string, body?: unknown) => {
     const reply = await call(method, path, body);
@@ -31,18 +52,34 @@ export function apiClient(url: string, token?: string) {
       throw new Error(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);
     return reply.body;
   };
-  const [get, post, put, patch, del] = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'].map(expectingSuccess);
+  const get = expectingSuccess('GET');
+  const post = expectingSuccess('POST');
+  const del = expectingSuccess('DELETE');
+
+  async function allPages(path: string) {
+    const items: Reply['body'][] = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await get(`${path}?${new URLSearchParams({ cursor })}`);
+      items.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    return items;
+  }
 
   return {
     call,
     get,
     post,
-    put,
-    patch,
+    put: expectingSuccess('PUT'),
+    patch: expectingSuccess('PATCH'),
     delete: del,
     inbox: (query = '') => get(`/conversations?${query}`),
+    allRows: () => allPages('/conversations'),
     row: (id: string) => get(`/conversations/${id}`),
+    rowOf: async (name: string) =>
+      (await allPages('/conversations')).find(({ contact }) => contact.name === name),
     history: (id: string) => get(`/conversations/${id}/messages`),
+    allMessages: (id: string) => allPages(`/conversations/${id}/messages`),
     reply: (id: string, text: string, extra: object = {}) =>
       post(`/conversations/${id}/messages`, { text, attachments: [], clientId: randomUUID(), ...extra }),
     retry: (message: { id: string; conversationId: string }, clientId: string = randomUUID()) =>
@@ -53,15 +90,15 @@ export function apiClient(url: string, token?: string) {
       post(`/conversations/${id}/assign`, { userId: to?.userId ?? null }),
     upload(bytes: Uint8Array, name = 'photo.jpg', type = 'image/jpeg') {
       const form = new FormData();
-      form.set('file', new Blob([bytes], { type }), name);
+      form.set('file', new Blob([new Uint8Array(bytes)], { type }), name);
       return call('POST', '/attachments', form);
     },
   };
 }
 
 /** Opens a real socket and records every event. Rejects with the server's reason if it is refused. */
-export async function listen(url: string, token: string, options: { reconnection?: boolean } = {}) {
-  const socket = io(url, {
+export async function listen(server: ServerAddress, token: string, options: Partial<ManagerOptions> = {}) {
+  const socket = io(urlOf(server), {
     auth: { token },
     transports: ['websocket'],
     forceNew: true,
@@ -70,9 +107,12 @@ export async function listen(url: string, token: string, options: { reconnection
   });
   const events: { name: string; payload: Reply['body'] }[] = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
-  await new Promise((resolve, reject) =>
-    socket.once('connect', () => resolve(null)).once('connect_error', reject),
-  );
+  await new Promise<void>((resolve, reject) =>
+    socket.once('connect', resolve).once('connect_error', reject),
+  ).catch((refusal) => {
+    socket.close();
+    throw refusal;
+  });
   return {
     socket,
     events,
@@ -82,15 +122,22 @@ export async function listen(url: string, token: string, options: { reconnection
 }
 
 /** Signs in with the fixed code, unless `readCode` gives the one that was mailed. */
-export async function signIn(url: string, email: string, readCode = async () => '000000') {
-  await apiClient(url).post('/auth/code/request', { email });
-  const { token, user } = await apiClient(url).post('/auth/code/verify', { email, code: await readCode() });
+export async function signIn(
+  server: ServerAddress,
+  email: string,
+  readCode = (_email: string): unknown => '000000',
+) {
+  await apiClient(server).post('/auth/code/request', { email });
+  const { token, user } = await apiClient(server).post('/auth/code/verify', {
+    email,
+    code: await readCode(email),
+  });
   return {
-    ...apiClient(url, token),
+    ...apiClient(server, token),
     token: token as string,
     userId: user.userId as string,
     email,
-    listen: () => listen(url, token),
+    listen: () => listen(server, token),
   };
 }
 

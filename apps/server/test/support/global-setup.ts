@@ -1,17 +1,13 @@
-import type { TestProject } from 'vitest/node';
 import { findPostgresBinaries, startPostgresCluster } from './postgres-cluster.ts';
 
-declare module 'vitest' {
-  interface ProvidedContext {
-    postgresAdminUrl: string | null;
-  }
-}
-
-export default async function startSharedPostgres(project: TestProject) {
+/** WITHOUT_POSTGRES=1 runs the tests as on a machine that has none. */
+export default async function startSharedPostgres() {
   // In CI, missing binaries are a failure and not a reason to skip.
-  const cluster = findPostgresBinaries() || process.env.CI ? await startPostgresCluster() : null;
-  if (!cluster)
-    console.warn('PostgreSQL is not installed, so the tests that need a real server are SKIPPED.');
-  project.provide('postgresAdminUrl', cluster?.adminUrl ?? null);
-  return () => cluster?.destroy();
+  if (process.env.WITHOUT_POSTGRES || !(findPostgresBinaries() || process.env.CI)) {
+    delete process.env.TEST_POSTGRES_URL;
+    return console.warn('There is no PostgreSQL, so the tests that need a real server are SKIPPED.');
+  }
+  const cluster = await startPostgresCluster();
+  process.env.TEST_POSTGRES_URL = cluster.adminUrl;
+  return () => cluster.destroy();
 }

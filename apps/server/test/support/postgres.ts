@@ -1,7 +1,7 @@
-import { inject } from 'vitest';
 import { createDatabaseIn } from './postgres-cluster.ts';
 
-const adminUrl = inject('postgresAdminUrl');
+/** Set by the global set-up. */
+const adminUrl = process.env.TEST_POSTGRES_URL;
 
 export const hasPostgres = Boolean(adminUrl);
 

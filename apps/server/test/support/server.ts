@@ -2,11 +2,13 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { pino } from 'pino';
-import { openDatabase } from '../../src/database/open.ts';
+import { DEFAULT_TIMINGS, type Timings } from '../../src/context.ts';
+import type { Schema } from '../../src/database/schema.ts';
 import { startServer } from '../../src/server.ts';
 import { readSettings } from '../../src/settings/settings.ts';
 import { apiClient, signIn } from './client.ts';
 import { APP_SECRET, newCompany } from './company.ts';
+import { type DatabaseKind, openTestDatabase } from './databases.ts';
 
 export const TEST_ENV = {
   PORT: '0',
@@ -34,14 +36,17 @@ function testClock() {
   };
 }
 
-/**
- * The real server in this process, on an in-memory PGlite unless `env` names a DATABASE_URL or DATA_DIR.
- * It takes seconds to start, so a test file shares one and gives each test a company of its own.
- */
-export async function startTestServer(
-  options: { env?: Record<string, string>; webDir?: string; lan?: boolean } = {},
-) {
-  const { env = {}, webDir, lan } = options;
+export interface TestServerOptions {
+  webDir?: string;
+  database?: DatabaseKind;
+  /** A DATA_DIR here holds an embedded database, which outlives the server. */
+  env?: Record<string, string>;
+  lan?: boolean;
+}
+
+/** The real server in this process. A test file shares one, and gives each test a company of its own. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { env = {}, database: kind = env.DATA_DIR ? 'PGlite' : 'any', webDir, lan } = options;
   const scratch = await fs.mkdtemp(path.join(os.tmpdir(), 'sales-chat-test-'));
   const settings = readSettings({ ...TEST_ENV, DATA_DIR: scratch, ...env }, { lan });
   const logs: string[] = [];
@@ -55,7 +60,7 @@ export async function startTestServer(
     },
   );
   const clock = testClock();
-  const database = env.DATABASE_URL || env.DATA_DIR ? undefined : await openDatabase('memory', log);
+  const database = await openTestDatabase(kind, settings.dataDir, log);
   const server = await startServer({ settings, log, webDir, database, now: clock.now });
   const url = `http://127.0.0.1:${server.port}`;
 
@@ -67,6 +72,19 @@ export async function startTestServer(
     dataDir: settings.dataDir,
     clock,
     logs,
+    /** Moves the clock on, and starts the background work that is then due. Poll for its result. */
+    passTime(milliseconds: number) {
+      clock.advance(milliseconds);
+      const { signals } = server.context;
+      for (const name of signals.eventNames())
+        if (String(name).startsWith('queued:')) signals.emit(name as `queued:${keyof Schema}`);
+    },
+    shortenWaits: (timings: Partial<Timings>) => void Object.assign(server.context.timings, timings),
+    /** Undoes what a test did to the clock and the waits. */
+    reset() {
+      clock.reset();
+      Object.assign(server.context.timings, DEFAULT_TIMINGS);
+    },
     anonymous: apiClient(url),
     signIn: (email: string) => signIn(url, email),
     newCompany: (name?: string) => newCompany(url, name),

@@ -3,18 +3,14 @@ import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, onTestFinished } from 'vitest';
 import type { Person } from './client.ts';
 import type { Company } from './company.ts';
-import { createPostgresDatabase, hasPostgres } from './postgres.ts';
+import type { DatabaseKind } from './databases.ts';
 import { type Relay, startRelay } from './relay.ts';
 import { startTestServer, type TestServer } from './server.ts';
 
-export type DatabaseKind = 'PGlite' | 'PostgreSQL';
-
-/** For `describe.each`. The global set-up says so when there is no PostgreSQL. */
-export const DATABASES: DatabaseKind[] = hasPostgres ? ['PGlite', 'PostgreSQL'] : ['PGlite'];
+export { DATABASES } from './databases.ts';
 
 /** One server and push relay for the enclosing suite, and a new company for each of its tests. */
-export function useWorld(kind: DatabaseKind = 'PGlite', env: Record<string, string> = {}) {
-  let database: Awaited<ReturnType<typeof createPostgresDatabase>> | undefined;
+export function useWorld(database: DatabaseKind = 'any', env: Record<string, string> = {}) {
   const world = {
     server: undefined as unknown as TestServer,
     relay: undefined as unknown as Relay,
@@ -62,21 +58,21 @@ export function useWorld(kind: DatabaseKind = 'PGlite', env: Record<string, stri
 
   beforeAll(async () => {
     world.relay = await startRelay();
-    database = kind === 'PostgreSQL' ? await createPostgresDatabase() : undefined;
-    const storage: Record<string, string> = database ? { DATABASE_URL: database.url } : {};
-    world.server = await startTestServer({ env: { PUSH_RELAY_URL: world.relay.url, ...storage, ...env } });
+    world.server = await startTestServer({
+      database,
+      env: { PUSH_RELAY_URL: world.relay.url, ...env },
+    });
   });
   beforeEach(async () => {
     world.company = await world.server.newCompany();
   });
   afterEach(() => {
-    world.server.clock.reset();
+    world.server.reset();
     world.relay.mode = 'up';
   });
   afterAll(async () => {
     await world.server?.close();
     await world.relay?.close();
-    await database?.drop();
   });
   return world;
 }

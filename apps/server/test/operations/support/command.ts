@@ -1,24 +1,20 @@
 import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { root } from '../../../../../scripts/lib/run.mjs';
 import { bundleServer } from '../../../../../scripts/lib/server-bundle.mjs';
-
-// Inside the project, where the packages that the bundle leaves out can be found.
-const buildDir = path.join(root, 'test-output', `command-${randomUUID()}`);
-let built;
-
-export const removeCommand = () => fs.rmSync(buildDir, { recursive: true, force: true });
+import { SERVER } from '../../../../../scripts/lib/set-up.mjs';
+import { cachedFolder } from '../../../../../scripts/lib/stamps.mjs';
 
 /** The bundled command, as operators run it, with a stub for the web app. */
 export async function buildCommand() {
-  await (built ??= bundleServer(path.join(buildDir, 'server')));
-  fs.mkdirSync(path.join(buildDir, 'web'), { recursive: true });
-  fs.writeFileSync(path.join(buildDir, 'web/index.html'), '<title>Web app</title>');
-  return path.join(buildDir, 'server/main.js');
+  const folder = await cachedFolder({ name: 'command', inputs: SERVER.inputs }, async (draft) => {
+    await bundleServer(path.join(draft, 'server'));
+    fs.mkdirSync(path.join(draft, 'web'));
+    fs.writeFileSync(path.join(draft, 'web/index.html'), '<title>Web app</title>');
+  });
+  return path.join(folder, 'server/main.js');
 }
 
 export function spawnCommand(command, args, { cwd, env }) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import http from 'node:http';
 import { text } from 'node:stream/consumers';
 import { listenOnLoopback } from '../../support/ports.ts';
-import { APP_SECRET, VERIFY_TOKEN } from './client.ts';
+import { APP_SECRET, VERIFY_TOKEN } from './shop.ts';
 
 const answer = (response, body) =>
   response.setHeader('content-type', 'application/json').end(JSON.stringify(body));

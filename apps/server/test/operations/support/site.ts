@@ -1,17 +1,16 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { io } from 'socket.io-client';
-import { afterAll, type TestContext } from 'vitest';
+import type { TestContext } from 'vitest';
+import { listen } from '../../support/client.ts';
+import { seedEmbeddedDatabase } from '../../support/databases.ts';
 import { createPostgresDatabase, hasPostgres } from '../../support/postgres.ts';
 import { startSmtpServer } from '../../support/smtp.ts';
-import { SECRET_KEY } from './client.ts';
-import { buildCommand, removeCommand, spawnCommand } from './command.ts';
+import { SECRET_KEY } from './shop.ts';
+import { buildCommand, spawnCommand } from './command.ts';
 import { startOutsideWorld } from './outside.ts';
 
 export const DATABASES = hasPostgres ? ['embedded', 'postgres'] : ['embedded'];
-
-afterAll(removeCommand);
 
 /** One installation, with real server processes, that ends with the test. By default on the quicker database. */
 export async function newSite(test: TestContext, database = DATABASES.at(-1)) {
@@ -47,6 +46,8 @@ export async function newSite(test: TestContext, database = DATABASES.at(-1)) {
   }
 
   async function start(overrides = {}, args: string[] = []) {
+    const { DATABASE_URL, DATA_DIR } = { ...env, ...overrides };
+    if (!DATABASE_URL && DATA_DIR) await seedEmbeddedDatabase(DATA_DIR);
     const running = spawn(args, overrides);
     const [, live, local] = await running.printed(/Listening on: .* port (\d+)\n|App: +http:\S+:(\d+)\S*\n/);
     site.url = `http://127.0.0.1:${live ?? local}`;
@@ -55,17 +56,9 @@ export async function newSite(test: TestContext, database = DATABASES.at(-1)) {
 
   /** An open app: its socket, and the events that it got. Gives the refusal instead, if there is one. */
   async function openApp(server: { url: string }, token: string, options = {}) {
-    const socket = io(server.url, { auth: { token }, transports: ['websocket'], forceNew: true, ...options });
-    sockets.push(socket);
-    const events = [];
-    socket.onAny((name, payload) => events.push({ name, payload }));
-    await new Promise<void>((resolve, reject) =>
-      socket.once('connect', resolve).once('connect_error', reject),
-    );
-    return {
-      socket,
-      got: (event: string) => events.filter(({ name }) => name === event).map(({ payload }) => payload),
-    };
+    const app = await listen(server, token, { reconnection: true, ...options });
+    sockets.push(app);
+    return app;
   }
 
   const mail = { SMTP_URL: smtp.url, MAIL_FROM: 'chat@example.com' };
