@@ -48,7 +48,9 @@ test('a first day, from signing up to the dashboard', { timeout: 300_000 }, asyn
   const { standIn } = stage.company;
   goTo(0);
 
-  const head = await stage.phoneOf({ email: 'helen@firstday.example' });
+  // The one phone with its animations on.
+  const head = await stage.newPhone({ reducedMotion: 'no-preference' });
+  await head.signIn('helen@firstday.example');
   await createCompany(head, 'Oak & Ash');
   await connectChannel(head, 'Messenger', MESSENGER.accountRef);
   await connectChannel(head, 'Social DM', SOCIAL_DM.accountRef);
@@ -56,7 +58,8 @@ test('a first day, from signing up to the dashboard', { timeout: 300_000 }, asyn
   const phones: Record<string, Phone> = {};
   for (const manager of ['ana', 'ben']) {
     await invite(head, `${manager}@firstday.example`);
-    phones[manager] = await stage.phoneOf({ email: `${manager}@firstday.example` });
+    phones[manager] = await stage.newPhone();
+    await phones[manager].signIn(`${manager}@firstday.example`);
   }
 
   await head.openTab('Inbox');

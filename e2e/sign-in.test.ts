@@ -12,7 +12,8 @@ describe('Sign-in', () => {
   const problem = (phone: Phone) => phone.page.getByRole('alert').textContent();
 
   test('a member lands on the Inbox, and is still signed in after a restart', async () => {
-    const phone = await stage.phoneOf(stage.company.head);
+    const phone = await stage.newPhone();
+    await phone.signIn(stage.company.head.email);
     await phone.heading('Inbox').waitFor();
     await phone.page.reload();
     await phone.heading('Inbox').waitFor();

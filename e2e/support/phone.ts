@@ -1,5 +1,11 @@
 import { fileURLToPath } from 'node:url';
-import { type Browser, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+import {
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  chromium,
+  type Page,
+} from 'playwright-core';
 import { findBrowser } from '../../scripts/lib/browser.mjs';
 
 /** The export that the tests run. `npm test` and `npm run build:web` both make it. */
@@ -8,48 +14,87 @@ export const WEB_DIR = process.env.WEB_DIR ?? fileURLToPath(new URL('../../dist/
 const LOOPBACK = new Set(['127.0.0.1', 'localhost', '[::1]']);
 const PATIENCE_MS = 20_000;
 
+const DISABLED_FEATURES = [
+  // Chromium's own pages, which it would load for each phone at as much cost as the app.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'WebUIReloadButton'],
+  ...['InitialWebUI', 'PreloadTopChromeWebUI', 'SpareRendererForSitePerProcess'],
+  // This list replaces Playwright's, which relies on these being off.
+  ...['PaintHolding', 'DestroyProfileOnBrowserClose', 'AvoidUnnecessaryBeforeUnloadCheckSync'],
+  ...['HttpsUpgrades', 'ThirdPartyStoragePartitioning', 'AvoidCorsURLLoaderRestartOnRedirect'],
+  ...['MediaRouter', 'LensOverlay', 'OptimizationHints', 'NetworkTimeServiceQuerying', 'AimEnabled'],
+];
+
 export function launchBrowser() {
   return chromium.launch({
     executablePath: findBrowser(),
-    // No name resolves, so that not even the browser's own services reach an outside host.
-    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+    args: [
+      // No name resolves, so that not even the browser's own services reach an outside host.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      '--disable-gpu',
+      '--disable-software-rasterizer',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    ],
   });
 }
 
+/** Playwright's own options pass through, such as `colorScheme: 'dark'` and `locale: 'es-MX'`. */
 export interface PhoneOptions extends BrowserContextOptions {
+  width?: number;
+  /** A phone's text size setting, where 1 is the usual. */
+  textScale?: number;
   /** Runs before the app loads: for init scripts, routes and a fake clock. */
   prepare?: (page: Page) => Promise<unknown>;
 }
 
 /** The app in a browser profile of its own, at the size of a phone. */
-export async function openPhone(browser: Browser, url: string, { prepare, ...options }: PhoneOptions = {}) {
+export async function openPhone(browser: Browser, url: string, phoneOptions: PhoneOptions = {}) {
+  const { width = 390, textScale, prepare, ...options } = phoneOptions;
   const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
+    viewport: { width, height: 844 },
     hasTouch: true,
     locale: 'en-US',
     timezoneId: 'UTC',
     permissions: ['notifications'],
+    reducedMotion: 'reduce',
     ...options,
   });
   context.setDefaultTimeout(PATIENCE_MS);
-
-  /** Whatever no test may cause: an uncaught error, a blocked resource, a request to an outside host. */
-  const faults: string[] = [];
-  context.on('weberror', (event) => faults.push(`Page error: ${event.error().stack}`));
-  context.on(
-    'console',
-    (line) => line.text().includes('Content Security Policy') && faults.push(line.text()),
-  );
-  context.on('request', (request) => {
-    const { protocol, hostname } = new URL(request.url());
-    if (protocol.startsWith('http') && !LOOPBACK.has(hostname))
-      faults.push(`Outside request: ${request.url()}`);
-  });
+  const faults = watchForFaults(context);
+  if (textScale) await context.addInitScript(scaleText, textScale);
 
   const page = await context.newPage();
   await prepare?.(page);
   await page.goto(url);
-  return { ...controlsOf(page), page, context, faults };
+  return { ...controlsOf(page), ...faults, page, context };
+}
+
+/** Browsers have no such setting for sizes in pixels. React Native gives each of its texts a `dir`. */
+function scaleText(scale: number) {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync(`[dir="auto"]:not([dir="auto"] *) { zoom: ${scale} }`);
+  document.adoptedStyleSheets.push(sheet);
+}
+
+/** What no test may cause: an uncaught or logged error, a blocked resource, a request to an outside host. */
+function watchForFaults(context: BrowserContext) {
+  const seen: string[] = [];
+  const expected: RegExp[] = [];
+  context.on('weberror', (event) => seen.push(`Page error: ${event.error().stack}`));
+  context.on('console', (line) => {
+    // The browser's own lines, such as those about failed requests, have no arguments.
+    const isLoggedError = line.type() === 'error' && line.args().length > 0;
+    if (isLoggedError || line.text().includes('Content Security Policy')) seen.push(line.text());
+  });
+  context.on('request', (request) => {
+    const { protocol, hostname } = new URL(request.url());
+    if (protocol.startsWith('http') && !LOOPBACK.has(hostname))
+      seen.push(`Outside request: ${request.url()}`);
+  });
+  return {
+    faults: () => seen.filter((fault) => !expected.some((pattern) => pattern.test(fault))),
+    /** For a test that provokes an error on purpose. */
+    expectError: (pattern: RegExp) => void expected.push(pattern),
+  };
 }
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
@@ -59,15 +104,15 @@ function controlsOf(page: Page) {
   type Name = string | RegExp;
   const byRole = (role: Parameters<Page['getByRole']>[0]) => (name: Name) =>
     page.getByRole(role, { name, exact: true });
-  const [button, field, heading, radio] = (['button', 'textbox', 'heading', 'radio'] as const).map(byRole);
+  const field = byRole('textbox');
   const tab = (name: string) => page.getByRole('tab', { name });
   const onTop = page.locator('xpath=//*[not(ancestor-or-self::*[@aria-hidden="true"])]');
 
   return {
-    button,
+    button: byRole('button'),
     field,
-    heading,
-    radio,
+    heading: byRole('heading'),
+    radio: byRole('radio'),
     tab,
     dialog: byRole('dialog'),
     /** Matches a part of the text. */
