@@ -1,10 +1,21 @@
+import path from 'node:path';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import appLayers from './apps/mobile/layers.mjs';
+import serverLayers from './apps/server/layers.mjs';
+import { layersRule } from './scripts/lib/layers-rule.mjs';
 
 const TESTS = ['**/test/**', '**/__tests__/**', '**/*.test.*', '**/jest*', 'e2e/**'];
+
+const local = { rules: { layers: layersRule } };
+const layered = (folder, layers) => ({
+  files: [`${folder}/**/*.{ts,tsx}`],
+  plugins: { local },
+  rules: { 'local/layers': ['error', { root: path.join(import.meta.dirname, folder), layers }] },
+});
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/test-output/', 'apps/mobile/ios/', 'apps/mobile/android/']),
@@ -29,6 +40,18 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     // A promise that nobody awaits ends the process when it fails.
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  layered('packages/core/src', ['limits', 'text/language', 'text/errors', 'api', 'rules', 'text', 'index']),
+  layered('apps/server/src', serverLayers),
+  layered('apps/mobile/src', appLayers),
+  {
+    files: ['apps/mobile/src/{screens,components,navigation}/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['@/services/api*'], allowTypeImports: true, message: 'Use a hook.' }] },
+      ],
+    },
   },
   // Metro, Jest and Node's preloading take modules by require().
   { files: ['**/*.cjs', 'apps/mobile/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

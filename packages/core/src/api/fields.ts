@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { countCharacters } from '../limits.ts';
 import type { ErrorCode } from '../text/errors.ts';
 
-/** A rule's message is an error code, which the server and the app's forms each put into words. */
+/** Each validation message is an error code, which the server and the app's forms turn into text. */
 export const failsWith = (error: ErrorCode): { error: ErrorCode } => ({ error });
 
 export const timestamp = z.iso.datetime();

@@ -18,7 +18,7 @@ export interface ReplyAnswer extends AnswerBase {
 
 export interface DismissalAnswer extends AnswerBase {
   kind: 'dismissal';
-  /** Fixed when it takes effect, so that a reply failing later never widens it. */
+  /** Fixed when the dismissal is made, so that it never covers messages that a failed reply brings back. */
   coveredSeqs: readonly number[];
 }
 
@@ -48,7 +48,7 @@ export interface Verdict {
   uncovered: ClientMessage[];
 }
 
-/** The state after the latest standing answer, for as long as no client message is uncovered. */
+/** The state when no client message is waiting: the latest standing answer decides it. */
 export function settledBy(latest: Answer | undefined): AnswerState {
   const reply = latest?.kind === 'reply' ? latest : undefined;
   const dismissal = latest?.kind === 'dismissal' ? latest : undefined;

@@ -22,7 +22,7 @@ export function inShownOrder<T extends Placed>(messages: readonly T[], runEnds?:
     .map(({ message }) => message);
 }
 
-/** The preview is the last message shown, which a delayed client message may not be. */
+/** Whether a new message becomes the row's preview. A delayed client message may sort earlier, and then does not. */
 export function takesOverPreview(previewed: Placed, added: Placed): boolean {
   return inShownOrder([previewed, added])[1] === added;
 }
