@@ -4,12 +4,12 @@ import { createPool, endPool, type OpenDatabase } from './pool.ts';
 
 const OLDEST_SUPPORTED_MAJOR = 15;
 
-export type DatabaseSource = { url: string } | { dataDir: string } | 'memory';
+export type DatabaseSource = { url: string } | { dataDir: string };
 
 export async function openDatabase(source: DatabaseSource, log: Logger): Promise<OpenDatabase> {
-  if (source !== 'memory' && 'url' in source) return openPostgres(source.url, log);
+  if ('url' in source) return openPostgres(source.url, log);
   const { openEmbedded } = await import('./embedded.ts');
-  return openEmbedded(source === 'memory' ? null : source.dataDir, log);
+  return openEmbedded(source.dataDir, log);
 }
 
 async function openPostgres(url: string, log: Logger): Promise<OpenDatabase> {

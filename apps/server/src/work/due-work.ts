@@ -54,9 +54,9 @@ export class DueWork<Table extends keyof Schema> {
     const loop = startLoop({ name, everyMs: pollMs, pauseMs, log: context.log }, async () => {
       const now = context.now();
       // Also at the start and at intervals, as the step may have been another process's.
-      if (+now < lastRoundAt || +now - checkedAt >= CLOCK_CHECK_EVERY_MS) {
+      if (+now < lastRoundAt || performance.now() - checkedAt >= CLOCK_CHECK_EVERY_MS) {
         await this.recoverFromClockStep(context.db, now);
-        checkedAt = +now;
+        checkedAt = performance.now();
       }
       lastRoundAt = +now;
       return round();

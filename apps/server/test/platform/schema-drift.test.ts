@@ -44,6 +44,7 @@ function declaredColumns() {
   const program = ts.createProgram([SCHEMA_FILE], {
     strict: true,
     module: ts.ModuleKind.NodeNext,
+    lib: ['lib.es2022.d.ts'],
     types: [],
   });
   const checker = program.getTypeChecker();

@@ -8,7 +8,11 @@ describe.each(DATABASES)('when the clock steps back, on %s', (kind) => {
   const world = useWorld(kind);
 
   /** The clock stands still, so that nothing falls due but by the step. */
-  const stopClock = () => world.server.clock.set(Date.now());
+  function stopClock() {
+    world.server.clock.set(Date.now());
+    // A worker notices a step at once only if it has run since the last test put the clock right.
+    world.server.passTime(0);
+  }
   const rowsOf = (table) =>
     world.server.db.selectFrom(table).selectAll().where('company_id', '=', world.company.id).execute();
   const newest = async (client) => (await world.company.head.history(client.id)).items[0];
@@ -21,7 +25,7 @@ describe.each(DATABASES)('when the clock steps back, on %s', (kind) => {
     const reply = head.reply(client.id, 'Yes');
     await expect.poll(() => rowsOf('send_calls')).toMatchObject([{ outcome: 'refused' }]);
 
-    world.server.clock.advance(-HOUR);
+    world.server.passTime(-HOUR);
 
     await reply;
     await expect.poll(client.received).toEqual(['Yes']);
@@ -35,7 +39,7 @@ describe.each(DATABASES)('when the clock steps back, on %s', (kind) => {
     const reply = head.reply(client.id, 'Yes');
     await standIn.untilHeld(messenger);
 
-    world.server.clock.advance(-HOUR);
+    world.server.passTime(-HOUR);
 
     const leaseEnd = plus(world.server.clock.now(), 25 * SECOND);
     await expect.poll(() => rowsOf('outbox')).toMatchObject([{ due_at: leaseEnd }]);
@@ -99,7 +103,7 @@ describe.each(DATABASES)('when the clock steps back, on %s', (kind) => {
     const retryAt = plus(world.server.clock.now(), 2 * SECOND);
     await expect.poll(() => rowsOf('fetch_jobs')).toMatchObject([{ tries: 1, due_at: retryAt }]);
 
-    world.server.clock.advance(-HOUR);
+    world.server.passTime(-HOUR);
 
     await expect.poll(() => rowsOf('fetch_jobs')).toEqual([]);
     expect(String(await head.get((await newest(client)).attachments[0].url))).toBe('photo');
@@ -109,8 +113,7 @@ describe.each(DATABASES)('when the clock steps back, on %s', (kind) => {
     const { head, standIn, messenger } = world.company;
     await standIn.script(messenger, ['dead_credential'], 'connect');
 
-    world.server.clock.advance(-30 * DAY);
-    world.server.context.signals.emit('queued:channels');
+    world.server.passTime(-30 * DAY);
 
     await expect
       .poll(async () => (await head.get('/channels')).items.find(({ id }) => id === messenger.id).status)
