@@ -16,7 +16,9 @@ export default [
   'stores/team', // The members, for heads
   'stores/channels', // The connected channels, for heads
   'stores/dashboard', // The figures
+  'stores/savedReplies', // The company's saved replies
   'stores/inbox', // Rows, filters and the count: merging, paging and their cache
+  'stores/search', // Finding clients and messages
   'stores/history', // Messages and dismissals: merging, paging, prefetching and their cache
   'stores/queue', // Drafts, and the actions that wait to reach the server
   'stores/timeline', // A history and its queued actions, as one list to draw
@@ -29,12 +31,14 @@ export default [
   'components/shared', // Sheets, dialogs, row groups and other parts that several features use
   'components/onboarding', // Sign-in's steps and page
   'components/settings', // Settings' rows and sheets
+  'components/company', // The Company page: hours, closed dates and delays
   'components/alerts', // The notifications switch and the permission banner
   'components/team', // Members, invitations and the manager picker
   'components/channels', // Channel rows, the connect form and the error banner
   'components/dashboard', // The figures' cards
   'components/messages', // A message's bubble and what it holds
   'components/queue', // The composer, and replies that are not sent yet
+  'components/composer', // The strip above the composer, and its sheets
   'components/inbox', // The list, its rows and its filters
   'components/conversation', // The header, the timeline and the wait strip
   'screens', // One file per screen

@@ -19,12 +19,16 @@ export default [
   'channels', // connecting channels, and their health
   'alerts', // which alerts a change to a conversation raises or clears
   'conversations', // the one write path, the Inbox, history, answers and assignment
+  'reminders', // reminders, overdue clients and follow-ups that fall due
   'team', // members, roles and invitations
   'media', // uploads, downloads and profile look-ups
   'delivery', // what channels report about a message: its status, a reaction, a deletion
   'replies', // storing replies, and the outbox that sends them
+  'erasure', // erasing a client
   'intake', // webhooks, and the clients and messages in them
   'pushes', // the push queue, the relay and tray matching
+  'search', // finding clients and messages
+  'saved-replies', // the company's saved replies
   'stats', // the dashboard's figures
   'company', // creating a company
   'account', // signing in and out, and the signed-in person's profile

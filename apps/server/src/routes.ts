@@ -12,6 +12,7 @@ import { mediaRoutes, uploadRoutes } from './media/routes.ts';
 import { alertRoutes } from './pushes/routes.ts';
 import type { Outbox } from './replies/outbox.ts';
 import { replyRoutes } from './replies/routes.ts';
+import { savedReplyRoutes } from './saved-replies/routes.ts';
 import { statsRoutes } from './stats/routes.ts';
 import { teamRoutes } from './team/routes.ts';
 
@@ -41,6 +42,7 @@ export async function addRoutes(app: Api, context: Context, outbox: Outbox): Pro
     alertRoutes(signedIn, context);
     conversationRoutes(signedIn, context);
     replyRoutes(signedIn, context, outbox);
+    savedReplyRoutes(signedIn, context);
     statsRoutes(signedIn, context);
     channelRoutes(signedIn, context, resumeFetches);
     teamRoutes(signedIn, context);

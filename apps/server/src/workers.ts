@@ -8,6 +8,7 @@ import { cleanUpParkedUpdates } from './delivery/message-updates.ts';
 import { startFetcher } from './media/fetcher.ts';
 import { deleteUnsentUploads } from './media/uploads.ts';
 import { startPushQueue } from './pushes/push-queue.ts';
+import { startReminders } from './reminders/worker.ts';
 import type { Outbox } from './replies/outbox.ts';
 import { startInvitationMail } from './team/invitation-mail.ts';
 import { startLoop, type Stoppable } from './work/loop.ts';
@@ -17,6 +18,7 @@ const WORKERS: ((context: Context) => Stoppable | null)[] = [
   startCountAnnouncer,
   startFetcher,
   startChannelChecks,
+  startReminders,
   startPushQueue,
   startInvitationMail,
   startHousekeeping,

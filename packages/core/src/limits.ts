@@ -1,11 +1,27 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
 export const MAX_REPLY_CHARACTERS = 4096;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTOS_PER_REPLY = 10;
 export const PAGE_SIZE = 50;
 /** Both channels take free-form replies for this long after the client's last message. */
-export const REPLY_WINDOW_MS = 24 * 60 * 60 * 1000;
+export const REPLY_WINDOW_MS = DAY_MS;
+/** On social_dm a person's own reply is taken for this long, if the vendor has granted that. */
+export const HUMAN_AGENT_WINDOW_MS = 7 * DAY_MS;
 /** How long a reply request waits for the channel before it answers `pending`. */
 export const REPLY_WAIT_MS = 8000;
+
+export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+export const MAX_SPANS_PER_DAY = 3;
+export const MAX_CLOSED_DATES = 100;
+export const MAX_DELAY_MINUTES = 1440;
+
+export const MAX_FOLLOW_UP_NOTE_CHARACTERS = 200;
+export const DISMISSAL_REASONS = ['nothing_to_answer', 'called', 'elsewhere', 'spam'] as const;
+export const MIN_SEARCH_CHARACTERS = 2;
+export const MAX_SEARCH_CHARACTERS = 100;
 
 /** Counts as people and the channels do, so that an emoji is one character and not two. */
 export function countCharacters(text: string): number {

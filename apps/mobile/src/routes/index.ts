@@ -16,7 +16,8 @@ export type RootStackParams = {
   SignIn: undefined;
   CreateCompany: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Conversation: { conversationId: string };
+  /** With `seq`, it opens at that message. */
+  Conversation: { conversationId: string; seq?: number };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

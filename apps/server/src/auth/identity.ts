@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { Refusal } from '../common/errors.ts';
 import { hashToken } from '../common/vault.ts';
 import type { Database } from '../database/connect.ts';
+import type { CompanyRecord } from '../database/schema.ts';
+import { toCompany } from './company.ts';
 
 export interface Profile {
   user: User;
@@ -34,23 +36,31 @@ async function findIdentity(
       join.onRef('m.user_id', '=', 'u.id').on('m.status', '=', sql.lit('active')),
     )
     .leftJoin('companies as c', 'c.id', 'm.company_id')
-    .select(['s.id', 's.user_id', 'u.email', 'u.display_name', 'u.notifications_on', 'u.language'])
-    .select(['m.role', 'm.company_id', 'c.name', 'c.created_at'])
+    .selectAll('c')
+    .select([
+      's.id as session_id',
+      's.user_id',
+      'u.email',
+      'u.display_name',
+      'u.notifications_on',
+      'u.language',
+    ])
+    .select(['m.role', 'm.away'])
     .where(column, '=', value)
     .executeTakeFirst();
   if (!found) return null;
-  const { company_id: id, name, created_at: createdAt } = found;
   return {
-    sessionId: found.id,
+    sessionId: found.session_id,
     user: {
       userId: found.user_id,
       email: found.email,
       displayName: found.display_name,
       role: found.role,
       notificationsOn: found.notifications_on,
+      away: found.away ?? false,
       language: found.language ?? 'en',
     },
-    company: id && name && createdAt ? { id, name, createdAt: createdAt.toISOString() } : null,
+    company: found.id ? toCompany(found as CompanyRecord) : null,
   };
 }
 

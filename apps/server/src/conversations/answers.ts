@@ -112,6 +112,11 @@ export function latestAnswer(
     ended_at: null,
     wait_started_at: null,
     wait_seconds: null,
+    reason: null,
+    undone_by_name: null,
+    working_seconds: null,
+    client_working_seconds: null,
+    only_follow_ups: false,
   };
 }
 

@@ -1,7 +1,7 @@
 import {
   type ConversationRow,
   dismissalCoverage,
-  type DismissalTap,
+  type DismissalRequest,
   effectiveSeenSeq,
 } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
@@ -16,7 +16,7 @@ export function dismiss(
   context: Context,
   actor: Actor,
   id: string,
-  request: DismissalTap,
+  request: DismissalRequest,
 ): Promise<ConversationRow> {
   return changeConversations(context, actor, async (changes) => {
     const conversation = await changes.lock(id);

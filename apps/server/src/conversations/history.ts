@@ -41,7 +41,9 @@ export function readHistory(
     return {
       items: messages.map(toMessage),
       dismissals: dismissals.sort((a, b) => b.ordinal - a.ordinal).map(toDismissal),
+      followUpMarks: [],
       nextCursor: lowest > 1 ? String(lowest) : null,
+      newerCursor: null,
     };
   });
 }

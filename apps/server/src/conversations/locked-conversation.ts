@@ -69,6 +69,7 @@ export class LockedConversation implements FullConversation {
   set answerState(state: AnswerState) {
     const { record } = this;
     record.state = state.state;
+    record.waiting_for = state.state === 'unanswered' ? 'client' : null;
     record.unanswered_since = toDate(state.unansweredSince);
     record.waiting_from_seq = state.waitingFromSeq;
     record.answered_by = state.answeredBy;
@@ -121,6 +122,7 @@ export class LockedConversation implements FullConversation {
   }
 
   private preview({ seq, created_at, direction, kind, text }: MessageRecord): void {
+    if (direction === 'note') return;
     const { record } = this;
     record.preview_seq = seq;
     record.preview_at = created_at;
@@ -152,6 +154,9 @@ const UNSET_MESSAGE_COLUMNS = {
   attempt_version: null,
   failure: null,
   failed_version: null,
+  about: null,
+  template: null,
+  sent_at: null,
 };
 
 /** A conversation with no messages. It is stored only once a client message has been appended. */
@@ -184,6 +189,11 @@ export function emptyConversation(
     dismissal_id: null,
     not_delivered: false,
     mended_version: 0,
+    assignee_away: false,
+    waiting_for: null,
+    due_note: null,
+    overdue: false,
+    follow_up: null,
   };
   return new LockedConversation({ record, contact, assigneeName: null });
 }

@@ -1,12 +1,12 @@
 import {
   assignment,
   conversationRow,
-  dismissalTap,
+  dismissalRequest,
   historyPage,
   historyQuery,
   inboxPage,
   inboxQuery,
-  undoTap,
+  undoRequest,
 } from '@sales-chat/core';
 import { headOnly } from '../auth/guard.ts';
 import { headOf, memberOf } from '../auth/identity.ts';
@@ -57,7 +57,7 @@ export function conversationRoutes(api: Api, context: Context): void {
 
   api.post(
     '/conversations/:id/dismiss',
-    { schema: { summary: 'Mark "No reply needed"', body: dismissalTap.nullish(), ...givesRow } },
+    { schema: { summary: 'Mark "No reply needed"', body: dismissalRequest.nullish(), ...givesRow } },
     ({ identity, params, body }) => dismiss(context, memberOf(identity), params.id, body ?? {}),
   );
 
@@ -67,8 +67,8 @@ export function conversationRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Undo "No reply needed"',
         description: '409 unless the latest standing answer is a dismissal, and the one named.',
-        querystring: undoTap,
-        body: undoTap.nullish(),
+        querystring: undoRequest,
+        body: undoRequest.nullish(),
         ...givesRow,
       },
     },

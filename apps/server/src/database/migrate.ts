@@ -2,8 +2,12 @@ import { type Migration, Migrator } from 'kysely';
 import { StartupError } from '../common/errors.ts';
 import type { Database } from './connect.ts';
 import { initial } from './migrations/0001-initial.ts';
+import { followThrough } from './migrations/0002-follow-through.ts';
 
-export const MIGRATIONS: Record<string, Migration> = { '0001-initial': initial };
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-initial': initial,
+  '0002-follow-through': followThrough,
+};
 
 /** Safe when several processes start together: Kysely migrates under a database lock. */
 export async function migrate(db: Database, target: string | null = null): Promise<void> {

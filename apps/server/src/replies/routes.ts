@@ -1,4 +1,4 @@
-import { message, newReply, retryTap } from '@sales-chat/core';
+import { message, newReply, retryRequest } from '@sales-chat/core';
 import { z } from 'zod';
 import { memberOf } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
@@ -33,7 +33,7 @@ export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
         summary: 'Send a failed reply again',
         description,
         params: idParams.extend({ messageId: z.string() }),
-        body: retryTap.nullish(),
+        body: retryRequest.nullish(),
         response: { 200: message },
       },
     },

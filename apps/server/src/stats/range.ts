@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import type { StatsRange } from '@sales-chat/core';
+import { localDay, momentOn, type StatsRange } from '@sales-chat/core';
 import { Refusal } from '../common/errors.ts';
 
 const DAYS_BEFORE_TODAY: Record<StatsRange, number> = { today: 0, '7d': 6, '30d': 29 };
@@ -15,12 +14,5 @@ function knownZone(name: string): string {
 /** The first instant of the range's first calendar day in that zone, however long its days are. */
 export function rangeStart(range: StatsRange, zoneName: string, now: Date): Date {
   const zone = knownZone(zoneName);
-  const today = new TZDate(now, zone);
-  const first = new TZDate(
-    today.getFullYear(),
-    today.getMonth(),
-    today.getDate() - DAYS_BEFORE_TODAY[range],
-    zone,
-  );
-  return new Date(first.getTime());
+  return new Date(momentOn(zone, localDay(zone, now.getTime()) - DAYS_BEFORE_TODAY[range]));
 }

@@ -1,4 +1,5 @@
 import type { Member } from '@sales-chat/core';
+import { sql } from 'kysely';
 import { Refusal } from '../common/errors.ts';
 import type { Database } from '../database/connect.ts';
 import { violates } from '../database/errors.ts';
@@ -9,7 +10,12 @@ export function readMembers(tx: Database, userId?: string): Promise<Member[]> {
     .selectFrom('members as m')
     .innerJoin('users as u', 'u.id', 'm.user_id')
     .select(['m.user_id as userId', 'm.company_id as companyId', 'u.email', 'u.display_name as displayName'])
-    .select(['m.role', 'm.status', 'u.notifications_on as notificationsOn'])
+    .select(['m.role', 'm.status', 'u.notifications_on as notificationsOn', 'm.away'])
+    .select([
+      sql<boolean>`coalesce(m.takes_new_clients, m.role = 'manager')`.as('takesNewClients'),
+      sql<number>`coalesce((select waiting from waiting_counts
+        where company_id = m.company_id and holder = m.user_id), 0)`.as('waitingCount'),
+    ])
     .orderBy((eb) => eb.fn('lower', ['u.display_name']))
     .orderBy('u.email');
   return (userId ? team.where('m.user_id', '=', userId) : team).execute();

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../text/language.ts';
 import { channelType } from './channels.ts';
-import { emailField, failsWith, nameField, timestamp, withoutBlanks } from './fields.ts';
+import { company } from './company.ts';
+import { emailField, failsWith, nameField, withoutBlanks } from './fields.ts';
 
 export const role = z.enum(['manager', 'head']);
 export type Role = z.infer<typeof role>;
@@ -14,12 +15,10 @@ export const user = z.object({
   displayName: z.string(),
   role: role.nullable(),
   notificationsOn: z.boolean(),
+  away: z.boolean(),
   language,
 });
 export type User = z.infer<typeof user>;
-
-export const company = z.object({ id: z.string(), name: z.string(), createdAt: timestamp });
-export type Company = z.infer<typeof company>;
 
 export const serverInfo = z.object({
   pushRelay: z
@@ -59,11 +58,3 @@ export const profileChange = z.object({
   language: language.optional(),
 });
 export type ProfileChange = z.infer<typeof profileChange>;
-
-export const pushRegistration = z.object({
-  token: z.string().trim().min(1).max(4096),
-  platform: z.enum(['ios', 'android']),
-});
-export type PushRegistration = z.infer<typeof pushRegistration>;
-
-export const newCompany = z.object({ name: nameField(2, 80, 'invalid_company_name') });

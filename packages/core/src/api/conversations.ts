@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { channelType } from './channels.ts';
 import { failsWith, queryField, timestamp } from './fields.ts';
+import { followUp } from './follow-ups.ts';
 import { contentKind } from './messages.ts';
 
 export const contact = z.object({
@@ -24,6 +25,7 @@ export const conversationRow = z.object({
   contact,
   assignedTo: z.string().nullable(),
   assigneeName: z.string().nullable(),
+  assigneeAway: z.boolean(),
   lastSeq: z.int(),
   lastMessageAt: timestamp,
   lastPreview: z.string().describe('With no words, the English label of lastPreviewKind.'),
@@ -33,6 +35,13 @@ export const conversationRow = z.object({
   state: z.enum(['unanswered', 'answered', 'dismissed']),
   unansweredSince: timestamp.nullable(),
   waitingFromSeq: z.int().nullable().describe('The lowest seq that no answer covers.'),
+  waitingFor: z
+    .enum(['client', 'follow_up'])
+    .nullable()
+    .describe('follow_up while only follow-ups that fell due are uncovered.'),
+  dueNote: z.string().nullable().describe('The note of the latest uncovered follow-up.'),
+  overdue: z.boolean(),
+  followUp: followUp.nullable().describe('Set, and not yet due.'),
   answeredBy: z.string().nullable(),
   answeredAt: timestamp.nullable(),
   dismissedBy: z.string().nullable(),
@@ -43,7 +52,7 @@ export const conversationRow = z.object({
 export type ConversationRow = z.infer<typeof conversationRow>;
 
 export const inboxQuery = z.object({
-  filter: queryField(z.enum(['all', 'unanswered'])),
+  filter: queryField(z.enum(['all', 'unanswered', 'follow_up'])),
   channel: queryField(channelType),
   manager: queryField(z.union([z.literal('none'), z.guid()])).describe('A user id, or none for unassigned.'),
   cursor: queryField(z.string()),
@@ -66,10 +75,14 @@ export type InboxPage = z.infer<typeof inboxPage>;
 
 export const assignment = z.object({ userId: z.guid(failsWith('invalid_assignee')).nullable() });
 
-export const heldAlertsQuery = z.object({ conversationIds: z.array(z.guid()).max(500) });
-
-export const heldAlerts = waitingCount.extend({
-  items: z.array(conversationRow).describe('The 50 longest waits that the caller holds.'),
-  staleIds: z.array(z.string()).describe('Of the ids given, those with nothing left to alert the caller to.'),
+export const shareOutRequest = z.object({
+  from: z.guid(failsWith('invalid_assignee')).nullable().describe('A user id, or null for unassigned.'),
+  dryRun: z.boolean().optional(),
 });
-export type HeldAlerts = z.infer<typeof heldAlerts>;
+export type ShareOutRequest = z.infer<typeof shareOutRequest>;
+
+export const shareOutResult = z.object({
+  moved: z.int(),
+  shares: z.array(z.object({ userId: z.string(), displayName: z.string(), count: z.int() })),
+});
+export type ShareOutResult = z.infer<typeof shareOutResult>;

@@ -1,28 +1,23 @@
-import type { Company, User } from './accounts.ts';
+import type { User } from './accounts.ts';
+import type { AlertReason } from './alerts.ts';
 import type { Channel } from './channels.ts';
+import type { Company } from './company.ts';
 import type { ConversationRow, WaitingCount } from './conversations.ts';
-import type { Dismissal, Message } from './messages.ts';
-
-/** `waiting` is a wait that came back by Undo, or passed to a new holder. */
-export type AlertReason = 'message' | 'waiting' | 'undelivered';
-
-/** A push's `data.body`. */
-export interface PushBody {
-  kind: 'alert' | 'clear' | 'undelivered';
-  conversationId: string;
-}
-
-/** The Android notification channel that pushes name and the app creates. */
-export const ALERT_CHANNEL_ID = 'waiting-clients';
+import type { Dismissal } from './dismissals.ts';
+import type { FollowUpMark } from './follow-ups.ts';
+import type { Message } from './messages.ts';
 
 export interface ServerEventPayloads {
   'message:new': Message;
   'message:updated': Message;
   'dismissal:updated': Dismissal;
+  'follow-up:marked': FollowUpMark;
   'conversation:updated': ConversationRow;
   /** `version` is the row's at removal, so that a slower, older row cannot bring it back. */
   'conversation:removed': { conversationId: string; version: number };
-  /** To those who hold the client, after the row's own event. */
+  /** To the whole company. Apps forget all that they kept of it, drafts and queued actions too. */
+  'conversation:erased': { conversationId: string };
+  /** Sent to those who hold the client, after `conversation:updated`. */
   'alert:raised': { conversationId: string; reason: AlertReason };
   'alert:cleared': { conversationId: string };
   'inbox:count': WaitingCount;
@@ -30,6 +25,7 @@ export interface ServerEventPayloads {
   'inbox:stale': Record<string, never>;
   'channel:status': Channel;
   'team:changed': Record<string, never>;
+  'saved-replies:changed': Record<string, never>;
   'me:updated': { user: User; company: Company | null };
 }
 

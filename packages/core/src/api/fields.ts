@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countCharacters } from '../limits.ts';
-import type { ErrorCode } from '../text/errors.ts';
+import type { ErrorCode } from '../text/errors/index.ts';
 
 /** Each validation message is an error code, which the server and the app's forms turn into text. */
 export const failsWith = (error: ErrorCode): { error: ErrorCode } => ({ error });
@@ -32,6 +32,12 @@ export function nameField(min: number, max: number, error: ErrorCode): z.ZodStri
     .refine((name) => countCharacters(name) >= min && countCharacters(name) <= max, failsWith(error))
     .describe(`${min} to ${max} characters`);
 }
+
+/** Made by the app for each action, so that sending it again is safe. */
+export const clientId = z.string().overwrite(storableText).min(1).max(200);
+
+/** A `seq` or `version` that an action's author had on screen. */
+export const seenPosition = z.int().nonnegative().nullish();
 
 export const emailField = z
   .string(failsWith('invalid_email'))

@@ -1,6 +1,6 @@
 interface Placed {
   seq: number;
-  direction: 'in' | 'out';
+  direction: 'in' | 'out' | 'note';
   createdAt: string;
 }
 
@@ -14,7 +14,7 @@ export function inShownOrder<T extends Placed>(messages: readonly T[], runEnds?:
   return [...messages]
     .sort((a, b) => a.seq - b.seq)
     .map((message) => {
-      if (message.direction === 'out' || previous?.direction !== 'in' || runEnds?.has(previous.seq)) run++;
+      if (message.direction !== 'in' || previous?.direction !== 'in' || runEnds?.has(previous.seq)) run++;
       previous = message;
       return { message, run, time: Date.parse(message.createdAt) };
     })

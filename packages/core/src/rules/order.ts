@@ -23,6 +23,7 @@ export function compareRows(a: Sortable, b: Sortable): number {
 export function matchesFilters(row: ConversationRow, { filter, channel, manager }: InboxFilters): boolean {
   return (
     (filter !== 'unanswered' || row.state === 'unanswered') &&
+    (filter !== 'follow_up' || row.followUp !== null) &&
     (!channel || row.channelType === channel) &&
     (!manager || (row.assignedTo ?? 'none') === manager)
   );

@@ -1,5 +1,5 @@
 import type { ConversationRow } from '../api/conversations.ts';
-import type { AlertReason } from '../api/events.ts';
+import type { AlertReason } from '../api/alerts.ts';
 import { describeContent } from './content.ts';
 import type { Language, Translated } from './language.ts';
 

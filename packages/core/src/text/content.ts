@@ -16,6 +16,8 @@ const LABELS: Record<ContentKind, Translated> = {
   story_mention: { en: 'Mentioned you in a story', es: 'Te mencionó en una historia' },
   story_reply: { en: 'Replied to your story', es: 'Respondió a tu historia' },
   share: { en: 'Shared a post', es: 'Compartió una publicación' },
+  missed_call: { en: 'Missed call', es: 'Llamada perdida' },
+  follow_up: { en: 'Follow up', es: 'Seguimiento' },
   unsupported: {
     en: 'A message that cannot be shown here',
     es: 'Un mensaje que no se puede mostrar aquí',

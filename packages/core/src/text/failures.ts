@@ -1,4 +1,4 @@
-import type { FailureCode, SendFailure } from '../api/messages.ts';
+import type { FailureCode, SendFailure } from '../api/failures.ts';
 import type { Language, Translated } from './language.ts';
 
 const CAUSES: Record<FailureCode, Translated> = {

@@ -1,5 +1,6 @@
 import type { ContentKind } from '@sales-chat/core';
 import IconAddressBook from '@tabler/icons-react-native/IconAddressBook';
+import IconAlarm from '@tabler/icons-react-native/IconAlarm';
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import IconAt from '@tabler/icons-react-native/IconAt';
 import IconBan from '@tabler/icons-react-native/IconBan';
@@ -10,6 +11,7 @@ import IconMapPin from '@tabler/icons-react-native/IconMapPin';
 import IconMessage from '@tabler/icons-react-native/IconMessage';
 import IconMicrophone from '@tabler/icons-react-native/IconMicrophone';
 import IconMusic from '@tabler/icons-react-native/IconMusic';
+import IconPhoneX from '@tabler/icons-react-native/IconPhoneX';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import IconShare from '@tabler/icons-react-native/IconShare';
 import IconShoppingCart from '@tabler/icons-react-native/IconShoppingCart';
@@ -32,6 +34,8 @@ export const KIND_GLYPHS: Record<ContentKind, Glyph> = {
   story_mention: IconAt,
   story_reply: IconArrowBackUp,
   share: IconShare,
+  missed_call: IconPhoneX,
+  follow_up: IconAlarm,
   unsupported: IconHelpCircle,
   deleted: IconBan,
 };

@@ -1,4 +1,4 @@
-import type { Attachment, ConversationRow, DismissalTap, Message, NewReply } from '@sales-chat/core';
+import type { Attachment, ConversationRow, DismissalRequest, Message, NewReply } from '@sales-chat/core';
 import { conversationPath, request } from './client';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -9,7 +9,7 @@ export const queueApi = {
     request('POST', `${conversationPath(id)}/messages`, { body: reply }),
   retryReply: (id: string, messageId: string, clientId: string): Promise<Message> =>
     request('POST', `${conversationPath(id)}/messages/${messageId}/retry`, { body: { clientId } }),
-  dismiss: (id: string, tap: DismissalTap): Promise<ConversationRow> =>
+  dismiss: (id: string, tap: DismissalRequest): Promise<ConversationRow> =>
     request('POST', `${conversationPath(id)}/dismiss`, { body: tap }),
   undoDismissal: (id: string, dismissalId: string): Promise<ConversationRow> =>
     request('DELETE', `${conversationPath(id)}/dismiss`, { query: { dismissalId } }),

@@ -22,6 +22,9 @@ export function openEnum<T extends string>(): z.ZodMiniType<T> {
 }
 
 export const nullableText = z.nullable(z.string());
+/** For fields that records from an earlier release lack. */
+export const textOrNull = z._default(nullableText, null);
+export const flagOrFalse = z._default(z.boolean(), false);
 
 const userPrefix = (userId: string): string => `sales-chat/${userId}/`;
 

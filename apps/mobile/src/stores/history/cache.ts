@@ -2,6 +2,7 @@ import {
   PAGE_SIZE,
   type ContentKind,
   type Dismissal,
+  type DismissalReason,
   type FailureCode,
   type Message,
   type User,
@@ -12,6 +13,8 @@ import {
   defineRecordStore,
   nullableText,
   openEnum,
+  flagOrFalse,
+  textOrNull,
 } from '@/services/storage/recordStore';
 import { currentUser, perSession } from '@/stores/session/session';
 import { bestEffort } from '@/utils/errors';
@@ -32,6 +35,12 @@ const storedMessage: z.ZodMiniType<Message> = z.looseObject({
   kind: openEnum<ContentKind>(),
   text: z.string(),
   attachments: z.array(z.looseObject({ url: z.string(), mime: z.string(), size: z.int() })),
+  quoted: z._default(z.nullable(z.looseObject({ id: nullableText, text: z.string() })), null),
+  product: textOrNull,
+  forwarded: flagOrFalse,
+  fromGroup: flagOrFalse,
+  sentAt: textOrNull,
+  template: textOrNull,
   isCorrection: z.boolean(),
   reaction: nullableText,
   sentBy: nullableText,
@@ -58,6 +67,8 @@ const storedDismissal: z.ZodMiniType<Dismissal> = z.looseObject({
   byName: z.string(),
   at: z.string(),
   seenSeq: z.int(),
+  reason: z._default(z.nullable(openEnum<DismissalReason>()), null),
+  undoneByName: textOrNull,
   undoneAt: nullableText,
 });
 

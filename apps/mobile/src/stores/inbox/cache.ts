@@ -12,6 +12,8 @@ import {
   nullableText,
   openEnum,
   SOLE_RECORD,
+  flagOrFalse,
+  textOrNull,
 } from '@/services/storage/recordStore';
 import { currentUser } from '@/stores/session/session';
 import { clockOffset, setClockOffset } from '@/stores/shared/clock';
@@ -55,6 +57,22 @@ const storedRow: z.ZodMiniType<ConversationRow> = z.looseObject({
   dismissedBy: nullableText,
   dismissalId: nullableText,
   notDelivered: z.boolean(),
+  assigneeAway: flagOrFalse,
+  waitingFor: z._default(z.nullable(openEnum<'client' | 'follow_up'>()), null),
+  dueNote: textOrNull,
+  overdue: flagOrFalse,
+  followUp: z._default(
+    z.nullable(
+      z.looseObject({
+        id: z.string(),
+        dueAt: z.string(),
+        note: nullableText,
+        by: z.string(),
+        byName: z.string(),
+      }),
+    ),
+    null,
+  ),
   version: z.int(),
 });
 

@@ -1,8 +1,21 @@
-import { LANGUAGES, type ChannelType, type Me, type ProfileChange, type Role } from '@sales-chat/core';
+import {
+  LANGUAGES,
+  type ChannelType,
+  type Company,
+  type Me,
+  type ProfileChange,
+  type Role,
+} from '@sales-chat/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import * as z from 'zod/mini';
 import { sessionApi } from '@/services/api/session';
-import { defineRecordStore, nullableText, openEnum, SOLE_RECORD } from '@/services/storage/recordStore';
+import {
+  defineRecordStore,
+  nullableText,
+  openEnum,
+  SOLE_RECORD,
+  flagOrFalse,
+} from '@/services/storage/recordStore';
 import type { Feature } from '@/stores/shared/feature';
 import { bestEffort } from '@/utils/errors';
 import { revokeSignedOutTokens } from './credentials';
@@ -18,9 +31,25 @@ export const storedProfile = defineRecordStore<Me>(
       displayName: z.string(),
       role: z.nullable(openEnum<Role>()),
       notificationsOn: z.boolean(),
+      away: flagOrFalse,
       language: z.catch(z.enum(LANGUAGES), 'en'),
     }),
-    company: z.nullable(z.looseObject({ id: z.string(), name: z.string(), createdAt: z.string() })),
+    company: z.nullable(
+      z.looseObject({
+        id: z.string(),
+        name: z.string(),
+        createdAt: z.string(),
+        timeZone: z._default(z.string(), 'UTC'),
+        hours: z._default(
+          z.nullable(z.record(z.string(), z.array(z.object({ from: z.string(), to: z.string() })))),
+          null,
+        ),
+        closedDates: z._default(z.array(z.string()), []),
+        remindAfterMinutes: z._default(z.nullable(z.int()), 15),
+        escalateAfterMinutes: z._default(z.nullable(z.int()), 60),
+        newClients: z._default(openEnum<Company['newClients']>(), 'head'),
+      }),
+    ),
     server: z.looseObject({
       pushRelay: z.boolean(),
       standInPath: nullableText,

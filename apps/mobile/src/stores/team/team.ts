@@ -20,6 +20,9 @@ export const teamList = defineStoredList<Member>({
     role: openEnum<Role>(),
     status: openEnum<Member['status']>(),
     notificationsOn: z.boolean(),
+    takesNewClients: z.boolean(),
+    away: z.boolean(),
+    waitingCount: z.int(),
   }),
 });
 

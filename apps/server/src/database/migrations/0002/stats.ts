@@ -1,0 +1,3 @@
+import type { Tools } from './tools.ts';
+
+export async function stats(_tools: Tools): Promise<void> {}

@@ -1,0 +1,120 @@
+import type {
+  AnswerState,
+  Attachment,
+  ChannelType,
+  ContentKind,
+  ConversationRow,
+  DismissalReason,
+  FollowUp,
+  Message,
+  SendFailure,
+} from '@sales-chat/core';
+import type { ColumnType, GeneratedAlways } from 'kysely';
+import type { ReplyPart } from '../../adapters/shared/adapter.ts';
+import type { SentTemplate } from './channels.ts';
+import type { OfChannel, OfCompany } from './columns.ts';
+
+export interface ConversationRecord extends OfChannel {
+  id: string;
+  channel_type: ChannelType;
+  assigned_to: string | null;
+  /** Rises with every change. The other `_version` columns store its value when something happened. */
+  version: number;
+  last_seq: number;
+  last_message_at: Date;
+  last_inbound_at: Date | null;
+  preview_seq: number;
+  preview_at: Date;
+  preview_direction: ConversationRow['lastPreviewDirection'];
+  preview_kind: ContentKind;
+  preview_text: string;
+  state: AnswerState['state'];
+  unanswered_since: Date | null;
+  waiting_from_seq: number | null;
+  answered_by: string | null;
+  answered_at: Date | null;
+  dismissed_by: string | null;
+  dismissal_id: string | null;
+  not_delivered: boolean;
+  /**
+   * The version at which the latest successful reply, retry or dismissal was made. Failures up to it are
+   * dealt with.
+   */
+  mended_version: number;
+  assignee_away: boolean;
+  waiting_for: ConversationRow['waitingFor'];
+  due_note: string | null;
+  overdue: boolean;
+  follow_up: FollowUp | null;
+}
+
+export interface MessageRecord extends OfChannel {
+  id: string;
+  conversation_id: string;
+  seq: number;
+  version: number;
+  direction: Message['direction'];
+  kind: ContentKind;
+  text: string;
+  attachments: Attachment[];
+  external_id: string | null;
+  /** For an edit, the original's external id. */
+  corrects: string | null;
+  reaction: string | null;
+  reaction_at: Date | null;
+  created_at: Date;
+  status: Message['status'];
+  sent_by: string | null;
+  sent_by_name: string | null;
+  client_id: string | null;
+  seen_seq: number | null;
+  /** Fixed at the first call, so that a retry after an upgrade splits the same way. */
+  parts: ReplyPart[] | null;
+  attempt: number | null;
+  attempt_version: number | null;
+  failure: SendFailure | null;
+  /** The conversation's version when the reply failed. It is kept through a retry, until the reply goes out. */
+  failed_version: number | null;
+  /** What a client's message refers to, or where it came from. */
+  about: Partial<Pick<Message, 'quoted' | 'product' | 'forwarded' | 'fromGroup'>> | null;
+  template: SentTemplate | null;
+  sent_at: Date | null;
+}
+
+export interface AnswerRecord extends OfCompany {
+  id: string;
+  conversation_id: string;
+  kind: 'reply' | 'dismissal';
+  ordinal: number;
+  author_id: string;
+  author_name: string;
+  client_id: string | null;
+  at: Date;
+  seen_seq: number;
+  covered_seqs: number[] | null;
+  /** When the reply failed or the dismissal was undone. Null while it stands. */
+  ended_at: Date | null;
+  wait_started_at: Date | null;
+  wait_seconds: number | null;
+  reason: DismissalReason | null;
+  undone_by_name: string | null;
+  /** The ReplyStat's working time for its author, fixed when it is written. */
+  working_seconds: number | null;
+  /** The same for the company: always from the client's message. */
+  client_working_seconds: number | null;
+  /** A dismissal that covered only follow-ups is not counted as one. */
+  only_follow_ups: boolean;
+}
+
+export interface ConversationTables {
+  conversations: ConversationRecord & {
+    holder: GeneratedAlways<string>;
+    /** A bigint, which the driver reads as text. */
+    sort_key: ColumnType<string, number, number>;
+  };
+  waiting_counts: OfCompany & { holder: string; waiting: number; version: string };
+  messages: MessageRecord;
+  answers: AnswerRecord;
+  /** Dismissals and retries already handled, by the id that the app gave each. */
+  handled_taps: OfCompany & { conversation_id: string; action: 'dismiss' | 'retry'; client_id: string };
+}

@@ -1,0 +1,70 @@
+import { IANAZone } from 'luxon';
+import { DAY_MS, MINUTE_MS } from '../limits.ts';
+
+/**
+ * A zone's wall clock. Times are epoch milliseconds, and a local day is counted from 1970-01-01 on that
+ * clock. Luxon gives the offsets, as it is the zone library that runs on phones with no polyfill.
+ */
+
+/** Real time during which the wall clock is `offset` ahead of UTC. */
+export interface Stretch {
+  from: number;
+  to: number;
+  offset: number;
+}
+
+/** Asking the zone is slow, and every conversation of a company asks about the same few days. */
+const stretchesByZone = new Map<string, Map<number, Stretch[]>>();
+
+/** One UTC day as a single stretch, or as two if the clocks change on it. */
+export function stretchesOfUtcDay(timeZone: string, day: number): Stretch[] {
+  const known = stretchesByZone.get(timeZone) ?? new Map<number, Stretch[]>();
+  const stretches = known.get(day) ?? findStretches(IANAZone.create(timeZone), day * DAY_MS);
+  stretchesByZone.set(timeZone, known.set(day, stretches));
+  return stretches;
+}
+
+function findStretches(zone: IANAZone, from: number): Stretch[] {
+  const offsetAt = (time: number): number => Math.round(zone.offset(time) * MINUTE_MS);
+  const to = from + DAY_MS;
+  const [offset, nextOffset] = [offsetAt(from), offsetAt(to - 1)];
+  if (offset === nextOffset) return [{ from, to, offset }];
+  let [before, after] = [from, to - 1];
+  while (after - before > 1) {
+    const middle = Math.floor((before + after) / 2);
+    if (offsetAt(middle) === offset) before = middle;
+    else after = middle;
+  }
+  return [
+    { from, to: after, offset },
+    { from: after, to, offset: nextOffset },
+  ];
+}
+
+export const dayOf = (time: number): number => Math.floor(time / DAY_MS);
+
+function wallClock(timeZone: string, time: number): number {
+  return time + (stretchesOfUtcDay(timeZone, dayOf(time)).find(({ to }) => time < to)?.offset ?? 0);
+}
+
+export const localDay = (timeZone: string, time: number): number => dayOf(wallClock(timeZone, time));
+
+export function localMinute(timeZone: string, time: number): number {
+  return Math.floor((wallClock(timeZone, time) - localDay(timeZone, time) * DAY_MS) / MINUTE_MS);
+}
+
+/** The first moment at which the wall clock has reached this minute of this local day. */
+export function momentOn(timeZone: string, day: number, minute = 0): number {
+  const wanted = day * DAY_MS + minute * MINUTE_MS;
+  for (let utcDay = dayOf(wanted) - 1; ; utcDay++) {
+    const reached = stretchesOfUtcDay(timeZone, utcDay).find(({ to, offset }) => to + offset > wanted);
+    if (reached) return Math.max(reached.from, wanted - reached.offset);
+  }
+}
+
+/** As "2027-12-25". */
+export const dateOfDay = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+/** Of "09:30". */
+export const minuteOfClock = (clock: string): number =>
+  Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
