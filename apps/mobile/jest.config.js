@@ -15,5 +15,7 @@ module.exports = {
     pattern.replace('(.pnpm|', '(@shopify/flash-list|@gorhom|'),
   ),
   testTimeout: 120_000,
-  maxWorkers: 2,
+  // Most of the time goes on loading React Native, which a second worker would only do again.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1500MB',
 };
