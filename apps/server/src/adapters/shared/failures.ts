@@ -1,6 +1,11 @@
 import type { FailureCode } from '@sales-chat/core';
-import type { CallFailure } from './adapter.ts';
 import { type Fields, fieldsOf, isTrue, labelOf, numberOf, textOf } from './lenient-json.ts';
+
+/** Why a call to the channel failed. `channel_busy` means that it is safe to try again. */
+export interface CallFailure {
+  code: FailureCode;
+  reason: string | null;
+}
 
 /** A channel's errors by class, each as `code/subcode` or `code`. The longer form wins. */
 export type ErrorClasses = Partial<Record<FailureCode, readonly (string | number)[]>>;

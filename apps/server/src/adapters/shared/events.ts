@@ -1,0 +1,76 @@
+import type { ContentKind } from '@sales-chat/core';
+import type { CallFailure } from './failures.ts';
+
+/** A client as one event names them. At least one of `userId` and `phone` is set. */
+export interface ClientIdentity {
+  /** The channel's own id for this person. */
+  userId: string | null;
+  /** Digits as the channel spelt them, with no plus. */
+  phone: string | null;
+  name: string | null;
+  username: string | null;
+}
+
+/** A file to download by `mediaId`, or a link that may only be kept as it is. */
+export type IncomingAttachment = { mime: string; name?: string } & ({ mediaId: string } | { url: string });
+
+/** `text` holds only the sender's words or data, and may be empty: labels are added per language. */
+export interface IncomingContent {
+  kind: ContentKind;
+  text: string;
+  attachments: IncomingAttachment[];
+}
+
+interface EventBase {
+  accountRef: string;
+  /** The channel's time in epoch milliseconds, or null if it gave none that makes sense. */
+  at: number | null;
+}
+
+/** `echo` is what the business itself sent. For an edit, `corrects` is the original's id. */
+export interface MessageEvent extends EventBase {
+  type: 'message' | 'echo';
+  client: ClientIdentity;
+  /** The same on every delivery of this message, and shared with no other. */
+  externalId: string;
+  corrects: string | null;
+  content: IncomingContent;
+}
+
+/** A status, reaction or deletion for the earlier message whose id is `targetId`. */
+export type MessageUpdate = EventBase & { targetId: string } & (
+    | { type: 'status'; status: 'sent' | 'delivered'; callId: string | null }
+    | { type: 'status'; status: 'failed'; callId: string | null; failure: CallFailure }
+    | { type: 'reaction'; emoji: string | null }
+    | { type: 'deletion' }
+  );
+
+export interface IdentityChange extends EventBase {
+  type: 'identity';
+  previous: ClientIdentity;
+  current: ClientIdentity;
+}
+
+/** Where the channel names only the parent business account, `accountRef` is that parent's id. */
+export interface AccessLoss extends EventBase {
+  type: 'access_lost';
+  reason: string;
+}
+
+export type ChannelEvent = MessageEvent | MessageUpdate | IdentityChange | AccessLoss;
+
+export interface ParsedWebhook {
+  /** In the order given. Every string in them can be stored, and ids are at most 1,000 bytes. */
+  events: ChannelEvent[];
+  /** Every account that the body named, even by an event that means nothing to us. */
+  accounts: { accountRef: string; parentRef: string | null }[];
+  /** Items that looked like a client's message but named no sender or account. */
+  unusable: number;
+}
+
+/** What came from `openMedia`. `size` is what the channel said that it would be. */
+export interface Download {
+  mime: string;
+  size: number | null;
+  body: AsyncIterable<Uint8Array>;
+}
