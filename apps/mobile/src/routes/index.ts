@@ -18,6 +18,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** With `seq`, it opens at that message. */
   Conversation: { conversationId: string; seq?: number };
+  Company: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
@@ -37,6 +38,12 @@ export const navigationRef = createNavigationContainerRef<RootStackParams>();
 
 export function returnToInbox(): void {
   navigationRef.navigate('Tabs', { screen: 'Inbox' }, { pop: true });
+}
+
+/** One conversation is open at a time, so that none counts as seen from under another. Back leads to the Inbox. */
+export function switchToConversation(conversationId: string): void {
+  returnToInbox();
+  navigationRef.navigate('Conversation', { conversationId });
 }
 
 export function returnToInboxAsReassigned(): void {

@@ -1,11 +1,27 @@
 import type { ConversationRow, InboxFilters, User } from '@sales-chat/core';
 import { create } from 'zustand';
 import { inboxApi } from '@/services/api/inbox';
-import { currentUser } from '@/stores/session/session';
+import { currentUser, perSession } from '@/stores/session/session';
 import { hasStatus } from '@/utils/errors';
 import { nextLogicalTime } from '@/utils/logicalClock';
 import type { Unsubscribe } from '@/utils/signal';
-import { EMPTY_INBOX, listedRows, listName, withoutRow, withRows, type InboxData } from './merge';
+import { throttle } from '@/utils/throttle';
+import {
+  EMPTY_INBOX,
+  ERASED_VERSION,
+  listedRows,
+  listName,
+  mergeRemoval,
+  mergeRow,
+  withRows,
+  type InboxData,
+  type KnownRow,
+  type RemovalProof,
+} from './merge';
+
+/** Showing a change sorts the whole list, so past this many at once they are shown together. */
+const CHANGES_SHOWN_SINGLY = 10;
+const BURST_MS = 50;
 
 interface InboxState {
   data: InboxData;
@@ -38,13 +54,46 @@ export function setInbox(change: Partial<Pick<InboxState, 'data' | 'filters' | '
   useInbox.setState(isSameOrder ? change : { ...change, ids });
 }
 
-export function changeInbox(change: (data: InboxData, viewer: User) => InboxData): void {
+const burst = perSession(() => ({ changes: 0, unshown: new Map<string, KnownRow>() }));
+
+export function changeInbox(change: (data: InboxData, viewer: User) => InboxData = (data) => data): void {
   const viewer = currentUser();
-  if (viewer) setInbox({ data: change(useInbox.getState().data, viewer) });
+  if (!viewer) return;
+  const { data } = useInbox.getState();
+  const { unshown } = burst();
+  const current = unshown.size > 0 ? { ...data, known: new Map([...data.known, ...unshown]) } : data;
+  unshown.clear();
+  setInbox({ data: change(current, viewer) });
 }
 
+export const endBurstSoon = throttle(() => {
+  burst().changes = 0;
+  if (burst().unshown.size > 0) changeInbox();
+}, BURST_MS);
+
+function heldRow(id: string): KnownRow | undefined {
+  return burst().unshown.get(id) ?? useInbox.getState().data.known.get(id);
+}
+
+function changeRow(row: KnownRow): void {
+  burst().unshown.set(row.id, row);
+  if (++burst().changes <= CHANGES_SHOWN_SINGLY) changeInbox();
+  endBurstSoon();
+}
+
+/** With no `requestedAt`, it came in an event. */
 export function receiveRow(row: ConversationRow, requestedAt?: number): void {
-  changeInbox((data, viewer) => withRows(data, viewer, [row], requestedAt));
+  const user = currentUser();
+  if (requestedAt !== undefined) changeInbox((data, viewer) => withRows(data, viewer, [row], requestedAt));
+  else if (user) changeRow(mergeRow(heldRow(row.id), user, row));
+}
+
+export function removeRow(id: string, proof: RemovalProof): void {
+  changeRow(mergeRemoval(heldRow(id), id, proof));
+}
+
+export function eraseRow(id: string): void {
+  removeRow(id, { version: ERASED_VERSION });
 }
 
 /** Makes a call that answers with a row, and takes that row in. */
@@ -69,7 +118,7 @@ export async function removingRowIfForbidden<T>(
   try {
     return await call(requestedAt);
   } catch (error) {
-    if (hasStatus(error, 403)) changeInbox((data) => withoutRow(data, id, { requestedAt }));
+    if (hasStatus(error, 403)) removeRow(id, { requestedAt });
     throw error;
   }
 }
@@ -82,26 +131,30 @@ export function assignConversation(id: string, userId: string | null): Promise<C
   return requestRow(() => inboxApi.assign(id, userId));
 }
 
-/** Reports the last copy of each conversation that the user loses the right to see. */
+/** Reports the last copy of each conversation that the user loses the right to see, unless it was erased. */
 export function onAccessLost(listener: (row: ConversationRow) => void): Unsubscribe {
   return useInbox.subscribe(({ data: { known } }, { data: { known: before } }) => {
     if (known === before) return;
-    for (const { id, row } of known.values()) {
-      const lost = row === null && before.get(id)?.row;
+    for (const { id, row, version } of known.values()) {
+      const lost = row === null && version !== ERASED_VERSION && before.get(id)?.row;
       if (lost) listener(lost);
     }
   });
 }
 
 export function knownRow(id: string): ConversationRow | undefined {
-  return useInbox.getState().data.known.get(id)?.row ?? undefined;
+  return heldRow(id)?.row ?? undefined;
 }
 
 export function useRow(id: string): ConversationRow | undefined {
   return useInbox(({ data }) => data.known.get(id)?.row ?? undefined);
 }
 
-/** Whether the user has lost the right to see it. */
+export function isErased(id: string): boolean {
+  return heldRow(id)?.version === ERASED_VERSION;
+}
+
+/** Whether the user has lost the right to see it, or it was erased. */
 export function useIsAccessLost(id: string): boolean {
   return useInbox(({ data }) => data.known.get(id)?.row === null);
 }

@@ -59,6 +59,33 @@ type Viewer = Pick<User, 'userId' | 'role'>;
 const isTooOld = (data: InboxData, requestedAt: number): boolean =>
   requestedAt !== NO_LOGICAL_TIME && requestedAt < data.ignoreBefore;
 
+/** What is known of a row once this copy has come. */
+export function mergeRow(
+  held: KnownRow | undefined,
+  viewer: Viewer,
+  row: ConversationRow,
+  requestedAt: number = NO_LOGICAL_TIME,
+): KnownRow {
+  const { id, version } = row;
+  const confirmsHeld = held?.row?.version === version;
+  const receivedAt = nextLogicalTime();
+  const isEvent = requestedAt === NO_LOGICAL_TIME;
+  const currentAt = Math.max(held?.currentAt ?? NO_LOGICAL_TIME, isEvent ? receivedAt : requestedAt);
+  if (held && !confirmsHeld && !supersedes(held, version, requestedAt))
+    return isEvent ? held : { ...held, currentAt };
+  // Keeping the same object spares the row on screen a render.
+  const kept = confirmsHeld && JSON.stringify(held.row) === JSON.stringify(row) ? held.row : row;
+  return {
+    id,
+    version,
+    key: rowSortKey(row),
+    receivedAt,
+    currentAt,
+    row: maySee(viewer, row) ? kept : null,
+    outdated: false,
+  };
+}
+
 export function withRows(
   data: InboxData,
   viewer: Viewer,
@@ -67,56 +94,23 @@ export function withRows(
 ): InboxData {
   if (isTooOld(data, requestedAt)) return data;
   const known = new Map(data.known);
-  for (const row of rows) {
-    const { id, version } = row;
-    const held = known.get(id);
-    const confirmsHeld = held?.row?.version === version;
-    const receivedAt = nextLogicalTime();
-    const currentAt = Math.max(
-      held?.currentAt ?? NO_LOGICAL_TIME,
-      requestedAt === NO_LOGICAL_TIME ? receivedAt : requestedAt,
-    );
-    if (held && !confirmsHeld && !supersedes(held, version, requestedAt)) {
-      if (requestedAt !== NO_LOGICAL_TIME) known.set(id, { ...held, currentAt });
-      continue;
-    }
-    // Keeping the same object spares the row on screen a render.
-    const kept = confirmsHeld && JSON.stringify(held.row) === JSON.stringify(row) ? held.row : row;
-    known.set(id, {
-      id,
-      version,
-      key: rowSortKey(row),
-      receivedAt,
-      currentAt,
-      row: maySee(viewer, row) ? kept : null,
-      outdated: false,
-    });
-  }
+  for (const row of rows) known.set(row.id, mergeRow(known.get(row.id), viewer, row, requestedAt));
   return { ...data, known };
 }
 
-/** Removes a row, on the proof of a removal event's version or of a 403's request time, unless the row is newer. */
-export function withoutRow(
-  data: InboxData,
-  id: string,
-  proof: { version: number } | { requestedAt: number },
-): InboxData {
-  const held = data.known.get(id);
-  const isPast =
-    'version' in proof ? held && held.version > proof.version : held && held.receivedAt > proof.requestedAt;
-  if (isPast) return data;
+/** No copy of an erased conversation is newer than its erasure. */
+export const ERASED_VERSION = Infinity;
+
+/** A removal event's version, or a 403's request time. */
+export type RemovalProof = { version: number } | { requestedAt: number };
+
+/** What is known of a row once it is removed, unless the row is newer than the proof. */
+export function mergeRemoval(held: KnownRow | undefined, id: string, proof: RemovalProof): KnownRow {
+  if (held && ('version' in proof ? held.version > proof.version : held.receivedAt > proof.requestedAt))
+    return held;
   const version = 'version' in proof ? proof.version : (held?.version ?? 0);
   const receivedAt = nextLogicalTime();
-  const gone: KnownRow = {
-    id,
-    version,
-    key: 0,
-    receivedAt,
-    currentAt: receivedAt,
-    row: null,
-    outdated: false,
-  };
-  return { ...data, known: new Map(data.known).set(id, gone) };
+  return { id, version, key: 0, receivedAt, currentAt: receivedAt, row: null, outdated: false };
 }
 
 export function withCount(

@@ -1,0 +1,27 @@
+import { switchToConversation } from '@/routes';
+import { knownRow, useInbox } from '@/stores/inbox/inbox';
+import type { QueuedAction } from '@/stores/queue/actions';
+import { useQueue } from '@/stores/queue/queue';
+
+const ANSWERS: readonly QueuedAction['kind'][] = ['reply', 'retry', 'dismissal'];
+
+/** A client whose answer is on its way from this phone is passed over, or offline Next would go in circles. */
+function nextWait(currentId: string, ids: string[], actions: readonly QueuedAction[]): string | undefined {
+  const isBeingAnswered = (id: string): boolean =>
+    actions.some(
+      ({ conversationId, kind, failure }) => conversationId === id && !failure && ANSWERS.includes(kind),
+    );
+  const first = ids.find((id) => id !== currentId && !isBeingAnswered(id));
+  return first && knownRow(first)?.state === 'unanswered' ? first : undefined;
+}
+
+export function useHasNextWait(conversationId: string): boolean {
+  const actions = useQueue((state) => state.actions);
+  return useInbox(({ ids }) => nextWait(conversationId, ids, actions) !== undefined);
+}
+
+/** Opens the longest other wait in the Inbox, under its filters. */
+export function openNextWait(conversationId: string): void {
+  const next = nextWait(conversationId, useInbox.getState().ids, useQueue.getState().actions);
+  if (next) switchToConversation(next);
+}
