@@ -1,6 +1,6 @@
 import type { ConversationRow } from '@sales-chat/core';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,8 @@ import { useStableCallback } from '@/hooks/shared/useStableCallback';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { useHistory } from '@/stores/history/histories';
-import { overlookedMessages, seenSeqOf } from '@/stores/history/seen';
+import { overlookedMessages, useSeen } from '@/stores/history/seen';
+import { noteOnScreen } from '@/stores/history/seenNotes';
 import { markNoReplyNeeded, sendDraft } from '@/stores/queue/answers';
 import { useActionsOf } from '@/stores/queue/queue';
 import { useIsOffline } from '@/stores/shared/connection';
@@ -36,11 +37,16 @@ export function ConversationBody({ row, placeholder }: ConversationBodyProps): R
   const scroll = useTimelineScroll();
   const { displayedSeqs, isAtEnd, scrollToEnd } = scroll;
 
-  const seenSeq = useMemo(() => seenSeqOf(history, displayedSeqs), [history, displayedSeqs]);
+  useEffect(
+    () =>
+      noteOnScreen(
+        row.id,
+        history.messages.filter(({ seq }) => displayedSeqs.has(seq)),
+      ),
+    [row.id, history, displayedSeqs],
+  );
+  const { seenSeq, unseenCount } = useSeen(row);
   const overlooked = useMemo(() => overlookedMessages(history, row), [history, row]);
-  const unseenCount = history.messages.filter(
-    ({ direction, seq }) => direction === 'in' && seq > seenSeq,
-  ).length;
   const isWaitUnloaded = (history.messages.at(-1)?.seq ?? 0) < (row.waitingFromSeq ?? 0);
 
   const send = useStableCallback(() => {

@@ -32,3 +32,8 @@ export function splitAtLinks(text: string): string[] {
 export function openServerPage(path: string): void {
   void bestEffort(Linking.openURL(serverUrl() + path));
 }
+
+/** Hands the number to the phone's dialler. Fails on a device that has none. */
+export async function callNumber(phone: string): Promise<void> {
+  await Linking.openURL(`tel:${phone}`);
+}

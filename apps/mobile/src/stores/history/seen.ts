@@ -1,26 +1,68 @@
 import { inShownOrder, type ConversationRow, type Message } from '@sales-chat/core';
-import { unbrokenThrough, type History } from './merge';
+import { useShallow } from 'zustand/react/shallow';
+import { knownRow } from '@/stores/inbox/inbox';
+import { historyOf, useHistory } from './histories';
+import type { History } from './merge';
+import { isNoted, notesOf, useSeenNotes, type SeenNotes } from './seenNotes';
+
+/** A follow-up that fell due waits as a client's message does. */
+export const canWait = ({ direction }: Message): boolean => direction !== 'out';
 
 export function shownMessages({ messages, dismissals }: History): Message[] {
   return inShownOrder(messages, new Set(dismissals.map(({ seenSeq }) => seenSeq)));
 }
 
-/**
- * What an answer made now may claim to have seen: the newest message that has been on screen, but
- * nothing past a gap in the history or past a message that is still below the fold.
- */
-export function seenSeqOf(history: History, displayedSeqs: ReadonlySet<number>): number {
-  let newest = 0;
-  let lowestBelowFold = Infinity;
-  for (const { seq } of shownMessages(history)) {
-    if (displayedSeqs.has(seq)) {
-      newest = Math.max(newest, seq);
-      lowestBelowFold = Infinity;
-    } else {
-      lowestBelowFold = Math.min(lowestBelowFold, seq);
-    }
+export interface Seen {
+  /** What an answer made now may claim. It stops before the first waiting message that was never on screen. */
+  seenSeq: number;
+  /** The waiting messages that were never on screen, with any that are not on the phone. */
+  unseenCount: number;
+  /** The newest `seq` known, which an answer to all of them claims. */
+  lastSeq: number;
+}
+
+type WaitOfRow = Pick<ConversationRow, 'id' | 'lastSeq' | 'waitingFromSeq'>;
+
+/** A message's event may come ahead of its row's, so all that is newer than the row may be waiting. */
+export function firstWaitingSeq({ waitingFromSeq, lastSeq }: WaitOfRow): number {
+  return waitingFromSeq ?? lastSeq + 1;
+}
+
+export function lastKnownSeq(row: WaitOfRow, history: History): number {
+  return Math.max(row.lastSeq, history.messages.at(-1)?.seq ?? 0);
+}
+
+/** Rising. A `seq` whose message is not on the phone is taken for a client's, unless it was on screen before. */
+export function unseenSeqs(row: WaitOfRow, history: History, notes: SeenNotes): number[] {
+  const fromSeq = firstWaitingSeq(row);
+  const lastSeq = lastKnownSeq(row, history);
+  const held = new Map(history.messages.map((message) => [message.seq, message]));
+  const unseen: number[] = [];
+  for (let seq = fromSeq; seq <= lastSeq; seq++) {
+    const message = held.get(seq);
+    if (message ? canWait(message) && !isNoted(notes, message) : !(seq in notes)) unseen.push(seq);
   }
-  return Math.min(newest, lowestBelowFold - 1, unbrokenThrough(history));
+  return unseen;
+}
+
+function seenOf(row: WaitOfRow, history: History, notes: SeenNotes): Seen {
+  const unseen = unseenSeqs(row, history, notes);
+  const lastSeq = lastKnownSeq(row, history);
+  return { seenSeq: unseen[0] === undefined ? lastSeq : unseen[0] - 1, unseenCount: unseen.length, lastSeq };
+}
+
+export function seenNow(row: WaitOfRow): Seen {
+  return seenOf(row, historyOf(row.id), notesOf(row.id));
+}
+
+export function seenSeqNow(conversationId: string): number {
+  const row = knownRow(conversationId);
+  return row ? seenNow(row).seenSeq : 0;
+}
+
+export function useSeen(row: WaitOfRow): Seen {
+  const history = useHistory(row.id);
+  return useSeenNotes(useShallow(() => seenOf(row, history, notesOf(row.id))));
 }
 
 export interface Overlooked {
@@ -35,9 +77,7 @@ export function overlookedMessages(
 ): Overlooked | null {
   const { waitingFromSeq } = row;
   if (waitingFromSeq === null) return null;
-  const waiting = history.messages.filter(
-    ({ direction, seq }) => direction === 'in' && seq >= waitingFromSeq,
-  );
+  const waiting = history.messages.filter((message) => canWait(message) && message.seq >= waitingFromSeq);
   const found = (by: Overlooked['by'], missed: Message[]): Overlooked | null =>
     missed.length > 0 ? { by, seqs: missed.map(({ seq }) => seq) } : null;
 

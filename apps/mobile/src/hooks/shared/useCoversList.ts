@@ -1,0 +1,7 @@
+import { useLayoutEffect } from 'react';
+import { addCover } from '@/stores/shared/covers';
+
+/** While the caller is mounted, a message that arrives underneath it does not count as seen. */
+export function useCoversList(): void {
+  useLayoutEffect(() => addCover(), []);
+}
