@@ -72,7 +72,7 @@ export class TrackedReply {
     const shown = { status, failure, external_id: externalId };
     if (isDeepStrictEqual(shown, { status: was, failure: message.failure, external_id: message.external_id }))
       return;
-    conversation.revise(message, shown);
+    conversation.revise(message, { ...shown, sent_at: acceptedAt });
 
     if (acceptedAt && !hasGoneOut(was)) {
       message.failed_version = null;
@@ -97,7 +97,7 @@ export class TrackedReply {
     if (author_id === null || author_name === null || seen_seq === null) throw new Error(`${id} is no reply`);
 
     const earlier = await readAnswer(changes.tx, id);
-    if (earlier?.at.getTime() === acceptedAt.getTime()) {
+    if (earlier?.at.getTime() === acceptedAt.getTime() && earlier.seen_seq === seen_seq) {
       // Reported failed and then delivered: it takes its old place, as if the reports had come the other way
       // round.
       return (await this.historyAround(earlier)).apply({ ...earlier, ended_at: null }, { isNew: false });

@@ -1,10 +1,16 @@
-import { effectiveSeenSeq, type NewReply } from '@sales-chat/core';
+import {
+  type Attachment,
+  type ContentKind,
+  effectiveSeenSeq,
+  type NewReply,
+  type RetryRequest,
+} from '@sales-chat/core';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import { changeConversations, type ChangeSet, isRepeatedAction } from '../conversations/change-set.ts';
 import { insertAll, isId } from '../database/queries.ts';
-import type { MessageRecord } from '../database/schema.ts';
+import type { ConversationRecord, MessageRecord } from '../database/schema.ts';
 import { attachUploads } from '../media/uploads.ts';
 
 /** Stores a reply and queues it. The same `clientId` again gives the same message, and queues nothing. */
@@ -25,10 +31,11 @@ export function storeReply(
       .executeTakeFirst();
     if (repeated) return repeated;
 
+    const seenVersion = versionSeen(record, reply.seenVersion);
     const attachments = await attachUploads(changes.tx, record, reply.attachments);
     const message = conversation.append({
       direction: 'out',
-      kind: attachments.length > 0 ? 'photo' : 'text',
+      kind: kindOf(attachments),
       text: reply.text,
       attachments,
       created_at: changes.now,
@@ -38,21 +45,29 @@ export function storeReply(
       client_id: reply.clientId,
       seen_seq: effectiveSeenSeq(reply.seenSeq, record.last_seq),
       attempt: 1,
-      attempt_version: record.version,
+      attempt_version: seenVersion,
     });
     enqueue(changes, message);
     return message;
   });
 }
 
-/**
- * One more attempt for a failed reply. It keeps its `seenSeq`, and sends only the parts that did not go out.
- */
+function kindOf(attachments: Attachment[]): ContentKind {
+  if (attachments.length === 0) return 'text';
+  return attachments.some(({ mime }) => mime.startsWith('image/')) ? 'photo' : 'file';
+}
+
+/** A reply that goes out ends "Not delivered" only for failures up to this version. */
+function versionSeen({ version }: ConversationRecord, claimed: number | null | undefined): number {
+  return Math.min(claimed ?? version, version);
+}
+
+/** One more attempt for a failed reply. It sends only the parts that did not go out. */
 export function storeRetry(
   context: Context,
   actor: Actor,
   target: { id: string; messageId: string },
-  clientId: string | null | undefined,
+  { clientId, seenSeq, seenVersion }: RetryRequest,
 ): Promise<MessageRecord> {
   return changeConversations(context, actor, async (changes) => {
     const conversation = await changes.lock(target.id);
@@ -73,11 +88,13 @@ export function storeRetry(
       clientId && `${message.id} ${clientId}`,
     );
     if (replayed || message.status !== 'failed') return message;
+    const { record } = conversation;
     conversation.revise(message, {
       status: 'pending',
       failure: null,
       attempt: (message.attempt ?? 0) + 1,
-      attempt_version: conversation.record.version,
+      attempt_version: versionSeen(record, seenVersion),
+      seen_seq: Math.max(message.seen_seq ?? 0, effectiveSeenSeq(seenSeq ?? 0, record.last_seq)),
     });
     enqueue(changes, message);
     return message;

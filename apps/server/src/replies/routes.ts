@@ -38,8 +38,6 @@ export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
       },
     },
     async ({ identity, params, body }) =>
-      toMessage(
-        await outbox.outcomeOf(await storeRetry(context, memberOf(identity), params, body?.clientId)),
-      ),
+      toMessage(await outbox.outcomeOf(await storeRetry(context, memberOf(identity), params, body ?? {}))),
   );
 }

@@ -1,5 +1,6 @@
 import type { ConversationRow } from '../api/conversations.ts';
-import { HUMAN_AGENT_WINDOW_MS, REPLY_WINDOW_MS } from '../limits.ts';
+import type { Message } from '../api/messages.ts';
+import { DAY_MS, HUMAN_AGENT_WINDOW_MS, REPLY_WINDOW_MS } from '../limits.ts';
 
 /** What a channel will take: any reply, a template only, a reply with the human-agent tag, or nothing. */
 export type ReplyWindow = 'open' | 'template' | 'human_agent' | 'closed';
@@ -15,4 +16,26 @@ export function replyWindowAt({ channelType, lastInboundAt }: Row, time: number)
   if (silence < REPLY_WINDOW_MS) return 'open';
   if (channelType === 'messenger') return 'template';
   return silence < HUMAN_AGENT_WINDOW_MS ? 'human_agent' : 'closed';
+}
+
+/** Whether sending a failed reply again, as it is, could work at that time. */
+export function canRetry(
+  { failure, template, createdAt }: Pick<Message, 'failure' | 'template' | 'createdAt'>,
+  row: Row,
+  time: number,
+): boolean {
+  const window = replyWindowAt(row, time);
+  switch (failure?.cause) {
+    case 'file_unreadable':
+    case 'marketing_stopped':
+    case 'template_mismatch':
+    case 'template_unusable':
+      return false;
+    case 'marketing_withheld':
+      return time - Date.parse(createdAt) >= DAY_MS;
+    case 'human_agent_not_granted':
+      return window === 'open';
+    default:
+      return Boolean(template) || window === 'open' || window === 'human_agent';
+  }
 }

@@ -1,10 +1,10 @@
-import type { FailureCode } from '@sales-chat/core';
+import type { ChannelFailure, FailureCode } from '@sales-chat/core';
 import { type Fields, fieldsOf, isTrue, labelOf, numberOf, textOf } from './lenient-json.ts';
 
 /** Why a call to the channel failed. `channel_busy` means that it is safe to try again. */
-export interface CallFailure {
-  code: FailureCode;
-  reason: string | null;
+export interface CallFailure extends ChannelFailure {
+  /** How long the channel asked us to wait. */
+  retryAfterMs?: number;
 }
 
 /** A channel's errors by class, each as `code/subcode` or `code`. The longer form wins. */

@@ -1,6 +1,8 @@
+import { CONNECT_CAUSES } from '../failures.ts';
 import type { ErrorTexts } from '../language.ts';
 
 export const CHANNEL_ERRORS = {
+  ...CONNECT_CAUSES,
   invalid_account: {
     en: 'Enter the account ID: letters, digits, dots, hyphens or underscores.',
     es: 'Escribe el ID de la cuenta: letras, cifras, puntos, guiones o guiones bajos.',
@@ -23,6 +25,36 @@ export const CHANNEL_ERRORS = {
     status: 409,
     en: 'Another company has this account connected.',
     es: 'Otra empresa tiene conectada esta cuenta.',
+  },
+  invalid_business_account: {
+    en: 'Enter the business account ID as the vendor shows it.',
+    es: 'Escribe el ID de la cuenta de empresa tal como lo muestra el proveedor.',
+  },
+  no_business_account: {
+    status: 409,
+    en: 'Templates need the business account ID. A head can enter it in Channels.',
+    es: 'Las plantillas necesitan el ID de la cuenta de empresa. Un responsable puede escribirlo en Canales.',
+  },
+  templates_refused: {
+    status: 409,
+    en: 'The channel did not give its templates. A head should check the token and the business account ID in Channels.',
+    es: 'El canal no entregó sus plantillas. Un responsable debe revisar el token y el ID de la cuenta de empresa en Canales.',
+  },
+  template_not_approved: {
+    en: 'That template is not approved in that language. Choose another.',
+    es: 'Esa plantilla no está aprobada en ese idioma. Elige otra.',
+  },
+  template_value_missing: {
+    en: 'Fill in every value of the template.',
+    es: 'Rellena todos los valores de la plantilla.',
+  },
+  template_too_long: {
+    en: 'Shorten the values: a template’s heading takes 60 characters, and its text 1,024.',
+    es: 'Acorta los valores: el título de una plantilla admite 60 caracteres y su texto, 1024.',
+  },
+  template_with_content: {
+    en: 'A template is sent alone, with no other text or file.',
+    es: 'Una plantilla se envía sola, sin otro texto ni archivo.',
   },
   empty_reply: { en: 'Write a message or add a photo.', es: 'Escribe un mensaje o añade una foto.' },
   reply_too_long: {
