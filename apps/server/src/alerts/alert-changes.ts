@@ -1,5 +1,7 @@
 import type { AlertReason } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
+import type { Context } from '../context.ts';
+import { insertAll, type Statement } from '../database/queries.ts';
 import type { ConversationRecord, PushJobRecord } from '../database/schema.ts';
 import { emit, holderRoom, type Notice, type Rooms, viewerRooms } from '../notices.ts';
 
@@ -17,6 +19,33 @@ interface ConversationChange {
   before: ConversationRecord;
   record: ConversationRecord;
   alertReason: AlertReason | null;
+}
+
+/** Who made a change. Null for the server itself. */
+export type Author = { userId: string; sessionId?: string } | null;
+
+/** The part of a change set that stores pushes with its final write. */
+interface Transaction {
+  context: Context;
+  statements: (Statement | null)[];
+  afterCommit: (() => void)[];
+}
+
+export function queuePushes({ context, statements, afterCommit }: Transaction, jobs: PushJobRecord[]): void {
+  if (!context.settings.pushRelayUrl || jobs.length === 0) return;
+  statements.push(insertAll('push_jobs', jobs));
+  afterCommit.push(() => context.signals.emit('queued:push_jobs'));
+}
+
+/** Queues the pushes that follow from these changes, and gives the socket events to send after the commit. */
+export function raiseAndClearAlerts(
+  changes: Transaction,
+  changed: ConversationChange[],
+  _author: Author,
+): Notice[] {
+  const alerts = changed.flatMap(alertChangesOf);
+  queuePushes(changes, alerts.map(toPushJob));
+  return alerts.map(toAlertNotice);
 }
 
 export function alertChangesOf({ before, record, alertReason }: ConversationChange): AlertChange[] {

@@ -3,7 +3,7 @@ import { Server, type Socket } from 'socket.io';
 import { type Identity, identityOfSession, identityOfToken } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { isRefusedLocally } from '../http/local-guard.ts';
-import { HEADS_ROOM_PREFIX, headsRoom, type Notice, sessionRoom, userRoom } from '../notices.ts';
+import { HEADS_ROOM_PREFIX, headsRoom, memberRooms, type Notice, sessionRoom, userRoom } from '../notices.ts';
 
 type SocketContext = Pick<Context, 'db' | 'log' | 'settings'>;
 
@@ -40,8 +40,7 @@ export class Sockets {
     this.io.on('connection', (socket) => {
       joinWrites(socket);
       const identity = socket.data as Identity;
-      void socket.join([userRoom(identity.user.userId), sessionRoom(identity.sessionId)]);
-      setHeadsRoom(socket, companyHeadedBy(identity));
+      moveTo(socket, roomsOf(identity));
       // A revocation between the handshake's check and the joins above found no socket to act on.
       void this.recheck(socket);
     });
@@ -52,6 +51,11 @@ export class Sockets {
     for (const notice of notices) {
       if (notice.type === 'disconnect') {
         this.io.local.in(notice.room).disconnectSockets();
+      } else if (notice.type === 'set-rooms') {
+        for (const id of rooms.get(userRoom(notice.userId)) ?? []) {
+          const socket = this.io.sockets.sockets.get(id);
+          if (socket) moveTo(socket, notice.rooms);
+        }
       } else if (notice.type === 'set-heads-room') {
         for (const id of rooms.get(userRoom(notice.userId)) ?? []) {
           const socket = this.io.sockets.sockets.get(id);
@@ -85,15 +89,20 @@ export class Sockets {
     try {
       const identity = await identityOfSession(this.context.db, (socket.data as Identity).sessionId);
       if (!identity) socket.disconnect();
-      else if (socket.connected) setHeadsRoom(socket, companyHeadedBy(identity));
+      else if (socket.connected) moveTo(socket, roomsOf(identity));
     } catch {
       socket.conn.close();
     }
   }
 }
 
-function companyHeadedBy({ user, company }: Identity): string | null {
-  return user.role === 'head' && company ? company.id : null;
+const roomsOf = ({ user, company }: Identity): string[] => memberRooms(user, company?.id);
+
+function moveTo(socket: Socket, rooms: string[]): void {
+  const { user, sessionId } = socket.data as Identity;
+  const wanted = [socket.id, userRoom(user.userId), sessionRoom(sessionId), ...rooms];
+  for (const room of socket.rooms) if (!wanted.includes(room)) void socket.leave(room);
+  void socket.join(wanted);
 }
 
 function setHeadsRoom(socket: Socket, headOfCompany: string | null): void {

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { conversationRow, waitingCount } from './conversations.ts';
 
 /** `waiting` means that a wait came back by Undo, or passed to a new holder. */
-export type AlertReason = 'message' | 'waiting' | 'undelivered';
+export type AlertReason =
+  'message' | 'follow_up' | 'waiting' | 'reminder' | 'overdue' | 'window' | 'undelivered';
 
 /** A push's `data.body`. */
 export interface PushBody {

@@ -9,6 +9,13 @@ const BODIES: Record<AlertReason, Translated<(preview: string) => string>> = {
     en: (preview) => `Waiting for a reply: ${preview}`,
     es: (preview) => `Espera respuesta: ${preview}`,
   },
+  follow_up: { en: (note) => `Follow up: ${note}`, es: (note) => `Seguimiento: ${note}` },
+  reminder: { en: (preview) => `Still waiting: ${preview}`, es: (preview) => `Sigue esperando: ${preview}` },
+  overdue: { en: (preview) => `Overdue: ${preview}`, es: (preview) => `Con retraso: ${preview}` },
+  window: {
+    en: (preview) => `The reply window closes soon: ${preview}`,
+    es: (preview) => `El plazo para responder acaba pronto: ${preview}`,
+  },
   undelivered: {
     en: () => 'The reply was not delivered.',
     es: () => 'La respuesta no se entregó.',
