@@ -7,11 +7,13 @@ import {
   pushRegistration,
   signedIn,
 } from '@sales-chat/core';
+import { readMe, toMe } from '../auth/me.ts';
 import { endSession, registerDevice, startSession } from '../auth/sessions.ts';
-import { changeProfile, ensureUser, readMe, toMe } from '../auth/users.ts';
+import { ensureUser } from '../auth/users.ts';
 import type { Context } from '../context.ts';
 import { type Api, done, DONE } from '../http/api.ts';
 import { acceptInvitation } from '../team/invitations.ts';
+import { changeProfile } from './profile.ts';
 import { codeDelivery, issueCode, redeemCode } from './sign-in-codes.ts';
 
 export function signInRoutes(api: Api, context: Context): void {
@@ -26,7 +28,7 @@ export function signInRoutes(api: Api, context: Context): void {
       },
     },
     async ({ body, ip }) => {
-      await issueCode(context, { email: body.email, address: ip }, body.language ?? 'en');
+      await issueCode(context, { email: body.email, address: ip }, body.language);
       return { delivery: codeDelivery(context) };
     },
   );
@@ -37,7 +39,7 @@ export function signInRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Sign in with a code',
         description:
-          'A mailed code works once, and dies after 10 minutes or 5 wrong tries. An invited person joins.',
+          'A mailed code works once, and dies after 10 minutes or 5 wrong tries. An invited person joins. The token ends after 90 days unused.',
         security: [],
         body: codeVerification,
         response: { 200: signedIn },
@@ -72,13 +74,27 @@ export function accountRoutes(api: Api, context: Context): void {
     '/me',
     {
       schema: {
-        summary: 'Change name, notifications or language',
+        summary: 'Change name, notifications, language or Away',
         body: profileChange,
         response: { 200: me },
       },
     },
     async (request) => {
       await changeProfile(context, request.identity, request.body);
+      return readMe(context, request, request.identity.sessionId);
+    },
+  );
+
+  api.post(
+    '/me/join',
+    {
+      schema: {
+        summary: 'Accept an invitation that came after signing in, if there is one',
+        response: { 200: me },
+      },
+    },
+    async (request) => {
+      await acceptInvitation(context, request.identity.user.userId);
       return readMe(context, request, request.identity.sessionId);
     },
   );

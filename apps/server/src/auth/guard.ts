@@ -4,7 +4,8 @@ import { Refusal } from '../common/errors.ts';
 import { MINUTE } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { Api } from '../http/api.ts';
-import { headOf, type Identity, identityOfToken } from './identity.ts';
+import { headOf, type Identity } from './identity.ts';
+import { resumeSession } from './sessions.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -13,9 +14,9 @@ declare module 'fastify' {
   }
 }
 
-export async function authenticate({ db }: Context, request: FastifyRequest): Promise<Identity> {
+export async function authenticate(context: Context, request: FastifyRequest): Promise<Identity> {
   const token = /^Bearer\s+(\S+)\s*$/i.exec(request.headers.authorization ?? '')?.[1];
-  const identity = token && (await identityOfToken(db, token));
+  const identity = token && (await resumeSession(context, token));
   if (!identity) throw new Refusal('unauthorized');
   return identity;
 }

@@ -13,6 +13,7 @@ export interface Profile {
 
 export interface Identity extends Profile {
   sessionId: string;
+  lastUsedAt: Date;
 }
 
 /** An active member, acting within their company. */
@@ -24,12 +25,12 @@ export interface Actor {
 }
 
 /** Read on every request, so that a deactivation or a role change takes effect at once. */
-async function findIdentity(
+async function findIdentities(
   db: Database,
-  column: 's.token_hash' | 's.id' | 's.user_id',
+  column: 's.token_hash' | 's.id' | 's.user_id' | 'm.company_id',
   value: string,
-): Promise<Identity | null> {
-  const found = await db
+): Promise<Identity[]> {
+  const sessions = await db
     .selectFrom('sessions as s')
     .innerJoin('users as u', 'u.id', 's.user_id')
     .leftJoin('members as m', (join) =>
@@ -40,6 +41,7 @@ async function findIdentity(
     .select([
       's.id as session_id',
       's.user_id',
+      's.last_used_at',
       'u.email',
       'u.display_name',
       'u.notifications_on',
@@ -47,10 +49,10 @@ async function findIdentity(
     ])
     .select(['m.role', 'm.away'])
     .where(column, '=', value)
-    .executeTakeFirst();
-  if (!found) return null;
-  return {
+    .execute();
+  return sessions.map((found) => ({
     sessionId: found.session_id,
+    lastUsedAt: found.last_used_at,
     user: {
       userId: found.user_id,
       email: found.email,
@@ -61,8 +63,11 @@ async function findIdentity(
       language: found.language ?? 'en',
     },
     company: found.id ? toCompany(found as CompanyRecord) : null,
-  };
+  }));
 }
+
+const findIdentity = async (...search: Parameters<typeof findIdentities>): Promise<Identity | null> =>
+  (await findIdentities(...search))[0] ?? null;
 
 export const identityOfToken = (db: Database, token: string): Promise<Identity | null> =>
   findIdentity(db, 's.token_hash', hashToken(token));
@@ -73,6 +78,12 @@ export const identityOfSession = (db: Database, sessionId: string): Promise<Iden
 /** Null for a person who is signed in nowhere. */
 export const identityOfUser = (db: Database, userId: string): Promise<Identity | null> =>
   findIdentity(db, 's.user_id', userId);
+
+/** One for each member who is signed in somewhere. */
+export async function identitiesInCompany(db: Database, companyId: string): Promise<Identity[]> {
+  const sessions = await findIdentities(db, 'm.company_id', companyId);
+  return [...new Map(sessions.map((identity) => [identity.user.userId, identity])).values()];
+}
 
 export function memberOf({ user, company }: Profile): Actor {
   if (!company || !user.role) throw new Refusal('no_company');

@@ -1,9 +1,13 @@
 import type { PushRegistration } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
+import { DAY, MINUTE, plus } from '../common/time.ts';
 import { hashToken, randomToken } from '../common/vault.ts';
 import type { Context } from '../context.ts';
 import { sessionRoom } from '../notices.ts';
+import { type Identity, identityOfToken } from './identity.ts';
 
+const UNUSED_LIFE_MS = 90 * DAY;
+const RECORD_USE_EVERY_MS = 60 * MINUTE;
 const NO_PUSH_TOKEN = { push_token_hash: null, push_token_sealed: null, push_platform: null };
 
 export async function startSession(
@@ -13,9 +17,46 @@ export async function startSession(
   const session = { id: newId(), token: randomToken() };
   await db
     .insertInto('sessions')
-    .values({ id: session.id, token_hash: hashToken(session.token), user_id: userId, created_at: now() })
+    .values({
+      id: session.id,
+      token_hash: hashToken(session.token),
+      user_id: userId,
+      created_at: now(),
+      last_used_at: now(),
+    })
     .execute();
   return session;
+}
+
+/** Who a token signs in, unless it has ended or lain unused too long. Counts as a use of it. */
+export async function resumeSession(
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  token: string,
+): Promise<Identity | null> {
+  const identity = await identityOfToken(db, token);
+  if (!identity) return null;
+  const unusedMs = +now() - +identity.lastUsedAt;
+  if (unusedMs >= UNUSED_LIFE_MS) return null;
+  if (unusedMs >= RECORD_USE_EVERY_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ last_used_at: now() })
+      .where('id', '=', identity.sessionId)
+      .execute()
+      // Reading must go on while the database takes no writes, as on a full disk. The next request tries again.
+      .catch(() => undefined);
+  }
+  return identity;
+}
+
+/** Ends their pushes and sockets too. */
+export async function endUnusedSessions({ db, now, publish }: Context): Promise<void> {
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('last_used_at', '<=', plus(now(), -UNUSED_LIFE_MS))
+    .returning('id')
+    .execute();
+  if (ended.length > 0) publish(ended.map(({ id }) => ({ type: 'disconnect', room: sessionRoom(id) })));
 }
 
 export async function endSession({ db, publish }: Context, sessionId: string): Promise<void> {

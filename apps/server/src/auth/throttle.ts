@@ -9,12 +9,14 @@ export interface Limit {
   perMs: number;
 }
 
+const keyOf = (limit: Limit, subject: string): string => `${limit.name} ${subject}`;
+
 /** Counted in the database, so that it holds across restarts and processes. */
 export async function throttle({ db, now }: Context, limit: Limit, subject: string): Promise<void> {
   const ended = sql`throttles.ends_at <= ${now()}`;
   const { hits } = await db
     .insertInto('throttles')
-    .values({ key: `${limit.name} ${subject}`, hits: 1, ends_at: plus(now(), limit.perMs) })
+    .values({ key: keyOf(limit, subject), hits: 1, ends_at: plus(now(), limit.perMs) })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         hits: sql`case when ${ended} then 1 else throttles.hits + 1 end`,
@@ -24,6 +26,15 @@ export async function throttle({ db, now }: Context, limit: Limit, subject: stri
     .returning('hits')
     .executeTakeFirstOrThrow();
   if (hits > limit.hits) throw new Refusal('too_many_requests');
+}
+
+/** Takes back one hit, for a try that failed through no fault of its maker's. */
+export async function refund({ db }: Context, limit: Limit, subject: string): Promise<void> {
+  await db
+    .updateTable('throttles')
+    .set({ hits: sql`greatest(least(hits, ${limit.hits}) - 1, 0)` })
+    .where('key', '=', keyOf(limit, subject))
+    .execute();
 }
 
 export async function deleteEndedThrottles({ db, now }: Context): Promise<void> {

@@ -1,12 +1,20 @@
-import type { User } from '@sales-chat/core';
+import type { NewCompany, User } from '@sales-chat/core';
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import type { Actor } from '../auth/identity.ts';
 import { announceProfile } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
+import { runTogether } from '../database/queries.ts';
+import { removeMediaFiles } from '../media/files.ts';
 import { expireInvitations } from '../team/invitations.ts';
 import { isInAnotherCompany } from '../team/members.ts';
 
-export async function createCompany(context: Context, user: User, name: string): Promise<void> {
+export async function createCompany(
+  context: Context,
+  user: User,
+  { name, timeZone }: NewCompany,
+): Promise<void> {
   const { db, now, settings } = context;
   await expireInvitations(context);
   const membership = await db
@@ -25,7 +33,7 @@ export async function createCompany(context: Context, user: User, name: string):
   await db
     .transaction()
     .execute(async (tx) => {
-      await tx.insertInto('companies').values({ id, name, created_at: now() }).execute();
+      await tx.insertInto('companies').values({ id, name, time_zone: timeZone, created_at: now() }).execute();
       await tx
         .insertInto('members')
         .values({ company_id: id, user_id: user.userId, role: 'head', status: 'active', joined_at: now() })
@@ -35,4 +43,43 @@ export async function createCompany(context: Context, user: User, name: string):
       throw isInAnotherCompany(error) ? new Refusal('already_in_company') : error;
     });
   await announceProfile(context, user.userId);
+}
+
+/** For a company made by mistake, which would keep its founder out of the one that they meant to join. */
+export async function deleteCompany(context: Context, { companyId, userId }: Actor): Promise<void> {
+  await expireInvitations(context);
+  const uploads = await context.db.transaction().execute(async (tx) => {
+    // A new member needs the company's row, and a new client a channel's, so neither can slip in.
+    await tx.selectFrom('companies').select('id').where('id', '=', companyId).forUpdate().execute();
+    await tx.selectFrom('channels').select('id').where('company_id', '=', companyId).forUpdate().execute();
+    const team = await tx
+      .selectFrom('members')
+      .select(['user_id', 'status'])
+      .where('company_id', '=', companyId)
+      .forUpdate()
+      .execute();
+    const hasOthers = team.some((member) => member.user_id !== userId && member.status !== 'deactivated');
+    const conversation = await tx
+      .selectFrom('conversations')
+      .select('id')
+      .where('company_id', '=', companyId)
+      .limit(1)
+      .executeTakeFirst();
+    if (hasOthers || conversation) throw new Refusal('company_in_use');
+
+    const files = await tx.selectFrom('media').select('id').where('company_id', '=', companyId).execute();
+    const { rows: tables } = await sql<{ name: string }>`
+      select relname as name from pg_class join pg_attribute on attrelid = pg_class.oid
+      where relkind = 'r' and relnamespace = current_schema()::regnamespace and attname = 'company_id'
+      order by 1`.execute(tx);
+    // In one statement, as foreign keys are checked only at its end.
+    await runTogether(
+      tx,
+      ...tables.map(({ name }) => sql`delete from ${sql.table(name)} where company_id = ${companyId}`),
+      sql`delete from companies where id = ${companyId}`,
+    );
+    return files.map(({ id }) => id);
+  });
+  await announceProfile(context, userId);
+  await removeMediaFiles(context, uploads);
 }

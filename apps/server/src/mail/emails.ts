@@ -39,6 +39,7 @@ const INVITATION_EMAILS: Translated<(invitation: Invitation) => Email> = {
       `Join ${companyName} on Sales Chat`,
       `${inviterName} has invited you to answer clients with ${companyName}.`,
       `To join, sign in as ${to} in the phone app, or here:\n${appUrl}`,
+      `If the phone app asks for your server's address, enter ${appUrl}`,
       'The invitation lasts 14 days.',
     ),
   es: ({ to, companyName, inviterName, appUrl }) =>
@@ -46,6 +47,7 @@ const INVITATION_EMAILS: Translated<(invitation: Invitation) => Email> = {
       `Únete a ${companyName} en Sales Chat`,
       `${inviterName} te ha invitado a atender clientes con ${companyName}.`,
       `Para unirte, inicia sesión como ${to} en la aplicación del teléfono o aquí:\n${appUrl}`,
+      `Si la aplicación te pide la dirección de tu servidor, escribe ${appUrl}`,
       'La invitación dura 14 días.',
     ),
 };

@@ -10,6 +10,12 @@ export interface Mailer {
   close(): void;
 }
 
+interface SmtpError {
+  command?: string;
+  responseCode?: number;
+  response?: string;
+}
+
 /** Under the 10 s after which the app tells a person to try again. */
 const DEADLINE_MS = 7000;
 
@@ -40,6 +46,20 @@ export function createMailer(mail: NonNullable<Settings['mail']>): Mailer {
     sendInvitation: (invitation) => send(invitation.to, invitationEmail(invitation)),
     close: () => transport.close(),
   };
+}
+
+/**
+ * `no_mailbox` and `refused` are the mail server's last word on this mail (RFC 5321, 4.2.3). The rest may pass,
+ * as when that server is busy or the operator mends a setting.
+ */
+export function whyMailFailed(error: unknown): 'no_mailbox' | 'refused' | 'temporary' {
+  const { command, responseCode = 0, response = '' } = error as SmtpError;
+  if (responseCode < 500 || (command !== 'RCPT TO' && command !== 'DATA')) return 'temporary';
+  // 550 also stands for "relaying denied", which is about us and not about the mailbox.
+  const isPolicy = /\b5\.7\.\d|relay|auth/i.test(response.replace(/\S+@\S+/g, ''));
+  return command === 'RCPT TO' && [550, 551, 553].includes(responseCode) && !isPolicy
+    ? 'no_mailbox'
+    : 'refused';
 }
 
 /** Nodemailer reads its options from the URL's query, where the operator's own take precedence. */

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
+import { teamChanged } from '../auth/users.ts';
 import { MINUTE, SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { MemberRecord } from '../database/schema.ts';
-import type { Mailer } from '../mail/mailer.ts';
+import { type Mailer, whyMailFailed } from '../mail/mailer.ts';
 import { DueWork } from '../work/due-work.ts';
 import type { Stoppable } from '../work/loop.ts';
 
@@ -30,7 +31,7 @@ export function startInvitationMail(context: Context): Stoppable | null {
 }
 
 async function mailInvitation(
-  { db, log, origin }: Context,
+  { db, log, origin, publish }: Context,
   mailer: Mailer,
   member: MemberRecord,
 ): Promise<void> {
@@ -42,21 +43,23 @@ async function mailInvitation(
     .where('inviter.id', '=', member.invited_by)
     .where('c.id', '=', member.company_id)
     .executeTakeFirstOrThrow();
+  let problem: MemberRecord['invitation_problem'] = null;
   try {
     await mailer.sendInvitation({ ...invitation, language: invitation.language ?? 'en', appUrl: origin() });
   } catch (error) {
-    const {
-      message,
-      responseCode = 0,
-      command,
-    } = error as Error & { responseCode?: number; command?: string };
-    log.error(`An invitation was not mailed. Check the address, SMTP_URL and MAIL_FROM: ${message}`);
-    const isAddressRefused = command === 'RCPT TO' && responseCode >= 500;
-    if (!isAddressRefused) return;
+    log.error(
+      `An invitation was not mailed. Check the address, SMTP_URL and MAIL_FROM: ${(error as Error).message}`,
+    );
+    problem = whyMailFailed(error) === 'temporary' ? 'mail_delayed' : 'mail_refused';
   }
   await db
     .updateTable('members')
-    .set({ invitation_mail_due_at: null })
+    .set({ invitation_problem: problem, ...(problem !== 'mail_delayed' && { invitation_mail_due_at: null }) })
+    .where('company_id', '=', member.company_id)
     .where('user_id', '=', member.user_id)
+    // Unless it was withdrawn, accepted or sent again meanwhile.
+    .where('status', '=', 'invited')
+    .where('invitation_mail_due_at', '=', member.invitation_mail_due_at)
     .execute();
+  if (problem !== member.invitation_problem) publish([teamChanged(member.company_id)]);
 }

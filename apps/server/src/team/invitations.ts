@@ -1,17 +1,17 @@
 import type { Invitation, Member } from '@sales-chat/core';
 import { sql } from 'kysely';
 import type { Actor } from '../auth/identity.ts';
+import { INVITATION_LIFE_MS } from '../auth/me.ts';
 import { type Limit, throttle } from '../auth/throttle.ts';
-import { announceProfile, ensureUser } from '../auth/users.ts';
+import { ensureUser } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
 import { DAY, plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
+import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import type { MemberRecord } from '../database/schema.ts';
-import { emit, headsRoom } from '../notices.ts';
-import { isInAnotherCompany, readMember } from './members.ts';
+import { announceMember, readMember, refuseIfInAnotherCompany, renameMember } from './members.ts';
 
-const INVITATION_LIFE_MS = 14 * DAY;
 const MAILED_INVITATIONS: Limit = { name: 'invitations', hits: 500, perMs: DAY };
 
 const isInvited = sql<boolean>`status = 'invited'`;
@@ -20,7 +20,7 @@ const isInvited = sql<boolean>`status = 'invited'`;
 export async function expireInvitations({ db, now }: Context): Promise<void> {
   await db
     .updateTable('members')
-    .set({ status: 'deactivated' })
+    .set({ status: 'deactivated', invitation_problem: 'lapsed' })
     .where(isInvited)
     .where('invited_at', '<=', plus(now(), -INVITATION_LIFE_MS))
     .execute();
@@ -29,17 +29,27 @@ export async function expireInvitations({ db, now }: Context): Promise<void> {
 export function freshInvitation(
   { now, mailer }: Context,
   head: Actor,
-): Pick<MemberRecord, 'status' | 'invited_by' | 'invited_at' | 'invitation_mail_due_at'> {
+): Partial<MemberRecord> & { status: 'invited' } {
   return {
     status: 'invited',
     invited_by: head.userId,
     invited_at: now(),
     invitation_mail_due_at: mailer && now(),
+    invitation_problem: null,
   };
 }
 
-export async function invite(context: Context, head: Actor, { email, role }: Invitation): Promise<Member> {
+/** Call it outside a transaction, before anything that may mail an invitation. */
+export async function countInvitation(context: Context, head: Actor): Promise<void> {
   if (context.mailer) await throttle(context, MAILED_INVITATIONS, head.companyId);
+}
+
+export async function invite(
+  context: Context,
+  head: Actor,
+  { email, role, displayName }: Invitation,
+): Promise<Member> {
+  await countInvitation(context, head);
   await expireInvitations(context);
   const userId = await ensureUser(context.db, email, null);
   const invited = { role, ...freshInvitation(context, head) };
@@ -56,22 +66,40 @@ export async function invite(context: Context, head: Actor, { email, role }: Inv
       )
       .executeTakeFirstOrThrow();
     if (!numInsertedOrUpdatedRows) throw new Refusal('already_member');
+    if (displayName) await renameMember(tx, head.companyId, userId, displayName);
     return readMember(tx, userId);
-  }).catch((error: unknown) => {
-    throw isInAnotherCompany(error) ? new Refusal('already_member') : error;
-  });
-  context.signals.emit('queued:members');
-  context.publish([emit([headsRoom(head.companyId)], 'team:changed', {})]);
+  }).catch(refuseIfInAnotherCompany);
+  await announceMember(context, member);
+  return member;
+}
+
+/** Mails an invitation again, with a new 14 days. It brings back one that lapsed or was withdrawn. */
+export async function resendInvitation(context: Context, head: Actor, userId: string): Promise<Member> {
+  if (!isId(userId)) throw new Refusal('forbidden');
+  await countInvitation(context, head);
+  await expireInvitations(context);
+  const member = await asMember(context, head, async (tx) => {
+    await tx
+      .updateTable('members')
+      .set(freshInvitation(context, head))
+      .where('user_id', '=', userId)
+      .where((eb) => eb.or([isInvited, eb('invitation_problem', 'is not', null)]))
+      .execute();
+    return readMember(tx, userId);
+  }).catch(refuseIfInAnotherCompany);
+  if (member.status !== 'invited') throw new Refusal('not_invited');
+  await announceMember(context, member);
   return member;
 }
 
 export async function acceptInvitation(context: Context, userId: string): Promise<void> {
-  const { numUpdatedRows } = await context.db
+  const joined = await context.db
     .updateTable('members')
-    .set({ status: 'active', joined_at: context.now() })
+    .set({ status: 'active', joined_at: context.now(), invitation_problem: null })
     .where('user_id', '=', userId)
     .where(isInvited)
     .where('invited_at', '>', plus(context.now(), -INVITATION_LIFE_MS))
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows) await announceProfile(context, userId);
+    .returning('company_id as companyId')
+    .executeTakeFirst();
+  if (joined) await announceMember(context, { ...joined, userId, status: 'active' });
 }

@@ -1,15 +1,15 @@
 import type { Member, MemberChange } from '@sales-chat/core';
 import type { Actor } from '../auth/identity.ts';
-import { announceProfile } from '../auth/users.ts';
+import { memberRenamed } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
 import { isId } from '../database/queries.ts';
 import { asOwner } from '../database/row-security.ts';
 import type { MemberRecord } from '../database/schema.ts';
-import { emit, headsRoom, userRoom } from '../notices.ts';
-import { expireInvitations, freshInvitation } from './invitations.ts';
-import { isInAnotherCompany, readMember } from './members.ts';
+import { userRoom } from '../notices.ts';
+import { countInvitation, expireInvitations, freshInvitation } from './invitations.ts';
+import { announceMember, readMember, refuseIfInAnotherCompany, renameMember } from './members.ts';
 import { followRoleChange } from './role-change.ts';
 
 const isActiveHead = ({ role, status }: MemberRecord): boolean => role === 'head' && status === 'active';
@@ -21,6 +21,7 @@ export async function changeMember(
   change: MemberChange,
 ): Promise<Member> {
   if (!isId(userId)) throw new Refusal('forbidden');
+  if (change.status === 'active') await countInvitation(context, head);
   await expireInvitations(context);
   const member = await changeConversations(context, head, async (changes) => {
     const { tx } = changes;
@@ -38,6 +39,8 @@ export async function changeMember(
     const after = {
       ...before,
       role: change.role ?? before.role,
+      takes_new_clients: change.takesNewClients ?? before.takes_new_clients,
+      away: change.away ?? before.away,
       ...statusChange(context, head, before, change),
     };
     const others = team.filter(({ user_id }) => user_id !== before.user_id);
@@ -47,30 +50,46 @@ export async function changeMember(
 
     const { company_id: _company, user_id: _user, ...columns } = after;
     await tx.updateTable('members').set(columns).where('user_id', '=', userId).execute();
+    if (change.displayName !== undefined) await renameMember(tx, head.companyId, userId, change.displayName);
     if (before.status === 'active' && after.status === 'deactivated') await deactivate(changes, after);
     else if (after.status === 'active' && isActiveHead(before) !== isActiveHead(after))
       await followRoleChange(changes, after);
     return readMember(tx, userId);
-  }).catch((error: unknown) => {
-    throw isInAnotherCompany(error) ? new Refusal('already_member') : error;
-  });
+  }).catch(refuseIfInAnotherCompany);
 
-  if (member.status === 'invited') context.signals.emit('queued:members');
-  if (member.status === 'active') await announceProfile(context, member.userId);
-  context.publish([emit([headsRoom(head.companyId)], 'team:changed', {})]);
+  await announceMember(context, member);
+  if (change.displayName !== undefined && member.status === 'active')
+    context.publish([memberRenamed(head.companyId, userId)]);
   return member;
 }
 
-/** Reactivating someone who never joined invites them again, as only signing in makes a member active. */
+export function setOwnAway(context: Context, actor: Actor, away: boolean): Promise<void> {
+  return changeConversations(context, actor, async (changes) => {
+    const changed = await asOwner(changes.tx, () =>
+      changes.tx
+        .updateTable('members')
+        .set({ away })
+        .where('company_id', '=', actor.companyId)
+        .where('user_id', '=', actor.userId)
+        .where('away', '<>', away)
+        .returningAll()
+        .executeTakeFirst(),
+    );
+    void changed;
+  });
+}
+
+/** Reactivating someone whose invitation ended invites them again, as only signing in makes a member active. */
 function statusChange(
   context: Context,
   head: Actor,
   member: MemberRecord,
   { status }: MemberChange,
 ): Partial<MemberRecord> {
-  if (status === 'deactivated') return { status };
+  if (status === 'deactivated')
+    return member.status === 'invited' ? { status, invitation_problem: 'withdrawn' } : { status };
   if (status !== 'active' || member.status !== 'deactivated') return {};
-  return member.joined_at ? { status } : freshInvitation(context, head);
+  return member.invitation_problem ? freshInvitation(context, head) : { status };
 }
 
 /** Their conversations keep their waits and pass to the heads, and their tokens and sockets end. */

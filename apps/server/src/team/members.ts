@@ -1,8 +1,11 @@
 import type { Member } from '@sales-chat/core';
 import { sql } from 'kysely';
+import { announceProfile, teamChanged } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
+import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
 import { violates } from '../database/errors.ts';
+import { asOwner } from '../database/row-security.ts';
 
 /** The whole team, or one of it, as far as the transaction's role may see. */
 export function readMembers(tx: Database, userId?: string): Promise<Member[]> {
@@ -11,6 +14,7 @@ export function readMembers(tx: Database, userId?: string): Promise<Member[]> {
     .innerJoin('users as u', 'u.id', 'm.user_id')
     .select(['m.user_id as userId', 'm.company_id as companyId', 'u.email', 'u.display_name as displayName'])
     .select(['m.role', 'm.status', 'u.notifications_on as notificationsOn', 'm.away'])
+    .select('m.invitation_problem as invitationProblem')
     .select([
       sql<boolean>`coalesce(m.takes_new_clients, m.role = 'manager')`.as('takesNewClients'),
       sql<number>`coalesce((select waiting from waiting_counts
@@ -30,4 +34,33 @@ export async function readMember(tx: Database, userId: string): Promise<Member> 
 /** A person is active or invited in one company at most, and the database is what makes sure of it. */
 export function isInAnotherCompany(error: unknown): boolean {
   return violates(error, 'members_one_company');
+}
+
+export function refuseIfInAnotherCompany(error: unknown): never {
+  throw isInAnotherCompany(error) ? new Refusal('already_member') : error;
+}
+
+/** A person has one name, so it is not this company's to change once they have gone to another. */
+export function renameMember(tx: Database, companyId: string, userId: string, name: string): Promise<void> {
+  return asOwner(tx, async () => {
+    const elsewhere = await tx
+      .selectFrom('members')
+      .select('company_id')
+      .where('user_id', '=', userId)
+      .where('status', '<>', 'deactivated')
+      .where('company_id', '<>', companyId)
+      .executeTakeFirst();
+    if (elsewhere) throw new Refusal('already_member');
+    await tx.updateTable('users').set({ display_name: name }).where('id', '=', userId).execute();
+  });
+}
+
+/** After the commit: tells the person and the heads, and mails an invitation that is due. */
+export async function announceMember(
+  context: Context,
+  { userId, companyId, status }: Pick<Member, 'userId' | 'companyId' | 'status'>,
+): Promise<void> {
+  if (status === 'invited') context.signals.emit('queued:members');
+  await announceProfile(context, userId);
+  context.publish([teamChanged(companyId)]);
 }

@@ -29,7 +29,20 @@ export const serverInfo = z.object({
 });
 export type ServerInfo = z.infer<typeof serverInfo>;
 
-export const me = z.object({ user, company: company.nullable(), server: serverInfo });
+export const membership = z.object({
+  status: z.enum(['invited', 'withdrawn', 'lapsed', 'deactivated']),
+  companyName: z.string(),
+});
+export type Membership = z.infer<typeof membership>;
+
+export const me = z.object({
+  user,
+  company: company.nullable(),
+  membership: membership
+    .nullable()
+    .describe('For a person with no company: their invitation, or why they are no longer in one.'),
+  server: serverInfo,
+});
 export type Me = z.infer<typeof me>;
 
 export const signedIn = me.extend({ token: z.string() });
@@ -37,7 +50,7 @@ export type SignedIn = z.infer<typeof signedIn>;
 
 export const codeRequest = z.object({
   email: emailField,
-  language: language.optional().describe('For the mail, and for a person who has not yet chosen one.'),
+  language: language.optional().describe('For a person who has not yet chosen one.'),
 });
 
 export const codeRequested = z.object({
@@ -52,8 +65,11 @@ export const codeVerification = codeRequest.extend({
     .regex(/^\d{6}$/, failsWith('invalid_code')),
 });
 
+export const displayName = nameField(1, 80, 'invalid_display_name');
+
 export const profileChange = z.object({
-  displayName: nameField(1, 80, 'invalid_display_name').optional(),
+  displayName: displayName.optional(),
+  away: z.boolean().optional(),
   notificationsOn: z.boolean().optional(),
   language: language.optional(),
 });

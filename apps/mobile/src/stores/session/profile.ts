@@ -3,6 +3,7 @@ import {
   type ChannelType,
   type Company,
   type Me,
+  type Membership,
   type ProfileChange,
   type Role,
 } from '@sales-chat/core';
@@ -49,6 +50,10 @@ export const storedProfile = defineRecordStore<Me>(
         escalateAfterMinutes: z._default(z.nullable(z.int()), 60),
         newClients: z._default(openEnum<Company['newClients']>(), 'head'),
       }),
+    ),
+    membership: z._default(
+      z.nullable(z.object({ status: openEnum<Membership['status']>(), companyName: z.string() })),
+      null,
     ),
     server: z.looseObject({
       pushRelay: z.boolean(),

@@ -2,7 +2,7 @@ import type { Invitation, Member, MemberChange, Role } from '@sales-chat/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import * as z from 'zod/mini';
 import { teamApi } from '@/services/api/team';
-import { openEnum } from '@/services/storage/recordStore';
+import { flagOrFalse, openEnum } from '@/services/storage/recordStore';
 import { isHead } from '@/stores/session/session';
 import type { Feature } from '@/stores/shared/feature';
 import { defineStoredList } from '@/stores/shared/queries';
@@ -20,9 +20,10 @@ export const teamList = defineStoredList<Member>({
     role: openEnum<Role>(),
     status: openEnum<Member['status']>(),
     notificationsOn: z.boolean(),
-    takesNewClients: z.boolean(),
-    away: z.boolean(),
-    waitingCount: z.int(),
+    invitationProblem: z._default(z.nullable(openEnum<NonNullable<Member['invitationProblem']>>()), null),
+    takesNewClients: flagOrFalse,
+    away: flagOrFalse,
+    waitingCount: z._default(z.int(), 0),
   }),
 });
 

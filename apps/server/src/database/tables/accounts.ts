@@ -28,6 +28,7 @@ export interface MemberRecord extends OfCompany {
   invited_by: string | null;
   invited_at: Date | null;
   invitation_mail_due_at: Date | null;
+  invitation_problem: Member['invitationProblem'];
   joined_at: Date | null;
   /** Null until changed: a manager then does, and a head does not. */
   takes_new_clients: boolean | null;
@@ -47,6 +48,8 @@ export interface AccountTables {
     token_hash: string;
     user_id: string;
     created_at: Date;
+    /** Written at most once an hour. */
+    last_used_at: Generated<Date>;
     push_token_hash: string | null;
     push_token_sealed: string | null;
     push_platform: PushRegistration['platform'] | null;
