@@ -1,39 +1,112 @@
-import { type Figures, WAITING_KEYS_END, wholeSecondsBetween } from '@sales-chat/core';
+import {
+  type Figures,
+  type Stats,
+  type TotalFigures,
+  WAITING_KEYS_END,
+  wholeSecondsBetween,
+} from '@sales-chat/core';
 import { sql } from 'kysely';
+import type { Actor } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
 import { NOBODY } from '../conversations/waiting-counts.ts';
 import type { Database } from '../database/connect.ts';
+import { asMember } from '../database/row-security.ts';
+import { countDismissals, type DismissalFigures } from './dismissals.ts';
+import type { Period } from './range.ts';
+import { countTimes, type DayOfReplies, median, readReplies } from './replies.ts';
 
-type Line = Omit<Figures, 'oldestWaitSeconds'> & { oldestWaitSince: Date | null };
+interface Holder extends Pick<Figures, 'userId' | 'displayName' | 'unansweredNow'> {
+  status: string;
+  oldestWaitSince: Date | null;
+}
 
-/**
- * Every active member, a deactivated one while they have figures in the range, and last the Unassigned line.
- */
-export async function readFigures(tx: Database, since: Date, now: Date): Promise<Figures[]> {
-  const { rows } = await sql<Line>`
-    select person.user_id as "userId", person.name as "displayName",
+/** Every member by name, and last the Unassigned line. */
+async function readHolders(tx: Database): Promise<Holder[]> {
+  const { rows } = await sql<Holder>`
+    select person.user_id as "userId", person.name as "displayName", person.status,
       coalesce((select waiting from waiting_counts where holder = person.holder), 0) as "unansweredNow",
       (select unanswered_since from conversations
         where holder = person.holder and sort_key < ${sql.lit(WAITING_KEYS_END)}
-        order by sort_key, id limit 1) as "oldestWaitSince",
-      answered.*
+        order by sort_key, id limit 1) as "oldestWaitSince"
     from (
-      select m.user_id, m.user_id as holder, u.display_name as name, m.status = 'active' as always_listed
+      select m.user_id, m.user_id as holder, u.display_name as name, m.status
       from members m join users u on u.id = m.user_id
       union all
-      select null, ${NOBODY}::uuid, 'Unassigned', true
+      select null, ${NOBODY}::uuid, 'Unassigned', 'active'
     ) person
-    cross join lateral (
-      select percentile_cont(0.5) within group (order by wait_seconds) as "medianReplySeconds",
-        count(wait_seconds)::int as "replyStatCount",
-        count(*) filter (where kind = 'reply')::int as "repliesSent",
-        count(*) filter (where kind = 'dismissal')::int as dismissals
-      from answers where author_id = person.holder and ended_at is null and at >= ${since}
-    ) answered
-    where person.always_listed or answered."repliesSent" + answered.dismissals > 0
     order by person.user_id is null, lower(person.name), person.user_id`.execute(tx);
+  return rows;
+}
 
-  return rows.map(({ oldestWaitSince, ...line }) => ({
-    ...line,
-    oldestWaitSeconds: oldestWaitSince && wholeSecondsBetween(oldestWaitSince.getTime(), now.getTime()),
-  }));
+const NO_DISMISSALS: DismissalFigures = { dismissals: 0, neverAnswered: 0, neverAnsweredUnexplained: 0 };
+
+const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
+
+function waitFigures(
+  holders: Holder[],
+  now: Date,
+): Pick<TotalFigures, 'unansweredNow' | 'oldestWaitSeconds'> {
+  const starts = holders.flatMap(({ oldestWaitSince }) => oldestWaitSince?.getTime() ?? []);
+  return {
+    unansweredNow: sum(holders.map(({ unansweredNow }) => unansweredNow)),
+    oldestWaitSeconds: starts.length > 0 ? wholeSecondsBetween(Math.min(...starts), now.getTime()) : null,
+  };
+}
+
+function workFigures(
+  replies: DayOfReplies[],
+  timedAs: 'working' | 'clientWorking',
+): Pick<TotalFigures, 'repliesSent' | 'medianWorkingSeconds'> {
+  return {
+    repliesSent: sum(replies.map(({ sent }) => sent)),
+    medianWorkingSeconds: median(replies.map((day) => day[timedAs])),
+  };
+}
+
+function plainFigures(replies: DayOfReplies[]): Pick<TotalFigures, 'replyStatCount' | 'medianReplySeconds'> {
+  const times = replies.map(({ plain }) => plain);
+  return { replyStatCount: countTimes(times), medianReplySeconds: median(times) };
+}
+
+/** Lists every active member, and any other while they have figures in the period. */
+export async function readStats(context: Context, head: Actor, period: Period): Promise<Stats> {
+  const [replies, [holders, dismissals]] = await Promise.all([
+    asMember(context, head, (tx) => readReplies(tx, period)),
+    asMember(
+      context,
+      head,
+      async (tx) => [await readHolders(tx), await countDismissals(tx, period.since)] as const,
+    ),
+  ]);
+  const now = context.now();
+
+  const lines = holders.map((holder): Figures => {
+    const { userId, displayName, status } = holder;
+    const own = replies.filter(({ authorId }) => authorId === userId);
+    return {
+      userId,
+      displayName,
+      deactivated: status !== 'active',
+      ...waitFigures([holder], now),
+      ...plainFigures(own),
+      ...workFigures(own, 'working'),
+      ...((userId && dismissals.get(userId)) || NO_DISMISSALS),
+    };
+  });
+  return {
+    items: lines.filter((line) => !line.deactivated || line.repliesSent + line.dismissals > 0),
+    total: {
+      ...waitFigures(holders, now),
+      ...plainFigures(replies),
+      ...workFigures(replies, 'clientWorking'),
+      ...(dismissals.get(null) ?? NO_DISMISSALS),
+    },
+    days: period.days.map(({ date }, index) => ({
+      date,
+      ...workFigures(
+        replies.filter(({ day }) => day === index),
+        'clientWorking',
+      ),
+    })),
+  };
 }

@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/connect.ts';
+import type { Period } from './range.ts';
+
+/** The seconds of some ReplyStats, as big-endian integers end to end. */
+export type Times = Buffer;
+const BYTES_EACH = 4;
+
+/** The replies of one member on one day. */
+export interface DayOfReplies {
+  authorId: string;
+  /** An index into the period's days. */
+  day: number;
+  sent: number;
+  plain: Times;
+  working: Times;
+  clientWorking: Times;
+}
+
+/**
+ * One pass over an index. The dashboard takes five kinds of median over the same replies, and sorting
+ * them five times in the database takes longer than fetching their times.
+ */
+export async function readReplies(tx: Database, { days }: Period): Promise<DayOfReplies[]> {
+  const starts = days.map(({ start }) => start.toISOString());
+  const times = (column: string): unknown => sql`coalesce(string_agg(int4send(${sql.ref(column)}), ''), '')`;
+  const { rows } = await sql<DayOfReplies>`
+    select m.user_id as "authorId", day.place::int - 1 as day, replies.*
+    from members m
+    cross join unnest(${starts}::timestamptz[], ${[...starts.slice(1), 'infinity']}::timestamptz[])
+      with ordinality day (starts, ends, place)
+    cross join lateral (
+      select count(*)::int as sent, ${times('wait_seconds')} as plain, ${times('working_seconds')} as working,
+        ${times('client_working_seconds')} as "clientWorking"
+      from answers
+      where kind = 'reply' and ended_at is null and author_id = m.user_id and at >= day.starts and at < day.ends
+    ) replies
+    where replies.sent > 0`.execute(tx);
+  return rows;
+}
+
+export function countTimes(groups: Times[]): number {
+  return groups.reduce((sum, { length }) => sum + length, 0) / BYTES_EACH;
+}
+
+export function median(groups: Times[]): number | null {
+  const bytes = Buffer.concat(groups);
+  const values = new Int32Array(countTimes(groups))
+    .map((_, index) => bytes.readInt32BE(index * BYTES_EACH))
+    .sort();
+  const [low, high] = [values[(values.length - 1) >> 1], values[values.length >> 1]];
+  return low === undefined || high === undefined ? null : (low + high) / 2;
+}
