@@ -1,10 +1,17 @@
-import { type Answer, type ClientMessage, judge, type Verdict } from '@sales-chat/core';
+import {
+  type Answer,
+  type ClientMessage,
+  judge,
+  type Schedule,
+  type Verdict,
+  workingSecondsOf,
+} from '@sales-chat/core';
 import { sql } from 'kysely';
 import { toDate, toEpoch } from '../common/time.ts';
 import type { Database } from '../database/connect.ts';
 import { insertAll, runTogether, updateAll } from '../database/queries.ts';
 import type { AnswerRecord } from '../database/schema.ts';
-import type { LockedConversation } from './locked-conversation.ts';
+import { type LockedConversation, toClientMessage } from './locked-conversation.ts';
 
 /**
  * The end of a conversation's history: all that a change to its answers can affect. The rules give the same
@@ -32,13 +39,17 @@ export class RecentHistory {
     const fromSeq = Math.min(reopenedSeq, waiting_from_seq ?? last_seq + 1);
     const stored = await tx
       .selectFrom('messages')
-      .select(['seq', 'created_at'])
+      .select(['seq', 'created_at', 'direction'])
+      .select(sql<string>`case when direction = 'note' then text else '' end`.as('text'))
       .where('conversation_id', '=', id)
       .where('seq', '>=', fromSeq)
-      .where('direction', '=', 'in')
+      .where('direction', '<>', 'out')
       .orderBy('seq')
       .execute();
-    const messages = [...stored, ...conversation.addedMessages.filter(({ direction }) => direction === 'in')];
+    const messages = [
+      ...stored,
+      ...conversation.addedMessages.filter(({ direction }) => direction !== 'out'),
+    ];
     // The latest standing answer decides between "answered" and "dismissed". Two are read, as the caller may
     // end one.
     const { rows: standing } = await sql<AnswerRecord>`
@@ -46,8 +57,7 @@ export class RecentHistory {
       union
       (select * from answers where conversation_id = ${id} and ended_at is null order by ordinal desc limit 2)
       order by ordinal`.execute(tx);
-    const clientMessages = messages.map(({ seq, created_at }) => ({ seq, createdAt: created_at.getTime() }));
-    return new RecentHistory(tx, conversation, fromSeq, clientMessages, standing);
+    return new RecentHistory(tx, conversation, fromSeq, messages.map(toClientMessage), standing);
   }
 
   get uncovered(): ClientMessage[] {
@@ -62,7 +72,7 @@ export class RecentHistory {
     this.conversation.answerState = verdict.answerState;
     this.conversation.bumpVersion();
 
-    const restate = statSetter(verdict);
+    const restate = statSetter(verdict, this.conversation.settings!);
     const restated = others
       .filter(({ seen_seq }) => seen_seq >= this.fromSeq)
       .filter((other) => toEpoch(restate(other).wait_started_at) !== toEpoch(other.wait_started_at));
@@ -80,14 +90,19 @@ function toAnswer({ id, kind, author_id: by, at, seen_seq, covered_seqs }: Answe
     : { kind, id, by, at: at.getTime(), coveredSeqs: covered_seqs ?? [] };
 }
 
-function statSetter({ replyStats }: Verdict): (answer: AnswerRecord) => AnswerRecord {
+/** A stat that still stands keeps its working time, so that new hours do not rewrite the past. */
+function statSetter({ replyStats }: Verdict, schedule: Schedule): (answer: AnswerRecord) => AnswerRecord {
   const stats = new Map(replyStats.map((stat) => [stat.replyId, stat]));
   return (answer) => {
     const stat = stats.get(answer.id);
+    if (toEpoch(answer.wait_started_at) === (stat?.waitStartedAt ?? null)) return answer;
+    const working = stat && workingSecondsOf(schedule, stat, toEpoch(answer.author_assigned_at));
     return {
       ...answer,
       wait_started_at: toDate(stat?.waitStartedAt ?? null),
       wait_seconds: stat?.seconds ?? null,
+      working_seconds: working?.forReplier ?? null,
+      client_working_seconds: working?.forClient ?? null,
     };
   };
 }
@@ -97,18 +112,23 @@ type AnswerFacts = Pick<
   'id' | 'kind' | 'author_id' | 'author_name' | 'client_id' | 'at' | 'seen_seq'
 >;
 
-/** Builds the record of a new answer, ordered after all earlier ones. */
+/** Builds the record of a new answer, ordered after all earlier ones. Only a dismissal has `covered`. */
 export function latestAnswer(
   conversation: LockedConversation,
   facts: AnswerFacts,
-  coveredSeqs: number[] | null = null,
+  covered: ClientMessage[] | null = null,
 ): AnswerRecord {
+  const { assigned_to, assigned_at, assigned_by_reply } = conversation.record;
+  const wasAssigned =
+    assigned_to === facts.author_id &&
+    assigned_by_reply !== facts.id &&
+    assigned_to === conversation.before.assigned_to;
   return {
     ...facts,
     company_id: conversation.record.company_id,
     conversation_id: conversation.record.id,
     ordinal: conversation.bumpVersion(),
-    covered_seqs: coveredSeqs,
+    covered_seqs: covered && covered.map(({ seq }) => seq),
     ended_at: null,
     wait_started_at: null,
     wait_seconds: null,
@@ -116,7 +136,9 @@ export function latestAnswer(
     undone_by_name: null,
     working_seconds: null,
     client_working_seconds: null,
-    only_follow_ups: false,
+    only_follow_ups: covered?.every(({ followUp }) => followUp) ?? false,
+    author_assigned_at: wasAssigned ? assigned_at : null,
+    stopped_clock: covered && conversation.clock,
   };
 }
 

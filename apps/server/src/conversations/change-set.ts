@@ -1,6 +1,6 @@
-import { sortKey } from '@sales-chat/core';
-import type { Insertable } from 'kysely';
-import { type AlertChange, alertChangesOf, toAlertNotice, toPushJob } from '../alerts/alert-changes.ts';
+import { type ConversationRow, sortKey } from '@sales-chat/core';
+import { type Insertable, type RawBuilder, sql } from 'kysely';
+import { raiseAndClearAlerts } from '../alerts/alert-changes.ts';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import { toEpoch } from '../common/time.ts';
@@ -11,9 +11,13 @@ import { anyOf, insertAll, isId, runTogether, type Statement, updateAll } from '
 import { asMember } from '../database/row-security.ts';
 import type { Schema } from '../database/schema.ts';
 import { emit, headsRoom, type Notice, userRoom, viewerRooms } from '../notices.ts';
+import { settleClock } from './clocks.ts';
 import { LockedConversation } from './locked-conversation.ts';
-import { readConversations } from './queries.ts';
-import { toMessage, toRow } from './serializers.ts';
+import { findPreviewAgain } from './preview.ts';
+import { companyJson, readForChange, toSettings } from './queries.ts';
+import { Rotation } from './rotation.ts';
+import { toFollowUpMark, toMessage, toRow } from './serializers.ts';
+import { lockWaitingCounts } from './waiting-counts.ts';
 
 const RACE_TRIES = 5;
 
@@ -27,7 +31,7 @@ export async function changeConversations<T>(
   work: (changes: ChangeSet) => Promise<T>,
 ): Promise<T> {
   const run = async (tx: Database): Promise<[ChangeSet, T]> => {
-    const changes = new ChangeSet(context, tx);
+    const changes = new ChangeSet(context, tx, actor === 'server' ? null : actor);
     const result = await work(changes);
     await changes.write();
     return [changes, result];
@@ -45,19 +49,35 @@ export async function changeConversations<T>(
   }
 }
 
+/** A member's change to one conversation. Gives its row as it was written. */
+export async function changeConversation(
+  context: Context,
+  actor: Actor,
+  id: string,
+  work: (conversation: LockedConversation, changes: ChangeSet) => Promise<void> | void,
+): Promise<ConversationRow> {
+  const changed = await changeConversations(context, actor, async (changes) => {
+    const conversation = await changes.lock(id);
+    await work(conversation, changes);
+    return conversation;
+  });
+  return toRow(changed);
+}
+
 export class ChangeSet {
   readonly now: Date;
   /** Sent ahead of the conversations' own events. */
   readonly notices: Notice[] = [];
-  readonly alerts: AlertChange[] = [];
   /** Run with the final write. */
   readonly statements: (Statement | null)[] = [];
   readonly afterCommit: (() => void)[] = [];
+  private alertNotices: Notice[] = [];
   private readonly held = new Map<string, LockedConversation>();
 
   constructor(
     readonly context: Context,
     readonly tx: Database,
+    readonly author: Actor | null,
   ) {
     this.now = context.now();
   }
@@ -85,12 +105,24 @@ export class ChangeSet {
     return ids.flatMap((id) => this.held.get(id.toLowerCase()) ?? []);
   }
 
+  /** Locks those that nobody else has, and waits for none. `selection` follows `from conversations c`. */
+  async lockFree(selection: RawBuilder<unknown>): Promise<LockedConversation[]> {
+    const { rows } = await sql<{ id: string }>`
+      select id from conversations c ${selection} for no key update skip locked`.execute(this.tx);
+    return this.lockedAlready(rows.map(({ id }) => id));
+  }
+
+  private async lockedAlready(ids: string[]): Promise<LockedConversation[]> {
+    const known = ids.flatMap((id) => this.held.get(id) ?? []);
+    return [...known, ...(await this.readLocked(ids.filter((id) => !this.held.has(id))))];
+  }
+
   /**
    * Separate from the locking statement, which after waiting for a lock would join stale rows of other
    * tables.
    */
   async readLocked(ids: string[]): Promise<LockedConversation[]> {
-    const found = (await readConversations(this.tx, ids)).map((stored) => new LockedConversation(stored));
+    const found = (await readForChange(this.tx, ids)).map((stored) => new LockedConversation(stored));
     for (const conversation of found) this.hold(conversation);
     return found;
   }
@@ -100,15 +132,46 @@ export class ChangeSet {
   }
 
   async write(): Promise<void> {
+    const held = [...this.held.values()].filter(({ record }) => record.last_seq > 0);
+    for (const conversation of held) {
+      const { company_id } = conversation.record;
+      conversation.settings ??=
+        held.find((other) => other.settings && other.record.company_id === company_id)?.settings ??
+        toSettings(
+          (
+            await this.tx
+              .selectFrom('companies')
+              .select(companyJson('c.id').as('company'))
+              .innerJoin('companies as c', 'c.id', 'companies.id')
+              .where('c.id', '=', company_id)
+              .executeTakeFirstOrThrow()
+          ).company,
+        );
+    }
+    await this.rotate(held);
+    for (const conversation of held) {
+      settleClock(conversation, conversation.settings!, this.now);
+      if (conversation.previewIsInDoubt) await findPreviewAgain(this.tx, conversation);
+    }
+
     const changed = this.changed();
-    this.alerts.push(...changed.flatMap(alertChangesOf));
+    const added = changed.filter(({ isNew }) => isNew);
+    const updated = held.filter((conversation) => !conversation.isNew && needsWriting(conversation));
+    // Counts are locked in key order, to avoid deadlocks. The two statements below keep to that by themselves
+    // only while new conversations are unassigned: PostgreSQL runs them last to first.
+    if (updated.length > 0 && added.some(({ record }) => record.assigned_to !== null))
+      await lockWaitingCounts(this.tx, [...new Set(changed.map(({ record }) => record.company_id))]);
+
+    this.alertNotices = raiseAndClearAlerts(this, changed, this.author);
     await runTogether(
       this.tx,
       ...this.statements,
-      // PostgreSQL runs these last to first. So new conversations lock the unassigned waiting count before any
-      // member's is locked, the order that every transaction keeps to avoid deadlocks.
-      updateAll('conversations', changed.filter(({ isNew }) => !isNew).map(toColumns)),
-      insertAll('conversations', changed.filter(({ isNew }) => isNew).map(toColumns)),
+      updateAll('conversations', updated.map(toColumns)),
+      insertAll('conversations', added.map(toColumns)),
+      insertAll(
+        'follow_up_marks',
+        changed.flatMap(({ addedMarks }) => addedMarks),
+      ),
       insertAll(
         'messages',
         changed.flatMap(({ addedMessages }) => addedMessages),
@@ -117,27 +180,52 @@ export class ChangeSet {
         'messages',
         changed.flatMap(({ changedMessages }) => [...changedMessages.values()]),
       ),
-      insertAll('push_jobs', this.context.settings.pushRelayUrl ? this.alerts.map(toPushJob) : []),
     );
   }
 
   announce(): void {
     const { publish, signals } = this.context;
     const changed = this.changed();
-    const notices = [...this.notices, ...changed.flatMap(noticesOf), ...this.alerts.map(toAlertNotice)];
+    const notices = [...this.notices, ...changed.flatMap(noticesOf), ...this.alertNotices];
     if (notices.length > 0) publish(notices);
-    if (this.alerts.length > 0) signals.emit('queued:push_jobs');
     for (const { before, record } of changed) {
       if (before.state !== record.state || before.assigned_to !== record.assigned_to) {
         signals.emit('countsChanged', record.company_id, [before.assigned_to, record.assigned_to]);
       }
     }
+    if ([...this.held.values()].some(({ record }) => record.due_at && record.due_at <= this.now))
+      signals.emit('queued:conversations');
     for (const callback of this.afterCommit) callback();
+  }
+
+  /** Where the company rotates, a client's message assigns an unassigned conversation. */
+  private async rotate(held: LockedConversation[]): Promise<void> {
+    const unassigned = held.filter(
+      ({ settings, record, addedMessages }) =>
+        settings?.newClients === 'rotate' &&
+        record.assigned_to === null &&
+        addedMessages.some(({ direction }) => direction === 'in'),
+    );
+    for (const companyId of [...new Set(unassigned.map(({ record }) => record.company_id))].sort()) {
+      const rotation = await Rotation.lock(this.tx, companyId);
+      for (const conversation of unassigned)
+        if (conversation.record.company_id === companyId) conversation.assign(rotation.next());
+      this.statements.push(rotation.save());
+    }
   }
 
   private changed(): LockedConversation[] {
     return [...this.held.values()].filter(({ changed }) => changed);
   }
+}
+
+/** A step that was only moved shows on no screen, so the row keeps its version. */
+function needsWriting({ changed, before, record }: LockedConversation): boolean {
+  return (
+    changed ||
+    toEpoch(before.due_at) !== toEpoch(record.due_at) ||
+    toEpoch(before.clock_started_at) !== toEpoch(record.clock_started_at)
+  );
 }
 
 function toColumns({ record }: LockedConversation): Insertable<Schema['conversations']> {
@@ -146,12 +234,13 @@ function toColumns({ record }: LockedConversation): Insertable<Schema['conversat
 
 /** The socket events of one conversation's committed changes, addressed to those who may see it now. */
 function noticesOf(conversation: LockedConversation): Notice[] {
-  const { before, record, addedMessages, changedMessages, changedDismissals } = conversation;
+  const { before, record, addedMessages, changedMessages, changedDismissals, addedMarks } = conversation;
   const viewers = viewerRooms(record.company_id, record.assigned_to);
   const notices = [
     ...addedMessages.map((message) => emit(viewers, 'message:new', toMessage(message))),
     ...[...changedMessages.values()].map((message) => emit(viewers, 'message:updated', toMessage(message))),
     ...changedDismissals.map((dismissal) => emit(viewers, 'dismissal:updated', dismissal)),
+    ...addedMarks.map((mark) => emit(viewers, 'follow-up:marked', toFollowUpMark(mark))),
     emit(viewers, 'conversation:updated', toRow(conversation)),
   ];
   if (before.assigned_to && before.assigned_to !== record.assigned_to) {
@@ -165,7 +254,7 @@ function noticesOf(conversation: LockedConversation): Notice[] {
 
 /** Records an action, even one with no effect, so that a repeat of its request cannot act on later messages. */
 export async function isRepeatedAction(
-  { tx }: ChangeSet,
+  { tx, now }: ChangeSet,
   { record }: LockedConversation,
   action: Schema['handled_taps']['action'],
   clientId: string | null | undefined,
@@ -173,7 +262,13 @@ export async function isRepeatedAction(
   if (!clientId) return false;
   const { numInsertedOrUpdatedRows } = await tx
     .insertInto('handled_taps')
-    .values({ company_id: record.company_id, conversation_id: record.id, action, client_id: clientId })
+    .values({
+      company_id: record.company_id,
+      conversation_id: record.id,
+      action,
+      client_id: clientId,
+      handled_at: now,
+    })
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirstOrThrow();
   return !numInsertedOrUpdatedRows;

@@ -1,6 +1,8 @@
 import {
   type ConversationRow,
+  type Dismissal,
   dismissalCoverage,
+  type DismissalReason,
   type DismissalRequest,
   effectiveSeenSeq,
 } from '@sales-chat/core';
@@ -8,9 +10,11 @@ import { v7 as newId } from 'uuid';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
+import { isId, updateAll } from '../database/queries.ts';
 import { clearNotDelivered, latestAnswer, readAnswer, RecentHistory } from './answers.ts';
-import { changeConversations, isRepeatedAction } from './change-set.ts';
-import { toDismissal, toRow } from './serializers.ts';
+import { changeConversation, changeConversations, isRepeatedAction } from './change-set.ts';
+import { resumeClock } from './clocks.ts';
+import { toDismissal } from './serializers.ts';
 
 export function dismiss(
   context: Context,
@@ -18,16 +22,15 @@ export function dismiss(
   id: string,
   request: DismissalRequest,
 ): Promise<ConversationRow> {
-  return changeConversations(context, actor, async (changes) => {
-    const conversation = await changes.lock(id);
-    if (await isRepeatedAction(changes, conversation, 'dismiss', request.clientId))
-      return toRow(conversation);
+  return changeConversation(context, actor, id, async (conversation, changes) => {
+    if (await isRepeatedAction(changes, conversation, 'dismiss', request.clientId)) return;
 
     const { record, before } = conversation;
     const seenSeq = effectiveSeenSeq(request.seenSeq, record.last_seq);
     const recent = await RecentHistory.open(changes.tx, conversation);
-    const coveredSeqs = dismissalCoverage(recent.uncovered, { fromSeq: request.fromSeq, seenSeq });
-    if (coveredSeqs.length > 0) {
+    const { uncovered } = recent;
+    const coveredSeqs = new Set(dismissalCoverage(uncovered, { fromSeq: request.fromSeq, seenSeq }));
+    if (coveredSeqs.size > 0) {
       const author = {
         author_id: actor.userId,
         author_name: actor.displayName,
@@ -40,7 +43,11 @@ export function dismiss(
         at: changes.now,
         seen_seq: seenSeq,
       } as const;
-      const dismissal = latestAnswer(conversation, facts, coveredSeqs);
+      const dismissal = latestAnswer(
+        conversation,
+        facts,
+        uncovered.filter(({ seq }) => coveredSeqs.has(seq)),
+      );
       await recent.apply(dismissal, { isNew: true });
       conversation.changedDismissals.push(toDismissal(dismissal));
     }
@@ -54,7 +61,6 @@ export function dismiss(
         Math.min(request.seenVersion ?? Infinity, before.version),
       );
     }
-    return toRow(conversation);
   });
 }
 
@@ -64,17 +70,35 @@ export function undoDismissal(
   id: string,
   dismissalId: string | null | undefined,
 ): Promise<ConversationRow> {
-  return changeConversations(context, actor, async (changes) => {
-    const conversation = await changes.lock(id);
+  return changeConversation(context, actor, id, async (conversation, { tx, now }) => {
     const latestId = conversation.record.dismissal_id;
-    const latest =
-      latestId && (dismissalId ?? latestId) === latestId && (await readAnswer(changes.tx, latestId));
+    const latest = latestId && (dismissalId ?? latestId) === latestId && (await readAnswer(tx, latestId));
     if (!latest) throw new Refusal('nothing_to_undo');
 
-    const undone = { ...latest, ended_at: changes.now };
-    const recent = await RecentHistory.open(changes.tx, conversation, latest.covered_seqs?.[0]);
+    const undone = { ...latest, ended_at: now, undone_by_name: actor.displayName };
+    const recent = await RecentHistory.open(tx, conversation, latest.covered_seqs?.[0]);
     await recent.apply(undone, { isNew: false });
+    if (latest.stopped_clock) resumeClock(conversation, latest.stopped_clock, now);
     conversation.changedDismissals.push(toDismissal(undone));
-    return toRow(conversation);
+  });
+}
+
+/** Only its author may say why, and only while they may see the client. */
+export function setDismissalReason(
+  context: Context,
+  actor: Actor,
+  id: string,
+  reason: DismissalReason | null,
+): Promise<Dismissal> {
+  return changeConversations(context, actor, async (changes) => {
+    const found = isId(id) ? await readAnswer(changes.tx, id) : undefined;
+    if (found?.kind !== 'dismissal' || found.author_id !== actor.userId) throw new Refusal('forbidden');
+    const conversation = await changes.lock(found.conversation_id);
+    // Read again under the lock, as an Undo may have come in between.
+    const dismissal = toDismissal({ ...found, ...(await readAnswer(changes.tx, id)), reason });
+    changes.statements.push(updateAll('answers', [{ id: found.id, reason }]));
+    conversation.changedDismissals.push(dismissal);
+    conversation.bumpVersion();
+    return dismissal;
   });
 }

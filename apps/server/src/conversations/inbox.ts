@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
+import type { Database } from '../database/connect.ts';
 import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import { selectConversations } from './queries.ts';
@@ -25,11 +26,21 @@ export function inboxSelection(
   const conditions = [
     sql`true`,
     filter === 'unanswered' && sql`c.sort_key < ${sql.lit(WAITING_KEYS_END)}`,
+    filter === 'follow_up' && sql`c.follow_up is not null`,
     channel && sql`c.channel_type = ${channel}`,
     manager && sql`c.holder = ${manager === 'none' ? NOBODY : manager}`,
     cursor && afterCursor(cursor),
   ].filter(Boolean);
   return sql`where ${sql.join(conditions, sql` and `)} order by c.sort_key, c.id limit ${sql.lit(limit)}`;
+}
+
+/** The ids of a company's waiting conversations, or one holder's, the longest wait first. */
+export async function readWaitingIds(db: Database, companyId: string, holder?: string): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from conversations
+    where company_id = ${companyId} and sort_key < ${sql.lit(WAITING_KEYS_END)} ${holder ? sql`and holder = ${holder}` : sql``}
+    order by sort_key, id`.execute(db);
+  return rows.map(({ id }) => id);
 }
 
 export function readInbox(context: Context, actor: Actor, query: InboxQuery): Promise<InboxPage> {

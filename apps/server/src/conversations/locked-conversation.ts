@@ -1,6 +1,9 @@
 import {
   type AlertReason,
   type AnswerState,
+  type ClientMessage,
+  type Clock,
+  type CompanySettings,
   type Dismissal,
   type Message,
   singleLine,
@@ -9,8 +12,13 @@ import {
 } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
 import { laterOf, toDate, toEpoch } from '../common/time.ts';
-import type { ContactRecord, ConversationRecord, MessageRecord } from '../database/schema.ts';
-import type { FullConversation } from './queries.ts';
+import type {
+  ContactRecord,
+  ConversationRecord,
+  FollowUpMarkRecord,
+  MessageRecord,
+} from '../database/schema.ts';
+import type { FullConversation, StoredConversation } from './queries.ts';
 
 const PREVIEW_LENGTH = 200;
 
@@ -20,23 +28,56 @@ type NewMessage = Pick<
 > &
   Partial<MessageRecord>;
 
+export interface Assignee {
+  userId: string;
+  displayName: string;
+  away: boolean;
+}
+
+/** A reply counts as failed through a retry too, until it goes out. */
+export const hasFailed = ({ status, failed_version }: MessageRecord): boolean =>
+  status === 'failed' || failed_version !== null;
+
+/** A client's message or a follow-up's entry, as the answer rules see it. */
+export function toClientMessage({
+  seq,
+  created_at,
+  direction,
+  text,
+}: Pick<MessageRecord, 'seq' | 'created_at' | 'direction' | 'text'>): ClientMessage {
+  return {
+    seq,
+    createdAt: created_at.getTime(),
+    ...(direction === 'note' && { followUp: { note: text || null } }),
+  };
+}
+
 /** A conversation whose row this transaction holds. Its changes are kept here until `ChangeSet` writes them. */
 export class LockedConversation implements FullConversation {
   readonly record: ConversationRecord;
   readonly contact: ContactRecord;
   assigneeName: string | null;
+  settings: CompanySettings | null;
 
   readonly before: Readonly<ConversationRecord>;
   readonly addedMessages: MessageRecord[] = [];
   readonly changedMessages = new Map<string, MessageRecord>();
   readonly changedDismissals: Dismissal[] = [];
+  readonly addedMarks: FollowUpMarkRecord[] = [];
   alertReason: AlertReason | null = null;
+  /** A reply has failed, or gone out after all, so another message may be the preview now. */
+  previewIsInDoubt = false;
+  /** The clock was set outright, and does not follow from this transaction's other changes. */
+  clockIsSettled = false;
 
-  constructor({ record, contact, assigneeName }: FullConversation) {
+  constructor({ record, contact, assigneeName, settings, wasAway }: StoredConversation) {
     this.record = record;
     this.contact = contact;
     this.assigneeName = assigneeName;
-    this.before = { ...record };
+    this.settings = settings;
+    const awayChanged = record.state === 'unanswered' && wasAway !== record.assignee_away;
+    this.before = { ...record, ...(awayChanged && { assignee_away: wasAway }) };
+    if (awayChanged) this.bumpVersion();
   }
 
   get isNew(): boolean {
@@ -58,6 +99,8 @@ export class LockedConversation implements FullConversation {
       state: record.state,
       unansweredSince: toEpoch(record.unanswered_since),
       waitingFromSeq: record.waiting_from_seq,
+      waitingFor: record.waiting_for,
+      dueNote: record.due_note,
       answeredBy: record.answered_by,
       answeredAt: toEpoch(record.answered_at),
       dismissedBy: record.dismissed_by,
@@ -69,13 +112,27 @@ export class LockedConversation implements FullConversation {
   set answerState(state: AnswerState) {
     const { record } = this;
     record.state = state.state;
-    record.waiting_for = state.state === 'unanswered' ? 'client' : null;
+    record.waiting_for = state.waitingFor;
+    record.due_note = state.dueNote;
     record.unanswered_since = toDate(state.unansweredSince);
     record.waiting_from_seq = state.waitingFromSeq;
     record.answered_by = state.answeredBy;
     record.answered_at = toDate(state.answeredAt);
     record.dismissed_by = state.dismissedBy;
     record.dismissal_id = state.dismissalId;
+  }
+
+  get clock(): Clock | null {
+    const { clock_started_at, reminded, overdue } = this.record;
+    return clock_started_at && { startedAt: clock_started_at.getTime(), reminded, overdue };
+  }
+
+  /** Set this only to a result of the clock's rules. */
+  set clock(clock: Clock | null) {
+    const { record } = this;
+    record.clock_started_at = toDate(clock?.startedAt ?? null);
+    record.reminded = clock?.reminded ?? false;
+    record.overdue = clock?.overdue ?? false;
   }
 
   append(content: NewMessage): MessageRecord {
@@ -91,37 +148,43 @@ export class LockedConversation implements FullConversation {
       ...content,
     };
     this.addedMessages.push(message);
+    if (message.direction !== 'out') {
+      this.answerState = withUncovered(this.answerState, toClientMessage(message));
+      this.alertReason = message.direction === 'in' ? 'message' : 'follow_up';
+    }
+    if (message.direction === 'note') return message;
 
     const previewed = place(record.preview_seq, record.preview_direction, record.preview_at);
     if (takesOverPreview(previewed, place(message.seq, message.direction, message.created_at)))
       this.preview(message);
     record.last_message_at = laterOf(record.last_message_at, message.created_at);
-    if (message.direction === 'in') {
-      record.last_inbound_at = laterOf(record.last_inbound_at, message.created_at);
-      this.answerState = withUncovered(this.answerState, {
-        seq: message.seq,
-        createdAt: message.created_at.getTime(),
-      });
-      this.alertReason = 'message';
+    if (message.direction === 'in' && +message.created_at > (toEpoch(record.last_inbound_at) ?? -Infinity)) {
+      record.last_inbound_at = message.created_at;
+      record.window_warned = false;
     }
     return message;
   }
 
   /** Changes a message that an earlier transaction stored. */
   revise(message: MessageRecord, change: Partial<MessageRecord>): void {
+    const hadFailed = hasFailed(message);
     Object.assign(message, change, { version: this.bumpVersion() });
+    if (hadFailed || hasFailed(message)) this.previewIsInDoubt = true;
     this.changedMessages.set(message.id, message);
     if (message.seq === this.record.preview_seq) this.preview(message);
   }
 
-  assign(assignee: { userId: string; displayName: string } | null): void {
+  /** `replyId` is the head's reply, where that is what assigns the client to them. */
+  assign(assignee: Assignee | null, replyId: string | null = null): void {
     if (this.record.assigned_to === (assignee?.userId ?? null)) return;
     this.record.assigned_to = assignee?.userId ?? null;
+    this.record.assigned_by_reply = replyId;
+    this.record.assignee_away = assignee?.away ?? false;
     this.assigneeName = assignee?.displayName ?? null;
     this.bumpVersion();
   }
 
-  private preview({ seq, created_at, direction, kind, text }: MessageRecord): void {
+  preview({ seq, created_at, direction, kind, text }: MessageRecord): void {
     if (direction === 'note') return;
     const { record } = this;
     record.preview_seq = seq;
@@ -163,6 +226,7 @@ const UNSET_MESSAGE_COLUMNS = {
 export function emptyConversation(
   contact: ContactRecord,
   type: ConversationRecord['channel_type'],
+  settings: CompanySettings | null = null,
 ): LockedConversation {
   const never = new Date(0);
   const record: ConversationRecord = {
@@ -171,6 +235,8 @@ export function emptyConversation(
     channel_id: contact.channel_id,
     channel_type: type,
     assigned_to: null,
+    assigned_at: null,
+    assigned_by_reply: null,
     version: 0,
     last_seq: 0,
     last_message_at: never,
@@ -192,8 +258,12 @@ export function emptyConversation(
     assignee_away: false,
     waiting_for: null,
     due_note: null,
+    clock_started_at: null,
+    reminded: false,
     overdue: false,
+    window_warned: false,
     follow_up: null,
+    due_at: null,
   };
-  return new LockedConversation({ record, contact, assigneeName: null });
+  return new LockedConversation({ record, contact, assigneeName: null, settings, wasAway: false });
 }

@@ -1,8 +1,10 @@
+import type { CompanySettings } from '@sales-chat/core';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
+import { toCompany } from '../auth/company.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Database } from '../database/connect.ts';
 import { anyOf, isId } from '../database/queries.ts';
-import type { ContactRecord, ConversationRecord, Schema } from '../database/schema.ts';
+import type { CompanyRecord, ContactRecord, ConversationRecord, Schema } from '../database/schema.ts';
 
 /** A conversation with everything that its Inbox row shows. */
 export interface FullConversation {
@@ -11,31 +13,70 @@ export interface FullConversation {
   assigneeName: string | null;
 }
 
+/** What a change to a conversation needs besides. */
+export interface StoredConversation extends FullConversation {
+  settings: CompanySettings | null;
+  /** Whether the assignee was away when the row was last written. */
+  wasAway: boolean;
+}
+
+export type CompanyJson = Omit<CompanyRecord, 'created_at'> & { created_at: string };
+
+/** A company's row as one column of another query. */
+export const companyJson = (idColumn: string): RawBuilder<CompanyJson> =>
+  sql`(select to_json(companies) from companies where companies.id = ${sql.ref(idColumn)})`;
+
+export const toSettings = (company: CompanyJson): CompanySettings =>
+  toCompany({ ...company, created_at: new Date(company.created_at) });
+
 /** The columns that both tables have (`id`, `company_id` and `channel_id`) hold the same values in both. */
-type Joined = Selectable<Schema['conversations']> & ContactRecord & { assignee_name: string | null };
+type Joined = Selectable<Schema['conversations']> &
+  ContactRecord & { assignee_name: string | null; is_away: boolean | null; company: CompanyJson | null };
+
+async function selectJoined(
+  db: Database,
+  selection: RawBuilder<unknown>,
+  company: RawBuilder<unknown> = sql`null`,
+): Promise<Joined[]> {
+  const { rows } = await sql<Joined>`
+    select c.*, k.*, ${company} as company,
+      (select display_name from users where id = c.assigned_to) as assignee_name,
+      (select away from members where company_id = c.company_id and user_id = c.assigned_to) as is_away
+    from (select * from conversations c ${selection}) c
+    cross join lateral (select * from contacts where id = c.id limit 1) k
+    order by c.sort_key, c.id`.execute(db);
+  return rows;
+}
+
+function toFull(row: Joined): FullConversation {
+  const { channel_user_id, phone, name, username, avatar_url, identified_at, looked_up_at, ...rest } = row;
+  const { assignee_name: assigneeName, is_away, company, holder, sort_key, ...record } = rest;
+  const { id, company_id, channel_id } = record;
+  const details = { channel_user_id, phone, name, username, avatar_url, identified_at, looked_up_at };
+  record.assignee_away = is_away ?? false;
+  return { record, contact: { id, company_id, channel_id, ...details }, assigneeName };
+}
 
 /** `selection` is SQL that follows `from conversations c`, and must bound the rows by an index. */
 export async function selectConversations(
   db: Database,
   selection: RawBuilder<unknown>,
 ): Promise<FullConversation[]> {
-  const { rows } = await sql<Joined>`
-    select c.*, k.*, (select display_name from users where id = c.assigned_to) as assignee_name
-    from (select * from conversations c ${selection}) c
-    cross join lateral (select * from contacts where id = c.id limit 1) k
-    order by c.sort_key, c.id`.execute(db);
-
-  return rows.map((row) => {
-    const { channel_user_id, phone, name, username, avatar_url, identified_at, looked_up_at, ...rest } = row;
-    const { assignee_name: assigneeName, holder, sort_key, ...record } = rest;
-    const { id, company_id, channel_id } = record;
-    const details = { channel_user_id, phone, name, username, avatar_url, identified_at, looked_up_at };
-    return { record, contact: { id, company_id, channel_id, ...details }, assigneeName };
-  });
+  return (await selectJoined(db, selection)).map(toFull);
 }
 
 export async function readConversations(db: Database, ids: string[]): Promise<FullConversation[]> {
   return ids.length === 0 ? [] : selectConversations(db, sql`where c.id = ${anyOf(ids)}`);
+}
+
+export async function readForChange(db: Database, ids: string[]): Promise<StoredConversation[]> {
+  if (ids.length === 0) return [];
+  const rows = await selectJoined(db, sql`where c.id = ${anyOf(ids)}`, companyJson('c.company_id'));
+  return rows.map((row) => ({
+    ...toFull(row),
+    settings: row.company && toSettings(row.company),
+    wasAway: row.assignee_away,
+  }));
 }
 
 /** One that is hidden and one that does not exist are refused alike. */

@@ -1,11 +1,17 @@
 import {
   assignment,
   conversationRow,
+  dismissal,
+  dismissalChange,
   dismissalRequest,
+  followUpEnding,
   historyPage,
   historyQuery,
   inboxPage,
   inboxQuery,
+  newFollowUp,
+  shareOutRequest,
+  shareOutResult,
   undoRequest,
 } from '@sales-chat/core';
 import { headOnly } from '../auth/guard.ts';
@@ -14,11 +20,13 @@ import type { Context } from '../context.ts';
 import { asMember } from '../database/row-security.ts';
 import { type Api, idParams } from '../http/api.ts';
 import { assign } from './assignment.ts';
-import { dismiss, undoDismissal } from './dismissals.ts';
+import { dismiss, setDismissalReason, undoDismissal } from './dismissals.ts';
+import { endFollowUp, setFollowUp } from './follow-ups.ts';
 import { readHistory } from './history.ts';
 import { readInbox } from './inbox.ts';
 import { readConversation } from './queries.ts';
 import { toRow } from './serializers.ts';
+import { shareOut } from './share-out.ts';
 
 const givesRow = { params: idParams, response: { 200: conversationRow } };
 
@@ -52,7 +60,7 @@ export function conversationRoutes(api: Api, context: Context): void {
         response: { 200: historyPage },
       },
     },
-    ({ identity, params, query }) => readHistory(context, memberOf(identity), params.id, query.cursor),
+    ({ identity, params, query }) => readHistory(context, memberOf(identity), params.id, query),
   );
 
   api.post(
@@ -74,6 +82,53 @@ export function conversationRoutes(api: Api, context: Context): void {
     },
     ({ identity, params, query, body }) =>
       undoDismissal(context, memberOf(identity), params.id, query.dismissalId ?? body?.dismissalId),
+  );
+
+  api.patch(
+    '/dismissals/:id',
+    {
+      schema: {
+        summary: 'Give the reason for one’s own "No reply needed"',
+        params: idParams,
+        body: dismissalChange,
+        response: { 200: dismissal },
+      },
+    },
+    ({ identity, params, body }) => setDismissalReason(context, memberOf(identity), params.id, body.reason),
+  );
+
+  api.put(
+    '/conversations/:id/follow-up',
+    { schema: { summary: 'Set or replace the follow-up', body: newFollowUp, ...givesRow } },
+    ({ identity, params, body }) => setFollowUp(context, memberOf(identity), params.id, body),
+  );
+
+  api.delete(
+    '/conversations/:id/follow-up',
+    {
+      schema: {
+        summary: 'Mark the follow-up done',
+        querystring: followUpEnding,
+        body: followUpEnding.nullish(),
+        ...givesRow,
+      },
+    },
+    ({ identity, params, query, body }) =>
+      endFollowUp(context, memberOf(identity), params.id, query.followUpId ?? body?.followUpId),
+  );
+
+  api.post(
+    '/conversations/share-out',
+    {
+      ...headOnly,
+      schema: {
+        summary: 'Deal one member’s waiting clients, or the unassigned ones, to the rotation',
+        description: '409 if nobody can take them. With dryRun, it says who would get how many.',
+        body: shareOutRequest,
+        response: { 200: shareOutResult },
+      },
+    },
+    ({ identity, body }) => shareOut(context, headOf(identity), body),
   );
 
   api.post(

@@ -4,10 +4,11 @@ import {
   describeContent,
   describeFailure,
   type Dismissal,
+  type FollowUpMark,
   type Message,
 } from '@sales-chat/core';
 import { toIso } from '../common/time.ts';
-import type { AnswerRecord, ContactRecord, MessageRecord } from '../database/schema.ts';
+import type { AnswerRecord, ContactRecord, FollowUpMarkRecord, MessageRecord } from '../database/schema.ts';
 import type { FullConversation } from './queries.ts';
 
 function toContact(contact: ContactRecord): Contact {
@@ -102,5 +103,20 @@ export function toDismissal(record: AnswerRecord): Dismissal {
     reason: record.reason,
     undoneAt: toIso(record.ended_at),
     undoneByName: record.undone_by_name,
+  };
+}
+
+export function toFollowUpMark(record: FollowUpMarkRecord): FollowUpMark {
+  return {
+    id: record.id,
+    conversationId: record.conversation_id,
+    clientId: record.client_id,
+    action: record.action,
+    dueAt: record.due_at.toISOString(),
+    note: record.note,
+    by: record.author_id,
+    byName: record.author_name,
+    at: record.at.toISOString(),
+    afterSeq: record.after_seq,
   };
 }

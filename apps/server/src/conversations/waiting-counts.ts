@@ -4,6 +4,7 @@ import { NIL } from 'uuid';
 import { SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
+import { anyOf } from '../database/queries.ts';
 import type { Schema } from '../database/schema.ts';
 import { emit, headsRoom, userRoom } from '../notices.ts';
 import { startLoop, type Stoppable } from '../work/loop.ts';
@@ -18,6 +19,17 @@ export function readWaitingCounts(db: Database, companyId: string): Promise<Hold
     .selectFrom('waiting_counts')
     .select(['holder', 'waiting', 'version'])
     .where('company_id', '=', companyId)
+    .execute();
+}
+
+export async function lockWaitingCounts(tx: Database, companyIds: string[]): Promise<void> {
+  await tx
+    .selectFrom('waiting_counts')
+    .select('holder')
+    .where('company_id', '=', anyOf(companyIds))
+    .orderBy('company_id')
+    .orderBy('holder')
+    .forNoKeyUpdate()
     .execute();
 }
 

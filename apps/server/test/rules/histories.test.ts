@@ -152,7 +152,7 @@ describe.each(DATABASES)('random histories on %s', (kind) => {
 
         const [row, { items }] = [await head.row(client.id), await head.history(client.id)];
         expect(items.filter(({ direction }) => direction === 'in')).toHaveLength(history.messages.length);
-        expect(row.lastPreview).toBe(inShownOrder(items).at(-1).text);
+        expect(row.lastPreview).toBe(inShownOrder(items.filter(({ status }) => status !== 'failed')).at(-1).text);
         waitingBefore += row.state === 'unanswered' ? 1 : 0;
         expect((await head.inbox()).unansweredCount).toBe(waitingBefore);
       },

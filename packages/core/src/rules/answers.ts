@@ -1,8 +1,10 @@
 /** The answer rules. Times are epoch milliseconds. */
 
+/** What waits for an answer: a client's message, or a follow-up that has fallen due. */
 export interface ClientMessage {
   seq: number;
   createdAt: number;
+  followUp?: { note: string | null };
 }
 
 interface AnswerBase {
@@ -28,6 +30,8 @@ export interface AnswerState {
   state: 'unanswered' | 'answered' | 'dismissed';
   unansweredSince: number | null;
   waitingFromSeq: number | null;
+  waitingFor: 'client' | 'follow_up' | null;
+  dueNote: string | null;
   answeredBy: string | null;
   answeredAt: number | null;
   dismissedBy: string | null;
@@ -56,6 +60,8 @@ export function settledBy(latest: Answer | undefined): AnswerState {
     state: dismissal ? 'dismissed' : 'answered',
     unansweredSince: null,
     waitingFromSeq: null,
+    waitingFor: null,
+    dueNote: null,
     answeredBy: reply?.by ?? null,
     answeredAt: reply?.at ?? null,
     dismissedBy: dismissal?.by ?? null,
@@ -69,6 +75,8 @@ export function withUncovered(current: AnswerState, message: ClientMessage): Ans
     state: 'unanswered',
     unansweredSince: Math.min(current.unansweredSince ?? Infinity, message.createdAt),
     waitingFromSeq: Math.min(current.waitingFromSeq ?? Infinity, message.seq),
+    waitingFor: message.followUp ? (current.waitingFor ?? 'follow_up') : 'client',
+    dueNote: message.followUp ? message.followUp.note : current.dueNote,
     answeredBy: null,
     answeredAt: null,
     dismissedBy: null,
@@ -92,7 +100,8 @@ export function judge(messages: readonly ClientMessage[], standing: readonly Ans
     }
     let waitStartedAt = Infinity;
     for (let next; (next = messages[firstUnreplied]) && next.seq <= answer.seenSeq; firstUnreplied++) {
-      if (!dismissedSeqs.has(next.seq)) waitStartedAt = Math.min(waitStartedAt, next.createdAt);
+      if (next.followUp || dismissedSeqs.has(next.seq)) continue;
+      waitStartedAt = Math.min(waitStartedAt, next.createdAt);
     }
     if (waitStartedAt === Infinity) continue;
     replyStats.push({

@@ -58,14 +58,19 @@ export function workingMsBetween(schedule: Schedule, start: number, end: number)
   return total;
 }
 
-/** The first moment at which this much working time has passed since `start`. */
-export function afterWorkingMs(schedule: Schedule, start: number, workingMs: number): number {
+/** The first moment at which this much working time has passed since `start`, or `latest` if sooner. */
+export function afterWorkingMs(
+  schedule: Schedule,
+  start: number,
+  workingMs: number,
+  latest = Infinity,
+): number {
   let left = workingMs;
-  for (const { from, to } of workingPieces(schedule, start)) {
+  for (const { from, to } of workingPieces(schedule, start, latest)) {
     if (to - from >= left) return from + left;
     left -= to - from;
   }
-  return Infinity;
+  return latest;
 }
 
 export const isOpen = (schedule: Schedule, time: number): boolean =>

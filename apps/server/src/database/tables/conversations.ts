@@ -2,10 +2,12 @@ import type {
   AnswerState,
   Attachment,
   ChannelType,
+  Clock,
   ContentKind,
   ConversationRow,
   DismissalReason,
   FollowUp,
+  FollowUpMark,
   Message,
   SendFailure,
 } from '@sales-chat/core';
@@ -18,6 +20,10 @@ export interface ConversationRecord extends OfChannel {
   id: string;
   channel_type: ChannelType;
   assigned_to: string | null;
+  /** When `assigned_to` last changed, if that is known. */
+  assigned_at: Date | null;
+  /** The head's reply that made the assignment, if one did. */
+  assigned_by_reply: string | null;
   /** Rises with every change. The other `_version` columns store its value when something happened. */
   version: number;
   last_seq: number;
@@ -41,11 +47,22 @@ export interface ConversationRecord extends OfChannel {
    * dealt with.
    */
   mended_version: number;
+  /**
+   * Read from the member. The stored value is the one that the row's alerts last followed, so that a change
+   * shows as a difference when the row is locked.
+   */
   assignee_away: boolean;
   waiting_for: ConversationRow['waitingFor'];
   due_note: string | null;
+  /** Set exactly while the conversation waits. */
+  clock_started_at: Date | null;
+  reminded: boolean;
   overdue: boolean;
+  /** Of the window that `last_inbound_at` opened. */
+  window_warned: boolean;
   follow_up: FollowUp | null;
+  /** The time of its next step or of its follow-up, whichever comes first. */
+  due_at: Date | null;
 }
 
 export interface MessageRecord extends OfChannel {
@@ -104,6 +121,25 @@ export interface AnswerRecord extends OfCompany {
   client_working_seconds: number | null;
   /** A dismissal that covered only follow-ups is not counted as one. */
   only_follow_ups: boolean;
+  /** When a reply's author had been given the client. Null if they were not the assignee. */
+  author_assigned_at: Date | null;
+  /** The clock as a dismissal found it, for Undo. */
+  stopped_clock: Clock | null;
+}
+
+export interface FollowUpMarkRecord extends OfCompany {
+  id: string;
+  conversation_id: string;
+  /** The conversation's version, which orders its marks. */
+  ordinal: number;
+  after_seq: number;
+  action: FollowUpMark['action'];
+  due_at: Date;
+  note: string | null;
+  author_id: string;
+  author_name: string;
+  client_id: string | null;
+  at: Date;
 }
 
 export interface ConversationTables {
@@ -115,6 +151,16 @@ export interface ConversationTables {
   waiting_counts: OfCompany & { holder: string; waiting: number; version: string };
   messages: MessageRecord;
   answers: AnswerRecord;
-  /** Dismissals and retries already handled, by the id that the app gave each. */
-  handled_taps: OfCompany & { conversation_id: string; action: 'dismiss' | 'retry'; client_id: string };
+  follow_up_marks: FollowUpMarkRecord;
+  /** Actions already handled, by the id that the app gave each. */
+  handled_taps: OfCompany & {
+    conversation_id: string;
+    action: 'dismiss' | 'retry' | 'follow_up';
+    client_id: string;
+    handled_at: Date;
+  };
+  /** The lowest `turn` was given a client longest ago. A bigint, which the driver reads as text. */
+  rotation_turns: OfCompany & { user_id: string; turn: ColumnType<string, number, number> };
+  /** Companies whose waits have yet to follow a change of settings, or of who is away. */
+  wait_reviews: OfCompany & { id: string; is_second_pass: boolean; due_at: Date };
 }

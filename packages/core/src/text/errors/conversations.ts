@@ -18,6 +18,11 @@ export const CONVERSATION_ERRORS = {
     en: 'A note can have at most 200 characters.',
     es: 'Una nota puede tener como máximo 200 caracteres.',
   },
+  nobody_in_rotation: {
+    status: 409,
+    en: 'Nobody can take these clients. In Team, let someone who is not away take new clients.',
+    es: 'Nadie puede recibir a estos clientes. En Equipo, permite que alguien que no esté ausente reciba clientes nuevos.',
+  },
   still_waiting: {
     status: 409,
     en: 'This client is waiting. Reply or tap "No reply needed" first.',

@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import type { Actor } from '../auth/identity.ts';
+import type { Context } from '../context.ts';
+import { anyOf } from '../database/queries.ts';
+import { changeConversations, type ChangeSet } from './change-set.ts';
+import type { LockedConversation } from './locked-conversation.ts';
+
+/** Work on many conversations takes this many in each transaction, so that no webhook waits long for one. */
+export const BATCH_SIZE = 200;
+
+/**
+ * Changes many conversations, and passes over those that someone else has locked. Gives
+ * each committed batch's result, and the ids that it did not get.
+ */
+export async function changeInBatches<T>(
+  context: Context,
+  actor: Actor | 'server',
+  ids: string[],
+  work: (batch: LockedConversation[], changes: ChangeSet) => Promise<T> | T,
+): Promise<{ results: T[]; skipped: string[] }> {
+  const results: T[] = [];
+  const left = new Set(ids);
+  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+    const [batch, result] = await changeConversations(context, actor, async (changes) => {
+      const locked = await changes.lockFree(sql`where c.id = ${anyOf(ids.slice(start, start + BATCH_SIZE))}`);
+      return [locked, await work(locked, changes)] as const;
+    });
+    results.push(result);
+    for (const { record } of batch) left.delete(record.id);
+  }
+  return { results, skipped: [...left] };
+}
