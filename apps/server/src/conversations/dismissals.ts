@@ -4,7 +4,6 @@ import {
   dismissalCoverage,
   type DismissalReason,
   type DismissalRequest,
-  effectiveSeenSeq,
 } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
 import type { Actor } from '../auth/identity.ts';
@@ -26,7 +25,7 @@ export function dismiss(
     if (await isRepeatedAction(changes, conversation, 'dismiss', request.clientId)) return;
 
     const { record, before } = conversation;
-    const seenSeq = effectiveSeenSeq(request.seenSeq, record.last_seq);
+    const seenSeq = conversation.seenSeqOf(request);
     const recent = await RecentHistory.open(changes.tx, conversation);
     const { uncovered } = recent;
     const coveredSeqs = new Set(dismissalCoverage(uncovered, { fromSeq: request.fromSeq, seenSeq }));

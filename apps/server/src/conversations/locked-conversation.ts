@@ -5,6 +5,7 @@ import {
   type Clock,
   type CompanySettings,
   type Dismissal,
+  effectiveSeenSeq,
   type Message,
   singleLine,
   takesOverPreview,
@@ -174,6 +175,21 @@ export class LockedConversation implements FullConversation {
     if (message.seq === this.record.preview_seq) this.preview(message);
   }
 
+  /** Call it after giving a waiting message new words in place. An answer written before will not cover it. */
+  markRewritten(seq: number): void {
+    const { record } = this;
+    const earlier = record.rewritten?.seq ?? Infinity;
+    const stillWaits = earlier >= (record.waiting_from_seq ?? Infinity);
+    record.rewritten = { seq: stillWaits ? Math.min(earlier, seq) : seq, version: record.version };
+  }
+
+  /** The newest message that an action's author can have seen as it now reads. */
+  seenSeqOf({ seenSeq, seenVersion }: { seenSeq?: number | null; seenVersion?: number | null }): number {
+    const { rewritten, last_seq } = this.record;
+    const missedWords = rewritten && (seenVersion ?? Infinity) < rewritten.version;
+    return effectiveSeenSeq(seenSeq, missedWords ? rewritten.seq - 1 : last_seq);
+  }
+
   /** `replyId` is the head's reply, where that is what assigns the client to them. */
   assign(assignee: Assignee | null, replyId: string | null = null): void {
     if (this.record.assigned_to === (assignee?.userId ?? null)) return;
@@ -255,6 +271,7 @@ export function emptyConversation(
     dismissal_id: null,
     not_delivered: false,
     mended_version: 0,
+    rewritten: null,
     assignee_away: false,
     waiting_for: null,
     due_note: null,

@@ -47,6 +47,8 @@ export interface ConversationRecord extends OfChannel {
    * dealt with.
    */
   mended_version: number;
+  /** The lowest message whose words came only while it waited, and the version at which the latest did. */
+  rewritten: { seq: number; version: number } | null;
   /**
    * Read from the member. The stored value is the one that the row's alerts last followed, so that a change
    * shows as a difference when the row is locked.

@@ -5,6 +5,7 @@ const conversations = `
     add assigned_at timestamptz(3),
     add assigned_by_reply uuid,
     add assignee_away boolean not null default false,
+    add rewritten jsonb,
     add waiting_for text,
     add due_note text,
     add clock_started_at timestamptz(3),
