@@ -38,6 +38,7 @@ export default [
 
   // Assembly
   'installation', // the switch from local mode to live
+  'health', // whether the server can store messages
   'routes', // mounts every subject's routes
   'workers', // starts every subject's background work
   'server', // starts and stops all of it

@@ -1,11 +1,12 @@
-import { sql } from 'kysely';
 import { accountRoutes, signInRoutes } from './account/routes.ts';
 import { requireSignIn } from './auth/guard.ts';
 import { channelRoutes } from './channels/routes.ts';
 import { companyRoutes } from './company/routes.ts';
 import type { Context } from './context.ts';
 import { conversationRoutes } from './conversations/routes.ts';
-import { type Api, done, DONE } from './http/api.ts';
+import { erasureRoutes } from './erasure/routes.ts';
+import { healthRoute } from './health.ts';
+import type { Api } from './http/api.ts';
 import { webhookRoutes } from './intake/routes.ts';
 import { resumeFetches } from './media/fetcher.ts';
 import { mediaRoutes, uploadRoutes } from './media/routes.ts';
@@ -13,18 +14,12 @@ import { alertRoutes } from './pushes/routes.ts';
 import type { Outbox } from './replies/outbox.ts';
 import { replyRoutes } from './replies/routes.ts';
 import { savedReplyRoutes } from './saved-replies/routes.ts';
+import { searchRoutes } from './search/routes.ts';
 import { statsRoutes } from './stats/routes.ts';
 import { teamRoutes } from './team/routes.ts';
 
 export async function addRoutes(app: Api, context: Context, outbox: Outbox): Promise<void> {
-  app.get(
-    '/health',
-    { schema: { summary: 'Check that the server can serve', security: [], response: { 200: done } } },
-    async () => {
-      await sql`select`.execute(context.db);
-      return DONE;
-    },
-  );
+  healthRoute(app, context);
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   signInRoutes(app, context);
   mediaRoutes(app, context);
@@ -43,6 +38,8 @@ export async function addRoutes(app: Api, context: Context, outbox: Outbox): Pro
     conversationRoutes(signedIn, context);
     replyRoutes(signedIn, context, outbox);
     savedReplyRoutes(signedIn, context);
+    searchRoutes(signedIn, context);
+    erasureRoutes(signedIn, context);
     statsRoutes(signedIn, context);
     channelRoutes(signedIn, context, resumeFetches);
     teamRoutes(signedIn, context);

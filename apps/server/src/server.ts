@@ -6,7 +6,7 @@ import { Vault } from './common/vault.ts';
 import { type Context, DEFAULT_TIMINGS, type Timings } from './context.ts';
 import { connect } from './database/connect.ts';
 import { migrate } from './database/migrate.ts';
-import { openDatabase } from './database/open.ts';
+import { openServedDatabase } from './database/open.ts';
 import type { OpenDatabase } from './database/pool.ts';
 import { readDatabaseRoles } from './database/row-security.ts';
 import { createApp } from './http/app.ts';
@@ -63,11 +63,10 @@ async function assemble(
   onClose: (closer: Closer) => void,
 ): Promise<Omit<RunningServer, 'close'>> {
   const { settings, log, webDir, now = (): Date => new Date() } = options;
-  const source = settings.databaseUrl ? { url: settings.databaseUrl } : { dataDir: settings.dataDir };
-  const database = options.database ?? (await openDatabase(source, log));
+  const database = options.database ?? (await openServedDatabase(settings, log));
   onClose(() => database.close());
+  await migrate(database.pool, (step) => log.info(step));
   const db = connect(database.pool);
-  await migrate(db);
   await enterMode(db, settings.mode);
 
   const app = await createApp({ settings, log });

@@ -1,8 +1,10 @@
 import { deleteExpiredCodes } from './account/sign-in-codes.ts';
+import { endUnusedSessions } from './auth/sessions.ts';
 import { deleteEndedThrottles } from './auth/throttle.ts';
 import { startChannelChecks } from './channels/health.ts';
 import { MINUTE } from './common/time.ts';
 import type { Context } from './context.ts';
+import { deleteOldTaps } from './conversations/handled-taps.ts';
 import { startCountAnnouncer } from './conversations/waiting-counts.ts';
 import { cleanUpParkedUpdates } from './delivery/message-updates.ts';
 import { startFetcher } from './media/fetcher.ts';
@@ -29,6 +31,8 @@ const HOUSEKEEPING: ((context: Context) => Promise<void>)[] = [
   cleanUpParkedUpdates,
   deleteExpiredCodes,
   deleteEndedThrottles,
+  endUnusedSessions,
+  deleteOldTaps,
   deleteUnsentUploads,
 ];
 

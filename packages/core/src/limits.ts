@@ -20,6 +20,8 @@ export const MAX_DELAY_MINUTES = 1440;
 
 export const MAX_FOLLOW_UP_NOTE_CHARACTERS = 200;
 export const DISMISSAL_REASONS = ['nothing_to_answer', 'called', 'elsewhere', 'spam'] as const;
+export const MAX_SAVED_REPLIES = 200;
+export const MAX_SAVED_REPLY_TITLE_CHARACTERS = 60;
 export const MIN_SEARCH_CHARACTERS = 2;
 export const MAX_SEARCH_CHARACTERS = 100;
 

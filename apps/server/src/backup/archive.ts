@@ -36,7 +36,6 @@ export async function writeArchive<T>(
   const filled = fill({
     addText: (name, text) => add(name, Buffer.byteLength(text), [Buffer.from(text)]),
     async addFile(name, handle) {
-      // A download that is still being written is cut at this size, and fetched again after a restore.
       const { size } = await handle.stat();
       await add(name, size, size === 0 ? [] : handle.createReadStream({ end: size - 1 }));
     },

@@ -10,19 +10,7 @@ export const quoted = pg.escapeIdentifier;
 
 const SCHEMA = '(select oid from pg_namespace where nspname = current_schema())';
 
-/** Text forms that mean the same on every server, whatever its own settings. */
-export const PORTABLE_SESSION = `
-  set local datestyle = 'ISO, YMD';
-  set local intervalstyle = postgres;
-  set local timezone = 'UTC';
-  set local extra_float_digits = 3;
-  set local statement_timeout = 0;
-  set local idle_in_transaction_session_timeout = 0;
-  set local row_security = off`;
-
-/**
- * Every table of ours has row-level security, which tells it from one that an operator or an extension added.
- */
+/** Every table of ours has row-level security, which tells it from one that someone else added. */
 export async function listTables(client: pg.ClientBase): Promise<Table[]> {
   const { rows } = await client.query<Table>(`
     select relname as name,

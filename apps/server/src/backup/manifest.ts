@@ -23,12 +23,14 @@ export interface Totals {
   files: number;
 }
 
-export type ReportProgress = (what: string, done: number, total?: number) => void;
+export type ReportProgress = (what: string, done?: number, total?: number) => void;
 
 export interface Job {
   file: string;
   /** Whether the operator asked to overwrite what is in the way. */
   replace: boolean;
+  /** Whether a backup may leave out files that the database names and the disk lacks. */
+  skipMissing?: boolean;
   progress: ReportProgress;
 }
 

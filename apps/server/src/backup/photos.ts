@@ -13,24 +13,25 @@ async function filesIn(folder: string): Promise<string[]> {
     .map((entry) => path.relative(folder, path.join(entry.parentPath, entry.name)));
 }
 
-/**
- * A photo is on disk before its row commits and never changes, so the files read now include all that the
- * snapshot names.
- */
+/** Gives the ids of those that are not on the disk. */
 export async function addPhotos(
   archive: ArchiveWriter,
   dataDir: string,
+  ids: string[],
   progress: ReportProgress,
-): Promise<number> {
-  const names = await filesIn(path.join(dataDir, MEDIA));
-  let added = 0;
-  for (const name of names) {
-    const file = await fs.open(path.join(dataDir, MEDIA, name)).catch(nullIfMissing);
-    if (!file) continue;
-    await archive.addFile([MEDIA, ...name.split(path.sep)].join('/'), file).finally(() => file.close());
-    progress('Photos', ++added, names.length);
+): Promise<string[]> {
+  const missing: string[] = [];
+  for (const [index, id] of ids.entries()) {
+    const file = await fs.open(path.join(dataDir, MEDIA, id)).catch(nullIfMissing);
+    if (file) await archive.addFile(`${MEDIA}/${id}`, file).finally(() => file.close());
+    else missing.push(id);
+    progress('Photos', index + 1, ids.length);
   }
-  return added;
+  return missing;
+}
+
+export async function dropStagedPhotos(stagingDir: string, ids: string[]): Promise<void> {
+  for (const id of ids) await fs.rm(path.join(stagingDir, MEDIA, id), { force: true });
 }
 
 export async function stagePhoto(entry: ArchiveEntry, stagingDir: string): Promise<void> {

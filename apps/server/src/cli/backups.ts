@@ -12,25 +12,36 @@ const count = (value: number): string => value.toLocaleString('en');
 const counted = (value: number, noun: string): string => `${count(value)} ${noun}${value === 1 ? '' : 's'}`;
 const inWords = ({ rows, files }: Totals): string => `${counted(rows, 'row')} and ${counted(files, 'file')}`;
 
-function jobFor(file: string, replace: boolean): Job {
+interface Options {
+  replace?: boolean;
+  'skip-missing'?: boolean;
+}
+
+function jobFor(file: string, options: Options): Job {
   let shown = { what: '', at: 0 };
   const progress: ReportProgress = (what, done, total) => {
+    if (done === undefined) return console.log(what);
     if (what === shown.what && done !== total && Date.now() - shown.at < PROGRESS_EVERY_MS) return;
     shown = { what, at: Date.now() };
     console.log(`${what}: ${count(done)}${total === undefined ? '' : ` of ${count(total)}`}`);
   };
-  return { file: path.resolve(file), replace, progress };
+  return {
+    file: path.resolve(file),
+    replace: options.replace ?? false,
+    skipMissing: options['skip-missing'],
+    progress,
+  };
 }
 
 export async function backupCommand(
   env: Environment,
   file: string | undefined,
-  replace: boolean,
+  options: Options,
 ): Promise<void> {
   const storage = readStorageSettings(env);
   const job = jobFor(
     file ?? `sales-chat-${new Date().toISOString().replace(/:|\.\d+/g, '')}.tar.gz`,
-    replace,
+    options,
   );
   console.log(`Saved ${inWords(await backUp(storage, job))} to ${job.file}`);
   const key = storage.secretKey ? 'SECRET_KEY' : secretKeyFile(storage.dataDir);
@@ -39,9 +50,9 @@ export async function backupCommand(
   );
 }
 
-export async function restoreCommand(env: Environment, file: string, replace: boolean): Promise<void> {
+export async function restoreCommand(env: Environment, file: string, options: Options): Promise<void> {
   const storage = readStorageSettings(env);
-  const restored = await restore(storage, jobFor(file, replace));
+  const restored = await restore(storage, jobFor(file, options));
   console.log(`Restored ${inWords(restored)}.`);
   if (restored.hasSameKey) return;
   console.log(

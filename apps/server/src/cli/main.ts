@@ -10,6 +10,7 @@ const USAGE = `Usage:
                                         --lan opens local mode to phones on this network.
   sales-chat backup [FILE] [--replace]  Save the database and the photos to a .tar.gz file.
                                         --replace overwrites FILE if it exists.
+                                        --skip-missing goes on if photos are lost.
   sales-chat restore FILE [--replace]   Load a backup into DATA_DIR and DATABASE_URL.
                                         --replace first deletes the data that is there.
 
@@ -18,6 +19,7 @@ Settings are environment variables, also read from .env in the current folder. S
 const OPTIONS = {
   lan: { type: 'boolean' },
   replace: { type: 'boolean' },
+  'skip-missing': { type: 'boolean' },
   help: { type: 'boolean', short: 'h' },
 } as const;
 
@@ -28,9 +30,8 @@ async function main(): Promise<void> {
 
   const env = { ...(await readEnvFile('.env')), ...process.env };
   if (command === 'start' && !file) return serve(env, values);
-  if (command === 'backup' && rest.length === 0) return backupCommand(env, file, values.replace ?? false);
-  if (command === 'restore' && file && rest.length === 0)
-    return restoreCommand(env, file, values.replace ?? false);
+  if (command === 'backup' && rest.length === 0) return backupCommand(env, file, values);
+  if (command === 'restore' && file && rest.length === 0) return restoreCommand(env, file, values);
   throw new StartupError(`"${positionals.join(' ')}" is not a whole command.\n\n${USAGE}`);
 }
 

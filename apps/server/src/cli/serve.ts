@@ -63,13 +63,21 @@ function banner(settings: Settings, { url, port, standInUrl }: Addresses): strin
     ['On a phone', onPhone.join('  or  ')],
     ['Write as a client', standInUrl],
     ['Sign in', signInHint(settings)],
-    ['Data', settings.databaseUrl ? `PostgreSQL, with photos in ${settings.dataDir}` : settings.dataDir],
+    ['Database', databaseName(settings)],
+    ['Data', settings.dataDir],
   ];
   const lines = rows
     .filter(([, value]) => value)
     .map(([label, value]) => `  ${`${label}:`.padEnd(19)}${value}`);
   const mode = settings.mode === 'lan' ? 'local mode, open to this network' : `${settings.mode} mode`;
   return ['', `Sales Chat is running in ${mode}.`, '', ...lines, ''].join('\n');
+}
+
+/** Without the user, the password or the options, which may hold one. */
+function databaseName({ databaseUrl }: Settings): string {
+  if (!databaseUrl) return 'embedded';
+  const { host, pathname } = new URL(databaseUrl.replace('@/', '@socket/'));
+  return `PostgreSQL, ${host}${pathname}`;
 }
 
 function signInHint({ mail, mode }: Settings): string {

@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import path from 'node:path';
 import { hasErrorCode, StartupError } from './errors.ts';
 
 /** For `.catch()`: a missing file gives null, and any other failure stays one. */
@@ -6,6 +7,9 @@ export function nullIfMissing(error: unknown): null {
   if (hasErrorCode(error, 'ENOENT')) return null;
   throw error;
 }
+
+/** Where the embedded database is kept. */
+export const databaseFolder = (dataDir: string): string => path.join(dataDir, 'database');
 
 export async function prepareDataDir(dataDir: string): Promise<void> {
   try {

@@ -15,3 +15,8 @@ export function lostRace(error: unknown): boolean {
 export function refusedData(error: unknown): boolean {
   return /^(22|23|54)/.test(sqlState(error));
 }
+
+/** Another transaction held a lock for longer than ours may wait. */
+export function isLockTimeout(error: unknown): boolean {
+  return sqlState(error) === '55P03';
+}

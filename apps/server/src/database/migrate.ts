@@ -1,26 +1,90 @@
-import { type Migration, Migrator } from 'kysely';
-import { StartupError } from '../common/errors.ts';
+import { Kysely, type Migration, Migrator, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
+import { hasErrorCode, StartupError } from '../common/errors.ts';
 import type { Database } from './connect.ts';
 import { initial } from './migrations/0001-initial.ts';
 import { followThrough } from './migrations/0002-follow-through.ts';
 
-export const MIGRATIONS: Record<string, Migration> = {
-  '0001-initial': initial,
+/** Told of each step of a migration, as one over a long history takes a while. */
+export type ReportStep = (step: string) => void;
+
+export const MIGRATIONS: Record<string, (report: ReportStep) => Migration> = {
+  '0001-initial': () => initial,
   '0002-follow-through': followThrough,
 };
 
-/** Safe when several processes start together: Kysely migrates under a database lock. */
-export async function migrate(db: Database, target: string | null = null): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
-  const { error } = await (target ? migrator.migrateTo(target) : migrator.migrateToLatest());
-  if (!error) return;
-  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
-    throw new StartupError('This data was written by a newer release. Upgrade the server to open it.');
-  }
-  if (error instanceof Error && 'code' in error && error.code === '42501') {
-    throw new StartupError(
-      `The user in DATABASE_URL must own the database and have CREATEROLE: ${error.message}`,
-    );
-  }
-  throw error;
+/** Any number that nothing else locks on. */
+const MIGRATION_LOCK = 7_270_001;
+
+/** Runs queries on one connection, inside whatever transaction it has open. */
+export function databaseOn(client: pg.ClientBase): Database {
+  const borrowed = { query: client.query.bind(client), release: () => undefined } as PostgresPoolClient;
+  const pool = { connect: () => Promise.resolve(borrowed), end: () => Promise.resolve() };
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
+
+/** One transaction with no time limits, for upkeep. It commits only if `work` succeeds. */
+export async function inLongTransaction<T>(
+  pool: pg.Pool,
+  mode: 'isolation level repeatable read, read only' | 'read write',
+  work: (client: pg.ClientBase) => Promise<T>,
+): Promise<T> {
+  const client = await pool.connect();
+  try {
+    await client.query(`begin ${mode}; set local statement_timeout = 0; set local lock_timeout = 0;
+      set local idle_in_transaction_session_timeout = 0`);
+    const result = await work(client);
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback').catch(() => undefined);
+    throw error;
+  } finally {
+    client.release();
+  }
+}
+
+/** Migrates inside the caller's transaction, so that a failure later in it leaves no trace. */
+export async function migrateWithin(
+  client: pg.ClientBase,
+  report: ReportStep,
+  target?: string,
+): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, make]) => [name, make(report)]),
+  );
+  const migrator = new Migrator({
+    db: databaseOn(client),
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+    disableTransactions: true,
+  });
+  const { error } = await (target ? migrator.migrateTo(target) : migrator.migrateToLatest());
+  if (error) throw error;
+}
+
+/** Processes that start together take turns. */
+export async function migrate(pool: pg.Pool, report: ReportStep): Promise<void> {
+  try {
+    await inLongTransaction(pool, 'read write', async (client) => {
+      await client.query(`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+      await migrateWithin(client, report);
+    });
+  } catch (error) {
+    const { message } = error as Error;
+    if (/previously executed migration .* is missing/.test(message)) {
+      throw new StartupError('This data was written by a newer release. Upgrade the server to open it.');
+    }
+    if (!hasErrorCode(error, '42501')) throw error;
+    throw new StartupError(`The user in DATABASE_URL must own the database and have CREATEROLE: ${message}`);
+  }
+}
+
+export async function appliedMigrations(client: pg.ClientBase | pg.Pool): Promise<string[]> {
+  const { rowCount } = await client.query(`select where to_regclass('kysely_migration') is not null`);
+  if (!rowCount) return [];
+  const { rows } = await client.query<{ name: string }>('select name from kysely_migration order by name');
+  return rows.map(({ name }) => name);
+}
+
+export const areKnownMigrations = (names: string[]): boolean =>
+  names.every((name) => Object.hasOwn(MIGRATIONS, name));

@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
 import { StartupError } from '../common/errors.ts';
-import { createPool, endPool, type OpenDatabase } from './pool.ts';
+import type { StorageSettings } from '../settings/settings.ts';
+import { rememberKind, requireServedKind } from './data-folder.ts';
+import { createPool, endPool, type OpenDatabase, STATEMENT_LIMIT_MS } from './pool.ts';
 
 const OLDEST_SUPPORTED_MAJOR = 15;
 
@@ -10,6 +12,24 @@ export async function openDatabase(source: DatabaseSource, log: Logger): Promise
   if ('url' in source) return openPostgres(source.url, log);
   const { openEmbedded } = await import('./embedded.ts');
   return openEmbedded(source.dataDir, log);
+}
+
+export const sourceOf = ({ databaseUrl, dataDir }: StorageSettings): DatabaseSource =>
+  databaseUrl ? { url: databaseUrl } : { dataDir };
+
+/** Opens the database that the settings name, unless the data folder is served from the other kind. */
+export async function openServedDatabase(storage: StorageSettings, log: Logger): Promise<OpenDatabase> {
+  // Opening the embedded database makes one, so it is checked first.
+  if (!storage.databaseUrl) await requireServedKind(storage);
+  const database = await openDatabase(sourceOf(storage), log);
+  try {
+    if (storage.databaseUrl) await requireServedKind(storage, database.pool);
+    await rememberKind(storage);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 }
 
 async function openPostgres(url: string, log: Logger): Promise<OpenDatabase> {
@@ -22,6 +42,9 @@ async function openPostgres(url: string, log: Logger): Promise<OpenDatabase> {
       connectionTimeoutMillis: 10_000,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
+      // Longer than deadlock detection takes, and short enough that one stuck transaction holds few others up.
+      lock_timeout: 3000,
+      statement_timeout: STATEMENT_LIMIT_MS,
       // A process that froze or lost its network must not keep conversations locked against the others.
       idle_in_transaction_session_timeout: 30_000,
     },

@@ -1,6 +1,8 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+export const STATEMENT_LIMIT_MS = 30_000;
+
 export interface OpenDatabase {
   pool: pg.Pool;
   /** If so, the pool has one connection: a query outside the open transaction waits for it to end. */

@@ -3,9 +3,11 @@ import type { AccountTables } from './tables/accounts.ts';
 import type { ChannelTables } from './tables/channels.ts';
 import type { ContactTables } from './tables/contacts.ts';
 import type { ConversationTables } from './tables/conversations.ts';
+import type { ErasureTables } from './tables/erasure.ts';
 import type { MediaTables } from './tables/media.ts';
 import type { PushTables } from './tables/pushes.ts';
 import type { SavedReplyTables } from './tables/saved-replies.ts';
+import type { SearchTables } from './tables/search.ts';
 
 export type * from './tables/accounts.ts';
 export type * from './tables/channels.ts';
@@ -23,6 +25,8 @@ export interface Schema
     ConversationTables,
     MediaTables,
     PushTables,
-    SavedReplyTables {
+    SavedReplyTables,
+    SearchTables,
+    ErasureTables {
   installation: { singleton: Generated<boolean>; has_been_live: boolean };
 }

@@ -16,16 +16,7 @@ export function addressesIn(ranges: string[]): AddressTest {
   return (address) => isIP(address) !== 0 && list.check(address, familyOf(address));
 }
 
-const LOOPBACK = ['127.0.0.0/8', '::1'];
-const isLoopbackAddress = addressesIn(LOOPBACK);
-
-export const isPrivateAddress = addressesIn([
-  ...LOOPBACK,
-  '10.0.0.0/8',
-  '172.16.0.0/12',
-  '192.168.0.0/16',
-  'fc00::/7',
-]);
+export const isLoopbackAddress = addressesIn(['127.0.0.0/8', '::1']);
 
 /** `hostname` is a URL's, so an IPv6 address has its brackets. */
 export function isLoopbackHost(hostname: string): boolean {

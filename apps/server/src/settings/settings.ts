@@ -2,7 +2,7 @@ import os from 'node:os';
 import path from 'node:path';
 import type { ChannelType } from '@sales-chat/core';
 import type { FastifyServerOptions } from 'fastify';
-import { isLoopbackHost, isPrivateAddress } from './addresses.ts';
+import { isLoopbackAddress, isLoopbackHost } from './addresses.ts';
 import { type Environment, SettingsReader } from './reader.ts';
 import * as kinds from './values.ts';
 
@@ -98,24 +98,21 @@ function readNetwork(
   if (mode !== 'live') {
     return { port, host: mode === 'lan' ? EVERY_INTERFACE : LOOPBACK, publicUrl: null, trustProxy: false };
   }
-  const publicUrl = reader.read('PUBLIC_URL', kinds.secureOrigin);
-  const host =
-    reader.read('LISTEN_HOST', kinds.ipAddress) ?? (isLoopbackUrl(publicUrl) ? LOOPBACK : EVERY_INTERFACE);
   return {
     port,
-    host,
-    publicUrl,
-    trustProxy: reader.read('TRUST_PROXY', kinds.proxiesOrNone) ?? isNearestProxy,
+    host: reader.read('LISTEN_HOST', kinds.ipAddress) ?? LOOPBACK,
+    publicUrl: reader.read('PUBLIC_URL', kinds.secureOrigin),
+    trustProxy: reader.read('TRUST_PROXY', kinds.proxiesOrNone) ?? isProxyOnThisMachine,
   };
 }
 
 /** Only the address that the nearest proxy appended counts: a client can write all those before it. */
-function isNearestProxy(address: string, hop: number): boolean {
-  return hop === 0 && isPrivateAddress(address);
+function isProxyOnThisMachine(address: string, hop: number): boolean {
+  return hop === 0 && isLoopbackAddress(address);
 }
 
-function isLoopbackUrl(url: string | null): boolean {
-  return url !== null && isLoopbackHost(new URL(url).hostname);
+function isLoopbackUrl(url: string): boolean {
+  return isLoopbackHost(new URL(url).hostname);
 }
 
 function readChannel(

@@ -88,15 +88,13 @@ describe.concurrent.each(DATABASES)('on %s', (database) => {
 });
 
 describe.concurrent('a backup', () => {
-  it.runIf(hasPostgres)('of the embedded database restores into PostgreSQL', async (test) => {
+  it.runIf(hasPostgres)('of a running embedded server restores into PostgreSQL', async (test) => {
     const { expect } = test;
     const [from, to] = await Promise.all([newSite(test, 'embedded'), newSite(test, 'postgres')]);
     const file = path.join(from.dir, 'moving.tar.gz');
-    const server = await from.start();
+    await from.start();
     const head = await fillShop(from);
     const before = await readShop(head);
-    expect(await from.run(['backup', file])).toEqual({ code: 1, output: expect.stringContaining('Stop') });
-    await server.signal('SIGTERM');
 
     const keyFile = path.join(from.env.DATA_DIR, 'secret-key');
     const { output } = await from.run(['backup', file]);
@@ -107,6 +105,9 @@ describe.concurrent('a backup', () => {
       code: 1,
       output: expect.stringContaining('already exists'),
     });
+
+    expect(await clientWrites(from, 'Ana', 'The server went on')).toBe(200);
+    expect(fs.readdirSync(from.env.DATA_DIR).join()).not.toContain('snapshot');
 
     const key = { SECRET_KEY: fs.readFileSync(keyFile, 'utf8') };
     expect(await to.run(['restore', file], key)).toEqual({

@@ -10,7 +10,7 @@ import { tempDir } from '../support/temp-dir.ts';
 
 it("a later release restores this one's backup by migrating its rows", async () => {
   const change = `alter table companies rename name to title; update companies set title = upper(title)`;
-  MIGRATIONS['9999-later'] = { up: async (db) => void (await sql.raw(change).execute(db)) };
+  MIGRATIONS['9999-later'] = () => ({ up: async (db) => void (await sql.raw(change).execute(db)) });
   onTestFinished(() => void delete MIGRATIONS['9999-later']);
   const dataDir = tempDir();
   const databaseUrl = hasPostgres ? (await createPostgresDatabase()).url : null;

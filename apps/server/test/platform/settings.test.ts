@@ -42,6 +42,11 @@ it('--lan listens on every interface, and is refused in live mode', () => {
   expect(namedIn(refusal(LIVE, { lan: true }))).toEqual(['--lan']);
 });
 
+it('live mode listens on loopback unless told otherwise', () => {
+  expect(readSettings(LIVE).host).toBe('127.0.0.1');
+  expect(readSettings({ ...LIVE, LISTEN_HOST: '0.0.0.0' }).host).toBe('0.0.0.0');
+});
+
 it('live mode names every missing setting at once', () => {
   expect(namedIn(refusal({ PUBLIC_URL: LIVE.PUBLIC_URL }))).toEqual(Object.keys(LIVE).slice(1).sort());
 });
@@ -111,12 +116,19 @@ it("a channel's URL needs its secrets, and live mode unless it is on loopback", 
 describe("a client's address in live mode", () => {
   it.each([
     ['comes from a proxy on loopback', {}, '127.0.0.1', '203.0.113.7', '203.0.113.7'],
-    ['comes from a proxy on a private network', {}, '::ffff:172.18.0.2', '203.0.113.7', '203.0.113.7'],
+    ['is not taken from the private network', {}, '172.18.0.2', '203.0.113.7', '172.18.0.2'],
+    [
+      'comes from a listed proxy',
+      { TRUST_PROXY: '172.18.0.0/16' },
+      '::ffff:172.18.0.2',
+      '203.0.113.7',
+      '203.0.113.7',
+    ],
     ['ignores what the client wrote', {}, '127.0.0.1', '198.51.100.1, 203.0.113.7', '203.0.113.7'],
     [
       'ignores what a client on the private network wrote',
       {},
-      '10.0.0.2',
+      '127.0.0.1',
       '198.51.100.1, 10.0.0.9',
       '10.0.0.9',
     ],

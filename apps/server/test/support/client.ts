@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import http from 'node:http';
+import https from 'node:https';
 import { buffer } from 'node:stream/consumers';
 import { io, type ManagerOptions } from 'socket.io-client';
 
@@ -27,7 +28,10 @@ export async function request(url: string, method = 'GET', body?: unknown, extra
   const { type, bytes } = await encode(body);
   const headers = { ...(type && { 'content-type': type, 'content-length': bytes.length }), ...extra };
   const response = await new Promise<http.IncomingMessage>((resolve, reject) => {
-    http.request(url, { method, headers }, resolve).on('error', reject).end(bytes);
+    (url.startsWith('https:') ? https : http)
+      .request(url, { method, headers }, resolve)
+      .on('error', reject)
+      .end(bytes);
   });
   const answer = await buffer(response);
   const isJson = response.headers['content-type']?.includes('json');

@@ -20,3 +20,6 @@ export type SearchHit = z.infer<typeof searchHit>;
 
 export const searchPage = z.object({ items: z.array(searchHit), nextCursor: z.string().nullable() });
 export type SearchPage = z.infer<typeof searchPage>;
+
+export const erasureList = z.object({ items: z.array(z.object({ conversationId: z.string() })) });
+export type ErasureList = z.infer<typeof erasureList>;

@@ -71,7 +71,6 @@ export async function newSite(test: TestContext, database = DATABASES.at(-1)) {
     live: {
       ...mail,
       PUBLIC_URL: 'https://chat.example.com',
-      LISTEN_HOST: '127.0.0.1',
       SECRET_KEY,
       COMPANY_CREATORS: '*',
     },

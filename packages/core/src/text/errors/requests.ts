@@ -26,6 +26,11 @@ export const REQUEST_ERRORS = {
     en: 'Too many tries. Wait a little and try again.',
     es: 'Demasiados intentos. Espera un poco e inténtalo de nuevo.',
   },
+  cannot_store: {
+    status: 503,
+    en: 'The server cannot save anything right now. Try again.',
+    es: 'El servidor no puede guardar nada ahora. Inténtalo de nuevo.',
+  },
   server_error: {
     status: 500,
     en: 'The server could not do this. Try again.',

@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+import type { Vault } from '../common/vault.ts';
+import type { Database } from '../database/connect.ts';
+import { anyOf, runTogether } from '../database/queries.ts';
+
+/** Answers hold no name or words of the client's, and stay for the figures. Calls are found by their message. */
+const NOT_DELETED_BY_CONVERSATION = ['answers', 'send_calls'];
+
+/** What `erased_messages` keeps of a channel's message id. */
+export const erasedMessageHash = (vault: Vault, channelId: string, externalId: string): string =>
+  vault.sign('erased message', channelId, externalId);
+
+/** Read from the database, so that a table added later cannot be forgotten here. */
+async function tablesByConversation(db: Database): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    select relname as name from pg_class join pg_attribute on attrelid = pg_class.oid
+    where relnamespace = current_schema()::regnamespace and relkind = 'r' and relrowsecurity
+      and attname = 'conversation_id' and relname <> all (${NOT_DELETED_BY_CONVERSATION})
+    order by relname`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+/** Deletes every row of these clients, as the tables' owner. Gives the ids of the files to remove after the commit. */
+export async function deleteClientData(db: Database, conversationIds: string[]): Promise<string[]> {
+  const ids = anyOf(conversationIds);
+  // The waiting counts follow updates, not deletions. Only a restored backup can hold an erased client who waits.
+  await sql`update conversations set state = 'answered' where id = ${ids} and state = 'unanswered'`.execute(
+    db,
+  );
+
+  const theirs = sql`${conversationIds}::uuid[]`;
+  const { rows: files } = await sql<{ id: string }>`
+    with shared as (
+      update media set conversation_ids = array(select unnest(conversation_ids) except select unnest(${theirs}))
+      where conversation_ids && ${theirs} and not conversation_ids <@ ${theirs})
+    delete from media where conversation_ids && ${theirs} and conversation_ids <@ ${theirs} returning id`.execute(
+    db,
+  );
+
+  const tables = await tablesByConversation(db);
+  await runTogether(
+    db,
+    sql`delete from send_calls where message_id in (select id from messages where conversation_id = ${ids})`,
+    sql`delete from parked_news where (channel_id, target_id) in (
+      select channel_id, coalesce(corrects, external_id) from messages where conversation_id = ${ids})`,
+    ...tables.map((table) => sql`delete from ${sql.table(table)} where conversation_id = ${ids}`),
+    sql`delete from conversations where id = ${ids}`,
+    sql`delete from contact_keys where contact_id = ${ids}`,
+    sql`delete from contacts where id = ${ids}`,
+  );
+  return files.map(({ id }) => id);
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { sql } from 'kysely';
+import { Refusal } from './common/errors.ts';
+import { SECOND } from './common/time.ts';
+import type { Context } from './context.ts';
+import { type Api, done, DONE } from './http/api.ts';
+
+/** Anyone may ask, so a good result is reused for this long. */
+const FRESH_FOR_MS = SECOND;
+
+/** A new table needs new room on the disk. Changing a row in place would go on working on a full one. */
+function writeToDatabase({ db }: Context): Promise<void> {
+  return db.transaction().execute(async (tx) => {
+    await sql`lock table conversations, messages in row exclusive mode`.execute(tx);
+    await sql`create temporary table health_check on commit drop as select 1 as written`.execute(tx);
+  });
+}
+
+async function writeToDataDir({ settings }: Context): Promise<void> {
+  const file = path.join(settings.dataDir, `health-check-${randomUUID()}`);
+  await fs.writeFile(file, Buffer.alloc(4096), { flush: true }).finally(() => fs.rm(file, { force: true }));
+}
+
+export function healthRoute(app: Api, context: Context): void {
+  let check: Promise<void> | null = null;
+
+  async function tryWriting(): Promise<void> {
+    try {
+      await Promise.all([writeToDatabase(context), writeToDataDir(context)]);
+      setTimeout(() => (check = null), FRESH_FOR_MS).unref();
+    } catch (error) {
+      check = null;
+      context.log.error({ reason: (error as Error).message }, 'The server cannot store messages');
+      throw new Refusal('cannot_store');
+    }
+  }
+
+  app.get(
+    '/health',
+    {
+      schema: { summary: 'Check that the server can store messages', security: [], response: { 200: done } },
+    },
+    async () => {
+      await (check ??= tryWriting());
+      return DONE;
+    },
+  );
+}

@@ -1,0 +1,81 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { sql } from 'kysely';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { useWorld } from '../support/suite.ts';
+
+describe('Erase', () => {
+  const world = useWorld();
+
+  /** Every value of every table, as text. */
+  async function dump() {
+    const { rows } = await sql<{ content: string }>`
+      select query_to_xml(format('select * from %I', tablename), false, false, '')::text as content
+      from pg_tables where schemaname = current_schema()`.execute(world.server.db);
+    return rows.map(({ content }) => content).join();
+  }
+
+  it('is for heads, and only once the client is not waiting', async () => {
+    const { head, client, hire } = world.company;
+    const mia = await hire('Mia');
+    const { id } = await client('Ana', { assignee: mia });
+    const erase = async (person, target = id) =>
+      (await person.call('DELETE', `/conversations/${target}`)).status;
+
+    expect(await erase(head)).toBe(409);
+    await mia.dismiss(id);
+    expect(await erase(mia)).toBe(403);
+    expect(await erase((await world.server.newCompany()).head)).toBe(403);
+    expect(await erase(head, 'nonsense')).toBe(403);
+    expect(await head.allMessages(id)).toHaveLength(1);
+    expect(await erase(head)).toBe(200);
+    expect(await erase(head)).toBe(403);
+  });
+
+  it('leaves no name, number, words or file, keeps the figures, and brings nothing back', async () => {
+    const { head, client, hire } = world.company;
+    const mia = await hire('Mia');
+    const quilla = await client('Quilla Varnhagen', {
+      text: 'zebrano sideboard',
+      id: 'wamid.first',
+      assignee: mia,
+    });
+    const other = await client('Ben', { text: 'walnut bench' });
+    const edit = quilla.bodies.edit('wamid.first', 'zebrano cupboard');
+    await quilla.send(edit);
+    const png = await sharp({ create: { width: 4, height: 4, channels: 3, background: 'red' } })
+      .png()
+      .toBuffer();
+    const reply = await mia.reply(quilla.id, 'zebrano costs 900', {
+      attachments: [(await mia.upload(png)).body],
+    });
+    await mia.put(`/conversations/${quilla.id}/follow-up`, {
+      dueAt: new Date(Date.now() + 3_600_000),
+      note: 'ask Quilla',
+    });
+    const figures = await world.figuresOf(mia);
+    const phone = await world.socketOf(mia);
+
+    await head.delete(`/conversations/${quilla.id}`);
+
+    await expect.poll(() => phone.payloads('conversation:erased')).toEqual([{ conversationId: quilla.id }]);
+    expect(await mia.get('/erasures')).toEqual({ items: [{ conversationId: quilla.id }] });
+    expect(await world.figuresOf(mia)).toEqual(figures);
+    expect(fs.readdirSync(path.join(world.server.dataDir, 'media'))).toEqual([]);
+    await quilla.write('zebrano sideboard', { id: 'wamid.first' });
+    await quilla.send(edit);
+    await quilla.send(quilla.bodies.echo('zebrano costs 900', { id: reply.externalId }));
+    expect((await head.allRows()).map(({ id }) => id)).toEqual([other.id]);
+    const stored = await dump();
+    expect(stored).toContain('walnut bench');
+    expect(stored).not.toMatch(
+      new RegExp(`quilla|varnhagen|zebrano|wamid.first|${quilla.bodies.client.phone}`, 'i'),
+    );
+
+    await quilla.write('Hello again');
+    const again = await head.rowOf('Quilla Varnhagen');
+    expect(again).toMatchObject({ state: 'unanswered', lastSeq: 1, assignedTo: null });
+    expect(again.id).not.toBe(quilla.id);
+  });
+});
