@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import * as notes from '@/components/inbox/useRowNote';
+import * as notes from '@/components/inbox/useRowNotes';
 import { findRow, launchAs, press, world } from './support/app';
 
 async function headWithClients(...names: string[]) {
@@ -35,7 +35,7 @@ test('one event renders one row', async () => {
   await findRow('Emil');
   await clients[1].write('Still there?');
   const row = await head.row(clients[1].id);
-  const rowRenders = jest.spyOn(notes, 'useRowNote');
+  const rowRenders = jest.spyOn(notes, 'useRowNotes');
 
   socket.emit('conversation:updated', row);
 

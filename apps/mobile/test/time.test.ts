@@ -12,20 +12,28 @@ test.each([
   expect([formatWait(seconds), speakWait(seconds, 'en')]).toEqual([shown, spoken]);
 });
 
-test('a row shows the clock today, then days, then the date, with the year once it differs', () => {
+test('a row shows the clock today, then Yesterday and weekdays, then the date, with the year once it differs', () => {
   const now = new Date(2027, 0, 10, 0, 30).getTime();
   const times = [
     new Date(2027, 0, 10, 0, 5),
     new Date(2027, 0, 9, 23, 55),
+    new Date(2027, 0, 4),
     new Date(2027, 0, 3),
     new Date(2026, 11, 31),
   ].map(Number);
 
   expect(times.map((time) => formatLastMessageTime(time, now, 'en'))).toEqual([
     '12:05 AM',
-    '1 d',
+    'Yesterday',
+    'Mon',
     'Jan 3',
     'Dec 31, 2026',
   ]);
-  expect(times.map((time) => formatDay(time, now, 'es'))).toEqual(['Hoy', 'Ayer', '3 ene', '31 dic 2026']);
+  expect(times.map((time) => formatDay(time, now, 'es'))).toEqual([
+    'Hoy',
+    'Ayer',
+    '4 ene',
+    '3 ene',
+    '31 dic 2026',
+  ]);
 });

@@ -13,6 +13,7 @@ interface TimeWords {
   dateWithYear: string;
   today: string;
   yesterday: string;
+  tomorrow: string;
   underAMinute: string;
   units: Record<Unit, [one: string, other: string]>;
 }
@@ -24,6 +25,7 @@ const WORDS: Translated<TimeWords> = {
     dateWithYear: 'MMM D, YYYY',
     today: 'Today',
     yesterday: 'Yesterday',
+    tomorrow: 'Tomorrow',
     underAMinute: 'less than a minute',
     units: { d: ['day', 'days'], h: ['hour', 'hours'], min: ['minute', 'minutes'] },
   },
@@ -33,6 +35,7 @@ const WORDS: Translated<TimeWords> = {
     dateWithYear: 'D MMM YYYY',
     today: 'Hoy',
     yesterday: 'Ayer',
+    tomorrow: 'Mañana',
     underAMinute: 'menos de un minuto',
     units: { d: ['día', 'días'], h: ['hora', 'horas'], min: ['minuto', 'minutos'] },
   },
@@ -90,15 +93,24 @@ function formatDate(time: Time, now: number, language: Language): string {
     .format(dayjs(time).isSame(now, 'year') ? date : dateWithYear);
 }
 
+export function formatMonthDay(time: Time, language: Language): string {
+  return dayjs(time).locale(language).format(WORDS[language].date);
+}
+
+export function formatWeekday(time: Time, language: Language): string {
+  return dayjs(time).locale(language).format('ddd').replace('.', '');
+}
+
+/** Never a count of days, which beside the badge would read as a second wait. */
 export function formatLastMessageTime(time: Time, now: number, language: Language): string {
   const days = daysAgo(time, now);
   if (days <= 0) return formatClock(time, language);
-  return days <= 6 ? `${days} d` : formatDate(time, now, language);
+  return days > 1 && days <= 6 ? formatWeekday(time, language) : formatDay(time, now, language);
 }
 
 export function formatDay(time: Time, now: number, language: Language): string {
-  const { today, yesterday } = WORDS[language];
-  return [today, yesterday][daysAgo(time, now)] ?? formatDate(time, now, language);
+  const { tomorrow, today, yesterday } = WORDS[language];
+  return [tomorrow, today, yesterday][daysAgo(time, now) + 1] ?? formatDate(time, now, language);
 }
 
 /** The clock time, after the day unless it is today. */

@@ -5,16 +5,18 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useAlertTaps } from '@/hooks/alerts/useAlertTaps';
 import { navigationRef, type RootStackParams } from '@/routes';
+import { CompanyScreen } from '@/screens/CompanyScreen';
 import { ConversationScreen } from '@/screens/ConversationScreen';
 import { CreateCompanyScreen } from '@/screens/CreateCompanyScreen';
+import { DismissalsScreen } from '@/screens/DismissalsScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
-import { useSession } from '@/stores/session/session';
+import { useIsHead, useSession } from '@/stores/session/session';
 import { useTheme } from '@/theme';
+import { linking } from './linking';
 import { Tabs } from './Tabs';
 
 const KEEP_PAGE_TITLE = { enabled: false };
 
-/** No URL routing: on the web, paths such as /team belong to the API. */
 export function Navigation(): ReactElement {
   const { scheme, colors } = useTheme();
   const theme = useMemo<Theme>(
@@ -26,7 +28,7 @@ export function Navigation(): ReactElement {
     [scheme, colors],
   );
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={KEEP_PAGE_TITLE}>
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} documentTitle={KEEP_PAGE_TITLE}>
       <BottomSheetModalProvider>
         <RootStack />
       </BottomSheetModalProvider>
@@ -41,6 +43,7 @@ function RootStack(): ReactElement {
   const stage = useSession(({ me }) => (me ? (me.company ? 'member' : 'noCompany') : 'signedOut'));
   const [entrance, setEntrance] = useState(stage);
   if (stage !== 'member' && stage !== entrance) setEntrance(stage);
+  const isHead = useIsHead();
   useAlertTaps();
 
   return (
@@ -62,6 +65,12 @@ function RootStack(): ReactElement {
             component={ConversationScreen}
             getId={({ params }) => params.conversationId}
           />
+        </>
+      )}
+      {stage === 'member' && isHead && (
+        <>
+          <Stack.Screen name="Company" component={CompanyScreen} />
+          <Stack.Screen name="Dismissals" component={DismissalsScreen} />
         </>
       )}
     </Stack.Navigator>

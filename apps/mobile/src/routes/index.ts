@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { StatsRange } from '@sales-chat/core';
 import { getStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { showToast } from '@/stores/shared/toast';
@@ -19,6 +20,8 @@ export type RootStackParams = {
   /** With `seq`, it opens at that message. */
   Conversation: { conversationId: string; seq?: number };
   Company: undefined;
+  /** One member's, or with no `manager` everyone's. */
+  Dismissals: { range: StatsRange; manager?: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -1,8 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { statsRange, type Figures, type StatsRange } from '@sales-chat/core';
+import { statsRange, type Figures, type StatsRange, type TotalFigures } from '@sales-chat/core';
+import IconClock from '@tabler/icons-react-native/IconClock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FiguresCard } from '@/components/dashboard/FiguresCard';
+import { MemberCard, TotalCard } from '@/components/dashboard/FigureCards';
+import { Row, RowGroup } from '@/components/shared/Row';
 import { TabPage } from '@/components/shared/TabPage';
 import { PillChoice, Text } from '@/components/ui';
 import { useStrings } from '@/i18n';
@@ -10,13 +12,11 @@ import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { tabStrings } from '@/i18n/strings/tabs';
 import { useFigures } from '@/stores/dashboard/figures';
 import { setInboxFilters } from '@/stores/inbox/inbox';
+import { setSearchText } from '@/stores/search/search';
+import { useSession } from '@/stores/session/session';
 import { space } from '@/theme';
 
-const isIdle = (line: Figures): boolean => line.unansweredNow + line.repliesSent + line.dismissals === 0;
-
-/** Unassigned clients come first, as only a head can give them to someone. */
-const unassignedFirst = (a: Figures, b: Figures): number =>
-  Number(a.userId !== null) - Number(b.userId !== null);
+const isIdle = (line: TotalFigures): boolean => line.unansweredNow + line.repliesSent + line.dismissals === 0;
 
 export function DashboardScreen(): ReactElement {
   const words = useStrings(dashboardStrings);
@@ -24,11 +24,15 @@ export function DashboardScreen(): ReactElement {
   const navigation = useNavigation();
   const [range, setRange] = useState<StatsRange>('today');
   const { data, error, refetch } = useFigures(range, useIsFocused());
+  const hasNoHours = useSession(({ me }) => me?.company?.hours === null);
 
   function openInbox({ userId }: Figures): void {
+    setSearchText('');
     setInboxFilters({ manager: userId ?? 'none' });
     navigation.navigate('Tabs', { screen: 'Inbox' });
   }
+
+  const openDismissals = (manager?: string): void => navigation.navigate('Dismissals', { range, manager });
 
   const ranges = (
     <View style={styles.ranges}>
@@ -43,15 +47,31 @@ export function DashboardScreen(): ReactElement {
   );
   return (
     <TabPage title={names.Dashboard} toolbar={ranges} data={data} error={error} reload={refetch}>
-      {(lines) => (
+      {(stats) => (
         <View style={styles.cards}>
-          {lines.every(isIdle) && (
+          {isIdle(stats.total) && (
             <Text variant="help" color="secondary" style={styles.aside}>
               {words.nothingYet}
             </Text>
           )}
-          {[...lines].sort(unassignedFirst).map((line) => (
-            <FiguresCard key={line.userId ?? 'none'} line={line} onPress={() => openInbox(line)} />
+          <TotalCard stats={stats} onOpenDismissals={() => openDismissals()} />
+          {hasNoHours && (
+            <RowGroup>
+              <Row
+                icon={IconClock}
+                label={words.setHours}
+                sublabel={words.setHoursHelp}
+                onPress={() => navigation.navigate('Company')}
+              />
+            </RowGroup>
+          )}
+          {stats.items.map((line) => (
+            <MemberCard
+              key={line.userId ?? 'none'}
+              line={line}
+              onOpenInbox={() => openInbox(line)}
+              onOpenDismissals={() => openDismissals(line.userId ?? undefined)}
+            />
           ))}
           <Text variant="footnote" color="secondary" style={styles.aside}>
             {words.method}
@@ -64,6 +84,6 @@ export function DashboardScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   ranges: { paddingHorizontal: space.lg },
-  cards: { gap: space.md },
+  cards: { gap: space.sm },
   aside: { paddingHorizontal: space.xs },
 });

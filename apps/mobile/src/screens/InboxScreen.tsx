@@ -1,17 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { useCallback, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { ChannelErrorBanner } from '@/components/channels/ChannelErrorBanner';
 import { FilterChips, ManagerFilter } from '@/components/inbox/Filters';
 import { InboxList } from '@/components/inbox/InboxList';
-import { PausedWhenCovered } from '@/components/inbox/PausedWhenCovered';
+import { OldListBanner } from '@/components/inbox/OldListBanner';
+import { SearchField } from '@/components/inbox/SearchField';
+import { SearchResults } from '@/components/inbox/SearchResults';
+import { ShareOut } from '@/components/inbox/ShareOut';
 import { ConnectionBanner } from '@/components/queue/ConnectionBanner';
 import { UnsentReplies } from '@/components/queue/UnsentReplies';
+import { PausedWhenCovered } from '@/components/shared/PausedWhenCovered';
 import { Badge, IconButton, Screen, TabHeader } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { useInbox, useUnansweredCount } from '@/stores/inbox/inbox';
 import { refreshInbox } from '@/stores/inbox/loading';
+import { useSearch } from '@/stores/search/search';
 import { useIsHead } from '@/stores/session/session';
 import { reconnect, useConnection } from '@/stores/shared/connection';
 import { showToast } from '@/stores/shared/toast';
@@ -21,12 +27,14 @@ export function InboxScreen(): ReactElement {
   const strings = useStrings(inboxStrings);
   const navigation = useNavigation();
   const isHead = useIsHead();
+  const words = useSearch((state) => state.words);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const open = useCallback(
-    (conversationId: string): void => {
+    (conversationId: string, seq?: number): void => {
       vibrate('tap');
-      navigation.navigate('Conversation', { conversationId });
+      Keyboard.dismiss();
+      navigation.navigate('Conversation', { conversationId, seq });
     },
     [navigation],
   );
@@ -47,7 +55,7 @@ export function InboxScreen(): ReactElement {
         accessory={<UnansweredCount />}
         actions={
           <>
-            {isHead && <ManagerFilter />}
+            {isHead && !words && <ManagerFilter />}
             <IconButton
               glyph={IconRefresh}
               label={strings.refresh}
@@ -59,12 +67,19 @@ export function InboxScreen(): ReactElement {
           </>
         }
       />
+      <SearchField />
       <ConnectionBanner />
+      <OldListBanner onPress={refresh} />
       <ChannelErrorBanner />
       <UnsentReplies />
-      <FilterChips />
+      {!words && <FilterChips />}
+      {!words && <ShareOut />}
       <PausedWhenCovered>
-        <InboxList isRefreshing={isRefreshing} onRefresh={refresh} onOpen={open} />
+        {words ? (
+          <SearchResults words={words} onOpen={open} />
+        ) : (
+          <InboxList isRefreshing={isRefreshing} onRefresh={refresh} onOpen={open} />
+        )}
       </PausedWhenCovered>
     </Screen>
   );
@@ -73,5 +88,7 @@ export function InboxScreen(): ReactElement {
 function UnansweredCount(): ReactElement | null {
   const strings = useStrings(inboxStrings);
   const count = useUnansweredCount();
-  return count > 0 ? <Badge label={strings.unansweredCount(count)} /> : null;
+  const isNarrowed = useInbox(({ filters }) => filters.manager !== undefined);
+  const describe = isNarrowed ? strings.teamUnansweredCount : strings.unansweredCount;
+  return count > 0 ? <Badge label={describe(count)} /> : null;
 }

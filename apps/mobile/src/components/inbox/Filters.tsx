@@ -41,6 +41,7 @@ export function FilterChips(): ReactElement {
     },
     toggle('filter', 'unanswered', strings.unanswered),
     ...(isHead ? [toggle('manager', 'none', common.unassigned)] : []),
+    toggle('filter', 'follow_up', strings.followUps),
     ...channelType.options.map((type) => ({
       ...toggle('channel', type, common.channelTypes[type]),
       icon: CHANNEL_GLYPHS[type],

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import IconBell from '@tabler/icons-react-native/IconBell';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconExternalLink from '@tabler/icons-react-native/IconExternalLink';
 import IconFilter from '@tabler/icons-react-native/IconFilter';
@@ -12,7 +13,7 @@ import { useChannels } from '@/stores/channels/channels';
 import { setInboxFilters, useInbox, useIsListWhole } from '@/stores/inbox/inbox';
 import { refreshInbox } from '@/stores/inbox/loading';
 import { listName } from '@/stores/inbox/merge';
-import { useSession } from '@/stores/session/session';
+import { useIsHead, useSession } from '@/stores/session/session';
 
 export function InboxEmpty(): ReactElement {
   const strings = useStrings(inboxStrings);
@@ -25,6 +26,13 @@ export function InboxEmpty(): ReactElement {
     return error ? <ErrorView message={describeProblem(error)} onRetry={refreshInbox} /> : <LoadingView />;
   if (listName(filters) === listName({})) return <NoConversations />;
   const showAll = <Button variant="text" label={strings.showAll} onPress={() => setInboxFilters({})} />;
+  if (filters.filter === 'follow_up') {
+    return (
+      <EmptyView icon={IconBell} title={strings.noFollowUps} help={strings.noFollowUpsHelp}>
+        {showAll}
+      </EmptyView>
+    );
+  }
   return filters.filter === 'unanswered' ? (
     <EmptyView icon={IconCircleCheck} title={strings.nobodyWaiting} help={strings.nobodyWaitingHelp}>
       {showAll}
@@ -40,9 +48,10 @@ function NoConversations(): ReactElement {
   const strings = useStrings(inboxStrings);
   const navigation = useNavigation();
   const standInPath = useSession(({ me }) => me?.server.standInPath);
+  const help = useIsHead() ? strings.emptyHelp : `${strings.emptyHelp} ${strings.headAssigns}`;
   const needsChannel = useChannels().data?.every(({ status }) => status === 'disconnected');
   return (
-    <EmptyView icon={IconMessages} title={strings.emptyTitle} help={strings.emptyHelp}>
+    <EmptyView icon={IconMessages} title={strings.emptyTitle} help={help}>
       {needsChannel && (
         <Button
           label={strings.connectChannel}

@@ -1,13 +1,15 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ListEnd } from '@/components/shared/ListEnd';
+import { OrderedCell } from '@/components/shared/OrderedCell';
+import { NO_ANCHORING } from '@/components/shared/PagedList';
 import { usePullGesture } from '@/hooks/inbox/usePullGesture';
 import { useStableOrder } from '@/hooks/inbox/useStableOrder';
-import { useStrings } from '@/i18n';
-import { inboxStrings } from '@/i18n/strings/inbox';
+import { commonStrings, useStrings } from '@/i18n';
 import { useInbox, useIsListWhole } from '@/stores/inbox/inbox';
-import { loadNextPage } from '@/stores/inbox/loading';
+import { loadNextPage, noteLastRowShown } from '@/stores/inbox/loading';
 import { listName } from '@/stores/inbox/merge';
 import { useTheme } from '@/theme';
 import { InboxEmpty } from './InboxEmpty';
@@ -16,8 +18,6 @@ import { InboxRow } from './InboxRow';
 /** A list shorter than this may not fill the screen, and so never scrolls to ask for more. */
 const SCREENFUL = 20;
 const DRAW_DISTANCE = 250;
-// Anchoring would keep the old top row in place, and so hide a client who moves above it.
-const NO_ANCHORING = { disabled: true };
 const BROWSER_SCROLLING = Platform.select({
   web: { style: { overflowAnchor: 'none', overscrollBehaviorY: 'contain' } as ViewStyle },
 });
@@ -42,6 +42,9 @@ export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): 
     [onOpen],
   );
 
+  useScrollToTop(list);
+  useEffect(() => noteLastRowShown(0), [name]);
+
   const isShort = ids.length < SCREENFUL;
   useEffect(() => {
     if (!range || isShort) void loadNextPage();
@@ -61,6 +64,9 @@ export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): 
           data={ids}
           keyExtractor={keyOf}
           renderItem={renderItem}
+          CellRendererComponent={OrderedCell}
+          keyboardShouldPersistTaps="handled"
+          onScroll={() => noteLastRowShown(list.current?.computeVisibleIndices().endIndex ?? 0)}
           maintainVisibleContentPosition={NO_ANCHORING}
           overrideProps={BROWSER_SCROLLING}
           contentContainerStyle={ids.length === 0 ? styles.grow : undefined}
@@ -78,7 +84,7 @@ export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): 
 }
 
 function InboxFooter(): ReactElement | null {
-  const strings = useStrings(inboxStrings);
+  const strings = useStrings(commonStrings);
   const error = useInbox((state) => state.error);
   return useIsListWhole() ? null : (
     <ListEnd offlineText={strings.moreOffline} error={error} onRetry={loadNextPage} />

@@ -1,10 +1,11 @@
 import { describeContent, type ConversationRow } from '@sales-chat/core';
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
-import { memo, type ReactElement } from 'react';
+import IconBell from '@tabler/icons-react-native/IconBell';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ContactAvatar } from '@/components/shared/ChannelMark';
 import { useSpokenWait, WaitBadge } from '@/components/shared/WaitBadge';
-import { Badge, Icon, Text, Touchable } from '@/components/ui';
+import { Badge, Icon, IconLabel, Text, Touchable } from '@/components/ui';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { formatLastMessageTime } from '@/i18n/time';
@@ -12,7 +13,7 @@ import { useRow } from '@/stores/inbox/inbox';
 import { useIsHead } from '@/stores/session/session';
 import { useServerClock } from '@/stores/shared/clock';
 import { space } from '@/theme';
-import { useRowNote } from './useRowNote';
+import { useRowNotes } from './useRowNotes';
 
 const MIN_HEIGHT = 68;
 
@@ -28,26 +29,40 @@ export const InboxRow = memo(function InboxRow({ id, onOpen }: InboxRowProps): R
   return row ? <RowContent row={row} onPress={() => onOpen(id)} /> : <View style={styles.row} />;
 });
 
-function RowContent({ row, onPress }: { row: ConversationRow; onPress: () => void }): ReactElement {
+interface RowContentProps {
+  row: ConversationRow;
+  /** What a search found, in the preview's place. */
+  found?: { text: string; marked: ReactNode };
+  onPress: () => void;
+}
+
+export function RowContent({ row, found, onPress }: RowContentProps): ReactElement {
   const strings = useStrings(inboxStrings);
   const common = useStrings(commonStrings);
   const language = useLanguage();
   const isHead = useIsHead();
-  const note = useRowNote(row);
+  const notes = useRowNotes(row);
   const time = useServerClock((now) => formatLastMessageTime(row.lastMessageAt, now, language));
-  const preview = describeContent(row.lastPreviewKind, row.lastPreview, language).replace(/\s+/g, ' ');
+  const dueNote = row.waitingFor === 'follow_up' ? row.dueNote : null;
+  const preview = (
+    found?.text ??
+    dueNote ??
+    describeContent(row.lastPreviewKind, row.lastPreview, language)
+  ).replace(/\s+/g, ' ');
+  const previewGlyph = dueNote ? IconBell : row.lastPreviewDirection === 'out' && IconArrowBackUp;
   const state =
-    useSpokenWait(row.unansweredSince) ??
+    useSpokenWait(row.unansweredSince, row.waitingFor) ??
     (row.state === 'dismissed' ? strings.noReplyNeeded : strings.answered);
-  const holder = row.assigneeName === null ? common.unassigned : strings.assignedTo(row.assigneeName);
+  const holder =
+    row.assigneeName !== null && row.assigneeAway ? strings.away(row.assigneeName) : row.assigneeName;
   const spoken = [
     row.contact.name,
     state,
-    note?.text,
+    ...notes.map(({ text }) => text),
     preview,
     time,
     common.channelTypes[row.channelType],
-    isHead && holder,
+    isHead && (holder === null ? common.unassigned : strings.assignedTo(holder)),
   ];
 
   return (
@@ -67,40 +82,33 @@ function RowContent({ row, onPress }: { row: ConversationRow; onPress: () => voi
             {time}
           </Text>
         </View>
-        <View style={styles.line}>
-          <View style={[styles.withIcon, styles.fill]}>
-            {row.lastPreviewDirection === 'out' && <Icon glyph={IconArrowBackUp} size={16} />}
-            <Text
-              variant="preview"
-              color={row.unansweredSince ? 'body' : 'secondary'}
-              numberOfLines={1}
-              style={styles.fill}
-            >
-              {preview}
-            </Text>
-          </View>
-          {row.unansweredSince && <WaitBadge since={row.unansweredSince} />}
-          {row.state === 'dismissed' && <Badge tone="neutral" label={strings.noReplyNeeded} />}
+        <View style={styles.preview}>
+          {previewGlyph && !found && <Icon glyph={previewGlyph} size={16} />}
+          <Text
+            variant="preview"
+            color={row.unansweredSince ? 'body' : 'secondary'}
+            numberOfLines={found ? 2 : 1}
+            style={styles.fill}
+          >
+            {found?.marked ?? preview}
+          </Text>
         </View>
-        {(isHead || note) && (
-          <View style={styles.line}>
+        {(isHead || row.state !== 'answered' || notes.length > 0) && (
+          <View style={styles.marks}>
+            {row.unansweredSince && <WaitBadge since={row.unansweredSince} waitingFor={row.waitingFor} />}
+            {row.state === 'dismissed' && <Badge tone="neutral" label={strings.noReplyNeeded} />}
+            {notes.map((note) => (
+              <IconLabel key={note.text} variant="pill" {...note} />
+            ))}
             {isHead && (
               <Text
                 variant="footnote"
-                color={row.assignedTo ? 'secondary' : 'accentText'}
+                color={row.assignedTo && !row.assigneeAway ? 'secondary' : 'accentText'}
                 numberOfLines={1}
-                style={styles.fill}
+                style={styles.shrink}
               >
-                {row.assigneeName ?? common.unassigned}
+                {holder ?? common.unassigned}
               </Text>
-            )}
-            {note && (
-              <View style={styles.withIcon}>
-                <Icon glyph={note.glyph} size={14} color={note.color} />
-                <Text variant="pill" color={note.color} style={styles.shrink}>
-                  {note.text}
-                </Text>
-              </View>
             )}
           </View>
         )}
@@ -120,7 +128,8 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  withIcon: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexShrink: 1, overflow: 'hidden' },
+  preview: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
 });

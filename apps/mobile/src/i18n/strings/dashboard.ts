@@ -1,4 +1,4 @@
-import { defineStrings } from '@/i18n';
+import { defineStrings, plural } from '@/i18n';
 
 export const dashboardStrings = defineStrings({
   en: {
@@ -9,10 +9,30 @@ export const dashboardStrings = defineStrings({
     medianReply: 'Median first reply',
     repliesSent: 'Replies sent',
     dismissals: 'No reply needed',
+    wholeTeam: 'Whole team',
+    medianWorking: 'In working time',
+    deactivated: 'Deactivated',
+    chart: 'Chart by day',
+    measures: { medianWorkingSeconds: 'Reply time', repliesSent: 'Replies' },
+    setHours: 'Set your working hours',
+    setHoursHelp: 'Until then, nights and weekends count as working time.',
+    neverAnswered: 'Never answered',
+    neverAnsweredCount: (count: number): string => `${plural(count, 'client', 'clients')} never answered`,
+    unexplainedCount: (count: number): string => `${count} with no reason`,
+    noReason: 'No reason',
+    reasons: {
+      nothing_to_answer: 'Nothing to answer',
+      called: 'Called',
+      elsewhere: 'Answered elsewhere',
+      spam: 'Spam',
+    },
+    waited: (wait: string): string => `Waited ${wait}`,
+    erasedClient: 'Erased client',
+    noDismissals: 'None in this period',
     none: 'none',
     nothingYet: 'No replies in this period, and nobody is waiting.',
     method:
-      'First reply is counted from the client’s message. Unanswered and oldest wait are as of now, whatever the period. Days follow your time zone.',
+      'First reply is counted from the client’s message. “In working time”, also in the chart, is the same median without closed hours, and a member’s starts no earlier than when they were given the client. Unanswered and oldest wait are as of now, whatever the period. Days follow your time zone.',
   },
   es: {
     range: 'Periodo',
@@ -22,9 +42,29 @@ export const dashboardStrings = defineStrings({
     medianReply: 'Primera respuesta (mediana)',
     repliesSent: 'Respuestas enviadas',
     dismissals: 'No requiere respuesta',
+    wholeTeam: 'Todo el equipo',
+    medianWorking: 'En horario laboral',
+    deactivated: 'Cuenta desactivada',
+    chart: 'Gráfico por día',
+    measures: { medianWorkingSeconds: 'Tiempo', repliesSent: 'Respuestas' },
+    setHours: 'Define el horario laboral',
+    setHoursHelp: 'Hasta entonces, las noches y los fines de semana cuentan como tiempo de trabajo.',
+    neverAnswered: 'Nunca atendido',
+    neverAnsweredCount: (count) => plural(count, 'cliente nunca atendido', 'clientes nunca atendidos'),
+    unexplainedCount: (count) => `${count} sin motivo`,
+    noReason: 'Sin motivo',
+    reasons: {
+      nothing_to_answer: 'Nada que responder',
+      called: 'Llamada',
+      elsewhere: 'Respondido por otra vía',
+      spam: 'Spam',
+    },
+    waited: (wait) => `Esperó ${wait}`,
+    erasedClient: 'Cliente borrado',
+    noDismissals: 'Ninguna en este periodo',
     none: 'sin datos',
     nothingYet: 'No hay respuestas en este periodo y nadie está esperando.',
     method:
-      'La primera respuesta se cuenta desde el mensaje del cliente. Las conversaciones sin responder y la espera más larga son de ahora, sea cual sea el periodo. Los días siguen tu zona horaria.',
+      'La primera respuesta se cuenta desde el mensaje del cliente. «En horario laboral», también en el gráfico, es la misma mediana sin las horas de cierre, y la de cada persona no empieza antes de que recibiera al cliente. Las conversaciones sin responder y la espera más larga son de ahora, sea cual sea el periodo. Los días siguen tu zona horaria.',
   },
 });

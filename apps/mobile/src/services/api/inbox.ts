@@ -1,4 +1,12 @@
-import type { ConversationRow, InboxPage, InboxQuery } from '@sales-chat/core';
+import type {
+  ConversationRow,
+  InboxPage,
+  InboxQuery,
+  SearchPage,
+  SearchQuery,
+  ShareOutRequest,
+  ShareOutResult,
+} from '@sales-chat/core';
 import { conversationPath, request } from './client';
 
 export const inboxApi = {
@@ -6,4 +14,7 @@ export const inboxApi = {
   getConversation: (id: string): Promise<ConversationRow> => request('GET', conversationPath(id)),
   assign: (id: string, userId: string | null): Promise<ConversationRow> =>
     request('POST', `${conversationPath(id)}/assign`, { body: { userId } }),
+  shareOut: (body: ShareOutRequest): Promise<ShareOutResult> =>
+    request('POST', '/conversations/share-out', { body }),
+  search: (query: SearchQuery): Promise<SearchPage> => request('GET', '/search', { query }),
 };

@@ -1,5 +1,11 @@
-import type { Figures, StatsRange } from '@sales-chat/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { DismissalsPage, Figures, Stats, StatsRange, TotalFigures } from '@sales-chat/core';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 import { dashboardApi } from '@/services/api/dashboard';
 import { serverNow, useServerClock } from '@/stores/shared/clock';
@@ -10,13 +16,18 @@ import { throttle, type Throttled } from '@/utils/throttle';
 /** However busy the team is, an open dashboard asks no more often than this. */
 const REFETCH_INTERVAL_MS = 2000;
 const FIGURES = { queryKey: ['figures'] };
+const DISMISSALS = { queryKey: [...FIGURES.queryKey, 'dismissals'] };
 
-export interface LiveFigures extends Figures {
-  /** When the oldest wait began, so that it can tick between fetches. */
-  oldestWaitSince: string | null;
+/** With when the oldest wait began, so that it can tick between fetches. */
+export type Live<Line> = Line & { oldestWaitSince: string | null };
+
+export interface LiveStats extends Stats {
+  /** Longest wait first, and otherwise by name. */
+  items: Live<Figures>[];
+  total: Live<TotalFigures>;
 }
 
-function withWaitStart(line: Figures): LiveFigures {
+function withWaitStart<Line extends TotalFigures>(line: Line): Live<Line> {
   const waited = line.oldestWaitSeconds;
   return {
     ...line,
@@ -24,17 +35,51 @@ function withWaitStart(line: Figures): LiveFigures {
   };
 }
 
+const phoneZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+
+async function fetchStats(range: StatsRange): Promise<LiveStats> {
+  const { items, total, days } = await dashboardApi.getStats(range, phoneZone());
+  items.sort((a, b) => (b.oldestWaitSeconds ?? -1) - (a.oldestWaitSeconds ?? -1));
+  return { items: items.map(withWaitStart), total: withWaitStart(total), days };
+}
+
+/** At midnight every range begins on another day. */
+const useToday = (): string => useServerClock((now) => new Date(now).toDateString());
+
 /** The range's figures, kept current while `isShown`. */
-export function useFigures(range: StatsRange, isShown: boolean): UseQueryResult<LiveFigures[]> {
-  // At midnight every range begins on another day.
-  const today = useServerClock((now) => new Date(now).toDateString());
+export function useFigures(range: StatsRange, isShown: boolean): UseQueryResult<LiveStats> {
   return useQuery({
-    queryKey: [...FIGURES.queryKey, range, today],
-    queryFn: async () =>
-      (await dashboardApi.getStats(range, getCalendars()[0].timeZone ?? 'UTC')).items.map(withWaitStart),
+    queryKey: [...FIGURES.queryKey, range, useToday()],
+    queryFn: () => fetchStats(range),
     enabled: isShown,
     staleTime: 0,
   });
+}
+
+/** The dismissals behind a figure: one member's, or everyone's. */
+export function useDismissals(
+  range: StatsRange,
+  manager: string | undefined,
+  isShown: boolean,
+): UseInfiniteQueryResult<InfiniteData<DismissalsPage>> {
+  return useInfiniteQuery({
+    queryKey: [...DISMISSALS.queryKey, range, manager, useToday()],
+    queryFn: ({ pageParam: cursor }) =>
+      dashboardApi.listDismissals({ range, manager, cursor, tz: phoneZone() }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    enabled: isShown,
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+function forgetErased({ conversationId }: { conversationId: string }): void {
+  const isListed = queryClient
+    .getQueriesData<InfiniteData<DismissalsPage>>(DISMISSALS)
+    .flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? [])
+    .some((item) => item.conversationId === conversationId && item.contactName !== null);
+  if (isListed) void queryClient.resetQueries(DISMISSALS);
 }
 
 const refetch = (): void => void queryClient.invalidateQueries(FIGURES);
@@ -46,6 +91,7 @@ const refetchSoon: Throttled = throttle(
 );
 
 export const dashboardFeature: Feature = {
+  events: { 'conversation:erased': forgetErased },
   onAnyEvent: refetchSoon,
   onResync: refetch,
   onRoleChange: () => queryClient.removeQueries(FIGURES),

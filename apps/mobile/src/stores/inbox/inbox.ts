@@ -30,6 +30,8 @@ interface InboxState {
   ids: string[];
   /** Why the latest fetch of the list failed, if it did. */
   error: unknown;
+  /** The latest refresh failed, so changes may have been missed. */
+  mayBeOld: boolean;
   /** The conversation on screen. */
   openId: string | null;
 }
@@ -39,10 +41,11 @@ export const useInbox = create<InboxState>(() => ({
   filters: {},
   ids: [],
   error: null,
+  mayBeOld: false,
   openId: null,
 }));
 
-export function setInbox(change: Partial<Pick<InboxState, 'data' | 'filters' | 'error'>>): void {
+export function setInbox(change: Partial<Pick<InboxState, 'data' | 'filters' | 'error' | 'mayBeOld'>>): void {
   const before = useInbox.getState();
   const state = { ...before, ...change };
   const { known, ranges } = state.data;

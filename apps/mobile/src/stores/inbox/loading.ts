@@ -1,4 +1,4 @@
-import type { InboxFilters, InboxPage, InboxQuery } from '@sales-chat/core';
+import { PAGE_SIZE, type InboxFilters, type InboxPage, type InboxQuery } from '@sales-chat/core';
 import { inboxApi } from '@/services/api/inbox';
 import { currentUser, perSession } from '@/stores/session/session';
 import { setClockOffset } from '@/stores/shared/clock';
@@ -10,13 +10,19 @@ import { listName, withFreshStart, withPage, type FetchedPage } from './merge';
 /** An answer slower than this says too little about the server's clock. */
 const CLOCK_ROUND_TRIP_MS = 3000;
 
-const MAX_REFETCHED_ROWS = 200;
+/** A refresh reaches this far past the last row on screen. */
+const SPARE_ROWS = PAGE_SIZE / 2;
 
 const loadingState = perSession(() => ({
   pagesUnderWay: new Set<string>(),
   refreshesUnderWay: 0,
   isClockSet: false,
+  lastRowShown: 0,
 }));
+
+export function noteLastRowShown(index: number): void {
+  loadingState().lastRowShown = index;
+}
 
 async function fetchPage(query: InboxQuery): Promise<InboxPage> {
   const sentAt = Date.now();
@@ -28,14 +34,17 @@ async function fetchPage(query: InboxQuery): Promise<InboxPage> {
   return page;
 }
 
-async function reportingFailure(work: () => Promise<void>): Promise<void> {
+async function reportingFailure(
+  work: () => Promise<void>,
+  alsoOnFailure: { mayBeOld?: true } = {},
+): Promise<void> {
   const viewer = currentUser()?.userId;
   try {
     await work();
     if (useInbox.getState().error) setInbox({ error: null });
   } catch (error) {
     logUnexpected(error);
-    if (viewer === currentUser()?.userId) setInbox({ error });
+    if (viewer === currentUser()?.userId) setInbox({ error, ...alsoOnFailure });
   }
 }
 
@@ -43,14 +52,20 @@ async function reportingFailure(work: () => Promise<void>): Promise<void> {
 export async function refreshInbox(): Promise<void> {
   const loading = loadingState();
   loading.refreshesUnderWay++;
-  await reportingFailure(async () => {
-    const { filters, ids } = useInbox.getState();
-    const startedAt = nextLogicalTime();
-    const lists: [InboxFilters, number][] = [[filters, ids.length]];
-    if (listName(filters) !== listName({})) lists.push([{}, 0]);
-    const pages = await Promise.all(lists.map((list) => fetchFromTop(fetchPage, ...list)));
-    changeInbox((data, viewer) => withFreshStart(data, viewer, pages, startedAt, useInbox.getState().openId));
-  });
+  await reportingFailure(
+    async () => {
+      const { filters } = useInbox.getState();
+      const startedAt = nextLogicalTime();
+      const lists = [fetchFromTop(filters, () => loading.lastRowShown + SPARE_ROWS)];
+      if (listName(filters) !== listName({})) lists.push(fetchFromTop({}, () => 0));
+      const pages = await Promise.all(lists);
+      changeInbox((data, viewer) =>
+        withFreshStart(data, viewer, pages, startedAt, useInbox.getState().openId),
+      );
+      setInbox({ mayBeOld: false });
+    },
+    { mayBeOld: true },
+  );
   loading.refreshesUnderWay--;
   const { data, filters, error } = useInbox.getState();
   // The filters changed meanwhile.
@@ -75,15 +90,11 @@ export async function loadNextPage(): Promise<void> {
   pagesUnderWay.delete(name);
 }
 
-/** Fetches a list from its top, far enough that someone who has scrolled a few pages keeps their place. */
-export async function fetchFromTop(
-  fetchPage: (query: InboxQuery) => Promise<InboxPage>,
-  filters: InboxFilters,
-  rowsShown: number,
-): Promise<FetchedPage> {
+/** Fetches a list from its top, far enough that someone who has scrolled, or still does, keeps their place. */
+async function fetchFromTop(filters: InboxFilters, rowsNeeded: () => number): Promise<FetchedPage> {
   const requestedAt = nextLogicalTime();
   let page = await fetchPage(filters);
-  while (page.nextCursor !== null && page.items.length < Math.min(rowsShown, MAX_REFETCHED_ROWS)) {
+  while (page.nextCursor !== null && page.items.length < rowsNeeded()) {
     const next = await fetchPage({ ...filters, cursor: page.nextCursor });
     page = { ...next, items: [...page.items, ...next.items] };
   }

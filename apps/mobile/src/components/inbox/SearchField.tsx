@@ -1,0 +1,75 @@
+import { MAX_SEARCH_CHARACTERS } from '@sales-chat/core';
+import IconSearch from '@tabler/icons-react-native/IconSearch';
+import IconX from '@tabler/icons-react-native/IconX';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, TextInput, View } from 'react-native';
+import { Icon, IconButton } from '@/components/ui';
+import { useStrings } from '@/i18n';
+import { searchStrings } from '@/i18n/strings/search';
+import { setSearchText, useSearch } from '@/stores/search/search';
+import { radius, space, themedStyles, TOUCH_TARGET, typography, useTheme } from '@/theme';
+
+export function SearchField(): ReactElement {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const strings = useStrings(searchStrings);
+  const typed = useSearch((state) => state.typed);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function clear(): void {
+    setSearchText('');
+    Keyboard.dismiss();
+  }
+
+  return (
+    <View style={[styles.field, isFocused && styles.focused]}>
+      <Icon glyph={IconSearch} size={18} />
+      <TextInput
+        role="searchbox"
+        aria-label={strings.search}
+        placeholder={strings.placeholder}
+        placeholderTextColor={colors.placeholder}
+        keyboardAppearance={scheme}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={MAX_SEARCH_CHARACTERS}
+        value={typed}
+        onChangeText={setSearchText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
+      {typed !== '' && (
+        <IconButton glyph={IconX} size={18} color="secondary" label={strings.clear} onPress={clear} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    marginBottom: space.xs,
+    paddingLeft: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.control,
+    backgroundColor: colors.control,
+  },
+  focused: { borderColor: colors.accentText },
+  input: {
+    ...typography.body,
+    // iOS sets a single line off centre when it has a line height.
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    color: colors.body,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

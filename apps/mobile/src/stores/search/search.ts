@@ -1,0 +1,83 @@
+import { countCharacters, MIN_SEARCH_CHARACTERS, singleLine, type SearchPage } from '@sales-chat/core';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { create } from 'zustand';
+import { inboxApi } from '@/services/api/inbox';
+import { changeInbox, useInbox } from '@/stores/inbox/inbox';
+import { withRows } from '@/stores/inbox/merge';
+import type { Feature } from '@/stores/shared/feature';
+import { queryClient } from '@/stores/shared/queries';
+import { nextLogicalTime } from '@/utils/logicalClock';
+import { throttle } from '@/utils/throttle';
+
+const TYPING_PAUSE_MS = 200;
+const RESULTS = { queryKey: ['search'] };
+
+type Results = InfiniteData<SearchPage>;
+
+/** `words` follows `typed` after a pause, so that a keystroke renders only the field. Empty shows the Inbox. */
+export const useSearch = create(() => ({ typed: '', words: '' }));
+
+const searchSoon = throttle(() => {
+  const words = singleLine(useSearch.getState().typed);
+  useSearch.setState({ words: countCharacters(words) >= MIN_SEARCH_CHARACTERS ? words : '' });
+}, TYPING_PAUSE_MS);
+
+export function setSearchText(typed: string): void {
+  useSearch.setState({ typed });
+  searchSoon.cancel();
+  searchSoon();
+  if (typed === '') searchSoon.flush();
+}
+
+/** The Inbox takes in the rows that were found, so that they stay live and open at once. */
+async function fetchResults(q: string, cursor: string | undefined): Promise<SearchPage> {
+  const requestedAt = nextLogicalTime();
+  const page = await inboxApi.search({ q, cursor });
+  const rows = page.items.map(({ conversation }) => conversation);
+  changeInbox((data, viewer) => withRows(data, viewer, rows, requestedAt));
+  const { known } = useInbox.getState().data;
+  return {
+    ...page,
+    items: page.items.filter(({ conversation }) => known.get(conversation.id)?.row !== null),
+  };
+}
+
+export function useSearchResults(words: string): UseInfiniteQueryResult<Results> {
+  return useInfiniteQuery({
+    queryKey: [...RESULTS.queryKey, words],
+    queryFn: ({ pageParam }) => fetchResults(words, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+function forget(conversationId: string, messageId?: string): void {
+  const isKept: (hit: SearchPage['items'][number]) => boolean = ({ conversation, message }) =>
+    conversation.id !== conversationId || (messageId !== undefined && message?.id !== messageId);
+  queryClient.setQueriesData<Results>(
+    RESULTS,
+    (results) =>
+      results && {
+        ...results,
+        pages: results.pages.map((page) => ({ ...page, items: page.items.filter(isKept) })),
+      },
+  );
+}
+
+export const searchFeature: Feature = {
+  events: {
+    'conversation:removed': ({ conversationId }) => forget(conversationId),
+    'conversation:erased': ({ conversationId }) => forget(conversationId),
+    'message:updated': ({ conversationId, id, kind }) => kind === 'deleted' && forget(conversationId, id),
+  },
+  onResync: () => void queryClient.invalidateQueries(RESULTS),
+  onRoleChange: () => setSearchText(''),
+  reset: () => setSearchText(''),
+};
