@@ -12,6 +12,12 @@ test.each([
   expect([formatWait(seconds), speakWait(seconds, 'en')]).toEqual([shown, spoken]);
 });
 
+test('a time ahead is named Tomorrow, then by its weekday, then by its date', () => {
+  const now = new Date(2027, 0, 10, 23, 30).getTime();
+  const days = [11, 12, 16, 17].map((day) => formatDay(+new Date(2027, 0, day, 9), now, 'en'));
+  expect(days).toEqual(['Tomorrow', 'Tue', 'Sat', 'Jan 17']);
+});
+
 test('a row shows the clock today, then Yesterday and weekdays, then the date, with the year once it differs', () => {
   const now = new Date(2027, 0, 10, 0, 30).getTime();
   const times = [

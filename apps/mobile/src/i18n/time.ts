@@ -110,7 +110,9 @@ export function formatLastMessageTime(time: Time, now: number, language: Languag
 
 export function formatDay(time: Time, now: number, language: Language): string {
   const { tomorrow, today, yesterday } = WORDS[language];
-  return [tomorrow, today, yesterday][daysAgo(time, now) + 1] ?? formatDate(time, now, language);
+  const days = daysAgo(time, now);
+  if (days < -1 && days >= -6) return formatWeekday(time, language);
+  return [tomorrow, today, yesterday][days + 1] ?? formatDate(time, now, language);
 }
 
 /** The clock time, after the day unless it is today. */

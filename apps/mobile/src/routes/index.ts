@@ -19,7 +19,8 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** With `seq`, it opens at that message. */
   Conversation: { conversationId: string; seq?: number };
-  Company: undefined;
+  /** With `setHours`, it opens with the usual working week filled in. */
+  Company: { setHours?: boolean } | undefined;
   /** One member's, or with no `manager` everyone's. */
   Dismissals: { range: StatsRange; manager?: string };
 };

@@ -61,7 +61,7 @@ export function DashboardScreen(): ReactElement {
                 icon={IconClock}
                 label={words.setHours}
                 sublabel={words.setHoursHelp}
-                onPress={() => navigation.navigate('Company')}
+                onPress={() => navigation.navigate('Company', { setHours: true })}
               />
             </RowGroup>
           )}

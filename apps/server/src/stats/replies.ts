@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import quickselect from 'quickselect';
 import type { Database } from '../database/connect.ts';
 import type { Period } from './range.ts';
 
@@ -45,9 +46,14 @@ export function countTimes(groups: Times[]): number {
 
 export function median(groups: Times[]): number | null {
   const bytes = Buffer.concat(groups);
-  const values = new Int32Array(countTimes(groups))
-    .map((_, index) => bytes.readInt32BE(index * BYTES_EACH))
-    .sort();
-  const [low, high] = [values[(values.length - 1) >> 1], values[values.length >> 1]];
-  return low === undefined || high === undefined ? null : (low + high) / 2;
+  const view = new DataView(bytes.buffer, bytes.byteOffset);
+  const values = new Array<number>(countTimes(groups));
+  if (values.length === 0) return null;
+  for (let index = 0; index < values.length; index++) values[index] = view.getInt32(index * BYTES_EACH);
+
+  const nthSmallest = (place: number): number => {
+    quickselect(values, place);
+    return values[place] as number;
+  };
+  return (nthSmallest((values.length - 1) >> 1) + nthSmallest(values.length >> 1)) / 2;
 }

@@ -56,7 +56,7 @@ const tabHeaderStyles = StyleSheet.create({
 
 interface PushedHeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Between the back button and the title, such as an avatar. */
   leading?: ReactNode;
   actions?: ReactNode;
@@ -74,11 +74,13 @@ export function PushedHeader({ title, subtitle, leading, actions, onBack }: Push
         <Text role="heading" variant="headerTitle" color="title" numberOfLines={1}>
           {title}
         </Text>
-        {subtitle ? (
+        {subtitle && typeof subtitle === 'string' ? (
           <Text variant="caption" color="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
-        ) : null}
+        ) : (
+          subtitle || null
+        )}
       </View>
       {actions}
     </View>
