@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { countCharacters, MAX_REPLY_CHARACTERS, MAX_SAVED_REPLY_TITLE_CHARACTERS } from '../limits.ts';
+import { failsWith, nameField, storableText } from './fields.ts';
 
 export const savedReply = z.object({
   id: z.string(),
@@ -8,4 +10,20 @@ export const savedReply = z.object({
 });
 export type SavedReply = z.infer<typeof savedReply>;
 
-export const savedReplyList = z.object({ items: z.array(savedReply) });
+export const savedReplyList = z.object({ items: z.array(savedReply).describe('By title.') });
+
+export const newSavedReply = z.object({
+  title: nameField(1, MAX_SAVED_REPLY_TITLE_CHARACTERS, 'invalid_saved_reply_title'),
+  text: z
+    .string(failsWith('invalid_saved_reply_text'))
+    .overwrite((text) => storableText(text).trim())
+    .refine(
+      (text) => text !== '' && countCharacters(text) <= MAX_REPLY_CHARACTERS,
+      failsWith('invalid_saved_reply_text'),
+    )
+    .describe(`1 to ${MAX_REPLY_CHARACTERS} characters`),
+});
+export type NewSavedReply = z.infer<typeof newSavedReply>;
+
+export const savedReplyChange = newSavedReply.partial();
+export type SavedReplyChange = z.infer<typeof savedReplyChange>;

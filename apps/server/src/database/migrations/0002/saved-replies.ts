@@ -1,6 +1,6 @@
-import { IN_COMPANY, type Tools } from './tools.ts';
+import { IN_COMPANY, type Tools, USER } from './tools.ts';
 
-export async function savedReplies({ run, secure }: Tools): Promise<void> {
+export async function savedReplies({ run, secure, roles }: Tools): Promise<void> {
   await run(`
     create table saved_replies (
       id uuid primary key,
@@ -10,5 +10,13 @@ export async function savedReplies({ run, secure }: Tools): Promise<void> {
       author_id uuid not null
     );
     create index on saved_replies (company_id)`);
-  await secure('saved_replies', { head: ['select', IN_COMPANY], manager: ['select', IN_COMPANY] });
+  const privileges = 'select, insert, update (title, text), delete';
+  await secure('saved_replies', { head: [privileges, IN_COMPANY], manager: [privileges, IN_COMPANY] });
+  await run(`
+    create policy adds_as_self on saved_replies as restrictive for insert to ${roles.head}, ${roles.manager}
+      with check (author_id = ${USER});
+    create policy changes_own on saved_replies as restrictive for update to ${roles.manager}
+      using (author_id = ${USER});
+    create policy deletes_own on saved_replies as restrictive for delete to ${roles.manager}
+      using (author_id = ${USER})`);
 }
