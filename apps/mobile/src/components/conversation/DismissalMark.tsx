@@ -1,14 +1,16 @@
 import type { Dismissal } from '@sales-chat/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { DismissalReasonLine } from '@/components/composer/DismissalReasonLine';
 import { Button, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
+import { answerStrings } from '@/i18n/strings/answers';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { formatDayAndClock } from '@/i18n/time';
 import type { QueuedDismissal } from '@/stores/queue/actions';
-import { undoDismissal } from '@/stores/queue/answers';
-import { removeAction, retryAction } from '@/stores/queue/queue';
+import { retryAction, undoDismissal } from '@/stores/queue/answers';
+import { removeAction } from '@/stores/queue/queue';
 import { useServerClock } from '@/stores/shared/clock';
 import { radius, space, themedStyles, type ColorRole } from '@/theme';
 
@@ -20,10 +22,19 @@ interface DismissalMarkProps {
 
 export function DismissalMark({ dismissal, isLatestAnswer, isUndoing }: DismissalMarkProps): ReactElement {
   const strings = useStrings(conversationStrings);
-  const { id, conversationId, byName, at, undoneAt } = dismissal;
-  const note = undoneAt ? strings.undone : isUndoing ? strings.undoPending : undefined;
+  const { undoneBy } = useStrings(answerStrings);
+  const language = useLanguage();
+  const { id, conversationId, byName, at, undoneAt, undoneByName } = dismissal;
+  // Release 0.1 did not record who undid one.
+  const undone = useServerClock((now) =>
+    undoneAt && undoneByName
+      ? undoneBy(undoneByName, formatDayAndClock(undoneAt, now, language))
+      : strings.undone,
+  );
+  const note = undoneAt ? undone : isUndoing ? strings.undoPending : undefined;
   return (
     <Mark title={strings.markedBy(byName)} color={undoneAt ? 'secondary' : 'body'} time={at} note={note}>
+      <DismissalReasonLine dismissal={dismissal} />
       {isLatestAnswer && !note && (
         <Button
           variant="text"
@@ -47,12 +58,7 @@ export function QueuedDismissalMark({ action }: { action: QueuedDismissal }): Re
       time={queuedAt}
     >
       {failure && (
-        <Button
-          variant="text"
-          size="small"
-          label={strings.retry}
-          onPress={() => void retryAction(clientId)}
-        />
+        <Button variant="text" size="small" label={strings.retry} onPress={() => void retryAction(action)} />
       )}
       {/* Once a request has left, only the server can take it back. */}
       {(failure || !attempted) && (
@@ -82,14 +88,14 @@ function Mark({ title, color, time, note, children }: MarkProps): ReactElement {
   return (
     <View testID="dismissal" style={styles.mark}>
       <View aria-live="polite" style={styles.words}>
-        <Text variant="pill" color={color}>
+        <Text variant="pill" color={color} align="center">
           {title}
         </Text>
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" align="center">
           {note ? `${when} · ${note}` : when}
         </Text>
       </View>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -98,12 +104,18 @@ const useStyles = themedStyles(({ colors }) => ({
   mark: {
     alignSelf: 'center',
     maxWidth: '100%',
-    flexDirection: 'row',
     alignItems: 'center',
     marginBottom: space.xs,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  words: { flexShrink: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
+  actions: {
+    minHeight: space.sm,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+  words: { paddingHorizontal: space.md, paddingTop: space.sm },
 }));

@@ -1,16 +1,21 @@
-import type { Message } from '@sales-chat/core';
+import { canRetry, type Message } from '@sales-chat/core';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { useState, type ReactElement } from 'react';
 import { Dialog } from '@/components/shared/Dialog';
 import { Button } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
+import { useRow } from '@/stores/inbox/inbox';
 import { retryMessage } from '@/stores/queue/answers';
+import { useServerClock } from '@/stores/shared/clock';
 
-export function RetryButton({ message }: { message: Message }): ReactElement {
+export function RetryButton({ message }: { message: Message }): ReactElement | null {
   const strings = useStrings(conversationStrings);
   const [isWarning, setIsWarning] = useState(false);
   const mayHaveGoneOut = message.failure?.code === 'unconfirmed';
+  const row = useRow(message.conversationId);
+  const canWork = useServerClock((now) => row !== undefined && canRetry(message, row, now));
+  if (!canWork) return null;
 
   function retry(): void {
     setIsWarning(false);

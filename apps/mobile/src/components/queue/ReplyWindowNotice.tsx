@@ -5,13 +5,13 @@ import { Linking, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, Text } from '@/components/ui';
 import { useStrings } from '@/i18n';
-import { queueStrings } from '@/i18n/strings/queue';
+import { replyWindowStrings } from '@/i18n/strings/replyWindow';
 import { useServerClock } from '@/stores/shared/clock';
 import { radius, space, themedStyles } from '@/theme';
 import { bestEffort } from '@/utils/errors';
 
 export function ReplyWindowNotice({ row }: { row: ConversationRow }): ReactElement | null {
-  const strings = useStrings(queueStrings);
+  const strings = useStrings(replyWindowStrings);
   const styles = useStyles();
   const { lastInboundAt, contact } = row;
   const { phone } = contact;
@@ -24,7 +24,7 @@ export function ReplyWindowNotice({ row }: { row: ConversationRow }): ReactEleme
   return (
     <View style={styles.notice}>
       <Text variant="footnote" style={styles.words}>
-        {strings.windowClosed}
+        {strings.templateOnly}
       </Text>
       {phone ? (
         <Button

@@ -1,3 +1,4 @@
+import { replyWindowAt } from '@sales-chat/core';
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,16 +9,25 @@ import { conversationStrings } from '@/i18n/strings/conversation';
 import { queueStrings } from '@/i18n/strings/queue';
 import { useRow } from '@/stores/inbox/inbox';
 import type { QueuedReply } from '@/stores/queue/actions';
-import { removeAction, retryAction } from '@/stores/queue/queue';
+import { retryAction } from '@/stores/queue/answers';
+import { isSetAside, removeAction } from '@/stores/queue/queue';
+import { useServerClock } from '@/stores/shared/clock';
 import { bestEffort } from '@/utils/errors';
+
+/** The same reply would fail in the same way. */
+const HOPELESS = ['photo_lost', 'template_not_approved', 'template_value_missing', 'template_too_long'];
 
 export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
   const strings = useStrings(conversationStrings);
   const queueWords = useStrings(queueStrings);
   const [isCopied, setIsCopied] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const isConversationHere = useRow(reply.conversationId) !== undefined;
-  const canRetry = reply.failure?.code !== 'forbidden' || isConversationHere;
+  const row = useRow(reply.conversationId);
+  const code = reply.failure?.code ?? '';
+  const isWindowShut = useServerClock(
+    (now) => row !== undefined && !reply.template && ['template', 'closed'].includes(replyWindowAt(row, now)),
+  );
+  const canWork = !isWindowShut && !HOPELESS.includes(code) && (code !== 'forbidden' || row !== undefined);
 
   return (
     <View style={styles.actions}>
@@ -35,12 +45,12 @@ export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
           onPress={() => void bestEffort(setStringAsync(reply.text).then(setIsCopied))}
         />
       ) : null}
-      {canRetry && (
+      {canWork && (
         <Button
           variant="text"
           size="small"
-          label={strings.retry}
-          onPress={() => void retryAction(reply.clientId)}
+          label={isSetAside(code) ? queueWords.sendNow : strings.retry}
+          onPress={() => void retryAction(reply)}
         />
       )}
       {isDiscarding && (

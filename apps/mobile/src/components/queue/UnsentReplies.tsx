@@ -41,6 +41,11 @@ function UnsentBanner({ replies }: { replies: QueuedReply[] }): ReactElement {
                 {strings.photoCount(reply.photos.length)}
               </Text>
             )}
+            {reply.documents.map(({ id, name }) => (
+              <Text key={id} variant="footnote" color="secondary">
+                {name}
+              </Text>
+            ))}
             <Text variant="footnote" color="dangerText">
               {reply.failure && describeActionFailure(reply.failure)}
             </Text>

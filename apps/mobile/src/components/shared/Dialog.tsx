@@ -2,14 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, RequestError, Text } from '@/components/ui';
+import { useCoversList } from '@/hooks/shared/useCoversList';
 import { commonStrings, useStrings } from '@/i18n';
 import { radius, space, themedStyles } from '@/theme';
 
-interface DialogProps {
+export interface DialogProps {
   visible?: boolean;
   title: string;
   message: string;
   confirmLabel: string;
+  /** A second way on, between Cancel and the main one. */
+  other?: { label: string; onPress: () => void };
   destructive?: boolean;
   busy?: boolean;
   error?: Error | null;
@@ -18,21 +21,15 @@ interface DialogProps {
 }
 
 /** The back button and the backdrop only ever cancel. */
-export function Dialog(props: DialogProps): ReactElement | null {
-  const {
-    visible = true,
-    title,
-    message,
-    confirmLabel,
-    destructive,
-    busy,
-    error,
-    onConfirm,
-    onCancel,
-  } = props;
+export function Dialog({ visible = true, ...rest }: DialogProps): ReactElement | null {
+  return visible ? <OpenDialog {...rest} /> : null;
+}
+
+function OpenDialog(props: DialogProps): ReactElement {
+  const { title, message, confirmLabel, other, destructive, busy, error, onConfirm, onCancel } = props;
   const styles = useStyles();
   const common = useStrings(commonStrings);
-  if (!visible) return null;
+  useCoversList();
   return (
     <Modal
       transparent
@@ -53,6 +50,7 @@ export function Dialog(props: DialogProps): ReactElement | null {
           </ScrollView>
           <View style={styles.actions}>
             <Button variant="text" size="small" label={common.cancel} onPress={onCancel} />
+            {other && <Button variant="text" size="small" {...other} />}
             <Button
               variant={destructive ? 'dangerText' : 'text'}
               size="small"

@@ -18,6 +18,7 @@ import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components/ui';
 import { useBackKey } from '@/hooks/shared/useBackKey';
+import { useCoversList } from '@/hooks/shared/useCoversList';
 import { commonStrings, useStrings } from '@/i18n';
 import { hideToast } from '@/stores/shared/toast';
 import { radius, space, themedStyles } from '@/theme';
@@ -45,6 +46,7 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
 
   useBackKey(onClose);
+  useCoversList();
   // A tapped alert opens a conversation from anywhere, and the sheet must not stay on top of it.
   useEffect(() => {
     if (!isFocused) onClose();

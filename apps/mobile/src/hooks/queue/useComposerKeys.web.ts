@@ -4,7 +4,7 @@ import type { TextInputProps } from 'react-native';
 const hasKeyboard = (): boolean => window.matchMedia('(pointer: fine)').matches;
 
 /** Makes a browser's text area grow with its text. With a real keyboard, Enter sends and Shift+Enter breaks the line. */
-export function useComposerKeys(text: string, onSend: () => void): TextInputProps {
+export function useComposerKeys(text: string, onEnter: () => void): TextInputProps {
   const ref = useRef<HTMLTextAreaElement>(null);
 
   useLayoutEffect(() => {
@@ -18,7 +18,7 @@ export function useComposerKeys(text: string, onSend: () => void): TextInputProp
     const { key, shiftKey, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
     if (key !== 'Enter' || shiftKey || isComposing || !hasKeyboard()) return;
     event.preventDefault();
-    onSend();
+    onEnter();
   };
 
   return { ref, rows: 1, onKeyPress } as TextInputProps;

@@ -1,11 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-// Only ids are stored, as iOS moves the app's folders with each update.
+// Only ids are stored, as iOS moves the app's folders with each update. Whatever reads a file here judges it
+// by its content, so PNGs and PDFs share the folder and the ending.
 const folder = (): Directory => new Directory(Paths.document, 'unsent-photos');
 const fileOf = (id: string): File => new File(folder(), `${id}.jpg`);
 
-export async function sizeOfPicked(uri: string): Promise<number> {
-  return new File(uri).size;
+export async function readPicked(uri: string): Promise<Blob> {
+  return new File(uri);
 }
 
 /** Moves a photo out of the cache, which the system may empty at any time. */

@@ -2,14 +2,12 @@ import { createStore, del, get, set } from 'idb-keyval';
 
 const photos = createStore('sales-chat-photos-v1', 'unsent');
 
-const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
-
-export async function sizeOfPicked(uri: string): Promise<number> {
-  return (await blobAt(uri)).size;
+export async function readPicked(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
 }
 
 export async function keepPhoto(id: string, uri: string): Promise<void> {
-  await set(id, await blobAt(uri), photos);
+  await set(id, await readPicked(uri), photos);
   URL.revokeObjectURL(uri);
 }
 

@@ -4,6 +4,7 @@ import { dashboardFeature } from '@/stores/dashboard/figures';
 import { historyFeature } from '@/stores/history/feature';
 import { inboxFeature } from '@/stores/inbox/feature';
 import { queueFeature } from '@/stores/queue/feature';
+import { savedRepliesFeature } from '@/stores/savedReplies/savedReplies';
 import { profileFeature } from '@/stores/session/profile';
 import type { Feature } from '@/stores/shared/feature';
 import { teamFeature } from '@/stores/team/team';
@@ -14,6 +15,7 @@ export const FEATURES: readonly Feature[] = [
   teamFeature,
   channelsFeature,
   dashboardFeature,
+  savedRepliesFeature,
   inboxFeature,
   historyFeature,
   queueFeature,

@@ -1,15 +1,35 @@
+import { DISMISSAL_REASONS } from '@sales-chat/core';
 import * as z from 'zod/mini';
-import { defineRecordStore } from '@/services/storage/recordStore';
+import { defineRecordStore, nullableText } from '@/services/storage/recordStore';
 
 export const MAX_TRIES = 3;
 export const MAX_QUEUED_ACTIONS = 200;
 
-export const savedPhoto = z.object({
+const savedFile = z.object({
   id: z.string(),
+  /** A document's file name. A photo has none. */
+  name: z.optional(z.string()),
   /** Set once uploaded, so that a later try does not upload it again. */
   url: z.optional(z.string()),
 });
-export type SavedPhoto = z.infer<typeof savedPhoto>;
+export type SavedFile = z.infer<typeof savedFile>;
+
+/** What a draft and a reply hold. */
+export const replyContent = z.object({
+  text: z.string(),
+  photos: z.array(savedFile),
+  documents: z._default(z.array(savedFile), []),
+});
+export type ReplyContent = z.infer<typeof replyContent>;
+
+export const filesOf = ({ photos, documents }: ReplyContent): SavedFile[] => [...photos, ...documents];
+
+export function mapFiles(
+  { photos, documents }: ReplyContent,
+  change: (file: SavedFile) => SavedFile | [],
+): Omit<ReplyContent, 'text'> {
+  return { photos: photos.flatMap(change), documents: documents.flatMap(change) };
+}
 
 const queued = z.object({
   clientId: z.string(),
@@ -21,20 +41,41 @@ const queued = z.object({
   tries: z.int(),
   /** Whether a request has left, so that the server may have it. */
   attempted: z.boolean(),
-  /** Set when it has failed for good. The code is the API's, or `unreachable` or `photo_lost`. */
+  /** Set once it will not be tried again by itself. The code is the API's, `unreachable`, or one of `queueStrings.failures`. */
   failure: z.nullable(z.object({ code: z.string(), detail: z.optional(z.string()) })),
 });
 
 const actionInput = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('reply'), text: z.string(), photos: z.array(savedPhoto), seenSeq: z.int() }),
+  z.extend(replyContent, {
+    kind: z.literal('reply'),
+    /** Sent in place of `text`, which is then only for the bubble. */
+    template: z.optional(
+      z.object({ name: z.string(), language: z.string(), values: z.record(z.string(), z.string()) }),
+    ),
+    seenSeq: z.int(),
+    seenVersion: z.optional(z.int()),
+  }),
   z.object({
     kind: z.literal('dismissal'),
     fromSeq: z.nullable(z.int()),
     seenSeq: z.int(),
     seenVersion: z.int(),
   }),
-  z.object({ kind: z.literal('retry'), messageId: z.string() }),
+  z.object({
+    kind: z.literal('retry'),
+    messageId: z.string(),
+    seenSeq: z.optional(z.int()),
+    seenVersion: z.optional(z.int()),
+  }),
   z.object({ kind: z.literal('undo'), dismissalId: z.string() }),
+  z.object({
+    kind: z.literal('reason'),
+    dismissalId: z.string(),
+    reason: z.nullable(z.enum(DISMISSAL_REASONS)),
+  }),
+  z.object({ kind: z.literal('followUp'), dueAt: z.string(), note: nullableText }),
+  // The id is null for a follow-up that was itself still on its way.
+  z.object({ kind: z.literal('followUpDone'), followUpId: nullableText }),
 ]);
 
 export type ActionInput = z.infer<typeof actionInput>;
@@ -42,6 +83,9 @@ export type QueuedAction = z.infer<typeof queued> & ActionInput;
 export type QueuedReply = Extract<QueuedAction, { kind: 'reply' }>;
 export type QueuedDismissal = Extract<QueuedAction, { kind: 'dismissal' }>;
 export type ActionFailure = NonNullable<QueuedAction['failure']>;
+
+/** Whether it puts words in front of the client. */
+export const reachesClient = ({ kind }: QueuedAction): boolean => kind === 'reply' || kind === 'retry';
 
 export const storedActions = defineRecordStore<QueuedAction>(
   'outbox',

@@ -1,14 +1,23 @@
-import type { ConversationRow } from '@sales-chat/core';
+import {
+  fillTemplate,
+  type ConversationRow,
+  type DismissalReason,
+  type Message,
+  type Template,
+} from '@sales-chat/core';
 import { getStrings } from '@/i18n';
 import { queueStrings } from '@/i18n/strings/queue';
+import { historyOf } from '@/stores/history/histories';
+import { seenSeqNow } from '@/stores/history/seen';
 import { knownRow } from '@/stores/inbox/inbox';
-import { perSession } from '@/stores/session/session';
+import { currentUser, perSession } from '@/stores/session/session';
+import { serverNow } from '@/stores/shared/clock';
 import { showToast } from '@/stores/shared/toast';
 import { logUnexpected } from '@/utils/errors';
 import { vibrate } from '@/utils/vibrate';
-import type { ActionInput } from './actions';
-import { changeDraft, draftOf, EMPTY_DRAFT, isBlank } from './drafts';
-import { enqueue, QueueFullError, removeAction, useQueue } from './queue';
+import { mapFiles, type ActionInput, type QueuedAction, type SavedFile } from './actions';
+import { changeDraft, draftOf, EMPTY_DRAFT, isBlank, returnToDraft } from './drafts';
+import { actionsOf, changeAction, enqueue, queuedAction, QueueFullError, removeAction } from './queue';
 
 /** So that a double tap queues one action, though the first is not yet on disk. */
 const actionsBeingSaved = perSession(() => new Set<string>());
@@ -25,7 +34,8 @@ async function queue(row: ConversationRow, actionInput: ActionInput): Promise<bo
   }
 }
 
-async function queueOnce(conversationId: string, actionInput: ActionInput): Promise<boolean> {
+/** Resolves to whether it was queued. If it could not be, the user has been told. */
+export async function queueOnce(conversationId: string, actionInput: ActionInput): Promise<boolean> {
   const row = knownRow(conversationId);
   const beingSaved = actionsBeingSaved();
   const key = JSON.stringify([conversationId, actionInput]);
@@ -34,22 +44,46 @@ async function queueOnce(conversationId: string, actionInput: ActionInput): Prom
   return queue(row, actionInput).finally(() => beingSaved.delete(key));
 }
 
+/** A reply that someone else sent after this draft was begun. It is given once, as Send asks only once. */
+export function takeCrossingReply(conversationId: string): Message | undefined {
+  const { begunAtSeq = Infinity } = draftOf(conversationId);
+  const crossing = historyOf(conversationId).messages.findLast(
+    ({ seq, direction, sentBy, status }) =>
+      seq > begunAtSeq && direction === 'out' && status !== 'failed' && sentBy !== currentUser()?.userId,
+  );
+  if (crossing) changeDraft(conversationId, { begunAtSeq: crossing.seq });
+  return crossing;
+}
+
 export async function sendDraft(row: ConversationRow, seenSeq: number): Promise<void> {
   const draft = draftOf(row.id);
   if (isBlank(draft)) return;
   vibrate('tap');
-  const saving = queue(row, { kind: 'reply', text: draft.text.trim(), photos: draft.photos, seenSeq });
+  const { text, photos, documents } = draft;
+  const seen = { seenSeq, seenVersion: row.version };
+  const saving = queue(row, { kind: 'reply', text: text.trim(), photos, documents, ...seen });
   changeDraft(row.id, EMPTY_DRAFT);
-  if (await saving) return;
-  const typedSince = draftOf(row.id);
-  changeDraft(row.id, {
-    text: draft.text + typedSince.text,
-    photos: [...draft.photos, ...typedSince.photos],
+  if (!(await saving)) returnToDraft(row.id, draft);
+}
+
+export function sendTemplate(
+  row: ConversationRow,
+  { name, language, text }: Template,
+  values: Record<string, string>,
+  seenSeq: number,
+): Promise<boolean> {
+  vibrate('tap');
+  return queueOnce(row.id, {
+    kind: 'reply',
+    ...EMPTY_DRAFT,
+    text: fillTemplate(text, values),
+    template: { name, language, values },
+    seenSeq,
+    seenVersion: row.version,
   });
 }
 
 export async function markNoReplyNeeded(row: ConversationRow, seenSeq: number): Promise<void> {
-  if (seenSeq < (row.waitingFromSeq ?? 0)) return showToast({ title: getStrings(queueStrings).readFirst });
   const actionInput = {
     kind: 'dismissal',
     seenSeq,
@@ -58,8 +92,8 @@ export async function markNoReplyNeeded(row: ConversationRow, seenSeq: number): 
   } as const;
   if (!(await queueOnce(row.id, actionInput))) return;
   vibrate('done');
-  for (const { kind, conversationId, failure, clientId } of useQueue.getState().actions) {
-    if (kind === 'dismissal' && conversationId === row.id && failure) await removeAction(clientId);
+  for (const { kind, failure, clientId } of actionsOf(row.id)) {
+    if (kind === 'dismissal' && failure) await removeAction(clientId);
   }
 }
 
@@ -67,6 +101,46 @@ export async function undoDismissal(conversationId: string, dismissalId: string)
   if (await queueOnce(conversationId, { kind: 'undo', dismissalId })) vibrate('tap');
 }
 
+export async function giveReason(
+  conversationId: string,
+  dismissalId: string,
+  reason: DismissalReason | null,
+): Promise<void> {
+  await queueOnce(conversationId, { kind: 'reason', dismissalId, reason });
+}
+
+/** A retry is a new answer: it covers what its author has read since the first try. */
+function seenAtRetry(conversationId: string): { seenSeq: number; seenVersion: number | undefined } {
+  return { seenSeq: seenSeqNow(conversationId), seenVersion: knownRow(conversationId)?.version };
+}
+
+/** For a reply that the server has, and that the channel did not take. */
 export async function retryMessage(conversationId: string, messageId: string): Promise<void> {
-  if (await queueOnce(conversationId, { kind: 'retry', messageId })) vibrate('tap');
+  if (await queueOnce(conversationId, { kind: 'retry', messageId, ...seenAtRetry(conversationId) }))
+    vibrate('tap');
+}
+
+/** The server drops an upload that no reply has used for long, so a file that waited is uploaded again. */
+const notUploaded = ({ id, name }: SavedFile): SavedFile => ({ id, name });
+
+/** For an action that never reached the server. It gets its three tries again. */
+export function retryAction(action: QueuedAction): Promise<void> {
+  const afresh = { tries: 0, failure: null };
+  if (action.kind !== 'reply') return changeAction(action.clientId, afresh);
+  const seen = seenAtRetry(action.conversationId);
+  return changeAction(action.clientId, {
+    ...afresh,
+    ...mapFiles(action, notUploaded),
+    queuedAt: serverNow(),
+    seenSeq: Math.max(action.seenSeq, seen.seenSeq),
+    seenVersion: seen.seenVersion ?? action.seenVersion,
+  });
+}
+
+/** Takes back a reply that has not been tried. What was written returns to the composer. */
+export async function cancelReply(clientId: string): Promise<void> {
+  const reply = queuedAction(clientId);
+  if (reply?.kind !== 'reply' || reply.attempted) return;
+  if (!reply.template) returnToDraft(reply.conversationId, { ...reply, ...mapFiles(reply, notUploaded) });
+  await removeAction(clientId, { keepFiles: true });
 }

@@ -1,21 +1,13 @@
-import type { ConversationRow } from '@sales-chat/core';
-import { deletePhoto } from '@/services/photos/photoFiles';
 import { historyOf, useHistories } from '@/stores/history/histories';
 import { onAccessLost } from '@/stores/inbox/inbox';
+import { useSession } from '@/stores/session/session';
 import type { Feature } from '@/stores/shared/feature';
-import { bestEffort } from '@/utils/errors';
 import { storedActions } from './actions';
-import { changeDraft, draftOf, EMPTY_DRAFT, isBlank, loadDrafts, resetDrafts, storedDrafts } from './drafts';
-import { enqueue, loadQueue, removeAction, resetQueue, useQueue } from './queue';
+import { changeDraft, draftedIds, loadDrafts, resetDrafts, storedDrafts } from './drafts';
+import { checkUnlistedDrafts, forgetErased, keepDraftAsUnsent } from './lostConversations';
+import { deleteFiles, loadQueue, removeAction, resetQueue, useQueue } from './queue';
 import { cancelBackOffs, runQueue } from './runner';
-
-/** The conversation can no longer be opened, so its draft is listed among the unsent replies. */
-function keepDraftAsUnsent(row: ConversationRow): void {
-  const draft = draftOf(row.id);
-  if (isBlank(draft)) return;
-  const kept = enqueue(row, { kind: 'reply', seenSeq: 0, ...draft }, { code: 'forbidden' });
-  void bestEffort(kept.then(() => changeDraft(row.id, EMPTY_DRAFT)));
-}
+import { setAsideStoredReplies } from './staleReplies';
 
 /** A request whose answers were all lost may still have got through. */
 function dropFailuresThatGotThrough(): void {
@@ -37,25 +29,31 @@ async function eraseUnsent(userId: string): Promise<void> {
     ...(await storedDrafts.readAll(userId)).values(),
   ];
   await Promise.all([storedActions.clear(userId), storedDrafts.clear(userId)]);
-  await Promise.all(
-    unsent.flatMap((item) => ('photos' in item ? item.photos : [])).map(({ id }) => deletePhoto(id)),
-  );
+  await Promise.all(unsent.filter((item) => 'photos' in item).map(deleteFiles));
 }
 
 export const queueFeature: Feature = {
   async load({ userId }) {
+    const isNewSignIn = useSession.getState().status === 'signedOut';
+    if (isNewSignIn) await setAsideStoredReplies(userId);
     await Promise.all([loadQueue(userId), loadDrafts(userId)]);
   },
-  start: () => [
-    onAccessLost(keepDraftAsUnsent),
-    useHistories.subscribe(dropFailuresThatGotThrough),
-    useQueue.subscribe(() => {
-      dropFailuresThatGotThrough();
-      runQueue();
-    }),
-    cancelBackOffs,
-  ],
+  start() {
+    // While the cached rows are there, each draft notes its client's name, which release 0.1 did not store.
+    for (const id of draftedIds()) changeDraft(id);
+    return [
+      onAccessLost(({ id, contact }) => void keepDraftAsUnsent(id, contact.name)),
+      useHistories.subscribe(dropFailuresThatGotThrough),
+      useQueue.subscribe(() => {
+        dropFailuresThatGotThrough();
+        runQueue();
+      }),
+      cancelBackOffs,
+    ];
+  },
+  events: { 'conversation:erased': ({ conversationId }) => void forgetErased(conversationId) },
   onResync: sendNow,
+  afterResync: checkUnlistedDrafts,
   onNetworkChange: sendNow,
   reset() {
     resetQueue();

@@ -7,12 +7,15 @@ import { serverNow } from '@/stores/shared/clock';
 import { bestEffort } from '@/utils/errors';
 import { newId } from '@/utils/ids';
 import {
+  filesOf,
   MAX_QUEUED_ACTIONS,
+  reachesClient,
   storedActions,
   type ActionFailure,
   type ActionInput,
   type QueuedAction,
   type QueuedReply,
+  type ReplyContent,
 } from './actions';
 
 /** What the user did that the server has not confirmed, in the order done. */
@@ -69,7 +72,7 @@ export async function enqueue(
 
 export async function changeAction(
   clientId: string,
-  change: Partial<Pick<QueuedReply, 'tries' | 'attempted' | 'failure' | 'photos'>>,
+  change: Partial<Omit<QueuedReply, 'kind' | 'clientId'>>,
 ): Promise<void> {
   const userId = currentUser()?.userId;
   const held = queuedAction(clientId);
@@ -79,21 +82,40 @@ export async function changeAction(
   await bestEffort(storedActions.write(userId, clientId, changed));
 }
 
-export async function removeAction(clientId: string): Promise<void> {
+export async function removeAction(clientId: string, { keepFiles = false } = {}): Promise<void> {
   const userId = currentUser()?.userId;
   const held = queuedAction(clientId);
   if (!userId || !held) return;
   setActions(useQueue.getState().actions.filter((action) => action !== held));
   await bestEffort(storedActions.remove(userId, clientId));
-  if (held.kind === 'reply') await bestEffort(...held.photos.map(({ id }) => deletePhoto(id)));
+  if (held.kind === 'reply' && !keepFiles) await deleteFiles(held);
 }
 
-/** Gives an action that failed for good its three tries again. */
-export function retryAction(clientId: string): Promise<void> {
-  const action = queuedAction(clientId);
-  // The server drops an upload that no reply has used for long.
-  const uploadAgain = action?.kind === 'reply' && { photos: action.photos.map(({ id }) => ({ id })) };
-  return changeAction(clientId, { ...uploadAgain, tries: 0, failure: null });
+export function deleteFiles(content: ReplyContent): Promise<void> {
+  return bestEffort(...filesOf(content).map(({ id }) => deletePhoto(id)));
+}
+
+/** Failures that no bad connection caused. What is written afterwards does not wait for such a reply. */
+export const isSetAside = (code: string): boolean =>
+  ['forbidden', 'too_old', 'signed_out', 'after_unsent'].includes(code);
+
+/** Whether it waits behind an earlier reply to the same client, which could not reach the server. */
+export function isHeldBack(action: QueuedAction, actions: readonly QueuedAction[]): boolean {
+  return (
+    reachesClient(action) &&
+    actions.some(
+      ({ kind, conversationId, order, failure }) =>
+        kind === 'reply' &&
+        conversationId === action.conversationId &&
+        order < action.order &&
+        failure !== null &&
+        !isSetAside(failure.code),
+    )
+  );
+}
+
+export function actionsOf(conversationId: string): QueuedAction[] {
+  return useQueue.getState().actions.filter((action) => action.conversationId === conversationId);
 }
 
 export function useActionsOf(conversationId: string): QueuedAction[] {

@@ -6,11 +6,11 @@ import { knownRow, useInbox } from '@/stores/inbox/inbox';
 import { showToast } from '@/stores/shared/toast';
 import { vibrate } from '@/utils/vibrate';
 import type { ActionFailure, QueuedAction } from './actions';
+import { queuedAction } from './queue';
 
 export function describeActionFailure(failure: ActionFailure): string {
-  const strings = getStrings(queueStrings);
-  if (failure.code === 'forbidden') return strings.noLongerYours;
-  return failure.code === 'photo_lost' ? strings.photoLost : describeProblem(failure);
+  const known: Partial<Record<string, string>> = getStrings(queueStrings).failures;
+  return known[failure.code] ?? describeProblem(failure);
 }
 
 /** The open conversation shows these outcomes in place. Elsewhere they would go unnoticed without a toast. */
@@ -37,11 +37,8 @@ export function reportFailed(action: QueuedAction, failure: ActionFailure): void
 
   vibrate('failed');
   const strings = getStrings(queueStrings);
-  const isShownInPlace = action.conversationId === useInbox.getState().openId && failure.code !== 'forbidden';
-  if (action.kind === 'undo' || action.kind === 'retry') {
-    showToast({ tone: 'error', title: describeActionFailure(failure) });
-  } else if (!isShownInPlace) {
-    const what = action.kind === 'reply' ? strings.replyNotSentTo : strings.dismissalNotSavedFor;
-    showToast({ tone: 'error', title: `${what(action.contactName)} ${describeActionFailure(failure)}` });
-  }
+  const isOpen = action.conversationId === useInbox.getState().openId;
+  if (isOpen && queuedAction(action.clientId) && failure.code !== 'forbidden') return;
+  const what = strings.notSaved[action.kind](action.contactName);
+  showToast({ tone: 'error', title: `${what} ${describeActionFailure(failure)}` });
 }

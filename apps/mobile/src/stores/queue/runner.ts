@@ -1,11 +1,12 @@
 import { queueApi } from '@/services/api/queue';
 import { perSession, useSession } from '@/stores/session/session';
-import { useConnection } from '@/stores/shared/connection';
+import { isOnline, useConnection } from '@/stores/shared/connection';
 import { ApiError, bestEffort, hasStatus, isTemporary, logUnexpected } from '@/utils/errors';
 import { MAX_TRIES, type ActionFailure, type QueuedAction } from './actions';
-import { changeAction, queuedAction, removeAction, useQueue } from './queue';
+import { changeAction, isHeldBack, queuedAction, removeAction, useQueue } from './queue';
 import { reportConfirmed, reportFailed } from './reportOutcome';
-import { AbandonedError, PhotoLostError, refetchAfterAction, sendAction } from './sendAction';
+import { AbandonedError, FileLostError, refetchAfterAction, sendAction } from './sendAction';
+import { setAsideOldReplies } from './staleReplies';
 
 const RETRY_DELAY_MS = 1000;
 const OFFLINE_DELAY_MS = 10_000;
@@ -17,13 +18,16 @@ const runnerState = perSession(() => ({
 }));
 
 export function runQueue(): void {
-  const { status, hasNetwork } = useConnection.getState();
-  // A closed socket alone is no reason to hold a reply back.
-  if (useSession.getState().status !== 'signedIn' || (!hasNetwork && status !== 'online')) return;
+  if (useSession.getState().status !== 'signedIn') return;
   const { sending, backOffs } = runnerState();
-  for (const action of useQueue.getState().actions) {
+  setAsideOldReplies(sending);
+  // A closed socket alone is no reason to hold a reply back.
+  if (!useConnection.getState().hasNetwork && !isOnline()) return;
+  const { actions } = useQueue.getState();
+  for (const action of actions) {
     const { conversationId } = action;
-    if (action.failure || sending.has(conversationId) || backOffs.has(conversationId)) continue;
+    if (sending.has(conversationId) || backOffs.has(conversationId)) continue;
+    if (action.failure || isHeldBack(action, actions)) continue;
     sending.add(conversationId);
     void attempt(action).finally(() => {
       sending.delete(conversationId);
@@ -47,10 +51,23 @@ function backOff(conversationId: string, delayMs: number): void {
   backOffs.set(conversationId, setTimeout(wake, delayMs));
 }
 
+function isServerThere(): Promise<boolean> {
+  return queueApi.health().then(
+    () => true,
+    () => false,
+  );
+}
+
+function awaitServer({ conversationId }: QueuedAction): void {
+  backOff(conversationId, isOnline() ? RETRY_DELAY_MS : OFFLINE_DELAY_MS);
+}
+
 async function attempt(action: QueuedAction): Promise<void> {
+  // A request sent into the void would end the user's chance to cancel, and gain nothing.
+  if (!action.attempted && !isOnline() && !(await isServerThere()) && !isOnline()) return awaitServer(action);
   try {
     const message = await sendAction(action);
-    if (action.kind === 'dismissal' || action.kind === 'undo') await bestEffort(refetchAfterAction(action));
+    if (!message) await bestEffort(refetchAfterAction(action));
     await removeAction(action.clientId);
     if (message) await bestEffort(refetchAfterAction(action));
     reportConfirmed(action, message);
@@ -62,17 +79,9 @@ async function attempt(action: QueuedAction): Promise<void> {
 
 async function afterTemporaryFailure(action: QueuedAction, error: unknown): Promise<void> {
   // A try counts only if the server is there to be tried: time spent offline uses none.
-  const isServerThere = await queueApi.health().then(
-    () => true,
-    () => false,
-  );
+  const counts = await isServerThere();
   if (!queuedAction(action.clientId)) return;
-  if (!isServerThere) {
-    return backOff(
-      action.conversationId,
-      useConnection.getState().status === 'online' ? RETRY_DELAY_MS : OFFLINE_DELAY_MS,
-    );
-  }
+  if (!counts) return awaitServer(action);
   const tries = action.tries + 1;
   if (tries >= MAX_TRIES) return fail(action, error);
   await changeAction(action.clientId, { tries });
@@ -82,16 +91,17 @@ async function afterTemporaryFailure(action: QueuedAction, error: unknown): Prom
 function failureOf(error: unknown): ActionFailure {
   if (error instanceof ApiError)
     return { code: error.status === 403 ? 'forbidden' : error.code, detail: error.detail };
-  if (error instanceof PhotoLostError) return { code: 'photo_lost' };
+  if (error instanceof FileLostError) return { code: 'photo_lost' };
   logUnexpected(error);
   return { code: 'unreachable' };
 }
 
-/** A failed reply stays in the queue, so that its text is not lost. A dismissal stays if a retry could work. */
+/** A failed reply stays in the queue, so that its text is not lost. A dismissal or follow-up stays if a retry could work. */
 async function fail(action: QueuedAction, error: unknown): Promise<void> {
   if (!queuedAction(action.clientId)) return;
   const failure = failureOf(error);
-  const isKept = action.kind === 'reply' || (action.kind === 'dismissal' && isTemporary(error));
+  const { kind } = action;
+  const isKept = kind === 'reply' || ((kind === 'dismissal' || kind === 'followUp') && isTemporary(error));
   await (isKept ? changeAction(action.clientId, { failure }) : removeAction(action.clientId));
   reportFailed(action, failure);
 }

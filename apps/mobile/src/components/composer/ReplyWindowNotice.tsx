@@ -1,0 +1,108 @@
+import {
+  HOUR_MS,
+  HUMAN_AGENT_WINDOW_MS,
+  REPLY_WINDOW_MS,
+  replyWindowAt,
+  windowClosesAt,
+  type ConversationRow,
+} from '@sales-chat/core';
+import IconPhone from '@tabler/icons-react-native/IconPhone';
+import IconTemplate from '@tabler/icons-react-native/IconTemplate';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Button, Text } from '@/components/ui';
+import { useStrings } from '@/i18n';
+import { replyWindowStrings } from '@/i18n/strings/replyWindow';
+import { formatWait } from '@/i18n/time';
+import { callNumber } from '@/services/device/links';
+import { useTemplates } from '@/stores/queue/templates';
+import { useServerClock } from '@/stores/shared/clock';
+import { radius, space, themedStyles } from '@/theme';
+import { bestEffort } from '@/utils/errors';
+import { TemplateSheet } from './TemplateSheet';
+
+const WARNING_MS = 3 * HOUR_MS;
+
+interface ReplyWindowNoticeProps {
+  row: ConversationRow;
+  /** Settles what a template would answer, before its sheet covers the history. */
+  onChooseTemplate: (open: (seenSeq: number) => void) => void;
+  onSent: () => void;
+}
+
+/** What the channel will still take, once that is less than any reply. */
+export function ReplyWindowNotice(props: ReplyWindowNoticeProps): ReactElement | null {
+  const { row } = props;
+  const strings = useStrings(replyWindowStrings);
+  const window = useServerClock((now) => replyWindowAt(row, now));
+  const words = useServerClock((now) => {
+    const left = (windowClosesAt(row) ?? 0) - now;
+    if (window === 'open')
+      return row.unansweredSince && left <= WARNING_MS ? strings.closesIn(formatWait(left / 1000)) : null;
+    if (window !== 'human_agent') return strings.closed;
+    return strings.humanAgent(formatWait((left + HUMAN_AGENT_WINDOW_MS - REPLY_WINDOW_MS) / 1000));
+  });
+  if (window === 'template') return <TemplateNotice {...props} />;
+  return words ? <Notice words={words} /> : null;
+}
+
+function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProps): ReactElement {
+  const strings = useStrings(replyWindowStrings);
+  const { data, isError } = useTemplates(row);
+  const [seenSeq, setSeenSeq] = useState<number | null>(null);
+  const { phone } = row.contact;
+  const hasNone = data?.length === 0;
+
+  return (
+    <>
+      <Notice words={hasNone ? strings.noTemplates : strings.templateOnly}>
+        {!hasNone && (
+          <Button
+            variant={row.unansweredSince ? 'primary' : 'secondary'}
+            size="small"
+            icon={IconTemplate}
+            label={strings.useTemplate}
+            onPress={() => onChooseTemplate(setSeenSeq)}
+          />
+        )}
+        {phone && (hasNone || (isError && !data)) ? (
+          <Button
+            role="link"
+            variant="secondary"
+            size="small"
+            icon={IconPhone}
+            label={strings.call(phone)}
+            onPress={() => void bestEffort(callNumber(phone))}
+          />
+        ) : null}
+      </Notice>
+      <TemplateSheet row={row} seenSeq={seenSeq} onSent={onSent} onClose={() => setSeenSeq(null)} />
+    </>
+  );
+}
+
+function Notice({ words, children }: { words: string; children?: ReactNode }): ReactElement | null {
+  const styles = useStyles();
+  // Hidden while typing: on a small phone, it and the keyboard would leave no room for the messages.
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  if (isTyping) return null;
+  return (
+    <View style={styles.notice}>
+      <Text variant="footnote">{words}</Text>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  notice: {
+    gap: space.sm,
+    marginHorizontal: space.md,
+    marginTop: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+}));

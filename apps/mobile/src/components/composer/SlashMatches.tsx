@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { RowGroup } from '@/components/shared/Row';
+import { useDraft } from '@/stores/queue/drafts';
+import { insertSavedReply, slashQuery } from '@/stores/queue/savedReplyDrafts';
+import { findSavedReplies, useSavedReplies } from '@/stores/savedReplies/savedReplies';
+import { SavedReplyRow } from './SavedReplyRow';
+
+/** No more than fit above a small phone's keyboard. */
+const MAX_MATCHES = 3;
+
+/** The saved replies that match what follows a "/". The field keeps the keyboard. */
+export function SlashMatches({ conversationId }: { conversationId: string }): ReactElement | null {
+  const query = useDraft(conversationId, ({ text }) => slashQuery(text));
+  return query === null ? null : <Matches conversationId={conversationId} query={query} />;
+}
+
+function Matches({ conversationId, query }: { conversationId: string; query: string }): ReactElement | null {
+  const matches = findSavedReplies(useSavedReplies().data ?? [], query).slice(0, MAX_MATCHES);
+  if (matches.length === 0) return null;
+  return (
+    <RowGroup>
+      {matches.map((reply) => (
+        <SavedReplyRow
+          key={reply.id}
+          reply={reply}
+          lines={1}
+          onPress={() => insertSavedReply(conversationId, reply)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

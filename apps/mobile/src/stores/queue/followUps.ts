@@ -1,0 +1,75 @@
+import { HOUR_MS, nextOpening, singleLine, type ConversationRow } from '@sales-chat/core';
+import dayjs from 'dayjs';
+import { useShallow } from 'zustand/react/shallow';
+import { useSession } from '@/stores/session/session';
+import { vibrate } from '@/utils/vibrate';
+import type { QueuedAction } from './actions';
+import { queueOnce } from './answers';
+import { actionsOf, removeAction, useQueue } from './queue';
+
+const MORNING_HOUR = 9;
+
+export interface ShownFollowUp {
+  dueAt: string;
+  note: string | null;
+  /** The server has not got it yet. */
+  isPending: boolean;
+  /** Set if the server could not be given it, so that no reminder will come. */
+  failedAction: QueuedAction | null;
+}
+
+const changesFollowUp = ({ kind }: QueuedAction): boolean => kind === 'followUp' || kind === 'followUpDone';
+
+/** The row's follow-up, as it will be once the queue has gone through. */
+export function useFollowUp({ id, followUp }: ConversationRow): ShownFollowUp | null {
+  return useQueue(
+    useShallow(({ actions }) => {
+      const queued = actions.findLast((action) => action.conversationId === id && changesFollowUp(action));
+      const shown = queued ? queued.kind === 'followUp' && queued : followUp;
+      if (!shown) return null;
+      const failedAction = queued?.failure ? queued : null;
+      return { dueAt: shown.dueAt, note: shown.note, isPending: queued !== undefined, failedAction };
+    }),
+  );
+}
+
+/** Only the last choice counts, and an earlier one whose time has passed would fall due on arrival. */
+async function dropReplaced(replaced: QueuedAction[]): Promise<void> {
+  for (const { kind, clientId, attempted, failure } of replaced) {
+    if (kind === 'followUp' && (failure || !attempted)) await removeAction(clientId);
+  }
+}
+
+export async function setFollowUp(conversationId: string, time: number, note = ''): Promise<boolean> {
+  const earlier = new Set(actionsOf(conversationId).map(({ clientId }) => clientId));
+  const followUp = { dueAt: new Date(time).toISOString(), note: singleLine(note) || null };
+  if (!(await queueOnce(conversationId, { kind: 'followUp', ...followUp }))) return false;
+  vibrate('done');
+  await dropReplaced(actionsOf(conversationId).filter(({ clientId }) => earlier.has(clientId)));
+  return true;
+}
+
+export async function endFollowUp({ id, followUp }: ConversationRow): Promise<void> {
+  vibrate('done');
+  const queued = actionsOf(id);
+  const mayHaveArrived = queued.some(({ kind, attempted }) => kind === 'followUp' && attempted);
+  await dropReplaced(queued);
+  if (mayHaveArrived) await queueOnce(id, { kind: 'followUpDone', followUpId: null });
+  else if (followUp) await queueOnce(id, { kind: 'followUpDone', followUpId: followUp.id });
+}
+
+/** By the phone's clock face, as a company with no hours may never have set its zone. */
+export function tomorrowMorning(now: number): number {
+  return dayjs(now).add(1, 'day').hour(MORNING_HOUR).startOf('hour').valueOf();
+}
+
+export type QuickTime = 'inOneHour' | 'inThreeHours' | 'nextOpening' | 'tomorrow';
+
+export function quickTimes(now: number): [QuickTime, number][] {
+  const company = useSession.getState().me?.company;
+  return [
+    ['inOneHour', now + HOUR_MS],
+    ['inThreeHours', now + 3 * HOUR_MS],
+    company?.hours ? ['nextOpening', nextOpening(company, now)] : ['tomorrow', tomorrowMorning(now)],
+  ];
+}

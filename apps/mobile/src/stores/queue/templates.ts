@@ -1,0 +1,27 @@
+import { MINUTE_MS, type ConversationRow, type Template } from '@sales-chat/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queueApi } from '@/services/api/queue';
+import { nameToGreet } from '@/stores/savedReplies/clientName';
+
+/** Templates change at the vendor, which sends the app no event. */
+const FRESH_MS = MINUTE_MS;
+
+/** Of the row's channel, so that a morning of closed windows asks once. */
+export function useTemplates({ id, channelId }: ConversationRow): UseQueryResult<Template[]> {
+  return useQuery({
+    queryKey: ['templates', channelId],
+    queryFn: async () => (await queueApi.listTemplates(id)).items,
+    staleTime: FRESH_MS,
+  });
+}
+
+const CLIENT_NAME_KEY = /(^|\.)((first|client|customer)_)?(name|nombre)$/;
+
+/** A value that plainly asks for the client's name starts filled in. */
+export function startingValues(
+  { parameters }: Template,
+  { contact }: ConversationRow,
+): Record<string, string> {
+  const name = nameToGreet(contact) ?? '';
+  return Object.fromEntries(parameters.map(({ key }) => [key, CLIENT_NAME_KEY.test(key) ? name : '']));
+}
