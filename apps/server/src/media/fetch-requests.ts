@@ -1,6 +1,6 @@
 import type { Attachment } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
-import type { IncomingAttachment } from '../adapters/shared/adapter.ts';
+import type { IncomingAttachment } from '../adapters/shared/events.ts';
 import { DAY, plus } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import type { LockedConversation } from '../conversations/locked-conversation.ts';

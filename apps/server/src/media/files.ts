@@ -1,28 +1,49 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
+import path from 'node:path';
 import type { Attachment } from '@sales-chat/core';
-import { syncToDisk } from '../common/disk.ts';
+import { nullIfMissing, syncToDisk } from '../common/disk.ts';
+import { HOUR } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import { anyOf } from '../database/queries.ts';
-import { mediaFile, mediaFolder, mediaIdOf } from './locations.ts';
+import { mediaFile, mediaFolder, mediaIdOf, partialFolder } from './locations.ts';
 
-/** The file is on disk before any row says so. Gives its size. */
-export async function writeMediaFile(
+/** Longer than any upload or download lasts. */
+const PARTIAL_FILE_LIFE_MS = HOUR;
+
+/** Gives `use` a path of its own to write to, and removes that file unless it was kept. */
+export async function withPartialFile<T>(
   { settings }: Context,
-  id: string,
-  content: Uint8Array | AsyncIterable<Uint8Array>,
-): Promise<number> {
-  const file = mediaFile(settings, id);
-  await fs.mkdir(mediaFolder(settings), { recursive: true, mode: 0o700 });
+  use: (file: string) => Promise<T>,
+): Promise<T> {
+  await fs.mkdir(partialFolder(settings), { recursive: true, mode: 0o700 });
+  const file = path.join(partialFolder(settings), randomUUID());
+  await fs.writeFile(file, '', { mode: 0o600 });
   try {
-    await fs.writeFile(file, content, { mode: 0o600 });
-    await syncToDisk(file);
-  } catch (error) {
+    return await use(file);
+  } finally {
     await fs.rm(file, { force: true });
-    throw error;
   }
+}
+
+/** The file appears whole or not at all, and is on disk before any row says so. Gives its size. */
+export async function keepAsMedia({ settings }: Context, partialFile: string, id: string): Promise<number> {
+  const { size } = await fs.stat(partialFile);
+  await syncToDisk(partialFile);
+  await fs.mkdir(mediaFolder(settings), { recursive: true, mode: 0o700 });
+  await fs.rename(partialFile, mediaFile(settings, id));
   await syncToDisk(mediaFolder(settings));
-  return (await fs.stat(file)).size;
+  return size;
+}
+
+/** For those that a crash left behind. */
+export async function removeOldPartialFiles({ settings }: Context): Promise<void> {
+  for (const name of (await fs.readdir(partialFolder(settings)).catch(nullIfMissing)) ?? []) {
+    const file = path.join(partialFolder(settings), name);
+    const stats = await fs.stat(file).catch(nullIfMissing);
+    if (stats && Date.now() - stats.mtimeMs > PARTIAL_FILE_LIFE_MS) await fs.rm(file, { force: true });
+  }
 }
 
 export async function removeMediaFiles({ settings, log }: Context, ids: string[]): Promise<void> {

@@ -10,6 +10,9 @@ const LINK_LIFE_MS = 10 * MINUTE;
 export const mediaFolder = ({ dataDir }: Pick<Settings, 'dataDir'>): string => path.join(dataDir, 'media');
 export const mediaFile = (settings: Pick<Settings, 'dataDir'>, id: string): string =>
   path.join(mediaFolder(settings), id);
+/** Uploads and downloads that are under way. No backup holds them. */
+export const partialFolder = ({ dataDir }: Pick<Settings, 'dataDir'>): string =>
+  path.join(dataDir, 'partial');
 export const mediaPath = (id: string): string => `/media/${id}`;
 
 /** Null for any address but one of this server's media. */
@@ -18,9 +21,11 @@ export function mediaIdOf(url: string): string | null {
   return isId(id) ? id.toLowerCase() : null;
 }
 
-export function signedMediaPath({ vault, now }: Context, id: string): string {
+/** `name` is for a channel that names a file after its address. It is not signed, and opens nothing. */
+export function signedMediaPath({ vault, now }: Context, id: string, name?: string): string {
   const expires = String(now().getTime() + LINK_LIFE_MS);
-  return `${mediaPath(id)}?expires=${expires}&signature=${vault.sign('media', id, expires)}`;
+  const named = name ? `/file/${encodeURIComponent(name)}` : '';
+  return `${mediaPath(id)}${named}?expires=${expires}&signature=${vault.sign('media', id, expires)}`;
 }
 
 export function isValidLink(

@@ -1,38 +1,75 @@
+import pLimit from 'p-limit';
+import type { Metadata } from 'sharp';
 import { Refusal } from '../common/errors.ts';
 
 const MAX_PIXELS = 100_000_000;
+/** A decoder holds whole rows, so a very wide picture takes much memory whatever its height. */
+const MAX_SIDE = 30_000;
+/** Enough for a progressive JPEG from a 50-megapixel camera. */
+const MAX_DECODED_BYTES = 160_000_000;
 /** The smaller of the two channels' limits, so that one stored file serves both. */
 const MAX_SENT_BYTES = 5_000_000;
 const LONGEST_SIDES = [4096, 2560, 1600, 1024];
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'gif']);
 
+const oneAtATime = pLimit(1);
+
+function notAPhoto(): never {
+  throw new Refusal('not_a_photo');
+}
+
+/** What must be in memory at once. A plain JPEG or PNG is read in strips, and so needs next to nothing. */
+function decodedBytes({ format, width, height, channels, depth, ...image }: Metadata): number {
+  const pixels = width * height;
+  if (format === 'webp' || format === 'gif') return pixels * 8;
+  if (!image.isProgressive) return 0;
+  if (format === 'png') return pixels * channels * (depth === 'ushort' ? 2 : 1);
+  return pixels * 2 * (image.chromaSubsampling === '4:2:0' && channels === 3 ? 1.5 : channels);
+}
+
+/** A long screenshot may run past `side`, so that its text stays readable, but gets no more pixels in all. */
+function longestSideFor({ width, height }: Metadata, side: number): number {
+  const [short, long] = [Math.min(width, height), Math.max(width, height)];
+  const readable = Math.min(side / 3 / short, side / Math.sqrt(width * height));
+  return Math.max(side, Math.round(long * readable));
+}
+
 /**
- * Judges an upload by its content, and re-encodes it upright, within the channels' limits and with no
- * metadata.
+ * Judges an upload by its content, and re-encodes it upright, on white, within the channels' limits and with
+ * no metadata.
  */
-export async function preparePhoto(upload: Buffer): Promise<{ bytes: Buffer; mime: string }> {
+export async function preparePhoto(file: string): Promise<{ bytes: Buffer; mime: string }> {
   // Loaded on first use: it is the server's slowest import.
   const { default: sharp } = await import('sharp');
-  const notAPhoto = (): never => {
-    throw new Refusal('not_a_photo');
-  };
-  if (upload.length === 0) notAPhoto();
-  const { format, width, height } = await sharp(upload, { limitInputPixels: false })
-    .metadata()
-    .catch(notAPhoto);
+  // Its cache would keep decoded pictures, which are never asked for again.
+  sharp.cache(false);
+  const image = await sharp(file, { limitInputPixels: false }).metadata().catch(notAPhoto);
+  const { format, width, height } = image;
   if (!FORMATS.has(format)) notAPhoto();
-  if (width * height > MAX_PIXELS) throw new Refusal('photo_too_many_pixels');
+  if (
+    width * height > MAX_PIXELS ||
+    Math.max(width, height) > MAX_SIDE ||
+    decodedBytes(image) > MAX_DECODED_BYTES
+  )
+    throw new Refusal('photo_too_many_pixels');
 
-  for (const [attempt, side] of LONGEST_SIDES.entries()) {
-    const upright = sharp(upload, { failOn: 'error' })
-      .rotate()
-      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-      .toColourspace('srgb');
-    // A PNG is usually a screenshot, which JPEG would blur. If it is too large as PNG, it becomes a JPEG.
-    const asPng = format === 'png' && attempt === 0;
-    const encoded = asPng ? upright.png() : upright.flatten({ background: 'white' }).jpeg({ quality: 85 });
-    const bytes = await encoded.toBuffer().catch(notAPhoto);
-    if (bytes.length <= MAX_SENT_BYTES) return { bytes, mime: asPng ? 'image/png' : 'image/jpeg' };
-  }
-  throw new Refusal('photo_too_large');
+  // A PNG is usually a screenshot, which JPEG would blur. If it is too large as PNG, it becomes a JPEG.
+  const attempts = LONGEST_SIDES.flatMap((side, index) => [
+    ...(format === 'png' && index === 0 ? [{ side, as: 'png' as const }] : []),
+    { side, as: 'jpeg' as const },
+  ]);
+  return oneAtATime(async () => {
+    for (const { side, as } of attempts) {
+      const longest = longestSideFor(image, side);
+      const bytes = await sharp(file, { failOn: 'error', autoOrient: true })
+        .resize(longest, longest, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .toColourspace('srgb')
+        .toFormat(as, as === 'jpeg' ? { quality: 85 } : {})
+        .toBuffer()
+        .catch(notAPhoto);
+      if (bytes.length <= MAX_SENT_BYTES) return { bytes, mime: `image/${as}` };
+    }
+    throw new Refusal('photo_too_large');
+  });
 }

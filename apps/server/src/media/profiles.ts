@@ -13,7 +13,8 @@ export async function lookUpProfile(
   const profile = await adapter.lookUpProfile?.(account, job.source_ref, signal);
   if (!profile) return;
   await changeConversations(context, 'server', async (changes) => {
-    const conversation = await changes.lock(job.conversation_id);
+    const [conversation] = await changes.lockAll([job.conversation_id]);
+    if (!conversation) return;
     const { contact } = conversation;
     const found = {
       name: profile.name ?? contact.name,

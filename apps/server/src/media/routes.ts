@@ -1,4 +1,4 @@
-import multipart from '@fastify/multipart';
+import multipart, { type MultipartFile } from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import { attachment, MAX_PHOTO_BYTES, mediaLink } from '@sales-chat/core';
 import { z } from 'zod';
@@ -11,6 +11,7 @@ import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import type { MediaRecord } from '../database/schema.ts';
 import { type Api, idParams } from '../http/api.ts';
+import { PDF, UNKNOWN_TYPE } from './file-types.ts';
 import { isValidLink, mediaFolder, signedMediaPath } from './locations.ts';
 import { storeUpload } from './uploads.ts';
 
@@ -31,6 +32,19 @@ async function findMedia(db: Database, id: string): Promise<MediaRecord> {
 const findVisibleMedia = (context: Context, identity: Identity, id: string): Promise<MediaRecord> =>
   asMember(context, memberOf(identity), (tx) => findMedia(tx, id));
 
+function malformed(): never {
+  throw new Refusal('bad_request', 'Send the file as the multipart field "file".');
+}
+
+async function* contentOf({ file }: MultipartFile): AsyncIterable<Uint8Array> {
+  try {
+    yield* file;
+  } catch {
+    malformed();
+  }
+  if (file.truncated) throw new Refusal('photo_too_large');
+}
+
 export async function uploadRoutes(api: Api, context: Context): Promise<void> {
   await api.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 },
@@ -41,8 +55,11 @@ export async function uploadRoutes(api: Api, context: Context): Promise<void> {
     '/attachments',
     {
       schema: {
-        summary: 'Upload a photo for a reply',
-        description: 'Multipart field `file`, up to 10 MB. 400 unless its content is a photo.',
+        summary: 'Upload a photo or a PDF for a reply',
+        description: 'Multipart field `file`, up to 10 MB. 400 unless its content is a photo or a PDF.',
+        querystring: z.object({
+          name: z.string().optional().describe('A PDF’s file name, in place of the one in the form.'),
+        }),
         response: { 200: attachment },
       },
     },
@@ -51,13 +68,9 @@ export async function uploadRoutes(api: Api, context: Context): Promise<void> {
       // The form's own framing is allowed for, so that only a file that cannot fit is refused unread.
       if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + 65_536)
         throw new Refusal('photo_too_large');
-      const malformed = (): never => {
-        throw new Refusal('bad_request', 'Send the photo as the multipart field "file".');
-      };
       const part = (await request.file().catch(malformed)) ?? malformed();
-      const upload = await part.toBuffer().catch(malformed);
-      if (part.file.truncated) throw new Refusal('photo_too_large');
-      return storeUpload(context, actor, upload);
+      const name = request.query.name ?? part.filename ?? '';
+      return storeUpload(context, actor, { name, content: contentOf(part) });
     },
   );
 
@@ -80,32 +93,35 @@ export function mediaRoutes(api: Api, context: Context): void {
   // It answers range requests, without which Safari plays no audio or video.
   void api.register(staticFiles, { serve: false, contentType: false, cacheControl: false });
 
-  api.get(
-    '/media/:id',
-    {
-      schema: {
-        summary: 'Fetch an attachment, with the token or by a signed link',
-        params: idParams,
-        querystring: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+  // A wildcard, as a long name would pass the router's limit for a parameter.
+  for (const path of ['/media/:id', '/media/:id/file/*'])
+    api.get(
+      path,
+      {
+        schema: {
+          summary: 'Fetch an attachment, with the token or by a signed link',
+          hide: path.endsWith('*'),
+          params: idParams,
+          querystring: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+        },
       },
-    },
-    async (request, reply) => {
-      const { id } = request.params;
-      const { expires = '', signature } = request.query;
-      if (signature !== undefined && !isValidLink(context, id, expires, signature))
-        throw new Refusal('forbidden');
-      const media = signature
-        ? await findMedia(context.db, id)
-        : await findVisibleMedia(context, await authenticate(context, request), id);
+      async (request, reply) => {
+        const { id } = request.params;
+        const { expires = '', signature } = request.query;
+        if (signature !== undefined && !isValidLink(context, id, expires, signature))
+          throw new Refusal('forbidden');
+        const media = signature
+          ? await findMedia(context.db, id)
+          : await findVisibleMedia(context, await authenticate(context, request), id);
 
-      const isInert = INERT_TYPE.test(media.mime);
-      const name = encodeURIComponent(media.name ?? media.id).replace(/['()*]/g, '_');
-      return reply
-        .type(isInert ? media.mime : 'application/octet-stream')
-        .header('content-disposition', `${isInert ? 'inline' : 'attachment'}; filename*=UTF-8''${name}`)
-        .header('content-security-policy', NO_SCRIPT_POLICY)
-        .header('cache-control', 'private, no-cache')
-        .sendFile(media.id, mediaFolder(context.settings));
-    },
-  );
+        const isInert = INERT_TYPE.test(media.mime);
+        const name = encodeURIComponent(media.name ?? media.id).replace(/['()*]/g, '_');
+        return reply
+          .type(isInert || media.mime === PDF ? media.mime : UNKNOWN_TYPE)
+          .header('content-disposition', `${isInert ? 'inline' : 'attachment'}; filename*=UTF-8''${name}`)
+          .header('content-security-policy', NO_SCRIPT_POLICY)
+          .header('cache-control', 'private, no-cache')
+          .sendFile(media.id, mediaFolder(context.settings));
+      },
+    );
 }

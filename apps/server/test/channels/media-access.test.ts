@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../src/common/time.ts';
 import type { Person } from '../support/client.ts';
@@ -94,4 +95,31 @@ test('an upload is hidden from other managers until it is sent in their conversa
   expect(await statusFor(mia, upload.url)).toBe(403);
   await head.reply(ana.id, '', { attachments: [upload] });
   expect(await statusFor(mia, upload.url)).toBe(200);
+});
+
+test('a manager who lost a client cannot get its staff photo back by attaching it elsewhere', async () => {
+  const { head, hire, client } = world.company;
+  const mia = await hire('Mia');
+  const [ana, ben] = [await client('Ana', { assignee: mia }), await client('Ben', { assignee: mia })];
+  const [sent, unsent] = [(await mia.upload(png)).body, (await head.upload(png)).body];
+  await mia.reply(ana.id, '', { attachments: [sent] });
+  await head.assign(ana.id, head);
+  for (const upload of [sent, unsent]) {
+    await expect(mia.reply(ben.id, '', { attachments: [upload] })).rejects.toThrow(/400.*unknown_attachment/);
+    expect(await statusFor(mia, upload.url)).toBe(403);
+  }
+});
+
+test.each([
+  ['voice.ogg', 'audio/ogg', 'audio/ogg'],
+  ['voice.m4a', 'audio/ogg', 'audio/mp4'],
+])('%s, said to be %s, is served as %s, with its length, and in parts', async (name, claimed, mime) => {
+  const bytes = fs.readFileSync(new URL(`../fixtures/${name}`, import.meta.url));
+  const { id, link } = await fileFromClient(claimed, bytes);
+  expect((await lastMessage(world.company, id)).attachments).toMatchObject([
+    { mime, seconds: expect.closeTo(3, 0) },
+  ]);
+  const response = await fetch(world.server.url + link, { headers: { range: 'bytes=-100' } });
+  expect([response.status, response.headers.get('content-type')]).toEqual([206, mime]);
+  expect(Buffer.from(await response.arrayBuffer())).toEqual(bytes.subarray(-100));
 });

@@ -1,7 +1,11 @@
 import { createCipheriv } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { crc32 } from 'node:zlib';
 import { MAX_PHOTO_BYTES } from '@sales-chat/core';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { signedMediaPath } from '../../src/media/locations.ts';
 import { useWorld } from '../support/suite.ts';
 import { channelOf, picture } from './helpers.ts';
 
@@ -85,6 +89,46 @@ describe('an upload', () => {
     expect((await world.company.head.upload(jpeg)).body.error.code).toBe('photo_too_many_pixels');
   });
 
+  test.each([
+    ['a progressive JPEG of 9,999 by 9,999', [0xff, 0xc2], 9999, 9999],
+    ['a JPEG that is 60,000 wide', [0xff, 0xc0], 60_000, 100],
+  ])(
+    'that would take too much memory is refused by its header alone: %s',
+    async (_, marker, width, height) => {
+      const jpeg = await picture()
+        .jpeg({ progressive: marker[1] === 0xc2 })
+        .toBuffer();
+      const frameHeader = jpeg.indexOf(Buffer.from(marker));
+      jpeg.writeUInt16BE(height, frameHeader + 5);
+      jpeg.writeUInt16BE(width, frameHeader + 7);
+      expect((await world.company.head.upload(jpeg)).body.error.code).toBe('photo_too_many_pixels');
+    },
+  );
+
+  test('that is an interlaced 16-bit PNG of 9,999 by 9,999 is refused likewise', async () => {
+    const png = await picture().toColourspace('rgb16').png({ progressive: true }).toBuffer();
+    for (const offset of [16, 20]) png.writeUInt32BE(9999, offset);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    expect((await world.company.head.upload(png)).body.error.code).toBe('photo_too_many_pixels');
+  });
+
+  test('from a 50-megapixel camera is taken, even if progressive', async () => {
+    const { metadata } = await stored(await picture(8160, 6144).jpeg({ progressive: true }).toBuffer());
+    expect(metadata.width).toBe(4096);
+  });
+
+  test('that is transparent is put on white', async () => {
+    const clear = sharp({ create: { width: 9, height: 9, channels: 4, background: '#0000' } });
+    const { bytes, metadata } = await stored(await clear.png().toBuffer());
+    expect(metadata).toMatchObject({ format: 'png', hasAlpha: false });
+    expect(new Set(await sharp(bytes).raw().toBuffer())).toEqual(new Set([255]));
+  });
+
+  test.each(['png', 'jpeg'] as const)('that is a long %s screenshot keeps its width', async (format) => {
+    const { metadata } = await stored(await picture(1080, 9000).toFormat(format).toBuffer());
+    expect(metadata).toMatchObject({ width: 1080, height: 9000 });
+  });
+
   test('may have exactly 10 MB, and not one byte more', async () => {
     const jpeg = await picture().jpeg().toBuffer();
     await stored(paddedTo(jpeg, MAX_PHOTO_BYTES));
@@ -98,6 +142,40 @@ describe('an upload', () => {
     for (const body of [{ file: 'x' }, new FormData()]) {
       expect((await world.company.head.call('POST', '/attachments', body)).status).toBe(400);
     }
+  });
+});
+
+describe('a PDF', () => {
+  const pdf = Buffer.from('%PDF-1.7\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n');
+
+  test.each([
+    ['Presupuesto nº 7.PDF', 'Presupuesto nº 7.pdf'],
+    ['..\\..\\a/b/"quote"\r\n\u202e7.exe', 'quote 7.exe.pdf'],
+    ['.pdf', 'document.pdf'],
+    ['ñ'.repeat(300), `${'ñ'.repeat(80)}.pdf`],
+  ])('named %j is kept as it is, under a safe name', async (given, name) => {
+    const { company, server } = world;
+    const form = new FormData();
+    form.set('file', new Blob([pdf], { type: 'image/png' }), 'other.png');
+    const upload = await company.head.post(`/attachments?name=${encodeURIComponent(given)}`, form);
+    expect(upload).toMatchObject({ mime: 'application/pdf', size: pdf.length, name });
+
+    const response = await fetch(
+      server.url + signedMediaPath(server.context, path.basename(upload.url), name),
+    );
+    expect(response.headers.get('content-type')).toBe('application/pdf');
+    expect(response.headers.get('content-disposition')).toBe(
+      `attachment; filename*=UTF-8''${encodeURIComponent(name)}`,
+    );
+    expect(Buffer.from(await response.arrayBuffer())).toEqual(pdf);
+  });
+
+  test('is judged by its content and its size, and a refused one leaves no file', async () => {
+    const upload = (bytes: Buffer) => world.company.head.upload(bytes, 'Año.pdf', 'application/pdf');
+    expect((await upload(paddedTo(pdf, MAX_PHOTO_BYTES))).body.name).toBe('Año.pdf');
+    expect((await upload(paddedTo(pdf, MAX_PHOTO_BYTES + 1))).status).toBe(413);
+    expect((await upload(Buffer.from('<html>'))).status).toBe(400);
+    expect(fs.readdirSync(path.join(world.server.dataDir, 'partial'))).toEqual([]);
   });
 });
 

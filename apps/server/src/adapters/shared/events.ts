@@ -19,6 +19,11 @@ export interface IncomingContent {
   kind: ContentKind;
   text: string;
   attachments: IncomingAttachment[];
+  /** The id of the message that this one quotes. */
+  quotes?: string;
+  product?: string;
+  forwarded?: true;
+  fromGroup?: true;
 }
 
 interface EventBase {
@@ -34,6 +39,8 @@ export interface MessageEvent extends EventBase {
   /** The same on every delivery of this message, and shared with no other. */
   externalId: string;
   corrects: string | null;
+  /** Which edit of its message this is, where the channel counts them. */
+  editNumber?: number;
   content: IncomingContent;
 }
 
@@ -47,6 +54,7 @@ export type MessageUpdate = EventBase & { targetId: string } & (
 
 export interface IdentityChange extends EventBase {
   type: 'identity';
+  externalId: string | null;
   previous: ClientIdentity;
   current: ClientIdentity;
 }
@@ -68,9 +76,10 @@ export interface ParsedWebhook {
   unusable: number;
 }
 
-/** What came from `openMedia`. `size` is what the channel said that it would be. */
+/** What came from `openMedia`. `size` and `sha256`, in hex, are what the channel said that they would be. */
 export interface Download {
   mime: string;
   size: number | null;
+  sha256?: string | null;
   body: AsyncIterable<Uint8Array>;
 }
