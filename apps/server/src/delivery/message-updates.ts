@@ -1,21 +1,27 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import type { MessageUpdate } from '../adapters/shared/adapter.ts';
+import type { MessageUpdate } from '../adapters/shared/events.ts';
 import { reportAccessLost } from '../channels/health.ts';
 import { cappedAt, DAY, plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
-import { channelRefs, insertAll, runTogether } from '../database/queries.ts';
+import { channelRefs, insertAll, runTogether, type Statement } from '../database/queries.ts';
 import type { ChannelRecord, MessageRecord, Schema, SendCallRecord } from '../database/schema.ts';
+import type { OfChannel } from '../database/tables/columns.ts';
 import { discardAttachments } from '../media/files.ts';
+import { inTurn } from '../work/turns.ts';
+import { completeQuote, refreshQuotesOf } from './quotes.ts';
 import type { Observation } from './send-status.ts';
+import { readMessage } from './stored-messages.ts';
 import { findCall, TrackedReply } from './tracked-reply.ts';
 
 /** As long as a channel goes on retrying the webhook of the message that an update is about. */
 const PARKED_UPDATE_LIFE_MS = 7 * DAY;
+const EARLY_ECHO_LIFE_MS = 30 * DAY;
 
 export const DELETED = { kind: 'deleted' as const, text: '', attachments: [] };
 
+type Parked = Schema['parked_news'];
 type StatusUpdate = Extract<MessageUpdate, { type: 'status' }>;
 
 /** Applies a status, reaction or deletion. One that has come before its message is parked until that does. */
@@ -30,12 +36,21 @@ export async function receiveUpdate(
     if (failure?.code === 'access_lost') await reportAccessLost(context, channel, failure.reason);
     return;
   }
-  const owner = { id: newId(), company_id: channel.company_id, channel_id: channel.id };
-  const parked = { ...owner, target_id: update.targetId, news: update, received_at: context.now() };
-  await runTogether(context.db, insertAll('parked_news', [parked]));
+  const owner = { company_id: channel.company_id, channel_id: channel.id };
+  await runTogether(context.db, parkUpdate(owner, update, context.now()));
   // Its message may have been committed meanwhile. Intake looks for parked updates after its commit, so one
   // of us finds the other.
   await applyParkedUpdates(context, [[channel.id, update.targetId]]);
+}
+
+export function parkUpdate(
+  { company_id, channel_id }: OfChannel,
+  news: Parked['news'],
+  received_at: Date,
+): Statement | null {
+  return insertAll('parked_news', [
+    { id: newId(), company_id, channel_id, target_id: news.targetId, news, received_at },
+  ]);
 }
 
 export async function applyParkedUpdates(
@@ -43,7 +58,7 @@ export async function applyParkedUpdates(
   targets: (readonly [channelId: string, externalId: string])[],
 ): Promise<void> {
   if (targets.length === 0) return;
-  const { rows } = await sql<Schema['parked_news']>`
+  const { rows } = await sql<Parked>`
     select parked.* from ${channelRefs(targets)} cross join lateral (
       select * from parked_news where channel_id = wanted.channel_id and target_id = wanted.ref offset 0
     ) parked order by parked.id`.execute(context.db);
@@ -65,8 +80,18 @@ async function applyUpdatesOfRecordedCalls(context: Context): Promise<void> {
   );
 }
 
+function changeInTurn<T>(
+  context: Context,
+  conversationId: string,
+  work: (changes: ChangeSet) => Promise<T>,
+): Promise<T> {
+  return inTurn(conversationId, () => changeConversations(context, 'server', work));
+}
+
 /** False if its message is not known. */
-async function apply(context: Context, channelId: string, update: MessageUpdate): Promise<boolean> {
+async function apply(context: Context, channelId: string, update: Parked['news']): Promise<boolean> {
+  if (update.type === 'quote')
+    return changeInTurn(context, update.conversationId, (changes) => completeQuote(changes, update));
   const callId = update.type === 'status' ? update.callId : null;
   const call = await findCall(context.db, channelId, { callId, externalId: update.targetId });
   if (!call || update.type !== 'status') return updateMessage(context, channelId, update, call?.message_id);
@@ -81,7 +106,9 @@ function applyStatus(context: Context, call: SendCallRecord, update: StatusUpdat
     externalId: update.targetId,
   };
   if (update.status === 'failed') observation.failure = update.failure;
-  return changeConversations(context, 'server', async (changes) => {
+  return changeInTurn(context, call.conversation_id, async (changes) => {
+    // Its client may have been erased meanwhile.
+    if ((await changes.lockAll([call.conversation_id])).length === 0) return;
     const reply = await TrackedReply.load(changes, call);
     await reply.observe(call.id, observation);
     await reply.settle();
@@ -112,15 +139,14 @@ async function updateMessage(
     .execute();
 
   for (const target of targets) {
-    await changeConversations(context, 'server', async (changes) => {
-      const conversation = await changes.lock(target.conversation_id);
-      const message = await changes.tx
-        .selectFrom('messages')
-        .selectAll()
-        .where('id', '=', target.id)
-        .executeTakeFirstOrThrow();
-      const change = await changeFor(changes, message, update);
-      if (change) conversation.revise(message, change);
+    await changeInTurn(context, target.conversation_id, async (changes) => {
+      const [conversation] = await changes.lockAll([target.conversation_id]);
+      if (!conversation) return;
+      const message = await readMessage(changes, conversation, target.id);
+      const revision = await changeFor(changes, message, update);
+      if (!revision) return;
+      conversation.revise(message, revision);
+      if (update.type === 'deletion') await refreshQuotesOf(changes, conversation, message);
     });
   }
   // If a deletion found only edits of its message, it stays parked until the original arrives.
@@ -137,7 +163,7 @@ async function changeFor(
       return update.status === 'delivered' && message.status === 'sent' && { status: 'delivered' };
     case 'deletion':
       await discardAttachments(changes, message.attachments);
-      return message.kind !== 'deleted' && { ...DELETED };
+      return message.kind !== 'deleted' && { ...DELETED, about: null };
     case 'reaction': {
       // The time is kept even if the emoji is the same, so that a delayed reaction cannot outlive its removal.
       const at = cappedAt(changes.now, update.at);
@@ -148,8 +174,12 @@ async function changeFor(
   }
 }
 
+/** An update about an early echo lasts as long as that does, so that a deleted one is never shown. */
 export async function cleanUpParkedUpdates(context: Context): Promise<void> {
+  const { db, now } = context;
   await applyUpdatesOfRecordedCalls(context);
-  const oldest = plus(context.now(), -PARKED_UPDATE_LIFE_MS);
-  await context.db.deleteFrom('parked_news').where('received_at', '<', oldest).execute();
+  await db.deleteFrom('early_echoes').where('received_at', '<', plus(now(), -EARLY_ECHO_LIFE_MS)).execute();
+  await sql`delete from parked_news parked where received_at < ${plus(now(), -PARKED_UPDATE_LIFE_MS)}
+    and not exists (select from early_echoes where channel_id = parked.channel_id and external_id = parked.target_id)
+  `.execute(db);
 }

@@ -43,6 +43,9 @@ export async function deleteClientData(db: Database, conversationIds: string[]):
     sql`delete from send_calls where message_id in (select id from messages where conversation_id = ${ids})`,
     sql`delete from parked_news where (channel_id, target_id) in (
       select channel_id, coalesce(corrects, external_id) from messages where conversation_id = ${ids})`,
+    sql`delete from parked_news where news ->> 'conversationId' = ${ids}`,
+    sql`delete from early_echoes
+      where client_keys && array(select channel_id || ' ' || key from contact_keys where contact_id = ${ids})`,
     ...tables.map((table) => sql`delete from ${sql.table(table)} where conversation_id = ${ids}`),
     sql`delete from conversations where id = ${ids}`,
     sql`delete from contact_keys where contact_id = ${ids}`,

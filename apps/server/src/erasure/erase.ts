@@ -21,6 +21,8 @@ async function readExternalIds(db: Database, conversationId: string): Promise<st
       select unnest(array[m.external_id, m.corrects, c.external_id]) as id
       from messages m left join send_calls c on c.message_id = m.id
       where m.conversation_id = ${conversationId}
+      union all select external_id from edits where conversation_id = ${conversationId}
+      union all select substring(key from '^notice:(.*)') from contact_keys where contact_id = ${conversationId}
     ) ids where id is not null`.execute(db);
   return rows.map(({ id }) => id);
 }

@@ -1,26 +1,23 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import type { ClientIdentity, IdentityChange, MessageEvent } from '../adapters/shared/adapter.ts';
-import { phoneKey } from '../adapters/shared/phone.ts';
+import type { ClientIdentity, IdentityChange } from '../adapters/shared/events.ts';
 import { cappedAt } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import { emptyConversation, type LockedConversation } from '../conversations/locked-conversation.ts';
+import { toSettings } from '../conversations/queries.ts';
 import { anyOf, channelRefs, insertAll, updateAll } from '../database/queries.ts';
-import type { ChannelRecord, ContactKeyRecord, ContactRecord } from '../database/schema.ts';
-import type { Routed } from './routing.ts';
-
-export type ClientEvent = MessageEvent | IdentityChange;
-
-const userIdKey = (userId: string): string => `id:${userId}`;
-const numberKey = (phone: string): string => `phone:${phoneKey(phone)}`;
-
-/** The channel's id comes first, as it is surer than a number, which can pass to someone else. */
-function keysOf({ userId, phone }: ClientIdentity): string[] {
-  return [userId && userIdKey(userId), phone && numberKey(phone)].filter((key) => typeof key === 'string');
-}
-
-const identitiesOf = (event: ClientEvent): ClientIdentity[] =>
-  event.type === 'identity' ? [event.previous, event.current] : [event.client];
+import type { ContactKeyRecord, ContactRecord } from '../database/schema.ts';
+import {
+  type ClientEvent,
+  inChannel,
+  isNumberKey,
+  keysNamedBy,
+  keysOf,
+  noticeKey,
+  numberKey,
+  userIdKey,
+} from './contact-keys.ts';
+import type { Routed, RoutedChannel } from './routing.ts';
 
 /**
  * Matches one batch's clients to contacts. One person is one contact, whichever of their ids an event
@@ -36,33 +33,39 @@ export class ContactMatcher {
     private readonly changes: ChangeSet,
     private readonly keys: Map<string, ContactKeyRecord>,
     private readonly conversations: Map<string, LockedConversation>,
+    private readonly skippedIds: Set<string>,
   ) {}
 
-  /** Locks the conversation of every client that the events name, in id order. */
-  static async open(changes: ChangeSet, events: Routed<ClientEvent>[]): Promise<ContactMatcher> {
+  /** Locks the conversation of every client that the events name, in id order, or each that is free. */
+  static async open(
+    changes: ChangeSet,
+    events: Routed<ClientEvent>[],
+    waits: boolean,
+  ): Promise<ContactMatcher> {
     const wanted = events.flatMap(({ channel, event }) =>
-      identitiesOf(event)
-        .flatMap(keysOf)
-        .map((key) => [channel.id, key] as const),
+      keysNamedBy(event).map((key) => [channel.id, key] as const),
     );
-    const { rows } = await sql<ContactKeyRecord & { locked_id: string | null }>`
-      select known.*, locked.id as locked_id from (
+    const { rows } = await sql<ContactKeyRecord & { locked_id: string | null; skipped_id: string | null }>`
+      select known.*, locked.id as locked_id,
+        (select id from conversations where id = known.contact_id and locked.id is null and not ${waits}) as skipped_id
+      from (
         select k.* from ${channelRefs(wanted)} cross join lateral (
           select * from contact_keys where channel_id = wanted.channel_id and key = wanted.ref limit 1
         ) k order by contact_id
       ) known
-      left join lateral (select id from conversations where id = known.contact_id for no key update) locked on true`.execute(
-      changes.tx,
-    );
-    const keys = rows.map(({ locked_id, ...key }) => key);
+      left join lateral (
+        select id from conversations where id = known.contact_id for no key update ${sql.raw(waits ? '' : 'skip locked')}
+      ) locked on true`.execute(changes.tx);
+    const keys = rows.map(({ locked_id, skipped_id, ...key }) => key);
     const lockedIds = rows.flatMap(({ locked_id }) => locked_id ?? []);
+    const skippedIds = new Set(rows.flatMap(({ skipped_id }) => skipped_id ?? []));
     const ids = [...new Set(keys.map(({ contact_id }) => contact_id))];
     const conversations = new Map(
       (await changes.readLocked(lockedIds)).map((locked) => [locked.record.id, locked]),
     );
 
     // Contacts with no conversation yet: a change of number came before their first message.
-    const idsWithoutMessages = ids.filter((id) => !conversations.has(id));
+    const idsWithoutMessages = ids.filter((id) => !conversations.has(id) && !skippedIds.has(id));
     if (idsWithoutMessages.length > 0) {
       const contacts = await changes.tx
         .selectFrom('contacts')
@@ -76,42 +79,59 @@ export class ContactMatcher {
     }
     return new ContactMatcher(
       changes,
-      new Map(keys.map((key) => [`${key.channel_id} ${key.key}`, key])),
+      new Map(keys.map((key) => [inChannel(key.channel_id, key.key), key])),
       conversations,
+      skippedIds,
     );
   }
 
-  find(channel: ChannelRecord, client: ClientIdentity, at: Date): LockedConversation | undefined {
-    const known = keysOf(client).flatMap((key) => this.keys.get(`${channel.id} ${key}`) ?? []);
-    // After a number was given up, someone who writes from it under an id of their own is a new person.
-    const match = known.find(
-      ({ key, retired_at }) => !(key.startsWith('phone:') && client.userId && retired_at && at > retired_at),
-    );
-    return match && this.conversations.get(match.contact_id);
+  /** The id of a conversation that this event needs, and that another transaction holds. */
+  lockedByOthers({ channel, event }: Routed<ClientEvent>): string | undefined {
+    if (this.skippedIds.size === 0) return undefined;
+    const contactIds = keysNamedBy(event).map((key) => this.keys.get(inChannel(channel.id, key))?.contact_id);
+    return contactIds.find((id) => id && this.skippedIds.has(id));
+  }
+
+  find(channel: RoutedChannel, client: ClientIdentity, at: Date): LockedConversation | undefined {
+    for (const key of keysOf(client)) {
+      const stored = this.keys.get(inChannel(channel.id, key));
+      const conversation = stored && this.conversations.get(stored.contact_id);
+      if (!conversation) continue;
+      // Someone with an id of their own is not the number's earlier owner, who had another or gave it up.
+      const wasGivenUp = stored.retired_at !== null && at > stored.retired_at;
+      const isSomeoneElse =
+        isNumberKey(key) && client.userId && (wasGivenUp || areOthers(client, conversation.contact));
+      if (!isSomeoneElse) return conversation;
+    }
+    return undefined;
   }
 
   /** Finds or makes the client's conversation, and stores the details that the event gives. */
-  identify(channel: ChannelRecord, client: ClientIdentity, at: Date): LockedConversation {
+  identify(channel: RoutedChannel, client: ClientIdentity, at: Date): LockedConversation {
     const conversation = this.find(channel, client, at) ?? this.addContact(channel, at);
     this.updateContact(conversation, client, at);
     return conversation;
   }
 
-  changeIdentity({ channel, event: { previous, current, at: channelTime } }: Routed<IdentityChange>): void {
-    const at = cappedAt(this.changes.now, channelTime);
+  changeIdentity({ channel, event }: Routed<IdentityChange>): void {
+    const { previous, current, externalId } = event;
+    if (externalId && this.keys.has(inChannel(channel.id, noticeKey(externalId)))) return;
+    const at = cappedAt(this.changes.now, event.at);
     const conversation = this.find(channel, previous, at) ?? this.identify(channel, current, at);
-    // A repeated notice may name a number that has passed to someone else since.
+    if (externalId) this.assignKey(noticeKey(externalId), conversation.contact, at, null);
+    // A delayed notice may name a number that has passed to someone else since.
     const successor = this.find(channel, current, at) ?? conversation;
     if (successor !== conversation && conversation.contact.identified_at > at) return;
 
     for (const key of keysOf(previous).filter((key) => !keysOf(current).includes(key))) {
-      this.assignKey(key, conversation.contact, at, at);
+      const holderId = this.keys.get(inChannel(channel.id, key))?.contact_id ?? conversation.contact.id;
+      if (holderId === conversation.contact.id) this.assignKey(key, conversation.contact, at, at);
     }
     this.updateContact(conversation, current, at);
 
     // With no new number given, replies go by the user id: the old number may be someone else's by now.
     const { contact } = conversation;
-    if (contact.phone && this.isRetired(contact, numberKey(contact.phone))) {
+    if (contact.phone && this.keys.get(inChannel(channel.id, numberKey(contact.phone)))?.retired_at) {
       this.changeContact(conversation, { phone: null });
     }
   }
@@ -129,7 +149,8 @@ export class ContactMatcher {
       insertAll(
         'contact_keys',
         [...this.changedKeys],
-        sql`on conflict (channel_id, key) do update set contact_id = excluded.contact_id, retired_at = excluded.retired_at`,
+        sql`on conflict (channel_id, key) do update set contact_id = excluded.contact_id,
+          retired_at = excluded.retired_at, claimed_at = excluded.claimed_at`,
       ),
     );
   }
@@ -139,16 +160,21 @@ export class ContactMatcher {
     // A delayed event may fill a gap, but not bring back an old name or number.
     const isCurrent = at >= contact.identified_at;
     for (const key of keysOf(client)) {
-      if (isCurrent || !this.keys.has(`${contact.channel_id} ${key}`)) this.assignKey(key, contact, at, null);
+      if (isNumberKey(key)) this.claimNumber(key, contact, client, at);
+      else if (isCurrent || !this.keys.has(inChannel(contact.channel_id, key)))
+        this.assignKey(key, contact, at, null);
     }
 
-    const given = {
-      channel_user_id:
-        client.userId && this.isRetired(contact, userIdKey(client.userId)) ? null : client.userId,
-      phone: client.phone && this.isRetired(contact, numberKey(client.phone)) ? null : client.phone,
-      name: client.name,
-      username: client.username,
-    };
+    const userId = client.userId && this.holds(contact, userIdKey(client.userId)) ? client.userId : null;
+    const phone = client.phone && this.holds(contact, numberKey(client.phone)) ? client.phone : null;
+    // An id changes with its number. So under another id, an event with an old part is old as a whole, and a
+    // current one with no number leaves the old number behind.
+    if (areOthers(client, contact)) {
+      if (!isCurrent || !userId || phone !== client.phone) return;
+      if (!phone) this.changeContact(conversation, { phone });
+    }
+
+    const given = { channel_user_id: userId, phone, name: client.name, username: client.username };
     const changed = Object.entries(given).filter(([column, value]) => {
       const stored = contact[column as keyof typeof given];
       return value !== null && value !== stored && (isCurrent || stored === null);
@@ -165,26 +191,40 @@ export class ContactMatcher {
     if (!conversation.isNew) conversation.bumpVersion();
   }
 
-  private isRetired({ channel_id }: ContactRecord, key: string): boolean {
-    return Boolean(this.keys.get(`${channel_id} ${key}`)?.retired_at);
+  /** A number belongs to whoever used it last. Its earlier owner is then answered by their user id. */
+  private claimNumber(key: string, contact: ContactRecord, client: ClientIdentity, at: Date): void {
+    const stored = this.keys.get(inChannel(contact.channel_id, key));
+    if (stored && at < (stored.claimed_at ?? contact.identified_at)) return;
+    const earlier =
+      stored?.contact_id === contact.id ? undefined : stored && this.conversations.get(stored.contact_id);
+    this.assignKey(key, contact, at, null);
+    const phone = earlier?.contact.phone;
+    if (phone && numberKey(phone) === key && areOthers(client, earlier.contact)) {
+      this.changeContact(earlier, { phone: null });
+    }
+  }
+
+  private holds({ id, channel_id }: ContactRecord, key: string): boolean {
+    const stored = this.keys.get(inChannel(channel_id, key));
+    return stored?.contact_id === id && !stored.retired_at;
   }
 
   private assignKey(key: string, contact: ContactRecord, at: Date, retiredAt: Date | null): void {
     const { id: contact_id, channel_id, company_id } = contact;
-    const stored = this.keys.get(`${channel_id} ${key}`);
+    const stored = this.keys.get(inChannel(channel_id, key));
     if (!stored) {
-      const added = { channel_id, company_id, key, contact_id, retired_at: retiredAt };
-      this.keys.set(`${channel_id} ${key}`, added);
+      const added = { channel_id, company_id, key, contact_id, retired_at: retiredAt, claimed_at: at };
+      this.keys.set(inChannel(channel_id, key), added);
       this.newKeys.add(added);
       return;
     }
     const isSettled = stored.contact_id === contact_id && !stored.retired_at && !retiredAt;
     if (isSettled || (stored.retired_at && at <= stored.retired_at)) return;
-    Object.assign(stored, { contact_id, retired_at: retiredAt });
+    Object.assign(stored, { contact_id, retired_at: retiredAt, claimed_at: at });
     if (!this.newKeys.has(stored)) this.changedKeys.add(stored);
   }
 
-  private addContact(channel: ChannelRecord, at: Date): LockedConversation {
+  private addContact(channel: RoutedChannel, at: Date): LockedConversation {
     const unknown = { channel_user_id: null, phone: null, name: null, username: null, avatar_url: null };
     const owner = { id: newId(), company_id: channel.company_id, channel_id: channel.id };
     const contact: ContactRecord = { ...owner, ...unknown, identified_at: at, looked_up_at: null };
@@ -195,12 +235,17 @@ export class ContactMatcher {
   }
 }
 
+/** Different user ids are different people, whatever number they share. */
+function areOthers({ userId }: ClientIdentity, { channel_user_id }: ContactRecord): boolean {
+  return userId !== null && channel_user_id !== null && userId !== channel_user_id;
+}
+
 function startConversation(
   changes: ChangeSet,
   contact: ContactRecord,
-  channel: ChannelRecord,
+  channel: RoutedChannel,
 ): LockedConversation {
-  const conversation = emptyConversation(contact, channel.type);
+  const conversation = emptyConversation(contact, channel.type, toSettings(channel.company));
   changes.hold(conversation);
   return conversation;
 }

@@ -1,27 +1,35 @@
 import type { ChannelType } from '@sales-chat/core';
-import type { ParsedWebhook } from '../adapters/shared/adapter.ts';
+import type { ParsedWebhook } from '../adapters/shared/events.ts';
 import { reportAccessLost } from '../channels/health.ts';
 import type { Context } from '../context.ts';
 import { changeConversations } from '../conversations/change-set.ts';
-import { refusedData } from '../database/errors.ts';
+import { isLockTimeout, refusedData } from '../database/errors.ts';
 import { applyParkedUpdates, receiveUpdate } from '../delivery/message-updates.ts';
+import { inTurn } from '../work/turns.ts';
 import { Batcher } from './batcher.ts';
-import type { ClientEvent } from './contact-matcher.ts';
-import { storeClientEvents } from './messages.ts';
-import { type Routed, routeEvents, type Webhook } from './routing.ts';
+import type { ClientEvent } from './contact-keys.ts';
+import { type Patience, storeClientEvents } from './messages.ts';
+import { type Routed, Router, type Webhook } from './routing.ts';
 
 const WEBHOOKS_PER_BATCH = 200;
 const EVENTS_PER_TRANSACTION = 500;
 
+/** All companies share the batch, so it waits for nobody. What it cannot lock is stored beside it. */
+const IN_THE_BATCH: Patience = { waitsForConversations: false, lockTimeout: '1s' };
+const ONE_COMPANY: Patience = { waitsForConversations: false, lockTimeout: null };
+const ONE_CONVERSATION: Patience = { waitsForConversations: true, lockTimeout: null };
+
+/** For each event, the end of storing it. Each resolves, to the errors if there were any. */
+type Endings = Map<Routed, Promise<unknown[]>>;
+
+const errorsOf = (work: Promise<unknown>): Promise<unknown[]> =>
+  work.then(
+    () => [],
+    (error: unknown) => [error],
+  );
+
 const namesClient = (routed: Routed): routed is Routed<ClientEvent> =>
   ['message', 'echo', 'identity'].includes(routed.event.type);
-
-function storedIds(events: Routed<ClientEvent>[]): (readonly [channelId: string, externalId: string])[] {
-  return events.flatMap(({ channel, event }) => {
-    const ids = event.type === 'identity' ? [] : [event.externalId, event.corrects];
-    return ids.filter((id) => id !== null).map((id) => [channel.id, id] as const);
-  });
-}
 
 /**
  * Takes in webhooks. `receive` resolves only once all of one is committed, and rejects if any of it was not.
@@ -30,44 +38,76 @@ export class Intake {
   private readonly batcher = new Batcher<Webhook>(WEBHOOKS_PER_BATCH, (webhooks) =>
     this.storeBatch(webhooks),
   );
+  private readonly router: Router;
 
-  constructor(private readonly context: Context) {}
+  constructor(private readonly context: Context) {
+    this.router = new Router(context);
+  }
 
   receive(type: ChannelType, webhook: ParsedWebhook): Promise<void> {
     return this.batcher.add({ ...webhook, type });
   }
 
   private async storeBatch(webhooks: Webhook[]): Promise<(() => Promise<void>)[]> {
-    const routedByWebhook = await routeEvents(this.context, webhooks);
+    const routedByWebhook = await this.router.route(webhooks);
     const clientEvents = routedByWebhook.flat().filter(namesClient);
-    const refused = new Map<Routed, unknown>();
+    const endings: Endings = new Map();
     for (let start = 0; start < clientEvents.length; start += EVENTS_PER_TRANSACTION) {
-      await this.store(clientEvents.slice(start, start + EVENTS_PER_TRANSACTION), refused);
+      await this.store(clientEvents.slice(start, start + EVENTS_PER_TRANSACTION), IN_THE_BATCH, endings);
     }
 
-    const parkedUpdatesApplied = applyParkedUpdates(this.context, storedIds(clientEvents));
-
-    // Updates are applied after the messages that they may be about, and outside the batch so as not to delay
-    // it.
+    // Updates are applied outside the batch, so as not to delay it. One whose message is not in yet is parked.
     return routedByWebhook.map((routed) => async () => {
-      await parkedUpdatesApplied;
-      const errors = routed.filter((item) => refused.has(item)).map((item) => refused.get(item));
+      const errors: unknown[] = [];
       for (const item of routed)
-        await this.applyOtherEvent(item).catch((error: unknown) => errors.push(error));
+        if (!namesClient(item)) errors.push(...(await errorsOf(this.applyOtherEvent(item))));
+      for (const item of routed) errors.push(...((await endings.get(item)) ?? []));
       if (errors.length > 0) throw errors[0];
     });
   }
 
   /** If the database refuses a value, the events are halved until the one that has it is alone. */
-  private async store(events: Routed<ClientEvent>[], refused: Map<Routed, unknown>): Promise<void> {
+  private async store(events: Routed<ClientEvent>[], patience: Patience, endings: Endings): Promise<void> {
+    const { context } = this;
     try {
-      await changeConversations(this.context, 'server', (changes) => storeClientEvents(changes, events));
+      const { messageIds, leftOut } = await changeConversations(context, 'server', (changes) =>
+        storeClientEvents(changes, events, patience),
+      );
+      const parkedUpdatesApplied = errorsOf(applyParkedUpdates(context, messageIds));
+      for (const event of events) endings.set(event, parkedUpdatesApplied);
+      for (const [id, waiting] of leftOut) this.storeAside(id, waiting, ONE_CONVERSATION, endings);
     } catch (error) {
+      if (isLockTimeout(error) && patience === IN_THE_BATCH) {
+        for (const id of new Set(events.map(({ channel }) => channel.company_id))) {
+          const own = events.filter(({ channel }) => channel.company_id === id);
+          this.storeAside(id, own, ONE_COMPANY, endings);
+        }
+        return;
+      }
       if (!refusedData(error)) throw error;
-      if (events.length === 1) return void events.forEach((event) => refused.set(event, error));
-      await this.store(events.slice(0, events.length >> 1), refused);
-      return this.store(events.slice(events.length >> 1), refused);
+      if (events.length === 1) return events.forEach((event) => endings.set(event, Promise.resolve([error])));
+      await this.store(events.slice(0, events.length >> 1), patience, endings);
+      await this.store(events.slice(events.length >> 1), patience, endings);
     }
+  }
+
+  /** `id` is the conversation's or the company's. */
+  private storeAside(id: string, events: Routed<ClientEvent>[], patience: Patience, endings: Endings): void {
+    const own: Endings = new Map();
+    const stored = errorsOf(inTurn(id, () => this.store(events, patience, own)));
+    void stored.then(([error]) => {
+      if (!isLockTimeout(error)) return;
+      const locked = patience === ONE_COMPANY ? { companyId: id } : { conversationId: id };
+      this.context.log.warn(
+        locked,
+        'Another transaction keeps a lock, so the channel must send a webhook again',
+      );
+    });
+    for (const event of events)
+      endings.set(
+        event,
+        stored.then((errors) => own.get(event) ?? errors),
+      );
   }
 
   private async applyOtherEvent({ channel, event }: Routed): Promise<void> {

@@ -1,86 +1,78 @@
-import { sql } from 'kysely';
+import type { MessageEvent } from '../adapters/shared/events.ts';
 import { cappedAt } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
-import type { LockedConversation } from '../conversations/locked-conversation.ts';
-import { channelRefs } from '../database/queries.ts';
-import type { MessageRecord } from '../database/schema.ts';
-import { DELETED } from '../delivery/message-updates.ts';
 import { FetchRequests } from '../media/fetch-requests.ts';
-import { type ClientEvent, ContactMatcher } from './contact-matcher.ts';
-import { claimOwnEcho } from './own-echoes.ts';
+import type { ClientEvent } from './contact-keys.ts';
+import { ContactMatcher } from './contact-matcher.ts';
+import { EarlyEchoes } from './early-echoes.ts';
+import { messageIdsIn, readKnown } from './known.ts';
+import { MessageWriter } from './message-writer.ts';
 import type { Routed } from './routing.ts';
 
+/** How a transaction meets locks that others hold. */
+export interface Patience {
+  /** Otherwise it leaves out the events of a locked conversation. */
+  waitsForConversations: boolean;
+  /** For any lock. Null is the connection's own limit. */
+  lockTimeout: string | null;
+}
+
+interface Outcome {
+  /** The messages that parked updates may have been waiting for. */
+  messageIds: (readonly [channelId: string, externalId: string])[];
+  /** Events that were left out, by their locked conversation. */
+  leftOut: Map<string, Routed<ClientEvent>[]>;
+}
+
 /** Stores client messages, echoes and changes of identity, in the order given. */
-export async function storeClientEvents(changes: ChangeSet, events: Routed<ClientEvent>[]): Promise<void> {
-  const contacts = await ContactMatcher.open(changes, events);
-  // Read under the conversations' locks, so that a copy arriving at another process is seen.
-  const stored = await findStoredIds(changes, events);
+export async function storeClientEvents(
+  changes: ChangeSet,
+  events: Routed<ClientEvent>[],
+  patience: Patience,
+): Promise<Outcome> {
+  const contacts = await ContactMatcher.open(changes, events, patience.waitsForConversations);
+  const known = await readKnown(changes, events, patience.lockTimeout);
   const fetches = new FetchRequests(changes);
+  const writer = new MessageWriter(changes, known.copies, fetches);
+  const earlyEchoes = new EarlyEchoes(changes, known.echoes);
+  const { messageIds, leftOut }: Outcome = { messageIds: [], leftOut: new Map() };
+  const timeOf = ({ at }: MessageEvent): Date => cappedAt(changes.now, at);
 
-  for (const { channel, event } of events) {
-    if (event.type === 'identity') {
-      contacts.changeIdentity({ channel, event });
-      continue;
-    }
-    const key = `${channel.id} ${event.externalId}`;
-    if (stored.has(key)) continue;
-    stored.add(key);
+  function noteIds(channelId: string, event: MessageEvent): void {
+    for (const id of messageIdsIn(event)) messageIds.push([channelId, id]);
+  }
 
-    const at = cappedAt(changes.now, event.at);
+  async function storeMessage({ channel, event }: Routed<MessageEvent>): Promise<void> {
+    noteIds(channel.id, event);
+    if (writer.isRepeat(channel.id, event)) return;
     const isEcho = event.type === 'echo';
     const conversation = isEcho
-      ? contacts.find(channel, event.client, at)
-      : contacts.identify(channel, event.client, at);
-    if (!conversation || (isEcho && conversation.record.last_seq === 0)) continue;
-    if (isEcho && (await claimOwnEcho(changes, conversation, event))) continue;
-    const corrected = event.corrects ? await findCorrected(changes, conversation, event.corrects) : undefined;
-    // An edit counts only if it brings new text, and a delayed one never shows what was deleted since.
-    if (corrected?.text === event.content.text) continue;
-    const content = corrected?.kind === 'deleted' ? DELETED : event.content;
+      ? contacts.find(channel, event.client, timeOf(event))
+      : contacts.identify(channel, event.client, timeOf(event));
+    if (!conversation || (isEcho && conversation.record.last_seq === 0))
+      return earlyEchoes.keep(channel, event);
 
-    const message = conversation.append({
-      direction: isEcho ? 'out' : 'in',
-      kind: content.kind,
-      text: content.text,
-      attachments: [],
-      external_id: event.externalId,
-      corrects: event.corrects,
-      created_at: at,
-      status: isEcho ? 'sent' : 'delivered',
-    });
-    message.attachments = content.attachments.map((incoming) => fetches.attachment(message, incoming));
+    const echoes = earlyEchoes.take(
+      channel.id,
+      (echo) => contacts.find(channel, echo.client, timeOf(echo)) === conversation,
+    );
+    for (const next of [...echoes, event].sort((a, b) => +timeOf(a) - +timeOf(b))) {
+      if (next !== event) noteIds(channel.id, next);
+      await writer.write(conversation, next);
+    }
     if (fetches.refreshProfile(conversation)) contacts.markChanged(conversation.contact);
+  }
+
+  for (const routed of events) {
+    if (known.erased.has(routed)) continue;
+    const { channel, event } = routed;
+    const lockedId = contacts.lockedByOthers(routed);
+    if (lockedId) leftOut.set(lockedId, [...(leftOut.get(lockedId) ?? []), routed]);
+    else if (event.type === 'identity') contacts.changeIdentity({ channel, event });
+    else await storeMessage({ channel, event });
   }
   contacts.save();
   fetches.save();
-}
-
-async function findStoredIds({ tx }: ChangeSet, events: Routed<ClientEvent>[]): Promise<Set<string>> {
-  const wanted = events.flatMap(({ channel, event }) =>
-    event.type === 'identity' ? [] : [[channel.id, event.externalId] as const],
-  );
-  const { rows } = await sql<{ channel_id: string; ref: string }>`
-    select wanted.* from ${channelRefs(wanted)}
-    where (select true from messages
-      where channel_id = wanted.channel_id and external_id = wanted.ref and sent_by is null)`.execute(tx);
-  return new Set(rows.map(({ channel_id, ref }) => `${channel_id} ${ref}`));
-}
-
-/** The latest stored version of the message that an edit corrects. */
-async function findCorrected(
-  { tx }: ChangeSet,
-  { record, addedMessages }: LockedConversation,
-  corrects: string,
-): Promise<Pick<MessageRecord, 'kind' | 'text'> | undefined> {
-  return (
-    addedMessages.findLast((added) => added.corrects === corrects || added.external_id === corrects) ??
-    (await tx
-      .selectFrom('messages')
-      .select(['kind', 'text'])
-      .where('channel_id', '=', record.channel_id)
-      .where(sql<boolean>`(corrects = ${corrects} or (external_id = ${corrects} and sent_by is null))`)
-      .orderBy(sql`corrects is null`)
-      .orderBy('seq', 'desc')
-      .executeTakeFirst())
-  );
+  earlyEchoes.save();
+  return { messageIds, leftOut };
 }

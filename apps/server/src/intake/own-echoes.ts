@@ -1,15 +1,19 @@
 import { sql } from 'kysely';
-import type { MessageEvent } from '../adapters/shared/adapter.ts';
+import type { MessageEvent } from '../adapters/shared/events.ts';
 import { cappedAt, MINUTE, plus } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import type { LockedConversation } from '../conversations/locked-conversation.ts';
 import { findCall, TrackedReply } from '../delivery/tracked-reply.ts';
+import { PDF } from '../media/file-types.ts';
 
 const CLOCK_SKEW_MS = 5 * MINUTE;
+/** Short, as nothing else tells our file from one that staff sent from the vendor's app. */
+const FILE_ECHO_WITHIN_MS = MINUTE;
 
 /**
  * Whether an echo is of our own send, and so adds no bubble. One that comes before the send's response, or
- * follows a send with no response, is known by its text, and proves that the send went out.
+ * follows a send with no response, is known by its text, or a file by its kind and time, and proves that the
+ * send went out.
  */
 export async function claimOwnEcho(
   changes: ChangeSet,
@@ -29,7 +33,9 @@ export async function claimOwnEcho(
       'call.message_id',
       'call.outcome',
       'call.part_index',
+      'call.started_at',
       'parts',
+      'attachments',
     ])
     .where('call.conversation_id', '=', record.id)
     .where(sql<boolean>`call.outcome in ('sending', 'unconfirmed')`)
@@ -37,16 +43,15 @@ export async function claimOwnEcho(
     // An echo follows its send closely, so of two with the same text it is the later one's.
     .orderBy('call.id', 'desc')
     .execute();
-  const partOf = (call: (typeof open)[number]): NonNullable<typeof call.parts>[number] | undefined =>
-    call.parts?.[call.part_index];
-
-  if (content.attachments.length > 0) {
-    // Nothing shows that it is the same photo, so it is no proof.
-    return open.some((call) => call.outcome === 'sending' && typeof partOf(call)?.photoIndex === 'number');
-  }
-  const call = open.find(
-    (call) => partOf(call)?.photoIndex === null && partOf(call)?.text.trim() === content.text.trim(),
-  );
+  const call = open.find((call) => {
+    const part = call.parts?.[call.part_index];
+    if (!part) return false;
+    if (part.photoIndex === null)
+      return content.attachments.length === 0 && part.text.trim() === content.text.trim();
+    const kind = call.attachments[part.photoIndex]?.mime === PDF ? 'file' : 'photo';
+    const isAtTheTime = Math.abs(+at - +call.started_at) <= FILE_ECHO_WITHIN_MS;
+    return content.kind === kind && content.attachments.length === 1 && isAtTheTime;
+  });
   if (!call) return false;
   const reply = await TrackedReply.load(changes, call);
   await reply.observe(call.id, { outcome: 'sent', at, externalId });

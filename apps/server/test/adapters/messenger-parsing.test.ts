@@ -18,6 +18,21 @@ describe('content', () => {
   const form = { response_json: '{"flow_token":"t","size":"XL","extras":["oil"]}' };
   test.each([
     ['a kind never seen', { type: 'hologram', hologram: { caption: 'Look' } }, 'unsupported', 'Look'],
+    [
+      'a poll',
+      { type: 'poll', poll: { name: 'Wood?', options: [{ id: '1', text: 'Oak' }, 'Ash'] } },
+      'unsupported',
+      'Wood?\nOak\nAsh',
+    ],
+    [
+      'a choice of a kind never seen',
+      {
+        type: 'interactive',
+        interactive: { type: 'call_permission_reply', call_permission_reply: { response: 'accept' } },
+      },
+      'button',
+      'accept',
+    ],
     ['a kind named like a built-in', { type: 'constructor' }, 'unsupported', ''],
     ['text with no content key', { type: 'text' }, 'unsupported', ''],
     ['text with no type', { text: { body: 'Hi' } }, 'text', 'Hi'],
@@ -48,6 +63,12 @@ describe('content', () => {
   test('a file is kept by its id, never by its short-lived address', () => {
     const [photo] = parseWebhook(JSON.parse(sample('messenger/02').raw)).events;
     expect(photo).toHaveProperty('content.attachments', [{ mediaId: '300000000000002', mime: 'image/jpeg' }]);
+  });
+
+  test('a kind never seen keeps its file', () => {
+    expect(read({ type: 'gif', gif: { id: '7', mime_type: 'video/mp4', caption: 'Ha' } })).toMatchObject({
+      content: { kind: 'video', text: 'Ha', attachments: [{ mediaId: '7', mime: 'video/mp4' }] },
+    });
   });
 
   test('a reaction with no emoji is a removal', () => {
@@ -116,6 +137,36 @@ describe('other fields', () => {
       events: [],
       accounts: [{ accountRef: '1', parentRef: 'parent' }],
       unusable: 0,
+    });
+  });
+
+  test('while another responder holds the chat, its messages, echoes and statuses count', () => {
+    const standby = {
+      contacts: [{ wa_id: '15550001', profile: { name: 'Ana' } }],
+      messages: [message(hello)],
+      message_echoes: [{ id: 'e', timestamp: '1799053201', message: { to: '+15550001', ...hello } }],
+      statuses: [{ id: 'e', status: 'delivered' }],
+    };
+    expect(parse(change({ standby }, 'standby')).events).toMatchObject([
+      { type: 'message', client: { name: 'Ana' }, content: { text: 'Hello' } },
+      { type: 'echo', externalId: 'e', client: { phone: '15550001' }, content: { text: 'Hello' } },
+      { type: 'status', targetId: 'e' },
+    ]);
+  });
+
+  test.each([
+    [{ status: 'COMPLETED' }, 1],
+    [{ status: 'COMPLETED', start_time: '1799053190', duration: 10 }, 0],
+    [{ direction: 'BUSINESS_INITIATED' }, 0],
+    [{ event: 'connect' }, 0],
+  ])('the call %j makes %i missed calls', (fields, count) => {
+    const calls = [message({ direction: 'USER_INITIATED', event: 'terminate', ...fields })];
+    expect(parse(change({ calls }, 'calls')).events).toHaveLength(count);
+  });
+
+  test('a notice that comes from the new user id is matched by the old number', () => {
+    expect(read({ from_user_id: 'US.2', system: { user_id: 'US.2' } })).toMatchObject({
+      previous: { phone: '15550001', userId: null },
     });
   });
 

@@ -1,7 +1,7 @@
 import { storableText } from '@sales-chat/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { ParsedWebhook } from '../../src/adapters/shared/adapter.ts';
+import type { ParsedWebhook } from '../../src/adapters/shared/events.ts';
 import { createAdapter } from '../../src/adapters/registry.ts';
 import { ODD_VALUES, pathsIn, samples, withField } from '../support/samples.ts';
 

@@ -15,6 +15,7 @@ test.each([
   ['audio', 'voice'],
   ['file', 'file'],
   ['ig_post', 'share'],
+  ['sticker', 'sticker'],
   ['ephemeral', 'unsupported'],
   ['hologram', 'unsupported'],
 ])('the attachment %s is a message of kind %s, with its link', (type, kind) => {
@@ -34,6 +35,17 @@ test.each([
   [{ message: { text: 'Hi', referral: { ads_context_data: { ad_title: 'Sale' } } } }, 'text', 'Hi\n\n↪ Sale'],
   [{ message: { mid: 'm' } }, 'unsupported', ''],
   [{ postback: { payload: 'visit' } }, 'button', 'visit'],
+  [
+    {
+      message: {
+        attachments: [
+          { type: 'template', payload: { generic: { elements: [{ title: 'Oak desk', subtitle: '240' }] } } },
+        ],
+      },
+    },
+    'unsupported',
+    'Oak desk\n240',
+  ],
   [{ poll_vote: { mid: 'm', title: 'Oak' } }, 'unsupported', 'Oak'],
 ])('%j is a client message', (fields, kind, text) => {
   expect(read(fields)).toMatchObject({ type: 'message', content: { kind, text } });

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import type { ServerResponse } from 'node:http';
 import path from 'node:path';
@@ -7,9 +8,10 @@ import { clientNamed, messengerMessage } from '../../src/stand-in/webhooks.ts';
 import { DAY, MINUTE } from '../../src/common/time.ts';
 import { fakeApi, json } from '../support/fake-api.ts';
 import { freePort } from '../support/ports.ts';
+import { sequence } from '../support/samples.ts';
 import { webhooksFrom } from '../support/stand-in.ts';
 import { useWorld } from '../support/suite.ts';
-import { fetchJobs, lastMessage, rowsOf, statusOf } from './helpers.ts';
+import { fetchJobs, hurried, lastMessage, picture, postSamples, rowsOf, statusOf } from './helpers.ts';
 
 const MEBIBYTE = 1024 * 1024;
 const port = await freePort();
@@ -24,7 +26,7 @@ beforeEach(async () => {
   sendFile = (response) => response.end('the sound');
   await fakeApi((response, { url }) => {
     response.setHeader('connection', 'close');
-    if (url === '/v25.0/voice-1') return describeFile(response);
+    if (url === '/v25.0/voice-1' || url === '/v25.0/page-first') return describeFile(response);
     return url === '/file' ? sendFile(response) : json(response, 200, { verified_name: 'Shop' });
   }, port);
 });
@@ -52,7 +54,7 @@ async function voiceMessage() {
     attachment,
     isOnDisk: () => fs.existsSync(path.join(server.dataDir, url)),
     async arrives() {
-      await expect.poll(attachment).toEqual({ url, mime: 'audio/ogg', size: 9 });
+      await expect.poll(hurried(server, attachment, 300)).toEqual({ url, mime: 'audio/ogg', size: 9 });
       expect(String(await company.head.get(url))).toBe('the sound');
     },
   };
@@ -80,6 +82,58 @@ test.each<[string, (response: ServerResponse) => unknown]>([
     fault(response);
   };
   await (await voiceMessage()).arrives();
+});
+
+const sha256 = (encoding: 'hex' | 'base64') => createHash('sha256').update('the sound').digest(encoding);
+
+test.each([
+  ['too short', { file_size: 9 }, 'the'],
+  ['empty', {}, ''],
+  ['not of its hash in hex', { sha256: sha256('hex') }, 'the noise'],
+  ['not of its hash in base64', { sha256: sha256('base64') }, 'the noise'],
+])('a file that ends cleanly but is %s is not kept, and is tried again', async (_, description, first) => {
+  describeFile = described(description);
+  sendFile = (response) => {
+    sendFile = (again) => again.end('the sound');
+    response.end(first);
+  };
+  await (await voiceMessage()).arrives();
+});
+
+test('an error page is never served as the photo, and the download names this program', async () => {
+  const { company, server } = world;
+  const { steps, firstDownload } = sequence('error-page-as-photo');
+  const png = await picture().png().toBuffer();
+  let agent: string | undefined;
+  describeFile = described({ mime_type: 'image/png' });
+  sendFile = (response) => {
+    agent = response.req.headers['user-agent'];
+    sendFile = (again) => again.end(png);
+    response.writeHead(200, { 'content-type': firstDownload!.type }).end(firstDownload!.body);
+  };
+  await postSamples(server, company, steps);
+  const photo = async () => (await lastMessage(company, (await rowsOf(company))[0]!.id)).attachments[0]!;
+  await expect.poll(hurried(server, photo, 300)).toMatchObject({ size: png.length });
+  expect(await company.head.get((await photo()).url)).toEqual(png);
+  expect(agent).toMatch(/^SalesChat/);
+});
+
+test('a second run of a download that fails for good takes nothing from the first', async () => {
+  const { company, server } = world;
+  const asked = new Promise<ServerResponse>((resolve) => (sendFile = resolve));
+  const voice = await voiceMessage();
+  const [job] = await fetchJobs(server, company.messenger);
+  (await asked).end('the sound');
+  await voice.arrives();
+  await expect.poll(() => fetchJobs(server, company.messenger)).toEqual([]);
+
+  sendFile = (response) => response.write('the', () => response.destroy());
+  await server.db
+    .insertInto('fetch_jobs')
+    .values({ ...job!, tries: 8, due_at: new Date(0) })
+    .execute();
+  await expect.poll(() => fetchJobs(server, company.messenger)).toEqual([]);
+  await voice.arrives();
 });
 
 test('a download that stalls is ended by its time limit, and tried again', async () => {

@@ -55,3 +55,13 @@ export const hurried =
     server.clock.advance(stepMs);
     return read();
   };
+
+export const batchOf = (bodies: object[]) => ({
+  entry: bodies.flatMap((body) => (body as { entry: object[] }).entry),
+});
+
+export async function onlyConversationOf(company: Company) {
+  const [row, ...others] = await rowsOf(company);
+  expect(others).toEqual([]);
+  return { row: row!, messages: await messagesOf(company, row!.id) };
+}

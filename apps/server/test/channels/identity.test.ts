@@ -78,6 +78,18 @@ describe('one person is one contact', () => {
     expect(await addressOfAReply()).toBe('US.2');
   });
 
+  test.each(['user_changed_user_id', 'user_changed_number'])(
+    'after a %s notice that names only ids, and no reply goes to the old number',
+    async (type) => {
+      await write({ phone: OLD, id: 'US.1' }, 1);
+      await write({}, 5, { system: { type, previous_user_id: 'US.1', user_id: 'US.2' } });
+      await write({ phone: OLD, id: 'US.1' }, 2);
+      await write({ id: 'US.2' }, 6);
+      expect(await rowsOf(world.company)).toMatchObject([{ lastSeq: 3 }]);
+      expect(await addressOfAReply()).toBe('US.2');
+    },
+  );
+
   test('after a change of user id', async () => {
     await write({ id: 'US.1' }, 1);
     const update = { user_id: { previous: 'US.1', current: 'US.2' }, timestamp: START + 2 };
@@ -89,6 +101,36 @@ describe('one person is one contact', () => {
 });
 
 describe('two people stay two', () => {
+  test.each([
+    [0, 1, 2],
+    [1, 0, 2],
+    [0, 2, 1],
+    [2, 1, 0],
+  ])('two user ids from one number, and the first has given it up (order %i, %i, %i)', async (...order) => {
+    const senders = [
+      { phone: OLD, id: 'US.1' },
+      { phone: OLD, id: 'US.2' },
+      { id: 'US.1', name: 'Ana' },
+    ];
+    for (const index of order) await write(senders[index]!, index);
+    expect(await rowsOf(world.company)).toMatchObject([
+      { lastSeq: 2, contact: { name: 'Ana', phone: null } },
+      { lastSeq: 1, contact: { phone: `+${OLD}` } },
+    ]);
+    expect(await addressOfAReply()).toBe('US.1');
+  });
+
+  test('a late notice takes nothing from the number’s next owner', async () => {
+    await write({ phone: OLD, id: 'US.1' }, 1);
+    await write({ phone: OLD, id: 'US.3' }, 5);
+    await changeNumber({ phone: OLD, id: 'US.1' }, { phone: NEW, id: 'US.2' }, 2);
+    await write({ phone: OLD }, 6);
+    expect(await rowsOf(world.company)).toMatchObject([
+      { lastSeq: 1, contact: { phone: `+${NEW}` } },
+      { lastSeq: 2, contact: { phone: `+${OLD}` } },
+    ]);
+  });
+
   test('a Brazilian mobile and the landline with the same last digits', async () => {
     await write({ phone: '5511932654321' }, 1);
     await write({ phone: '551132654321' }, 2);

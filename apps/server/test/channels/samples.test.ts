@@ -3,7 +3,15 @@ import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import type { Company } from '../support/company.ts';
 import { sample, samples } from '../support/samples.ts';
 import { DATABASES, useWorld } from '../support/suite.ts';
-import { addressedTo, AFTER_THE_SAMPLES, messagesOf, postRaw, postSamples, rowsOf } from './helpers.ts';
+import {
+  addressedTo,
+  AFTER_THE_SAMPLES,
+  messagesOf,
+  onlyConversationOf,
+  postRaw,
+  postSamples,
+  rowsOf,
+} from './helpers.ts';
 
 /** By sample: each conversation that it makes, as the client's name and its bubbles. All of them wait. */
 const ALONE: Record<string, Record<string, string[]>> = {
@@ -102,11 +110,7 @@ describe.each(DATABASES)('the webhook samples on %s', (kind) => {
   beforeEach(() => world.server.clock.set(AFTER_THE_SAMPLES));
   const post = (...names: string[]) => postSamples(world.server, world.company, names.map(sample));
 
-  async function onlyConversation() {
-    const [row, ...others] = await rowsOf(world.company);
-    expect(others).toEqual([]);
-    return { row: row!, messages: await messagesOf(world.company, row!.id) };
-  }
+  const onlyConversation = () => onlyConversationOf(world.company);
 
   test.each(samples)('$name has its result, and the same when posted twice', async ({ name }) => {
     for (let round = 0; round < 2; round++) {

@@ -1,16 +1,23 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { signWebhook } from '../../src/adapters/shared/signature.ts';
+import { HOUR } from '../../src/common/time.ts';
 import { APP_SECRET } from '../support/company.ts';
 import { sample } from '../support/samples.ts';
 import { webhooksFrom } from '../support/stand-in.ts';
 import { useWorld } from '../support/suite.ts';
-import { addressedTo, channelOf, lastMessage, messagesOf, postRaw, rowsOf, statusOf } from './helpers.ts';
+import {
+  addressedTo,
+  batchOf,
+  channelOf,
+  lastMessage,
+  messagesOf,
+  postRaw,
+  rowsOf,
+  statusOf,
+} from './helpers.ts';
 
 const world = useWorld();
-const batchOf = (bodies: object[]) => ({
-  entry: bodies.flatMap((body) => (body as { entry: object[] }).entry),
-});
 
 describe.each(['messenger', 'social_dm'] as const)('%s', (type) => {
   const channel = () => channelOf(world.company, type);
@@ -56,6 +63,18 @@ describe.each(['messenger', 'social_dm'] as const)('%s', (type) => {
     }
     expect(await postRaw(world.server, type, '{"entry":')).toBe(400);
     expect(await rowsOf(world.company)).toEqual([]);
+  });
+
+  test('an account that is not connected is logged, once an hour', async () => {
+    const { server, company } = world;
+    const accountRef = `stray-${type}`;
+    const linesAfterAWebhook = async () => {
+      await company.deliver({ type }, webhooksFrom({ type, accountRef }, 'Ana').text('Hi'));
+      return server.logs.filter((line) => line.includes(accountRef) && line.includes('not connected')).length;
+    };
+    expect([await linesAfterAWebhook(), await linesAfterAWebhook()]).toEqual([1, 1]);
+    server.clock.advance(HOUR);
+    expect(await linesAfterAWebhook()).toBe(2);
   });
 
   test('one batch serves several companies, each with its own contact', async () => {
@@ -115,6 +134,38 @@ describe.each(['messenger', 'social_dm'] as const)('%s', (type) => {
       expect(kinds).toEqual(order.slice(1).map(() => 'deleted'));
     },
   );
+
+  async function editTwice(texts: string[]) {
+    const start = Date.now() - 60_000;
+    const ana = await world.company.client('Ana', {
+      channel: channel(),
+      id: 'a',
+      text: '10 chairs',
+      at: start,
+    });
+    const edits = texts.map((text, index) =>
+      ana.bodies.edit('a', text, { count: index + 1, at: start + 5000 * (index + 1) }),
+    );
+    return { ana, edits };
+  }
+
+  test.each([false, true])(
+    'of two edits that come swapped, the later stands (in one batch: %s)',
+    async (together) => {
+      const { ana, edits } = await editTwice(['100 chairs', '10 chairs']);
+      edits.reverse();
+      for (const body of together ? [batchOf(edits)] : edits) await ana.send(body);
+      expect(await messagesOf(world.company, ana.id)).toMatchObject([{ text: '10 chairs' }]);
+    },
+  );
+
+  test('an edit that changed nothing brings nothing back when it is repeated', async () => {
+    const { ana, edits } = await editTwice(['10 chairs', '100 chairs']);
+    for (const body of edits) await ana.send(body);
+    await world.company.head.reply(ana.id, 'Noted');
+    for (const body of edits) await ana.send(body);
+    expect(await rowsOf(world.company)).toMatchObject([{ state: 'answered', lastSeq: 3 }]);
+  });
 
   test('a delayed reaction does not outlive its removal', async () => {
     const ana = await world.company.client('Ana', { channel: channel(), id: 'a' });

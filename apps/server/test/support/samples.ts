@@ -57,3 +57,15 @@ export const ODD_VALUES = [
 ];
 
 export const oddValue = fc.oneof(fc.constantFrom<unknown>(...ODD_VALUES), fc.jsonValue({ maxDepth: 2 }));
+
+/** Webhooks that belong together, in the order in which they came. */
+export function sequence(name: string) {
+  const file = new URL(`../fixtures/sequences/${name}.json`, import.meta.url);
+  const { webhooks, ...rest } = JSON.parse(fs.readFileSync(file, 'utf8'));
+  const steps = (webhooks as { object: string }[]).map((body) => ({
+    type: (body.object === 'instagram' ? 'social_dm' : 'messenger') as ChannelType,
+    name,
+    raw: JSON.stringify(body),
+  }));
+  return { steps, ...rest } as { steps: typeof steps; firstDownload?: { type: string; body: string } };
+}

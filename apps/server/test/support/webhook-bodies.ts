@@ -21,6 +21,11 @@ interface Stamp {
   at?: Date | number;
 }
 
+interface WireEntry {
+  changes?: { value: { messages: object[] } }[];
+  messaging?: { message: object }[];
+}
+
 /** Builds webhook bodies about one client. A name stands for the same person as in the stand-in. */
 export function webhooksFrom({ type, accountRef }: AccountKey, who: string | Client) {
   const client = typeof who === 'string' ? clientNamed(type, who) : who;
@@ -36,8 +41,37 @@ export function webhooksFrom({ type, accountRef }: AccountKey, who: string | Cli
       ? messengerMessage(envelope(stamp), ...messenger)
       : socialDmEvent(envelope(stamp), socialDm);
 
+  /** A text with more fields beside it. */
+  function textWith(text: string, fields: object) {
+    const body = messageWebhook(envelope(), { text });
+    const [entry] = (body as { entry: WireEntry[] }).entry;
+    Object.assign(entry!.changes?.[0]!.value.messages[0] ?? entry!.messaging![0]!.message, fields);
+    return body;
+  }
+
   return {
     client,
+    quote: (id: string, text: string) =>
+      textWith(text, type === 'messenger' ? { context: { id } } : { reply_to: { mid: id } }),
+    aboutProduct: (id: string, text: string) =>
+      textWith(
+        text,
+        type === 'messenger'
+          ? {
+              context: {
+                id: newMessageId(type),
+                referred_product: { catalog_id: '1', product_retailer_id: id },
+              },
+            }
+          : { referral: { product: { id } } },
+      ),
+    /** Only messenger says that a message was forwarded. */
+    forward: (text: string) => textWith(text, { context: { forwarded: true } }),
+    photoEcho: (stamp?: Stamp) =>
+      echoWebhook(envelope(stamp), {
+        text: '',
+        photo: { id: '1', mime: 'image/png', url: 'https://cdn.example.invalid/1' },
+      }),
     text: (text: string, stamp?: Stamp) => messageWebhook(envelope(stamp), { text }),
     echo: (text: string, stamp?: Stamp) => echoWebhook(envelope(stamp), { text }),
 

@@ -50,7 +50,10 @@ export const message = z.object({
   text: z.string().describe('With neither words nor attachments, the English label of the kind.'),
   attachments: z.array(attachment),
   quoted: z
-    .object({ id: z.string().nullable().describe('Null if that message never came here.'), text: z.string() })
+    .object({
+      id: z.string().nullable().describe('Null if that message never came here.'),
+      text: z.string().describe('Its first words, or the English label of its kind. Empty if it never came.'),
+    })
     .nullable(),
   product: z.string().nullable().describe('The catalogue item that the client asked about.'),
   forwarded: z.boolean(),

@@ -25,6 +25,8 @@ const LABELS: Record<ContentKind, Translated> = {
   deleted: { en: 'Message deleted', es: 'Mensaje eliminado' },
 };
 
+const EARLIER_MESSAGE: Translated = { en: 'An earlier message', es: 'Un mensaje anterior' };
+
 /** A newer server may send kinds that an installed app lacks. */
 export function knownKind(kind: ContentKind): ContentKind {
   return Object.hasOwn(LABELS, kind) ? kind : 'unsupported';
@@ -38,6 +40,12 @@ export function contentLabel(kind: ContentKind, language: Language): string {
 /** The API puts the English label where a message has no words, so that any program can show it. */
 export function ownWords(kind: ContentKind, text: string): string {
   return text === contentLabel(kind, 'en') ? '' : text;
+}
+
+/** A quote carries no kind, so a wordless one is known by its English label. */
+export function describeQuote(text: string, language: Language): string {
+  if (text === '') return EARLIER_MESSAGE[language];
+  return Object.values(LABELS).find(({ en }) => en === text)?.[language] ?? text;
 }
 
 export function describeContent(kind: ContentKind, text: string, language: Language): string {

@@ -1,5 +1,5 @@
 import type { ContentKind } from '@sales-chat/core';
-import type { IncomingContent } from '../shared/adapter.ts';
+import type { IncomingContent } from '../shared/events.ts';
 import {
   type Fields,
   fieldsOf,
@@ -12,6 +12,7 @@ import {
   textOf,
   webUrlOf,
   wordsIn,
+  wordsWithin,
 } from '../shared/lenient-json.ts';
 
 type Reader = (payload: unknown) => IncomingContent;
@@ -72,7 +73,7 @@ function interactive(payload: Fields): string {
   return (
     joinLines([choice.title, choice.description, ...formAnswers(form.response_json)]) ||
     wordsIn(form) ||
-    wordsIn(choice) ||
+    wordsWithin(choice) ||
     textOf(choice.id)
   );
 }
@@ -105,10 +106,36 @@ export function typeOf(message: Fields): string {
   return [...READERS.keys(), ...WORDLESS_KINDS].find((key) => message[key]) ?? 'unsupported';
 }
 
+const KINDS_OF_FILE = new Map<string, ContentKind>([
+  ['image', 'photo'],
+  ['video', 'video'],
+  ['audio', 'audio'],
+]);
+
+/** Every kind of file has an id and a MIME type, so one that is not listed is known by those. */
+function unlisted(payload: unknown, message: Fields): IncomingContent {
+  const { id, mime_type } = fieldsOf(payload);
+  const mime = mimeOf(mime_type);
+  if (!mime || !idOf(id)) return words('unsupported', wordsWithin(payload) || wordsIn(message));
+  return media(KINDS_OF_FILE.get(mime.replace(/\/.*/, '')) ?? 'file', payload, mime);
+}
+
+function readContext(message: Fields): Partial<IncomingContent> {
+  const context = fieldsOf(message.context);
+  const product = labelOf(fieldsOf(context.referred_product).product_retailer_id);
+  // Beside a product, the id names the product's card, which says no more than the product does.
+  const quotes = product ? null : idOf(context.id);
+  return {
+    ...(quotes && { quotes }),
+    ...(product && { product }),
+    ...((isTrue(context.forwarded) || isTrue(context.frequently_forwarded)) && { forwarded: true }),
+  };
+}
+
 export function readContent(message: Fields): IncomingContent {
   const type = typeOf(message);
   const payload = message[type];
-  const content = READERS.get(type)?.(payload) ?? words('unsupported', wordsIn(payload) || wordsIn(message));
+  const content = READERS.get(type)?.(payload) ?? unlisted(payload, message);
   const ad = fieldsOf(message.referral);
   const source = joinLines([labelOf(ad.headline) ?? labelOf(ad.body), webUrlOf(ad.source_url)], ' · ');
   const isBlank = content.kind === 'text' && content.text === '';
@@ -116,5 +143,6 @@ export function readContent(message: Fields): IncomingContent {
     kind: isBlank ? 'unsupported' : content.kind,
     text: joinLines([content.text, source && `↪ ${source}`], '\n\n'),
     attachments: content.attachments,
+    ...readContext(message),
   };
 }

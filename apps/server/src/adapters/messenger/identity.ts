@@ -1,4 +1,4 @@
-import type { ClientIdentity } from '../shared/adapter.ts';
+import type { ClientIdentity } from '../shared/events.ts';
 import { fieldsOf, idOf, itemsOf, labelOf } from '../shared/lenient-json.ts';
 import { phoneKey } from '../shared/phone.ts';
 

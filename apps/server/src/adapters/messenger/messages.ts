@@ -1,5 +1,14 @@
 import type { ParsedItem } from '../shared/batch.ts';
-import { emojiOf, type Fields, fieldsOf, hashedId, idOf, timeOf } from '../shared/lenient-json.ts';
+import {
+  emojiOf,
+  type Fields,
+  fieldsOf,
+  hashedId,
+  idOf,
+  numberOf,
+  textOf,
+  timeOf,
+} from '../shared/lenient-json.ts';
 import { readContent, typeOf } from './content.ts';
 import { type FindClient, identityOf } from './identity.ts';
 
@@ -27,9 +36,13 @@ export function readMessage(
       return targetId ? { ...base, type: 'deletion', targetId } : null;
     }
     case 'system': {
-      const previous = identityOf(item.from, item.from_user_id);
+      // `from_user_id` may already be the new id.
+      const senderId = item.from_user_id === payload.user_id ? null : item.from_user_id;
+      const previous = identityOf(item.from, idOf(payload.previous_user_id) ?? senderId);
       const current = identityOf(payload.wa_id ?? payload.new_wa_id, payload.user_id);
-      return previous && current ? { ...base, type: 'identity', previous, current } : null;
+      return previous && current
+        ? { ...base, type: 'identity', externalId: idOf(item.id), previous, current }
+        : null;
     }
   }
 
@@ -42,6 +55,27 @@ export function readMessage(
     client,
     externalId: idOf(item.id) ?? hashedId([client.userId ?? client.phone, item]),
     corrects: type === 'edit' ? idOf(payload.original_message_id) : null,
-    content: readContent(type === 'edit' ? fieldsOf(payload.message) : item),
+    content: {
+      ...readContent(type === 'edit' ? fieldsOf(payload.message) : item),
+      ...(idOf(item.group_id) && { fromGroup: true }),
+    },
+  };
+}
+
+/** Reads an item of `calls[]`. Only a call's end says whether it was taken: it then has a start and a length. */
+export function readCall(item: Fields, accountRef: string, findClient: FindClient): ParsedItem {
+  const wasTaken = Boolean(numberOf(item.start_time) || numberOf(item.duration));
+  const isOurs = textOf(item.direction).toUpperCase() === 'BUSINESS_INITIATED';
+  if (textOf(item.event).toLowerCase() !== 'terminate' || wasTaken || isOurs) return null;
+  const client = findClient(item.from, item.from_user_id);
+  if (!client) return 'unusable';
+  return {
+    type: 'message',
+    accountRef,
+    at: timeOf(item.timestamp),
+    client,
+    externalId: idOf(item.id) ?? hashedId(item),
+    corrects: null,
+    content: { kind: 'missed_call', text: '', attachments: [] },
   };
 }

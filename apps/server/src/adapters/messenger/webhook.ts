@@ -1,10 +1,10 @@
-import type { ParsedWebhook } from '../shared/adapter.ts';
+import type { ParsedWebhook } from '../shared/events.ts';
 import { Batch, type ParsedItem } from '../shared/batch.ts';
 import { readFailure } from '../shared/failures.ts';
 import { type Fields, fieldsOf, idOf, itemsOf, textOf, timeOf } from '../shared/lenient-json.ts';
 import { MESSENGER_ERRORS } from './errors.ts';
 import { clientFinder, identityOf } from './identity.ts';
-import { readMessage } from './messages.ts';
+import { readCall, readMessage } from './messages.ts';
 
 const ACCESS_LOSSES = new Map([
   ['PARTNER_REMOVED', 'The business removed this app’s access to its account.'],
@@ -42,7 +42,7 @@ function readUserIdUpdate(item: Fields, accountRef: string): ParsedItem {
   const previous = identityOf(item.wa_id, userIds.previous);
   const current = identityOf(item.wa_id, userIds.current);
   if (!previous || !current?.userId) return null;
-  return { type: 'identity', accountRef, at: timeOf(item.timestamp), previous, current };
+  return { type: 'identity', externalId: null, accountRef, at: timeOf(item.timestamp), previous, current };
 }
 
 function readAccountUpdate(value: Fields, ownerRef: string | null, at: number | null): ParsedItem {
@@ -61,14 +61,26 @@ function readChange(change: Fields, entry: Fields, batch: Batch): void {
     return batch.readEach(value, () => readAccountUpdate(value, ownerRef, timeOf(entry.time)));
   }
   if (field === 'history') return;
-  const messages = field === 'messages' ? value.messages : [];
+  // While another responder holds a chat, its traffic comes one level deeper.
+  const traffic = field === 'standby' ? { ...value, ...fieldsOf(value.standby) } : value;
+  const messages = field === 'messages' || field === 'standby' ? traffic.messages : [];
   if (!accountRef) return batch.readEach(messages, () => 'unusable');
 
-  const findClient = clientFinder(value.contacts);
-  batch.readEach(value.user_id_update, (item) => readUserIdUpdate(item, accountRef));
+  const findClient = clientFinder(traffic.contacts);
+  batch.readEach(traffic.user_id_update, (item) => readUserIdUpdate(item, accountRef));
   batch.readEach(messages, (item) => readMessage(item, 'message', accountRef, findClient));
-  batch.readEach(value.message_echoes, (item) => readMessage(item, 'echo', accountRef, findClient));
-  batch.readEach(value.statuses, (item) => readStatus(item, accountRef));
+  batch.readEach(traffic.calls, (item) => readCall(item, accountRef, findClient));
+  batch.readEach(traffic.message_echoes, (item) =>
+    readMessage(unwrapEcho(item), 'echo', accountRef, findClient),
+  );
+  // A call's statuses have the same key, and are about no message.
+  batch.readEach(field === 'calls' ? [] : traffic.statuses, (item) => readStatus(item, accountRef));
+}
+
+/** Another responder's echo holds the request that sent it, under `message`. */
+function unwrapEcho(item: Fields): Fields {
+  const request = fieldsOf(item.message);
+  return { to_user_id: request.recipient, ...request, ...item };
 }
 
 export function parseMessengerWebhook(body: unknown): ParsedWebhook {

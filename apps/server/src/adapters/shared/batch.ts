@@ -1,4 +1,4 @@
-import type { ChannelEvent, ParsedWebhook } from './adapter.ts';
+import type { ChannelEvent, ParsedWebhook } from './events.ts';
 import { type Fields, itemsOf } from './lenient-json.ts';
 
 /** What one item of a webhook means: an event, nothing, or a message that names no sender or account. */

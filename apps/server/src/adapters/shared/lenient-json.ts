@@ -82,3 +82,19 @@ export function wordsIn(payload: unknown): string {
   const { title, question, caption, text, body } = payload;
   return joinLines([title, question, caption, text, fieldsOf(text).body, body, fieldsOf(body).text]);
 }
+
+const WORD_KEYS =
+  /^(title|subtitle|name|question|caption|text|body|description|emoji|response|options?|selected_options?)$/;
+const MAX_DEPTH = 4;
+
+/** For a kind that is not listed: the words and choices anywhere in its payload, in the order given. */
+export function wordsWithin(payload: unknown): string {
+  const collect = (value: unknown, isWords: boolean, depth: number): unknown[] => {
+    if (typeof value !== 'object' || value === null) return isWords ? [value] : [];
+    if (depth > MAX_DEPTH) return [];
+    return Object.entries(value).flatMap(([key, child]) =>
+      collect(child, Array.isArray(value) ? isWords : WORD_KEYS.test(key), depth + 1),
+    );
+  };
+  return joinLines(collect(payload, typeof payload === 'string', 0));
+}

@@ -1,8 +1,9 @@
 import type { ContentKind } from '@sales-chat/core';
-import type { IncomingAttachment, IncomingContent } from '../shared/adapter.ts';
+import type { IncomingAttachment, IncomingContent } from '../shared/events.ts';
 import {
   type Fields,
   fieldsOf,
+  idOf,
   isFields,
   isTrue,
   itemsOf,
@@ -11,14 +12,19 @@ import {
   textOf,
   webUrlOf,
   wordsIn,
+  wordsWithin,
 } from '../shared/lenient-json.ts';
 
 const UNKNOWN_MIME = 'application/octet-stream';
+const HEART = 'like_heart';
 const SHARES = ['share', 'ig_post', 'ig_reel', 'reel', 'ig_story', 'post', 'story'];
 
 /** The channel gives no MIME type, so each is the usual one of its kind. */
 const ATTACHMENT_TYPES = new Map<string, { kind: ContentKind; mime: string }>([
   ['image', { kind: 'photo', mime: 'image/jpeg' }],
+  ['sticker', { kind: 'sticker', mime: 'image/png' }],
+  ['animated_image', { kind: 'sticker', mime: 'image/gif' }],
+  [HEART, { kind: 'text', mime: 'image/png' }],
   ['video', { kind: 'video', mime: 'video/mp4' }],
   ['audio', { kind: 'voice', mime: 'audio/mp4' }],
   ['file', { kind: 'file', mime: UNKNOWN_MIME }],
@@ -44,26 +50,45 @@ function kindOf(message: Fields, firstAttachment: Fields | undefined, text: stri
   return text === '' ? 'unsupported' : 'text';
 }
 
+function wordsOf(attachment: Fields): string {
+  return attachment.type === HEART ? '❤️' : joinLines([wordsIn(attachment), wordsWithin(attachment.payload)]);
+}
+
+function productOf(referral: unknown): Pick<IncomingContent, 'product'> {
+  const { name, retailer_id, id } = fieldsOf(fieldsOf(referral).product);
+  const product = labelOf(name) ?? labelOf(retailer_id) ?? labelOf(id);
+  return product ? { product } : {};
+}
+
 export function readContent(message: Fields): IncomingContent {
   const attachments = itemsOf(message.attachments);
   const text = joinLines([
     wordsIn(message) || fieldsOf(message.quick_reply).payload,
-    ...attachments.map(({ payload }) => wordsIn(payload)),
+    ...attachments.map(wordsOf),
   ]);
+  const repliesTo = fieldsOf(message.reply_to);
+  const quotes = idOf(repliesTo.mid);
   return {
     kind: kindOf(message, attachments[0], text),
     text: withSource(text, message.referral),
     attachments: [
-      ...attachments.flatMap(({ type, payload }) => {
+      ...attachments.flatMap(({ type, payload, url: bareUrl }) => {
         const { url, story_media_url } = fieldsOf(payload);
-        return linkTo(url ?? story_media_url, ATTACHMENT_TYPES.get(textOf(type))?.mime);
+        return linkTo(url ?? story_media_url ?? bareUrl, ATTACHMENT_TYPES.get(textOf(type))?.mime);
       }),
-      ...linkTo(fieldsOf(fieldsOf(message.reply_to).story).url),
+      ...linkTo(fieldsOf(repliesTo.story).url),
     ],
+    ...(quotes && { quotes }),
+    ...productOf(message.referral),
   };
 }
 
-export function readPostback(postback: Fields): IncomingContent {
-  const text = textOf(postback.title) || textOf(postback.payload);
-  return { kind: 'button', text: withSource(text, postback.referral), attachments: [] };
+export function readPostback({ title, payload, referral }: Fields): IncomingContent {
+  const text = withSource(textOf(title) || textOf(payload), referral);
+  return { kind: 'button', text, attachments: [], ...productOf(referral) };
+}
+
+/** For an event of a kind that is not listed. */
+export function readUnlisted(payload: unknown): IncomingContent {
+  return { kind: 'unsupported', text: wordsWithin(payload), attachments: linkTo(fieldsOf(payload).url) };
 }

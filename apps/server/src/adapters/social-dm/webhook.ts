@@ -1,4 +1,4 @@
-import type { MessageEvent, ParsedWebhook } from '../shared/adapter.ts';
+import type { MessageEvent, ParsedWebhook } from '../shared/events.ts';
 import { Batch, type ParsedItem } from '../shared/batch.ts';
 import {
   emojiOf,
@@ -13,17 +13,24 @@ import {
   timeOf,
   wordsIn,
 } from '../shared/lenient-json.ts';
-import { readContent, readPostback } from './content.ts';
+import { readContent, readPostback, readUnlisted } from './content.ts';
 
 /** Keys of an event under which a client never says anything new. */
 const WITHOUT_CONTENT = new Set(['sender', 'recipient', 'read', 'delivery', 'reaction', 'referral', 'optin']);
 
-function readMessage(event: Fields): Pick<MessageEvent, 'externalId' | 'corrects' | 'content'> | null {
+function readMessage(
+  event: Fields,
+): Pick<MessageEvent, 'externalId' | 'corrects' | 'editNumber' | 'content'> | null {
   if (event.message_edit) {
     const edit = fieldsOf(event.message_edit);
     const [corrects, count] = [idOf(edit.mid), numberOf(edit.num_edit)];
     const ownId = corrects && count !== null ? idOf(`${corrects}#edit-${count}`) : null;
-    return { externalId: ownId ?? hashedId(event), corrects, content: readContent(edit) };
+    return {
+      externalId: ownId ?? hashedId(event),
+      corrects,
+      editNumber: count ?? undefined,
+      content: readContent(edit),
+    };
   }
   if (event.message || event.postback) {
     const payload = fieldsOf(event.message || event.postback);
@@ -37,13 +44,7 @@ function readMessage(event: Fields): Pick<MessageEvent, 'externalId' | 'corrects
   const unknown = Object.entries(event).find(
     ([key, payload]) => !WITHOUT_CONTENT.has(key) && (fieldsOf(payload).mid || wordsIn(fieldsOf(payload))),
   );
-  if (!unknown) return null;
-  const text = wordsIn(unknown[1]);
-  return {
-    externalId: hashedId(event),
-    corrects: null,
-    content: { kind: 'unsupported', text, attachments: [] },
-  };
+  return unknown ? { externalId: hashedId(event), corrects: null, content: readUnlisted(unknown[1]) } : null;
 }
 
 function readEvent(event: Fields, entryRef: string | null, batch: Batch): ParsedItem {

@@ -1,4 +1,4 @@
-import type { MessageUpdate } from '../../adapters/shared/adapter.ts';
+import type { MessageEvent, MessageUpdate } from '../../adapters/shared/events.ts';
 import type { OfChannel } from './columns.ts';
 
 export interface ContactRecord extends OfChannel {
@@ -18,11 +18,45 @@ export interface ContactKeyRecord extends OfChannel {
   contact_id: string;
   /** When the client gave this id or number up. */
   retired_at: Date | null;
+  /** When it passed to this contact, so that a delayed event does not take it back. Null if not known. */
+  claimed_at: Date | null;
+}
+
+/** A quote of a message that had not come yet. */
+export interface EarlyQuote {
+  type: 'quote';
+  targetId: string;
+  conversationId: string;
+  messageId: string;
+}
+
+export interface EarlyEchoRecord extends OfChannel {
+  external_id: string;
+  /** Each is the channel's id, a space and a contact key. */
+  client_keys: string[];
+  event: MessageEvent;
+  received_at: Date;
+}
+
+/** Every edit that came, also one that changed nothing, so that a repeated or delayed one is known. */
+export interface EditRecord extends OfChannel {
+  conversation_id: string;
+  corrects: string;
+  external_id: string;
+  number: number | null;
+  at: Date;
 }
 
 export interface ContactTables {
   contacts: ContactRecord;
   contact_keys: ContactKeyRecord;
-  /** Statuses, reactions and deletions that arrived before their message. */
-  parked_news: OfChannel & { id: string; target_id: string; news: MessageUpdate; received_at: Date };
+  /** Statuses, reactions, deletions and quotes that arrived before their message. */
+  parked_news: OfChannel & {
+    id: string;
+    target_id: string;
+    news: MessageUpdate | EarlyQuote;
+    received_at: Date;
+  };
+  early_echoes: EarlyEchoRecord;
+  edits: EditRecord;
 }
