@@ -1,26 +1,44 @@
 import { newCompany } from '@sales-chat/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormField, FormFooter } from '@/components/forms/Form';
 import { OnboardingPage } from '@/components/onboarding/OnboardingPage';
-import { Button } from '@/components/ui';
+import { Button, InfoBox } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { useStrings } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
 import { settingsStrings } from '@/i18n/strings/settings';
 import { signOut } from '@/stores/lifecycle/signIn';
-import { createCompany } from '@/stores/session/profile';
+import { createCompany } from '@/stores/session/company';
 import { useSession } from '@/stores/session/session';
 
 export function CreateCompanyScreen(): ReactElement {
   const words = useStrings(onboardingStrings);
   const settings = useStrings(settingsStrings);
   const email = useSession(({ me }) => me?.user.email ?? '');
+  const membership = useSession(({ me }) => me?.membership);
+  const [wantsOwn, setWantsOwn] = useState(false);
   const form = useSchemaForm({
     schema: newCompany,
     defaults: { name: '' },
     fieldOf: { invalid_company_name: 'name' },
     onSubmit: ({ name }) => createCompany(name),
   });
+  const leave = <Button variant="text" label={settings.signOut} onPress={() => void signOut()} />;
+
+  // Most people who end up here meant to rejoin a team, and a company of their own would keep them out of it.
+  const ending = membership && membership.status !== 'invited' && words.endings[membership.status];
+  if (ending && !wantsOwn) {
+    return (
+      <OnboardingPage
+        title={ending.title}
+        intro={ending.intro(membership.companyName)}
+        footer={<Button variant="secondary" label={words.createOwn} onPress={() => setWantsOwn(true)} />}
+      >
+        <InfoBox message={words.opensByItself(email)} />
+        {leave}
+      </OnboardingPage>
+    );
+  }
 
   return (
     <OnboardingPage
@@ -36,7 +54,7 @@ export function CreateCompanyScreen(): ReactElement {
         autoCapitalize="words"
         autoComplete="organization"
       />
-      <Button variant="text" label={settings.signOut} onPress={() => void signOut()} />
+      {leave}
     </OnboardingPage>
   );
 }

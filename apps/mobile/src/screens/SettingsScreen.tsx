@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import IconBuildingStore from '@tabler/icons-react-native/IconBuildingStore';
 import IconLanguage from '@tabler/icons-react-native/IconLanguage';
+import IconMoon from '@tabler/icons-react-native/IconMoon';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import { useState, type ReactElement } from 'react';
 import { NotificationsRow } from '@/components/alerts/NotificationsRow';
@@ -7,6 +10,7 @@ import { LanguageSheet } from '@/components/settings/LanguageSheet';
 import { NameSheet } from '@/components/settings/NameSheet';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { Row, RowGroup } from '@/components/shared/Row';
+import { SavedSwitchRow } from '@/components/shared/SwitchRow';
 import { TabPage } from '@/components/shared/TabPage';
 import { Avatar } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
@@ -15,6 +19,7 @@ import { LANGUAGE_NAMES, settingsStrings } from '@/i18n/strings/settings';
 import { tabStrings } from '@/i18n/strings/tabs';
 import { useAlerts } from '@/stores/alerts/alerts';
 import { resync } from '@/stores/lifecycle/resync';
+import { saveProfile } from '@/stores/session/profile';
 import { useSession } from '@/stores/session/session';
 
 export function SettingsScreen(): ReactElement {
@@ -22,6 +27,7 @@ export function SettingsScreen(): ReactElement {
   const alertWords = useStrings(alertStrings);
   const { roles } = useStrings(commonStrings);
   const { names } = useStrings(tabStrings);
+  const navigation = useNavigation();
   const me = useSession((session) => session.me ?? undefined);
   const isDenied = useAlerts(({ permission }) => permission === 'denied');
   const [sheet, setSheet] = useState<'name' | 'language' | null>(null);
@@ -38,14 +44,31 @@ export function SettingsScreen(): ReactElement {
               sublabel={`${roles[user.role ?? 'manager']}\n${user.email}`}
             />
             <Row icon={IconPencil} label={words.changeName} onPress={() => setSheet('name')} />
+            <SavedSwitchRow
+              icon={IconMoon}
+              label={words.away}
+              sublabel={words.awayHelp}
+              value={user.away}
+              save={(away) => saveProfile({ away })}
+            />
           </RowGroup>
-          <RowGroup title={words.preferences} footer={alertWords.notificationsHelp}>
+          <RowGroup title={words.preferences}>
+            {user.role === 'head' && (
+              <Row
+                icon={IconBuildingStore}
+                label={words.company}
+                sublabel={words.companyHelp}
+                onPress={() => navigation.navigate('Company')}
+              />
+            )}
             <Row
               icon={IconLanguage}
               label={words.language}
               sublabel={LANGUAGE_NAMES[user.language]}
               onPress={() => setSheet('language')}
             />
+          </RowGroup>
+          <RowGroup footer={alertWords.notificationsHelp}>
             <NotificationsRow isOn={user.notificationsOn} />
           </RowGroup>
           <RowGroup>
@@ -54,7 +77,10 @@ export function SettingsScreen(): ReactElement {
           <NameSheet
             key={user.displayName}
             visible={sheet === 'name'}
+            title={words.nameTitle}
+            help={words.displayNameHelp}
             displayName={user.displayName}
+            save={saveProfile}
             onClose={close}
           />
           {sheet === 'language' && <LanguageSheet onClose={close} />}

@@ -8,10 +8,11 @@ import { InviteSheet } from '@/components/team/InviteSheet';
 import { MemberRow } from '@/components/team/MemberRow';
 import { MemberSheet } from '@/components/team/MemberSheet';
 import { Button, EmptyView } from '@/components/ui';
+import { useCurrentTeam } from '@/hooks/team/useCurrentTeam';
 import { useStrings } from '@/i18n';
 import { tabStrings } from '@/i18n/strings/tabs';
 import { teamStrings } from '@/i18n/strings/team';
-import { teamList, useTeam } from '@/stores/team/team';
+import { teamList } from '@/stores/team/team';
 
 const STATUS_ORDER: Member['status'][] = ['active', 'invited', 'deactivated'];
 
@@ -25,7 +26,7 @@ function byStatusThenName(a: Member, b: Member): number {
 export function TeamScreen(): ReactElement {
   const words = useStrings(teamStrings);
   const { names } = useStrings(tabStrings);
-  const { data: items, error } = useTeam();
+  const { data: items, error } = useCurrentTeam();
   const [isInviting, setInviting] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
   const open = items?.find(({ userId }) => userId === openId);

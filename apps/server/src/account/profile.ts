@@ -1,4 +1,5 @@
 import type { ProfileChange } from '@sales-chat/core';
+import { recheckTrays } from '../alerts/tray-checks.ts';
 import { type Identity, memberOf } from '../auth/identity.ts';
 import { announceProfile, memberRenamed, teamChanged } from '../auth/users.ts';
 import type { Context } from '../context.ts';
@@ -26,4 +27,5 @@ export async function changeProfile(
   if (differs('displayName') || differs('notificationsOn') || differs('away'))
     context.publish([teamChanged(company.id)]);
   if (differs('displayName')) context.publish([memberRenamed(company.id, user.userId)]);
+  if (differs('notificationsOn') && !notificationsOn) await recheckTrays(context, company.id, user.userId);
 }

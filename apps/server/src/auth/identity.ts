@@ -22,6 +22,8 @@ export interface Actor {
   companyId: string;
   role: Role;
   displayName: string;
+  /** The sign-in that the request came from. */
+  sessionId?: string;
 }
 
 /** Read on every request, so that a deactivation or a role change takes effect at once. */
@@ -85,12 +87,18 @@ export async function identitiesInCompany(db: Database, companyId: string): Prom
   return [...new Map(sessions.map((identity) => [identity.user.userId, identity])).values()];
 }
 
-export function memberOf({ user, company }: Profile): Actor {
+export function memberOf({ user, company, sessionId }: Profile & Pick<Actor, 'sessionId'>): Actor {
   if (!company || !user.role) throw new Refusal('no_company');
-  return { userId: user.userId, companyId: company.id, role: user.role, displayName: user.displayName };
+  return {
+    userId: user.userId,
+    companyId: company.id,
+    role: user.role,
+    displayName: user.displayName,
+    sessionId,
+  };
 }
 
-export function headOf(profile: Profile): Actor {
+export function headOf(profile: Profile & Pick<Actor, 'sessionId'>): Actor {
   const actor = memberOf(profile);
   if (actor.role !== 'head') throw new Refusal('head_only');
   return actor;

@@ -37,6 +37,7 @@ export async function toMe(
     pushRelay: context.settings.pushRelayUrl !== null,
     standInPath: context.channels.standInPathFor(request.ip),
     channelTypes: context.channels.types,
+    standInTypes: context.channels.standInTypes,
   };
   return { user, company, membership: company ? null : await readMembership(context, user.userId), server };
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
-import { emit, headsRoom, type Notice, userRoom } from '../notices.ts';
+import { emit, headsRoom, type Notice, setRooms, userRoom } from '../notices.ts';
 import { identityOfUser, type Profile } from './identity.ts';
 
 /** Gives the id of the person with this email. `language` counts only if they have none yet. */
@@ -36,8 +36,5 @@ export const memberRenamed = (companyId: string, userId: string): Notice =>
 /** Brings the person's open sockets in line with the database. */
 export async function announceProfile(context: Context, userId: string): Promise<void> {
   const identity = await identityOfUser(context.db, userId);
-  if (!identity) return;
-  const { user, company } = identity;
-  const headOfCompany = company && user.role === 'head' ? company.id : null;
-  context.publish([{ type: 'set-heads-room', userId, headOfCompany }, profileUpdated(identity)]);
+  if (identity) context.publish([setRooms(identity.user, identity.company?.id), profileUpdated(identity)]);
 }

@@ -1,4 +1,4 @@
-import { companyChange, isErrorCode, me, newCompany } from '@sales-chat/core';
+import { companyChange, isErrorCode, me, newCompany, timeZoneList } from '@sales-chat/core';
 import type { FastifySchemaValidationError } from 'fastify';
 import { headOnly } from '../auth/guard.ts';
 import { headOf } from '../auth/identity.ts';
@@ -44,6 +44,17 @@ export function companyRoutes(api: Api, context: Context): void {
       await changeCompany(context, headOf(request.identity), request.body);
       return readMe(context, request, request.identity.sessionId);
     },
+  );
+
+  api.get(
+    '/time-zones',
+    {
+      schema: {
+        summary: 'List time zones, which a phone cannot do by itself',
+        response: { 200: timeZoneList },
+      },
+    },
+    () => ({ items: ['UTC', ...Intl.supportedValuesOf('timeZone').filter((name) => name !== 'UTC')] }),
   );
 
   api.delete(

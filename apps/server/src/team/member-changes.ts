@@ -1,4 +1,5 @@
 import type { Member, MemberChange } from '@sales-chat/core';
+import { recheckTrays } from '../alerts/tray-checks.ts';
 import type { Actor } from '../auth/identity.ts';
 import { memberRenamed } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
@@ -60,6 +61,7 @@ export async function changeMember(
   await announceMember(context, member);
   if (change.displayName !== undefined && member.status === 'active')
     context.publish([memberRenamed(head.companyId, userId)]);
+  if (change.status === 'deactivated') await recheckTrays(context, head.companyId, userId);
   return member;
 }
 

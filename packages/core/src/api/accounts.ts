@@ -26,6 +26,9 @@ export const serverInfo = z.object({
     .describe('Whether phones get pushes from the server. If not, the app raises alerts.'),
   standInPath: z.string().nullable().describe('The "write as a client" page, in local mode.'),
   channelTypes: z.array(channelType).describe('The types that can be connected.'),
+  standInTypes: z
+    .array(channelType)
+    .describe('The types that talk to the stand-in, which takes any account and token.'),
 });
 export type ServerInfo = z.infer<typeof serverInfo>;
 

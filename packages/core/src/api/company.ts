@@ -76,3 +76,5 @@ export function delaysAreInOrder({
 }: Pick<CompanySettings, 'remindAfterMinutes' | 'escalateAfterMinutes'>): boolean {
   return remind === null || escalate === null || escalate > remind;
 }
+
+export const timeZoneList = z.object({ items: z.array(z.string()) });

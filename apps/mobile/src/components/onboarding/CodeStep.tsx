@@ -26,7 +26,7 @@ export function CodeStep({ email, delivery, onBack }: CodeStepProps): ReactEleme
   const form = useSchemaForm({
     schema: codeVerification,
     defaults: { email, code: '' },
-    fieldOf: { invalid_code: 'code' },
+    fieldOf: { invalid_code: 'code', code_expired: 'code' },
     onSubmit: ({ code }) => signIn(email, code, language),
   });
   useBackKey(onBack);

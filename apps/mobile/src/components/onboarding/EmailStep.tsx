@@ -1,5 +1,5 @@
 import { codeRequest, type CodeRequested } from '@sales-chat/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FormField, FormFooter, VERBATIM } from '@/components/forms/Form';
 import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
@@ -9,10 +9,12 @@ import { OnboardingPage } from './OnboardingPage';
 
 interface EmailStepProps {
   initialEmail: string;
+  /** Under the field. */
+  children?: ReactNode;
   onCodeSent: (email: string, delivery: CodeRequested['delivery']) => void;
 }
 
-export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
+export function EmailStep({ initialEmail, children, onCodeSent }: EmailStepProps): ReactElement {
   const words = useStrings(onboardingStrings);
   const common = useStrings(commonStrings);
   const language = useLanguage();
@@ -41,6 +43,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         inputMode="email"
         autoComplete="email"
       />
+      {children}
     </OnboardingPage>
   );
 }

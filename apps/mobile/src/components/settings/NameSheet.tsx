@@ -1,35 +1,44 @@
-import { profileChange } from '@sales-chat/core';
+import { profileChange, type ProfileChange } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { FormField, FormFooter } from '@/components/forms/Form';
 import { Sheet } from '@/components/shared/Sheet';
 import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { commonStrings, useStrings } from '@/i18n';
 import { settingsStrings } from '@/i18n/strings/settings';
-import { saveProfile } from '@/stores/session/profile';
 
 interface NameSheetProps {
   visible: boolean;
+  title: string;
+  help: string;
   displayName: string;
+  save: (change: ProfileChange) => Promise<void>;
   onClose: () => void;
 }
 
-export function NameSheet({ visible, displayName, onClose }: NameSheetProps): ReactElement {
+export function NameSheet({
+  visible,
+  title,
+  help,
+  displayName,
+  save,
+  onClose,
+}: NameSheetProps): ReactElement {
   const words = useStrings(settingsStrings);
   const common = useStrings(commonStrings);
   const form = useSchemaForm({
     schema: profileChange,
     defaults: { displayName },
     fieldOf: { invalid_display_name: 'displayName' },
-    onSubmit: (change) => saveProfile(change).then(onClose),
+    onSubmit: (change) => save(change).then(onClose),
   });
   return (
-    <Sheet visible={visible} title={words.nameTitle} onClose={onClose}>
+    <Sheet visible={visible} title={title} onClose={onClose}>
       <FormField
         inSheet
         form={form}
         name="displayName"
         label={words.displayName}
-        help={words.displayNameHelp}
+        help={help}
         autoCapitalize="words"
         autoComplete="name"
       />

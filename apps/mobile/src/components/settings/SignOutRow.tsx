@@ -17,10 +17,12 @@ export function SignOutRow(): ReactElement {
     const drafts = countDrafts();
     const { actions } = useQueue.getState();
     const dismissals = actions.filter(({ kind }) => kind === 'dismissal').length;
-    const replies = actions.length - dismissals;
+    const replies = actions.filter(({ kind }) => kind === 'reply' || kind === 'retry').length;
+    const others = actions.length - dismissals - replies;
     const losses = [
       replies > 0 && words.unsentReplies(replies),
       dismissals > 0 && words.unsentDismissals(dismissals),
+      others > 0 && words.unsentChanges(others),
       drafts > 0 && words.drafts(drafts),
     ].filter(Boolean);
     if (losses.length === 0) void signOut();

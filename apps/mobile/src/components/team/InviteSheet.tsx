@@ -15,8 +15,8 @@ export function InviteSheet({ visible, onClose }: { visible: boolean; onClose: (
   const words = useStrings(teamStrings);
   const form = useSchemaForm<Invitation>({
     schema: invitation,
-    defaults: { email: '', role: 'manager' },
-    fieldOf: { invalid_email: 'email', already_member: 'email' },
+    defaults: { email: '', displayName: '', role: 'manager' },
+    fieldOf: { invalid_email: 'email', already_member: 'email', invalid_display_name: 'displayName' },
     onSubmit: async (values) => {
       await inviteMember(values);
       showToast({ title: words.invited(values.email), tone: 'success' });
@@ -34,6 +34,14 @@ export function InviteSheet({ visible, onClose }: { visible: boolean; onClose: (
         label={words.email}
         help={words.emailHelp}
         inputMode="email"
+        autoComplete="off"
+      />
+      <FormField
+        inSheet
+        form={form}
+        name="displayName"
+        label={words.name}
+        autoCapitalize="words"
         autoComplete="off"
       />
       <Controller

@@ -1,13 +1,16 @@
 import type { Member } from '@sales-chat/core';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { Avatar, ErrorView, Icon, LoadingView } from '@/components/ui';
+import { useCurrentTeam } from '@/hooks/team/useCurrentTeam';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';
-import { teamList, useTeam } from '@/stores/team/team';
+import { withAlikeNames } from '@/stores/team/alikeNames';
+import { teamList } from '@/stores/team/team';
 import { vibrate } from '@/utils/vibrate';
+import { MemberBadges } from './MemberBadges';
 
 const AVATAR_SIZE = 32;
 
@@ -28,8 +31,9 @@ export function ManagerPicker({
   onClose,
 }: ManagerPickerProps): ReactElement {
   const common = useStrings(commonStrings);
-  const { data: items, error } = useTeam();
-  useEffect(() => void teamList.refresh(), []);
+  const { data: items, error } = useCurrentTeam();
+  const members = items?.filter(({ status }) => status === 'active');
+  const alike = withAlikeNames(members ?? []);
 
   function pick(member: Member | null): void {
     vibrate('choice');
@@ -39,7 +43,7 @@ export function ManagerPicker({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {items ? (
+      {members ? (
         <RowGroup>
           <Row
             label={nobodyLabel}
@@ -51,18 +55,18 @@ export function ManagerPicker({
             selected={selectedId === null}
             onPress={() => pick(null)}
           />
-          {items
-            .filter(({ status }) => status === 'active')
-            .map((member) => (
-              <Row
-                key={member.userId}
-                label={member.displayName}
-                sublabel={common.roles[member.role]}
-                leading={<Avatar name={member.displayName} size={AVATAR_SIZE} />}
-                selected={member.userId === selectedId}
-                onPress={() => pick(member)}
-              />
-            ))}
+          {members.map((member) => (
+            <Row
+              key={member.userId}
+              label={member.displayName}
+              sublabel={common.roles[member.role] + (alike.has(member.userId) ? `\n${member.email}` : '')}
+              leading={<Avatar name={member.displayName} size={AVATAR_SIZE} />}
+              selected={member.userId === selectedId}
+              onPress={() => pick(member)}
+            >
+              <MemberBadges member={member} />
+            </Row>
+          ))}
         </RowGroup>
       ) : error ? (
         <ErrorView message={describeProblem(error)} onRetry={teamList.refresh} />

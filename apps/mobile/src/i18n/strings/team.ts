@@ -9,6 +9,28 @@ export interface Question {
 export const teamStrings = defineStrings({
   en: {
     statuses: { active: 'Active', invited: 'Invited', deactivated: 'Deactivated' },
+    invitationProblems: {
+      mail_delayed: 'Mail not sent yet',
+      mail_refused: 'Mail refused',
+      withdrawn: 'Invitation withdrawn',
+      lapsed: 'Invitation lapsed',
+    },
+    mailHelp: {
+      mail_delayed: 'The mail server is not taking the invitation. It is tried again each minute.',
+      mail_refused:
+        'The mail server refused the invitation. If the address is wrong, withdraw it and invite the right one.',
+    },
+    checkAddress: 'Check the address',
+    waiting: (count: number): string => `${count} waiting`,
+    away: 'Away',
+    awayHelp: 'They keep their clients, and heads of sales get those alerts too.',
+    alertsOff: 'Alerts off',
+    takesNewClients: 'Takes new clients',
+    takesNewClientsHelp: 'In the rotation, and when clients are shared out.',
+    name: 'Name (optional)',
+    rename: 'Rename',
+    renameHelp: 'The whole team sees it on their conversations and on the dashboard.',
+    resend: 'Resend invitation',
     you: (name: string): string => `${name} (you)`,
     aloneTitle: 'No managers yet',
     aloneHelp: 'Invite your team, then assign each client to one of them.',
@@ -50,6 +72,28 @@ export const teamStrings = defineStrings({
   },
   es: {
     statuses: { active: 'En activo', invited: 'Invitación pendiente', deactivated: 'Cuenta desactivada' },
+    invitationProblems: {
+      mail_delayed: 'Correo aún sin enviar',
+      mail_refused: 'Correo rechazado',
+      withdrawn: 'Invitación retirada',
+      lapsed: 'Invitación caducada',
+    },
+    mailHelp: {
+      mail_delayed: 'El servidor de correo no acepta la invitación por ahora. Se reintenta cada minuto.',
+      mail_refused:
+        'El servidor de correo rechazó la invitación. Si la dirección está mal, retírala e invita a la correcta.',
+    },
+    checkAddress: 'Revisa la dirección',
+    waiting: (count) => `${count} en espera`,
+    away: 'Ausente',
+    awayHelp: 'Conserva sus clientes, y la dirección de ventas también recibe esas alertas.',
+    alertsOff: 'Alertas desactivadas',
+    takesNewClients: 'Recibe clientes nuevos',
+    takesNewClientsHelp: 'En la rotación y al repartir clientes.',
+    name: 'Nombre (opcional)',
+    rename: 'Cambiar el nombre',
+    renameHelp: 'Todo el equipo lo ve en sus conversaciones y en el panel.',
+    resend: 'Reenviar invitación',
     you: (name) => `${name} (tú)`,
     aloneTitle: 'Aún no hay comerciales',
     aloneHelp: 'Invita a tu equipo y asigna cada cliente a una persona.',

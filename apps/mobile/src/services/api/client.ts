@@ -11,6 +11,8 @@ export interface RequestOptions {
   timeoutMs?: number;
   /** In place of the session's token. Null sends none. */
   token?: string | null;
+  /** In place of the address in use. */
+  server?: string;
 }
 
 interface ApiSession {
@@ -50,7 +52,7 @@ export async function request<T>(method: string, path: string, options: RequestO
 async function exchange(
   method: string,
   path: string,
-  { query = {}, body, token, timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions,
+  { query = {}, body, token, server = serverUrl(), timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions,
 ): Promise<{ status: number; text: string }> {
   const search = new URLSearchParams();
   for (const [name, value] of Object.entries(query)) if (value) search.set(name, value);
@@ -60,7 +62,7 @@ async function exchange(
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    const response = await fetch(`${serverUrl()}${path}${queryString && `?${queryString}`}`, {
+    const response = await fetch(`${server}${path}${queryString && `?${queryString}`}`, {
       method,
       headers: { ...authorization(token), ...(json && { 'Content-Type': 'application/json' }) },
       body: body instanceof FormData ? body : json,

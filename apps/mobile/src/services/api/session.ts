@@ -1,4 +1,12 @@
-import type { CodeRequested, Language, Me, ProfileChange, SignedIn } from '@sales-chat/core';
+import type {
+  CodeRequested,
+  CompanyChange,
+  Language,
+  Me,
+  NewCompany,
+  ProfileChange,
+  SignedIn,
+} from '@sales-chat/core';
 import { request } from './client';
 
 export const sessionApi = {
@@ -6,8 +14,13 @@ export const sessionApi = {
     request('POST', '/auth/code/request', { body: { email, language }, token: null }),
   verifyCode: (email: string, code: string, language: Language): Promise<SignedIn> =>
     request('POST', '/auth/code/verify', { body: { email, code, language }, token: null }),
-  signOut: (token: string): Promise<unknown> => request('POST', '/auth/sign-out', { token }),
+  signOut: (token: string, server: string): Promise<unknown> =>
+    request('POST', '/auth/sign-out', { token, server }),
   getMe: (token?: string): Promise<Me> => request('GET', '/me', { token }),
   updateMe: (change: ProfileChange): Promise<Me> => request('PATCH', '/me', { body: change }),
-  createCompany: (name: string): Promise<Me> => request('POST', '/companies', { body: { name } }),
+  join: (): Promise<Me> => request('POST', '/me/join'),
+  createCompany: (company: NewCompany): Promise<Me> => request('POST', '/companies', { body: company }),
+  updateCompany: (change: CompanyChange): Promise<Me> => request('PATCH', '/company', { body: change }),
+  deleteCompany: (): Promise<Me> => request('DELETE', '/company'),
+  listTimeZones: (): Promise<{ items: string[] }> => request('GET', '/time-zones'),
 };

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod/mini';
+import { serverSuffix } from '@/services/api/serverUrl';
 
 /** One user's records of one kind, each under its own key, so that two windows never overwrite each other's. */
 export interface RecordStore<T> {
@@ -26,7 +27,7 @@ export const nullableText = z.nullable(z.string());
 export const textOrNull = z._default(nullableText, null);
 export const flagOrFalse = z._default(z.boolean(), false);
 
-const userPrefix = (userId: string): string => `sales-chat/${userId}/`;
+const userPrefix = (userId: string): string => `sales-chat${serverSuffix()}/${userId}/`;
 
 async function keysUnder(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));

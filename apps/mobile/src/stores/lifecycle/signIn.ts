@@ -1,13 +1,16 @@
 import type { CodeRequested, Language, Me } from '@sales-chat/core';
 import { Image } from 'expo-image';
 import { apiSession } from '@/services/api/client';
+import { serverUrl } from '@/services/api/serverUrl';
 import { sessionApi } from '@/services/api/session';
 import { hasRecordsOf, SOLE_RECORD } from '@/services/storage/recordStore';
 import { endPushes } from '@/stores/alerts/alerts';
 import { forgetSession, readSession, revokeSignedOutTokens, saveSession } from '@/stores/session/credentials';
 import { storedProfile } from '@/stores/session/profile';
+import { loadServer } from '@/stores/session/server';
 import { currentUser, perSession, useSession } from '@/stores/session/session';
 import { queryClient } from '@/stores/shared/queries';
+import { hideToast } from '@/stores/shared/toast';
 import { bestEffort } from '@/utils/errors';
 import type { Unsubscribe } from '@/utils/signal';
 import { FEATURES } from './features';
@@ -30,7 +33,8 @@ async function beginSession(token: string, me: Me): Promise<void> {
 
 /** Needs no network: a phone that starts offline opens on its cache. */
 export async function restoreSession(): Promise<void> {
-  const saved = await readSession();
+  await loadServer();
+  const saved = serverUrl() && (await readSession());
   if (saved) {
     const { token, userId } = saved;
     const me = (await storedProfile.readAll(userId)).get(SOLE_RECORD);
@@ -66,6 +70,8 @@ export function unloadSession(status: 'signedOut' | 'loading'): void {
   useSession.setState({ status, me: null, scope: {} });
   FEATURES.forEach(({ reset }) => reset?.());
   queryClient.clear();
+  // It may name a client.
+  hideToast();
 }
 
 export function eraseCaches(userId: string): Promise<void> {

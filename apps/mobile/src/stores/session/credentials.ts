@@ -1,11 +1,12 @@
 import * as z from 'zod/mini';
 import { createStore } from 'zustand';
+import { serverSuffix, serverUrl, useServer } from '@/services/api/serverUrl';
 import { sessionApi } from '@/services/api/session';
 import { parseStored } from '@/services/storage/recordStore';
 import { readSecret, writeSecret } from '@/services/storage/secrets';
 import { isTemporary } from '@/utils/errors';
 
-const SECRET_NAME = 'sales-chat.credentials.v1';
+const secretName = (): string => `sales-chat.credentials.v1${serverSuffix()}`;
 const MAX_UNREVOKED = 10;
 
 const credentials = z.object({
@@ -19,15 +20,15 @@ export type SavedSession = NonNullable<Credentials['session']>;
 /** Each write reads first, so they run one after another. */
 const writes = createStore<{ last: Promise<unknown> }>(() => ({ last: Promise.resolve() }));
 
-async function read(): Promise<Credentials> {
-  const json = await readSecret(SECRET_NAME).catch(() => null);
+async function read(name = secretName()): Promise<Credentials> {
+  const json = await readSecret(name).catch(() => null);
   return parseStored(credentials, json) ?? { session: null, unrevoked: [] };
 }
 
-function update(change: (current: Credentials) => Partial<Credentials>): Promise<void> {
+function update(change: (current: Credentials) => Partial<Credentials>, name = secretName()): Promise<void> {
   const write = writes.getState().last.then(async () => {
-    const current = await read();
-    await writeSecret(SECRET_NAME, JSON.stringify({ ...current, ...change(current) }));
+    const current = await read(name);
+    await writeSecret(name, JSON.stringify({ ...current, ...change(current) }));
   });
   writes.setState({ last: write.catch(() => undefined) });
   return write;
@@ -49,13 +50,20 @@ export function forgetSession(token: string, { revoke }: { revoke: boolean }): P
   }));
 }
 
+export function forgetAllTokens(): Promise<void> {
+  return update(() => ({ session: null, unrevoked: [] }));
+}
+
 export async function revokeSignedOutTokens(): Promise<void> {
-  for (const token of (await read()).unrevoked) {
+  // Both are fixed now, as Sign-in may move to another server meanwhile.
+  const [server, name] = [serverUrl(), secretName()];
+  if (!useServer.getState().known.includes(server)) return;
+  for (const token of (await read(name)).unrevoked) {
     try {
-      await sessionApi.signOut(token);
+      await sessionApi.signOut(token, server);
     } catch (error) {
       if (isTemporary(error)) return;
     }
-    await update(({ unrevoked }) => ({ unrevoked: unrevoked.filter((other) => other !== token) }));
+    await update(({ unrevoked }) => ({ unrevoked: unrevoked.filter((other) => other !== token) }), name);
   }
 }

@@ -9,6 +9,8 @@ import {
 } from '@sales-chat/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import * as z from 'zod/mini';
+import { getStrings } from '@/i18n';
+import { onboardingStrings } from '@/i18n/strings/onboarding';
 import { sessionApi } from '@/services/api/session';
 import {
   defineRecordStore,
@@ -18,6 +20,7 @@ import {
   flagOrFalse,
 } from '@/services/storage/recordStore';
 import type { Feature } from '@/stores/shared/feature';
+import { showToast } from '@/stores/shared/toast';
 import { bestEffort } from '@/utils/errors';
 import { revokeSignedOutTokens } from './credentials';
 import { useSession } from './session';
@@ -59,6 +62,7 @@ export const storedProfile = defineRecordStore<Me>(
       pushRelay: z.boolean(),
       standInPath: nullableText,
       channelTypes: z.array(openEnum<ChannelType>()),
+      standInTypes: z._default(z.array(openEnum<ChannelType>()), []),
     }),
   }),
 );
@@ -76,6 +80,15 @@ async function refreshMe(): Promise<void> {
   const me = await sessionApi.getMe();
   // A change that came meanwhile is newer than this answer.
   if (useSession.getState().me === before) setMe(me);
+  if (me.membership?.status === 'invited') await acceptInvitation();
+}
+
+/** As signing in does, so that someone invited afterwards need not sign in again. */
+export async function acceptInvitation(): Promise<void> {
+  const me = await sessionApi.join();
+  setMe(me);
+  if (me.company)
+    showToast({ title: getStrings(onboardingStrings).joined(me.company.name), tone: 'success' });
 }
 
 export async function saveProfile(change: ProfileChange): Promise<void> {
@@ -86,15 +99,12 @@ export function useSaveProfile(): UseMutationResult<void, Error, ProfileChange> 
   return useMutation({ mutationFn: saveProfile });
 }
 
-export async function createCompany(name: string): Promise<void> {
-  setMe(await sessionApi.createCompany(name));
-}
-
 export const profileFeature: Feature = {
   events: {
     'me:updated': (change) => {
       const { me } = useSession.getState();
-      if (me) setMe({ ...me, ...change });
+      if (me) setMe({ ...me, ...change, membership: change.company ? null : me.membership });
+      if (!change.company) void bestEffort(refreshMe());
     },
   },
   onResync: () => void bestEffort(revokeSignedOutTokens(), refreshMe()),

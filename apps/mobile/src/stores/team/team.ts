@@ -6,6 +6,7 @@ import { flagOrFalse, openEnum } from '@/services/storage/recordStore';
 import { isHead } from '@/stores/session/session';
 import type { Feature } from '@/stores/shared/feature';
 import { defineStoredList } from '@/stores/shared/queries';
+import { createSignal } from '@/utils/signal';
 
 export const teamList = defineStoredList<Member>({
   name: 'team',
@@ -37,11 +38,18 @@ export async function changeMember(userId: string, change: MemberChange): Promis
   teamList.upsert(await teamApi.updateMember(userId, change));
 }
 
+export async function resendInvitation(userId: string): Promise<void> {
+  teamList.upsert(await teamApi.resendInvitation(userId));
+}
+
+/** Someone's number of waiting clients may have changed. */
+export const waitingCountsChanged = createSignal();
+
 export function useChangeMember(userId: string): UseMutationResult<void, Error, MemberChange> {
   return useMutation({ mutationFn: (change) => changeMember(userId, change) });
 }
 
 export const teamFeature: Feature = {
   ...teamList.feature,
-  events: { 'team:changed': () => void teamList.refresh() },
+  events: { 'team:changed': () => void teamList.refresh(), 'inbox:count': () => waitingCountsChanged.emit() },
 };

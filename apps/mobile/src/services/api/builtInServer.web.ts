@@ -1,0 +1,3 @@
+export function builtInServer(): string {
+  return window.location.origin;
+}
