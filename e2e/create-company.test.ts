@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { connectChannel, createCompany, rowOf } from './support/shell-steps.ts';
+import { connectChannel, createCompany, openCompanyPage, rowOf } from './support/shell-steps.ts';
 import { useStage } from './support/stage.ts';
 
 describe('Create company', () => {
@@ -25,18 +25,44 @@ describe('Create company', () => {
     expect(await phone.field('Company name').inputValue()).toBe(name);
   });
 
-  test('someone who is invited after signing in is told so, and joins by signing in again', async () => {
+  test('someone who is invited after signing in joins by themself', async () => {
     const email = 'early@new.example';
     const phone = await stage.phoneOf({ email });
     await phone.field('Company name').fill('By mistake');
     await stage.company.head.post('/team/invite', { email, role: 'manager' });
-    await phone.button('Create company').click();
-    await phone.text('You have been invited to a company.').waitFor();
-
-    await phone.button('Sign out').click();
-    await phone.signIn(email);
+    await phone.text('You have joined Oak & Ash.').waitFor();
     await phone.heading('Inbox').waitFor();
     expect(await phone.tabNames()).toEqual(['Inbox', 'Settings']);
+  });
+
+  test('a deactivated manager is told so, and can undo a company that they then made', async () => {
+    const { head } = stage.company;
+    const ana = await stage.company.hire('Ana');
+    await head.patch(`/team/${ana.userId}`, { status: 'deactivated' });
+    const phone = await stage.phoneOf(ana, { timezoneId: 'America/Lima' });
+    await phone.heading('Your account was deactivated').waitFor();
+
+    await phone.button('Create a company of my own').click();
+    await createCompany(phone, 'By mistake');
+    await openCompanyPage(phone);
+    await phone.button(/America\/Lima/).waitFor();
+    await phone.button('Delete company').click();
+    await phone.dialog('Delete By mistake?').getByRole('button', { name: 'Delete company' }).click();
+    await phone.heading('Your account was deactivated').waitFor();
+
+    await head.patch(`/team/${ana.userId}`, { status: 'active' });
+    await phone.heading('Inbox').waitFor();
+  });
+
+  test('a lapsed invitation is named, and one sent again opens the Inbox', async () => {
+    const { head } = stage.company;
+    const late = await head.post('/team/invite', { email: 'late@new.example', role: 'manager' });
+    stage.server.clock.advance(14 * 86_400_000);
+    const phone = await stage.phoneOf(late);
+    await phone.heading('Your invitation has lapsed').waitFor();
+
+    await head.post(`/team/${late.userId}/resend`);
+    await phone.heading('Inbox').waitFor();
   });
 
   test('a newcomer follows the app to the stand-in page, writes as a client, and sees the reply there', async () => {

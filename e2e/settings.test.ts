@@ -38,6 +38,32 @@ describe('Settings', () => {
     expect(await toggle.isChecked()).toBe(false);
   });
 
+  test('a manager sets their own Away, and has no Company page', async () => {
+    const ana = await stage.company.hire('Ana');
+    const phone = await stage.phoneOf(ana);
+    await phone.openTab('Settings');
+    await phone.page.getByRole('switch', { name: 'Away' }).click();
+    await expect.poll(async () => (await ana.get('/me')).user.away).toBe(true);
+    expect(await phone.button(/^Company/).count()).toBe(0);
+  });
+
+  test('a client who was erased while the phone was offline leaves it on reconnecting', async () => {
+    const { head } = stage.company;
+    const maria = await stage.company.client('Maria', { text: 'Is the desk in stock?' });
+    const phone = await stage.phoneOf(head);
+    await rowOf(phone, 'Maria').click();
+    await phone.field('Message').fill('Half a draft');
+    await phone.button('Back').click();
+    await expect.poll(() => storedText(phone)).toContain('Half a draft');
+    await phone.context.setOffline(true);
+    await phone.text('Offline').waitFor();
+    await head.dismiss(maria.id);
+    await head.delete(`/conversations/${maria.id}`);
+
+    await phone.context.setOffline(false);
+    await expect.poll(() => storedText(phone), { timeout: 20_000 }).not.toMatch(/Maria|desk|Half a draft/);
+  });
+
   test('a denied permission shows a banner, and the unanswered badges still work', async () => {
     await stage.company.client('Maria');
     const phone = await stage.phoneOf(stage.company.head, { permissions: [] });

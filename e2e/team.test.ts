@@ -37,14 +37,55 @@ describe('Team', () => {
     expect(await phone.field('Email').inputValue()).toBe(ana.email);
   });
 
-  test('an invitation can be withdrawn', async () => {
+  test('an invitation carries a name, and can be withdrawn and sent again', async () => {
     const phone = await openTeam();
-    await invite(phone, 'omar@team.example');
-    await member(phone, 'omar').click();
+    await phone.button('Invite').click();
+    await phone.field('Email').fill('omar@team.example');
+    await phone.field('Name (optional)').fill('Omar Said');
+    await phone.button('Send invitation').click();
+    await member(phone, 'Omar Said').click();
     await phone.button('Withdraw invitation').click();
     await confirm(phone, 'Withdraw the invitation?', 'Withdraw invitation');
-    await member(phone, 'omar', 'Deactivated').waitFor();
+    await member(phone, 'Omar', 'Invitation withdrawn').waitFor();
     expect((await (await stage.server.signIn('omar@team.example')).get('/me')).company).toBeNull();
+
+    await member(phone, 'Omar').click();
+    await phone.button('Resend invitation').click();
+    await member(phone, 'Omar', 'Invited').waitFor();
+    const omar = stage.server.db.updateTable('members').where('status', '=', 'invited');
+    await omar.set({ invitation_problem: 'mail_refused' }).execute();
+    await phone.openTab('Inbox');
+    await phone.openTab('Team');
+    await member(phone, 'Omar', 'Mail refused.*Check the address').waitFor();
+  });
+
+  test('Team and the picker show each person’s load as it changes, and tell alike names apart', async () => {
+    const { head } = stage.company;
+    const [ana, ben] = [await stage.company.hire('Ana'), await stage.company.hire('Ben')];
+    await stage.company.hire('Cy');
+    const phone = await openTeam();
+    await member(phone, 'Ana', '0 waiting').waitFor();
+    await stage.company.client('Maria', { assignee: ana });
+    await ana.patch('/me', { notificationsOn: false });
+    await member(phone, 'Ana', '1 waiting.*Alerts off').click();
+
+    await phone.page.getByRole('switch', { name: 'Away' }).click();
+    await expect.poll(async () => (await ana.get('/me')).user.away).toBe(true);
+    await phone.page.getByRole('switch', { name: 'Takes new clients' }).click();
+    await expect.poll(async () => (await head.get('/team')).items[0].takesNewClients).toBe(false);
+    await phone.button('Close').click();
+    await member(phone, 'Ben').click();
+    await phone.button('Rename').click();
+    await phone.field('Display name').fill('ána');
+    await phone.button('Save').click();
+    await member(phone, 'ána').waitFor();
+
+    await phone.openTab('Inbox');
+    await phone.button(/^Manager/).click();
+    await phone.radio(new RegExp(`^Ana.*${ana.email}.*1 waiting.*Away.*Alerts off`)).waitFor();
+    await phone.radio(/^Cy Manager 0 waiting$/).waitFor();
+    await stage.company.client('Luis', { assignee: ben });
+    await phone.radio(new RegExp(`^ána.*${ben.email}.*1 waiting`)).waitFor();
   });
 
   test('a manager has no head’s tabs, and a change of role applies on their open phone', async () => {

@@ -31,6 +31,12 @@ export async function createCompany(phone: Phone, name: string) {
   await phone.heading('Channels').waitFor();
 }
 
+export async function openCompanyPage(phone: Phone) {
+  await phone.openTab('Settings');
+  await phone.button(/^Company/).click();
+  await phone.field('Company name').waitFor();
+}
+
 /** The dashboard's card for a member, or for "Unassigned". */
 export const card = (phone: Phone, name: string) => phone.button(new RegExp(`^${name}\\. Unanswered now`));
 

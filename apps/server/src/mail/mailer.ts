@@ -66,14 +66,17 @@ export function whyMailFailed(error: unknown): 'no_mailbox' | 'refused' | 'tempo
 function withDefaults(smtpUrl: string): string {
   const url = new URL(smtpUrl);
   const isLocal = isLoopbackHost(url.hostname);
+  const asksForTls =
+    url.protocol === 'smtps:' ||
+    ['secure', 'requireTLS'].some((name) => url.searchParams.get(name) === 'true');
   const defaults = {
     dnsTimeout: DEADLINE_MS,
     connectionTimeout: DEADLINE_MS,
     greetingTimeout: DEADLINE_MS,
     socketTimeout: DEADLINE_MS,
-    // A relay on this machine seldom has a valid certificate, and a password never crosses a network in the
-    // clear.
-    ignoreTLS: isLocal,
+    // A relay on this machine seldom has a valid certificate, though it may ask for STARTTLS before a login.
+    ...(isLocal && !asksForTls && { opportunisticTLS: true, 'tls.rejectUnauthorized': false }),
+    // A password never crosses a network in the clear.
     requireTLS: !isLocal && url.password !== '',
   };
   for (const [name, value] of Object.entries(defaults)) {

@@ -4,6 +4,7 @@ import { MINUTE, SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { MemberRecord } from '../database/schema.ts';
 import { type Mailer, whyMailFailed } from '../mail/mailer.ts';
+import { lanAddresses } from '../settings/addresses.ts';
 import { DueWork } from '../work/due-work.ts';
 import type { Stoppable } from '../work/loop.ts';
 
@@ -30,11 +31,14 @@ export function startInvitationMail(context: Context): Stoppable | null {
   });
 }
 
-async function mailInvitation(
-  { db, log, origin, publish }: Context,
-  mailer: Mailer,
-  member: MemberRecord,
-): Promise<void> {
+/** With --lan the server's own address is the loopback one, which no phone can reach. */
+function addressForPhones({ settings, origin }: Context): string {
+  const [lanAddress] = settings.mode === 'lan' ? lanAddresses() : [];
+  return lanAddress ? `http://${lanAddress}:${new URL(origin()).port || 80}` : origin();
+}
+
+async function mailInvitation(context: Context, mailer: Mailer, member: MemberRecord): Promise<void> {
+  const { db, log, publish } = context;
   const invitation = await db
     .selectFrom(['users as invited', 'users as inviter', 'companies as c'])
     .select(['invited.email as to', 'c.name as companyName', 'inviter.display_name as inviterName'])
@@ -45,7 +49,11 @@ async function mailInvitation(
     .executeTakeFirstOrThrow();
   let problem: MemberRecord['invitation_problem'] = null;
   try {
-    await mailer.sendInvitation({ ...invitation, language: invitation.language ?? 'en', appUrl: origin() });
+    await mailer.sendInvitation({
+      ...invitation,
+      language: invitation.language ?? 'en',
+      appUrl: addressForPhones(context),
+    });
   } catch (error) {
     log.error(
       `An invitation was not mailed. Check the address, SMTP_URL and MAIL_FROM: ${(error as Error).message}`,

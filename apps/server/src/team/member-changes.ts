@@ -5,6 +5,7 @@ import { memberRenamed } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
+import { followAwayChange } from '../conversations/reviews.ts';
 import { isId } from '../database/queries.ts';
 import { asOwner } from '../database/row-security.ts';
 import type { MemberRecord } from '../database/schema.ts';
@@ -55,6 +56,7 @@ export async function changeMember(
     if (before.status === 'active' && after.status === 'deactivated') await deactivate(changes, after);
     else if (after.status === 'active' && isActiveHead(before) !== isActiveHead(after))
       await followRoleChange(changes, after);
+    if (after.status === 'active' && before.away !== after.away) await followAwayChange(changes, after);
     return readMember(tx, userId);
   }).catch(refuseIfInAnotherCompany);
 
@@ -77,7 +79,7 @@ export function setOwnAway(context: Context, actor: Actor, away: boolean): Promi
         .returningAll()
         .executeTakeFirst(),
     );
-    void changed;
+    if (changed) await followAwayChange(changes, changed);
   });
 }
 

@@ -54,6 +54,9 @@ describe('accounts and the team', () => {
       ['GET', '/team'],
       ['POST', '/team/invite'],
       ['PATCH', `/team/${ana.userId}`],
+      ['POST', `/team/${ana.userId}/resend`],
+      ['PATCH', '/company'],
+      ['DELETE', '/company'],
       ['GET', '/channels'],
       ['POST', '/channels'],
       ['DELETE', `/channels/${world.company.messenger.id}`],
@@ -118,6 +121,77 @@ describe('accounts and the team', () => {
 
     expect(await companyOf(email)).toBeNull();
     expect((await head.patch(`/team/${userId}`, { status: 'active' })).status).toBe('invited');
+  });
+
+  it('tells the head and the person how an invitation ended, and Resend brings it back', async () => {
+    const { head } = world.company;
+    const [lapsed, withdrawn] = [(await invite(newEmail())).body, (await invite(newEmail())).body];
+    await head.patch(`/team/${withdrawn.userId}`, { status: 'deactivated' });
+    world.server.clock.advance(14 * DAY);
+
+    for (const [status, { email, userId }] of Object.entries({ lapsed, withdrawn })) {
+      const person = await world.server.signIn(email);
+      expect((await person.post('/me/join')).membership).toEqual({ status, companyName: 'Oak & Ash' });
+      expect((await head.get('/team')).items).toContainEqual(
+        expect.objectContaining({ userId, invitationProblem: status }),
+      );
+
+      expect(await head.post(`/team/${userId}/resend`)).toMatchObject({
+        status: 'invited',
+        invitationProblem: null,
+      });
+      expect((await person.get('/me')).membership.status).toBe('invited');
+      expect((await person.post('/me/join')).company.id).toBe(world.company.id);
+      expect(await head.call('POST', `/team/${userId}/resend`)).toMatchObject(refusal(409, 'not_invited'));
+    }
+  });
+
+  it('lets a head name and rename their own people, and nobody who is elsewhere', async () => {
+    const { head } = world.company;
+    const inviteAs = (displayName, email = newEmail()) =>
+      head.call('POST', '/team/invite', { email, role: 'manager', displayName });
+    expect((await inviteAs('  ', 'sales6@names.example')).body.displayName).toBe('sales6');
+    expect(await inviteAs('x'.repeat(81))).toMatchObject(refusal(400, 'invalid_display_name'));
+    const { email, userId, displayName } = (await inviteAs(' Ana  Ruiz ')).body;
+    expect(displayName).toBe('Ana Ruiz');
+
+    const { id } = await world.company.client('Zoë', { assignee: await world.server.signIn(email) });
+    await head.patch(`/team/${userId}`, { displayName: 'Ana R.' });
+    expect(JSON.stringify(await head.row(id))).toContain('Ana R.');
+
+    await head.patch(`/team/${userId}`, { status: 'deactivated' });
+    const ana = await world.server.signIn(email);
+    await ana.post('/companies', { name: 'Ana’s' });
+    expect((await head.call('PATCH', `/team/${userId}`, { displayName: 'Gone' })).status).toBe(409);
+    expect((await inviteAs('Gone', email)).status).toBe(409);
+    expect((await ana.get('/me')).user.displayName).toBe('Ana R.');
+  });
+
+  it('keeps who takes new clients and who is away, and tells the heads once of each change', async () => {
+    const { head } = world.company;
+    const ana = await world.company.hire('Ana');
+    await world.company.client('Zoë', { assignee: ana });
+    const team = async () => (await head.get('/team')).items;
+    expect(await team()).toMatchObject([
+      { displayName: 'Ana', takesNewClients: true, away: false, waitingCount: 1 },
+      { displayName: 'head', takesNewClients: false, away: false, waitingCount: 0 },
+    ]);
+    const socket = await world.socketOf(head);
+
+    expect((await ana.patch('/me', { away: true, takesNewClients: false })).user.away).toBe(true);
+    expect((await team())[0]).toMatchObject({ away: true, takesNewClients: true });
+    expect(await head.patch(`/team/${ana.userId}`, { away: false, takesNewClients: false })).toMatchObject({
+      away: false,
+      takesNewClients: false,
+    });
+    await head.patch(`/team/${ana.userId}`, { role: 'head' });
+
+    await socket.drain();
+    expect(socket.payloads('team:changed')).toHaveLength(3);
+    expect((await ana.get('/me')).user.away).toBe(false);
+    expect(await (await world.server.signIn(newEmail())).call('PATCH', '/me', { away: true })).toMatchObject(
+      refusal(403, 'no_company'),
+    );
   });
 
   it('reactivates a member, unless they have joined another company', async () => {

@@ -10,10 +10,25 @@ export interface ReceivedMail {
   text: string;
   headers: string[];
   login?: string;
+  secure: boolean;
 }
 
-/** A real SMTP server on loopback. Set `behaviour` to make it refuse or hang. */
-export async function startSmtpServer() {
+const refusal = (responseCode: number, message: string) =>
+  Object.assign(new Error(message), { responseCode });
+
+/** What a server can answer to the recipient, and to the mail itself. */
+const REFUSALS = {
+  recipient: {
+    refuse: refusal(550, 'No such mailbox'),
+    busy: refusal(450, '4.2.0 Greylisted, try again later'),
+    denied: refusal(554, '5.7.1 Access denied'),
+    'no relay': refusal(550, '5.7.1 Relaying denied'),
+  },
+  mail: { spam: refusal(554, '5.7.1 Rejected as spam') },
+};
+
+/** A real SMTP server on loopback. Set `behaviour` to make it refuse or hang. `options` are smtp-server's. */
+export async function startSmtpServer(options = {}) {
   const mails: ReceivedMail[] = [];
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -24,21 +39,31 @@ export async function startSmtpServer() {
     onAuth: ({ username, password }, _session, done) => done(null, { user: `${username}:${password}` }),
     onRcptTo(_address, _session, done) {
       if (smtp.behaviour === 'hang') smtp.hung += 1;
-      else done(smtp.behaviour === 'refuse' ? new Error('No such mailbox') : null);
+      else done(REFUSALS.recipient[smtp.behaviour]);
     },
     async onData(stream, session, done) {
       const { from, subject, text, headers } = await simpleParser(stream);
+      if (REFUSALS.mail[smtp.behaviour]) return done(REFUSALS.mail[smtp.behaviour]);
       const to = session.envelope.rcptTo.map(({ address }) => address);
-      mails.push({ to, from: from.text, subject, text, headers: [...headers.keys()], login: session.user });
+      mails.push({
+        to,
+        from: from.text,
+        subject,
+        text,
+        headers: [...headers.keys()],
+        login: session.user,
+        secure: session.secure,
+      });
       done();
     },
+    ...options,
   });
   // A server under test may be killed in the middle of a mail.
   server.on('error', () => undefined);
   const mailsTo = (email: string) => mails.filter(({ to }) => to.includes(email));
   const smtp = {
     url: `smtp://127.0.0.1:${await listenOnLoopback(server.server)}`,
-    behaviour: 'accept' as 'accept' | 'refuse' | 'hang',
+    behaviour: 'accept' as 'accept' | 'hang' | 'spam' | keyof typeof REFUSALS.recipient,
     hung: 0,
     mails,
     mailsTo,

@@ -1,6 +1,7 @@
 import type {
   CodeRequested,
   CompanyChange,
+  ErasureList,
   Language,
   Me,
   NewCompany,
@@ -22,5 +23,6 @@ export const sessionApi = {
   createCompany: (company: NewCompany): Promise<Me> => request('POST', '/companies', { body: company }),
   updateCompany: (change: CompanyChange): Promise<Me> => request('PATCH', '/company', { body: change }),
   deleteCompany: (): Promise<Me> => request('DELETE', '/company'),
+  listErasures: (): Promise<ErasureList> => request('GET', '/erasures'),
   listTimeZones: (): Promise<{ items: string[] }> => request('GET', '/time-zones'),
 };

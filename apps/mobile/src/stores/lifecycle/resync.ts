@@ -1,9 +1,10 @@
+import { sessionApi } from '@/services/api/session';
 import { useInbox } from '@/stores/inbox/inbox';
 import { refreshInbox } from '@/stores/inbox/loading';
-import { currentUser, useSession } from '@/stores/session/session';
+import { currentUser, perSession, useSession } from '@/stores/session/session';
 import { connect, disconnect, isOnline, useConnection } from '@/stores/shared/connection';
 import { applyServerEvent } from '@/stores/shared/feature';
-import { bestEffort, isTemporary } from '@/utils/errors';
+import { bestEffort, isTemporary, logUnexpected } from '@/utils/errors';
 import type { Unsubscribe } from '@/utils/signal';
 import { throttle } from '@/utils/throttle';
 import { FEATURES } from './features';
@@ -15,6 +16,23 @@ const resyncSoon = throttle(() => {
   if (isOnline()) void resync();
 }, RESYNC_RETRY_MS);
 
+const replayedErasures = perSession(() => new Set<string>());
+
+/** A client who was erased while this app was away must leave its cache, drafts and queue too. */
+async function replayErasures(): Promise<void> {
+  const replayed = replayedErasures();
+  try {
+    for (const payload of (await sessionApi.listErasures()).items) {
+      if (replayed.has(payload.conversationId)) continue;
+      replayed.add(payload.conversationId);
+      applyServerEvent(FEATURES, { name: 'conversation:erased', payload });
+    }
+  } catch (error) {
+    if (isTemporary(error)) resyncSoon();
+    else logUnexpected(error);
+  }
+}
+
 /** Fetches everything again, as events may have been missed. Never rejects. */
 export async function resync(): Promise<void> {
   const user = currentUser();
@@ -23,7 +41,7 @@ export async function resync(): Promise<void> {
   FEATURES.forEach(({ onResync }) => onResync?.(user));
   if (!user.role) return;
 
-  await refreshInbox();
+  await Promise.all([refreshInbox(), replayErasures()]);
   const { error } = useInbox.getState();
   if (error) return isTemporary(error) ? resyncSoon() : undefined;
   await bestEffort(...FEATURES.map(({ afterResync }) => afterResync?.()));
