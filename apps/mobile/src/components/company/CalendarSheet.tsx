@@ -18,21 +18,30 @@ export function useDateWording(): (date: string) => string {
 }
 
 interface CalendarSheetProps {
+  title: string;
+  /** A date in the month to open on. Today by default. */
+  startAt?: string;
   dates: string[];
   onToggle: (date: string) => void;
   onClose: () => void;
 }
 
-export function CalendarSheet({ dates, onToggle, onClose }: CalendarSheetProps): ReactElement {
+export function CalendarSheet({
+  title,
+  startAt,
+  dates,
+  onToggle,
+  onClose,
+}: CalendarSheetProps): ReactElement {
   const words = useStrings(companyStrings);
   const wordDate = useDateWording();
   const language = useLanguage();
-  const [month, setMonth] = useState(() => dayjs().startOf('month'));
+  const [month, setMonth] = useState(() => dayjs(startAt).startOf('month'));
   const daysBefore = (month.day() + 6) % 7;
   const column = { width: shareOf(WEEKDAYS.length) };
 
   return (
-    <Sheet title={words.closedDates} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <View style={styles.calendar}>
         <View style={styles.months}>
           <IconButton

@@ -47,7 +47,14 @@ export function ClosedDates({ form: { values, change, problems } }: { form: Comp
           onPress={() => setAdding(true)}
         />
       </RowGroup>
-      {isAdding && <CalendarSheet dates={dates} onToggle={toggle} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <CalendarSheet
+          title={words.closedDates}
+          dates={dates}
+          onToggle={toggle}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </>
   );
 }
