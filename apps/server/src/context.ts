@@ -20,13 +20,19 @@ export interface Signals extends Record<`queued:${keyof Schema}`, []> {
 export interface Timings {
   /** How long a request to send a reply waits for the channel before it answers `pending`. */
   replyWaitMs: number;
-  /** The waits before a call is repeated to a channel that was busy. Each is shorter than a call's lease. */
+  /** The waits before a call is repeated to a channel that was busy. */
   sendRetryDelaysMs: number[];
+  /** How long words wait for the file before them to be delivered. */
+  fileDeliveryWaitMs: number;
+  /** Reminders and handovers that come closer together than this count as one burst. */
+  burstGapMs: number;
 }
 
 export const DEFAULT_TIMINGS: Timings = {
   replyWaitMs: REPLY_WAIT_MS,
   sendRetryDelaysMs: [2 * SECOND, 8 * SECOND],
+  fileDeliveryWaitMs: 2 * SECOND,
+  burstGapMs: SECOND,
 };
 
 export interface Context {

@@ -5,16 +5,17 @@ import { createMessengerAdapter } from './messenger/index.ts';
 import type { ChannelAdapter } from './shared/adapter.ts';
 import { createSocialDmAdapter } from './social-dm/index.ts';
 
-const FACTORIES: Record<ChannelType, (baseUrl: string) => ChannelAdapter> = {
+export const STAND_IN_PREFIX = '/stand-in';
+
+const FACTORIES: Record<ChannelType, (baseUrl: string, isStandIn: boolean) => ChannelAdapter> = {
   messenger: createMessengerAdapter,
   social_dm: createSocialDmAdapter,
 };
 
 export function createAdapter(type: ChannelType, baseUrl: string): ChannelAdapter {
-  return FACTORIES[type](baseUrl.replace(/\/+$/, ''));
+  // Told by the address, as an operator's URL may point at another server's stand-in.
+  return FACTORIES[type](baseUrl.replace(/\/+$/, ''), baseUrl.includes(`${STAND_IN_PREFIX}/${type}/`));
 }
-
-export const STAND_IN_PREFIX = '/stand-in';
 
 export interface ChannelSetUp {
   adapter: ChannelAdapter;

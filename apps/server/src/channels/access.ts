@@ -1,4 +1,6 @@
-import type { CallFailure, ChannelAccount, ChannelAdapter } from '../adapters/shared/adapter.ts';
+import type { FailureCause } from '@sales-chat/core';
+import type { ChannelAccount, ChannelAdapter } from '../adapters/shared/adapter.ts';
+import type { CallFailure } from '../adapters/shared/failures.ts';
 import type { Context } from '../context.ts';
 import type { ChannelRecord } from '../database/schema.ts';
 
@@ -13,16 +15,19 @@ export type ChannelAccess = { channel: ChannelRecord } & (
 );
 
 export function accessTo({ channels, vault }: Context, channel: ChannelRecord): ChannelAccess {
-  const lost = (reason: string): ChannelAccess => ({ channel, failure: { code: 'access_lost', reason } });
+  const lost = (cause: FailureCause, reason: string | null = null): ChannelAccess => ({
+    channel,
+    failure: { code: 'access_lost', cause, reason },
+  });
   if (channel.credential_sealed === null) return { channel, failure: { code: 'disconnected', reason: null } };
 
   const setUp = channels.get(channel.type);
   if (!setUp || (setUp.isStandIn && !channel.is_stand_in)) {
     // The stand-in would accept the reply, and the client would count as answered with nothing sent.
-    return lost(`The server has no ${channel.type.toUpperCase()}_API_URL.`);
+    return lost('no_api_url', `${channel.type.toUpperCase()}_API_URL`);
   }
   const credential = vault.open(channel.credential_sealed);
-  if (credential === null) return lost('SECRET_KEY has changed. Enter the access token again.');
+  if (credential === null) return lost('secret_key_changed');
   return {
     channel,
     failure: null,

@@ -1,20 +1,31 @@
-import type { Channel, ChannelConnection } from '@sales-chat/core';
+import {
+  type Channel,
+  type ChannelConnection,
+  type ConnectedChannel,
+  type ErrorCode,
+  isErrorCode,
+} from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
-import { type ChannelAccount, type ChannelAdapter, ChannelError } from '../adapters/shared/adapter.ts';
+import { ChannelError } from '../adapters/shared/adapter.ts';
+import type { CallFailure } from '../adapters/shared/failures.ts';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
-import { plus } from '../common/time.ts';
+import { laterOf, plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { violates } from '../database/errors.ts';
 import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
-import { CHECK_EVERY_MS, CHECK_TIMEOUT_MS } from './health.ts';
+import type { ChannelRecord } from '../database/schema.ts';
+import { accessTo } from './access.ts';
+import { CHECK_EVERY_MS, checkSignal } from './checks.ts';
+import { HEALTHY, inError, mendedAt } from './health.ts';
 import { announceChannels, SHOWN_COLUMNS, toChannel } from './serializers.ts';
 
 export const DISCONNECTED = {
+  ...HEALTHY,
   status: 'disconnected',
   credential_sealed: null,
-  error_message: null,
+  credential_expires_at: null,
   check_due_at: null,
 } as const;
 
@@ -25,45 +36,63 @@ export async function listChannels(context: Context, head: Actor): Promise<Chann
   return records.map(toChannel);
 }
 
-async function askChannel(
-  adapter: ChannelAdapter,
-  account: ChannelAccount,
-): Promise<{ displayName: string }> {
-  try {
-    return await adapter.connect(account, AbortSignal.timeout(CHECK_TIMEOUT_MS));
-  } catch (error) {
-    if (!(error instanceof ChannelError)) throw error;
-    const { code, reason } = error.failure;
-    const unanswered = code === 'channel_busy' || code === 'unconfirmed';
-    throw new Refusal(unanswered ? 'channel_unreachable' : 'channel_refused', reason ?? undefined);
-  }
+/** For a call that a member is waiting on. A cause that has an error code of its own is given as that. */
+export function toRefusal({ code, cause, reason }: CallFailure, otherwise: ErrorCode): Refusal {
+  if (code === 'channel_busy') return new Refusal('channel_unreachable', reason ?? undefined);
+  return new Refusal(cause && isErrorCode(cause) ? cause : otherwise, reason ?? undefined);
+}
+
+function refuse(error: unknown): never {
+  throw error instanceof ChannelError ? toRefusal(error.failure, 'channel_refused') : error;
+}
+
+/** As the owner, since no member may read a credential. */
+function findOwn(
+  { db }: Context,
+  head: Actor,
+  where: Partial<Pick<ChannelRecord, 'id' | 'type' | 'account_ref'>>,
+): Promise<ChannelRecord | undefined> {
+  return db
+    .selectFrom('channels')
+    .selectAll()
+    .where((eb) => eb.and({ ...where, company_id: head.companyId }))
+    .executeTakeFirst();
 }
 
 /** An account that this company had before gets the new credential, and its conversations continue. */
 export async function connectChannel(
   context: Context,
   head: Actor,
-  connection: ChannelConnection,
-): Promise<Channel> {
-  const { type, accountRef, credential } = connection;
+  { type, accountRef, credential }: ChannelConnection,
+): Promise<ConnectedChannel> {
   const setUp = context.channels.get(type);
   if (!setUp) throw new Refusal('channel_not_set_up');
-  const { displayName } = await askChannel(setUp.adapter, { accountRef, credential });
+  const key = { type, account_ref: accountRef };
+  const before = await findOwn(context, head, key);
+  const found = await setUp.adapter
+    .connect({ accountRef, credential }, checkSignal(), before?.business_ref ?? before?.parent_ref)
+    .catch(refuse);
 
+  const isSame = !!before?.credential_sealed && context.vault.open(before.credential_sealed) === credential;
+  // This check passed before the refusal too, so only a send can show that the same token now works.
+  const untested = isSame && before.status === 'error' && before.failure_found_by !== 'check';
   const connected = {
-    display_name: displayName,
-    status: 'active',
-    error_message: null,
+    display_name: found.displayName,
     is_stand_in: setUp.isStandIn,
-    credential_sealed: context.vault.seal(credential),
     check_due_at: plus(context.now(), CHECK_EVERY_MS),
-  } as const;
+    ...(found.businessRef && { business_ref: found.businessRef, parent_ref: found.businessRef }),
+    credential_sealed: isSame ? before.credential_sealed : context.vault.seal(credential),
+    credential_expires_at: isSame ? before.credential_expires_at : null,
+  };
+  const health = found.block ? inError(found.block, 'check') : HEALTHY;
+  const newsUntil = laterOf(before?.news_until ?? null, mendedAt(context.now()));
+  const mended = untested ? {} : { ...health, news_until: newsUntil };
   const record = await asMember(context, head, (tx) =>
     tx
       .insertInto('channels')
-      .values({ id: newId(), company_id: head.companyId, type, account_ref: accountRef, ...connected })
+      .values({ id: newId(), company_id: head.companyId, ...key, ...connected, ...health })
       .onConflict((conflict) =>
-        conflict.columns(['company_id', 'type', 'account_ref']).doUpdateSet(connected),
+        conflict.columns(['company_id', 'type', 'account_ref']).doUpdateSet({ ...connected, ...mended }),
       )
       .returning(SHOWN_COLUMNS)
       .executeTakeFirstOrThrow(),
@@ -71,19 +100,38 @@ export async function connectChannel(
     throw violates(error, 'channels_one_company') ? new Refusal('account_taken') : error;
   });
   announceChannels(context, [record]);
-  return toChannel(record);
+  return { ...toChannel(record), ...(untested && { untested }) };
 }
 
-export async function disconnectChannel(context: Context, head: Actor, id: string): Promise<Channel> {
+/** The id is kept only if the channel lets this token subscribe to that account. */
+export async function setBusinessAccount(
+  context: Context,
+  head: Actor,
+  id: string,
+  businessRef: string,
+): Promise<Channel> {
+  const channel = isId(id) && (await findOwn(context, head, { id }));
+  if (!channel) throw new Refusal('forbidden');
+  const access = accessTo(context, channel);
+  if (access.failure || !access.adapter.business) throw new Refusal('channel_refused');
+  await access.adapter.business.subscribe(access.account, businessRef, checkSignal()).catch(refuse);
+  return updateChannel(context, head, id, { business_ref: businessRef, parent_ref: businessRef });
+}
+
+export function disconnectChannel(context: Context, head: Actor, id: string): Promise<Channel> {
+  return updateChannel(context, head, id, DISCONNECTED);
+}
+
+async function updateChannel(
+  context: Context,
+  head: Actor,
+  id: string,
+  change: Partial<ChannelRecord>,
+): Promise<Channel> {
   const record =
     isId(id) &&
     (await asMember(context, head, (tx) =>
-      tx
-        .updateTable('channels')
-        .set(DISCONNECTED)
-        .where('id', '=', id)
-        .returning(SHOWN_COLUMNS)
-        .executeTakeFirst(),
+      tx.updateTable('channels').set(change).where('id', '=', id).returning(SHOWN_COLUMNS).executeTakeFirst(),
     ));
   if (!record) throw new Refusal('forbidden');
   announceChannels(context, [record]);

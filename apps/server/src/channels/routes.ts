@@ -1,9 +1,9 @@
-import { channel, channelConnection, channelList } from '@sales-chat/core';
+import { channel, channelChange, channelConnection, channelList, connectedChannel } from '@sales-chat/core';
 import { headOnly } from '../auth/guard.ts';
 import { headOf } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { type Api, idParams } from '../http/api.ts';
-import { connectChannel, disconnectChannel, listChannels } from './connections.ts';
+import { connectChannel, disconnectChannel, listChannels, setBusinessAccount } from './connections.ts';
 
 /** `afterConnect` restarts work that was waiting for a working credential. */
 export function channelRoutes(
@@ -26,7 +26,7 @@ export function channelRoutes(
         description:
           '400 if the channel refuses the credential; 409 if another company has the account connected.',
         body: channelConnection,
-        response: { 200: channel },
+        response: { 200: connectedChannel },
       },
     },
     async ({ identity, body }) => {
@@ -34,6 +34,21 @@ export function channelRoutes(
       await afterConnect(context, connected.id);
       return connected;
     },
+  );
+
+  api.patch(
+    '/channels/:id',
+    {
+      ...headOnly,
+      schema: {
+        summary: 'Name a messenger channel’s business account, and subscribe to it',
+        params: idParams,
+        body: channelChange,
+        response: { 200: channel },
+      },
+    },
+    ({ identity, params, body }) =>
+      setBusinessAccount(context, headOf(identity), params.id, body.businessAccountRef),
   );
 
   api.delete(

@@ -1,4 +1,4 @@
-import type { Channel } from '@sales-chat/core';
+import { type Channel, describeChannelFailure } from '@sales-chat/core';
 import { toIso } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { ChannelRecord } from '../database/schema.ts';
@@ -12,7 +12,10 @@ export const SHOWN_COLUMNS = [
   'account_ref',
   'display_name',
   'status',
-  'error_message',
+  'failure',
+  'business_ref',
+  'parent_ref',
+  'credential_expires_at',
   'last_event_at',
 ] as const;
 
@@ -27,7 +30,10 @@ export function toChannel(record: ShownChannel): Channel {
     displayName: record.display_name,
     status: record.status,
     lastEventAt: toIso(record.last_event_at),
-    errorMessage: record.error_message,
+    errorMessage: record.failure && describeChannelFailure(record.failure, 'en'),
+    failure: record.failure,
+    businessAccountRef: record.business_ref ?? record.parent_ref,
+    tokenExpiresAt: toIso(record.credential_expires_at),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Message, SendFailure } from '@sales-chat/core';
-import type { CallFailure } from '../adapters/shared/adapter.ts';
+import type { CallFailure } from '../adapters/shared/failures.ts';
 import { SECOND } from '../common/time.ts';
 import type { SendCallRecord } from '../database/schema.ts';
 
@@ -73,8 +73,11 @@ export function sendStatusOf(partsTotal: number, calls: SendCallRecord[], inOutb
   const missing = { partIndex, calls: parts[partIndex] ?? [] };
   if (inOutbox) return { status: 'pending', failure: null, externalId, acceptedAt: null, missing };
   // A part has no call if sending stopped at the part before it, and that part was confirmed only later.
-  const cause = missing.calls.at(-1)?.failure ?? { code: 'interrupted', reason: null };
-  const failure = { code: cause.code, reason: cause.reason, partsSent: sent.length, partsTotal };
+  const { code, cause, reason }: CallFailure = missing.calls.at(-1)?.failure ?? {
+    code: 'interrupted',
+    reason: null,
+  };
+  const failure = { code, ...(cause && { cause }), reason, partsSent: sent.length, partsTotal };
   return { status: 'failed', failure, externalId, acceptedAt: null, missing };
 }
 

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { sql } from 'kysely';
 import { plus } from '../common/time.ts';
 import { clearNotDelivered, latestAnswer, readAnswer, RecentHistory } from '../conversations/answers.ts';
 import { lockActiveMember } from '../conversations/assignment.ts';
@@ -16,35 +17,56 @@ export interface ReplyRef {
 
 const hasGoneOut = (status: MessageRecord['status']): boolean => status === 'sent' || status === 'delivered';
 
+/** Rows that came as JSON, to save round trips. Their times are the columns that end in `_at`. */
+function parseRows<T>(json: string): T {
+  return JSON.parse(json, (column, value: unknown) =>
+    column.endsWith('_at') && typeof value === 'string' ? new Date(value) : value,
+  ) as T;
+}
+
 /**
  * A reply with its calls, under its conversation's lock. It counts as an answer only while all of it is out.
  */
 export class TrackedReply {
+  /** When the attempt under way was asked for. */
+  private readonly queuedAt: Date | null;
+  /** A reply that the channel has never taken whole has no answer on record. */
+  private mayHaveAnswer: boolean;
+
   private constructor(
     readonly changes: ChangeSet,
     readonly conversation: LockedConversation,
     readonly message: MessageRecord,
     readonly calls: SendCallRecord[],
     public outboxEntry: OutboxRecord | undefined,
-  ) {}
+  ) {
+    this.queuedAt = outboxEntry?.queued_at ?? null;
+    this.mayHaveAnswer = wasAccepted(this.partsTotal, calls);
+  }
 
   static async load(
     changes: ChangeSet,
     { conversation_id, message_id: id }: ReplyRef,
   ): Promise<TrackedReply> {
-    const { tx } = changes;
     const conversation = await changes.lock(conversation_id);
-    const message =
-      conversation.changedMessages.get(id) ??
-      (await tx.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
-    const calls = await tx
-      .selectFrom('send_calls')
+    const { calls, entry, ...stored } = await changes.tx
+      .selectFrom('messages')
       .selectAll()
-      .where('message_id', '=', id)
-      .orderBy('number')
-      .execute();
-    const entry = await tx.selectFrom('outbox').selectAll().where('message_id', '=', id).executeTakeFirst();
-    return new TrackedReply(changes, conversation, message, calls, entry);
+      .select([
+        sql<string>`(select coalesce(json_agg(call order by number), '[]')::text
+          from send_calls call where message_id = ${id})`.as('calls'),
+        sql<string | null>`(select to_json(outbox)::text from outbox where message_id = ${id})`.as('entry'),
+      ])
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    const message = conversation.changedMessages.get(id) ?? stored;
+    return new TrackedReply(
+      changes,
+      conversation,
+      message,
+      parseRows(calls),
+      entry ? parseRows(entry) : undefined,
+    );
   }
 
   private get partsTotal(): number {
@@ -85,7 +107,7 @@ export class TrackedReply {
       conversation.record.not_delivered = true;
       // A prompt refusal reaches its author in the response. Anything else may find the app closed.
       const isPrompt =
-        changes.now < plus(message.created_at, changes.context.timings.replyWaitMs) || message.attempt !== 1;
+        this.queuedAt && changes.now < plus(this.queuedAt, changes.context.timings.replyWaitMs);
       const isRefusal = missing?.calls.at(-1)?.outcome === 'refused' && failure?.code !== 'channel_busy';
       if (!isPrompt || !isRefusal || hasGoneOut(was)) conversation.alertReason = 'undelivered';
     }
@@ -96,7 +118,8 @@ export class TrackedReply {
     const { id, sent_by: author_id, sent_by_name: author_name, seen_seq } = message;
     if (author_id === null || author_name === null || seen_seq === null) throw new Error(`${id} is no reply`);
 
-    const earlier = await readAnswer(changes.tx, id);
+    const earlier = this.mayHaveAnswer ? await readAnswer(changes.tx, id) : undefined;
+    this.mayHaveAnswer = true;
     if (earlier?.at.getTime() === acceptedAt.getTime() && earlier.seen_seq === seen_seq) {
       // Reported failed and then delivered: it takes its old place, as if the reports had come the other way
       // round.
@@ -124,7 +147,7 @@ export class TrackedReply {
     if (conversation.record.assigned_to !== null || message.sent_by === null) return;
     if (!wasAccepted(this.partsTotal, this.calls)) return;
     const author = await lockActiveMember(changes.tx, message.company_id, message.sent_by);
-    if (author?.role === 'head') conversation.assign(author);
+    if (author?.role === 'head') conversation.assign(author, message.id);
   }
 
   private async withdraw(): Promise<void> {

@@ -12,7 +12,7 @@ import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
 import { mediaFile, mediaIdOf, signedMediaPath } from '../media/locations.ts';
 import { ChannelLimiter } from '../work/channel-limiter.ts';
 import type { Loop, Stoppable } from '../work/loop.ts';
-import { beginSending, finishCall, outboxEntries, type StartedCall } from './send-step.ts';
+import { beginSending, type Caller, finishCall, outboxEntries, type StartedCall } from './send-step.ts';
 
 const SENDS_PER_CHANNEL = 50;
 const RECORDING_TRIES = 20;
@@ -25,6 +25,7 @@ type QueuedReply = Pick<OutboxRecord, 'message_id' | 'conversation_id' | 'channe
  */
 export class Outbox implements Stoppable {
   private readonly limiter: ChannelLimiter;
+  private readonly storing = new Set<Promise<unknown>>();
   private loop: Loop | null = null;
   private stopping = false;
 
@@ -38,11 +39,20 @@ export class Outbox implements Stoppable {
     });
   }
 
-  /**
-   * Starts on a stored reply at once, and gives it back when it has settled or its author has waited long
-   * enough. It is read as the owner: an author who loses the conversation meanwhile must still hear that it left.
-   */
-  async outcomeOf(stored: MessageRecord): Promise<MessageRecord> {
+  /** Has a reply stored, and gives it back when it has settled or its author has waited long enough. */
+  async submit(store: (caller: Caller) => Promise<MessageRecord>): Promise<MessageRecord> {
+    const storing = store({
+      hasRoom: (channelId) => !this.stopping && this.limiter.hasRoom(channelId),
+      // The call is on record by now, so it is made even if the room has gone meanwhile.
+      call: (started) =>
+        this.limiter.start(started.message.id, started.call.channel_id, () => this.makeCalls(started)),
+    });
+    this.storing.add(storing);
+    return this.outcomeOf(await storing.finally(() => this.storing.delete(storing)));
+  }
+
+  /** It is read as the owner: an author who loses the conversation meanwhile must still hear that it left. */
+  private async outcomeOf(stored: MessageRecord): Promise<MessageRecord> {
     const deadline = performance.now() + this.context.timings.replyWaitMs;
     const query = this.context.db.selectFrom('messages').selectAll().where('id', '=', stored.id);
     let current = stored;
@@ -58,22 +68,47 @@ export class Outbox implements Stoppable {
   }
 
   private send(reply: QueuedReply): void {
+    this.limiter.run(reply.message_id, reply.channel_id, async () =>
+      this.makeCalls(
+        await changeConversations(this.context, 'server', (changes) => beginSending(changes, reply)),
+      ),
+    );
+  }
+
+  private async makeCalls(first: StartedCall | null): Promise<void> {
     const { context } = this;
-    this.limiter.run(reply.message_id, reply.channel_id, async () => {
-      let started = await changeConversations(context, 'server', (changes) => beginSending(changes, reply));
-      while (started) {
-        const { observation, access } = await callChannel(context, started);
-        started = await this.record(started.call, observation);
-        await recordCallResult(context, access, observation.failure ?? null);
-        if (observation.externalId)
-          await applyParkedUpdates(context, [[reply.channel_id, observation.externalId]]);
-      }
-    });
+    for (let started = first; started;) {
+      const { call } = started;
+      const { observation, access } = await callChannel(context, started);
+      const mayBeOvertaken = !access.failure && access.adapter.reportsDelivery && isFileBeforeWords(started);
+      if (observation.outcome === 'sent' && mayBeOvertaken) await this.awaitDelivery(call);
+      started = await this.record(call, observation);
+      await recordCallResult(context, access, observation.failure ?? null);
+      if (observation.externalId)
+        await applyParkedUpdates(context, [[call.channel_id, observation.externalId]]);
+    }
+  }
+
+  /** It gives up soon, as a phone that is switched off reports nothing. */
+  private async awaitDelivery({ id }: SendCallRecord): Promise<void> {
+    const { db, timings } = this.context;
+    const deadline = performance.now() + timings.fileDeliveryWaitMs;
+    const reported = db
+      .selectFrom('send_calls')
+      .select('id')
+      .where('id', '=', id)
+      .where('outcome', 'in', ['delivered', 'failed']);
+    while (performance.now() < deadline && !this.stopping) {
+      await sleep(OUTCOME_POLL_MS);
+      // The channel's answer is not on record yet, so a database error must not lose it.
+      if (await reported.executeTakeFirst().catch(() => undefined)) return;
+    }
   }
 
   async stop(): Promise<void> {
     this.stopping = true;
     await this.loop?.stop();
+    await Promise.allSettled(this.storing);
     await this.limiter.finished();
   }
 
@@ -100,7 +135,15 @@ export class Outbox implements Stoppable {
   }
 }
 
-function toOutgoingCall(context: Context, { call, message, contact }: StartedCall): OutgoingCall {
+function isFileBeforeWords({ call, message }: StartedCall): boolean {
+  const [part, next] = message.parts?.slice(call.part_index) ?? [];
+  return typeof part?.photoIndex === 'number' && Boolean(next?.text);
+}
+
+function toOutgoingCall(
+  context: Context,
+  { call, message, contact, asHumanAgent }: StartedCall,
+): OutgoingCall {
   const part = message.parts?.[call.part_index];
   if (!part) throw new Error(`Reply ${message.id} has no part ${call.part_index}`);
   const attachment = part.photoIndex === null ? undefined : message.attachments[part.photoIndex];
@@ -109,13 +152,16 @@ function toOutgoingCall(context: Context, { call, message, contact }: StartedCal
     callId: call.id,
     recipient: { userId: contact.channel_user_id, phone: contact.phone },
     text: part.text,
-    photo: mediaId
+    template: message.template ?? undefined,
+    asHumanAgent,
+    file: mediaId
       ? {
           path: mediaFile(context.settings, mediaId),
           mime: attachment.mime,
+          name: attachment.name,
           url: context.origin() + signedMediaPath(context, mediaId),
         }
-      : null,
+      : undefined,
   };
 }
 
@@ -135,7 +181,8 @@ async function callChannel(
 
   const at = context.now();
   if (result.accepted) return { access, observation: { outcome: 'sent', at, externalId: result.externalId } };
-  const failure = { code: result.code, reason: result.reason };
+  const { code, cause, reason, retryAfterMs } = result;
+  const failure = { code, cause, reason, retryAfterMs };
   return {
     access,
     observation: { outcome: result.code === 'unconfirmed' ? 'unconfirmed' : 'refused', at, failure },

@@ -1,53 +1,59 @@
-import {
-  type Attachment,
-  type ContentKind,
-  effectiveSeenSeq,
-  type NewReply,
-  type RetryRequest,
-} from '@sales-chat/core';
+import { type Attachment, type ContentKind, type NewReply, type RetryRequest } from '@sales-chat/core';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
-import { changeConversations, type ChangeSet, isRepeatedAction } from '../conversations/change-set.ts';
-import { insertAll, isId } from '../database/queries.ts';
+import { changeConversations, isRepeatedAction } from '../conversations/change-set.ts';
+import type { Database } from '../database/connect.ts';
+import { isId } from '../database/queries.ts';
 import type { ConversationRecord, MessageRecord } from '../database/schema.ts';
 import { attachUploads } from '../media/uploads.ts';
+import { type Caller, enqueue, enqueueNew } from './send-step.ts';
+import type { FilledTemplate } from './templates.ts';
+
+export function findRepeated(
+  tx: Database,
+  conversationId: string,
+  clientId: string,
+): Promise<MessageRecord | undefined> {
+  return tx
+    .selectFrom('messages')
+    .selectAll()
+    .where('conversation_id', '=', conversationId)
+    .where('client_id', '=', clientId)
+    .executeTakeFirst();
+}
 
 /** Stores a reply and queues it. The same `clientId` again gives the same message, and queues nothing. */
 export function storeReply(
   context: Context,
   actor: Actor,
   conversationId: string,
-  reply: NewReply,
+  reply: Omit<NewReply, 'template'> & Partial<FilledTemplate>,
+  caller: Caller,
 ): Promise<MessageRecord> {
   return changeConversations(context, actor, async (changes) => {
     const conversation = await changes.lock(conversationId);
     const { record } = conversation;
-    const repeated = await changes.tx
-      .selectFrom('messages')
-      .selectAll()
-      .where('conversation_id', '=', record.id)
-      .where('client_id', '=', reply.clientId)
-      .executeTakeFirst();
+    const repeated = await findRepeated(changes.tx, record.id, reply.clientId);
     if (repeated) return repeated;
 
-    const seenVersion = versionSeen(record, reply.seenVersion);
     const attachments = await attachUploads(changes.tx, record, reply.attachments);
     const message = conversation.append({
       direction: 'out',
       kind: kindOf(attachments),
       text: reply.text,
       attachments,
+      template: reply.template ?? null,
       created_at: changes.now,
       status: 'pending',
       sent_by: actor.userId,
       sent_by_name: actor.displayName,
       client_id: reply.clientId,
-      seen_seq: effectiveSeenSeq(reply.seenSeq, record.last_seq),
+      seen_seq: conversation.seenSeqOf(reply),
       attempt: 1,
-      attempt_version: seenVersion,
+      attempt_version: versionSeen(record, reply.seenVersion),
     });
-    enqueue(changes, message);
+    await enqueueNew(changes, conversation, message, caller);
     return message;
   });
 }
@@ -94,23 +100,12 @@ export function storeRetry(
       failure: null,
       attempt: (message.attempt ?? 0) + 1,
       attempt_version: versionSeen(record, seenVersion),
-      seen_seq: Math.max(message.seen_seq ?? 0, effectiveSeenSeq(seenSeq ?? 0, record.last_seq)),
+      seen_seq: Math.max(
+        message.seen_seq ?? 0,
+        conversation.seenSeqOf({ seenSeq: seenSeq ?? 0, seenVersion }),
+      ),
     });
     enqueue(changes, message);
     return message;
   });
-}
-
-function enqueue(changes: ChangeSet, message: MessageRecord): void {
-  const { id: message_id, company_id, channel_id, conversation_id, version: position } = message;
-  const entry = {
-    message_id,
-    company_id,
-    channel_id,
-    conversation_id,
-    position,
-    call_id: null,
-    due_at: changes.now,
-  };
-  changes.statements.push(insertAll('outbox', [entry]));
 }

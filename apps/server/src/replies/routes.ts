@@ -1,16 +1,48 @@
-import { message, newReply, retryRequest } from '@sales-chat/core';
+import { message, newReply, retryRequest, templateList } from '@sales-chat/core';
 import { z } from 'zod';
-import { memberOf } from '../auth/identity.ts';
+import { type Actor, memberOf } from '../auth/identity.ts';
+import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import { toMessage } from '../conversations/serializers.ts';
+import { isId } from '../database/queries.ts';
+import { asMember } from '../database/row-security.ts';
 import { type Api, idParams } from '../http/api.ts';
 import type { Outbox } from './outbox.ts';
-import { storeReply, storeRetry } from './requests.ts';
+import { findRepeated, storeReply, storeRetry } from './requests.ts';
+import { fillChoice, TemplateCache, toTemplate } from './templates.ts';
 
 const description =
   'Gives the message as `sent` or `failed`. After 8 s it gives `pending`, and the outcome follows by socket.';
 
+async function channelIdOf(context: Context, actor: Actor, id: string): Promise<string> {
+  const conversation =
+    isId(id) &&
+    (await asMember(context, actor, (tx) =>
+      tx.selectFrom('conversations').select('channel_id').where('id', '=', id).executeTakeFirst(),
+    ));
+  if (!conversation) throw new Refusal('forbidden');
+  return conversation.channel_id;
+}
+
 export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
+  const templates = new TemplateCache(context);
+
+  api.get(
+    '/conversations/:id/templates',
+    {
+      schema: {
+        summary: 'List the templates that can be sent to this client',
+        description: 'Those that are approved and need only text values. social_dm has none.',
+        params: idParams,
+        response: { 200: templateList },
+      },
+    },
+    async ({ identity, params }) => {
+      const approved = await templates.list(await channelIdOf(context, memberOf(identity), params.id));
+      return { items: approved.map(toTemplate) };
+    },
+  );
+
   api.post(
     '/conversations/:id/messages',
     {
@@ -22,8 +54,19 @@ export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
         response: { 200: message },
       },
     },
-    async ({ identity, params, body }) =>
-      toMessage(await outbox.outcomeOf(await storeReply(context, memberOf(identity), params.id, body))),
+    async ({ identity, params: { id }, body: { template: choice, ...reply } }) => {
+      const actor = memberOf(identity);
+      const stored = await outbox.submit(async (caller) => {
+        if (!choice) return storeReply(context, actor, id, reply, caller);
+        const channelId = await channelIdOf(context, actor, id);
+        // A repeat gets the same message, even if its template has gone since.
+        const repeated = await findRepeated(context.db, id, reply.clientId);
+        if (repeated) return repeated;
+        const filled = fillChoice(await templates.list(channelId), choice);
+        return storeReply(context, actor, id, { ...reply, ...filled }, caller);
+      });
+      return toMessage(stored);
+    },
   );
 
   api.post(
@@ -38,6 +81,6 @@ export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
       },
     },
     async ({ identity, params, body }) =>
-      toMessage(await outbox.outcomeOf(await storeRetry(context, memberOf(identity), params, body ?? {}))),
+      toMessage(await outbox.submit(() => storeRetry(context, memberOf(identity), params, body ?? {}))),
   );
 }

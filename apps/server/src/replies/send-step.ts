@@ -1,7 +1,10 @@
+import { replyWindowAt } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { plus, SECOND } from '../common/time.ts';
+import type { ReplyPart } from '../adapters/shared/adapter.ts';
+import { laterOf, MINUTE, plus, SECOND, toIso } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
+import type { LockedConversation } from '../conversations/locked-conversation.ts';
 import { insertAll, runTogether, updateAll } from '../database/queries.ts';
 import type { ContactRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
 import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
@@ -10,18 +13,19 @@ import { DueWork, nextRetryAt } from '../work/due-work.ts';
 
 /** After this, whoever was making the call is taken to have died. */
 const CALL_LEASE_MS = CALL_TIMEOUT_MS + 5 * SECOND;
+/** A reply holds up those behind it, so one that would have to wait longer than this fails at once. */
+const LONGEST_RETRY_WAIT_MS = 5 * MINUTE;
+/** The vendor's own advice for its limit on messages to one client. */
+const ONE_CLIENT_DELAYS_MS = [1, 4, 16, 64].map((seconds) => seconds * SECOND);
 
-/**
- * An entry is claimed in `beginSending`, under its conversation's lock, in the transaction that records the
- * call.
- */
+/** An entry is claimed under its conversation's lock, in the transaction that records the call. */
 export const outboxEntries = new DueWork({
   name: 'Sending replies',
   table: 'outbox',
   dueColumn: 'due_at',
   pollMs: SECOND / 2,
   leaseMs: CALL_LEASE_MS,
-  longestWaitMs: CALL_LEASE_MS,
+  longestWaitMs: sql`(case when call_id is null then ${sql.lit(LONGEST_RETRY_WAIT_MS)} else ${sql.lit(CALL_LEASE_MS)} end)`,
   // A lease that ends marks its call unconfirmed, so a call under way must get its full time.
   isLeased: sql`call_id is not null`,
 });
@@ -30,6 +34,36 @@ export interface StartedCall {
   call: SendCallRecord;
   message: MessageRecord;
   contact: ContactRecord;
+  asHumanAgent: boolean;
+}
+
+/** Whoever makes the calls. */
+export interface Caller {
+  hasRoom(channelId: string): boolean;
+  call(started: StartedCall): void;
+}
+
+export function enqueue(changes: ChangeSet, message: MessageRecord, callId: string | null = null): void {
+  const { id: message_id, company_id, channel_id, conversation_id, version: position } = message;
+  const due_at = callId ? plus(changes.now, CALL_LEASE_MS) : changes.now;
+  const entry = { message_id, company_id, channel_id, conversation_id, position, due_at };
+  changes.statements.push(insertAll('outbox', [{ ...entry, call_id: callId, queued_at: changes.now }]));
+}
+
+/** A reply that nothing holds up has its first call recorded with it, which saves a transaction. */
+export async function enqueueNew(
+  changes: ChangeSet,
+  conversation: LockedConversation,
+  message: MessageRecord,
+  caller: Caller,
+): Promise<void> {
+  const isBehind = await isBehindAnother(changes, { ...message, position: message.version });
+  if (isBehind || !caller.hasRoom(message.channel_id)) return enqueue(changes, message);
+  const reply = { changes, conversation, message, calls: [] };
+  message.parts = partsOf(reply);
+  const started = startCall(reply, 0);
+  enqueue(changes, message, started.call.id);
+  changes.afterCommit.push(() => caller.call(started));
 }
 
 /** Starts sending a reply if it is due and first in its conversation. A call is on record before it is made. */
@@ -76,23 +110,17 @@ async function proceed(reply: TrackedReply, entry: OutboxRecord): Promise<Starte
   const { changes, message } = reply;
   const { missing } = reply.sendStatus;
   const tries = missing?.calls.filter(({ attempt }) => attempt === message.attempt) ?? [];
-  const last = tries.at(-1);
-  // Only a refusal proves that nothing went out. An unknown outcome is never sent again by itself.
-  const busy = last?.outcome === 'refused' && last.failure?.code === 'channel_busy';
-  const retryAt = busy
-    ? nextRetryAt(changes.now, changes.context.timings.sendRetryDelaysMs, tries.length)
-    : null;
+  const retryAt = retryTimeAfter(changes, tries);
   const thisEntry = { message_id: message.id };
 
   let started: StartedCall | null = null;
-  if (!missing || (last && !retryAt)) {
-    await changes.tx.deleteFrom('outbox').where('message_id', '=', message.id).execute();
+  if (!missing || (tries.length > 0 && !retryAt)) {
+    changes.statements.push(sql`delete from outbox where message_id = ${message.id}`);
     reply.outboxEntry = undefined;
   } else if (retryAt && entry.call_id) {
     await outboxEntries.reschedule(changes.tx, thisEntry, retryAt, { call_id: null });
   } else {
-    started = { call: newCall(reply, missing.partIndex), message, contact: reply.conversation.contact };
-    changes.statements.push(insertAll('send_calls', [started.call]));
+    started = startCall(reply, missing.partIndex);
     const leaseEnd = plus(changes.now, CALL_LEASE_MS);
     await outboxEntries.reschedule(changes.tx, thisEntry, leaseEnd, { call_id: started.call.id });
   }
@@ -100,14 +128,41 @@ async function proceed(reply: TrackedReply, entry: OutboxRecord): Promise<Starte
   return started;
 }
 
-async function splitIntoParts({ changes, conversation, message }: TrackedReply): Promise<void> {
+function retryTimeAfter({ now, context }: ChangeSet, tries: SendCallRecord[]): Date | null {
+  const last = tries.at(-1);
+  // Only a refusal proves that nothing went out. An unknown outcome is never sent again by itself.
+  if (last?.outcome !== 'refused' || last.failure?.code !== 'channel_busy') return null;
+  const { cause, retryAfterMs = 0 } = last.failure;
+  const delays = cause === 'too_fast_for_client' ? ONE_CLIENT_DELAYS_MS : context.timings.sendRetryDelaysMs;
+  const usual = nextRetryAt(now, delays, tries.length);
+  return usual && retryAfterMs <= LONGEST_RETRY_WAIT_MS ? laterOf(usual, plus(now, retryAfterMs)) : null;
+}
+
+type Reply = Pick<TrackedReply, 'changes' | 'conversation' | 'message' | 'calls'>;
+
+function partsOf({ changes, conversation, message }: Reply): ReplyPart[] | null {
+  if (message.template) return [{ text: message.text, photoIndex: null }];
   const adapter = changes.context.channels.get(conversation.record.channel_type)?.adapter;
-  if (message.parts || !adapter) return;
-  message.parts = adapter.splitReply(message.text, message.attachments.length);
+  return adapter?.splitReply(message.text, message.attachments.length) ?? null;
+}
+
+async function splitIntoParts(reply: Reply): Promise<void> {
+  const { changes, message } = reply;
+  if (message.parts) return;
+  message.parts = partsOf(reply);
   await runTogether(changes.tx, updateAll('messages', [{ id: message.id, parts: message.parts }]));
 }
 
-function newCall({ changes, message, calls }: TrackedReply, partIndex: number): SendCallRecord {
+function startCall(reply: Reply, partIndex: number): StartedCall {
+  const { changes, conversation, message } = reply;
+  const call = newCall(reply, partIndex);
+  changes.statements.push(insertAll('send_calls', [call]));
+  const { channel_type: channelType, last_inbound_at } = conversation.record;
+  const window = replyWindowAt({ channelType, lastInboundAt: toIso(last_inbound_at) }, +changes.now);
+  return { call, message, contact: conversation.contact, asHumanAgent: window === 'human_agent' };
+}
+
+function newCall({ changes, message, calls }: Reply, partIndex: number): SendCallRecord {
   return {
     id: newId(),
     company_id: message.company_id,
@@ -125,7 +180,10 @@ function newCall({ changes, message, calls }: TrackedReply, partIndex: number): 
   };
 }
 
-async function isBehindAnother({ tx }: ChangeSet, entry: OutboxRecord): Promise<boolean> {
+async function isBehindAnother(
+  { tx }: ChangeSet,
+  entry: Pick<OutboxRecord, 'conversation_id' | 'position'>,
+): Promise<boolean> {
   const ahead = await tx
     .selectFrom('outbox')
     .select('message_id')

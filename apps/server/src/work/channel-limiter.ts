@@ -23,12 +23,18 @@ export class ChannelLimiter {
     return this.running.get(id);
   }
 
+  hasRoom(channelId: string): boolean {
+    return (this.load.get(channelId) ?? 0) < this.perChannel;
+  }
+
   /** Does nothing if that id is under way or its channel is full. */
   run(id: string, channelId: string, work: () => Promise<void>): void {
-    const load = this.load.get(channelId) ?? 0;
-    if (this.running.has(id) || load >= this.perChannel) return;
+    if (!this.running.has(id) && this.hasRoom(channelId)) this.start(id, channelId, work);
+  }
 
-    this.load.set(channelId, load + 1);
+  /** For work that can no longer be put off, whatever the load. */
+  start(id: string, channelId: string, work: () => Promise<void>): void {
+    this.load.set(channelId, (this.load.get(channelId) ?? 0) + 1);
     const started = work()
       .then(
         () => true,

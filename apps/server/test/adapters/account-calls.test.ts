@@ -13,19 +13,62 @@ describe('connecting', () => {
       createAdapter('messenger', (await answering(body)).baseUrl).connect(account, signal);
     expect(await connect({ verified_name: 'Oak & Co', display_phone_number: '+1 555' })).toEqual({
       displayName: 'Oak & Co · +1 555',
+      block: null,
     });
-    await expect(connect({ id: '1001', name: 'Parent' })).rejects.toThrow('not a phone number id');
+    await expect(connect({ id: '1001', name: 'Parent' })).rejects.toThrow('not_a_number_id');
   });
 
   test('social_dm checks user_id, not id, and then subscribes', async () => {
     const api = await answering({ id: '9', user_id: '1001', username: 'oak', success: true });
     expect(await createAdapter('social_dm', api.baseUrl).connect(account, signal)).toEqual({
       displayName: '@oak',
+      block: null,
     });
     expect(api.requests.map(({ method, url }) => `${method} ${url}`)).toEqual([
       'GET /v25.0/me?fields=user_id,username',
-      'POST /v25.0/1001/subscribed_apps?subscribed_fields=messages,messaging_postbacks,messaging_seen,message_reactions,messaging_referral',
+      'POST /v25.0/1001/subscribed_apps?subscribed_fields=messages,messaging_postbacks,messaging_seen,message_reactions,messaging_referral,standby,message_edit',
     ]);
+    expect(api.requests[0]?.headers).not.toHaveProperty('x-account-hint');
+  });
+
+  test.each(['standby', 'message_edit'])(
+    'social_dm goes on without %s, and reads /me in a list',
+    async (field) => {
+      const api = await fakeApi((response, { url }) =>
+        url.includes(field)
+          ? json(response, 400, { error: { code: 100 } })
+          : json(response, 200, { data: [{ user_id: '1001', username: 'oak' }], success: true }),
+      );
+      expect(await createAdapter('social_dm', api.baseUrl).connect(account, signal)).toMatchObject({
+        displayName: '@oak',
+      });
+      expect(api.requests.at(-1)?.url).toContain(field === 'standby' ? 'message_edit' : 'standby');
+    },
+  );
+
+  test('messenger subscribes the business account that its health names, and reports a block', async () => {
+    const errors = [
+      { error_code: 141000, error_description: 'Not linked.', possible_solution: 'Register it.' },
+    ];
+    const entities = [
+      { entity_type: 'PHONE_NUMBER', id: '1001', can_send_message: 'BLOCKED', errors },
+      { entity_type: 'WABA', id: '2001', can_send_message: 'AVAILABLE' },
+    ];
+    const health_status = { can_send_message: 'BLOCKED', entities };
+    const api = await answering({ verified_name: 'Oak', health_status, success: true });
+    expect(await createAdapter('messenger', api.baseUrl).connect(account, signal)).toEqual({
+      displayName: 'Oak',
+      businessRef: '2001',
+      block: { code: 'account_blocked', reason: 'Not linked. Register it.' },
+    });
+    expect(api.requests.at(-1)).toMatchObject({ method: 'POST', url: '/v25.0/2001/subscribed_apps' });
+  });
+
+  test('the wrong half of a split business account is named as such', async () => {
+    const api = await answering({ error: { code: 100, error_subcode: 2388339 } });
+    await expect(
+      createAdapter('messenger', api.baseUrl).business?.subscribe(account, '2001', signal),
+    ).rejects.toMatchObject({ failure: { cause: 'wrong_business_account' } });
   });
 
   test('social_dm refuses another account’s credential, and names that account', async () => {
@@ -37,14 +80,17 @@ describe('connecting', () => {
   test('social_dm is not connected without its subscription', async () => {
     const api = await answering({ user_id: '1001', success: false });
     await expect(createAdapter('social_dm', api.baseUrl).connect(account, signal)).rejects.toThrow(
-      'subscription',
+      'not_subscribed',
     );
   });
 });
 
 test('a social_dm credential is renewed at an address with no version', async () => {
-  const api = await answering({ access_token: 'fresh' });
-  expect(await createAdapter('social_dm', api.baseUrl).renewCredential?.(account, signal)).toBe('fresh');
+  const api = await answering({ access_token: 'fresh', expires_in: 60 });
+  expect(await createAdapter('social_dm', api.baseUrl).renewCredential?.(account, signal)).toEqual({
+    credential: 'fresh',
+    lifeMs: 60_000,
+  });
   expect(api.requests[0]?.url).toBe(
     '/refresh_access_token?grant_type=ig_refresh_token&access_token=secret-credential',
   );

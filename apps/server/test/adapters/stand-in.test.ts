@@ -5,7 +5,8 @@ import type { ChannelType } from '@sales-chat/core';
 import Fastify from 'fastify';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import type { ChannelEvent, OutgoingCall } from '../../src/adapters/shared/adapter.ts';
+import type { OutgoingCall } from '../../src/adapters/shared/adapter.ts';
+import type { ChannelEvent } from '../../src/adapters/shared/events.ts';
 import { createAdapter } from '../../src/adapters/registry.ts';
 import { hasValidSignature } from '../../src/adapters/shared/signature.ts';
 import { standIn } from '../../src/stand-in/index.ts';
@@ -26,6 +27,7 @@ async function start(type: ChannelType) {
   await app.register(standIn, {
     prefix: '/stand-in',
     appSecret: (signed) => `${signed} secret`,
+    now: () => new Date(1799053260000),
     serverUrl: () => url,
     listAccounts: async () => [],
   });
@@ -48,7 +50,7 @@ async function start(type: ChannelType) {
   const account = { type, accountRef: 'shop', credential: 'any-credential' };
   const recipient = webhooksFrom(account, 'Zoë').client;
   const send = (call: Partial<OutgoingCall> = {}) =>
-    adapter.send(account, { callId: 'call-1', recipient, text: 'Yes', photo: null, ...call }, signal);
+    adapter.send(account, { callId: 'call-1', recipient, text: 'Yes', ...call }, signal);
   return { app, url, adapter, account, recipient, events, send, control: standInClient(url) };
 }
 
@@ -100,7 +102,7 @@ describe.each(['messenger', 'social_dm'] as const)('%s', (type) => {
     });
     const photo = { path: path.join(tempDir(), 'photo'), mime: 'image/png', url: `${url}/photo` };
     fs.writeFileSync(photo.path, png);
-    await send({ text: '', photo });
+    await send({ text: '', file: photo });
     expect(await control.file((await control.received(account))[0]!.photoId!)).toEqual(png);
   });
 
@@ -140,10 +142,12 @@ test('social_dm gives names and new credentials, and fetches photos from its own
   const { adapter, account, recipient, send, control } = await start('social_dm');
   await control.write(account, 'Zoë', 'Hi');
   expect(await adapter.lookUpProfile!(account, recipient.userId, signal)).toMatchObject({ name: 'Zoë' });
-  expect(await adapter.renewCredential!(account, signal)).toMatch(/^renewed-/);
+  expect(await adapter.renewCredential!(account, signal)).toMatchObject({
+    credential: expect.stringMatching(/^renewed-/),
+  });
 
   const other = await fakeApi((response) => response.end(png));
-  expect(await send({ photo: { path: '', mime: 'image/png', url: other.origin } })).toMatchObject({
+  expect(await send({ file: { path: '', mime: 'image/png', url: other.origin } })).toMatchObject({
     code: 'refused',
   });
   expect(other.requests).toEqual([]);

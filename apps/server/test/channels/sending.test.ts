@@ -9,6 +9,7 @@ describe.each(['messenger', 'social_dm'] as const)('%s', (type) => {
     const { company } = world;
     const channel = channelOf(company, type);
     await company.standIn.autoEvents(channel, false);
+    world.server.shortenWaits({ fileDeliveryWaitMs: 0 });
     const ana = await company.client('Ana', { channel });
     const state = async () => (await company.head.row(ana.id)).state;
     return { ...company, channel, ana, state };

@@ -49,11 +49,11 @@ export function standInClient(serverUrl: string) {
       account: AccountKey,
       name: string,
       text: string,
-      extra: { at?: Date | number; photo?: TestFile } = {},
+      extra: { at?: Date | number; photo?: TestFile; quotes?: string; kind?: 'voice' | 'missed_call' } = {},
     ) {
       const at = extra.at === undefined ? undefined : Number(extra.at);
       const photo = extra.photo && encoded(extra.photo);
-      return call<ChatMessage>('messages', { ...key(account), name, text, at, photo });
+      return call<ChatMessage>('messages', { ...key(account), ...extra, name, text, at, photo });
     },
 
     /** The replies that reached one client, or any client of the account, oldest first. */
@@ -79,6 +79,12 @@ export function standInClient(serverUrl: string) {
 
     /** Whether messenger statuses and social_dm echoes follow each send. They do at first. */
     autoEvents: (account: AccountKey, on: boolean) => call('auto-events', { ...key(account), on }),
+
+    /** Replaces a messenger account's templates, given as the vendor lists them, and tells the server. */
+    setTemplates: (account: AccountKey, items: object[]) => call('templates', { ...key(account), items }),
+
+    /** Writes as a dozen clients over the past two days. */
+    crowd: (account: AccountKey) => call<{ names: string[] }>('crowd', key(account)),
 
     /** Makes a name known to profile look-ups without writing. */
     addClient: (type: ChannelType, name: string) => call<Client>('clients', { type, name }),

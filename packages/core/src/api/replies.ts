@@ -9,6 +9,9 @@ export const replyText = z
   .overwrite((text) => storableText(text).trim())
   .refine((text) => countCharacters(text) <= MAX_REPLY_CHARACTERS, failsWith('reply_too_long'));
 
+const hasContent = (reply: { text: string; attachments: unknown[] }): boolean =>
+  reply.text !== '' || reply.attachments.length > 0;
+
 export const newReply = z
   .object({
     text: replyText.default(''),
@@ -23,7 +26,8 @@ export const newReply = z
     ),
     template: templateChoice.nullish().describe('In place of text and attachments.'),
   })
-  .refine((reply) => reply.text !== '' || reply.attachments.length > 0, failsWith('empty_reply'));
+  .refine((reply) => hasContent(reply) || !!reply.template, failsWith('empty_reply'))
+  .refine((reply) => !hasContent(reply) || !reply.template, failsWith('template_with_content'));
 export type NewReply = z.infer<typeof newReply>;
 
 export const retryRequest = z.object({

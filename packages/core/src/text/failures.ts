@@ -8,11 +8,11 @@ const CODES: Record<FailureCode, Translated> = {
   },
   access_lost: {
     en: 'The channel no longer accepts this account’s token. A head must enter a new one in Channels.',
-    es: 'El canal ya no acepta el token de esta cuenta. Un responsable debe escribir otro en Canales.',
+    es: 'El canal ya no acepta el token de esta cuenta. La dirección de ventas debe escribir otro en Canales.',
   },
   account_blocked: {
     en: 'The channel does not let this account send. A head must check it at the vendor.',
-    es: 'El canal no deja enviar a esta cuenta. Un responsable debe revisarla en el proveedor.',
+    es: 'El canal no deja enviar a esta cuenta. La dirección de ventas debe revisarla en el proveedor.',
   },
   channel_busy: {
     en: 'The channel was unavailable. Try again in a few minutes.',
@@ -55,7 +55,7 @@ const CAUSES: Record<FailureCause, Translated> = {
   },
   not_a_test_recipient: {
     en: 'This is a test number. A head must add the client to its recipients at the vendor.',
-    es: 'Este número es de prueba. Un responsable debe añadir al cliente a sus destinatarios en el proveedor.',
+    es: 'Este número es de prueba. La dirección de ventas debe añadir al cliente a sus destinatarios en el proveedor.',
   },
   too_fast_for_client: {
     en: 'Too many messages went to this client at once. Try again in a few minutes.',
@@ -83,31 +83,31 @@ const CAUSES: Record<FailureCause, Translated> = {
   },
   human_agent_not_granted: {
     en: 'Replying after 24 hours needs the vendor’s Human Agent feature, which a head must request. Until then, answer from the vendor’s own app.',
-    es: 'Para responder después de 24 horas hace falta la función Human Agent, que un responsable debe pedir al proveedor. Mientras tanto, responde desde la app del proveedor.',
+    es: 'Para responder después de 24 horas hace falta la función Human Agent, que la dirección de ventas debe pedir al proveedor. Mientras tanto, responde desde la app del proveedor.',
   },
   billing: {
     en: 'There is a billing problem. A head must fix the payment method at the vendor.',
-    es: 'Hay un problema de facturación. Un responsable debe corregir el método de pago en el proveedor.',
+    es: 'Hay un problema de facturación. La dirección de ventas debe corregir el método de pago en el proveedor.',
   },
   number_unusable: {
     en: 'This number cannot send. A head must check at the vendor that it is registered and its name approved.',
-    es: 'Este número no puede enviar. Un responsable debe comprobar en el proveedor que está registrado y su nombre aprobado.',
+    es: 'Este número no puede enviar. La dirección de ventas debe comprobar en el proveedor que está registrado y su nombre aprobado.',
   },
   account_restricted: {
     en: 'The vendor has restricted or disabled this account. A head can see why, and appeal, at the vendor.',
-    es: 'El proveedor restringió o desactivó esta cuenta. Un responsable puede ver el motivo y apelar en el proveedor.',
+    es: 'El proveedor restringió o desactivó esta cuenta. La dirección de ventas puede ver el motivo y apelar en el proveedor.',
   },
   sending_limited: {
     en: 'The vendor is limiting what this account sends. Reach the client another way, and tell a head.',
-    es: 'El proveedor está limitando los envíos de esta cuenta. Contacta con el cliente por otro medio y avisa a un responsable.',
+    es: 'El proveedor está limitando los envíos de esta cuenta. Contacta con el cliente por otro medio y avisa a la dirección de ventas.',
   },
   no_permission: {
     en: 'The token lacks a permission. A head must grant it at the vendor, or enter another token in Channels.',
-    es: 'Al token le falta un permiso. Un responsable debe concederlo en el proveedor o escribir otro token en Canales.',
+    es: 'Al token le falta un permiso. La dirección de ventas debe concederlo en el proveedor o escribir otro token en Canales.',
   },
   access_removed: {
     en: 'This app’s access to the account was removed. A head must grant it again, and enter a new token in Channels.',
-    es: 'Se retiró el acceso de esta app a la cuenta. Un responsable debe concederlo de nuevo y escribir otro token en Canales.',
+    es: 'Se retiró el acceso de esta app a la cuenta. La dirección de ventas debe concederlo de nuevo y escribir otro token en Canales.',
   },
   no_api_url: {
     en: 'The server has no address for this channel. Its operator must set:',
@@ -115,7 +115,7 @@ const CAUSES: Record<FailureCause, Translated> = {
   },
   secret_key_changed: {
     en: 'The server’s SECRET_KEY has changed. A head must enter the token again in Channels.',
-    es: 'La SECRET_KEY del servidor cambió. Un responsable debe escribir el token de nuevo en Canales.',
+    es: 'La SECRET_KEY del servidor cambió. La dirección de ventas debe escribir el token de nuevo en Canales.',
   },
 };
 

@@ -8,6 +8,7 @@ import { channelStrings } from '@/i18n/strings/channels';
 import { formatDayAndClock } from '@/i18n/time';
 import { useServerClock } from '@/stores/shared/clock';
 import type { ColorRole } from '@/theme';
+import { useChannelWarning } from './useChannelWarning';
 
 const STATUS_INK: Record<Channel['status'], ColorRole> = {
   active: 'successText',
@@ -19,7 +20,8 @@ export function ChannelRow({ channel, onPress }: { channel: Channel; onPress: ()
   const words = useStrings(channelStrings);
   const { channelTypes } = useStrings(commonStrings);
   const language = useLanguage();
-  const { type, status, lastEventAt, errorMessage } = channel;
+  const { type, status, lastEventAt } = channel;
+  const warning = useChannelWarning(channel);
   const lastEvent = useServerClock((now) =>
     lastEventAt ? words.lastEvent(formatDayAndClock(lastEventAt, now, language)) : words.noEvents,
   );
@@ -35,9 +37,9 @@ export function ChannelRow({ channel, onPress }: { channel: Channel; onPress: ()
       <Text variant="footnote" color="secondary">
         {lastEvent}
       </Text>
-      {status === 'error' && (
+      {warning !== null && (
         <Text variant="footnote" color="dangerText">
-          {[errorMessage, words.fixHint].filter(Boolean).join('\n')}
+          {warning}
         </Text>
       )}
     </Row>

@@ -18,7 +18,7 @@ interface ConnectSheetProps {
 export function ConnectSheet({ visible, server, onClose }: ConnectSheetProps): ReactElement {
   const words = useStrings(channelStrings);
   const common = useStrings(commonStrings);
-  const { channelTypes, standInPath } = server;
+  const { channelTypes, standInTypes } = server;
   const form = useConnectForm({ type: channelTypes[0] ?? 'messenger', accountRef: '' }, onClose);
   const { field: type } = useController({ control: form.control, name: 'type' });
 
@@ -28,7 +28,6 @@ export function ConnectSheet({ visible, server, onClose }: ConnectSheetProps): R
         <InfoBox message={words.noTypes} />
       ) : (
         <>
-          {standInPath !== null && <InfoBox message={words.localMode} />}
           <PillChoice
             label={words.type}
             options={channelTypes}
@@ -36,6 +35,7 @@ export function ConnectSheet({ visible, server, onClose }: ConnectSheetProps): R
             value={type.value}
             onChange={type.onChange}
           />
+          {standInTypes.includes(type.value) && <InfoBox message={words.localMode} />}
           <FormField
             {...VERBATIM}
             inSheet

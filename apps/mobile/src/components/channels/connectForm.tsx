@@ -20,7 +20,10 @@ export function useConnectForm(
     fieldOf: { invalid_credential: 'credential' },
     onSubmit: async (connection) => {
       const channel = await connectChannel(connection);
-      showToast({ title: words.connected(channel.displayName), tone: 'success' });
+      if (channel.untested) showToast({ title: words.untested });
+      else if (channel.status === 'error')
+        showToast({ title: words.cannotSend(channel.displayName), tone: 'error' });
+      else showToast({ title: words.connected(channel.displayName), tone: 'success' });
       onConnected();
     },
   });

@@ -28,12 +28,25 @@ export const channelStrings = defineStrings({
       social_dm: 'From “Generate token” beside that account. The server renews it.',
     },
     credentialPrivacy: 'The token goes to your server and is never stored on this phone.',
-    localMode: 'This server is in local mode: any account ID and any token will work.',
+    localMode: 'This type is simulated on this server: any account ID and any token will work.',
     noTypes:
       'This server is not set up for any channel. Ask its operator to set MESSENGER_API_URL or SOCIAL_DM_API_URL.',
     writeAsClient: 'Write as a client',
     writeAsClientHelp: 'Opens the test page of local mode.',
-    fixHint: 'Tap to enter a new access token.',
+    untested: 'The token is unchanged and untested. The error ends when a reply goes out.',
+    cannotSend: (name: string): string => `${name} cannot send yet`,
+    tokenEnds: (time: string): string =>
+      `The token could not be renewed. Enter a new one before it ends: ${time}`,
+    tokenEnding: (name: string): string =>
+      `The token of ${name} is about to end. Open Channels to replace it.`,
+    businessAccount: 'Business account ID',
+    businessAccountHelp:
+      'The “Messaging account” ID, or else the “WhatsApp Business Account ID”, under WhatsApp › API Setup. The token needs the permission whatsapp_business_management.',
+    notKnown: 'Not known',
+    noBusinessAccount:
+      'Enter the business account ID. Without it there are no templates, and messages may not arrive.',
+    saveBusinessAccount: 'Save and subscribe',
+    businessAccountSaved: 'Subscribed to the business account',
     replace: 'Replace token',
     reconnect: 'Reconnect',
     disconnect: 'Disconnect',
@@ -70,12 +83,23 @@ export const channelStrings = defineStrings({
       social_dm: 'Se obtiene con «Generar token», junto a esa cuenta. El servidor lo renueva.',
     },
     credentialPrivacy: 'El token va a tu servidor y nunca se guarda en este teléfono.',
-    localMode: 'Este servidor está en modo local: sirve cualquier ID de cuenta y cualquier token.',
+    localMode: 'En este servidor, este tipo es simulado: sirve cualquier ID de cuenta y cualquier token.',
     noTypes:
       'Este servidor no está configurado para ningún canal. Pide a quien lo administra que defina MESSENGER_API_URL o SOCIAL_DM_API_URL.',
     writeAsClient: 'Escribir como cliente',
     writeAsClientHelp: 'Abre la página de pruebas del modo local.',
-    fixHint: 'Toca para escribir un token de acceso nuevo.',
+    untested: 'El token es el mismo y no se ha probado. El error desaparecerá cuando salga una respuesta.',
+    cannotSend: (name) => `${name} aún no puede enviar`,
+    tokenEnds: (time) => `No se pudo renovar el token. Escribe otro antes de que caduque: ${time}`,
+    tokenEnding: (name) => `El token de ${name} está por caducar. Abre Canales para cambiarlo.`,
+    businessAccount: 'ID de la cuenta de empresa',
+    businessAccountHelp:
+      'El ID de la «cuenta de mensajería» o, si no hay, el de la «cuenta de WhatsApp Business», en WhatsApp › Configuración de la API. El token necesita el permiso whatsapp_business_management.',
+    notKnown: 'Desconocido',
+    noBusinessAccount:
+      'Escribe el ID de la cuenta de empresa. Sin él no hay plantillas y puede que no lleguen los mensajes.',
+    saveBusinessAccount: 'Guardar y suscribir',
+    businessAccountSaved: 'Suscripción a la cuenta de empresa hecha',
     replace: 'Cambiar token',
     reconnect: 'Volver a conectar',
     disconnect: 'Desconectar',

@@ -1,7 +1,14 @@
 /** The HTTP conventions that both channels share. */
-import { type CallFailure, type CallResult, type ChannelAccount, ChannelError } from './adapter.ts';
-import { classOfStatus, type ErrorClasses, neverConnected, readFailure } from './failures.ts';
-import { type Fields, fieldsOf, idOf, isFields } from './lenient-json.ts';
+import { type CallResult, type ChannelAccount, ChannelError } from './adapter.ts';
+import {
+  type CallFailure,
+  classOfStatus,
+  type ErrorClasses,
+  neverConnected,
+  readFailure,
+  retryAfterOf,
+} from './failures.ts';
+import { type Fields, fieldsOf, idOf, isFields, isTrue } from './lenient-json.ts';
 
 export interface ApiRequest {
   account: ChannelAccount;
@@ -12,7 +19,7 @@ export interface ApiRequest {
 }
 
 const MAX_RESPONSE_BYTES = 256 * 1024;
-export const UNREACHABLE: CallFailure = { code: 'channel_busy', reason: 'The channel could not be reached.' };
+export const UNREACHABLE: CallFailure = { code: 'channel_busy', reason: null };
 const UNKNOWN_OUTCOME: CallFailure = { code: 'unconfirmed', reason: null };
 
 async function readJson(response: Response): Promise<unknown> {
@@ -52,7 +59,9 @@ async function call(url: string, request: ApiRequest, classes: ErrorClasses): Pr
   const { error } = fieldsOf(answer);
   if (response.ok && isFields(answer) && !isFields(error)) return answer;
   const failure = readFailure(fieldsOf(error), classes, classOfStatus(response.status), account.credential);
-  throw new ChannelError({ ...failure, reason: failure.reason ?? `HTTP ${response.status}` });
+  const retryAfterMs = retryAfterOf(response.headers);
+  const reason = failure.reason ?? `HTTP ${response.status}`;
+  throw new ChannelError({ ...failure, reason, ...(retryAfterMs && { retryAfterMs }) });
 }
 
 export interface ChannelApi {
@@ -71,7 +80,7 @@ export function channelApi(classes: ErrorClasses): ChannelApi {
     ask: (url, request) =>
       call(url, request, classes).catch((error: unknown) => {
         if (!(error instanceof ChannelError) || error.failure.code !== 'unconfirmed') throw error;
-        throw new ChannelError({ ...UNREACHABLE, reason: error.failure.reason ?? UNREACHABLE.reason });
+        throw new ChannelError({ ...error.failure, code: 'channel_busy' });
       }),
 
     async deliver(url, request, messageId) {
@@ -83,6 +92,11 @@ export function channelApi(classes: ErrorClasses): ChannelApi {
       }
     },
   };
+}
+
+export async function subscribe(api: ChannelApi, url: string, request: ApiRequest): Promise<void> {
+  const { success } = await api.ask(url, { ...request, method: 'POST' });
+  if (!isTrue(success)) throw new ChannelError({ code: 'refused', cause: 'not_subscribed', reason: null });
 }
 
 export function objectUrl(baseUrl: string, id: string, edge = ''): string {

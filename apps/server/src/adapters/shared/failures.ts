@@ -1,4 +1,4 @@
-import type { ChannelFailure, FailureCode } from '@sales-chat/core';
+import type { ChannelFailure, FailureCause, FailureCode } from '@sales-chat/core';
 import { type Fields, fieldsOf, isTrue, labelOf, numberOf, textOf } from './lenient-json.ts';
 
 /** Why a call to the channel failed. `channel_busy` means that it is safe to try again. */
@@ -7,19 +7,24 @@ export interface CallFailure extends ChannelFailure {
   retryAfterMs?: number;
 }
 
-/** A channel's errors by class, each as `code/subcode` or `code`. The longer form wins. */
-export type ErrorClasses = Partial<Record<FailureCode, readonly (string | number)[]>>;
+/** What a webhook says of an account: that something failed, that it works again, or that its templates changed. */
+export type AccountNews = { kind: 'failure'; failure: CallFailure } | { kind: 'restored' | 'templates' };
+
+interface ErrorClass {
+  code: FailureCode;
+  cause?: FailureCause;
+  /** Each as `code/subcode` or `code`. The longer form wins, and then the earlier class. */
+  errors: readonly (string | number)[];
+  /** What the channel's words must match too. */
+  saying?: RegExp;
+}
+export type ErrorClasses = readonly ErrorClass[];
 
 const MAX_REASON_LENGTH = 300;
 /** A shorter credential is not masked in errors: no channel issues one, and masking it would garble words. */
 const MIN_SECRET_LENGTH = 6;
 const NEVER_CONNECTED =
   /^(ECONNREFUSED|UND_ERR_CONNECT_TIMEOUT|ERR_SSL_WRONG_VERSION_NUMBER|UNABLE_TO_VERIFY_LEAF_SIGNATURE)$|CERT/;
-
-function listedClass(classes: ErrorClasses, entry: string): FailureCode | undefined {
-  const codes = Object.keys(classes) as FailureCode[];
-  return codes.find((code) => classes[code]?.some((listed) => String(listed) === entry));
-}
 
 export function classOfStatus(status: number): FailureCode {
   if (status === 401) return 'access_lost';
@@ -46,13 +51,22 @@ export function readFailure(
   credential = '',
 ): CallFailure {
   const code = numberOf(error.code);
-  const listed =
-    listedClass(classes, `${code}/${numberOf(error.error_subcode)}`) ?? listedClass(classes, `${code}`);
-  const isTransient = isTrue(error.is_transient) && (listed === undefined || listed === 'refused');
-  return {
-    code: isTransient ? 'channel_busy' : (listed ?? otherwise),
-    reason: reasonOf(error, credential) ?? (code === null ? null : `Error ${code}`),
-  };
+  const reason = reasonOf(error, credential) ?? (code === null ? null : `Error ${code}`);
+  const classOf = (entry: string): ErrorClass | undefined =>
+    classes.find(
+      ({ errors, saying }) => errors.map(String).includes(entry) && (saying?.test(reason ?? '') ?? true),
+    );
+  const listed = classOf(`${code}/${numberOf(error.error_subcode)}`) ?? classOf(`${code}`);
+  if (listed?.cause) return { code: listed.code, cause: listed.cause, reason };
+  const isTransient = isTrue(error.is_transient) && (listed === undefined || listed.code === 'refused');
+  return { code: isTransient ? 'channel_busy' : (listed?.code ?? otherwise), reason };
+}
+
+/** The header holds either seconds or a date. */
+export function retryAfterOf(headers: Headers): number | undefined {
+  const value = headers.get('retry-after') ?? '';
+  const waitMs = /^\d+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
+  return waitMs > 0 ? waitMs : undefined;
 }
 
 /** Whether `fetch` failed before any of the request could have left. */

@@ -33,12 +33,12 @@ export const CHANNEL_ERRORS = {
   no_business_account: {
     status: 409,
     en: 'Templates need the business account ID. A head can enter it in Channels.',
-    es: 'Las plantillas necesitan el ID de la cuenta de empresa. Un responsable puede escribirlo en Canales.',
+    es: 'Las plantillas necesitan el ID de la cuenta de empresa. La dirección de ventas puede escribirlo en Canales.',
   },
   templates_refused: {
     status: 409,
     en: 'The channel did not give its templates. A head should check the token and the business account ID in Channels.',
-    es: 'El canal no entregó sus plantillas. Un responsable debe revisar el token y el ID de la cuenta de empresa en Canales.',
+    es: 'El canal no entregó sus plantillas. La dirección de ventas debe revisar el token y el ID de la cuenta de empresa en Canales.',
   },
   template_not_approved: {
     en: 'That template is not approved in that language. Choose another.',

@@ -1,0 +1,87 @@
+import {
+  countCharacters,
+  fillTemplate,
+  singleLine,
+  type Template,
+  type TemplateChoice,
+} from '@sales-chat/core';
+import { ChannelError, type ChannelTemplate, type SentTemplate } from '../adapters/shared/adapter.ts';
+import { openChannel } from '../channels/access.ts';
+import { toRefusal } from '../channels/connections.ts';
+import { Refusal } from '../common/errors.ts';
+import { MINUTE, SECOND } from '../common/time.ts';
+import type { Context } from '../context.ts';
+
+const CACHE_LIFE_MS = MINUTE;
+const LIST_TIMEOUT_MS = 8 * SECOND;
+
+interface Listing {
+  /** What it was listed with. A change to any of that, made by any process, outdates it. */
+  source: string;
+  listedAt: number;
+  templates: Promise<ChannelTemplate[]>;
+}
+
+/** Each channel's approved templates, as the vendor listed them within the last minute. */
+export class TemplateCache {
+  private readonly listings = new Map<string, Listing>();
+
+  constructor(private readonly context: Context) {}
+
+  async list(channelId: string): Promise<ChannelTemplate[]> {
+    const access = await openChannel(this.context, channelId);
+    const { channel } = access;
+    if (channel.type !== 'messenger') return [];
+    if (access.failure) throw new Refusal('templates_refused');
+    const businessRef = channel.business_ref ?? channel.parent_ref;
+    if (!businessRef) throw new Refusal('no_business_account');
+
+    const source = [businessRef, channel.credential_sealed, channel.templates_stamp].join(' ');
+    const now = this.context.now().getTime();
+    let listing = this.listings.get(channelId);
+    if (listing?.source !== source || Math.abs(now - listing.listedAt) >= CACHE_LIFE_MS) {
+      const signal = AbortSignal.timeout(LIST_TIMEOUT_MS);
+      const templates = access.adapter.business?.listTemplates(access.account, businessRef, signal);
+      listing = { source, listedAt: now, templates: templates ?? Promise.resolve([]) };
+      this.listings.set(channelId, listing);
+    }
+    try {
+      return await listing.templates;
+    } catch (error) {
+      this.listings.delete(channelId);
+      throw error instanceof ChannelError ? toRefusal(error.failure, 'templates_refused') : error;
+    }
+  }
+}
+
+export function toTemplate({ name, language, category, sections }: ChannelTemplate): Template {
+  const keys = new Set(sections.flatMap(({ parameters }) => parameters.map(({ key }) => key)));
+  const text = sections.map((section) => section.text).join('\n\n');
+  return { name, language, category, text, parameters: Array.from(keys, (key) => ({ key })) };
+}
+
+export interface FilledTemplate {
+  /** What the client will read. */
+  text: string;
+  template: SentTemplate;
+}
+
+/** Refuses what the channel would, so that the manager can put it right before anything is stored. */
+export function fillChoice(approved: ChannelTemplate[], choice: TemplateChoice): FilledTemplate {
+  const { name, language, values } = choice;
+  const chosen = approved.find((template) => template.name === name && template.language === language);
+  if (!chosen) throw new Refusal('template_not_approved');
+
+  const sections = chosen.sections
+    .filter(({ parameters }) => parameters.length > 0)
+    .map(({ type, text, maxCharacters, parameters }) => {
+      const filled = parameters.map(({ key, name }) => ({
+        name,
+        text: Object.hasOwn(values, key) ? singleLine(values[key] ?? '') : '',
+      }));
+      if (filled.some((value) => value.text === '')) throw new Refusal('template_value_missing');
+      if (countCharacters(fillTemplate(text, values)) > maxCharacters) throw new Refusal('template_too_long');
+      return { type, values: filled };
+    });
+  return { text: fillTemplate(toTemplate(chosen).text, values), template: { name, language, sections } };
+}
