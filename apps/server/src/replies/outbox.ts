@@ -5,13 +5,15 @@ import { type ChannelAccess, openChannel } from '../channels/access.ts';
 import { recordCallResult } from '../channels/health.ts';
 import { SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
-import { changeConversations } from '../conversations/change-set.ts';
+import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
 import type { MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
 import { applyParkedUpdates } from '../delivery/message-updates.ts';
 import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
+import type { ReplyRef } from '../delivery/tracked-reply.ts';
 import { mediaFile, mediaIdOf, signedMediaPath } from '../media/locations.ts';
 import { ChannelLimiter } from '../work/channel-limiter.ts';
 import type { Loop, Stoppable } from '../work/loop.ts';
+import { inTurn } from '../work/turns.ts';
 import { beginSending, type Caller, finishCall, outboxEntries, type StartedCall } from './send-step.ts';
 
 const SENDS_PER_CHANNEL = 50;
@@ -69,9 +71,7 @@ export class Outbox implements Stoppable {
 
   private send(reply: QueuedReply): void {
     this.limiter.run(reply.message_id, reply.channel_id, async () =>
-      this.makeCalls(
-        await changeConversations(this.context, 'server', (changes) => beginSending(changes, reply)),
-      ),
+      this.makeCalls(await this.change(reply, (changes) => beginSending(changes, reply))),
     );
   }
 
@@ -116,14 +116,16 @@ export class Outbox implements Stoppable {
   private async record(call: SendCallRecord, observation: Observation): Promise<StartedCall | null> {
     for (let tries = 1; ; tries++) {
       try {
-        return await changeConversations(this.context, 'server', (changes) =>
-          finishCall(changes, call, observation),
-        );
+        return await this.change(call, (changes) => finishCall(changes, call, observation));
       } catch (error) {
         if (tries === RECORDING_TRIES) throw error;
         await sleep(SECOND);
       }
     }
+  }
+
+  private change<T>({ conversation_id }: ReplyRef, work: (changes: ChangeSet) => Promise<T>): Promise<T> {
+    return inTurn(conversation_id, () => changeConversations(this.context, 'server', work));
   }
 
   private findDue(): Promise<QueuedReply[]> {
@@ -159,7 +161,7 @@ function toOutgoingCall(
           path: mediaFile(context.settings, mediaId),
           mime: attachment.mime,
           name: attachment.name,
-          url: context.origin() + signedMediaPath(context, mediaId),
+          url: context.origin() + signedMediaPath(context, mediaId, attachment.name),
         }
       : undefined,
   };

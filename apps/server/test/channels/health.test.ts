@@ -75,12 +75,10 @@ describe.each(['messenger', 'social_dm'] as const)('%s', (type) => {
 
       await standIn.script(own(), ['dead_credential']);
       const reply = await head.reply(ana.id, 'Yes');
-      await expect
-        .poll(shown)
-        .toMatchObject({
-          status: 'error',
-          failure: { code: 'access_lost', reason: 'The access token has expired.' },
-        });
+      await expect.poll(shown).toMatchObject({
+        status: 'error',
+        failure: { code: 'access_lost', reason: 'The access token has expired.' },
+      });
       await (cure === 'a new credential' ? connect() : head.retry(reply));
       await expect.poll(shown).toMatchObject({ status: 'active', errorMessage: null });
       await managers.drain();

@@ -1,10 +1,8 @@
 import type { ChannelAdapter } from '../shared/adapter.ts';
 import { objectUrl } from '../shared/api.ts';
-import { numberOf, textOf } from '../shared/lenient-json.ts';
 import { replyParts } from '../shared/reply-parts.ts';
 import { checkNumber, subscribeBusiness } from './account.ts';
-import { mimeOf } from './content.ts';
-import { openDownload } from './download.ts';
+import { openDescribedFile } from './download.ts';
 import { messengerApi as api } from './errors.ts';
 import { sendToMessenger } from './sending.ts';
 import { listTemplates } from './templates.ts';
@@ -29,11 +27,7 @@ export function createMessengerAdapter(baseUrl: string): ChannelAdapter {
 
     async openMedia(account, mediaId, signal) {
       const file = await api.ask(objectUrl(baseUrl, mediaId), { account, signal });
-      return {
-        mime: mimeOf(file.mime_type) ?? 'application/octet-stream',
-        size: numberOf(file.file_size),
-        body: await openDownload(textOf(file.url), { baseUrl, credential: account.credential, signal }),
-      };
+      return openDescribedFile(file, { baseUrl, credential: account.credential, signal });
     },
   };
 }
