@@ -32,7 +32,7 @@ describe('Dashboard', () => {
     await shown(phone, 'Ana').toMatchObject({ 'Unanswered now': '1' });
     await shown(phone, 'Ben').toMatchObject({ 'Unanswered now': '1' });
     await shown(phone, 'Unassigned').toEqual({ 'Unanswered now': '0', 'Oldest wait': 'none' });
-    expect(await card(phone, 'Ana').innerText()).toMatch(/1\s+Unanswered now/);
+    expect(await card(phone, 'Ana').innerText()).toMatch(/1 unanswered · <?1 min/);
   });
 
   test('tapping a manager, or Unassigned, opens the Inbox filtered to them', async () => {
@@ -72,6 +72,62 @@ describe('Dashboard', () => {
     await phone.context.setOffline(true);
     await phone.page.clock.fastForward(3 * MINUTE);
     await shown(phone, 'Unassigned').toMatchObject({ 'Oldest wait': '15 min' });
+  });
+
+  test('the weekend’s answerer looks quick, and the head can read what the other dismissed', async () => {
+    const { head, hire, client } = stage.company;
+    const { clock } = stage.server;
+    const [ana, ben] = [await hire('Ana'), await hire('Ben')];
+    await head.patch('/company', { hours: { mon: [{ from: '09:00', to: '18:00' }] } });
+    clock.set('2027-01-03T01:00:00Z');
+    const weekend = await client('Weekend', { assignee: ana, at: clock.now() });
+    clock.set('2027-01-04T09:02:00Z');
+    await ana.reply(weekend.id, 'Good morning');
+    for (let count = 1; count <= 7; count++)
+      await ben.dismiss(
+        (await client(`Lead ${count}`, { text: `Price of ${count}?`, assignee: ben, at: clock.now() })).id,
+      );
+    await head.patch(`/team/${ben.userId}`, { status: 'deactivated' });
+    const phone = await openDashboard();
+
+    await shown(phone, 'Ana').toMatchObject({ 'Median first reply': '1 d 8 h', 'In working time': '2 min' });
+    expect(await card(phone, 'Ben, Deactivated').innerText()).toContain('Deactivated');
+    expect(await phone.text('Set your working hours').count()).toBe(0);
+    await phone.radio('7 days').click();
+    const days = phone.page.getByRole('img', { name: /^(Dec|Jan) \d+\./ });
+    await expect.poll(() => days.count()).toBe(7);
+    expect(await days.last().getAttribute('aria-label')).toBe(
+      'Jan 4. Replies sent: 1. In working time: 2 min',
+    );
+
+    await phone.button('No reply needed: 7. 7 clients never answered. 7 with no reason. Ben').click();
+    await expect.poll(() => phone.button(/^Lead \d, Price of \d\?, Never answered/).count()).toBe(7);
+    await phone.page.reload();
+    await rowOf(phone, 'Lead 3').click();
+    await phone.page.getByTestId('message').getByText('Price of 3?').waitFor();
+    await phone.button('Back').click();
+    await phone.text('Ben · 7 days').waitFor();
+  });
+
+  test('it leads with the total, fits four members on a screen by longest wait, and offers to set hours', async () => {
+    const names = ['Dan', 'Ben', 'Cho', 'Ana'];
+    for (const [index, name] of names.entries()) {
+      const assignee = await stage.company.hire(name);
+      await assignee.dismiss((await stage.company.client(`Thanks ${name}`, { assignee })).id);
+      await stage.company.client(`For ${name}`, { assignee, at: Date.now() - (40 - index) * MINUTE });
+    }
+    const phone = await openDashboard();
+    await phone.page
+      .getByRole('img', { name: /^Whole team. Unanswered now: 4. Oldest wait: 40 min/ })
+      .waitFor();
+
+    const tops = [];
+    for (const name of [...names, 'head']) tops.push((await card(phone, name).boundingBox())!.y);
+    expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+    expect(tops[4] - tops[0]).toBeLessThan(620);
+
+    await phone.text('Set your working hours').click();
+    await phone.heading('Company').waitFor();
   });
 
   test('ranges are whole days in the viewer’s time zone', async () => {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { chatOf, MINUTE, minutesAgo } from './support/chat.ts';
+import { crowdWrites } from './support/crowd.ts';
 import { useStage } from './support/stage.ts';
 
 const stage = useStage();
@@ -52,8 +53,7 @@ test('the list pages to its end while rows change, and counts more than it has l
 });
 
 test('the list keeps its place, and draws no more rows, while a conversation covers it', async () => {
-  for (let index = 1; index <= 45; index++)
-    await stage.company.client(`Client ${index}`, { at: minutesAgo(200 - index) });
+  await crowdWrites(stage.company, 45);
   const phone = await chatOf(stage, stage.company.head);
   await phone.row('Client 3').hover();
   await phone.page.mouse.wheel(0, 1500);
@@ -78,8 +78,8 @@ test('pulling the list down fetches it again', async () => {
   const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', y?: number) =>
     device.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: 200, y }] : [] });
 
-  await touch('touchStart', 140);
-  for (const y of [170, 220, 280, 340]) await touch('touchMove', y);
+  await touch('touchStart', 200);
+  for (const y of [230, 280, 340, 400]) await touch('touchMove', y);
   const [request] = await Promise.all([phone.page.waitForRequest('**/conversations'), touch('touchEnd')]);
 
   expect(request.method()).toBe('GET');

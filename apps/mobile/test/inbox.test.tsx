@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as notes from '@/components/inbox/useRowNotes';
+import { knownRow, useInbox } from '@/stores/inbox/inbox';
 import { findRow, launchAs, press, world } from './support/app';
 
 async function headWithClients(...names: string[]) {
@@ -87,4 +88,38 @@ test('a list that could not be fetched says so, and is never shown as empty', as
 
   world.intercept = (_call, pass) => pass();
   expect(await findRow('Carla')).toBeOnTheScreen();
+});
+
+test('a handover of thousands of clients redraws the list a few times, and loses none', async () => {
+  const { socket, clients, head } = await headWithClients('Carla');
+  const row = await head.row(clients[0].id);
+  const ids = Array.from({ length: 4760 }, (_, index) => `client-${index}`);
+  let redraws = 0;
+  const stop = useInbox.subscribe(({ data }, before) => void (redraws += Number(data !== before.data)));
+
+  act(() => {
+    for (const id of ids) socket.emit('conversation:updated', { ...row, id });
+    socket.emit('conversation:removed', { conversationId: ids[4000], version: row.version + 1 });
+    socket.emit('conversation:updated', { ...row, id: ids[4000] });
+    expect([knownRow(ids[4759])?.id, knownRow(ids[4000])]).toEqual([ids[4759], undefined]);
+  });
+
+  await waitFor(() => expect(useInbox.getState().ids).toHaveLength(4760));
+  stop();
+  expect(redraws).toBeLessThan(20);
+});
+
+test('a keystroke in the search field renders no row, and a word is searched for once', async () => {
+  await headWithClients('Carla', 'Dora');
+  await findRow('Dora');
+  const calls = [];
+  world.intercept = (call, pass) => (calls.push(call), pass());
+  const rowRenders = jest.spyOn(notes, 'useRowNotes');
+
+  for (const typed of ['c', 'ca', 'car']) fireEvent.changeText(screen.getByLabelText('Search'), typed);
+
+  expect(rowRenders).not.toHaveBeenCalled();
+  rowRenders.mockRestore();
+  await findRow('Carla', '\\+\\d+');
+  expect(calls.filter((call) => call === 'GET /search')).toHaveLength(1);
 });

@@ -1,0 +1,133 @@
+import { expect, test } from 'vitest';
+import { chatOf, minutesAgo } from './support/chat.ts';
+import { crowdWrites } from './support/crowd.ts';
+import { useStage } from './support/stage.ts';
+
+const stage = useStage();
+
+test('the browser’s Back stays in the app, and a reload keeps the screen', async () => {
+  await stage.company.client('Carla');
+  const phone = await chatOf(stage, stage.company.head);
+  const { page } = phone;
+
+  await phone.open('Carla');
+  await page.goBack();
+  await phone.heading('Inbox').waitFor();
+  await page.goForward();
+  await phone.heading('Carla').waitFor();
+  await page.reload();
+  await phone.bubble('Hello').waitFor();
+  await page.goBack();
+  await phone.heading('Inbox').waitFor();
+
+  await phone.openTab('Team');
+  await phone.heading('Team').waitFor();
+  await page.reload();
+  await phone.heading('Team').waitFor();
+  await page.goBack();
+  await phone.heading('Inbox').waitFor();
+});
+
+test('an address that is wrong, or not this person’s, leads to the Inbox', async () => {
+  const { id } = await stage.company.client('Carla');
+  const phone = await chatOf(stage, await stage.company.hire('Ana'));
+
+  for (const address of ['dashboard', 'dismissals', 'conversation', `conversation&id=${id}`]) {
+    await phone.page.goto(`${stage.server.url}/?screen=${address}`);
+    await phone.text('A head of sales assigns clients to you.').waitFor();
+  }
+});
+
+test('deep in a long list, Refresh keeps the place, the Tab key follows the screen, and the tab leads to the top', async () => {
+  await crowdWrites(stage.company, 280);
+  const phone = await chatOf(stage, stage.company.head);
+  const { page } = phone;
+  const numbers = () =>
+    page
+      .getByTestId('inbox-row')
+      .evaluateAll((rows) => rows.map((row) => Number(/\d+/.exec(row.ariaLabel!))));
+  const isAscending = async () => (await numbers()).every((number, index, all) => number === all[0] + index);
+  await phone.row('Client 3').hover();
+  await expect
+    .poll(async () => (await page.mouse.wheel(0, 900), Math.min(...(await numbers()))), { timeout: 60_000 })
+    .toBeGreaterThan(235);
+  await page.mouse.wheel(0, -300);
+  await expect.poll(isAscending).toBe(true);
+
+  const middle = (await numbers())[6];
+  await phone.row(`Client ${middle}`).hover();
+  await phone.row(`Client ${middle}`).focus();
+  for (let presses = 0; presses < 12; presses++) await page.keyboard.press('Shift+Tab', { delay: 50 });
+  const reached = phone.row(`Client ${middle - 12}`);
+  expect(await reached.evaluate((row) => row === document.activeElement)).toBe(true);
+
+  const place = await reached.boundingBox();
+  await Promise.all([page.waitForResponse(/conversations\?cursor/), phone.button('Refresh').click()]);
+  await page.getByRole('button', { name: 'Refresh', disabled: false }).waitFor();
+  expect(await reached.boundingBox()).toEqual(place);
+
+  await phone.openTab('Inbox');
+  await expect.poll(async () => (await phone.names())[0]).toBe('Client 1');
+});
+
+test('the Tab key never reaches a screen that lies underneath', async () => {
+  await stage.company.client('Carla');
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.row('Carla').waitFor();
+  await phone.openTab('Dashboard');
+  await phone.radio('Today').waitFor();
+
+  const hidden = [];
+  for (let presses = 0; presses < 20; presses++) {
+    await phone.page.keyboard.press('Tab');
+    hidden.push(
+      await phone.page.evaluate(
+        () => document.activeElement?.closest('[aria-hidden="true"]') && document.activeElement.ariaLabel,
+      ),
+    );
+  }
+  expect(hidden.filter(Boolean)).toEqual([]);
+});
+
+test('Next opens the longest other wait of the list, and Back then returns to the Inbox', async () => {
+  const { head, hire, client } = stage.company;
+  const ana = await hire('Ana');
+  await client('Nobody’s', { at: minutesAgo(90) });
+  for (const [name, minutes] of [
+    ['Carla', 30],
+    ['Dora', 20],
+    ['Emil', 10],
+  ] as const)
+    await client(name, { at: minutesAgo(minutes), assignee: ana });
+  const phone = await chatOf(stage, head);
+  await phone.button('Manager').click();
+  await phone.radio(/^Ana/).click();
+  await phone.text('Team: 4 unanswered').waitFor();
+
+  await phone.open('Dora');
+  for (const next of ['Carla', 'Emil']) {
+    await phone.send('Hello');
+    await phone.button(/^Next/).click();
+    await phone.heading(next).waitFor();
+  }
+  await phone.page.goBack();
+
+  await phone.heading('Inbox').waitFor();
+});
+
+test('a list that could not be fetched again says that it may be old, until it is', async () => {
+  await stage.company.client('Carla');
+  const phone = await chatOf(stage, stage.company.head);
+  await expect.poll(phone.stored).toContain('Carla');
+  await phone.context.route('**/conversations', (route) =>
+    route.fulfill({ status: 500, json: { error: { code: 'server_error', message: '' } } }),
+  );
+
+  await phone.page.reload();
+
+  const banner = phone.button(/This list may be out of date/);
+  await banner.waitFor();
+  await phone.row('Carla').waitFor();
+  await phone.context.unroute('**/conversations');
+  await banner.waitFor({ state: 'detached' });
+});
