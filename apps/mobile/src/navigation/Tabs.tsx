@@ -1,11 +1,12 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 import IconInbox from '@tabler/icons-react-native/IconInbox';
 import IconPlugConnected from '@tabler/icons-react-native/IconPlugConnected';
 import IconSettings from '@tabler/icons-react-native/IconSettings';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
-import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Badge, Icon, Text, Touchable, type Glyph } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { tabStrings } from '@/i18n/strings/tabs';
@@ -28,6 +29,7 @@ export function Tabs({ isNewCompany }: { isNewCompany: boolean }): ReactElement 
     <Tab.Navigator
       initialRouteName={isNewCompany && isHead ? 'Channels' : 'Inbox'}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabContent>{children}</TabContent>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Inbox" component={InboxScreen} />
@@ -40,6 +42,16 @@ export function Tabs({ isNewCompany }: { isNewCompany: boolean }): ReactElement 
       )}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
+  );
+}
+
+/** In a browser the other tabs stay in the page, where the Tab key would reach their controls. */
+function TabContent({ children }: PropsWithChildren): ReactElement {
+  const inert = !useIsFocused();
+  return (
+    <View {...Platform.select({ web: { inert } })} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
   );
 }
 

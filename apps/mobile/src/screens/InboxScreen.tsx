@@ -90,5 +90,5 @@ function UnansweredCount(): ReactElement | null {
   const count = useUnansweredCount();
   const isNarrowed = useInbox(({ filters }) => filters.manager !== undefined);
   const describe = isNarrowed ? strings.teamUnansweredCount : strings.unansweredCount;
-  return count > 0 ? <Badge label={describe(count)} /> : null;
+  return count > 0 ? <Badge wraps label={describe(count)} /> : null;
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Text, Touchable } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
+import { answerStrings } from '@/i18n/strings/answers';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { formatDayAndClock, formatWait } from '@/i18n/time';
 import { useServerClock } from '@/stores/shared/clock';
@@ -16,6 +17,7 @@ export function DismissalRow({
   onPress: () => void;
 }): ReactElement {
   const words = useStrings(dashboardStrings);
+  const { reasons, noReason } = useStrings(answerStrings);
   const language = useLanguage();
   const { contactName, kind, text, reason, waitedSeconds, neverAnswered } = item;
   const time = useServerClock((now) => formatDayAndClock(item.at, now, language));
@@ -24,7 +26,7 @@ export function DismissalRow({
   const facts = [
     item.byName,
     waitedSeconds !== null && words.waited(formatWait(waitedSeconds)),
-    reason ? words.reasons[reason] : words.noReason,
+    reason ? reasons[reason] : noReason,
   ].filter(Boolean);
 
   return (

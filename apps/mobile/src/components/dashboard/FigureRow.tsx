@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { space } from '@/theme';
 
@@ -10,14 +10,18 @@ export interface Figure {
   isAlarming?: boolean;
 }
 
+const LONGEST_WORD = 72;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Figures side by side, in columns that line up from one card to the next. */
 export function FigureRow({ figures, isLarge }: { figures: Figure[]; isLarge?: boolean }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // With large text a column takes the next line, and no word is broken.
+  const minWidth = Platform.OS === 'web' ? 'auto' : LONGEST_WORD * fontScale;
   return (
     <View style={styles.row}>
       {figures.map(({ label, value, isAlarming }) => (
-        <View key={label} style={styles.column}>
+        <View key={label} style={[styles.column, { minWidth }]}>
           <Text
             variant={isLarge ? 'title' : 'previewStrong'}
             color={isAlarming ? 'dangerText' : value === null ? 'secondary' : 'title'}
@@ -33,4 +37,7 @@ export function FigureRow({ figures, isLarge }: { figures: Figure[]; isLarge?: b
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.sm }, column: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  column: { flex: 1 },
+});

@@ -12,6 +12,7 @@ import { inboxStrings } from '@/i18n/strings/inbox';
 import { formatDayAndClock, formatWait } from '@/i18n/time';
 import type { QueuedAction } from '@/stores/queue/actions';
 import { useHasDraft } from '@/stores/queue/drafts';
+import { useFollowUp } from '@/stores/queue/followUps';
 import { useActionsOf } from '@/stores/queue/queue';
 import { useServerClock } from '@/stores/shared/clock';
 import type { ColorRole } from '@/theme';
@@ -75,7 +76,8 @@ function useWindowNote(row: ConversationRow): RowNote | undefined {
 function useFollowUpNote(row: ConversationRow): RowNote | undefined {
   const strings = useStrings(inboxStrings);
   const language = useLanguage();
-  const { followUp } = row;
+  const followUp = useFollowUp(row);
   const due = useServerClock((now) => followUp && formatDayAndClock(followUp.dueAt, now, language));
+  if (followUp?.failedAction) return trouble(strings.followUpNotSaved);
   return due ? { text: strings.followUpSet(due), glyph: IconBell, color: 'accentText' } : undefined;
 }

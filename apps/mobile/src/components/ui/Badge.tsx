@@ -14,16 +14,18 @@ interface BadgeProps extends ViewProps {
   label: string;
   tone?: keyof typeof TONES;
   icon?: Glyph;
+  /** Takes a second line where even a whole one is too narrow. */
+  wraps?: boolean;
 }
 
 /** It never shrinks, so the text beside it is what gets cut short. */
-export function Badge({ label, tone = 'danger', icon, style, ...rest }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'danger', icon, wraps, style, ...rest }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { fill, ink } = TONES[tone];
   return (
-    <View {...rest} style={[styles.badge, { backgroundColor: colors[fill] }, style]}>
+    <View {...rest} style={[styles.badge, { backgroundColor: colors[fill] }, wraps && styles.within, style]}>
       {icon && <Icon glyph={icon} size={12} color={ink} />}
-      <Text variant="badge" color={ink} numberOfLines={1}>
+      <Text variant="badge" color={ink} numberOfLines={wraps ? 2 : 1} style={wraps && styles.wrapped}>
         {label}
       </Text>
     </View>
@@ -42,4 +44,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: radius.full,
   },
+  within: { maxWidth: '100%', borderRadius: radius.md },
+  wrapped: { flexShrink: 1 },
 });

@@ -10,7 +10,7 @@ export const searchStrings = defineStrings({
   },
   es: {
     search: 'Buscar',
-    placeholder: 'Nombre, número o mensaje',
+    placeholder: 'Nombre, número o texto',
     clear: 'Borrar la búsqueda',
     nothingFound: 'Sin resultados',
     nothingFoundHelp:

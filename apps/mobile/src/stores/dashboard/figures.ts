@@ -6,8 +6,8 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { getCalendars } from 'expo-localization';
 import { dashboardApi } from '@/services/api/dashboard';
+import { phoneTimeZone } from '@/services/device/timeZone';
 import { serverNow, useServerClock } from '@/stores/shared/clock';
 import type { Feature } from '@/stores/shared/feature';
 import { queryClient } from '@/stores/shared/queries';
@@ -35,10 +35,8 @@ function withWaitStart<Line extends TotalFigures>(line: Line): Live<Line> {
   };
 }
 
-const phoneZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
-
 async function fetchStats(range: StatsRange): Promise<LiveStats> {
-  const { items, total, days } = await dashboardApi.getStats(range, phoneZone());
+  const { items, total, days } = await dashboardApi.getStats(range, phoneTimeZone());
   items.sort((a, b) => (b.oldestWaitSeconds ?? -1) - (a.oldestWaitSeconds ?? -1));
   return { items: items.map(withWaitStart), total: withWaitStart(total), days };
 }
@@ -65,7 +63,7 @@ export function useDismissals(
   return useInfiniteQuery({
     queryKey: [...DISMISSALS.queryKey, range, manager, useToday()],
     queryFn: ({ pageParam: cursor }) =>
-      dashboardApi.listDismissals({ range, manager, cursor, tz: phoneZone() }),
+      dashboardApi.listDismissals({ range, manager, cursor, tz: phoneTimeZone() }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     enabled: isShown,

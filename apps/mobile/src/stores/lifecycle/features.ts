@@ -5,6 +5,7 @@ import { historyFeature } from '@/stores/history/feature';
 import { inboxFeature } from '@/stores/inbox/feature';
 import { queueFeature } from '@/stores/queue/feature';
 import { savedRepliesFeature } from '@/stores/savedReplies/savedReplies';
+import { searchFeature } from '@/stores/search/search';
 import { profileFeature } from '@/stores/session/profile';
 import type { Feature } from '@/stores/shared/feature';
 import { teamFeature } from '@/stores/team/team';
@@ -17,6 +18,7 @@ export const FEATURES: readonly Feature[] = [
   dashboardFeature,
   savedRepliesFeature,
   inboxFeature,
+  searchFeature,
   historyFeature,
   queueFeature,
   alertsFeature,
