@@ -5,6 +5,8 @@ import type { Person } from '../apps/server/test/support/client.ts';
 import type { TestClient } from '../apps/server/test/support/company.ts';
 import { useWorld } from '../apps/server/test/support/suite.ts';
 
+vi.mock('expo-image', () => ({ Image: {} }));
+
 const world = useWorld();
 
 /** More than a page, so that rows cross the edge of what is loaded. */
@@ -58,9 +60,7 @@ async function deviceOf(person: Person, filters: InboxFilters, watchedId: string
     const requestedAt = nextLogicalTime();
     const messages = await person.history(watchedId);
     landing.push(() =>
-      app.editHistories((all) =>
-        all.set(watchedId, app.withNewestPage(history(), messages, requestedAt, true)),
-      ),
+      app.editHistories((all) => all.set(watchedId, app.withHistoryPage(history(), messages, requestedAt))),
     );
   }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConversationBody } from '@/components/conversation/ConversationBody';
 import { ConversationHeader } from '@/components/conversation/ConversationHeader';
+import { MessageOverlay } from '@/components/messages/MessageOverlay';
 import { ConnectionBanner } from '@/components/queue/ConnectionBanner';
 import { ErrorView, LoadingView, Screen } from '@/components/ui';
 import { useOpenConversation } from '@/hooks/history/useOpenConversation';
@@ -9,14 +10,27 @@ import type { RootScreenProps } from '@/routes';
 import { useRow } from '@/stores/inbox/inbox';
 
 export function ConversationScreen({ route, navigation }: RootScreenProps<'Conversation'>): ReactElement {
-  const { conversationId } = route.params;
-  // A tapped alert can put another conversation on this screen, and nothing seen in one counts for the other.
-  return <Conversation key={conversationId} id={conversationId} onBack={navigation.goBack} />;
+  const { conversationId, seq } = route.params;
+  // A tapped alert can put another conversation on this screen, or a search another message, which opens afresh.
+  return (
+    <Conversation
+      key={`${conversationId} ${seq}`}
+      id={conversationId}
+      foundSeq={seq}
+      onBack={navigation.goBack}
+    />
+  );
 }
 
-function Conversation({ id, onBack }: { id: string; onBack: () => void }): ReactElement {
+interface ConversationProps {
+  id: string;
+  foundSeq: number | undefined;
+  onBack: () => void;
+}
+
+function Conversation({ id, foundSeq, onBack }: ConversationProps): ReactElement {
   const row = useRow(id);
-  const { error, reload } = useOpenConversation(id);
+  const { firstLoad, error, reload } = useOpenConversation(id, foundSeq);
   const placeholder = error ? (
     <ErrorView message={describeProblem(error)} onRetry={reload} />
   ) : (
@@ -26,7 +40,12 @@ function Conversation({ id, onBack }: { id: string; onBack: () => void }): React
     <Screen>
       <ConversationHeader row={row} onBack={onBack} />
       <ConnectionBanner />
-      {row ? <ConversationBody row={row} placeholder={placeholder} /> : placeholder}
+      {row ? (
+        <ConversationBody row={row} foundSeq={foundSeq} firstLoad={firstLoad} placeholder={placeholder} />
+      ) : (
+        placeholder
+      )}
+      <MessageOverlay />
     </Screen>
   );
 }

@@ -1,88 +1,82 @@
-import type { ConversationRow, Member } from '@sales-chat/core';
-import IconUserShare from '@tabler/icons-react-native/IconUserShare';
-import { useState, type ReactElement } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import type { ConversationRow } from '@sales-chat/core';
+import IconPhone from '@tabler/icons-react-native/IconPhone';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { CopyOnLongPress } from '@/components/messages/LongPress';
 import { ContactAvatar } from '@/components/shared/ChannelMark';
-import { ManagerPicker } from '@/components/team/ManagerPicker';
-import { Button, IconButton, PushedHeader } from '@/components/ui';
-import { commonStrings, describeProblem, useStrings } from '@/i18n';
+import { IconButton, PushedHeader, Text } from '@/components/ui';
+import { commonStrings, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { assignConversation } from '@/stores/inbox/inbox';
+import { callNumber } from '@/services/device/links';
 import { useIsHead } from '@/stores/session/session';
 import { showToast } from '@/stores/shared/toast';
+import { TOUCH_TARGET } from '@/theme';
+import { HeadActions } from './HeadActions';
 
-/** On a narrower screen, or with larger text, icons stand in for the channel's name and "Reassign". */
-const WIDTH_FOR_LABELS = 360;
+const AVATAR_SIZE = 40;
+const BACK_AND_MARGINS = 60;
+/** As the room for words shrinks, or text grows, the channel's name goes first and then the avatar. */
+const ROOM_FOR_CHANNEL = 190;
+const ROOM_FOR_NAME = 120;
 
-export function ConversationHeader({
-  row,
-  onBack,
-}: {
+interface ConversationHeaderProps {
   row: ConversationRow | undefined;
   onBack: () => void;
-}): ReactElement {
+}
+
+export function ConversationHeader({ row, onBack }: ConversationHeaderProps): ReactElement {
   const strings = useStrings(conversationStrings);
   const inbox = useStrings(inboxStrings);
   const common = useStrings(commonStrings);
   const isHead = useIsHead();
   const { width, fontScale } = useWindowDimensions();
-  const isRoomy = width / fontScale >= WIDTH_FOR_LABELS;
   if (!row) return <PushedHeader title={strings.title} onBack={onBack} />;
 
-  const { name, phone, username } = row.contact;
+  const { contact, assigneeName, assigneeAway } = row;
+  const { name, phone, username } = contact;
+  const buttons = (isHead ? 2 : 0) + (phone ? 1 : 0);
+  const room = (width - BACK_AND_MARGINS - AVATAR_SIZE - buttons * TOUCH_TARGET) / fontScale;
   const handle = phone ?? (username && `@${username}`);
   const channel = common.channelTypes[row.channelType];
-  const details = handle && handle !== name ? (isRoomy ? `${channel} · ${handle}` : handle) : channel;
-  const holder = row.assigneeName === null ? common.unassigned : inbox.assignedTo(row.assigneeName);
+  const details =
+    !handle || handle === name ? channel : room >= ROOM_FOR_CHANNEL ? `${channel} · ${handle}` : handle;
+  const describeHolder = assigneeAway ? inbox.away : inbox.assignedTo;
+
+  function call(number: string): void {
+    callNumber(number).catch(() => showToast({ tone: 'error', title: strings.cannotCall(number) }));
+  }
+
   return (
     <PushedHeader
       title={name}
-      subtitle={isHead ? `${details}\n${holder}` : details}
-      leading={<ContactAvatar row={row} size={40} />}
-      actions={isHead && <Reassign row={row} hasLabel={isRoomy} />}
+      subtitle={
+        <CopyOnLongPress what="number" text={phone ?? undefined} hitSlop={TOUCH_TARGET / 3}>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {details}
+          </Text>
+          {isHead && (
+            <Text variant="caption" color="secondary" numberOfLines={1}>
+              {assigneeName === null ? common.unassigned : describeHolder(assigneeName)}
+            </Text>
+          )}
+        </CopyOnLongPress>
+      }
+      leading={room >= ROOM_FOR_NAME && <ContactAvatar row={row} size={AVATAR_SIZE} />}
+      actions={
+        <>
+          {phone ? (
+            <IconButton
+              glyph={IconPhone}
+              color="accentText"
+              label={strings.call}
+              onPress={() => call(phone)}
+            />
+          ) : null}
+          {isHead && <HeadActions row={row} />}
+        </>
+      }
       onBack={onBack}
     />
-  );
-}
-
-function Reassign({ row, hasLabel }: { row: ConversationRow; hasLabel: boolean }): ReactElement {
-  const strings = useStrings(conversationStrings);
-  const common = useStrings(commonStrings);
-  const [isPicking, setIsPicking] = useState(false);
-
-  function startPicking(): void {
-    Keyboard.dismiss();
-    setIsPicking(true);
-  }
-
-  function assign(member: Member | null): void {
-    assignConversation(row.id, member?.userId ?? null).catch((error: unknown) =>
-      showToast({ tone: 'error', title: describeProblem(error) }),
-    );
-  }
-
-  return (
-    <>
-      {hasLabel ? (
-        <Button variant="text" size="small" label={strings.reassign} onPress={startPicking} />
-      ) : (
-        <IconButton
-          glyph={IconUserShare}
-          color="accentText"
-          label={strings.reassign}
-          onPress={startPicking}
-        />
-      )}
-      {isPicking && (
-        <ManagerPicker
-          title={strings.reassignTo}
-          nobodyLabel={common.unassigned}
-          selectedId={row.assignedTo}
-          onPick={assign}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </>
   );
 }

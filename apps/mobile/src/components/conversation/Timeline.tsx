@@ -1,126 +1,125 @@
 import type { ConversationRow } from '@sales-chat/core';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { MessageBubble } from '@/components/messages/MessageBubble';
-import { QueuedReplyBubble } from '@/components/queue/QueuedReplyBubble';
+import { useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { ListEnd } from '@/components/shared/ListEnd';
-import { Text } from '@/components/ui';
-import type { TimelineScroll } from '@/hooks/history/useTimelineScroll';
-import { useLanguage, useStrings } from '@/i18n';
+import { useDrawnItems } from '@/hooks/history/useDrawnItems';
+import { useJumps, type Jumps } from '@/hooks/history/useJumps';
+import type { FirstLoad } from '@/hooks/history/useOpenConversation';
+import { usePaging } from '@/hooks/history/usePaging';
+import { useTimelineScroll } from '@/hooks/history/useTimelineScroll';
+import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { formatDay } from '@/i18n/time';
-import { fetchOlderPage } from '@/stores/history/histories';
-import type { History } from '@/stores/history/merge';
-import type { Overlooked } from '@/stores/history/seen';
+import { isUnchecked, type History } from '@/stores/history/merge';
+import { overlookedMessages } from '@/stores/history/seen';
 import type { QueuedAction } from '@/stores/queue/actions';
-import { useSession } from '@/stores/session/session';
-import { useServerClock } from '@/stores/shared/clock';
 import { useIsOffline } from '@/stores/shared/connection';
-import { buildTimeline, type TimelineItem } from '@/stores/timeline/timeline';
-import { space } from '@/theme';
-import { DismissalMark, QueuedDismissalMark } from './DismissalMark';
+import { openingSpot, type Spot } from '@/stores/timeline/spots';
+import { JumpButton } from './JumpButton';
+import { PlaceKeeper } from './PlaceKeeper';
+import { TimelineEntry } from './TimelineEntry';
+import { DayLine } from './TimelineLines';
+import { TimelineRow } from './TimelineRow';
 
-/** Bubbles beyond the screen are drawn only once the reader scrolls, so that opening draws no more than it shows. */
-const DRAW_DISTANCE = 250;
-const FROM_BOTTOM = { startRenderingFromBottom: true };
-// The list keeps the reader's place by itself, and the browser must not do it a second time.
-const BROWSER_SCROLLING = Platform.select({ web: { style: { overflowAnchor: 'none' } as ViewStyle } });
-
-const keyOf = ({ key }: TimelineItem): string => key;
+/** The first child is the list's top end, which is no place to keep. */
+const KEEP_PLACE = { minIndexForVisible: 1 };
 
 interface TimelineProps {
+  ref: Ref<Jumps>;
   row: ConversationRow;
   history: History;
   actions: QueuedAction[];
-  overlooked: Overlooked | null;
-  scroll: TimelineScroll;
+  foundSeq: number | undefined;
+  firstLoad: FirstLoad;
 }
 
-export function Timeline({ row, history, actions, overlooked, scroll }: TimelineProps): ReactElement {
+/** A plain scroll view over the items near the reader. A recycling list guesses heights, and jumps when it is wrong. */
+export function Timeline({ ref, row, history, actions, foundSeq, firstLoad }: TimelineProps): ReactElement {
   const strings = useStrings(conversationStrings);
-  const userId = useSession(({ me }) => me?.user.userId ?? '');
-  const items = useMemo(() => buildTimeline(history, actions, userId), [history, actions, userId]);
-  const { listRef, listProps, displayedSeqs } = scroll;
-  const { id, dismissalId, contact } = row;
-
   const isOffline = useIsOffline();
-  const [error, setError] = useState<unknown>(null);
-  const isNearTop = history.messages.slice(0, 10).some(({ seq }) => displayedSeqs.has(seq));
-  useEffect(() => {
-    if (isNearTop && !isOffline && !error) fetchOlderPage(id).catch(setError);
-  }, [id, isNearTop, isOffline, error, history.olderCursor]);
+  const opening = (): Spot => openingSpot(row, history, foundSeq);
+  const items = useDrawnItems(row.id, actions, opening);
+  const { stretch, drawn, spot } = items;
+  const { scroller, settle, waitLineSeq, isAtEnd, isUnseenAbove, overflows } = useTimelineScroll(
+    row,
+    history,
+    items,
+  );
+  const jumps = useJumps({ row, items, scroller, opening, firstLoad });
+  useImperativeHandle(ref, () => jumps, [jumps]);
 
-  const isWhole = history.fromSeq === 1;
-  const header = useMemo(
+  const unchecked = drawn.flatMap((item) =>
+    item.type === 'message' && isUnchecked(history, item.message) ? item.message.seq : [],
+  );
+  usePaging(row.id, 'around', unchecked[0] ?? null);
+  const older = usePaging(row.id, 'before', items.wantsOlder ? stretch.firstSeq : null);
+  const newer = usePaging(row.id, 'after', items.wantsNewer ? stretch.lastSeq : null);
+  const lacksNewer = items.wantsNewer || (items.reachesEnd && isOffline && stretch.lastSeq < row.lastSeq);
+
+  // An older page may show that this item does not start its day, and the line would then leave from within it.
+  const oldest = items.wantsOlder ? drawn[0] : undefined;
+  const overlooked = useMemo(() => overlookedMessages(history, row), [history, row]);
+  const rows = useMemo(
     () =>
-      isWhole ? null : (
-        <ListEnd offlineText={strings.earlierOffline} error={error} onRetry={() => setError(null)} />
-      ),
-    [isWhole, strings, error],
-  );
-
-  const renderItem = useCallback<ListRenderItem<TimelineItem>>(
-    ({ item }) => (
-      <View style={[styles.item, item.startsRun && styles.runStart]}>
-        {item.startsDay && <DayLabel time={item.time} />}
-        {item.type === 'message' && (
-          <MessageBubble
+      drawn.map((item) => {
+        const seq = item.type === 'message' ? item.message.seq : null;
+        return (
+          <TimelineRow
             key={item.key}
-            message={item.message}
-            contactName={contact.name}
-            endsRun={item.endsRun}
-            isOverlooked={overlooked?.seqs.includes(item.message.seq) ?? false}
-            isRetrying={actions.some(
-              (action) => action.kind === 'retry' && action.messageId === item.message.id,
-            )}
-          />
-        )}
-        {item.type === 'queuedReply' && <QueuedReplyBubble key={item.key} reply={item.action} />}
-        {item.type === 'dismissal' && (
-          <DismissalMark
-            dismissal={item.dismissal}
-            isLatestAnswer={item.dismissal.id === dismissalId}
-            isUndoing={actions.some(
-              (action) => action.kind === 'undo' && action.dismissalId === item.dismissal.id,
-            )}
-          />
-        )}
-        {item.type === 'queuedDismissal' && <QueuedDismissalMark action={item.action} />}
-      </View>
-    ),
-    [actions, contact.name, dismissalId, overlooked],
+            item={item}
+            scroller={scroller}
+            hasDayLine={item.startsDay && item !== oldest}
+            waitingSince={seq === waitLineSeq ? row.unansweredSince : null}
+            isFound={spot.kind === 'found' && seq === spot.seq}
+          >
+            <TimelineEntry item={item} row={row} actions={actions} overlooked={overlooked} />
+          </TimelineRow>
+        );
+      }),
+    [drawn, scroller, oldest, waitLineSeq, spot, row, actions, overlooked],
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      testID="timeline"
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={FROM_BOTTOM}
-      overrideProps={BROWSER_SCROLLING}
-      ListHeaderComponent={header}
-      drawDistance={scroll.isAtEnd ? 0 : DRAW_DISTANCE}
-      keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
-      keyboardShouldPersistTaps="handled"
-      {...listProps}
-    />
-  );
-}
-
-function DayLabel({ time }: { time: number }): ReactElement {
-  const language = useLanguage();
-  return (
-    <Text variant="captionStrong" color="secondary" align="center" style={styles.dayLabel}>
-      {useServerClock((now) => formatDay(time, now, language))}
-    </Text>
+    <View ref={scroller.setFrame} collapsable={false} onLayout={settle} style={styles.fill}>
+      <PlaceKeeper scroller={scroller} drawn={drawn}>
+        <ScrollView
+          key={items.listKey}
+          ref={scroller.setList}
+          testID="timeline"
+          contentContainerStyle={styles.content}
+          maintainVisibleContentPosition={overflows ? KEEP_PLACE : undefined}
+          keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={1}
+          onScroll={({ nativeEvent }) => {
+            scroller.onScroll(nativeEvent);
+            settle();
+          }}
+          onContentSizeChange={settle}
+        >
+          <View collapsable={false}>
+            {items.wantsOlder && (
+              <ListEnd offlineText={strings.earlierOffline} error={older.error} onRetry={older.retry} />
+            )}
+            {oldest && <DayLine time={oldest.time} />}
+          </View>
+          {rows}
+          {lacksNewer && (
+            <ListEnd offlineText={strings.newerOffline} error={newer.error} onRetry={newer.retry} />
+          )}
+        </ScrollView>
+      </PlaceKeeper>
+      <JumpButton
+        row={row}
+        isAtEnd={isAtEnd}
+        isUnseenAbove={isUnseenAbove}
+        onShowUnseen={jumps.showUnseen}
+        onShowEnd={jumps.showEnd}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dayLabel: { paddingTop: space.xs, paddingBottom: space.md },
-  item: { paddingHorizontal: space.md, paddingBottom: 2 },
-  runStart: { paddingTop: 10 },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
 });

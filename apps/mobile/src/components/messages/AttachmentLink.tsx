@@ -8,6 +8,7 @@ import { isOpenable, openLink } from '@/services/device/links';
 import { showToast } from '@/stores/shared/toast';
 import { space, TOUCH_TARGET, type ColorRole } from '@/theme';
 import { KIND_GLYPHS } from './kindGlyphs';
+import { useLongPress } from './LongPress';
 
 export function followLink(url: string): void {
   openLink(url).catch(() => showToast({ tone: 'error', title: getStrings(conversationStrings).cannotOpen }));
@@ -17,9 +18,11 @@ interface AttachmentLinkProps {
   attachment: Attachment;
   kind: ContentKind;
   ink: ColorRole;
+  /** Under the name, in place of the kind. */
+  note?: string;
 }
 
-export function AttachmentLink({ attachment, kind, ink }: AttachmentLinkProps): ReactElement {
+export function AttachmentLink({ attachment, kind, ink, note }: AttachmentLinkProps): ReactElement {
   const strings = useStrings(conversationStrings);
   const { url, name, download } = attachment;
   const label = contentLabel(kind, useLanguage());
@@ -27,16 +30,24 @@ export function AttachmentLink({ attachment, kind, ink }: AttachmentLinkProps): 
   const whyNotOpenable =
     download === 'pending' ? strings.downloading : download ? strings.downloadFailed : strings.cannotOpen;
   const color = opens && ink === 'body' ? 'accentText' : ink;
-  const detail = opens ? name : whyNotOpenable;
+  const kindAndFormat = attachment.mime === 'application/pdf' ? 'PDF' : label;
+  const detail = opens ? (note ?? (name && kindAndFormat)) : whyNotOpenable;
+  const onLongPress = useLongPress();
   return (
-    <Touchable role="link" disabled={!opens} onPress={() => followLink(url)} style={styles.link}>
+    <Touchable
+      role="link"
+      disabled={!opens}
+      onPress={() => followLink(url)}
+      onLongPress={onLongPress}
+      style={styles.link}
+    >
       <Icon glyph={KIND_GLYPHS[knownKind(kind)]} size={22} color={color} />
       <View style={styles.words}>
-        <Text variant="previewStrong" color={color} style={opens && styles.underlined}>
-          {label}
+        <Text variant="previewStrong" color={color} numberOfLines={2} style={opens && styles.underlined}>
+          {name || label}
         </Text>
         {detail ? (
-          <Text variant="caption" color={ink} numberOfLines={2}>
+          <Text variant="caption" color={ink}>
             {detail}
           </Text>
         ) : null}

@@ -3,13 +3,16 @@ import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconChecks from '@tabler/icons-react-native/IconChecks';
 import IconClock from '@tabler/icons-react-native/IconClock';
+import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconLabel, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { formatClock } from '@/i18n/time';
+import { formatClock, formatDayAndClock } from '@/i18n/time';
+import { useServerClock } from '@/stores/shared/clock';
 import { radius, space, themedStyles } from '@/theme';
+import { CopyOnLongPress } from './LongPress';
 
 export type BubbleLook = 'inbound' | 'outbound' | 'failed';
 
@@ -22,17 +25,23 @@ interface BubbleProps {
   photos?: ReactNode;
   /** Time, status and actions. */
   footer?: ReactNode;
+  /** What a long press offers to copy. */
+  copyText?: string;
   children?: ReactNode;
 }
 
-export function Bubble({ look, photos, footer, children }: BubbleProps): ReactElement {
+export function Bubble({ look, photos, footer, copyText, children }: BubbleProps): ReactElement {
   const styles = useStyles();
   return (
-    <View testID="message" style={[styles.column, look === 'inbound' ? styles.left : styles.right]}>
+    <CopyOnLongPress
+      testID="message"
+      text={copyText}
+      style={[styles.column, look === 'inbound' ? styles.left : styles.right]}
+    >
       {photos}
       {children ? <View style={[styles.bubble, styles[look]]}>{children}</View> : null}
       {footer}
-    </View>
+    </CopyOnLongPress>
   );
 }
 
@@ -56,13 +65,15 @@ const STATUS_GLYPHS = { pending: IconClock, sent: IconCheck, delivered: IconChec
 
 interface BubbleFooterProps {
   time: string | number;
+  /** When a reply really went out, if that was well after it was written. */
+  sentAt?: string | null;
   author?: string | null;
   status?: Message['status'];
   /** Why it failed. */
   reason?: string | null;
 }
 
-export function BubbleFooter({ time, author, status, reason }: BubbleFooterProps): ReactElement {
+export function BubbleFooter({ time, sentAt, author, status, reason }: BubbleFooterProps): ReactElement {
   const strings = useStrings(conversationStrings);
   const clock = formatClock(time, useLanguage());
   return (
@@ -81,6 +92,7 @@ export function BubbleFooter({ time, author, status, reason }: BubbleFooterProps
           </View>
         )}
       </View>
+      {sentAt ? <WentOut at={sentAt} /> : null}
       {reason ? (
         <Text selectable variant="caption" color="dangerText" align="right" style={styles.reason}>
           {reason}
@@ -88,6 +100,21 @@ export function BubbleFooter({ time, author, status, reason }: BubbleFooterProps
       ) : null}
     </>
   );
+}
+
+function WentOut({ at }: { at: string }): ReactElement {
+  const strings = useStrings(conversationStrings);
+  const language = useLanguage();
+  return (
+    <Text variant="caption" color="secondary" align="right" style={styles.reason}>
+      {strings.wentOut(useServerClock((now) => formatDayAndClock(at, now, language)))}
+    </Text>
+  );
+}
+
+export function NotSeenLabel(): ReactElement {
+  const strings = useStrings(conversationStrings);
+  return <IconLabel glyph={IconEyeOff} text={strings.notSeen} color="dangerText" variant="captionStrong" />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,12 @@
-import { describeFailure, type Message } from '@sales-chat/core';
-import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
+import { contentLabel, describeFailure, MINUTE_MS, type Message } from '@sales-chat/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconLabel, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { useSession } from '@/stores/session/session';
 import { radius, themedStyles } from '@/theme';
-import { Bubble, BubbleFooter, INK } from './Bubble';
+import { Bubble, BubbleFooter, INK, NotSeenLabel } from './Bubble';
 import { contentOf, MessageContent } from './MessageContent';
 import { ServerPhoto } from './Photo';
 import { RetryButton } from './RetryButton';
@@ -33,6 +32,9 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
   const author = message.sentBy === null ? strings.fromChannelApp : isMine ? null : message.sentByName;
   const reason = message.failure ? describeFailure(message.failure, language) : message.error;
   const content = contentOf(message);
+  const wentOutLater =
+    look === 'outbound' && Date.parse(message.sentAt ?? '') - Date.parse(message.createdAt) >= MINUTE_MS;
+  const copyText = content.words || message.attachments[0]?.name || contentLabel(message.kind, language);
 
   const footer = (
     <>
@@ -46,14 +48,13 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
       ) : (
         <BubbleFooter
           time={message.createdAt}
+          sentAt={wentOutLater ? message.sentAt : null}
           author={author}
           status={status}
           reason={look === 'failed' ? reason : null}
         />
       )}
-      {isOverlooked && (
-        <IconLabel glyph={IconEyeOff} text={strings.notSeen} color="dangerText" variant="captionStrong" />
-      )}
+      {isOverlooked && <NotSeenLabel />}
       {look === 'failed' && message.sentBy !== null && <RetryButton message={message} />}
     </>
   );
@@ -65,6 +66,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
         <ServerPhoto key={url} url={url} isSticker={message.kind === 'sticker'} />
       ))}
       footer={footer}
+      copyText={copyText}
     >
       {content.needsBubble && (
         <MessageContent

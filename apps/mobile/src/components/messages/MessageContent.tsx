@@ -1,14 +1,14 @@
 import { contentLabel, knownKind, ownWords, type Attachment, type Message } from '@sales-chat/core';
-import IconPencil from '@tabler/icons-react-native/IconPencil';
 import type { ReactElement } from 'react';
 import { IconLabel } from '@/components/ui';
-import { useLanguage, useStrings } from '@/i18n';
-import { conversationStrings } from '@/i18n/strings/conversation';
+import { useLanguage } from '@/i18n';
 import { isOpenable } from '@/services/device/links';
 import type { ColorRole } from '@/theme';
 import { AttachmentLink } from './AttachmentLink';
+import { ContextLines, hasContext } from './ContextLines';
 import { KIND_GLYPHS } from './kindGlyphs';
 import { MessageText } from './MessageText';
+import { VoiceNote } from './VoiceNote';
 
 interface Content {
   words: string;
@@ -19,9 +19,12 @@ interface Content {
   needsBubble: boolean;
 }
 
-export function contentOf({ kind, text, attachments, isCorrection }: Message): Content {
-  const isDrawn = ({ url, mime, download }: Attachment): boolean =>
-    kind !== 'file' && mime.startsWith('image/') && !download && isOpenable(url);
+const isReachable = ({ url, download }: Attachment): boolean => !download && isOpenable(url);
+
+export function contentOf(message: Message): Content {
+  const { kind, text, attachments } = message;
+  const isDrawn = (attachment: Attachment): boolean =>
+    kind !== 'file' && attachment.mime.startsWith('image/') && isReachable(attachment);
   const words = ownWords(kind, text);
   const photos = attachments.filter(isDrawn);
   const links = attachments.filter((attachment) => !isDrawn(attachment));
@@ -32,7 +35,8 @@ export function contentOf({ kind, text, attachments, isCorrection }: Message): C
     photos,
     links,
     needsLabel,
-    needsBubble: photos.length === 0 || Boolean(words) || needsLabel || isCorrection || links.length > 0,
+    needsBubble:
+      photos.length === 0 || Boolean(words) || needsLabel || hasContext(message) || links.length > 0,
   };
 }
 
@@ -44,15 +48,12 @@ interface MessageContentProps {
 }
 
 export function MessageContent({ message, content, ink, speaker }: MessageContentProps): ReactElement {
-  const strings = useStrings(conversationStrings);
   const { kind } = message;
   const label = contentLabel(kind, useLanguage());
   const quietInk = ink === 'body' ? 'secondary' : ink;
   return (
     <>
-      {message.isCorrection && (
-        <IconLabel glyph={IconPencil} text={strings.correction} color={quietInk} variant="captionStrong" />
-      )}
+      {hasContext(message) && <ContextLines message={message} ink={quietInk} />}
       {content.needsLabel && (
         <IconLabel
           glyph={KIND_GLYPHS[knownKind(kind)]}
@@ -61,14 +62,11 @@ export function MessageContent({ message, content, ink, speaker }: MessageConten
           variant={content.words ? 'captionStrong' : 'preview'}
         />
       )}
-      {content.links.map((attachment, index) => (
-        <AttachmentLink
-          key={index}
-          attachment={attachment}
-          kind={kind === 'text' ? 'file' : kind}
-          ink={ink}
-        />
-      ))}
+      {content.links.map((attachment, index) => {
+        const Shown =
+          (kind === 'voice' || kind === 'audio') && isReachable(attachment) ? VoiceNote : AttachmentLink;
+        return <Shown key={index} attachment={attachment} kind={kind === 'text' ? 'file' : kind} ink={ink} />;
+      })}
       {content.words ? <MessageText text={content.words} ink={ink} speaker={speaker} /> : null}
     </>
   );

@@ -4,6 +4,7 @@ import { Text } from '@/components/ui';
 import { splitAtLinks } from '@/services/device/links';
 import type { ColorRole } from '@/theme';
 import { followLink } from './AttachmentLink';
+import { useLongPress } from './LongPress';
 
 interface MessageTextProps {
   text: string;
@@ -15,13 +16,28 @@ interface MessageTextProps {
 export function MessageText({ text, ink, speaker }: MessageTextProps): ReactElement {
   // A browser ignores a label on plain text.
   const label = Platform.OS === 'web' ? undefined : `${speaker}: ${text}`;
+  const onLongPress = useLongPress();
+  // On a phone, selectable text would take the long press for itself.
   return (
-    <Text selectable color={ink} align="auto" aria-label={label} style={styles.words}>
+    <Text
+      selectable={Platform.OS === 'web' || !onLongPress}
+      color={ink}
+      align="auto"
+      aria-label={label}
+      style={styles.words}
+    >
       {splitAtLinks(text).map((piece, index) =>
         index % 2 === 0 ? (
           piece
         ) : (
-          <Text key={index} role="link" color={ink} style={styles.link} onPress={() => followLink(piece)}>
+          <Text
+            key={index}
+            role="link"
+            color={ink}
+            style={styles.link}
+            onPress={() => followLink(piece)}
+            onLongPress={onLongPress}
+          >
             {piece}
           </Text>
         ),

@@ -1,74 +1,68 @@
 import IconPhotoOff from '@tabler/icons-react-native/IconPhotoOff';
-import { Image, type ImageSource } from 'expo-image';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
+import { usePhotoSource } from '@/hooks/history/usePhotoSource';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { imageSourceOf } from '@/services/device/links';
-import { showPhoto } from '@/services/photos/photoFiles';
+import { useConnection } from '@/stores/shared/connection';
+import { openOverlay, type PhotoAddress } from '@/stores/timeline/overlay';
 import { radius, space, themedStyles } from '@/theme';
-import { PhotoViewer } from './PhotoViewer';
+import { useLongPress } from './LongPress';
 
 // Fixed, so that the list does not jump when a photo arrives.
 const PHOTO_SIZE = 220;
 const STICKER_SIZE = 128;
 
 interface PhotoProps {
-  source: ImageSource | undefined;
+  photo: PhotoAddress;
   size: number;
   isSticker?: boolean;
 }
 
-function Photo({ source, size, isSticker }: PhotoProps): ReactElement {
+function Photo({ photo, size, isSticker }: PhotoProps): ReactElement {
   const strings = useStrings(conversationStrings);
   const styles = useStyles();
-  const [isViewing, setIsViewing] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const source = usePhotoSource(photo);
+  const onLongPress = useLongPress();
+  // A failure lasts until the next resync, which every reconnect brings.
+  const [failedAtResync, setFailedAtResync] = useState<number>();
+  const hasFailed = useConnection(({ resyncCount }) => resyncCount === failedAtResync);
   return (
-    <>
-      <Touchable
-        aria-label={hasFailed ? `${strings.photoUnavailable}. ${strings.retry}` : strings.viewPhoto}
-        onPress={() => (hasFailed ? setHasFailed(false) : setIsViewing(true))}
-        style={[styles.frame, (!isSticker || hasFailed) && styles.filled, { width: size, height: size }]}
-      >
-        {hasFailed ? (
-          <>
-            <Icon glyph={IconPhotoOff} size={28} />
-            <Text variant="caption" color="secondary" align="center">
-              {strings.photoUnavailable}
-            </Text>
-          </>
-        ) : (
-          source && (
-            <Image
-              source={source}
-              contentFit={isSticker ? 'contain' : 'cover'}
-              onError={() => setHasFailed(true)}
-              style={StyleSheet.absoluteFill}
-            />
-          )
-        )}
-      </Touchable>
-      {isViewing && source && <PhotoViewer source={source} onClose={() => setIsViewing(false)} />}
-    </>
+    <Touchable
+      aria-label={hasFailed ? `${strings.photoUnavailable}. ${strings.retry}` : strings.viewPhoto}
+      onPress={() => (hasFailed ? setFailedAtResync(undefined) : openOverlay({ kind: 'photo', photo }))}
+      onLongPress={onLongPress}
+      style={[styles.frame, (!isSticker || hasFailed) && styles.filled, { width: size, height: size }]}
+    >
+      {hasFailed ? (
+        <>
+          <Icon glyph={IconPhotoOff} size={28} />
+          <Text variant="caption" color="secondary" align="center">
+            {strings.photoUnavailable}
+          </Text>
+        </>
+      ) : (
+        source && (
+          <Image
+            source={source}
+            contentFit={isSticker ? 'contain' : 'cover'}
+            onError={() => setFailedAtResync(useConnection.getState().resyncCount)}
+            style={StyleSheet.absoluteFill}
+          />
+        )
+      )}
+    </Touchable>
   );
 }
 
 export function ServerPhoto({ url, isSticker }: { url: string; isSticker: boolean }): ReactElement {
-  // A new object would make the image load again.
-  const source = useMemo(() => imageSourceOf(url), [url]);
-  return <Photo source={source} size={isSticker ? STICKER_SIZE : PHOTO_SIZE} isSticker={isSticker} />;
+  return <Photo photo={{ url }} size={isSticker ? STICKER_SIZE : PHOTO_SIZE} isSticker={isSticker} />;
 }
 
 export function UnsentPhoto({ id, size = PHOTO_SIZE }: { id: string; size?: number }): ReactElement {
-  const [source, setSource] = useState<ImageSource>();
-  useEffect(() => {
-    const showing = showPhoto(id);
-    void showing.then(({ uri }) => setSource({ uri }));
-    return () => void showing.then(({ release }) => release());
-  }, [id]);
-  return <Photo source={source} size={size} />;
+  return <Photo photo={{ savedId: id }} size={size} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

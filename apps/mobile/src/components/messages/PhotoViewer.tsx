@@ -1,20 +1,44 @@
 import { contentLabel } from '@sales-chat/core';
 import IconX from '@tabler/icons-react-native/IconX';
-import { Image, type ImageSource } from 'expo-image';
-import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Image } from 'expo-image';
+import {
+  Fragment,
+  lazy,
+  Suspense,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui';
+import { usePhotoSource } from '@/hooks/history/usePhotoSource';
+import { useCoversList } from '@/hooks/shared/useCoversList';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
+import type { PhotoAddress } from '@/stores/timeline/overlay';
 import { radius, space } from '@/theme';
 import { black } from '@/theme/ramps';
 
-const MAX_ZOOM = 4;
+// A browser fetches this part at the first photo, and with no network still shows the photo, unzoomed.
+const Zoomable = lazy<ComponentType<PropsWithChildren>>(() =>
+  import('./Zoomable').catch(() => ({ default: Fragment })),
+);
 
-export function PhotoViewer({ source, onClose }: { source: ImageSource; onClose: () => void }): ReactElement {
+export function PhotoViewer({ photo, onClose }: { photo: PhotoAddress; onClose: () => void }): ReactElement {
   const common = useStrings(commonStrings);
   const label = contentLabel('photo', useLanguage());
   const { top } = useSafeAreaInsets();
+  const source = usePhotoSource(photo);
+  useCoversList();
+  const image = (
+    <Image
+      source={source}
+      contentFit="contain"
+      allowDownscaling={false}
+      accessibilityLabel={label}
+      style={styles.fill}
+    />
+  );
   return (
     <Modal
       statusBarTranslucent
@@ -24,9 +48,9 @@ export function PhotoViewer({ source, onClose }: { source: ImageSource; onClose:
       onRequestClose={onClose}
     >
       <View style={styles.page}>
-        <ScrollView maximumZoomScale={MAX_ZOOM} contentContainerStyle={styles.fill}>
-          <Image source={source} contentFit="contain" accessibilityLabel={label} style={styles.fill} />
-        </ScrollView>
+        <Suspense fallback={image}>
+          <Zoomable>{image}</Zoomable>
+        </Suspense>
         <IconButton
           glyph={IconX}
           label={common.close}

@@ -1,84 +1,126 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import type { TimelineItem } from '@/stores/timeline/timeline';
+import type { ConversationRow } from '@sales-chat/core';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { shallow } from 'zustand/shallow';
+import { useStableCallback } from '@/hooks/shared/useStableCallback';
+import type { History } from '@/stores/history/merge';
+import { unseenSeqs } from '@/stores/history/seen';
+import { noteOnScreen, notesOf } from '@/stores/history/seenNotes';
+import type { Spot } from '@/stores/timeline/spots';
+import { indexOfMessage, type TimelineItem } from '@/stores/timeline/timeline';
+import { ROUNDING, Scroller } from './Scroller';
+import type { DrawnItems } from './useDrawnItems';
+import { useIsWatched, useOnWatchedChange } from './watched';
 
-/** Within this distance of the end, the list follows new messages. */
-const FOLLOW_DISTANCE = 80;
-/** A message counts as displayed once this much of it, or all of a smaller one, has been in view. */
-const MIN_SHOWN_HEIGHT = 44;
+/** Items beyond the screen are drawn this much later, so that opening draws no more than it shows. */
+const SPARE_ITEMS_DELAY_MS = 400;
+/** How much of what led up to a found message is shown above it. */
+const FOUND_LEAD = 72;
 
-type List = FlashListRef<TimelineItem>;
-
-export interface TimelineScroll {
-  listRef: RefObject<List | null>;
-  listProps: Pick<FlashListProps<TimelineItem>, 'onScroll' | 'onContentSizeChange' | 'onCommitLayoutEffect'>;
-  /** Every message that has been on screen since the conversation was opened. */
-  displayedSeqs: ReadonlySet<number>;
+interface Position {
   isAtEnd: boolean;
-  scrollToEnd: () => void;
+  /** Whether the first waiting message that was never on screen lies above the view. */
+  isUnseenAbove: boolean;
+  overflows: boolean;
 }
 
-// The list's own viewability reports go by index, and miss a message that takes another's place.
-function seqsInView(list: List, isAtEnd: boolean): number[] {
-  const items = list.props.data ?? [];
-  const { height: windowHeight } = list.getWindowSize();
-  const endTop = list.getChildContainerDimensions().height - windowHeight;
-  const scrolledTop = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
-  const top = isAtEnd ? endTop : scrolledTop;
-  return items.flatMap((item, index) => {
-    const layout = item.type === 'message' ? list.getLayout(index) : undefined;
-    if (!layout || item.type !== 'message') return [];
-    const shown = Math.min(layout.y + layout.height, top + windowHeight) - Math.max(layout.y, top);
-    return shown > 0 && shown >= Math.min(layout.height - 1, MIN_SHOWN_HEIGHT) ? item.message.seq : [];
+interface TimelineScroll extends Position {
+  scroller: Scroller;
+  /** The message under "Waiting since", which is drawn only if the waiting messages did not all fit. */
+  waitLineSeq: number | undefined;
+  /** Call after any scroll or change of size. */
+  settle: () => void;
+}
+
+/** Moves the list to its spot, follows new messages, and notes which have been on screen. */
+export function useTimelineScroll(row: ConversationRow, history: History, items: DrawnItems): TimelineScroll {
+  const { stretch, drawn, spot, reachesEnd } = items;
+  const [scroller] = useState(() => new Scroller());
+  const [position, setPosition] = useState<Position>({
+    isAtEnd: true,
+    isUnseenAbove: false,
+    overflows: false,
   });
-}
+  const [waitLine, setWaitLine] = useState<{ seq: number; waitingFromSeq: number | null }>();
+  const waitLineSeq = waitLine?.waitingFromSeq === row.waitingFromSeq ? waitLine.seq : undefined;
+  const reachedSpot = useRef<Spot>(null);
+  const drawsSpare = useRef(false);
+  const unseen = (): Set<number> => new Set(unseenSeqs(row, history, notesOf(row.id)));
 
-export function useTimelineScroll(): TimelineScroll {
-  const listRef = useRef<List>(null);
-  const position = useRef({ offset: 0, isAtEnd: true, laidOutSize: '' });
-  const [isAtEnd, setIsAtEnd] = useState(true);
-  const [displayedSeqs, setDisplayedSeqs] = useState<ReadonlySet<number>>(new Set());
+  function offsetOfSpot(): number {
+    const item = drawn[indexOfMessage(drawn, ({ seq }) => seq === spot.seq)];
+    if (spot.kind === 'end' || !item) return scroller.maxOffset;
+    return scroller.topOf(item.key, 'outer') - (spot.kind === 'found' ? FOUND_LEAD : 0);
+  }
 
-  const noteDisplayed = useCallback((): void => {
-    const list = listRef.current;
-    if (!list || !position.current.laidOutSize) return;
-    const seqs = seqsInView(list, position.current.isAtEnd);
-    setDisplayedSeqs((known) => (seqs.every((seq) => known.has(seq)) ? known : new Set([...known, ...seqs])));
-  }, []);
+  /** Following must never carry a message past the top before anyone could read it. */
+  function wouldSkipUnseen(): boolean {
+    const seqs = unseen();
+    return drawn.some((item) => {
+      if (item.type !== 'message' || !seqs.has(item.message.seq)) return false;
+      const top = scroller.topOf(item.key, 'inner');
+      return top >= scroller.offset - ROUNDING && top < scroller.maxOffset - ROUNDING;
+    });
+  }
 
-  const follow = useCallback((): void => {
-    if (position.current.isAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    noteDisplayed();
-  }, [noteDisplayed]);
+  /** Returns whether the list should stay at the end from here on. */
+  function move(): boolean {
+    if (reachedSpot.current !== spot) {
+      reachedSpot.current = spot;
+      scroller.scrollTo(offsetOfSpot());
+      return spot.kind === 'end';
+    }
+    if (!scroller.isFollowing || !scroller.isLeftBehind) return scroller.isFollowing;
+    if (!reachesEnd || wouldSkipUnseen()) return false;
+    scroller.scrollTo(scroller.maxOffset);
+    return true;
+  }
 
-  const scrollToEnd = useCallback((): void => {
-    position.current.isAtEnd = true;
-    setIsAtEnd(true);
-    follow();
-  }, [follow]);
+  function isUnseenAbove(firstInView: TimelineItem | undefined): boolean {
+    const seqs = unseen();
+    const [lowest = Infinity] = seqs;
+    const index = indexOfMessage(stretch.items, ({ seq }) => seqs.has(seq));
+    return (
+      lowest < stretch.firstSeq ||
+      (index >= 0 && index < stretch.items.findIndex((item) => item === firstInView))
+    );
+  }
 
-  const listProps = useMemo(() => {
-    const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-      const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-      const before = position.current;
-      const isNearEnd = contentSize.height - contentOffset.y - layoutMeasurement.height <= FOLLOW_DISTANCE;
-      // Content that grows also leaves the end behind, but only the reader moves the list up.
-      const isAtEndNow = isNearEnd || (before.isAtEnd && contentOffset.y >= before.offset);
-      position.current = { ...before, offset: contentOffset.y, isAtEnd: isAtEndNow };
-      setIsAtEnd(isAtEndNow);
-      noteDisplayed();
+  const isWatched = useIsWatched();
+  const settle = useStableCallback(() => {
+    if (scroller.viewHeight === 0) return;
+    scroller.catchUp();
+    const lacksWaitLine = reachedSpot.current !== spot && spot.kind === 'waiting' && waitLineSeq !== spot.seq;
+    if (lacksWaitLine && offsetOfSpot() < scroller.maxOffset - ROUNDING)
+      return setWaitLine({ seq: spot.seq, waitingFromSeq: row.waitingFromSeq });
+    scroller.rest(reachesEnd, move());
+
+    const inView = scroller.inView(drawn.map(({ key }) => key));
+    if (isWatched() && !scroller.isMoving) {
+      const readable = inView.flatMap(({ index, isReadable }) => (isReadable && drawn[index]) || []);
+      noteOnScreen(
+        row.id,
+        readable.flatMap((item) => (item.type === 'message' ? item.message : [])),
+      );
+    }
+    const [first, last] = [inView[0]?.index ?? 0, inView.at(-1)?.index ?? drawn.length - 1];
+    if (drawsSpare.current || scroller.hasReaderMoved) items.drawAround(first, last);
+    const now = {
+      isAtEnd: scroller.isFollowing,
+      isUnseenAbove: isUnseenAbove(drawn[first]),
+      overflows: scroller.maxOffset > 0,
     };
-    const onCommitLayoutEffect = (): void => {
-      const list = listRef.current;
-      if (!list) return;
-      const size = `${list.getWindowSize().height} ${list.getChildContainerDimensions().height}`;
-      if (size === position.current.laidOutSize) return noteDisplayed();
-      position.current.laidOutSize = size;
-      follow();
-    };
-    return { onScroll, onCommitLayoutEffect, onContentSizeChange: follow };
-  }, [follow, noteDisplayed]);
+    if (!shallow(position, now)) setPosition(now);
+  });
 
-  return { listRef, listProps, displayedSeqs, isAtEnd, scrollToEnd };
+  useLayoutEffect(settle);
+  useOnWatchedChange(settle);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      drawsSpare.current = true;
+      settle();
+    }, SPARE_ITEMS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [settle]);
+
+  return { ...position, scroller, waitLineSeq, settle };
 }

@@ -13,9 +13,14 @@ export function isOpenable(url: string): boolean {
   return isOnOurServer(url) || /^https?:\/\//i.test(url);
 }
 
-export async function openLink(url: string): Promise<void> {
+/** An address that needs no token, for a browser or a player. One on our server lasts 10 minutes. */
+export async function publicAddressOf(url: string): Promise<string> {
   if (!isOpenable(url)) throw new Error('Not a web address.');
-  await Linking.openURL(isOnOurServer(url) ? serverUrl() + (await historyApi.getMediaLink(url)).url : url);
+  return isOnOurServer(url) ? serverUrl() + (await historyApi.getMediaLink(url)).url : url;
+}
+
+export async function openLink(url: string): Promise<void> {
+  await Linking.openURL(await publicAddressOf(url));
 }
 
 /** The token goes to our own server only. */

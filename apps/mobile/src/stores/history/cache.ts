@@ -4,6 +4,7 @@ import {
   type Dismissal,
   type DismissalReason,
   type FailureCode,
+  type FollowUpMark,
   type Message,
   type User,
 } from '@sales-chat/core';
@@ -72,14 +73,27 @@ const storedDismissal: z.ZodMiniType<Dismissal> = z.looseObject({
   undoneAt: nullableText,
 });
 
+const storedFollowUpMark: z.ZodMiniType<FollowUpMark> = z.looseObject({
+  id: z.string(),
+  conversationId: z.string(),
+  clientId: nullableText,
+  action: openEnum<FollowUpMark['action']>(),
+  dueAt: z.string(),
+  note: nullableText,
+  by: z.string(),
+  byName: z.string(),
+  at: z.string(),
+  afterSeq: z.int(),
+});
+
 export const storedHistories = defineRecordStore<History>(
   'history',
   1,
   z.object({
     messages: z.array(storedMessage),
     dismissals: z.array(storedDismissal),
+    followUpMarks: z._default(z.array(storedFollowUpMark), []),
     fromSeq: z.nullable(z.int()),
-    olderCursor: nullableText,
     rowVersion: z.int(),
   }),
 );

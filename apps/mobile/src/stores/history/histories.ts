@@ -1,15 +1,18 @@
-import type { Dismissal, Message } from '@sales-chat/core';
+import { PAGE_SIZE, type Dismissal, type FollowUpMark, type Message } from '@sales-chat/core';
 import { create } from 'zustand';
-import { historyApi } from '@/services/api/history';
+import { historyApi, type PagePlace } from '@/services/api/history';
 import { knownRow, removingRowIfForbidden } from '@/stores/inbox/inbox';
 import {
   EMPTY_HISTORY,
+  newestPart,
   withDismissals,
   withMessages,
-  withNewestPage,
-  withOlderPage,
+  withFollowUpMarks,
+  withHistoryPage,
   type History,
 } from './merge';
+
+const MAX_MESSAGES_WHILE_CLOSED = 4 * PAGE_SIZE;
 
 /** By conversation, the one fetched longest ago first. */
 export const useHistories = create<{ histories: ReadonlyMap<string, History> }>(() => ({
@@ -44,28 +47,42 @@ export function receiveDismissal(dismissal: Dismissal): void {
   changeHistory(dismissal.conversationId, (history) => withDismissals(history, [dismissal]));
 }
 
-export async function fetchNewestPage(id: string, { keepOlder }: { keepOlder: boolean }): Promise<void> {
-  // Added before the request, so that events which arrive ahead of the answer are not lost.
+export function receiveFollowUpMark(mark: FollowUpMark): void {
+  changeHistory(mark.conversationId, (history) => withFollowUpMarks(history, [mark]));
+}
+
+/** Called before a request, so that events which arrive ahead of its answer are not lost. */
+function keepHistory(id: string): void {
   editHistories((histories) => {
     const history = historyOf(id);
     histories.delete(id);
     histories.set(id, history);
   });
+}
+
+export async function fetchNewestPage(id: string, _unused?: object): Promise<void> {
+  keepHistory(id);
   const rowVersion = knownRow(id)?.version ?? 0;
   await removingRowIfForbidden(id, async (requestedAt) => {
     const page = await historyApi.getHistory(id);
     changeHistory(id, (history) => ({
-      ...withNewestPage(history, page, requestedAt, keepOlder),
+      ...withHistoryPage(history, page, requestedAt),
       rowVersion,
+      checkedAt: requestedAt,
     }));
   });
 }
 
-export async function fetchOlderPage(id: string): Promise<void> {
-  const cursor = historyOf(id).olderCursor;
-  if (cursor === null) return;
+export async function fetchPage(id: string, place: PagePlace): Promise<void> {
+  keepHistory(id);
   await removingRowIfForbidden(id, async (requestedAt) => {
-    const page = await historyApi.getHistory(id, cursor);
-    changeHistory(id, (history) => withOlderPage(history, page, cursor, requestedAt));
+    const page = await historyApi.getHistory(id, place);
+    changeHistory(id, (history) => withHistoryPage(history, page, requestedAt));
   });
+}
+
+/** Lets go of the old pages of a conversation that nobody is reading. */
+export function trimHistory(id: string): void {
+  if (historyOf(id).messages.length > MAX_MESSAGES_WHILE_CLOSED)
+    changeHistory(id, (history) => newestPart(history, MAX_MESSAGES_WHILE_CLOSED));
 }

@@ -1,42 +1,48 @@
-import type { Dismissal, HistoryPage, Message } from '@sales-chat/core';
-import { nextLogicalTime, NO_LOGICAL_TIME, supersedes } from '@/utils/logicalClock';
+import {
+  PAGE_SIZE,
+  type Dismissal,
+  type FollowUpMark,
+  type HistoryPage,
+  type Message,
+} from '@sales-chat/core';
+import { nextLogicalTime, NO_LOGICAL_TIME } from '@/utils/logicalClock';
 
 export interface History {
-  /** By `seq`. Events can leave gaps after `fromSeq`, until the next fetch. */
+  /** By `seq`. There are gaps between pages that were fetched apart, and where an event was missed. */
   messages: readonly Message[];
   dismissals: readonly Dismissal[];
-  /** Where the fetched pages begin. Null until the first has come. */
+  followUpMarks: readonly FollowUpMark[];
+  /** Where the oldest fetched page begins. Null until a page has come. */
   fromSeq: number | null;
-  olderCursor: string | null;
   /** The row's version before the newest page was last fetched. */
   rowVersion: number;
+  /** The logical time of that fetch. What was received before it may have missed a change. */
+  checkedAt?: number;
 }
 
 export const EMPTY_HISTORY: History = {
   messages: [],
   dismissals: [],
+  followUpMarks: [],
   fromSeq: null,
-  olderCursor: null,
   rowVersion: 0,
 };
 
-const receivedAt = new WeakMap<Message | Dismissal, number>();
-const receivedAtOf = (item: Message | Dismissal): number => receivedAt.get(item) ?? NO_LOGICAL_TIME;
+type Item = Message | Dismissal | FollowUpMark;
 
-function merge<T extends Message | Dismissal>(
+const receivedAt = new WeakMap<Item, number>();
+const receivedAtOf = (item: Item): number => receivedAt.get(item) ?? NO_LOGICAL_TIME;
+
+function merge<T extends Item>(
   held: readonly T[],
   incoming: readonly T[],
-  versionOf: (item: T) => number,
   requestedAt: number,
+  isNewer: (item: T, old: T) => boolean,
 ): T[] {
   const byId = new Map(held.map((item) => [item.id, item]));
   for (const item of incoming) {
     const old = byId.get(item.id);
-    if (
-      old &&
-      !supersedes({ version: versionOf(old), receivedAt: receivedAtOf(old) }, versionOf(item), requestedAt)
-    )
-      continue;
+    if (old && !isNewer(item, old) && receivedAtOf(old) >= requestedAt) continue;
     const kept = old && JSON.stringify(old) === JSON.stringify(item) ? old : item;
     receivedAt.set(kept, nextLogicalTime());
     byId.set(item.id, kept);
@@ -44,12 +50,14 @@ function merge<T extends Message | Dismissal>(
   return [...byId.values()];
 }
 
+const byTime = (a: { at: string }, b: { at: string }): number => Date.parse(a.at) - Date.parse(b.at);
+
 export function withMessages(
   history: History,
   incoming: readonly Message[],
   requestedAt: number = NO_LOGICAL_TIME,
 ): History {
-  const messages = merge(history.messages, incoming, ({ version }) => version, requestedAt)
+  const messages = merge(history.messages, incoming, requestedAt, (item, old) => item.version > old.version)
     .filter(({ seq }) => seq >= (history.fromSeq ?? 0))
     .sort((a, b) => a.seq - b.seq);
   return { ...history, messages };
@@ -60,80 +68,72 @@ export function withDismissals(
   incoming: readonly Dismissal[],
   requestedAt: number = NO_LOGICAL_TIME,
 ): History {
-  // A dismissal changes once at most: when it is undone.
-  const dismissals = merge(history.dismissals, incoming, ({ undoneAt }) => (undoneAt ? 1 : 0), requestedAt)
+  // A dismissal has no version. Events come in order, and an Undo is final.
+  const isNewer = (item: Dismissal, old: Dismissal): boolean =>
+    old.undoneAt === item.undoneAt ? requestedAt === NO_LOGICAL_TIME : old.undoneAt === null;
+  const dismissals = merge(history.dismissals, incoming, requestedAt, isNewer)
     .filter(({ seenSeq }) => seenSeq >= (history.fromSeq ?? 0))
-    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+    .sort(byTime);
   return { ...history, dismissals };
 }
 
-const lowestSeq = (page: HistoryPage): number => page.items.at(-1)?.seq ?? 1;
+export function withFollowUpMarks(history: History, incoming: readonly FollowUpMark[]): History {
+  const followUpMarks = merge(history.followUpMarks, incoming, NO_LOGICAL_TIME, () => false).sort(byTime);
+  return { ...history, followUpMarks };
+}
 
-const withPageItems = (history: History, page: HistoryPage, requestedAt: number): History =>
-  withDismissals(withMessages(history, page.items, requestedAt), page.dismissals, requestedAt);
-
-/** Older pages are kept only on request, for someone who is reading them, and only if they join this one. */
-export function withNewestPage(
-  history: History,
-  page: HistoryPage,
-  requestedAt: number,
-  keepOlder: boolean,
-): History {
-  const fromSeq = lowestSeq(page);
-  const joins =
-    history.fromSeq !== null && history.fromSeq < fromSeq && unbrokenThrough(history) >= fromSeq - 1;
-  const canPageOn = history.olderCursor !== null || history.fromSeq === 1;
-  const start = keepOlder && joins && canPageOn ? {} : { fromSeq, olderCursor: page.nextCursor };
-  // A message that arrived before the request, and should be on the page but is not, was lost in a restore.
+/** A message that arrived before the request, and should be on the page but is not, was lost in a restore. */
+export function withHistoryPage(history: History, page: HistoryPage, requestedAt: number): History {
+  const lowest = page.items.at(-1)?.seq;
+  if (lowest === undefined) return { ...history, fromSeq: history.fromSeq ?? 1 };
+  const highest = page.newerCursor ? lowest + page.items.length - 1 : Infinity;
+  const ids = new Set(page.items.map(({ id }) => id));
   const messages = history.messages.filter(
-    (held) =>
-      held.seq < fromSeq || receivedAtOf(held) > requestedAt || page.items.some(({ id }) => id === held.id),
+    (held) => held.seq < lowest || held.seq > highest || receivedAtOf(held) > requestedAt || ids.has(held.id),
   );
-  return withPageItems({ ...history, ...start, messages }, page, requestedAt);
+  const widened = { ...history, messages, fromSeq: Math.min(lowest, history.fromSeq ?? lowest) };
+  const merged = withDismissals(withMessages(widened, page.items, requestedAt), page.dismissals, requestedAt);
+  return withFollowUpMarks(merged, page.followUpMarks);
 }
 
-export function withOlderPage(
-  history: History,
-  page: HistoryPage,
-  cursor: string,
-  requestedAt: number,
-): History {
-  if (history.olderCursor !== cursor) return history;
-  return withPageItems(
-    { ...history, fromSeq: lowestSeq(page), olderCursor: page.nextCursor },
-    page,
-    requestedAt,
-  );
+/** Whether it may have been changed or deleted while this phone was not listening. */
+export function isUnchecked({ checkedAt = NO_LOGICAL_TIME }: History, message: Message): boolean {
+  return receivedAtOf(message) < checkedAt;
 }
 
-/** The newest `seq` with none missing since the fetched pages began, or 0 with no history loaded. */
-export function unbrokenThrough({ messages, fromSeq }: History): number {
-  if (fromSeq === null) return 0;
-  let next = fromSeq;
-  for (const { seq } of messages) if (seq === next) next++;
-  return next === fromSeq ? 0 : next - 1;
+export const holds = ({ messages }: History, seq: number): boolean =>
+  messages.some((message) => message.seq === seq);
+
+export const newestHeldSeq = ({ messages }: History): number => messages.at(-1)?.seq ?? 0;
+
+/** The messages on both sides of `seq` with none missing between them, or none if it is not held. */
+export function stretchAround({ messages }: History, seq: number): Message[] {
+  const index = messages.findIndex((message) => message.seq === seq);
+  return index < 0 ? [] : messages.filter((message, at) => message.seq - at === seq - index);
 }
 
-/** The newest part of a history that fits the cache. */
-export function newestPart(history: History, maxMessages: number, maxCharacters: number): History {
-  const through = unbrokenThrough(history);
+/** Whether the newest page is held, up to `lastSeq` at least and with no gap. */
+export function isWholeThrough(history: History, lastSeq: number): boolean {
+  const newest = newestHeldSeq(history);
+  if (history.fromSeq === null || newest < lastSeq) return false;
+  return stretchAround(history, newest).length >= Math.min(PAGE_SIZE, newest - history.fromSeq + 1);
+}
+
+/** The newest part of a history that fits these limits. */
+export function newestPart(history: History, maxMessages: number, maxCharacters = Infinity): History {
   const messages: Message[] = [];
   let characters = 0;
-  for (const message of history.messages
-    .filter(({ seq }) => seq <= through)
-    .slice(-maxMessages)
-    .reverse()) {
+  for (const message of history.messages.slice(-maxMessages).reverse()) {
     characters += JSON.stringify(message).length;
     if (characters > maxCharacters && messages.length > 0) break;
     messages.unshift(message);
   }
   const fromSeq = messages[0]?.seq ?? null;
-  const dismissals = history.dismissals.filter(({ seenSeq }) => seenSeq >= (fromSeq ?? 0));
   return {
-    ...history,
     messages,
-    dismissals,
+    dismissals: history.dismissals.filter(({ seenSeq }) => seenSeq >= (fromSeq ?? 0)),
+    followUpMarks: history.followUpMarks.filter(({ afterSeq }) => afterSeq >= (fromSeq ?? 0)),
     fromSeq,
-    olderCursor: fromSeq === history.fromSeq ? history.olderCursor : null,
+    rowVersion: history.rowVersion,
   };
 }

@@ -6,7 +6,7 @@ import { isOnline } from '@/stores/shared/connection';
 import { bestEffort } from '@/utils/errors';
 import { throttle } from '@/utils/throttle';
 import { editHistories, fetchNewestPage, historyOf, useHistories } from './histories';
-import { unbrokenThrough } from './merge';
+import { isWholeThrough } from './merge';
 
 const PARALLEL_FETCHES = 3;
 const PREFETCH_DELAY_MS = 200;
@@ -24,7 +24,7 @@ function waitingOnFirstPage(): ConversationRow[] {
 function isBehind({ id, version, lastSeq }: ConversationRow): boolean {
   const history = historyOf(id);
   return (
-    unbrokenThrough(history) < lastSeq || (prefetchState().staleIds.has(id) && history.rowVersion !== version)
+    !isWholeThrough(history, lastSeq) || (prefetchState().staleIds.has(id) && history.rowVersion !== version)
   );
 }
 
@@ -47,7 +47,7 @@ export async function prefetchWaitingHistories(): Promise<void> {
   const work = async (): Promise<void> => {
     for (let row = next(); row; row = next()) {
       tried.add(attempt(row));
-      await fetchNewestPage(row.id, { keepOlder: false });
+      await fetchNewestPage(row.id);
       state.staleIds.delete(row.id);
     }
   };

@@ -2,7 +2,7 @@ import { inShownOrder, type ConversationRow, type Message } from '@sales-chat/co
 import { useShallow } from 'zustand/react/shallow';
 import { knownRow } from '@/stores/inbox/inbox';
 import { historyOf, useHistory } from './histories';
-import type { History } from './merge';
+import { newestHeldSeq, type History } from './merge';
 import { isNoted, notesOf, useSeenNotes, type SeenNotes } from './seenNotes';
 
 /** A follow-up that fell due waits as a client's message does. */
@@ -17,6 +17,8 @@ export interface Seen {
   seenSeq: number;
   /** The waiting messages that were never on screen, with any that are not on the phone. */
   unseenCount: number;
+  /** All the waiting messages, seen or not. */
+  waitingCount: number;
   /** The newest `seq` known, which an answer to all of them claims. */
   lastSeq: number;
 }
@@ -28,8 +30,8 @@ export function firstWaitingSeq({ waitingFromSeq, lastSeq }: WaitOfRow): number 
   return waitingFromSeq ?? lastSeq + 1;
 }
 
-export function lastKnownSeq(row: WaitOfRow, history: History): number {
-  return Math.max(row.lastSeq, history.messages.at(-1)?.seq ?? 0);
+function lastKnownSeq(row: WaitOfRow, history: History): number {
+  return Math.max(row.lastSeq, newestHeldSeq(history));
 }
 
 /** Rising. A `seq` whose message is not on the phone is taken for a client's, unless it was on screen before. */
@@ -48,7 +50,12 @@ export function unseenSeqs(row: WaitOfRow, history: History, notes: SeenNotes): 
 function seenOf(row: WaitOfRow, history: History, notes: SeenNotes): Seen {
   const unseen = unseenSeqs(row, history, notes);
   const lastSeq = lastKnownSeq(row, history);
-  return { seenSeq: unseen[0] === undefined ? lastSeq : unseen[0] - 1, unseenCount: unseen.length, lastSeq };
+  return {
+    seenSeq: unseen[0] === undefined ? lastSeq : unseen[0] - 1,
+    unseenCount: unseen.length,
+    waitingCount: unseenSeqs(row, history, {}).length,
+    lastSeq,
+  };
 }
 
 export function seenNow(row: WaitOfRow): Seen {

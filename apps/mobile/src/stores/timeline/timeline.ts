@@ -1,7 +1,8 @@
-import type { ConversationRow, Dismissal, Message } from '@sales-chat/core';
-import type { History } from '@/stores/history/merge';
-import { shownMessages } from '@/stores/history/seen';
+import type { ConversationRow, Dismissal, FollowUpMark, Message } from '@sales-chat/core';
+import { newestHeldSeq, stretchAround, type History } from '@/stores/history/merge';
+import { canWait, shownMessages } from '@/stores/history/seen';
 import type { QueuedAction, QueuedDismissal, QueuedReply } from '@/stores/queue/actions';
+import { isHeldBack } from '@/stores/queue/queue';
 
 /** Messages from one author this close together are drawn as one run. */
 const RUN_GAP_MS = 5 * 60_000;
@@ -9,6 +10,7 @@ const RUN_GAP_MS = 5 * 60_000;
 type Entry =
   | { type: 'message'; message: Message }
   | { type: 'dismissal'; dismissal: Dismissal }
+  | { type: 'followUpMark'; mark: FollowUpMark }
   | { type: 'queuedReply'; action: QueuedReply }
   | { type: 'queuedDismissal'; action: QueuedDismissal };
 
@@ -17,7 +19,6 @@ interface Placing {
   key: string;
   time: number;
   startsDay: boolean;
-  startsRun: boolean;
   endsRun: boolean;
 }
 
@@ -29,32 +30,50 @@ export function unconfirmed(history: History, actions: readonly QueuedAction[]):
   return actions.filter(({ clientId }) => !confirmed.has(clientId));
 }
 
-/** A dismissal follows the last message that its author had seen, so one that came unseen is drawn below it. */
-function entriesOf(history: History, actions: readonly QueuedAction[]): Entry[] {
-  const queued = unconfirmed(history, actions);
-  const dismissalEntries: (Entry & { seenSeq: number })[] = [
+/** What is drawn after a message, though it may have been made much later. */
+function marksOf(history: History, queued: readonly QueuedAction[]): { entry: Entry; afterSeq: number }[] {
+  const stored = [
     ...history.dismissals.map((dismissal) => ({
-      type: 'dismissal' as const,
-      dismissal,
-      seenSeq: dismissal.seenSeq,
+      entry: { type: 'dismissal' as const, dismissal },
+      afterSeq: dismissal.seenSeq,
+      at: dismissal.at,
     })),
-    ...queued.flatMap((action) =>
-      action.kind === 'dismissal'
-        ? { type: 'queuedDismissal' as const, action, seenSeq: action.seenSeq }
-        : [],
-    ),
-  ].sort((a, b) => a.seenSeq - b.seenSeq);
+    ...history.followUpMarks.map((mark) => ({
+      entry: { type: 'followUpMark' as const, mark },
+      afterSeq: mark.afterSeq,
+      at: mark.at,
+    })),
+  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  const unsent = queued.flatMap((action) =>
+    action.kind === 'dismissal'
+      ? { entry: { type: 'queuedDismissal' as const, action }, afterSeq: action.seenSeq }
+      : [],
+  );
+  return [...stored, ...unsent].sort((a, b) => a.afterSeq - b.afterSeq);
+}
+
+/** A dismissal follows the last message that its author had seen, so one that came unseen is drawn below it. */
+function entriesOf(history: History, messages: Message[], actions: readonly QueuedAction[]): Entry[] {
+  const queued = unconfirmed(history, actions);
+  const firstSeq = messages[0]?.seq ?? 0;
+  const lastSeq = messages.at(-1)?.seq ?? 0;
+  const isNewest = lastSeq === newestHeldSeq(history);
+  const marks = marksOf(history, queued).filter(
+    ({ afterSeq }) => afterSeq >= firstSeq && (isNewest || afterSeq <= lastSeq),
+  );
 
   const entries: Entry[] = [];
-  for (const message of shownMessages(history)) {
-    while (dismissalEntries[0] && dismissalEntries[0].seenSeq < message.seq)
-      entries.push(...dismissalEntries.splice(0, 1));
+  for (const message of shownMessages({ ...history, messages })) {
+    while (marks[0] && marks[0].afterSeq < message.seq) {
+      entries.push(marks[0].entry);
+      marks.shift();
+    }
     entries.push({ type: 'message', message });
   }
   const replies = queued.flatMap((action) =>
-    action.kind === 'reply' ? { type: 'queuedReply' as const, action } : [],
+    isNewest && action.kind === 'reply' ? { type: 'queuedReply' as const, action } : [],
   );
-  return [...entries, ...dismissalEntries, ...replies];
+  return [...entries, ...marks.map(({ entry }) => entry), ...replies];
 }
 
 function describe(entry: Entry, userId: string): { key: string; time: number; author: string | null } {
@@ -68,33 +87,52 @@ function describe(entry: Entry, userId: string): { key: string; time: number; au
   }
   if (entry.type === 'dismissal')
     return { key: entry.dismissal.id, time: Date.parse(entry.dismissal.at), author: null };
+  if (entry.type === 'followUpMark')
+    return { key: entry.mark.id, time: Date.parse(entry.mark.at), author: null };
   const { kind, clientId, queuedAt } = entry.action;
   return { key: `${kind} ${clientId}`, time: queuedAt, author: kind === 'reply' ? userId : null };
 }
 
-export function buildTimeline(
+/** A part of a history with no message missing, as it is drawn. */
+export interface Stretch {
+  items: TimelineItem[];
+  firstSeq: number;
+  lastSeq: number;
+}
+
+export function buildStretch(
   history: History,
+  aroundSeq: number,
   actions: readonly QueuedAction[],
   userId: string,
-): TimelineItem[] {
-  const placed = entriesOf(history, actions).map((entry) => ({ ...entry, ...describe(entry, userId) }));
+): Stretch {
+  const messages = stretchAround(history, aroundSeq);
+  const placed = entriesOf(history, messages, actions).map((entry) => ({
+    ...entry,
+    ...describe(entry, userId),
+  }));
   type Placed = (typeof placed)[number];
   const isOneRun = (a?: Placed, b?: Placed): boolean =>
     Boolean(a?.author && a.author === b?.author && Math.abs(b.time - a.time) < RUN_GAP_MS);
 
   let day: string | undefined;
-  return placed.map((item, index) => {
-    // A dismissal may be much later than the message that it follows, and says its own day.
+  const items = placed.map((item, index) => {
+    // A mark may be much later than the message that it follows, and says its own day.
     const itsDay = item.author ? new Date(item.time).toDateString() : day;
     const startsDay = itsDay !== day;
     day = itsDay;
     return {
       ...item,
       startsDay,
-      startsRun: !isOneRun(placed[index - 1], item),
       endsRun: !isOneRun(item, placed[index + 1]),
     };
   });
+  return { items, firstSeq: messages[0]?.seq ?? 1, lastSeq: messages.at(-1)?.seq ?? 0 };
+}
+
+/** Where the first message that passes `test` is drawn, or -1. */
+export function indexOfMessage(items: readonly TimelineItem[], test: (message: Message) => boolean): number {
+  return items.findIndex((item) => item.type === 'message' && test(item.message));
 }
 
 /** Whether an answer that is still on its way covers all that the client has written. */
@@ -104,7 +142,9 @@ export function isEndOfWaitPending(
   actions: readonly QueuedAction[],
 ): boolean {
   const { messages } = history;
-  const queued = unconfirmed(history, actions).filter(({ failure }) => !failure);
+  const queued = unconfirmed(history, actions).filter(
+    (action) => !action.failure && !isHeldBack(action, actions),
+  );
   const isRetried = (id: string): boolean =>
     queued.some((action) => action.kind === 'retry' && action.messageId === id);
   const claims = [
@@ -114,12 +154,11 @@ export function isEndOfWaitPending(
     ...queued.flatMap((action) => {
       const reachesBack =
         action.kind === 'dismissal' && (action.fromSeq ?? 0) <= (row.waitingFromSeq ?? Infinity);
+      if (action.kind === 'retry') return action.seenSeq ?? [];
       return action.kind === 'reply' || reachesBack ? action.seenSeq : [];
     }),
   ];
-  const isHistoryBehind = (messages.at(-1)?.seq ?? 0) < row.lastSeq;
-  const lastClientSeq = isHistoryBehind
-    ? row.lastSeq
-    : (messages.findLast(({ direction }) => direction === 'in')?.seq ?? 0);
+  const isHistoryBehind = newestHeldSeq(history) < row.lastSeq;
+  const lastClientSeq = isHistoryBehind ? row.lastSeq : (messages.findLast(canWait)?.seq ?? 0);
   return claims.some((seenSeq) => seenSeq >= lastClientSeq);
 }

@@ -1,29 +1,46 @@
+import type { ConversationRow } from '@sales-chat/core';
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
+import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import type { ReactElement } from 'react';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
+import { useHistory } from '@/stores/history/histories';
+import { newestHeldSeq } from '@/stores/history/merge';
+import { useSeen } from '@/stores/history/seen';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 
-export function JumpToEnd({
-  unseenCount,
-  onPress,
-}: {
-  unseenCount: number;
-  onPress: () => void;
-}): ReactElement {
+interface JumpButtonProps {
+  row: ConversationRow;
+  isAtEnd: boolean;
+  isUnseenAbove: boolean;
+  onShowUnseen: () => void;
+  onShowEnd: () => void;
+}
+
+/** Goes to the first waiting message that was never on screen, or with none, to the end. */
+export function JumpButton(props: JumpButtonProps): ReactElement | null {
+  const { row, isAtEnd, isUnseenAbove, onShowUnseen, onShowEnd } = props;
   const strings = useStrings(conversationStrings);
   const styles = useStyles();
+  const { seenSeq, unseenCount } = useSeen(row);
+  // A message that is still on its way will be drawn at the end, with no need to jump.
+  const isAllHeldSeen = seenSeq >= newestHeldSeq(useHistory(row.id));
+  if (isAtEnd && isAllHeldSeen) return null;
+
   const hasUnseen = unseenCount > 0;
   const label = hasUnseen ? strings.newMessages(unseenCount) : strings.toNewest;
   return (
     <Touchable
       aria-label={label}
       aria-live="polite"
-      onPress={onPress}
+      onPress={hasUnseen ? onShowUnseen : onShowEnd}
       style={[styles.button, hasUnseen && styles.withUnseen]}
     >
-      <Icon glyph={IconArrowDown} color={hasUnseen ? 'onFill' : 'body'} />
+      <Icon
+        glyph={hasUnseen && isUnseenAbove ? IconArrowUp : IconArrowDown}
+        color={hasUnseen ? 'onFill' : 'body'}
+      />
       {hasUnseen && (
         <Text variant="button" color="onFill">
           {label}

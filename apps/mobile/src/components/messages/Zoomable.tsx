@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+/** Enough to read a screenshot that is many screens long. */
+const MAX_SCALE = 12;
+/** Each double tap zooms in by this much, until the next would pass the limit. */
+const TAP_FACTOR = 2.5;
+
+/** Fills the window. Pinch or double-tap to zoom, and drag to look around. */
+export default function Zoomable({ children }: PropsWithChildren): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const view = useSharedValue({ scale: 1, x: 0, y: 0 });
+
+  function show(scale: number, x: number, y: number): void {
+    'worklet';
+    const [maxX, maxY] = [((scale - 1) * width) / 2, ((scale - 1) * height) / 2];
+    view.set({ scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) });
+  }
+
+  /** What is under the point stays under it. */
+  function zoomAt(pointX: number, pointY: number, wanted: number): void {
+    'worklet';
+    const { scale, x, y } = view.get();
+    const factor = clamp(wanted, 1, MAX_SCALE) / scale;
+    const [fromCentreX, fromCentreY] = [pointX - width / 2, pointY - height / 2];
+    show(scale * factor, fromCentreX + (x - fromCentreX) * factor, fromCentreY + (y - fromCentreY) * factor);
+  }
+
+  const gestures = Gesture.Simultaneous(
+    Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) =>
+      zoomAt(focalX, focalY, view.get().scale * scaleChange),
+    ),
+    Gesture.Pan()
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) =>
+        show(view.get().scale, view.get().x + changeX, view.get().y + changeY),
+      ),
+    Gesture.Tap()
+      .numberOfTaps(2)
+      .maxDistance(20)
+      .onEnd(({ x, y }) => {
+        const closer = view.get().scale * TAP_FACTOR;
+        zoomAt(x, y, closer > MAX_SCALE ? 1 : closer);
+      }),
+  );
+  const zoomed = useAnimatedStyle(() => {
+    const { scale, x, y } = view.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  // On Android a modal lies outside the app's own gesture root.
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <GestureDetector gesture={gestures}>
+        <View collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.photo, zoomed]}>{children}</Animated.View>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  // A browser would otherwise drag the picture out of the page.
+  photo: { flex: 1, pointerEvents: 'none' },
+});
