@@ -53,6 +53,33 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // Hermes, the phones' engine, lacks these, and neither the types nor the browser tests would tell.
+    files: ['apps/mobile/src/**', 'packages/core/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'toSorted',
+          'groupBy',
+          'fromAsync',
+          'isWellFormed',
+          'toWellFormed',
+          'isSubsetOf',
+          'isDisjointFrom',
+        ].map((property) => ({ property })),
+        ...[
+          'Segmenter',
+          'RelativeTimeFormat',
+          'ListFormat',
+          'PluralRules',
+          'DisplayNames',
+          'Locale',
+          'supportedValuesOf',
+        ].map((property) => ({ object: 'Intl', property })),
+      ],
+    },
+  },
   // Metro, Jest and Node's preloading take modules by require().
   { files: ['**/*.cjs', 'apps/mobile/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
