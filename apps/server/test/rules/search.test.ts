@@ -109,19 +109,20 @@ describe.each(DATABASES)('search on %s', (database) => {
   it('gives the same order for a word with too many matches to sort', async () => {
     const { head, client, hire } = world.company;
     const mia = await hire('Mia');
+    const count = database === 'PGlite' ? 4200 : 30_200;
     const busy = await client('Ben', { text: 'first' });
     await sql`
       insert into messages (id, company_id, channel_id, conversation_id, seq, version, direction, kind, text,
         attachments, created_at, status)
       select gen_random_uuid(), company_id, channel_id, id, n, n, 'in', 'text', 'thanks ' || n, '[]',
         now() - interval '1 day' + n * interval '1 s', 'delivered'
-      from conversations, generate_series(2, 4200) n where id = ${busy.id}`.execute(world.server.db);
+      from conversations, generate_series(2, ${count}::int) n where id = ${busy.id}`.execute(world.server.db);
     await client('Ana', { text: 'thanks, Mia', at: Date.now() - 2 * 86_400_000, assignee: mia });
 
     const first = await page(head, 'thanks');
     const second = await page(head, 'thanks', first.nextCursor);
     expect([...first.items, ...second.items].map(label)).toEqual(
-      Array.from({ length: 40 }, (_, n) => `thanks ${4200 - n}`),
+      Array.from({ length: 40 }, (_, n) => `thanks ${count - n}`),
     );
     expect(await found(mia, 'thanks')).toEqual(['thanks, Mia']);
   });

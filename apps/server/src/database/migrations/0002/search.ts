@@ -76,8 +76,11 @@ create trigger index_inserted after insert on messages
 create trigger index_updated after update on messages for each row
   when (old.text <> new.text or old.created_at <> new.created_at) execute function index_message_words()`;
 
-/** Up to this many matches are sorted. With more, reading the newest messages fills a page sooner. */
-const FEW_MATCHES = 4000;
+/**
+ * Up to this many matches are sorted. With more, reading the newest messages fills a page sooner. That takes
+ * longer for a manager, as most are someone else's.
+ */
+const FEW_MATCHES = { head: 4000, manager: 30_000 };
 /** A manager with no more clients than this has too few messages for reading the newest to find theirs. */
 const FEW_CLIENTS = 1000;
 
@@ -122,16 +125,18 @@ declare
     from unnest(search_words(typed)) with ordinality as given (word, place))::tsquery;
   matches message_words[];
   clients uuid[];
+  few integer;
 begin
   select * into viewer from search_viewer();
   if wanted is null then return; end if;
+  few := case when viewer.only_holder is null then ${FEW_MATCHES.head} else ${FEW_MATCHES.manager} end;
   matches := array(
     select w from message_words w
     where words @@ wanted and (company_id = viewer.company
       and (created_at, conversation_id, seq) < (before_at, before_id, before_seq)) is true
-    limit ${FEW_MATCHES + 1});
+    limit few + 1);
 
-  if cardinality(matches) > ${FEW_MATCHES} then
+  if cardinality(matches) > few then
     clients := array(
       select id from conversations where company_id = viewer.company and holder = viewer.only_holder
       limit ${FEW_CLIENTS + 1});
