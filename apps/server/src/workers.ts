@@ -1,7 +1,7 @@
 import { deleteExpiredCodes } from './account/sign-in-codes.ts';
 import { endUnusedSessions } from './auth/sessions.ts';
 import { deleteEndedThrottles } from './auth/throttle.ts';
-import { startChannelChecks } from './channels/health.ts';
+import { startChannelChecks } from './channels/checks.ts';
 import { MINUTE } from './common/time.ts';
 import type { Context } from './context.ts';
 import { deleteOldTaps } from './conversations/handled-taps.ts';
