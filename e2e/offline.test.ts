@@ -37,7 +37,7 @@ test('replies and a draft written offline survive a restart, and the replies lea
   for (const text of ['One', 'Two', 'Three']) await phone.send(text);
   await phone.field('Message').fill('Half a thought');
 
-  await phone.page.reload();
+  await phone.page.goto(stage.server.url);
   await phone.text('Offline · 3 waiting to be sent').waitFor();
   await phone.setOffline(false);
 
@@ -45,6 +45,44 @@ test('replies and a draft written offline survive a restart, and the replies lea
   await expect.poll(() => phone.rowText('Carla')).not.toContain('Unanswered');
   await phone.open('Carla');
   expect(await phone.field('Message').inputValue()).toBe('Half a thought');
+});
+
+test('what was queued offline can be taken back after a reload', async () => {
+  const { client, phone } = await phoneWithSavedHistory();
+  await phone.setOffline(true);
+  await phone.open('Carla');
+  await phone.dismiss();
+  await phone.text('“No reply needed” pending').waitFor();
+
+  await phone.page.reload();
+  await phone.button('Undo').click();
+  await phone.send('Second thoughts');
+  await phone.button('Cancel sending').waitFor();
+  await phone.page.reload();
+  await phone.button('Cancel sending').click();
+
+  await expect.poll(() => phone.field('Message').inputValue()).toBe('Second thoughts');
+  await expect.poll(phone.stored).not.toContain('/outbox/');
+  await phone.setOffline(false);
+  expect(await stage.company.head.row(client.id)).toMatchObject({ state: 'unanswered', lastSeq: 2 });
+});
+
+test('a draft whose client was reassigned while the phone was offline is listed as unsent', async () => {
+  const ann = await stage.company.hire('Ann');
+  const client = await stage.company.client('Carla', { assignee: ann });
+  const phone = await chatOf(stage, ann);
+  await phone.open('Carla');
+  await phone.field('Message').fill('Half an offer');
+  await phone.back();
+  await phone.setOffline(true);
+  await stage.company.head.assign(client.id, null);
+
+  await phone.setOffline(false);
+
+  await phone.button('1 reply was not sent').click();
+  const words = await phone.dialog('Unsent replies').innerText();
+  expect(words).toMatch(/To Carla\s+Half an offer\s+The conversation was reassigned/);
+  await expect.poll(phone.stored).not.toContain('/drafts/');
 });
 
 test('a reply that fails three tries shows as failed with its text, and Retry sends it once', async () => {

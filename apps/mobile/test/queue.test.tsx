@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS } from '@sales-chat/core';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { knownRow } from '@/stores/inbox/inbox';
 import { signOut } from '@/stores/lifecycle/signIn';
 import { MAX_QUEUED_ACTIONS } from '@/stores/queue/actions';
@@ -98,7 +99,7 @@ test('a queued dismissal survives the app being killed, and keeps what its autho
   await waitFor(async () => expect(await ann.row(client.id)).toMatchObject({ waitingFromSeq: 2 }));
 });
 
-test('after a 401 the unsent reply waits for the same person, and nobody else sees or sends it', async () => {
+test('after a 401 the unsent reply waits for its author to decide, and nobody else sees or sends it', async () => {
   const { ann, client, socket } = await openConversation();
   const restore = cutNetwork();
   await send('Ann’s words');
@@ -117,7 +118,51 @@ test('after a 401 the unsent reply waits for the same person, and nobody else se
   await world.company.head.patch(`/team/${ann.userId}`, { status: 'active' });
   await world.company.head.assign(client.id, ann);
   await signInAs(ann);
+  await open('Carla');
+  await screen.findByText(/Your sign-in ended before it left/);
+  expect(await client.received()).toEqual([]);
+  await press('Send now');
   await waitFor(async () => expect(await client.received()).toEqual(['Ann’s words']));
+});
+
+test('a reply over 24 hours old is listed as unsent with the one after it, and holds no new one back', async () => {
+  const { client } = await openConversation();
+  const restore = cutNetwork();
+  await send('Old offer');
+  await send('Let me know');
+  await waitFor(() => expect(screen.getAllByText('Pending')).toHaveLength(2));
+  const [offer] = useQueue.getState().actions;
+  kill();
+  const [key] = (await AsyncStorage.getAllKeys()).filter((name) => name.endsWith(offer.clientId));
+  await AsyncStorage.setItem(key, JSON.stringify({ ...offer, queuedAt: offer.queuedAt - DAY_MS - 60_000 }));
+  restore();
+
+  await launch();
+
+  await screen.findByText('2 replies were not sent');
+  await open('Carla');
+  await screen.findByText(/^It was written over 24 hours ago/);
+  await screen.findByText('It follows a reply that was not sent.');
+  await send('New offer');
+  await waitFor(async () => expect(await client.received()).toEqual(['New offer']));
+  fireEvent.press(screen.getAllByRole('button', { name: 'Send now' })[0]);
+  await waitFor(async () => expect(await client.received()).toEqual(['New offer', 'Old offer']));
+});
+
+test('a follow-up that the server could not be given says so, and Retry sets it', async () => {
+  const { ann, client } = await openConversation();
+  await send('I will check');
+  let isDown = true;
+  world.intercept = (call, pass) =>
+    isDown && call.endsWith('/follow-up') ? Promise.resolve(new Response('', { status: 502 })) : pass();
+
+  await press('Remind me');
+  await press(/^In 1 hour/);
+
+  await screen.findByText('Reminder not saved');
+  isDown = false;
+  await press('Retry');
+  await waitFor(async () => expect((await ann.row(client.id)).followUp).toMatchObject({ byName: 'Ann' }));
 });
 
 test('signing out offline erases the phone and ends its pushes, and the server is told at the next launch', async () => {
@@ -149,7 +194,7 @@ test('a full queue drops nothing: the next reply is refused and stays in the com
   cutNetwork();
   const elsewhere = { ...knownRow(client.id)!, id: 'another' };
   for (let count = 0; count < MAX_QUEUED_ACTIONS; count++)
-    await enqueue(elsewhere, { kind: 'reply', text: `${count}`, photos: [], seenSeq: 1 });
+    await enqueue(elsewhere, { kind: 'reply', text: `${count}`, photos: [], documents: [], seenSeq: 1 });
 
   await send('One too many');
 
@@ -171,7 +216,7 @@ test('a reply queued by version 1 is sent, whatever is damaged around it', async
     conversationId: client.id,
     contactName: 'Carla',
     order: 1,
-    queuedAt: 1,
+    queuedAt: Date.now(),
     tries: 0,
     attempted: false,
     failure: null,

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { HOUR_MS } from '@sales-chat/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/stores/lifecycle/signIn';
 import { draftOf } from '@/stores/queue/drafts';
@@ -28,7 +29,13 @@ const recordsIn = (name: string) =>
     .filter(([key]) => key.includes(`/${name}/`))
     .map(([key, json]) => ({ id: key.split('/').at(-1)!, value: JSON.parse(json) }));
 
+afterEach(() => jest.mocked(Date.now).mockRestore?.());
+
 test('what release 0.1 stored opens whole, with no network', async () => {
+  // An hour later, as a reply that is a day old is no longer sent by itself.
+  const realNow = Date.now;
+  const shift = recordsIn('outbox')[0].value.queuedAt + HOUR_MS - realNow();
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + shift);
   await installFixture();
   await launchOffline();
 
@@ -37,8 +44,7 @@ test('what release 0.1 stored opens whole, with no network', async () => {
     .map(({ value }) => value)
     .sort((a, b) => a.order - b.order);
   expect(queued.map(({ kind }) => kind)).toEqual(['dismissal', 'reply', 'undo', 'retry', 'reply']);
-  // The app has begun to try them, which is all that `attempted` records.
-  expect(useQueue.getState().actions).toMatchObject(queued.map(({ attempted, ...action }) => action));
+  expect(useQueue.getState().actions).toMatchObject(queued);
   expect(recordsIn('drafts').map(({ id }) => draftOf(id))).toMatchObject([
     { text: 'And in green: ', photos: recordsIn('drafts')[0].value.photos },
     { text: '¿Mañana a las 10?', photos: [] },

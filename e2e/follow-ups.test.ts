@@ -1,0 +1,85 @@
+import { DAY_MS, HOUR_MS } from '@sales-chat/core';
+import { expect, test } from 'vitest';
+import { chatOf, MINUTE, minutesAgo } from './support/chat.ts';
+import { useStage } from './support/stage.ts';
+
+const stage = useStage();
+
+async function openConversation() {
+  const ann = await stage.company.hire('Ann');
+  const question = { text: 'Can it come by Friday?', at: minutesAgo(22 * 60), assignee: ann };
+  const client = await stage.company.client('Carla', question);
+  const phone = await chatOf(stage, ann);
+  await phone.open('Carla');
+  const followUp = async () => (await ann.row(client.id)).followUp;
+  return { ann, client, phone, followUp };
+}
+
+test('"I\'ll check and get back to you" comes back in red, with its note, until it is answered', async () => {
+  const { ann, client, phone, followUp } = await openConversation();
+  await phone.text(/^The reply window closes in (2 h|1 h 59 min)/).waitFor();
+  await phone.send('I’ll check and get back to you');
+
+  await phone.button('Remind me').click();
+  expect(await phone.button(/^In 1 hour/).innerText()).not.toContain('After the reply window closes');
+  expect(await phone.button(/^In 3 hours/).innerText()).toContain('After the reply window closes');
+  await phone.field('Note (optional)').fill('Ask the workshop');
+  await phone.button(/^In 1 hour/).click();
+  await expect.poll(followUp).toMatchObject({ note: 'Ask the workshop' });
+
+  await client.write('thanks');
+  await phone.bubble('thanks').waitFor();
+  await phone.dismiss();
+  await expect.poll(() => ann.row(client.id)).toMatchObject({ state: 'dismissed' });
+  await phone.button(/^Reminder: .*Ask the workshop$/).waitFor();
+  await phone.back();
+
+  stage.server.passTime(HOUR_MS + MINUTE);
+
+  await expect.poll(() => phone.rowText('Carla')).toMatch(/(?=[^]*Follow up · )[^]*Ask the workshop/);
+  await phone.open('Carla');
+  await phone.page.getByTestId('strip').getByText(/^Follow up · /).waitFor();
+  await phone.send('Yes, Friday morning');
+  await expect.poll(() => ann.row(client.id)).toMatchObject({ state: 'answered', followUp: null });
+  expect(await client.received()).toEqual(['I’ll check and get back to you', 'Yes, Friday morning']);
+});
+
+test('a follow-up set offline survives a reload, and Done ends it', async () => {
+  const { phone, followUp } = await openConversation();
+  await phone.keptForOffline();
+  await expect.poll(phone.stored).toContain('/history/');
+  await phone.setOffline(true);
+  await phone.send('I’ll check');
+  await phone.button('Remind me').click();
+  await phone.button(/^Tomorrow morning/).click();
+  const pending = phone.button('Reminder: Tomorrow, 9:00 AM. Pending');
+  await pending.waitFor();
+
+  await phone.page.reload();
+
+  await pending.waitFor();
+  await phone.setOffline(false);
+  const tomorrow = new Date(Date.now() + DAY_MS).toISOString().slice(0, 10);
+  await expect.poll(followUp).toMatchObject({ dueAt: `${tomorrow}T09:00:00.000Z` });
+  await phone.button('Done').click();
+  await expect.poll(followUp).toBeNull();
+  await phone.button('Remind me').waitFor();
+});
+
+test('with hours set it offers the next opening, and any day and time can be chosen', async () => {
+  const { ann, client, phone, followUp } = await openConversation();
+  await stage.company.head.patch('/company', { hours: { mon: [{ from: '10:30', to: '18:00' }] } });
+  await ann.reply(client.id, 'I’ll check');
+
+  await phone.button('Remind me').click();
+  await phone.button(/^At the next opening.*10:30 AM/).waitFor();
+  await phone.button('Choose a day and time').click();
+  await phone.button(/^Day/).click();
+  await phone.button('Next month').click();
+  await phone.page.getByRole('checkbox').filter({ hasText: /^15$/ }).click();
+  await phone.button(/^Time/).click();
+  await phone.radio('4:00 PM').click();
+  await phone.button('Set reminder').click();
+
+  await expect.poll(followUp).toMatchObject({ dueAt: expect.stringMatching(/-15T16:00:00/) });
+});

@@ -1,0 +1,84 @@
+import { DAY_MS, HOUR_MS } from '@sales-chat/core';
+import { expect, test } from 'vitest';
+import { chatOf } from './support/chat.ts';
+import { useStage } from './support/stage.ts';
+
+const stage = useStage();
+
+/** Through the stand-in, which then enforces the window. */
+async function clientWhoWrote(name: string, ago: number, channel = stage.company.messenger) {
+  const { standIn, head } = stage.company;
+  await standIn.write(channel, name, 'Is my quote ready?', { at: Date.now() - ago });
+  await expect.poll(() => head.rowOf(name)).toBeDefined();
+  return {
+    row: () => head.rowOf(name),
+    received: async () => (await standIn.received(channel, name)).map(({ text }) => text),
+  };
+}
+
+test('a client who wrote 30 hours ago is answered by template in five taps from the Inbox', async () => {
+  const client = await clientWhoWrote('Carla', 30 * HOUR_MS);
+  const phone = await chatOf(stage, stage.company.head);
+
+  await phone.open('Carla');
+  await phone.button('Send a template').click();
+  await phone.button(/^quote_ready/).click();
+  await phone.field('Value for {{quote}}').fill('Q-17');
+  await phone.text(/About quote Q-17\s+Hello Carla, your quote is ready to see\./).waitFor();
+  await phone.text('The channel charges for this message.').waitFor();
+  expect(await phone.page.getByRole('checkbox', { name: 'Remind me tomorrow' }).isChecked()).toBe(true);
+  await phone.button('Send template').click();
+
+  await expect
+    .poll(client.row)
+    .toMatchObject({ state: 'answered', followUp: { dueAt: expect.stringContaining('T09:00') } });
+  expect(await client.received()).toEqual([expect.stringContaining('Hello Carla, your quote is ready')]);
+  await phone.bubble('About quote Q-17').getByText(/^(Sent|Delivered)$/).waitFor();
+});
+
+test('a template is not sent with a value missing, and needs no reminder if that is unticked', async () => {
+  const client = await clientWhoWrote('Carla', 30 * HOUR_MS);
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.open('Carla');
+  await phone.button('Send a template').click();
+  await phone.button(/^new_season/).click();
+  await phone.text('higher marketing rate').waitFor();
+
+  await phone.button('Send template').click();
+  await phone.text('Fill this in.').waitFor();
+  await phone.field('Value for {{1}}').fill('Ms Ruiz');
+  await phone.page.getByRole('checkbox', { name: 'Remind me tomorrow' }).click();
+  await phone.button('Send template').click();
+
+  await expect.poll(client.received).toEqual([expect.stringContaining('Hello Ms Ruiz')]);
+  await phone.button('Remind me').waitFor();
+  expect((await client.row()).followUp).toBeNull();
+});
+
+test('with no template it says so and offers Call, and a reply that the window stops has no Retry', async () => {
+  await stage.company.standIn.setTemplates(stage.company.messenger, []);
+  const client = await clientWhoWrote('Carla', 30 * HOUR_MS);
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.open('Carla');
+
+  await phone.text('this account has no approved template').waitFor();
+  await phone.page.getByRole('link', { name: `Call ${(await client.row()).contact.phone}` }).waitFor();
+  await phone.send('Sorry for the delay');
+
+  await phone.bubble('Sorry for the delay').getByText('Failed').waitFor();
+  expect(await phone.button('Retry').count()).toBe(0);
+});
+
+test('social_dm says how long a reply can still go, and when none can', async () => {
+  const recent = await clientWhoWrote('Carla', 30 * HOUR_MS, stage.company.socialDm);
+  await clientWhoWrote('Dora', 8 * DAY_MS, stage.company.socialDm);
+  const phone = await chatOf(stage, stage.company.head);
+
+  await phone.open('Carla');
+  await phone.text(/you can reply for another 5 d 1[78] h/).waitFor();
+  await phone.send('Sorry for the delay');
+  await expect.poll(recent.received).toEqual(['Sorry for the delay']);
+
+  await phone.button('Next').click();
+  await phone.text('Over 7 days have passed.').waitFor();
+});
