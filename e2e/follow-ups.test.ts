@@ -38,7 +38,10 @@ test('"I\'ll check and get back to you" comes back in red, with its note, until 
 
   await expect.poll(() => phone.rowText('Carla')).toMatch(/(?=[^]*Follow up · )[^]*Ask the workshop/);
   await phone.open('Carla');
-  await phone.page.getByTestId('strip').getByText(/^Follow up · /).waitFor();
+  await phone.page
+    .getByTestId('strip')
+    .getByText(/^Follow up · /)
+    .waitFor();
   await phone.send('Yes, Friday morning');
   await expect.poll(() => ann.row(client.id)).toMatchObject({ state: 'answered', followUp: null });
   expect(await client.received()).toEqual(['I’ll check and get back to you', 'Yes, Friday morning']);

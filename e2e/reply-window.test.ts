@@ -33,7 +33,10 @@ test('a client who wrote 30 hours ago is answered by template in five taps from 
     .poll(client.row)
     .toMatchObject({ state: 'answered', followUp: { dueAt: expect.stringContaining('T09:00') } });
   expect(await client.received()).toEqual([expect.stringContaining('Hello Carla, your quote is ready')]);
-  await phone.bubble('About quote Q-17').getByText(/^(Sent|Delivered)$/).waitFor();
+  await phone
+    .bubble('About quote Q-17')
+    .getByText(/^(Sent|Delivered)$/)
+    .waitFor();
 });
 
 test('a template is not sent with a value missing, and needs no reminder if that is unticked', async () => {

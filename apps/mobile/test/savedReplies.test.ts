@@ -4,7 +4,9 @@ import { fillInName } from '@/stores/savedReplies/clientName';
 const contactNamed = (name: string) => ({ name, username: 'carla.r', externalId: '15550100001' }) as Contact;
 
 test('a client’s name goes in as it is written, whatever it holds', () => {
-  expect(fillInName('Hi {name}! Bye, {Name}.', contactNamed('Ana $& Co'))).toBe('Hi Ana $& Co! Bye, Ana $& Co.');
+  expect(fillInName('Hi {name}! Bye, {Name}.', contactNamed('Ana $& Co'))).toBe(
+    'Hi Ana $& Co! Bye, Ana $& Co.',
+  );
 });
 
 test.each(['+15550100001', '@carla.r', 'Client 0001', '🌸'])('nobody is greeted as %s', (name) => {

@@ -18,7 +18,10 @@ describe.each(DATABASES)('saved replies on %s', (kind) => {
     const [bens, strangers] = [await world.socketOf(ben), await world.socketOf(stranger)];
 
     const price = await ana.post('/saved-replies', { title: ' Price\n', text: ` ${PRICE.text}\0 ` });
-    const address = await company.head.post('/saved-replies', { title: 'Ávila shop', text: 'Line 1\nLine 2' });
+    const address = await company.head.post('/saved-replies', {
+      title: 'Ávila shop',
+      text: 'Line 1\nLine 2',
+    });
 
     expect(price).toEqual({ ...PRICE, id: expect.any(String), by: ana.userId });
     expect(await listOf(ben)).toEqual([address, price]);
@@ -58,7 +61,12 @@ describe.each(DATABASES)('saved replies on %s', (kind) => {
 
     await asBen((tx) => tx.updateTable('saved_replies').set({ text: 'Free' }).execute());
     await asBen((tx) => tx.deleteFrom('saved_replies').execute());
-    const inHeadsName = { ...PRICE, id: randomUUID(), company_id: company.id, author_id: company.head.userId };
+    const inHeadsName = {
+      ...PRICE,
+      id: randomUUID(),
+      company_id: company.id,
+      author_id: company.head.userId,
+    };
     await expect(asBen((tx) => tx.insertInto('saved_replies').values(inHeadsName).execute())).rejects.toThrow(
       /row-level security/,
     );
@@ -67,7 +75,8 @@ describe.each(DATABASES)('saved replies on %s', (kind) => {
   });
 
   test('a blank or overlong title or text is refused by name', async () => {
-    const add = (change) => refusal(world.company.head.call('POST', '/saved-replies', { ...PRICE, ...change }));
+    const add = (change) =>
+      refusal(world.company.head.call('POST', '/saved-replies', { ...PRICE, ...change }));
 
     for (const title of [' ', 'x'.repeat(61), undefined])
       expect(await add({ title })).toEqual([400, 'invalid_saved_reply_title']);

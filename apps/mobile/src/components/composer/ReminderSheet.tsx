@@ -1,21 +1,15 @@
-import {
-  countCharacters,
-  MAX_FOLLOW_UP_NOTE_CHARACTERS,
-  MINUTE_MS,
-  replyWindowAt,
-  type ConversationRow,
-} from '@sales-chat/core';
-import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import { countCharacters, MAX_FOLLOW_UP_NOTE_CHARACTERS, type ConversationRow } from '@sales-chat/core';
+import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
+import { CalendarSheet } from '@/components/company/CalendarSheet';
+import { TimeSheet } from '@/components/company/TimeSheet';
 import { TextField } from '@/components/forms/TextField';
-import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
-import { IconLabel } from '@/components/ui';
-import { describeProblem, useLanguage, useStrings } from '@/i18n';
+import { describeProblem, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
-import { formatDayAndClock } from '@/i18n/time';
-import { quickTimes, setFollowUp } from '@/stores/queue/followUps';
-import { useServerClock } from '@/stores/shared/clock';
+import { setFollowUp, tomorrowMorning } from '@/stores/queue/followUps';
+import { serverNow } from '@/stores/shared/clock';
+import { ChosenTime, QuickTimes, type DayAndClock } from './ReminderTimes';
 
 interface ReminderSheetProps {
   visible: boolean;
@@ -25,21 +19,60 @@ interface ReminderSheetProps {
   onClose: () => void;
 }
 
+function startingChoice(): DayAndClock {
+  const morning = dayjs(tomorrowMorning(serverNow()));
+  return { day: morning.format('YYYY-MM-DD'), clock: morning.format('HH:mm') };
+}
+
 /** A note that was typed outlasts a closed sheet. */
-export function ReminderSheet({ visible, row, currentNote, onClose }: ReminderSheetProps): ReactElement {
+export function ReminderSheet(props: ReminderSheetProps): ReactElement | null {
+  const { visible, row, currentNote, onClose } = props;
   const strings = useStrings(answerStrings);
   const [typedNote, setTypedNote] = useState<string>();
+  const [chosen, setChosen] = useState<DayAndClock | null>(null);
+  const [picking, setPicking] = useState<keyof DayAndClock | null>(null);
+  if (!visible) return null;
   const note = typedNote ?? currentNote;
   const isTooLong = countCharacters(note.trim()) > MAX_FOLLOW_UP_NOTE_CHARACTERS;
 
+  function close(): void {
+    setChosen(null);
+    onClose();
+  }
+
   function remindAt(time: number): void {
     if (isTooLong) return;
-    onClose();
+    close();
     void setFollowUp(row.id, time, note).then((isSet) => isSet && setTypedNote(undefined));
   }
 
+  if (chosen && picking === 'day') {
+    const pickDay = (day: string): void => {
+      setChosen({ ...chosen, day });
+      setPicking(null);
+    };
+    return (
+      <CalendarSheet
+        title={strings.day}
+        startAt={chosen.day}
+        dates={[chosen.day]}
+        onToggle={pickDay}
+        onClose={() => setPicking(null)}
+      />
+    );
+  }
+  if (chosen && picking === 'clock') {
+    return (
+      <TimeSheet
+        title={strings.time}
+        value={chosen.clock}
+        onChange={(clock) => setChosen({ ...chosen, clock })}
+        onClose={() => setPicking(null)}
+      />
+    );
+  }
   return (
-    <Sheet visible={visible} title={strings.remindMe} onClose={onClose}>
+    <Sheet title={strings.remindMe} onClose={close}>
       <TextField
         inSheet
         label={strings.note}
@@ -49,35 +82,11 @@ export function ReminderSheet({ visible, row, currentNote, onClose }: ReminderSh
         submitBehavior="blurAndSubmit"
         error={isTooLong ? describeProblem('note_too_long') : undefined}
       />
-      <Times row={row} onChoose={remindAt} />
+      {chosen ? (
+        <ChosenTime row={row} chosen={chosen} onPick={setPicking} onSet={remindAt} />
+      ) : (
+        <QuickTimes row={row} onSet={remindAt} onChooseOther={() => setChosen(startingChoice())} />
+      )}
     </Sheet>
-  );
-}
-
-function Times({ row, onChoose }: { row: ConversationRow; onChoose: (time: number) => void }): ReactElement {
-  const strings = useStrings(answerStrings);
-  const language = useLanguage();
-  const now = useServerClock((time) => time - (time % MINUTE_MS));
-  return (
-    <RowGroup footer={strings.remindHelp}>
-      {quickTimes(now).map(([name, time]) => (
-        <Row
-          key={name}
-          label={strings.times[name]}
-          sublabel={formatDayAndClock(time, now, language)}
-          trailing={<></>}
-          onPress={() => onChoose(time)}
-        >
-          <PastWindowMark row={row} time={time} />
-        </Row>
-      ))}
-    </RowGroup>
-  );
-}
-
-function PastWindowMark({ row, time }: { row: ConversationRow; time: number }): ReactElement | null {
-  const { pastWindow } = useStrings(answerStrings);
-  return replyWindowAt(row, time) === 'open' ? null : (
-    <IconLabel glyph={IconAlertTriangle} text={pastWindow} />
   );
 }
