@@ -4,7 +4,7 @@ import { Dialog, type DialogProps } from '@/components/shared/Dialog';
 import { useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { historyOf } from '@/stores/history/histories';
-import { seenNow, unseenSeqs } from '@/stores/history/seen';
+import { seenNow } from '@/stores/history/seen';
 import { takeCrossingReply } from '@/stores/queue/answers';
 import { useConnection } from '@/stores/shared/connection';
 
@@ -28,15 +28,13 @@ export function useAnswerQuestions(row: ConversationRow, onShowUnseen: () => voi
   };
 
   const askIfUnseen: AnswerQuestions['askIfUnseen'] = (kind, answer) => {
-    const { seenSeq, unseenCount, lastSeq } = seenNow(row);
+    const { seenSeq, unseenCount, waitingCount, lastSeq } = seenNow(row);
     if (unseenCount === 0) return answer(seenSeq);
-    const history = historyOf(row.id);
-    const isOnPhone = history.messages.some(({ seq }) => seq === seenSeq + 1);
+    const isOnPhone = historyOf(row.id).messages.some(({ seq }) => seq === seenSeq + 1);
     // What cannot be shown is not asked about: the reply goes, and the client goes on waiting.
     if (kind === 'reply' && !isOnPhone && useConnection.getState().status === 'offline')
       return answer(seenSeq);
 
-    const waitingCount = unseenSeqs(row, history, {}).length;
     setQuestion({
       title: strings.unseenTitle(unseenCount),
       message: strings.unseenHelp,

@@ -1,7 +1,7 @@
 import type { Dismissal } from '@sales-chat/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { DismissalReasonLine } from '@/components/composer/DismissalReasonLine';
+import { DismissalReasonLine } from '@/components/queue/DismissalReasonLine';
 import { Button, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';

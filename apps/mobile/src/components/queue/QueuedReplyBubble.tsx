@@ -23,6 +23,7 @@ export function QueuedReplyBubble({ reply }: { reply: QueuedReply }): ReactEleme
   return (
     <Bubble
       look={look}
+      copyText={text}
       photos={photos.map(({ id }) => (
         <UnsentPhoto key={id} id={id} />
       ))}

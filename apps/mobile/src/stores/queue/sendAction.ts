@@ -85,5 +85,5 @@ export async function sendAction(action: QueuedAction): Promise<Message | undefi
 export async function refetchAfterAction(action: QueuedAction): Promise<void> {
   const id = action.conversationId;
   if (reachesClient(action)) await fetchRow(id);
-  else if (useHistories.getState().histories.has(id)) await fetchNewestPage(id, { keepOlder: true });
+  else if (useHistories.getState().histories.has(id)) await fetchNewestPage(id);
 }

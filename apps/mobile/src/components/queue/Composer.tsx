@@ -1,1 +1,0 @@
-export { Composer } from '@/components/composer/Composer';
