@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { MessageUpdate } from '../adapters/shared/events.ts';
-import { reportAccessLost } from '../channels/health.ts';
+import { receiveAccountNews } from '../channels/health.ts';
 import { cappedAt, DAY, plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
@@ -33,7 +33,7 @@ export async function receiveUpdate(
   const update = { ...received, at: cappedAt(context.now(), received.at).getTime() };
   if (await apply(context, channel.id, update)) {
     const failure = update.type === 'status' && update.status === 'failed' ? update.failure : null;
-    if (failure?.code === 'access_lost') await reportAccessLost(context, channel, failure.reason);
+    if (failure) await receiveAccountNews(context, channel, { kind: 'failure', failure }, received.at);
     return;
   }
   const owner = { company_id: channel.company_id, channel_id: channel.id };

@@ -1,6 +1,6 @@
 import type { ChannelType } from '@sales-chat/core';
 import type { ParsedWebhook } from '../adapters/shared/events.ts';
-import { reportAccessLost } from '../channels/health.ts';
+import { receiveAccountNews } from '../channels/health.ts';
 import type { Context } from '../context.ts';
 import { changeConversations } from '../conversations/change-set.ts';
 import { isLockTimeout, refusedData } from '../database/errors.ts';
@@ -111,7 +111,8 @@ export class Intake {
   }
 
   private async applyOtherEvent({ channel, event }: Routed): Promise<void> {
-    if (event.type === 'access_lost') await reportAccessLost(this.context, channel, event.reason);
+    if (event.type === 'account_notice')
+      await receiveAccountNews(this.context, channel, event.news, event.at);
     else if ('targetId' in event) await receiveUpdate(this.context, channel, event);
   }
 }

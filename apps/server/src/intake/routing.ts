@@ -35,14 +35,14 @@ export class Router {
     const refs = new Set(
       webhooks.flatMap(({ accounts, events }) => [...accounts, ...events].map((named) => named.accountRef)),
     );
-    const losesAccess = webhooks.some(({ events }) => events.some(({ type }) => type === 'access_lost'));
+    const hasNotice = webhooks.some(({ events }) => events.some(({ type }) => type === 'account_notice'));
     const connected = await context.db
       .selectFrom('channels')
       .selectAll()
       .select(companyJson('channels.company_id').as('company'))
       .where('type', '=', anyOf(context.channels.types).$castTo<ChannelType>())
       .where('status', '<>', sql.lit('disconnected'))
-      .$if(!losesAccess, (query) => query.where('account_ref', '=', anyOf([...refs])))
+      .$if(!hasNotice, (query) => query.where('account_ref', '=', anyOf([...refs])))
       .execute();
     const byAccount = new Map(
       connected.map((channel) => [`${channel.type} ${channel.account_ref}`, channel]),
@@ -64,7 +64,7 @@ export class Router {
       events.flatMap((event) => {
         const own = byAccount.get(`${type} ${event.accountRef}`);
         if (own) return [{ channel: own, event }];
-        if (event.type !== 'access_lost') return [];
+        if (event.type !== 'account_notice') return [];
         const children = connected.filter(
           (channel) => channel.type === type && channel.parent_ref === event.accountRef,
         );
@@ -87,7 +87,7 @@ export class Router {
   }
 }
 
-/** A loss of access names only the parent business account, which Connect does not ask for. */
+/** A notice about the account names only the parent business account, which Connect does not ask for. */
 async function rememberParent({ db }: Context, channel: ChannelRecord, parentRef: string): Promise<void> {
   channel.parent_ref = parentRef;
   // If the row is locked, the next webhook does it.

@@ -210,7 +210,9 @@ describe('other fields', () => {
 
   test('only some account updates are a loss of access, which names the parent account', () => {
     const update = (event: string) => parse({ field: 'account_update', value: { event } }).events;
-    expect(update('PARTNER_REMOVED')).toMatchObject([{ type: 'access_lost', accountRef: 'parent' }]);
+    expect(update('PARTNER_REMOVED')).toMatchObject([
+      { type: 'account_notice', accountRef: 'parent', news: { failure: { code: 'access_lost' } } },
+    ]);
     expect(update('VERIFIED_ACCOUNT')).toEqual([]);
   });
 });

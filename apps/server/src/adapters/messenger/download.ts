@@ -46,10 +46,10 @@ export async function openDescribedFile(file: Fields, from: Source): Promise<Dow
 }
 
 /** Only the first address gets the credential. */
-export async function openDownload(
+async function openDownload(
   address: string,
   from: Source,
-  errorTypes: string[] = [],
+  errorTypes: string[],
 ): Promise<AsyncIterable<Uint8Array>> {
   let url = trustedUrl(address, undefined, from.baseUrl);
   for (let redirects = 0; ; redirects++) {

@@ -1,17 +1,10 @@
 import type { ParsedWebhook } from '../shared/events.ts';
 import { Batch, type ParsedItem } from '../shared/batch.ts';
-import { readFailure } from '../shared/failures.ts';
 import { type Fields, fieldsOf, idOf, itemsOf, textOf, timeOf } from '../shared/lenient-json.ts';
-import { MESSENGER_ERRORS } from './errors.ts';
+import { readAccountNotice } from './account-notices.ts';
+import { readStatusFailure } from './errors.ts';
 import { clientFinder, identityOf } from './identity.ts';
 import { readCall, readMessage } from './messages.ts';
-
-const ACCESS_LOSSES = new Map([
-  ['PARTNER_REMOVED', 'The business removed this app’s access to its account.'],
-  ['PARTNER_APP_UNINSTALLED', 'The business uninstalled this app from its account.'],
-  ['ACCOUNT_OFFBOARDED', 'The account was taken off the channel’s API.'],
-  ['ACCOUNT_DELETED', 'The business account was deleted.'],
-]);
 
 function readStatus(item: Fields, accountRef: string): ParsedItem {
   const callId = idOf(item.biz_opaque_callback_data);
@@ -26,12 +19,8 @@ function readStatus(item: Fields, accountRef: string): ParsedItem {
     case 'read':
     case 'played':
       return { ...base, status: 'delivered' };
-    case 'failed': {
-      const { code, reason } = readFailure(fieldsOf(itemsOf(item.errors)[0]), MESSENGER_ERRORS, 'refused');
-      // A failed status is final, so it is never classed as busy or unconfirmed.
-      const hasOwnWording = code === 'window_closed' || code === 'access_lost';
-      return { ...base, status: 'failed', failure: { code: hasOwnWording ? code : 'refused', reason } };
-    }
+    case 'failed':
+      return { ...base, status: 'failed', failure: readStatusFailure(fieldsOf(itemsOf(item.errors)[0])) };
     default:
       return null;
   }
@@ -45,20 +34,17 @@ function readUserIdUpdate(item: Fields, accountRef: string): ParsedItem {
   return { type: 'identity', externalId: null, accountRef, at: timeOf(item.timestamp), previous, current };
 }
 
-function readAccountUpdate(value: Fields, ownerRef: string | null, at: number | null): ParsedItem {
-  const reason = ACCESS_LOSSES.get(textOf(value.event));
-  return reason && ownerRef ? { type: 'access_lost', accountRef: ownerRef, at, reason } : null;
-}
-
 function readChange(change: Fields, entry: Fields, batch: Batch): void {
   const value = fieldsOf(change.value);
   const field = typeof change.field === 'string' && change.field !== '' ? change.field : 'messages';
   const accountRef = idOf(fieldsOf(value.metadata).phone_number_id);
   if (accountRef) batch.addAccount(accountRef, idOf(entry.id));
 
-  if (field === 'account_update') {
-    const ownerRef = accountRef ?? idOf(fieldsOf(value.waba_info).waba_id) ?? idOf(entry.id);
-    return batch.readEach(value, () => readAccountUpdate(value, ownerRef, timeOf(entry.time)));
+  const news = readAccountNotice(field, value);
+  const ownerRef = accountRef ?? idOf(fieldsOf(value.waba_info).waba_id) ?? idOf(entry.id);
+  if (news && ownerRef) {
+    const at = timeOf(entry.time);
+    return batch.readEach(value, () => ({ type: 'account_notice', accountRef: ownerRef, at, news }));
   }
   if (field === 'history') return;
   // While another responder holds a chat, its traffic comes one level deeper.

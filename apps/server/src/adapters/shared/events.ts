@@ -1,5 +1,5 @@
 import type { ContentKind } from '@sales-chat/core';
-import type { CallFailure } from './failures.ts';
+import type { AccountNews, CallFailure } from './failures.ts';
 
 /** A client as one event names them. At least one of `userId` and `phone` is set. */
 export interface ClientIdentity {
@@ -60,12 +60,12 @@ export interface IdentityChange extends EventBase {
 }
 
 /** Where the channel names only the parent business account, `accountRef` is that parent's id. */
-export interface AccessLoss extends EventBase {
-  type: 'access_lost';
-  reason: string;
+export interface AccountNotice extends EventBase {
+  type: 'account_notice';
+  news: AccountNews;
 }
 
-export type ChannelEvent = MessageEvent | MessageUpdate | IdentityChange | AccessLoss;
+export type ChannelEvent = MessageEvent | MessageUpdate | IdentityChange | AccountNotice;
 
 export interface ParsedWebhook {
   /** In the order given. Every string in them can be stored, and ids are at most 1,000 bytes. */
@@ -80,6 +80,6 @@ export interface ParsedWebhook {
 export interface Download {
   mime: string;
   size: number | null;
-  sha256?: string | null;
+  sha256: string | null;
   body: AsyncIterable<Uint8Array>;
 }
