@@ -25,6 +25,7 @@ export default [
   'stores/alerts', // What is in the tray, and the device's push token
   'stores/lifecycle', // Launch, sign-in, resync and sign-out, which drive every feature
   'routes', // Route names and parameters, and navigating from outside a screen
+  'hooks/shared', // Hooks that several features use
   'hooks', // React hooks, in a folder per feature
   'components/ui', // Primitives: text, buttons, pills, banners
   'components/forms', // Text fields, and their link to a form
