@@ -1,24 +1,11 @@
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import type { TestClient } from '../apps/server/test/support/company.ts';
 import { type Chat, chatOf } from './support/chat.ts';
+import { writeLines, writePhoto } from './support/messages.ts';
 import { useStage } from './support/stage.ts';
 
 const stage = useStage();
 
-async function writeLines(client: TestClient, from: number, to: number) {
-  for (let line = from; line <= to; line++) await client.write(`Line ${line}.`);
-}
-
-async function sendPhoto() {
-  const bytes = await sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  const photo = { mime: 'image/jpeg', bytes };
-  await stage.company.standIn.write(stage.company.messenger, 'Carla', '', { photo });
-}
-
-const textsInView = async (phone: Chat) => (await phone.inView()).map(({ text }) => text);
+const sendPhoto = () => writePhoto(stage.company, 'Carla');
 const jumpButton = (phone: Chat) => phone.button(/^\d+ new messages?$/);
 const unseenCount = async (phone: Chat) => parseInt(await jumpButton(phone).innerText());
 
@@ -42,7 +29,7 @@ const notedCount = (phone: Chat) =>
 test('case 29: a complaint above three photos is on screen at opening, and one tap clears nothing that never was', async () => {
   const { head, standIn, messenger } = stage.company;
   await standIn.write(messenger, 'Carla', 'The table came broken');
-  for (const _ of [1, 2, 3]) await sendPhoto();
+  for (let count = 0; count < 3; count++) await sendPhoto();
   await standIn.write(messenger, 'Carla', 'thanks');
   const [{ id }] = (await head.inbox()).items;
   const phone = await chatOf(stage, head, { viewport: { width: 390, height: 700 } });
@@ -50,14 +37,14 @@ test('case 29: a complaint above three photos is on screen at opening, and one t
   await phone.open('Carla');
 
   await phone.text(/^Waiting since \d+:\d\d/).waitFor();
-  expect((await textsInView(phone))[0]).toBe('The table came broken');
-  expect(await textsInView(phone)).not.toContain('thanks');
+  expect((await phone.textsInView())[0]).toBe('The table came broken');
+  expect(await phone.textsInView()).not.toContain('thanks');
   await phone.dismiss();
   await phone.button('Show them').click();
   expect(await head.row(id)).toMatchObject({ state: 'unanswered', waitingFromSeq: 1 });
 
   await jumpButton(phone).waitFor({ state: 'hidden' });
-  expect(await textsInView(phone)).toContain('thanks');
+  expect(await phone.textsInView()).toContain('thanks');
   await phone.dismiss();
   await expect.poll(() => head.row(id)).toMatchObject({ state: 'dismissed' });
 });
@@ -71,11 +58,11 @@ test('a wait opens at its first message however far back, and what was seen outl
 
   await phone.open('Carla');
   await phone.text('Waiting since').waitFor();
-  expect((await textsInView(phone))[0]).toBe('Line 1.');
+  expect((await phone.textsInView())[0]).toBe('Line 1.');
 
   const atOpening = await unseenCount(phone);
   await jumpButton(phone).click();
-  await expect.poll(async () => (await textsInView(phone))[0]).toBe(`Line ${111 - atOpening}.`);
+  await expect.poll(async () => (await phone.textsInView())[0]).toBe(`Line ${111 - atOpening}.`);
   const left = await unseenCount(phone);
   expect(left).toBeLessThan(atOpening - 10);
 
@@ -89,7 +76,7 @@ test('a wait opens at its first message however far back, and what was seen outl
 
   const readOn = async () => {
     await phone.scrollBy(400);
-    return textsInView(phone);
+    return phone.textsInView();
   };
   await expect.poll(readOn, { interval: 1 }).toContain('Line 110.');
   await phone.scrollBy(400);
@@ -106,7 +93,7 @@ test('a message in view is followed and seen, and one below or above the view is
   await phone.open('Carla');
 
   await client.write('In plain view');
-  await expect.poll(() => textsInView(phone)).toContain('In plain view');
+  await expect.poll(() => phone.textsInView()).toContain('In plain view');
   expect(await phone.text('Waiting since').count()).toBe(0);
   expect(await jumpButton(phone).count()).toBe(0);
 
@@ -120,12 +107,12 @@ test('a message in view is followed and seen, and one below or above the view is
   // A leap to the end leaves those in between above the view.
   const leap = async () => {
     await phone.scrollBy(5000);
-    return textsInView(phone);
+    return phone.textsInView();
   };
   await expect.poll(leap).toContain('Line 60.');
   await phone.dismiss();
   await phone.button('Show them').click();
-  await expect.poll(() => textsInView(phone)).toContain('Line 31.');
+  await expect.poll(() => phone.textsInView()).toContain('Line 31.');
 });
 
 test('nothing is seen behind the photo viewer or a sheet, or in the background, and a due follow-up must be seen too', async () => {
@@ -161,7 +148,7 @@ test('nothing is seen behind the photo viewer or a sheet, or in the background, 
 
   // The list followed them only for as long as the first stayed in view.
   await pill(25).waitFor({ state: 'detached' });
-  expect(await textsInView(phone)).toContain('Line 1.');
+  expect(await phone.textsInView()).toContain('Line 1.');
   expect(await unseenCount(phone)).toBeGreaterThan(5);
 });
 
@@ -179,8 +166,8 @@ test('a reconnect that brings over 50 messages keeps the reader’s place, and s
   await phone.setOffline(false);
 
   await phone.bubble('Line 21.').waitFor();
-  expect(await textsInView(phone)).toContain('So far so good');
-  expect((await textsInView(phone)).slice(0, 4)).toContain(topmost);
+  expect(await phone.textsInView()).toContain('So far so good');
+  expect((await phone.textsInView()).slice(0, 4)).toContain(topmost);
   await phone.button(/^(69|70) new messages$/).click();
-  await expect.poll(async () => (await textsInView(phone))[0]).toMatch(/^Line 2[12]\./);
+  await expect.poll(async () => (await phone.textsInView())[0]).toMatch(/^Line 2[12]\./);
 });

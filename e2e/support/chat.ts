@@ -42,6 +42,16 @@ export async function chatOf(
   const { page, button, field, context } = phone;
   const row = (name: string) => page.getByRole('button', { name: new RegExp(`^${name},`) });
 
+  /** The first line of each message that is at least partly in view, from the top, and where it is. */
+  const inView = () =>
+    page.getByTestId('timeline').evaluate((list) => {
+      const view = list.getBoundingClientRect();
+      return [...list.querySelectorAll<HTMLElement>('[data-testid="message"]')]
+        .map((one) => ({ text: one.innerText.split('\n')[0], box: one.getBoundingClientRect() }))
+        .filter(({ box }) => box.bottom > view.top && box.top < view.bottom)
+        .map(({ text, box }) => ({ text, top: Math.round(box.top - view.top) }));
+    });
+
   return {
     ...phone,
     row,
@@ -58,20 +68,14 @@ export async function chatOf(
             .map((one) => one.ariaLabel?.split(',')[0]),
         ),
 
-    /** The first line of each message that is at least partly in view, from the top, and where it is. */
-    inView: () =>
-      page.getByTestId('timeline').evaluate((list) => {
-        const view = list.getBoundingClientRect();
-        return [...list.querySelectorAll<HTMLElement>('[data-testid="message"]')]
-          .map((one) => ({ text: one.innerText.split('\n')[0], box: one.getBoundingClientRect() }))
-          .filter(({ box }) => box.bottom > view.top && box.top < view.bottom)
-          .map(({ text, box }) => ({ text, top: Math.round(box.top - view.top) }));
-      }),
+    inView,
+    textsInView: async () => (await inView()).map(({ text }) => text),
     /** Scrolls the history, down for a positive distance, and waits until the app has drawn the result. */
     scrollBy: (distance: number) =>
       page.getByTestId('timeline').evaluate(async (list, distance) => {
         list.scrollTop += distance;
-        for (const _ of [1, 2]) await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
       }, distance),
 
     async open(name: string) {

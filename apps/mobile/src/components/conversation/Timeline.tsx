@@ -44,6 +44,7 @@ export function Timeline({ ref, row, history, actions, foundSeq, firstLoad }: Ti
     history,
     items,
   );
+  const { setFrame, setList } = scroller;
   const jumps = useJumps({ row, items, scroller, opening, firstLoad });
   useImperativeHandle(ref, () => jumps, [jumps]);
 
@@ -79,11 +80,11 @@ export function Timeline({ ref, row, history, actions, foundSeq, firstLoad }: Ti
   );
 
   return (
-    <View ref={scroller.setFrame} collapsable={false} onLayout={settle} style={styles.fill}>
+    <View ref={setFrame} collapsable={false} onLayout={settle} style={styles.fill}>
       <PlaceKeeper scroller={scroller} drawn={drawn}>
         <ScrollView
           key={items.listKey}
-          ref={scroller.setList}
+          ref={setList}
           testID="timeline"
           contentContainerStyle={styles.content}
           maintainVisibleContentPosition={overflows ? KEEP_PLACE : undefined}

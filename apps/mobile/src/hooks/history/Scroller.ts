@@ -68,8 +68,12 @@ export class Scroller {
     return Math.max(0, boxOf(this.content).height - this.viewHeight);
   }
 
+  private get measuredOffset(): number {
+    return boxOf(this.frame).top - boxOf(this.content).top;
+  }
+
   get offset(): number {
-    if (IS_WEB) return boxOf(this.frame).top - boxOf(this.content).top;
+    if (IS_WEB) return this.measuredOffset;
     return Math.min(Math.max(this.knownOffset, 0), this.maxOffset);
   }
 
@@ -122,9 +126,10 @@ export class Scroller {
     else this.noteReaderAt(contentOffset.y);
   }
 
-  /** A browser may have scrolled since its last event. */
+  /** A browser may have scrolled since its last event, and a phone may have arrived in one that was ignored. */
   catchUp(): void {
     if (IS_WEB) this.noteReaderAt(this.offset);
+    else this.isMoving &&= Math.abs(this.measuredOffset - this.offset) > ROUNDING;
   }
 
   private noteReaderAt(offset: number): void {

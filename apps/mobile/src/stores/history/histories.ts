@@ -60,7 +60,7 @@ function keepHistory(id: string): void {
   });
 }
 
-export async function fetchNewestPage(id: string, _unused?: object): Promise<void> {
+export async function fetchNewestPage(id: string): Promise<void> {
   keepHistory(id);
   const rowVersion = knownRow(id)?.version ?? 0;
   await removingRowIfForbidden(id, async (requestedAt) => {
