@@ -18,16 +18,31 @@ function literally(messages, answers) {
     state: uncovered.length > 0 ? 'unanswered' : settled,
     unansweredSince: earliest(uncovered),
     waitingFromSeq: uncovered[0]?.seq ?? null,
+    waitingFor: uncovered.some(({ followUp }) => !followUp) ? 'client' : uncovered[0] ? 'follow_up' : null,
+    dueNote: uncovered.findLast(({ followUp }) => followUp)?.followUp.note ?? null,
     stats: answers
       .filter(({ kind }) => kind === 'reply')
-      .map((answer) => [answer.id, earliest(messages.filter((message) => firstCover(message) === answer))])
+      .map((answer) => [
+        answer.id,
+        earliest(messages.filter((message) => !message.followUp && firstCover(message) === answer)),
+      ])
       .filter(([, waitStartedAt]) => waitStartedAt !== null),
   };
 }
 
 const seq = fc.nat(12);
+const followUp = fc.constantFrom(
+  undefined,
+  undefined,
+  undefined,
+  { note: null },
+  { note: 'Call' },
+  { note: 'Ask' },
+);
 const histories = fc.record({
-  messages: fc.array(fc.nat(100_000), { minLength: 1, maxLength: 10 }).map((times) => written(...times)),
+  messages: fc
+    .array(fc.record({ createdAt: fc.nat(100_000), followUp }), { minLength: 1, maxLength: 10 })
+    .map((messages) => messages.map((message, index) => ({ ...message, seq: index + 1 }))),
   answers: fc
     .array(fc.oneof(seq, fc.uniqueArray(seq)), { maxLength: 6 })
     .map((covers) =>
@@ -40,9 +55,11 @@ describe('the answer rules', () => {
   it('agree with their literal reading on any history', () => {
     const property = fc.property(histories, ({ messages, answers }) => {
       const { answerState, replyStats } = judge(messages, answers);
-      const { state, unansweredSince, waitingFromSeq } = answerState;
+      const { state, unansweredSince, waitingFromSeq, waitingFor, dueNote } = answerState;
       const stats = replyStats.map(({ replyId, waitStartedAt }) => [replyId, waitStartedAt]);
-      expect({ state, unansweredSince, waitingFromSeq, stats }).toEqual(literally(messages, answers));
+      expect({ state, unansweredSince, waitingFromSeq, waitingFor, dueNote, stats }).toEqual(
+        literally(messages, answers),
+      );
     });
     fc.assert(property, seeded);
   });

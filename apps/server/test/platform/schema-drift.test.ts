@@ -15,6 +15,7 @@ const DRIVER_TYPES = {
   float8: 'number',
   int8: 'string',
   text: 'string',
+  tsvector: 'string',
   uuid: 'string',
   timestamptz: 'Date',
   jsonb: 'object',

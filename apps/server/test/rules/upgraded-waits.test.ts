@@ -1,0 +1,51 @@
+import { pino } from 'pino';
+import { expect, it, onTestFinished } from 'vitest';
+import { migrate } from '../../src/database/migrate.ts';
+import { openTestDatabase } from '../support/databases.ts';
+import { startTestServer } from '../support/server.ts';
+import { tempDir } from '../support/temp-dir.ts';
+
+const ID = '00000000-0000-7000-8000-000000000001';
+
+/** A client of release 0.1 who has waited 23 hours, and whose row shows a reply that failed. */
+const OLD_DATA = `
+  insert into companies values ('${ID}', 'Shop', now());
+  insert into channels (id, company_id, type, account_ref, display_name, status, is_stand_in)
+    values ('${ID}', '${ID}', 'messenger', '1001', 'Shop', 'active', true);
+  insert into contacts (id, company_id, channel_id, identified_at) values ('${ID}', '${ID}', '${ID}', now());
+  insert into conversations (id, company_id, channel_id, channel_type, version, sort_key, last_seq, last_message_at,
+      last_inbound_at, preview_seq, preview_at, preview_direction, preview_kind, preview_text, state,
+      unanswered_since, waiting_from_seq, not_delivered, mended_version)
+    select '${ID}', '${ID}', '${ID}', 'messenger', 5, extract(epoch from wrote) * 1000 - 2 ^ 50, 2, now(),
+      wrote, 2, now(), 'out', 'text', '40 euros', 'unanswered', wrote, 1, true, 0
+    from (select now() - interval '23 hours' as wrote) client;
+  insert into messages (id, company_id, channel_id, conversation_id, version, kind, attachments,
+      seq, direction, text, created_at, status, failed_version)
+    select gen_random_uuid(), '${ID}', '${ID}', '${ID}', 1, 'text', '[]', sent.* from (values
+      (1, 'in', E'How\\n much?', now() - interval '23 hours', 'delivered', null),
+      (2, 'out', '40 euros', now(), 'failed', 5)) sent`;
+
+it('a wait from release 0.1 starts its clock at the upgrade, and loses a failed reply as its preview', async () => {
+  const dataDir = tempDir();
+  const old = await openTestDatabase('PGlite', dataDir, pino({ level: 'silent' }));
+  await migrate(old.pool, '0001-initial');
+  await old.pool.query(OLD_DATA);
+  await old.close();
+  const upgradedAt = Date.now();
+
+  const server = await startTestServer({ env: { DATA_DIR: dataDir } });
+  onTestFinished(server.close);
+
+  const stored = () => server.db.selectFrom('conversations').selectAll().executeTakeFirstOrThrow();
+  const firstStepAfterMs = () => stored().then(({ due_at, clock_started_at }) => +due_at - +clock_started_at);
+  await expect.poll(firstStepAfterMs).toBe(15 * 60_000);
+  expect(+(await stored()).clock_started_at).toBeGreaterThanOrEqual(upgradedAt);
+  // The mended preview is its only change: any alert would have raised the version again.
+  expect(await stored()).toMatchObject({
+    version: 6,
+    waiting_for: 'client',
+    preview_seq: 1,
+    preview_text: 'How much?',
+    preview_direction: 'in',
+  });
+});
