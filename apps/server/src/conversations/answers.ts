@@ -72,7 +72,7 @@ export class RecentHistory {
     this.conversation.answerState = verdict.answerState;
     this.conversation.bumpVersion();
 
-    const restate = statSetter(verdict, this.conversation.settings!);
+    const restate = statSetter(verdict, this.conversation.settings);
     const restated = others
       .filter(({ seen_seq }) => seen_seq >= this.fromSeq)
       .filter((other) => toEpoch(restate(other).wait_started_at) !== toEpoch(other.wait_started_at));

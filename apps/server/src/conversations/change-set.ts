@@ -10,13 +10,14 @@ import { lostRace } from '../database/errors.ts';
 import { anyOf, insertAll, isId, runTogether, type Statement, updateAll } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import type { Schema } from '../database/schema.ts';
-import { emit, headsRoom, type Notice, userRoom, viewerRooms } from '../notices.ts';
+import type { Notice } from '../notices.ts';
+import { noticesOf } from './change-notices.ts';
 import { settleClock } from './clocks.ts';
 import { LockedConversation } from './locked-conversation.ts';
 import { findPreviewAgain } from './preview.ts';
-import { companyJson, readForChange, toSettings } from './queries.ts';
-import { Rotation } from './rotation.ts';
-import { toFollowUpMark, toMessage, toRow } from './serializers.ts';
+import { readForChange } from './queries.ts';
+import { rotateNewClients } from './rotation.ts';
+import { toRow } from './serializers.ts';
 import { lockWaitingCounts } from './waiting-counts.ts';
 
 const RACE_TRIES = 5;
@@ -109,10 +110,7 @@ export class ChangeSet {
   async lockFree(selection: RawBuilder<unknown>): Promise<LockedConversation[]> {
     const { rows } = await sql<{ id: string }>`
       select id from conversations c ${selection} for no key update skip locked`.execute(this.tx);
-    return this.lockedAlready(rows.map(({ id }) => id));
-  }
-
-  private async lockedAlready(ids: string[]): Promise<LockedConversation[]> {
+    const ids = rows.map(({ id }) => id);
     const known = ids.flatMap((id) => this.held.get(id) ?? []);
     return [...known, ...(await this.readLocked(ids.filter((id) => !this.held.has(id))))];
   }
@@ -133,24 +131,9 @@ export class ChangeSet {
 
   async write(): Promise<void> {
     const held = [...this.held.values()].filter(({ record }) => record.last_seq > 0);
+    this.statements.push(...(await rotateNewClients(this.tx, held)));
     for (const conversation of held) {
-      const { company_id } = conversation.record;
-      conversation.settings ??=
-        held.find((other) => other.settings && other.record.company_id === company_id)?.settings ??
-        toSettings(
-          (
-            await this.tx
-              .selectFrom('companies')
-              .select(companyJson('c.id').as('company'))
-              .innerJoin('companies as c', 'c.id', 'companies.id')
-              .where('c.id', '=', company_id)
-              .executeTakeFirstOrThrow()
-          ).company,
-        );
-    }
-    await this.rotate(held);
-    for (const conversation of held) {
-      settleClock(conversation, conversation.settings!, this.now);
+      settleClock(conversation, this.now);
       if (conversation.previewIsInDoubt) await findPreviewAgain(this.tx, conversation);
     }
 
@@ -198,22 +181,6 @@ export class ChangeSet {
     for (const callback of this.afterCommit) callback();
   }
 
-  /** Where the company rotates, a client's message assigns an unassigned conversation. */
-  private async rotate(held: LockedConversation[]): Promise<void> {
-    const unassigned = held.filter(
-      ({ settings, record, addedMessages }) =>
-        settings?.newClients === 'rotate' &&
-        record.assigned_to === null &&
-        addedMessages.some(({ direction }) => direction === 'in'),
-    );
-    for (const companyId of [...new Set(unassigned.map(({ record }) => record.company_id))].sort()) {
-      const rotation = await Rotation.lock(this.tx, companyId);
-      for (const conversation of unassigned)
-        if (conversation.record.company_id === companyId) conversation.assign(rotation.next());
-      this.statements.push(rotation.save());
-    }
-  }
-
   private changed(): LockedConversation[] {
     return [...this.held.values()].filter(({ changed }) => changed);
   }
@@ -230,26 +197,6 @@ function needsWriting({ changed, before, record }: LockedConversation): boolean 
 
 function toColumns({ record }: LockedConversation): Insertable<Schema['conversations']> {
   return { ...record, sort_key: sortKey(toEpoch(record.unanswered_since), record.last_message_at.getTime()) };
-}
-
-/** The socket events of one conversation's committed changes, addressed to those who may see it now. */
-function noticesOf(conversation: LockedConversation): Notice[] {
-  const { before, record, addedMessages, changedMessages, changedDismissals, addedMarks } = conversation;
-  const viewers = viewerRooms(record.company_id, record.assigned_to);
-  const notices = [
-    ...addedMessages.map((message) => emit(viewers, 'message:new', toMessage(message))),
-    ...[...changedMessages.values()].map((message) => emit(viewers, 'message:updated', toMessage(message))),
-    ...changedDismissals.map((dismissal) => emit(viewers, 'dismissal:updated', dismissal)),
-    ...addedMarks.map((mark) => emit(viewers, 'follow-up:marked', toFollowUpMark(mark))),
-    emit(viewers, 'conversation:updated', toRow(conversation)),
-  ];
-  if (before.assigned_to && before.assigned_to !== record.assigned_to) {
-    const removal = { conversationId: record.id, version: record.version };
-    notices.push(
-      emit([userRoom(before.assigned_to)], 'conversation:removed', removal, [headsRoom(record.company_id)]),
-    );
-  }
-  return notices;
 }
 
 /** Records an action, even one with no effect, so that a repeat of its request cannot act on later messages. */

@@ -4,7 +4,6 @@ import {
   type Clock,
   clockAfterChange,
   clockAfterUndo,
-  type CompanySettings,
   dueStep,
   nextStepAt,
 } from '@sales-chat/core';
@@ -29,8 +28,8 @@ const waitOf = (record: ConversationRecord): Parameters<typeof clockAfterChange>
 });
 
 /** Starts, keeps or stops the clock as the transaction's changes require, and works out what is due next. */
-export function settleClock(conversation: LockedConversation, settings: CompanySettings, now: Date): void {
-  const { before, record } = conversation;
+export function settleClock(conversation: LockedConversation, now: Date): void {
+  const { before, record, settings } = conversation;
   if (record.assigned_to !== before.assigned_to) record.assigned_at = now;
   if (!conversation.clockIsSettled)
     conversation.clock = clockAfterChange(conversation.clock, waitOf(before), waitOf(record), +now);
@@ -45,9 +44,9 @@ export function settleClock(conversation: LockedConversation, settings: CompanyS
 }
 
 /** One at a time, as each raises an alert. If another is due too, the row stays due. */
-export function fireDueStep(conversation: LockedConversation, settings: CompanySettings, now: Date): void {
+export function fireDueStep(conversation: LockedConversation, now: Date): void {
   const wait = chasedWait(conversation);
-  const step = wait && dueStep(settings, wait, +now);
+  const step = wait && dueStep(conversation.settings, wait, +now);
   if (!wait || !step) return;
   const { clock, windowWarned } = afterStep(wait, step);
   conversation.clock = clock;
@@ -62,5 +61,5 @@ export function resumeClock(conversation: LockedConversation, stopped: Clock, no
   if (record.state !== 'unanswered') return;
   conversation.clock = clockAfterUndo(stopped, conversation.clock, toEpoch(record.assigned_at));
   conversation.clockIsSettled = true;
-  fireDueStep(conversation, conversation.settings!, now);
+  fireDueStep(conversation, now);
 }

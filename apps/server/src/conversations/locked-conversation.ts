@@ -58,7 +58,7 @@ export class LockedConversation implements FullConversation {
   readonly record: ConversationRecord;
   readonly contact: ContactRecord;
   assigneeName: string | null;
-  settings: CompanySettings | null;
+  readonly settings: CompanySettings;
 
   readonly before: Readonly<ConversationRecord>;
   readonly addedMessages: MessageRecord[] = [];
@@ -242,7 +242,7 @@ const UNSET_MESSAGE_COLUMNS = {
 export function emptyConversation(
   contact: ContactRecord,
   type: ConversationRecord['channel_type'],
-  settings: CompanySettings | null = null,
+  settings: CompanySettings,
 ): LockedConversation {
   const never = new Date(0);
   const record: ConversationRecord = {

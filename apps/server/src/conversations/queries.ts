@@ -15,7 +15,7 @@ export interface FullConversation {
 
 /** What a change to a conversation needs besides. */
 export interface StoredConversation extends FullConversation {
-  settings: CompanySettings | null;
+  settings: CompanySettings;
   /** Whether the assignee was away when the row was last written. */
   wasAway: boolean;
 }
@@ -31,7 +31,7 @@ export const toSettings = (company: CompanyJson): CompanySettings =>
 
 /** The columns that both tables have (`id`, `company_id` and `channel_id`) hold the same values in both. */
 type Joined = Selectable<Schema['conversations']> &
-  ContactRecord & { assignee_name: string | null; is_away: boolean | null; company: CompanyJson | null };
+  ContactRecord & { assignee_name: string | null; is_away: boolean | null; company: unknown };
 
 async function selectJoined(
   db: Database,
@@ -74,7 +74,7 @@ export async function readForChange(db: Database, ids: string[]): Promise<Stored
   const rows = await selectJoined(db, sql`where c.id = ${anyOf(ids)}`, companyJson('c.company_id'));
   return rows.map((row) => ({
     ...toFull(row),
-    settings: row.company && toSettings(row.company),
+    settings: toSettings(row.company as CompanyJson),
     wasAway: row.assignee_away,
   }));
 }

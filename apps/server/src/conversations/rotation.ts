@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connect.ts';
 import { insertAll, type Statement } from '../database/queries.ts';
-import type { Assignee } from './locked-conversation.ts';
+import type { Assignee, LockedConversation } from './locked-conversation.ts';
 
 type Taker = Assignee & { turn: number };
 
@@ -60,4 +60,25 @@ export class Rotation {
       sql`on conflict (company_id, user_id) do update set turn = excluded.turn`,
     );
   }
+}
+
+/** Where a company rotates, a client's message assigns an unassigned conversation. Gives the turns to store. */
+export async function rotateNewClients(
+  tx: Database,
+  held: LockedConversation[],
+): Promise<(Statement | null)[]> {
+  const unassigned = held.filter(
+    ({ settings, record, addedMessages }) =>
+      settings.newClients === 'rotate' &&
+      record.assigned_to === null &&
+      addedMessages.some(({ direction }) => direction === 'in'),
+  );
+  const turns = [];
+  for (const companyId of [...new Set(unassigned.map(({ record }) => record.company_id))].sort()) {
+    const rotation = await Rotation.lock(tx, companyId);
+    for (const conversation of unassigned)
+      if (conversation.record.company_id === companyId) conversation.assign(rotation.next());
+    turns.push(rotation.save());
+  }
+  return turns;
 }

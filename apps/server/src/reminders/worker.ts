@@ -40,7 +40,7 @@ function fireBatch(context: Context): Promise<boolean> {
       sql`where due_at <= ${now} order by due_at limit ${sql.lit(BATCH_SIZE)}`,
     );
     for (const conversation of batch) {
-      if (!fireDueFollowUp(conversation, now)) fireDueStep(conversation, conversation.settings!, now);
+      if (!fireDueFollowUp(conversation, now)) fireDueStep(conversation, now);
     }
     return batch.length > 0;
   });
