@@ -203,7 +203,7 @@ describe.each(DATABASES)('random histories on %s', (kind) => {
         for (const action of actions) {
           await goTo(world, (now += 7 * SECOND));
           history.catchUp(settings, now);
-          if (await play(client, history, action)) return expect((await head.inbox()).items).toEqual([]);
+          if (await play(client, history, action)) return void expect((await head.inbox()).items).toEqual([]);
           await expectAgreement(client, history);
         }
         await expectNothingLost(client, history);
