@@ -1,6 +1,6 @@
 import { pino } from 'pino';
 import { expect, it, onTestFinished } from 'vitest';
-import { migrate } from '../../src/database/migrate.ts';
+import { inLongTransaction, migrateWithin } from '../../src/database/migrate.ts';
 import { openTestDatabase } from '../support/databases.ts';
 import { startTestServer } from '../support/server.ts';
 import { tempDir } from '../support/temp-dir.ts';
@@ -28,7 +28,9 @@ const OLD_DATA = `
 it('a wait from release 0.1 starts its clock at the upgrade, and loses a failed reply as its preview', async () => {
   const dataDir = tempDir();
   const old = await openTestDatabase('PGlite', dataDir, pino({ level: 'silent' }));
-  await migrate(old.pool, '0001-initial');
+  await inLongTransaction(old.pool, 'read write', (client) =>
+    migrateWithin(client, () => undefined, '0001-initial'),
+  );
   await old.pool.query(OLD_DATA);
   await old.close();
   const upgradedAt = Date.now();
