@@ -35,6 +35,21 @@ describe('Channels', () => {
     expect(await form.innerText()).toContain('Generate token');
   });
 
+  test('a type whose URL is set is not said to take any token', async () => {
+    const phone = await stage.phoneOf(stage.company.head);
+    await phone.page.route('**/me', async (route) => {
+      const me = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...me, server: { ...me.server, standInTypes: ['social_dm'] } } });
+    });
+    await phone.page.reload();
+    await phone.openTab('Channels');
+    await phone.button('Connect').click();
+    const words = () => phone.dialog('Connect a channel').innerText();
+    await expect.poll(words).not.toContain('any token');
+    await phone.radio('Social DM').click();
+    expect(await words()).toContain('any token');
+  });
+
   test('empty fields and a refusal by the channel are explained, and what was typed outlives closing', async () => {
     const phone = await openChannels();
     await phone.button('Connect').click();
@@ -75,6 +90,46 @@ describe('Channels', () => {
     await phone.field('Access token').fill('fresh-token');
     await phone.button('Replace token').click();
     await expect.poll(() => phone.button(/Messenger · Active/).count()).toBe(1);
+  });
+
+  test('in Spanish the cause comes before the vendor’s words, and the same token is called untested', async () => {
+    const { head, messenger, standIn } = stage.company;
+    const maria = await stage.company.client('Maria');
+    await standIn.script(messenger, ['no_permission']);
+    await head.reply(maria.id, 'Hello');
+    await head.patch('/me', { language: 'es' });
+    const phone = await stage.phoneOf(head, { locale: 'es-ES' });
+    await phone.button(/error de conexión/).click();
+    await expect
+      .poll(wordsOf(phone, messenger.accountRef))
+      .toMatch(/Al token le falta un permiso.*The app may not do this/);
+
+    await rowOf(phone, messenger.accountRef).click();
+    await phone.field('Token de acceso').fill(`credential-${messenger.accountRef}`);
+    await phone.button('Cambiar token').click();
+    await phone.text('El token es el mismo y no se ha probado').waitFor();
+    await phone.button(/Messenger · Error/).waitFor();
+  });
+
+  test('a head is warned of a token that will end, and enters a business account that was not found', async () => {
+    const { socialDm, standIn, connect } = stage.company;
+    await standIn.script({ type: 'messenger', accountRef: '4712' }, ['no_permission'], 'subscribe');
+    await connect('messenger', '4712');
+    const credential_expires_at = new Date(Date.now() + 6 * 24 * 3_600_000);
+    await stage.server.db
+      .updateTable('channels')
+      .set({ credential_expires_at })
+      .where('id', '=', socialDm.id)
+      .execute();
+    const phone = await stage.phoneOf(stage.company.head);
+    await phone.button(/is about to end/).click();
+    await phone.button(/could not be renewed/).waitFor();
+
+    await phone.button(/Enter the business account ID/).click();
+    await phone.button(/^Business account ID/).click();
+    await phone.field('Business account ID').fill('24712');
+    await phone.button('Save and subscribe').click();
+    await phone.button(/Enter the business account ID/).waitFor({ state: 'detached' });
   });
 
   test('on a small phone a finger scrolls the form to its button', async () => {

@@ -39,6 +39,31 @@ test.each(['messenger', 'socialDm'] as const)(
   },
 );
 
+test('the page writes as of an earlier time, quotes, speaks, calls, and fills the Inbox', async () => {
+  const { company } = stage;
+  const { page, field, button } = await writeAs('Zoë', company.messenger);
+  const bubbles = (count: number) => expect.poll(() => page.getByRole('listitem').count()).toBe(count);
+  await page.getByLabel('Written').selectOption('1800');
+  await field('Message').fill('Two chairs');
+  await button('Send').click();
+  await bubbles(1);
+  const { id } = (await rowsOf(company))[0]!;
+  expect(await company.head.reply(id, 'Yes')).toMatchObject({ failure: { code: 'window_closed' } });
+
+  await page.getByLabel('Written').selectOption('0');
+  await page.getByLabel('Quoting').selectOption({ label: 'Two chairs' });
+  await button('Voice note').click();
+  await bubbles(2);
+  expect(await lastMessage(company, id)).toMatchObject({ kind: 'voice', quoted: { text: 'Two chairs' } });
+  await button('Missed call').click();
+  await bubbles(3);
+  expect((await lastMessage(company, id)).kind).toBe('missed_call');
+
+  await button('Write as a dozen clients').click();
+  await page.getByText('12 clients have written').waitFor();
+  expect(await rowsOf(company)).toHaveLength(13);
+});
+
 function oneSecondOfSound() {
   const header = '52494646641f000057415645666d74201000000001000100401f0000401f00000100080064617461401f0000';
   return Buffer.concat([Buffer.from(header, 'hex'), Buffer.alloc(8000, 128)]);

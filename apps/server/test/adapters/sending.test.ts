@@ -91,7 +91,7 @@ describe('the wire format', () => {
     };
     const expected = (parameter: object) => ({
       name: 't',
-      language: { code: 'es' },
+      language: { policy: 'deterministic', code: 'es' },
       components: [{ type: 'body', parameters: [{ type: 'text', text: 'Ana', ...parameter }] }],
     });
     expect(await sent('1')).toEqual(expected({}));

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { useWorld } from '../support/suite.ts';
-import { channelOf, hurried, lastMessage, messagesOf, picture, statusOf } from './helpers.ts';
+import { channelOf, hurried, lastMessage, messagesOf, picture, rowsOf, statusOf } from './helpers.ts';
 
 const world = useWorld();
 
@@ -34,6 +34,37 @@ describe.each(['messenger', 'social_dm'] as const)('%s', (type) => {
     expect(await state()).toBe('answered');
     expect(await world.replyStats(ana.id)).toHaveLength(1);
     expect(await messagesOf(world.company, ana.id)).toHaveLength(2);
+  });
+
+  test('a PDF arrives whole under its own name, as one bubble', async () => {
+    const { head, standIn, channel, ana } = await start();
+    await standIn.autoEvents(channel, true);
+    const [pdf, name] = [
+      Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\ntrailer<<>>\n%%EOF\n'),
+      'Oferta nº 7 & más.pdf',
+    ];
+    const attachments = [(await head.upload(pdf, name)).body];
+
+    expect(await head.reply(ana.id, '', { attachments })).toMatchObject({ status: 'sent', kind: 'file' });
+
+    const [{ document }] = await standIn.received(channel);
+    expect([document?.name, await standIn.file(document!.id)]).toEqual([name, pdf]);
+    expect(await messagesOf(world.company, ana.id)).toHaveLength(2);
+  });
+
+  test('the stand-in’s dozen clients wait, with closing and closed windows, a voice note and a quote', async () => {
+    await world.company.standIn.crowd(channelOf(world.company, type));
+    const rows = await rowsOf(world.company);
+    const hours = rows.map(({ lastInboundAt }) => (Date.now() - Date.parse(lastInboundAt!)) / 3_600_000);
+    expect(rows.filter(({ state }) => state === 'unanswered')).toHaveLength(12);
+    expect([hours.filter((h) => h > 24).length, hours.filter((h) => h > 21 && h < 24).length]).toEqual([
+      3, 3,
+    ]);
+    const messages = (await Promise.all(rows.map(({ id }) => messagesOf(world.company, id)))).flat();
+    expect(messages.flatMap(({ quoted }) => quoted?.text ?? [])).toEqual(['Two stools, please.']);
+    expect(messages.map(({ kind }) => kind).filter((kind) => kind !== 'text')).toEqual(
+      type === 'messenger' ? ['voice', 'missed_call'] : [expect.stringMatching(/voice|audio/)],
+    );
   });
 
   test('case 24: when one of several calls fails the client waits, and Retry sends only the rest', async () => {

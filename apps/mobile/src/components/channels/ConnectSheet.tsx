@@ -18,7 +18,7 @@ interface ConnectSheetProps {
 export function ConnectSheet({ visible, server, onClose }: ConnectSheetProps): ReactElement {
   const words = useStrings(channelStrings);
   const common = useStrings(commonStrings);
-  const { channelTypes, standInPath } = server;
+  const { channelTypes, standInTypes } = server;
   const form = useConnectForm({ type: channelTypes[0] ?? 'messenger', accountRef: '' }, onClose);
   const { field: type } = useController({ control: form.control, name: 'type' });
 
@@ -35,7 +35,7 @@ export function ConnectSheet({ visible, server, onClose }: ConnectSheetProps): R
             value={type.value}
             onChange={type.onChange}
           />
-          {standInPath !== null && <InfoBox message={words.localMode} />}
+          {standInTypes.includes(type.value) && <InfoBox message={words.localMode} />}
           <FormField
             {...VERBATIM}
             inSheet

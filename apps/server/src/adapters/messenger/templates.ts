@@ -92,5 +92,9 @@ export function templateContent({ name, language, sections }: SentTemplate): Fie
       text,
     })),
   }));
-  return { name, language: { code: language }, ...(components.length > 0 && { components }) };
+  return {
+    name,
+    language: { policy: 'deterministic', code: language },
+    ...(components.length > 0 && { components }),
+  };
 }
