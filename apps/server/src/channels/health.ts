@@ -94,15 +94,6 @@ async function outdateTemplates({ db }: Context, { id }: ChannelRecord): Promise
   await db.updateTable('channels').set({ templates_stamp: newStamp() }).where('id', '=', id).execute();
 }
 
-// Until workers.ts imports it from there.
-export { startChannelChecks } from './checks.ts';
-// Until intake calls receiveAccountNews.
-export const reportAccessLost = (
-  context: Context,
-  channel: ChannelRecord,
-  reason: string | null,
-): Promise<void> => setHealth(context, channel, inError({ code: 'access_lost', reason }, 'use'));
-
 /** Written at most once a second and never waited for, so that a busy channel's row is no bottleneck. */
 export async function recordLastEvent(
   context: Context,

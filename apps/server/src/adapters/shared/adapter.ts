@@ -1,10 +1,6 @@
 import type { ClientIdentity, Download, ParsedWebhook } from './events.ts';
 import type { CallFailure } from './failures.ts';
 
-// Until the last importer has moved to events.ts.
-export type * from './events.ts';
-export type { CallFailure };
-
 export interface ChannelAccount {
   accountRef: string;
   credential: string;
