@@ -31,6 +31,20 @@ describe('Company', () => {
     });
   });
 
+  test('the Dashboard’s offer starts from the phone’s zone and Monday to Friday, 9 to 18', async () => {
+    const phone = await stage.phoneOf(stage.company.head, { timezoneId: 'America/Lima' });
+    await phone.openTab('Dashboard');
+    await phone.text('Set your working hours').click();
+    await phone.button('Save').click();
+    await phone.text('Company settings saved').waitFor();
+
+    const day = [{ from: '09:00', to: '18:00' }];
+    expect(await company()).toMatchObject({
+      timeZone: 'America/Lima',
+      hours: { mon: day, fri: day, sat: [] },
+    });
+  });
+
   test('every setting can be changed, and a refused or failed save keeps them all', async () => {
     const day = [{ from: '09:00', to: '18:00' }];
     await stage.company.head.patch('/company', { hours: { mon: day, sat: day } });

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { Refusal } from '../apps/server/src/common/errors.ts';
 import type { Phone } from './support/phone.ts';
 import { useStage } from './support/stage.ts';
 
@@ -51,6 +52,27 @@ describe('Sign-in', () => {
 
     await phone.button('Use another address').click();
     expect(await phone.field('Email').inputValue()).toBe('helen@shop.example');
+  });
+
+  test('a mail that failed is not called sent, and a dead code says to ask for a new one', async () => {
+    const phone = await stage.newPhone();
+    const refuseOnce = (path: string, refusal: Refusal) =>
+      phone.context.route(
+        `**${path}`,
+        (route) => route.fulfill({ status: refusal.statusCode, json: refusal.toResponse() }),
+        { times: 1 },
+      );
+    await enter(phone, 'Email', 'helen@shop.example');
+    await phone.field('Code').fill('123456');
+
+    await refuseOnce('/auth/code/request', new Refusal('mail_failed'));
+    await phone.button('Send again').click();
+    expect(await problem(phone)).toBe('The email could not be sent. Try again.');
+    expect(await phone.field('Code').inputValue()).toBe('123456');
+
+    await refuseOnce('/auth/code/verify', new Refusal('code_expired'));
+    await phone.button('Sign in').click();
+    await phone.text('Ask for a new one.').waitFor();
   });
 
   test('a server that is silent for 10 seconds brings a retry message, with the email kept', async () => {

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { CodeRequested, Language } from '@sales-chat/core';
+import { sql } from 'kysely';
 import { type Limit, refund, throttle } from '../auth/throttle.ts';
 import { Refusal } from '../common/errors.ts';
 import { DAY, MINUTE, plus } from '../common/time.ts';
@@ -53,27 +54,33 @@ export async function issueCode(
     tries: 0,
     expires_at: plus(now(), CODE_LIFE_MS),
   };
+  const isDead = sql<boolean>`sign_in_codes.expires_at <= ${now()} or sign_in_codes.tries >= ${TRIES_PER_CODE}`;
   await db
     .insertInto('sign_in_codes')
     .values({ email, ...fresh })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
+    .onConflict((conflict) =>
+      conflict
+        .column('email')
+        .doUpdateSet(fresh)
+        .where(outcome === 'sent' ? sql.lit(true) : isDead),
+    )
     .execute();
   if (context.settings.mode === 'lan') process.stdout.write(`Sign-in code for ${email}: ${code}\n`);
 }
 
-/** A mailbox that does not exist counts as sent, as an error would reveal which ones do. */
+/** A mailbox that does not exist gets the usual answer, as an error would reveal which ones do. */
 async function mailCode(
   { mailer, log }: Context,
   email: string,
   code: string,
   language: Language,
-): Promise<'sent' | 'failed'> {
+): Promise<'sent' | 'no_mailbox' | 'failed'> {
   try {
     await mailer?.sendCode(email, code, language);
     return 'sent';
   } catch (error) {
     log.error(`A sign-in code was not mailed. Check SMTP_URL and MAIL_FROM: ${(error as Error).message}`);
-    return whyMailFailed(error) === 'no_mailbox' ? 'sent' : 'failed';
+    return whyMailFailed(error) === 'no_mailbox' ? 'no_mailbox' : 'failed';
   }
 }
 

@@ -43,9 +43,11 @@ describe('a sign-in code', () => {
     expect(await ask(email)).toBe('too_many_requests');
   });
 
-  it('does not reveal that a mailbox does not exist', async () => {
-    const email = newEmail();
+  it('does not reveal that a mailbox does not exist, nor kill a code on that answer', async () => {
+    const [email, reached] = [newEmail(), newEmail()];
+    await ask(reached);
     smtp.behaviour = 'refuse';
+    expect([await ask(reached), await verify(reached, await smtp.codeFor(reached))]).toEqual(['ok', 'ok']);
     expect([await ask(email), await verify(email, '123456')]).toEqual(['ok', 'invalid_code']);
   });
 

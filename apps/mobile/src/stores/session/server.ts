@@ -4,6 +4,7 @@ import { type AddressProblem, checkAddress } from '@/services/api/serverAddress'
 import { useServer } from '@/services/api/serverUrl';
 import { parseStored } from '@/services/storage/recordStore';
 import { readSecret, writeSecret } from '@/services/storage/secrets';
+import { bestEffort } from '@/utils/errors';
 import { forgetAllTokens } from './credentials';
 import { useSession } from './session';
 
@@ -25,7 +26,7 @@ export async function loadServer(): Promise<void> {
   if (!builtIn || builtIn === stored.chosen) return useServer.setState(stored);
   // Listed at once, so that nothing reads the first server's tokens for this one while the list is saved.
   useServer.setState({ known: [...new Set([...stored.known, builtIn])] });
-  await remember(builtIn);
+  await bestEffort(remember(builtIn));
 }
 
 /** Only while signed out. Gives what is wrong with the address, or null once it is in use. */
@@ -33,6 +34,8 @@ export async function chooseServer(typed: string): Promise<AddressProblem | null
   const address = await checkAddress(typed);
   if ('problem' in address) return address.problem;
   await useSession.getState().erasing;
+  // In case the keychain could not be read at launch.
+  await loadServer();
   // Release 0.1 did not record whose its tokens were.
   if (useServer.getState().known.length === 0) await forgetAllTokens();
   await remember(address.url);
