@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as notes from '@/components/inbox/useRowNotes';
 import { knownRow, useInbox } from '@/stores/inbox/inbox';
-import { findRow, launchAs, press, world } from './support/app';
+import { cutNetwork, findRow, launchAs, press, world } from './support/app';
 
 async function headWithClients(...names: string[]) {
   const { company } = world;
@@ -94,6 +94,8 @@ test('a handover of thousands of clients redraws the list a few times, and loses
   const { socket, clients, head } = await headWithClients('Carla');
   const row = await head.row(clients[0].id);
   const ids = Array.from({ length: 4760 }, (_, index) => `client-${index}`);
+  // The server would refuse these invented clients' histories.
+  cutNetwork();
   let redraws = 0;
   const stop = useInbox.subscribe(({ data }, before) => void (redraws += Number(data !== before.data)));
 

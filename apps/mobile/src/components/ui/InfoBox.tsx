@@ -26,5 +26,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.selected,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 }));
