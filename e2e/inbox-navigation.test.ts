@@ -115,6 +115,19 @@ test('Next opens the longest other wait of the list, and Back then returns to th
   await phone.heading('Inbox').waitFor();
 });
 
+test('Next goes on past the rows that the Inbox had loaded', async () => {
+  const { head } = stage.company;
+  await crowdWrites(stage.company, 51);
+  const phone = await chatOf(stage, head);
+  await phone.open('Client 1');
+
+  await Promise.all((await head.inbox()).items.map(({ id }) => head.dismiss(id)));
+  await expect.poll(phone.stored).toContain('Client 51');
+  await phone.button(/^Next/).click();
+
+  await phone.heading('Client 51').waitFor();
+});
+
 test('a list that could not be fetched again says that it may be old, until it is', async () => {
   await stage.company.client('Carla');
   const phone = await chatOf(stage, stage.company.head);

@@ -28,7 +28,7 @@ test('rows say who is away, whose window closes, and what was promised', async (
   expect(await phone.rowText('Closed')).toContain('Window closed');
   expect(await phone.rowText('Open')).not.toContain('Window');
   expect(await phone.rowText('Due')).toMatch(/Send the quote\s+Follow up · <?1 min/);
-  expect(await phone.rowText('Later')).toContain('Reminder: Tomorrow');
+  expect(await phone.rowText('Later')).toContain('Follow-up: Tomorrow');
 
   await phone.page.getByRole('checkbox', { name: 'Follow-ups' }).click();
   await expect.poll(phone.names).toEqual(['Later']);

@@ -1,13 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import { MAX_SEARCH_CHARACTERS } from '@sales-chat/core';
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconX from '@tabler/icons-react-native/IconX';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 import { Icon, IconButton } from '@/components/ui';
+import { useBackKey } from '@/hooks/shared/useBackKey';
 import { useStrings } from '@/i18n';
 import { searchStrings } from '@/i18n/strings/search';
 import { setSearchText, useSearch } from '@/stores/search/search';
 import { radius, space, themedStyles, TOUCH_TARGET, typography, useTheme } from '@/theme';
+
+function clear(): void {
+  setSearchText('');
+  Keyboard.dismiss();
+}
 
 export function SearchField(): ReactElement {
   const styles = useStyles();
@@ -15,11 +22,7 @@ export function SearchField(): ReactElement {
   const strings = useStrings(searchStrings);
   const typed = useSearch((state) => state.typed);
   const [isFocused, setIsFocused] = useState(false);
-
-  function clear(): void {
-    setSearchText('');
-    Keyboard.dismiss();
-  }
+  const isOnScreen = useIsFocused();
 
   return (
     <View style={[styles.field, isFocused && styles.focused]}>
@@ -40,11 +43,16 @@ export function SearchField(): ReactElement {
         onBlur={() => setIsFocused(false)}
         style={styles.input}
       />
-      {typed !== '' && (
-        <IconButton glyph={IconX} size={18} color="secondary" label={strings.clear} onPress={clear} />
-      )}
+      {typed !== '' && isOnScreen && <ClearButton />}
     </View>
   );
+}
+
+/** While it is there, the back key ends the search too. */
+function ClearButton(): ReactElement {
+  const strings = useStrings(searchStrings);
+  useBackKey(clear);
+  return <IconButton glyph={IconX} size={18} color="secondary" label={strings.clear} onPress={clear} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -1,5 +1,9 @@
+import { WAITING_KEYS_END } from '@sales-chat/core';
+import { useEffect } from 'react';
 import { switchToConversation } from '@/routes';
 import { knownRow, useInbox } from '@/stores/inbox/inbox';
+import { loadNextPage } from '@/stores/inbox/loading';
+import { listName } from '@/stores/inbox/merge';
 import type { QueuedAction } from '@/stores/queue/actions';
 import { useQueue } from '@/stores/queue/queue';
 
@@ -17,7 +21,13 @@ function nextWait(currentId: string, ids: string[], actions: readonly QueuedActi
 
 export function useHasNextWait(conversationId: string): boolean {
   const actions = useQueue((state) => state.actions);
-  return useInbox(({ ids }) => nextWait(conversationId, ids, actions) !== undefined);
+  const hasNext = useInbox(({ ids }) => nextWait(conversationId, ids, actions) !== undefined);
+  const edge = useInbox(({ data, filters }) => data.ranges[listName(filters)]?.edge);
+  // Someone who goes from Next to Next never scrolls the Inbox, which is what loads its pages.
+  useEffect(() => {
+    if (!hasNext && edge && edge.key < WAITING_KEYS_END) void loadNextPage();
+  }, [hasNext, edge]);
+  return hasNext;
 }
 
 /** Opens the longest other wait in the Inbox, under its filters. */
