@@ -31,7 +31,7 @@ test('"I\'ll check and get back to you" comes back in red, with its note, until 
   await phone.bubble('thanks').waitFor();
   await phone.dismiss();
   await expect.poll(() => ann.row(client.id)).toMatchObject({ state: 'dismissed' });
-  await phone.button(/^Reminder: .*Ask the workshop$/).waitFor();
+  await phone.button(/^Follow-up: .*Ask the workshop$/).waitFor();
   await phone.back();
 
   stage.server.passTime(HOUR_MS + MINUTE);
@@ -47,7 +47,7 @@ test('"I\'ll check and get back to you" comes back in red, with its note, until 
   expect(await client.received()).toEqual(['I’ll check and get back to you', 'Yes, Friday morning']);
 });
 
-test('a follow-up set offline survives a reload, and Done ends it', async () => {
+test('a follow-up set offline survives a reload, and Done ends it, with an Undo', async () => {
   const { phone, followUp } = await openConversation();
   await phone.keptForOffline();
   await expect.poll(phone.stored).toContain('/history/');
@@ -55,7 +55,7 @@ test('a follow-up set offline survives a reload, and Done ends it', async () => 
   await phone.send('I’ll check');
   await phone.button('Remind me').click();
   await phone.button(/^Tomorrow morning/).click();
-  const pending = phone.button('Reminder: Tomorrow, 9:00 AM. Pending');
+  const pending = phone.button('Follow-up: Tomorrow, 9:00 AM. Pending');
   await pending.waitFor();
 
   await phone.page.reload();
@@ -67,6 +67,8 @@ test('a follow-up set offline survives a reload, and Done ends it', async () => 
   await phone.button('Done').click();
   await expect.poll(followUp).toBeNull();
   await phone.button('Remind me').waitFor();
+  await phone.button('Undo').click();
+  await expect.poll(followUp).toMatchObject({ dueAt: `${tomorrow}T09:00:00.000Z` });
 });
 
 test('with hours set it offers the next opening, and any day and time can be chosen', async () => {
@@ -82,7 +84,7 @@ test('with hours set it offers the next opening, and any day and time can be cho
   await phone.page.getByRole('checkbox').filter({ hasText: /^15$/ }).click();
   await phone.button(/^Time/).click();
   await phone.radio('4:00 PM').click();
-  await phone.button('Set reminder').click();
+  await phone.button('Set follow-up').click();
 
   await expect.poll(followUp).toMatchObject({ dueAt: expect.stringMatching(/-15T16:00:00/) });
 });

@@ -22,7 +22,7 @@ test('a client who wrote 30 hours ago is answered by template in five taps from 
 
   await phone.open('Carla');
   await phone.button('Send a template').click();
-  await phone.button(/^quote_ready/).click();
+  await phone.button(/^quote ready/).click();
   await phone.field('Value for {{quote}}').fill('Q-17');
   await phone.text(/About quote Q-17\s+Hello Carla, your quote is ready to see\./).waitFor();
   await phone.text('The channel charges for this message.').waitFor();
@@ -44,7 +44,7 @@ test('a template is not sent with a value missing, and needs no reminder if that
   const phone = await chatOf(stage, stage.company.head);
   await phone.open('Carla');
   await phone.button('Send a template').click();
-  await phone.button(/^new_season/).click();
+  await phone.button(/^new season/).click();
   await phone.text('higher marketing rate').waitFor();
 
   await phone.button('Send template').click();

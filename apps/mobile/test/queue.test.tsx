@@ -159,7 +159,7 @@ test('a follow-up that the server could not be given says so, and Retry sets it'
   await press('Remind me');
   await press(/^In 1 hour/);
 
-  await screen.findByText('Reminder not saved');
+  await screen.findByText('Follow-up not saved');
   isDown = false;
   await press('Retry');
   await waitFor(async () => expect((await ann.row(client.id)).followUp).toMatchObject({ byName: 'Ann' }));

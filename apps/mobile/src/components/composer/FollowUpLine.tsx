@@ -8,8 +8,9 @@ import { answerStrings } from '@/i18n/strings/answers';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { formatDayAndClock } from '@/i18n/time';
 import { retryAction } from '@/stores/queue/answers';
-import { endFollowUp, type ShownFollowUp } from '@/stores/queue/followUps';
+import { endFollowUp, setFollowUp, type ShownFollowUp } from '@/stores/queue/followUps';
 import { useServerClock } from '@/stores/shared/clock';
+import { showToast } from '@/stores/shared/toast';
 import { space, TOUCH_TARGET } from '@/theme';
 
 interface FollowUpLineProps {
@@ -22,13 +23,20 @@ interface FollowUpLineProps {
 
 export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLineProps): ReactElement {
   const strings = useStrings(answerStrings);
-  const { retry, statuses } = useStrings(conversationStrings);
+  const { retry, statuses, undo } = useStrings(conversationStrings);
   const language = useLanguage();
   const { dueAt, note, isPending, failedAction } = followUp;
   const when = useServerClock((now) => formatDayAndClock(dueAt, now, language));
   const detail = failedAction
     ? strings.reminderNotSaved
     : [isPending && statuses.pending, note].filter(Boolean).join(' · ');
+
+  /** Done lies beside Next, and a slip of the thumb must not lose a promise. */
+  function end(): void {
+    void endFollowUp(row);
+    const setAgain = (): void => void setFollowUp(row.id, Date.parse(dueAt), note ?? '');
+    showToast({ title: strings.followUpEnded, action: { label: undo, onPress: setAgain } });
+  }
 
   return (
     <View style={styles.line}>
@@ -57,7 +65,7 @@ export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLine
         {failedAction && (
           <Button variant="text" size="small" label={retry} onPress={() => void retryAction(failedAction)} />
         )}
-        <Button variant="text" size="small" label={strings.done} onPress={() => void endFollowUp(row)} />
+        <Button variant="text" size="small" label={strings.done} onPress={end} />
         {children}
       </View>
     </View>

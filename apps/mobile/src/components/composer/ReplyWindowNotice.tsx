@@ -44,7 +44,7 @@ export function ReplyWindowNotice(props: ReplyWindowNoticeProps): ReactElement |
     return strings.humanAgent(formatWait((left + HUMAN_AGENT_WINDOW_MS - REPLY_WINDOW_MS) / 1000));
   });
   if (window === 'template') return <TemplateNotice {...props} />;
-  return words ? <Notice words={words} /> : null;
+  return words ? <Notice words={words} isQuiet={window === 'open' || !row.unansweredSince} /> : null;
 }
 
 function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProps): ReactElement {
@@ -53,15 +53,17 @@ function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProp
   const [seenSeq, setSeenSeq] = useState<number | null>(null);
   const { phone } = row.contact;
   const hasNone = data?.length === 0;
+  const isQuiet = !row.unansweredSince;
+  const words = hasNone ? strings.noTemplates : isQuiet ? strings.hasClosed : strings.templateOnly;
 
   return (
     <>
-      <Notice words={hasNone ? strings.noTemplates : strings.templateOnly}>
+      <Notice words={words} isQuiet={isQuiet}>
         {!hasNone && (
           <Button
-            variant={row.unansweredSince ? 'primary' : 'secondary'}
+            variant={isQuiet ? 'text' : 'primary'}
             size="small"
-            icon={IconTemplate}
+            icon={isQuiet ? undefined : IconTemplate}
             label={strings.useTemplate}
             onPress={() => onChooseTemplate(setSeenSeq)}
           />
@@ -69,7 +71,7 @@ function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProp
         {phone && (hasNone || (isError && !data)) ? (
           <Button
             role="link"
-            variant="secondary"
+            variant={isQuiet ? 'text' : 'primary'}
             size="small"
             icon={IconPhone}
             label={strings.call(phone)}
@@ -82,21 +84,39 @@ function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProp
   );
 }
 
-function Notice({ words, children }: { words: string; children?: ReactNode }): ReactElement | null {
+interface NoticeProps {
+  words: string;
+  /** A small line in place of a card, while the window keeps nobody from an answer. */
+  isQuiet: boolean;
+  children?: ReactNode;
+}
+
+function Notice({ words, isQuiet, children }: NoticeProps): ReactElement | null {
   const styles = useStyles();
   // Hidden while typing: on a small phone, it and the keyboard would leave no room for the messages.
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   if (isTyping) return null;
   return (
-    <View style={styles.notice}>
-      <Text variant="footnote">{words}</Text>
+    <View style={isQuiet ? styles.line : styles.card}>
+      <Text variant="footnote" color={isQuiet ? 'secondary' : 'body'} style={isQuiet && styles.lineWords}>
+        {words}
+      </Text>
       {children}
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  notice: {
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+  },
+  lineWords: { flexGrow: 1, flexBasis: 110, paddingLeft: space.xs },
+  card: {
     gap: space.sm,
     marginHorizontal: space.md,
     marginTop: space.sm,

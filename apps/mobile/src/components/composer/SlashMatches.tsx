@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { RowGroup } from '@/components/shared/Row';
 import { useDraft } from '@/stores/queue/drafts';
 import { insertSavedReply, slashQuery } from '@/stores/queue/savedReplyDrafts';
 import { findSavedReplies, useSavedReplies } from '@/stores/savedReplies/savedReplies';
 import { SavedReplyRow } from './SavedReplyRow';
 
-/** No more than fit above a small phone's keyboard. */
-const MAX_MATCHES = 3;
+/** On a shorter screen, only two matches fit above the keyboard. */
+const TALL_SCREEN = 700;
 
 /** The saved replies that match what follows a "/". The field keeps the keyboard. */
 export function SlashMatches({ conversationId }: { conversationId: string }): ReactElement | null {
@@ -15,7 +16,8 @@ export function SlashMatches({ conversationId }: { conversationId: string }): Re
 }
 
 function Matches({ conversationId, query }: { conversationId: string; query: string }): ReactElement | null {
-  const matches = findSavedReplies(useSavedReplies().data ?? [], query).slice(0, MAX_MATCHES);
+  const room = useWindowDimensions().height < TALL_SCREEN ? 2 : 3;
+  const matches = findSavedReplies(useSavedReplies().data ?? [], query).slice(0, room);
   if (matches.length === 0) return null;
   return (
     <RowGroup>

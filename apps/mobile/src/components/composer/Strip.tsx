@@ -66,7 +66,7 @@ export function Strip({ row, onDismiss }: { row: ConversationRow; onDismiss: () 
       )}
       {needsAnswer ? (
         // The button is on the left: a screen's width from Send, and not where Next was a moment ago.
-        <View style={styles.line}>
+        <View style={[styles.line, styles.badgeAbove]}>
           <Button
             variant="outline"
             size="small"
@@ -122,11 +122,12 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   line: {
     flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     rowGap: space.xs,
   },
+  badgeAbove: { flexWrap: 'wrap-reverse' },
   afterAnswer: { marginLeft: 'auto', flexDirection: 'row' },
   button: { borderRadius: radius.full, paddingHorizontal: 14 },
   iconLast: { flexDirection: 'row-reverse' },

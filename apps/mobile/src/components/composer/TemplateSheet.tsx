@@ -19,7 +19,7 @@ interface TemplateSheetProps {
   onClose: () => void;
 }
 
-const keyOf = ({ name, language }: Template): string => `${name} · ${language}`;
+const keyOf = ({ name, language }: Template): string => `${name.replaceAll('_', ' ')} · ${language}`;
 
 /** Values that were typed outlast a closed sheet. */
 export function TemplateSheet({ row, seenSeq, onSent, onClose }: TemplateSheetProps): ReactElement | null {

@@ -3,6 +3,7 @@ import { defineStrings } from '@/i18n';
 export const replyWindowStrings = defineStrings({
   en: {
     closesIn: (wait: string): string => `The reply window closes in ${wait}.`,
+    hasClosed: 'The reply window has closed.',
     templateOnly: 'Over 24 hours have passed. Until the client writes, only a template will reach them.',
     noTemplates:
       'Over 24 hours have passed, and this account has no approved template. No reply will reach the client until they write.',
@@ -22,6 +23,7 @@ export const replyWindowStrings = defineStrings({
   },
   es: {
     closesIn: (wait) => `El plazo para responder termina en ${wait}.`,
+    hasClosed: 'El plazo terminó.',
     templateOnly: 'Pasaron más de 24 horas. Hasta que el cliente escriba, solo le llegará una plantilla.',
     noTemplates:
       'Pasaron más de 24 horas y esta cuenta no tiene plantillas aprobadas. Al cliente no le llegará nada hasta que escriba.',

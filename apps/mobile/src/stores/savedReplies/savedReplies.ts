@@ -37,12 +37,15 @@ const plain = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
-/** Whatever the letter case and accents. Matches in the title come first. */
+/** Whatever the letter case and accents. Titles that begin with it come first, then other titles, then texts. */
 export function findSavedReplies(replies: SavedReply[], query: string): SavedReply[] {
   const wanted = plain(query.trim());
-  const inTitle = replies.filter(({ title }) => plain(title).includes(wanted));
-  const inText = replies.filter((reply) => !inTitle.includes(reply) && plain(reply.text).includes(wanted));
-  return [...inTitle, ...inText];
+  const found = [
+    ...replies.filter(({ title }) => plain(title).startsWith(wanted)),
+    ...replies.filter(({ title }) => plain(title).includes(wanted)),
+    ...replies.filter(({ text }) => plain(text).includes(wanted)),
+  ];
+  return [...new Set(found)];
 }
 
 export const savedRepliesFeature: Feature = {
