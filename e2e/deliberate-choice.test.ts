@@ -11,6 +11,7 @@ async function openConversation(earlierMessages = 0) {
     await client.write(`Line ${count}.`, { at: minutesAgo(11) + count * 1000 });
   const phone = await chatOf(stage, ann);
   await phone.open('Carla');
+  await phone.keptForOffline();
   return { ann, client, phone };
 }
 

@@ -74,6 +74,7 @@ test('a draft whose client was reassigned while the phone was offline is listed 
   await phone.open('Carla');
   await phone.field('Message').fill('Half an offer');
   await phone.back();
+  await phone.keptForOffline();
   await phone.setOffline(true);
   await stage.company.head.assign(client.id, null);
 

@@ -34,6 +34,7 @@ async function openConversation() {
   const client = await stage.company.client('Carla');
   const phone = await chatOf(stage, stage.company.head);
   await phone.open('Carla');
+  await phone.keptForOffline();
   const photosAtChannel = async () =>
     (await stage.company.standIn.received(client.channel, 'Carla')).flatMap(({ photoId }) => photoId ?? []);
   return { client, phone, photosAtChannel };
@@ -141,7 +142,6 @@ test('erasing a client takes their draft, queued reply and files from the phone'
 
 test('a photo and a PDF queued offline survive a restart, and the PDF keeps its name', async () => {
   const { client, phone, photosAtChannel } = await openConversation();
-  await phone.keptForOffline();
   await phone.setOffline(true);
   await pick(phone, await picture().toBuffer());
   await pickPdf(phone, PDF);

@@ -167,7 +167,9 @@ test('a follow-up that the server could not be given says so, and Retry sets it'
 
 test('signing out offline erases the phone and ends its pushes, and the server is told at the next launch', async () => {
   const { push } = await openConversation();
-  const { session } = JSON.parse([...jest.requireMock('expo-secure-store').keychain.values()][0]);
+  const { session } = JSON.parse(
+    jest.requireMock('expo-secure-store').keychain.get('sales-chat.credentials.v1'),
+  );
   const statusOfToken = async () =>
     (
       await fetch(`${process.env.EXPO_PUBLIC_SERVER_URL}/me`, {
