@@ -5,13 +5,9 @@ export type Notice =
   | { type: 'emit'; to: string[]; except: string[]; event: ServerEventName; payload: unknown }
   | { type: 'disconnect'; room: string }
   /** Puts a person's sockets in these rooms, and in no others but their own. */
-  | { type: 'set-rooms'; userId: string; rooms: string[] }
-  /** Puts a person's sockets in the heads' room of this company, and of no other. */
-  | { type: 'set-heads-room'; userId: string; headOfCompany: string | null };
+  | { type: 'set-rooms'; userId: string; rooms: string[] };
 
-export const HEADS_ROOM_PREFIX = 'heads:';
-
-export const headsRoom = (companyId: string): string => HEADS_ROOM_PREFIX + companyId;
+export const headsRoom = (companyId: string): string => `heads:${companyId}`;
 export const companyRoom = (companyId: string): string => `company:${companyId}`;
 /** Everyone who is away, of any company. Nothing is sent to it: it is for leaving them out. */
 export const AWAY_ROOM = 'away';
@@ -39,10 +35,6 @@ export type Rooms = [string, ...string[]];
 
 export function viewerRooms(companyId: string, assignedTo: string | null): Rooms {
   return assignedTo ? [headsRoom(companyId), userRoom(assignedTo)] : [headsRoom(companyId)];
-}
-
-export function holderRoom(companyId: string, assignedTo: string | null): string {
-  return assignedTo ? userRoom(assignedTo) : headsRoom(companyId);
 }
 
 export function emit<Name extends ServerEventName>(

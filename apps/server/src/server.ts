@@ -70,7 +70,7 @@ async function assemble(
   await enterMode(db, settings.mode);
 
   const app = await createApp({ settings, log });
-  const sockets = new Sockets(app.server, { db, log, settings });
+  const sockets = new Sockets(app.server, { db, log, settings, now });
   const cluster = database.embedded ? null : new Cluster(sockets, database.pool, log);
   onClose(() => cluster?.close());
   sockets.acceptConnections();

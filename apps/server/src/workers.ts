@@ -1,4 +1,5 @@
 import { deleteExpiredCodes } from './account/sign-in-codes.ts';
+import { startDaySummaries } from './alerts/day-summaries.ts';
 import { endUnusedSessions } from './auth/sessions.ts';
 import { deleteEndedThrottles } from './auth/throttle.ts';
 import { startChannelChecks } from './channels/checks.ts';
@@ -21,6 +22,7 @@ const WORKERS: ((context: Context) => Stoppable | null)[] = [
   startFetcher,
   startChannelChecks,
   startReminders,
+  startDaySummaries,
   startPushQueue,
   startInvitationMail,
   startHousekeeping,

@@ -1,89 +1,114 @@
-import type { AlertReason } from '@sales-chat/core';
-import { v7 as newId } from 'uuid';
-import type { Context } from '../context.ts';
-import { insertAll, type Statement } from '../database/queries.ts';
-import type { ConversationRecord, PushJobRecord } from '../database/schema.ts';
-import { emit, holderRoom, type Notice, type Rooms, viewerRooms } from '../notices.ts';
-
-/** An alert raised or cleared. It goes to open apps by socket, and to closed ones as a push. */
-export interface AlertChange {
-  conversation: Pick<ConversationRecord, 'id' | 'company_id'>;
-  reason: PushJobRecord['reason'];
-  pushTo: PushJobRecord['user_id'];
-  rooms: Rooms;
-  except?: string[];
-}
+import {
+  alertedFor,
+  alertKeepers,
+  type AlertReason,
+  type AlertState,
+  type Audience,
+  holdersOf,
+  NO_ONE,
+  reachesAway,
+} from '@sales-chat/core';
+import type { ConversationRecord, MessageRecord } from '../database/schema.ts';
+import { AWAY_ROOM, emit, headsRoom, type Notice, userRoom } from '../notices.ts';
+import { type NewPushJob, queuePushes, type Transaction } from './push-jobs.ts';
 
 /** What one transaction did to a conversation. */
 interface ConversationChange {
   before: ConversationRecord;
   record: ConversationRecord;
   alertReason: AlertReason | null;
+  changedMessages: Map<string, MessageRecord>;
 }
 
 /** Who made a change. Null for the server itself. */
 export type Author = { userId: string; sessionId?: string } | null;
 
-/** The part of a change set that stores pushes with its final write. */
-interface Transaction {
-  context: Context;
-  statements: (Statement | null)[];
-  afterCommit: (() => void)[];
+type AlertColumns = Pick<
+  ConversationRecord,
+  'state' | 'not_delivered' | 'assigned_to' | 'assignee_away' | 'overdue'
+>;
+
+export function toAlertState(record: AlertColumns): AlertState {
+  const { state, not_delivered, assigned_to, assignee_away, overdue } = record;
+  return {
+    state,
+    notDelivered: not_delivered,
+    assignedTo: assigned_to,
+    assigneeAway: assignee_away,
+    overdue,
+  };
 }
 
-export function queuePushes({ context, statements, afterCommit }: Transaction, jobs: PushJobRecord[]): void {
-  if (!context.settings.pushRelayUrl || jobs.length === 0) return;
-  statements.push(insertAll('push_jobs', jobs));
-  afterCommit.push(() => context.signals.emit('queued:push_jobs'));
+const isAnyone = ({ userId, heads }: Audience): boolean => userId !== null || heads;
+
+function roomsOf(companyId: string, { userId, heads }: Audience): string[] {
+  return [...(userId ? [userRoom(userId)] : []), ...(heads ? [headsRoom(companyId)] : [])];
+}
+
+/** Those to whom a wait has come back by Undo, or has passed. */
+function newlyWaitedOn(before: AlertState, after: AlertState, author: Author): Audience {
+  const { userId, heads } = alertedFor('waiting', after);
+  if (before.state !== 'unanswered') return { userId, heads };
+  const isGiven = userId !== before.assignedTo && userId !== author?.userId;
+  return {
+    userId: isGiven ? userId : null,
+    heads: heads && holdersOf(after).heads && !holdersOf(before).heads,
+  };
+}
+
+function alertsRaised(change: ConversationChange, author: Author): [AlertReason, Audience][] {
+  const after = toAlertState(change.record);
+  const newly = newlyWaitedOn(toAlertState(change.before), after, author);
+  const reason = change.alertReason;
+  if (!reason) return [['waiting', newly]];
+  // The reason may not reach all who gain the alert, as when Undo brings back an overdue client.
+  const named = alertedFor(reason, after);
+  const others = { userId: named.userId ? null : newly.userId, heads: newly.heads && !named.heads };
+  return [
+    ['waiting', others],
+    [reason, named],
+  ];
 }
 
 /** Queues the pushes that follow from these changes, and gives the socket events to send after the commit. */
 export function raiseAndClearAlerts(
   changes: Transaction,
   changed: ConversationChange[],
-  _author: Author,
+  author: Author,
 ): Notice[] {
-  const alerts = changed.flatMap(alertChangesOf);
-  queuePushes(changes, alerts.map(toPushJob));
-  return alerts.map(toAlertNotice);
-}
+  const jobs: NewPushJob[] = [];
+  const notices: Notice[] = [];
 
-export function alertChangesOf({ before, record, alertReason }: ConversationChange): AlertChange[] {
-  const waited = before.state === 'unanswered';
-  const waits = record.state === 'unanswered';
-  const formerHolders = holderRoom(record.company_id, before.assigned_to);
-  const holders = holderRoom(record.company_id, record.assigned_to);
-  const passedOn = formerHolders !== holders;
+  for (const change of changed) {
+    const { id: conversationId, company_id, waiting_from_seq: from_seq, state } = change.record;
+    const job = { company_id, conversation_id: conversationId };
+    const had = alertKeepers(toAlertState(change.before));
+    // The end of a wait clears its alert, also where an earlier reply stays "Not delivered".
+    const hasEnded = change.before.state === 'unanswered' && state !== 'unanswered';
+    const has = hasEnded ? NO_ONE : alertKeepers(toAlertState(change.record));
+    const isLost = (had.userId !== null && had.userId !== has.userId) || (had.heads && !has.heads);
 
-  const changes: AlertChange[] = [];
-  const clear = { conversation: record, reason: 'clear', pushTo: before.assigned_to } as const;
-  const raise = { conversation: record, pushTo: null, rooms: [holders] satisfies Rooms };
+    if (isLost) {
+      // Once it has ended, every head is told, so that an app need not know whether it had the alert.
+      const [room, ...more] = roomsOf(company_id, { ...had, heads: had.heads || !isAnyone(has) });
+      if (room)
+        notices.push(emit([room, ...more], 'alert:cleared', { conversationId }, roomsOf(company_id, has)));
+    }
+    if (isLost || (isAnyone(had) && !change.alertReason)) {
+      const isRevised = [...change.changedMessages.values()].some(({ direction }) => direction === 'in');
+      const reason = isLost && state === 'unanswered' ? 'passed_on' : isRevised ? 'reword' : 'check';
+      const losers = isLost && { user_id: had.userId, to_heads: had.heads };
+      jobs.push({ ...job, ...losers, reason, session_id: author?.sessionId ?? null });
+    }
 
-  if (!waits && (waited || (before.not_delivered && !record.not_delivered))) {
-    changes.push({ ...clear, rooms: viewerRooms(record.company_id, before.assigned_to) });
-  } else if (passedOn && (waited || before.not_delivered)) {
-    changes.push({ ...clear, rooms: [formerHolders], except: [holders] });
+    for (const [reason, audience] of alertsRaised(change, author)) {
+      const [room, ...more] = roomsOf(company_id, audience);
+      if (!room) continue;
+      const except = reachesAway(reason) ? [] : [AWAY_ROOM];
+      notices.push(emit([room, ...more], 'alert:raised', { conversationId, reason }, except));
+      jobs.push({ ...job, reason, user_id: audience.userId, to_heads: audience.heads, from_seq });
+    }
   }
-
-  if (alertReason) changes.push({ ...raise, reason: alertReason });
-  else if (waits && (!waited || passedOn)) changes.push({ ...raise, reason: 'waiting' });
-  return changes;
-}
-
-export function toAlertNotice({ conversation, reason, rooms, except }: AlertChange): Notice {
-  const conversationId = conversation.id;
-  return reason === 'clear'
-    ? emit(rooms, 'alert:cleared', { conversationId }, except)
-    : emit(rooms, 'alert:raised', { conversationId, reason }, except);
-}
-
-export function toPushJob({ conversation, reason, pushTo }: AlertChange): PushJobRecord {
-  return {
-    id: newId(),
-    company_id: conversation.company_id,
-    conversation_id: conversation.id,
-    reason,
-    user_id: pushTo,
-    leased_until: null,
-  };
+  queuePushes(changes, jobs);
+  return notices;
 }

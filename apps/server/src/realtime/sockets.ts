@@ -1,11 +1,12 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
-import { type Identity, identityOfSession, identityOfToken } from '../auth/identity.ts';
+import { type Identity, identityOfSession } from '../auth/identity.ts';
+import { resumeSession } from '../auth/sessions.ts';
 import type { Context } from '../context.ts';
 import { isRefusedLocally } from '../http/local-guard.ts';
-import { HEADS_ROOM_PREFIX, headsRoom, memberRooms, type Notice, sessionRoom, userRoom } from '../notices.ts';
+import { memberRooms, type Notice, sessionRoom, userRoom } from '../notices.ts';
 
-type SocketContext = Pick<Context, 'db' | 'log' | 'settings'>;
+type SocketContext = Pick<Context, 'db' | 'log' | 'now' | 'settings'>;
 
 /** This process's sockets. Their rooms mirror what the database lets each person see. */
 export class Sockets {
@@ -56,11 +57,6 @@ export class Sockets {
           const socket = this.io.sockets.sockets.get(id);
           if (socket) moveTo(socket, notice.rooms);
         }
-      } else if (notice.type === 'set-heads-room') {
-        for (const id of rooms.get(userRoom(notice.userId)) ?? []) {
-          const socket = this.io.sockets.sockets.get(id);
-          if (socket) setHeadsRoom(socket, notice.headOfCompany);
-        }
       } else if (notice.to.some((room) => rooms.has(room))) {
         this.io.local.to(notice.to).except(notice.except).emit(notice.event, notice.payload);
       }
@@ -82,7 +78,7 @@ export class Sockets {
 
   private async identify(socket: Socket): Promise<Identity | null> {
     const token: unknown = socket.handshake.auth.token;
-    return typeof token === 'string' ? identityOfToken(this.context.db, token) : null;
+    return typeof token === 'string' ? resumeSession(this.context, token) : null;
   }
 
   private async recheck(socket: Socket): Promise<void> {
@@ -103,11 +99,6 @@ function moveTo(socket: Socket, rooms: string[]): void {
   const wanted = [socket.id, userRoom(user.userId), sessionRoom(sessionId), ...rooms];
   for (const room of socket.rooms) if (!wanted.includes(room)) void socket.leave(room);
   void socket.join(wanted);
-}
-
-function setHeadsRoom(socket: Socket, headOfCompany: string | null): void {
-  for (const room of socket.rooms) if (room.startsWith(HEADS_ROOM_PREFIX)) void socket.leave(room);
-  if (headOfCompany) void socket.join(headsRoom(headOfCompany));
 }
 
 /**

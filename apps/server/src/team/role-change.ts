@@ -1,7 +1,8 @@
+import { holdsAlert, MAX_ALERTS_AT_ONCE, PAGE_SIZE } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { queuePushes, toAlertNotice, toPushJob } from '../alerts/alert-changes.ts';
+import { heldBy, longestWaitsOf, readWaitGroups } from '../alerts/held-waits.ts';
+import { queuePushes } from '../alerts/push-jobs.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
-import { inboxSelection } from '../conversations/inbox.ts';
 import { selectConversations } from '../conversations/queries.ts';
 import { toRow } from '../conversations/serializers.ts';
 import type { MemberRecord } from '../database/schema.ts';
@@ -12,10 +13,8 @@ import { emit, type Rooms, setRooms, userRoom } from '../notices.ts';
  * enough.
  */
 const ROWS_TO_ANNOUNCE = 200;
-/** A phone's notification tray shows no more than this. */
-const ALERTS_TO_HAND_OVER = 50;
 
-/** A new head gains everyone's conversations and the alerts of unassigned ones. A former head loses them. */
+/** A new head gains everyone's conversations and the heads' alerts. A former head loses them. */
 export async function followRoleChange(changes: ChangeSet, member: MemberRecord): Promise<void> {
   const { user_id: userId, company_id: companyId } = member;
   const isHead = member.role === 'head';
@@ -29,12 +28,35 @@ export async function followRoleChange(changes: ChangeSet, member: MemberRecord)
       isHead ? emit(rooms, 'conversation:updated', row) : emit(rooms, 'conversation:removed', removal),
     );
   }
+  await handOverHeadsAlerts(changes, member, rooms);
+}
 
-  const unassigned = inboxSelection({ filter: 'unanswered', manager: 'none' }, ALERTS_TO_HAND_OVER);
-  const alerts = (await selectConversations(changes.tx, unassigned)).map(
-    ({ record }) =>
-      ({ conversation: record, reason: isHead ? 'waiting' : 'clear', pushTo: userId, rooms }) as const,
+async function handOverHeadsAlerts(changes: ChangeSet, member: MemberRecord, rooms: Rooms): Promise<void> {
+  const { user_id: userId, company_id, role, away } = member;
+  const { tx, notices } = changes;
+  const job = { company_id, user_id: userId };
+  const asHead = { userId, role: 'head' } as const;
+  const groups = await readWaitGroups(tx, company_id);
+  const ofHeads = groups.filter((group) => group.assignedTo !== userId && holdsAlert(asHead, group));
+  const ids = (await selectConversations(tx, longestWaitsOf(ofHeads, PAGE_SIZE))).map(
+    ({ record }) => record.id,
   );
-  changes.notices.push(...alerts.map(toAlertNotice));
-  queuePushes(changes, alerts.map(toPushJob));
+
+  if (role !== 'head') {
+    notices.push(...ids.map((conversationId) => emit(rooms, 'alert:cleared', { conversationId })));
+    const clears = ids.map((id) => ({ ...job, conversation_id: id, reason: 'passed_on' }) as const);
+    return queuePushes(changes, [...clears, { ...job, reason: 'recheck' }]);
+  }
+  if (away) return;
+  if (ids.length > MAX_ALERTS_AT_ONCE) {
+    notices.push(emit(rooms, 'alert:summary', { count: heldBy(asHead, groups).count }));
+    return queuePushes(changes, [{ ...job, reason: 'summary' }]);
+  }
+  notices.push(
+    ...ids.map((conversationId) => emit(rooms, 'alert:raised', { conversationId, reason: 'waiting' })),
+  );
+  queuePushes(
+    changes,
+    ids.map((id) => ({ ...job, conversation_id: id, reason: 'waiting' })),
+  );
 }

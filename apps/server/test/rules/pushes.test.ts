@@ -22,7 +22,7 @@ describe('pushes', () => {
     await head.undo(id);
     await world.pushesSent();
 
-    const body = (kind) => ({ kind, conversationId: id });
+    const body = (kind) => ({ kind, conversationId: id, version: expect.any(Number) });
     const [ios, onAndroid] = [world.relay.to(iphone), world.relay.to(android)];
     expect(ios[0]).toMatchObject({
       platform: 1,
@@ -42,7 +42,12 @@ describe('pushes', () => {
     expect(onAndroid[0]).toMatchObject({
       platform: 2,
       priority: 'high',
-      data: { title: 'Zoë', tag: id, body: body('alert') },
+      data: {
+        title: 'Zoë',
+        tag: id,
+        channelId: 'waiting-clients-2',
+        body: { ...body('alert'), reason: 'message' },
+      },
     });
     expect(onAndroid[1].data).toEqual({ body: body('clear') });
     expect(onAndroid[2].data.message).toBe('Espera respuesta: A table?');
@@ -52,6 +57,8 @@ describe('pushes', () => {
       ).toEqual([]);
     }
     expect(world.relay.to(anasPhone)).toEqual([]);
+    const versions = onAndroid.map(({ data }) => data.body.version);
+    expect(versions).toEqual([...new Set(versions)].sort((a, b) => a - b));
   });
 
   it('clear on all of the holder’s devices', async () => {
@@ -78,7 +85,8 @@ describe('pushes', () => {
     await head.assign(id, head);
     await Promise.all([world.pushesSent(), own.drain(), beas.drain()]);
 
-    expect(phones.map(world.relay.kindsTo)).toEqual([['alert'], ['clear']]);
+    expect(phones.map(world.relay.kindsTo)).toEqual([[], ['clear']]);
+    expect(own.payloads('alert:raised')).toEqual([]);
     expect([own, beas].map((socket) => socket.payloads('alert:cleared').length)).toEqual([0, 1]);
   });
 
@@ -160,6 +168,7 @@ describe('pushes', () => {
       items: [{ id: unassigned.id }, { id: own.id }],
       staleIds: [anas.id, dismissed.id],
       unansweredCount: 3,
+      count: 2,
     });
   });
 });

@@ -38,8 +38,12 @@ export function useWorld(database: DatabaseKind = 'any', env: Record<string, str
       return token;
     },
 
-    pushesSent: () =>
-      expect.poll(() => world.server.db.selectFrom('push_jobs').select('id').execute()).toEqual([]),
+    /** Waits until the queue has nothing left but retries that are still to come. */
+    async pushesSent() {
+      const queued = sql`select id from push_jobs
+        union all select id from device_alerts where queued_at is not null and retry_at is null`;
+      await expect.poll(async () => (await queued.execute(world.server.db)).rows).toEqual([]);
+    },
 
     /** A socket that closes with the test. `drain` waits until it has all that was sent to it so far. */
     async socketOf(person: Person) {
@@ -64,11 +68,12 @@ export function useWorld(database: DatabaseKind = 'any', env: Record<string, str
     });
   });
   beforeEach(async () => {
+    world.server.shortenWaits({ burstGapMs: 20 });
     world.company = await world.server.newCompany();
   });
   afterEach(() => {
     world.server.reset();
-    world.relay.mode = 'up';
+    world.relay.reset();
   });
   afterAll(async () => {
     await world.server?.close();

@@ -17,9 +17,11 @@ export interface ServerEventPayloads {
   'conversation:removed': { conversationId: string; version: number };
   /** To the whole company. Apps forget all that they kept of it, drafts and queued actions too. */
   'conversation:erased': { conversationId: string };
-  /** Sent to those who hold the client, after `conversation:updated`. */
+  /** After `conversation:updated`, one for each client. It is the app that turns a burst into a summary. */
   'alert:raised': { conversationId: string; reason: AlertReason };
   'alert:cleared': { conversationId: string };
+  /** At the day's opening, and to a new head. `count` is of all the alerts that the person holds. */
+  'alert:summary': { count: number };
   'inbox:count': WaitingCount;
   /** Events may have been missed: fetch again, as after a reconnect. */
   'inbox:stale': Record<string, never>;

@@ -1,17 +1,23 @@
 import type { User } from '../api/accounts.ts';
 import type { ConversationRow } from '../api/conversations.ts';
 
-type Viewer = Pick<User, 'userId' | 'role'>;
+export type Viewer = Pick<User, 'userId' | 'role'>;
+
+/** Some of a company's people: one member, all of its heads, both or nobody. */
+export interface Audience {
+  userId: string | null;
+  heads: boolean;
+}
 
 export function maySee(viewer: Viewer, row: Pick<ConversationRow, 'assignedTo'>): boolean {
   return viewer.role === 'head' || (viewer.role === 'manager' && row.assignedTo === viewer.userId);
 }
 
-/** A client is held by the assignee, or by every head while there is none. */
-export function holdsClient(viewer: Viewer, row: Pick<ConversationRow, 'assignedTo'>): boolean {
-  return row.assignedTo === null ? viewer.role === 'head' : row.assignedTo === viewer.userId;
+export function isAmong({ userId, heads }: Audience, viewer: Viewer): boolean {
+  return viewer.role !== null && (viewer.userId === userId || (heads && viewer.role === 'head'));
 }
 
-export function holdsAlert(viewer: Viewer, row: Pick<ConversationRow, 'assignedTo' | 'state'>): boolean {
-  return row.state === 'unanswered' && holdsClient(viewer, row);
+/** A client is held by the assignee, and by the heads while there is none or the assignee is away. */
+export function holdersOf(row: Pick<ConversationRow, 'assignedTo' | 'assigneeAway'>): Audience {
+  return { userId: row.assignedTo, heads: row.assignedTo === null || row.assigneeAway };
 }

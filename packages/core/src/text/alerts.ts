@@ -1,35 +1,80 @@
-import type { ConversationRow } from '../api/conversations.ts';
 import type { AlertReason } from '../api/alerts.ts';
+import type { ConversationRow } from '../api/conversations.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../limits.ts';
 import { describeContent } from './content.ts';
 import type { Language, Translated } from './language.ts';
 
-const BODIES: Record<AlertReason, Translated<(preview: string) => string>> = {
-  message: { en: (preview) => preview, es: (preview) => preview },
-  waiting: {
-    en: (preview) => `Waiting for a reply: ${preview}`,
-    es: (preview) => `Espera respuesta: ${preview}`,
-  },
-  follow_up: { en: (note) => `Follow up: ${note}`, es: (note) => `Seguimiento: ${note}` },
-  reminder: { en: (preview) => `Still waiting: ${preview}`, es: (preview) => `Sigue esperando: ${preview}` },
-  overdue: { en: (preview) => `Overdue: ${preview}`, es: (preview) => `Con retraso: ${preview}` },
-  window: {
-    en: (preview) => `The reply window closes soon: ${preview}`,
-    es: (preview) => `El plazo para responder acaba pronto: ${preview}`,
-  },
-  undelivered: {
-    en: () => 'The reply was not delivered.',
-    es: () => 'La respuesta no se entregó.',
-  },
+/** The wording of alerts, whether the relay pushes them or the running app raises them. */
+
+export interface AlertText {
+  title: string;
+  body: string;
+}
+
+const LEADS: Record<AlertReason, Translated> = {
+  message: { en: '', es: '' },
+  follow_up: { en: 'Follow up', es: 'Seguimiento' },
+  waiting: { en: 'Waiting for a reply', es: 'Espera respuesta' },
+  reminder: { en: 'Still waiting', es: 'Sigue esperando' },
+  overdue: { en: 'Overdue', es: 'Con retraso' },
+  window: { en: 'The reply window closes soon', es: 'El plazo para responder acaba pronto' },
+  undelivered: { en: 'The reply was not delivered.', es: 'La respuesta no se entregó.' },
 };
 
-/** The wording of an alert, whether the relay pushes it or the running app raises it. */
-export function describeAlert(
-  row: ConversationRow,
-  reason: AlertReason,
-  language: Language,
-): { title: string; body: string } {
-  const preview = describeContent(row.lastPreviewKind, row.lastPreview, language);
-  // A newer server may give a reason that an installed app lacks.
-  const body = BODIES[reason] ?? BODIES.waiting;
-  return { title: row.contact.name, body: body[language](preview) };
+/** The row's preview may be our own reply, which must not be quoted as the client's words. */
+function wordsOf(row: ConversationRow, reason: AlertReason, language: Language): string {
+  if (reason === 'undelivered') return '';
+  if (reason === 'follow_up' || row.waitingFor === 'follow_up') return row.dueNote ?? '';
+  return row.lastPreviewDirection === 'in'
+    ? describeContent(row.lastPreviewKind, row.lastPreview, language)
+    : '';
 }
+
+export function describeAlert(row: ConversationRow, reason: AlertReason, language: Language): AlertText {
+  const isFollowUp = row.waitingFor === 'follow_up' && (reason === 'waiting' || reason === 'reminder');
+  // A newer server may give a reason that an installed app lacks.
+  const lead = LEADS[isFollowUp ? 'follow_up' : reason] ?? LEADS.waiting;
+  const body = [lead[language], wordsOf(row, reason, language)].filter(Boolean).join(': ');
+  return { title: row.contact.name, body: body || LEADS.waiting[language] };
+}
+
+function roughly(milliseconds: number): string {
+  if (milliseconds >= 2 * DAY_MS) return `${Math.floor(milliseconds / DAY_MS)} d`;
+  if (milliseconds >= HOUR_MS) return `${Math.floor(milliseconds / HOUR_MS)} h`;
+  return `${Math.max(1, Math.floor(milliseconds / MINUTE_MS))} min`;
+}
+
+const SUMMARIES: Translated<(count: number, wait: string) => AlertText> = {
+  en: (count, wait) => ({
+    title: 'Waiting clients',
+    body:
+      count === 1
+        ? `1 client is waiting, for ${wait}`
+        : `${count} clients are waiting, the longest for ${wait}`,
+  }),
+  es: (count, wait) => ({
+    title: 'Clientes en espera',
+    body:
+      count === 1
+        ? `1 cliente espera desde hace ${wait}`
+        : `${count} clientes esperan, el primero desde hace ${wait}`,
+  }),
+};
+
+export function describeSummary(count: number, longestMs: number, language: Language): AlertText {
+  return SUMMARIES[language](count, roughly(longestMs));
+}
+
+/** What takes an alert's place on an iPhone. None names the client. */
+export const ALERT_ENDINGS = {
+  answered: { en: 'Answered', es: 'Respondido' },
+  dismissed: { en: 'No reply needed', es: 'No requiere respuesta' },
+  unanswered: { en: 'Passed on', es: 'Pasó a otra persona' },
+  erased: { en: 'Client erased', es: 'Cliente borrado' },
+  summary: { en: 'No clients are waiting for you', es: 'Ningún cliente te espera' },
+} satisfies Record<string, Translated>;
+
+export const TEST_ALERT: Translated<AlertText> = {
+  en: { title: 'Test alert', body: 'Alerts reach this device.' },
+  es: { title: 'Aviso de prueba', body: 'Los avisos llegan a este dispositivo.' },
+};

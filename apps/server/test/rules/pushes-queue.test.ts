@@ -1,0 +1,114 @@
+import { describe, expect, it } from 'vitest';
+import { HOUR, MINUTE, SECOND } from '../../src/common/time.ts';
+import { webhooksFrom } from '../support/webhook-bodies.ts';
+import { DATABASES, useWorld } from '../support/suite.ts';
+
+describe.each(DATABASES)('the push queue, on %s', (kind) => {
+  const world = useWorld(kind);
+  const logged = () => world.server.logs.join('');
+
+  it('drains a backlog through a slow relay with each push sent once, and lets another company past', async () => {
+    const { head, messenger, deliver } = world.company;
+    const phones = [
+      await world.phoneOf(head),
+      await world.phoneOf(await world.server.signIn(head.email), 'android'),
+    ];
+    const other = await world.server.newCompany();
+    const othersPhone = await world.phoneOf(other.head);
+    const sent = () => phones.flatMap(world.relay.to);
+    world.relay.perSecond = 40;
+
+    await Promise.all(
+      Array.from({ length: 250 }, (_, n) =>
+        deliver(messenger, webhooksFrom(messenger, `Client ${n}`).text('Hi')),
+      ),
+    );
+    const sentBefore = sent().length;
+    await other.client('Zoë');
+    await expect.poll(() => world.relay.kindsTo(othersPhone)).toEqual(['alert']);
+
+    expect(sent().length - sentBefore).toBeLessThanOrEqual(160);
+    world.relay.perSecond = Infinity;
+    await world.pushesSent();
+    expect(sent()).toHaveLength(500);
+    expect(new Set(sent().map(({ tokens, data }) => tokens[0] + data.body.conversationId)).size).toBe(500);
+  });
+
+  it('tries again only the push that Apple failed', async () => {
+    const { head } = world.company;
+    const phones = [await world.phoneOf(head), await world.phoneOf(await world.server.signIn(head.email))];
+    world.relay.errors.set(phones[0], ['ServiceUnavailable']);
+    world.server.clock.set(Date.now());
+    await world.company.client('Zoë');
+    await world.pushesSent();
+    expect(phones.map(world.relay.kindsTo)).toEqual([[], ['alert']]);
+
+    world.server.passTime(2 * SECOND);
+
+    await expect.poll(() => phones.map(world.relay.kindsTo)).toEqual([['alert'], ['alert']]);
+  });
+
+  it('takes an unreadable answer for a failure, and gives up after five more tries', async () => {
+    const { head } = world.company;
+    await head.patch('/company', { remindAfterMinutes: null, escalateAfterMinutes: null });
+    await world.phoneOf(head);
+    world.relay.mode = 'garbled';
+    world.server.clock.set(Date.now());
+    const place = () =>
+      world.server.db
+        .selectFrom('device_alerts')
+        .selectAll()
+        .where('user_id', '=', head.userId)
+        .executeTakeFirst();
+    await world.company.client('Zoë');
+
+    for (const [tries, wait] of [2 * SECOND, 10 * SECOND, MINUTE, 5 * MINUTE, HOUR / 4].entries()) {
+      await expect.poll(place).toMatchObject({ tries: tries + 1 });
+      world.server.passTime(wait);
+    }
+
+    await expect.poll(place).toMatchObject({ queued_at: null, is_shown: false });
+    expect(logged()).toContain('could not be read');
+  });
+
+  it('logs the likely cause of a token that it drops or cannot read, and never the token', async () => {
+    const { head } = world.company;
+    const bea = await world.company.hire('Bea', 'head');
+    const phone = await world.phoneOf(head);
+    await world.phoneOf(bea);
+    world.relay.errors.set(phone, ['BadDeviceToken']);
+    await world.server.db
+      .updateTable('sessions')
+      .set({ push_token_sealed: 'of another key' })
+      .where('user_id', '=', bea.userId)
+      .execute();
+
+    await world.company.client('Zoë');
+
+    await expect.poll(logged).toContain('PUSH_IOS_SANDBOX');
+    await expect.poll(logged).toContain('another SECRET_KEY');
+    expect(logged()).not.toContain(phone);
+  });
+
+  it('says where a test alert stopped', async () => {
+    const { head } = world.company;
+    const test = () => head.post('/me/test-alert');
+    expect(await test()).toEqual({ stoppedAt: 'no_token', detail: null });
+    const phone = await world.phoneOf(head);
+    expect(await test()).toEqual({ stoppedAt: null, detail: null });
+
+    world.relay.errors.set(phone, ['DeviceTokenNotForTopic']);
+    expect(await test()).toEqual({
+      stoppedAt: 'push_service',
+      detail: expect.stringContaining('PUSH_IOS_TOPIC'),
+    });
+    world.relay.platforms = [2];
+    expect(await test()).toEqual({ stoppedAt: 'relay', detail: expect.stringContaining('switched off') });
+    world.relay.mode = 'down';
+    expect(await test()).toEqual({ stoppedAt: 'relay', detail: expect.stringContaining('503') });
+    await head.patch('/me', { notificationsOn: false });
+    expect((await test()).stoppedAt).toBe('notifications_off');
+
+    expect(world.relay.to(phone)).toMatchObject([{ title: 'Test alert', sound: 'default' }]);
+  });
+});
