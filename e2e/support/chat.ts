@@ -1,32 +1,10 @@
 import type { Page } from 'playwright-core';
 import type { PhoneOptions } from './phone.ts';
 import type { useStage } from './stage.ts';
+import { readTray, refuseNotificationConstructor, tapAlert } from './tray.ts';
 
 export const MINUTE = 60_000;
 export const minutesAgo = (minutes: number) => Date.now() - minutes * MINUTE;
-
-declare global {
-  interface Window {
-    tray: Map<string, Notification>;
-  }
-}
-
-/** The browser's own notifications, noted down, as a page cannot list them. */
-function watchTray(page: Page) {
-  return page.addInitScript(() => {
-    window.tray = new Map();
-    window.Notification = class extends Notification {
-      constructor(title: string, options: NotificationOptions) {
-        super(title, options);
-        window.tray.set(this.tag, this);
-      }
-      close() {
-        super.close();
-        window.tray.delete(this.tag);
-      }
-    };
-  });
-}
 
 /** A signed-in phone, with the moves of the Inbox and the Conversation. */
 export async function chatOf(
@@ -35,7 +13,7 @@ export async function chatOf(
   options: PhoneOptions = {},
 ) {
   const prepare = async (page: Page) => {
-    await watchTray(page);
+    await refuseNotificationConstructor(page);
     await options.prepare?.(page);
   };
   const phone = await stage.phoneOf(person, { ...options, prepare });
@@ -96,12 +74,8 @@ export async function chatOf(
 
     /** All that the app has saved in this browser. */
     stored: () => page.evaluate(() => JSON.stringify(localStorage)),
-    tray: () =>
-      page.evaluate(() =>
-        [...window.tray.values()].map(({ title, body, silent }) => ({ title, body, silent })),
-      ),
-    tapAlert: (conversationId: string) =>
-      page.evaluate((id) => window.tray.get(id)!.dispatchEvent(new Event('click')), conversationId),
+    tray: () => readTray(page),
+    tapAlert: (conversationId: string) => tapAlert(page, conversationId),
   };
 }
 

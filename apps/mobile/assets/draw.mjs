@@ -1,4 +1,4 @@
-// Draws the app's icons beside this file: node apps/mobile/assets/draw.mjs
+// Draws the app's icons beside this file, and the web's in public/: node apps/mobile/assets/draw.mjs
 import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
@@ -21,6 +21,8 @@ const pictures = [
   { name: 'icon-foreground', size: 1024, shapes: mark(0.66) },
   { name: 'splash', size: 384, shapes: ground(24) + mark(1) },
   { name: 'notification', size: 96, shapes: mark(1.4) },
+  { name: '../public/icon-192', size: 192, shapes: ground(0) + mark(0.9) },
+  { name: '../public/icon-512', size: 512, shapes: ground(0) + mark(0.9) },
 ];
 
 for (const { name, size, shapes } of pictures) {

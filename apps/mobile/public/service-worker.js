@@ -17,3 +17,21 @@ self.addEventListener('fetch', (event) => {
   if (origin === self.location.origin && APP_FILE.test(pathname))
     event.respondWith(serverFirst(event.request));
 });
+
+// The page shows, replaces and clears alerts through this worker's registration. Only a tap comes here.
+async function openAlert(alert) {
+  const [page] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  if (!page) {
+    const { conversationId } = alert;
+    return self.clients.openWindow(
+      conversationId ? `/?screen=conversation&id=${encodeURIComponent(conversationId)}` : '/',
+    );
+  }
+  page.postMessage(alert);
+  return page.focus();
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openAlert(event.notification.data));
+});

@@ -1,8 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { alertsApi } from '@/services/api/alerts';
 import { sessionApi } from '@/services/api/session';
+import { alertsFeature } from '@/stores/alerts/feature';
+import { useQueue } from '@/stores/queue/queue';
 import { setMe } from '@/stores/session/profile';
-import { findRow, kill, launch, launchAs, press, world } from './support/app';
+import { UnreachableError } from '@/utils/errors';
+import { cutNetwork, findRow, kill, launch, launchAs, open, press, send, world } from './support/app';
 import { scriptedGateway } from './support/scriptedGateway';
 
 async function managerWithAlert(push = scriptedGateway()) {
@@ -28,25 +31,93 @@ test('with no relay the app raises the alert, and clears it when the server says
   const { client, push, socket, raise } = await managerWithAlert();
 
   raise();
-  expect(push.tray.get(client.id)).toMatchObject({ title: 'Carla', body: 'Any news?', silent: false });
+  await waitFor(() =>
+    expect(push.tray.get(client.id)).toMatchObject({ title: 'Carla', body: 'Any news?', silent: false }),
+  );
 
   socket.emit('alert:cleared', { conversationId: client.id });
-  expect(push.tray.size).toBe(0);
+  await waitFor(() => expect(push.tray.size).toBe(0));
 });
 
-test('with a relay the app gives the server its token and raises nothing itself', async () => {
+test('with a relay the app sends its token at each resync, and raises its own alerts only once that fails', async () => {
   pretendServerHasRelay();
   const putPushToken = jest.spyOn(alertsApi, 'putPushToken');
-  const { client, push, raise } = await managerWithAlert();
-  push.push({ kind: 'clear', conversationId: client.id });
+  const { client, push, socket, raise } = await managerWithAlert();
+  expect(putPushToken).toHaveBeenCalledWith({ token: 'scripted-device-token', platform: 'android' });
 
   raise();
+  await press('Settings');
+  await screen.findByText('Send a test alert');
+  expect(push.sounded).toEqual([]);
 
-  expect(push.tray.size).toBe(0);
-  expect(putPushToken).toHaveBeenCalledWith({ token: 'scripted-device-token', platform: 'android' });
+  putPushToken.mockRejectedValueOnce(new UnreachableError());
+  socket.emit('inbox:stale', {});
+  expect(await screen.findByText('Pushes are not working')).toBeOnTheScreen();
+  raise();
+  await waitFor(() => expect(push.sounded).toEqual([client.id]));
 });
 
-test('a reconnect makes the tray match the server', async () => {
+test('a test alert says that it arrived, or where it stopped', async () => {
+  pretendServerHasRelay();
+  const { push } = await managerWithAlert();
+  jest
+    .spyOn(alertsApi, 'sendTestAlert')
+    .mockResolvedValueOnce({ stoppedAt: 'relay', detail: 'The push relay answered 503' })
+    .mockImplementationOnce(async () => {
+      push.push({ tag: 'test', kind: 'test', version: 1 });
+      return { stoppedAt: null, detail: null };
+    });
+  await press('Settings');
+
+  await press(/Send a test alert/);
+  expect(await screen.findByText(/stopped at the push relay.*503/s)).toBeOnTheScreen();
+  await press(/Send a test alert/);
+  expect(await screen.findByText(/It arrived/)).toBeOnTheScreen();
+});
+
+test('with no relay, a handover in several batches sounds once, as a summary', async () => {
+  const { ann, push, socket } = await managerWithAlert();
+  const rows = [];
+  for (const name of ['Dora', 'Eve', 'Fay', 'Gus'])
+    rows.push(await ann.row((await world.company.client(name, { assignee: ann })).id));
+
+  for (const row of rows) {
+    socket.emit('conversation:updated', row);
+    socket.emit('alert:raised', { conversationId: row.id, reason: 'waiting' });
+  }
+
+  await waitFor(() =>
+    expect(push.tray.get('summary')?.body).toMatch(/^5 clients are waiting, the longest for/),
+  );
+  expect(push.tray.size).toBe(2);
+  for (const { id } of await ann.allRows()) {
+    socket.emit('conversation:updated', await ann.dismiss(id).then(() => ann.row(id)));
+    socket.emit('alert:cleared', { conversationId: id });
+  }
+  await waitFor(() => expect(push.tray.size).toBe(0));
+});
+
+test('a reply that is queued when the phone locks gets "Not sent yet", until the server has it', async () => {
+  const { client, push, socket } = await managerWithAlert();
+  await open('Carla');
+  push.tray.clear();
+  const mendNetwork = cutNetwork();
+  socket.setUp(false);
+  await send('On its way');
+  await waitFor(() => expect(useQueue.getState().actions).toHaveLength(1));
+
+  alertsFeature.onBackground!();
+
+  await waitFor(() =>
+    expect(push.scheduled.get('unsent')).toMatchObject({ title: 'Not sent yet', conversationId: client.id }),
+  );
+  expect(push.tray.size).toBe(0);
+  mendNetwork();
+  socket.setUp(true);
+  await waitFor(() => expect(push.scheduled.size).toBe(0));
+});
+
+test('a reconnect makes the tray match the server, and with no relay what was missed sounds', async () => {
   const { ann, client, push, socket } = await managerWithAlert();
   socket.setUp(false);
   await ann.reply(client.id, 'From another phone');
@@ -56,6 +127,7 @@ test('a reconnect makes the tray match the server', async () => {
 
   await waitFor(() => expect([...push.tray.keys()]).toEqual([dora.id]));
   expect(push.state.badge).toBe(1);
+  expect(push.sounded).toEqual([dora.id]);
 });
 
 test('the notification switch stops alerts, and nothing else', async () => {

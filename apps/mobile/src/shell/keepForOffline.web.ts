@@ -1,12 +1,11 @@
-import { UnreachableError } from '@/utils/errors';
+import { canHaveServiceWorker, failAsUnreachable, serviceWorker } from '@/services/push/serviceWorker';
 
 const CACHE_NAME = 'app-files';
 const BUILD_FILE = /^\/(_expo|assets)\//;
 
 /** Stores the files that this page started from, for the service worker, and drops those of older builds. */
 export async function keepForOffline(): Promise<void> {
-  // Browsers offer neither API on plain HTTP, other than on loopback.
-  if (__DEV__ || !window.isSecureContext) return;
+  if (__DEV__ || !canHaveServiceWorker()) return;
   const loaded = performance
     .getEntriesByType('resource')
     .map(({ name }) => new URL(name))
@@ -17,10 +16,7 @@ export async function keepForOffline(): Promise<void> {
   const cache = await caches.open(CACHE_NAME);
   const kept = (await cache.keys()).map(({ url }) => url);
   // A build's files are named by their content, so only the page itself can change under one name.
-  await cache.addAll([page, ...[...files].filter((url) => !kept.includes(url))]).catch((cause: unknown) => {
-    // A failed download is a TypeError, as after an offline launch.
-    throw cause instanceof TypeError ? new UnreachableError(cause) : cause;
-  });
+  await cache.addAll([page, ...[...files].filter((url) => !kept.includes(url))]).catch(failAsUnreachable);
   await Promise.all(kept.filter((url) => url !== page && !files.has(url)).map((url) => cache.delete(url)));
-  await navigator.serviceWorker.register('/service-worker.js');
+  await serviceWorker();
 }

@@ -12,18 +12,17 @@ function nativeModule<Members extends object>(members: Members) {
   };
 }
 
-/** The native halves of expo-notifications and expo-task-manager, after their Swift and Kotlin sources. */
+/** The native halves of expo-notifications and expo-task-manager. phoneModel.ts gives them their behaviour. */
 export const native = {
   permissions: { getPermissionsAsync: jest.fn(), requestPermissionsAsync: jest.fn(async () => ({})) },
-  presenter: {
-    tray: [] as object[],
-    getPresentedNotificationsAsync: async (): Promise<object[]> => native.presenter.tray,
-    dismissNotificationAsync: jest.fn(),
-  },
-  scheduler: { scheduleNotificationAsync: jest.fn() },
+  presenter: { getPresentedNotificationsAsync: jest.fn(), dismissNotificationAsync: jest.fn() },
+  scheduler: { scheduleNotificationAsync: jest.fn(), cancelScheduledNotificationAsync: jest.fn() },
   badge: { setBadgeCountAsync: jest.fn() },
   backgroundTasks: { registerTaskAsync: jest.fn() },
-  tokens: nativeModule({ getDevicePushTokenAsync: jest.fn(async () => 'native-token') }),
+  tokens: nativeModule({
+    getDevicePushTokenAsync: jest.fn(async () => 'native-token'),
+    unregisterForNotificationsAsync: jest.fn(),
+  }),
   emitter: nativeModule({ getLastNotificationResponse: jest.fn(), clearLastNotificationResponse: jest.fn() }),
   handler: nativeModule({ handleNotificationAsync: jest.fn() }),
   tasks: nativeModule({ EVENT_NAME: 'TaskManager.executeTask', notifyTaskFinishedAsync: jest.fn() }),
@@ -52,16 +51,4 @@ export function withNativeModules() {
       return module;
     },
   };
-}
-
-/** As each platform hands over a push's `data.body`: an object on iOS, a JSON string on Android. */
-export function remotePush(
-  platform: 'ios' | 'android',
-  identifier: string,
-  kind: string,
-  conversationId: string,
-) {
-  const body = { kind, conversationId };
-  const content = platform === 'ios' ? { data: body } : { dataString: JSON.stringify(body) };
-  return { date: 1, request: { identifier, content, trigger: { type: 'push' } } };
 }

@@ -1,5 +1,6 @@
+import { SUMMARY_TAG } from '@sales-chat/core';
 import { useEffect } from 'react';
-import { navigationRef, returnToInbox, returnToInboxAsReassigned } from '@/routes';
+import { navigationRef, returnToInbox, returnToInboxAsReassigned, switchToConversation } from '@/routes';
 import { useAlerts } from '@/stores/alerts/alerts';
 import { fetchRow, useInbox } from '@/stores/inbox/inbox';
 import { useSession } from '@/stores/session/session';
@@ -16,19 +17,18 @@ async function openTapped(conversationId: string): Promise<void> {
   if (!useSession.getState().me?.company || !navigationRef.isReady()) return;
   const { data, openId } = useInbox.getState();
   if (data.known.get(conversationId)?.row === null) return returnToInboxAsReassigned();
-  if (openId === conversationId) return;
-  // One conversation is open at a time, so that none counts as seen from under another.
-  returnToInbox();
-  navigationRef.navigate('Conversation', { conversationId });
+  if (openId !== conversationId) switchToConversation(conversationId);
 }
 
 /** Call once, in the navigator. A tap that launched the app is held until a member's screens are there. */
 export function useAlertTaps(): void {
-  const tappedId = useAlerts((state) => state.tappedId);
+  const tapped = useAlerts((state) => state.tapped);
   const isMember = useSession(({ me }) => Boolean(me?.company));
   useEffect(() => {
-    if (!tappedId || !isMember) return;
-    useAlerts.setState({ tappedId: null });
-    void openTapped(tappedId);
-  }, [tappedId, isMember]);
+    if (!tapped || !isMember) return;
+    useAlerts.setState({ tapped: null });
+    if (tapped.tag === SUMMARY_TAG) {
+      if (navigationRef.isReady()) returnToInbox();
+    } else if (tapped.conversationId) void openTapped(tapped.conversationId);
+  }, [tapped, isMember]);
 }

@@ -1,17 +1,35 @@
-import { ALERT_CHANNEL_ID } from '@sales-chat/core';
+import { ALERT_CHANNELS } from '@sales-chat/core';
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { getStrings } from '@/i18n';
 import { alertStrings } from '@/i18n/strings/alerts';
+import { deviceTray, scheduleAlert, toShownAlert, TRAY_TASK } from './deviceTray';
 import type { AlertPermission, PushGateway } from './gateway';
-import { bodyOf, clearFromTray, CLEARING_TASK } from './tray';
 
-// Without a handler nothing is shown while the app is open. On Android a silent push comes here too.
+/** Release 0.1's channel, which did not vibrate and cannot be made to. */
+const FORMER_CHANNEL = 'waiting-clients';
+
+function pushTriggerOf({
+  request: { trigger },
+}: Notifications.Notification): Notifications.PushNotificationTrigger | null {
+  return trigger && 'type' in trigger && trigger.type === 'push' ? trigger : null;
+}
+
+function isSilent(notification: Notifications.Notification): boolean {
+  const { content } = notification.request;
+  return (
+    content.data?.silent === true ||
+    ('interruptionLevel' in content && content.interruptionLevel === 'passive') ||
+    pushTriggerOf(notification)?.remoteMessage?.data.channelId === ALERT_CHANNELS.quiet
+  );
+}
+
+// Without a handler nothing is shown while the app is open. Android asks it only about the app's own alerts.
 Notifications.setNotificationHandler({
   handleNotification: async (notification) => {
-    const isAlert = (bodyOf(notification)?.kind ?? 'clear') !== 'clear';
-    const isLoud = isAlert && notification.request.content.data?.silent !== true;
+    const isAlert = (toShownAlert(notification)?.kind ?? 'clear') !== 'clear';
+    const isLoud = isAlert && !isSilent(notification);
     return {
       shouldShowList: isAlert,
       shouldShowBanner: isLoud,
@@ -28,26 +46,38 @@ async function permission(): Promise<AlertPermission> {
   return (await Notifications.getPermissionsAsync()).status;
 }
 
-async function presented(): Promise<string[]> {
-  const tray = await Notifications.getPresentedNotificationsAsync();
-  return tray.flatMap((notification) => bodyOf(notification)?.conversationId ?? []);
+async function createChannels(): Promise<void> {
+  const words = getStrings(alertStrings);
+  const { HIGH, LOW } = Notifications.AndroidImportance;
+  await Notifications.setNotificationChannelAsync(ALERT_CHANNELS.loud, {
+    name: words.alertChannel,
+    importance: HIGH,
+    enableVibrate: true,
+  });
+  await Notifications.setNotificationChannelAsync(ALERT_CHANNELS.quiet, {
+    name: words.quietChannel,
+    importance: LOW,
+    enableVibrate: false,
+    sound: null,
+  });
+  await Notifications.deleteNotificationChannelAsync(FORMER_CHANNEL);
 }
 
 export const deviceGateway: PushGateway = {
-  platform: Platform.OS === 'ios' ? 'ios' : 'android',
+  ...deviceTray,
+  get platform() {
+    return Platform.OS === 'ios' ? 'ios' : 'android';
+  },
   permission,
 
   async register() {
     // Android asks for permission only once the app has a channel.
-    await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
-      name: getStrings(alertStrings).alertChannel,
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    if (Platform.OS === 'android') await createChannels();
     // Android 13 reports "denied" before the first question, so it is `canAskAgain` that decides.
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (!granted && canAskAgain) await (permissionPrompt ??= Notifications.requestPermissionsAsync());
     if ((await permission()) !== 'granted') return null;
-    await Notifications.registerTaskAsync(CLEARING_TASK);
+    await Notifications.registerTaskAsync(TRAY_TASK);
     return String((await Notifications.getDevicePushTokenAsync()).data);
   },
   unregister: Notifications.unregisterForNotificationsAsync,
@@ -60,9 +90,10 @@ export const deviceGateway: PushGateway = {
   },
 
   onReceive(listener) {
+    // The app's own alerts come here too. Android shows no data-only push while the app is open.
     const subscription = Notifications.addNotificationReceivedListener((notification) => {
-      const push = bodyOf(notification);
-      if (push) listener(push);
+      const push = pushTriggerOf(notification) && toShownAlert(notification);
+      if (push) listener({ ...push, silent: isSilent(notification), isShown: Platform.OS === 'ios' });
     });
     return () => subscription.remove();
   },
@@ -74,9 +105,9 @@ export const deviceGateway: PushGateway = {
       if (!response) return;
       const { notification } = response;
       const tap = `${notification.request.identifier} ${notification.date}`;
-      const push = bodyOf(notification);
+      const alert = toShownAlert(notification);
       Notifications.clearLastNotificationResponse();
-      if (push && tap !== lastTap) listener(push.conversationId);
+      if (alert && tap !== lastTap) listener(alert);
       lastTap = tap;
     };
     const subscription = Notifications.addNotificationResponseReceivedListener(report);
@@ -84,24 +115,12 @@ export const deviceGateway: PushGateway = {
     return () => subscription.remove();
   },
 
-  async present({ conversationId, kind, title, body, silent }) {
-    await Notifications.scheduleNotificationAsync({
-      identifier: conversationId,
-      content: {
-        title,
-        body,
-        data: { kind, conversationId, silent },
-        sound: !silent,
-        interruptionLevel: silent ? 'passive' : 'active',
-      },
-      trigger: { channelId: ALERT_CHANNEL_ID },
-    });
-  },
-  presented,
-  clear: clearFromTray,
+  schedule: scheduleAlert,
+  unschedule: (tag) => Notifications.cancelScheduledNotificationAsync(tag),
   async setBadge(count) {
     // On Android, zero also empties the tray, which may hold word of a reply that was not delivered.
-    const wouldEmptyTray = Platform.OS === 'android' && count === 0 && (await presented()).length > 0;
+    const wouldEmptyTray =
+      Platform.OS === 'android' && count === 0 && (await deviceTray.presented()).length > 0;
     if (!wouldEmptyTray) await Notifications.setBadgeCountAsync(count);
   },
 };

@@ -1,18 +1,43 @@
-import { createSignal } from '@/utils/signal';
-import type { AlertPermission, PushGateway } from './gateway';
+import { bestEffort } from '@/utils/errors';
+import { readAlertData, toAlertData } from './alertData';
+import type { AlertPermission, LocalAlert, PushGateway } from './gateway';
+import { canHaveServiceWorker, serviceWorker } from './serviceWorker';
 
-const tray = new Map<string, Notification>();
+/** Alerts go through the service worker, because `new Notification()` throws in a phone's browser. */
+
 /** As last read: reading it blocks the page until the browser's own process answers. */
-let isAllowed = false;
-const taps = createSignal<string>();
+let isAllowed: boolean | undefined;
+const timers = new Map<string, ReturnType<typeof setTimeout>>();
 const never = (): (() => void) => () => undefined;
 
-// Safari on a phone has no notifications for a page.
+// On an iPhone, only a page that was added to the Home Screen has notifications.
 function permission(): AlertPermission {
-  if (typeof Notification === 'undefined') return 'denied';
-  const answer = Notification.permission;
+  const answer =
+    typeof Notification === 'undefined' || !canHaveServiceWorker() ? 'denied' : Notification.permission;
   isAllowed = answer === 'granted';
   return answer === 'default' ? 'undetermined' : answer;
+}
+
+const mayNotify = (): boolean => isAllowed ?? permission() === 'granted';
+
+async function notifications(tag?: string): Promise<Notification[]> {
+  return mayNotify() ? (await serviceWorker()).getNotifications({ tag }) : [];
+}
+
+async function present(alert: LocalAlert): Promise<void> {
+  if (!isAllowed && permission() !== 'granted') return;
+  const { tag, title, body, silent } = alert;
+  const data = { ...toAlertData(alert), shownAt: Date.now() };
+  const options = {
+    body,
+    tag,
+    data,
+    silent,
+    renotify: !silent,
+    requireInteraction: true,
+    icon: '/icon-192.png',
+  };
+  await (await serviceWorker()).showNotification(title, options);
 }
 
 /** A browser has no token for the relay, so the running app raises every alert itself. */
@@ -26,28 +51,32 @@ export const deviceGateway: PushGateway = {
   unregister: async () => undefined,
   onTokenChange: never,
   onReceive: never,
-  onOpen: taps.listen,
 
-  async present({ conversationId, title, body, silent }) {
-    if (!isAllowed && permission() !== 'granted') return;
-    const options = { body, silent, tag: conversationId, renotify: !silent, requireInteraction: true };
-    const notification = new Notification(title, options);
-    const forget = (): void => {
-      if (tray.get(conversationId) === notification) tray.delete(conversationId);
+  onOpen(listener) {
+    if (!canHaveServiceWorker()) return never();
+    const report = ({ data }: MessageEvent): void => {
+      const alert = readAlertData(data);
+      if (alert) listener(alert);
     };
-    notification.onclose = forget;
-    notification.onclick = () => {
-      window.focus();
-      notification.close();
-      forget();
-      taps.emit(conversationId);
-    };
-    tray.set(conversationId, notification);
+    navigator.serviceWorker.addEventListener('message', report);
+    return () => navigator.serviceWorker.removeEventListener('message', report);
   },
-  presented: async () => [...tray.keys()],
-  async clear(conversationId) {
-    tray.get(conversationId)?.close();
-    tray.delete(conversationId);
+
+  present,
+  async presented() {
+    return (await notifications()).flatMap(({ data, title, body }) => {
+      const alert = readAlertData(data);
+      return alert ? [{ ...alert, title, body, shownAt: Number(data.shownAt) }] : [];
+    });
   },
+  dismiss: async (tag) => (await notifications(tag)).forEach((notification) => notification.close()),
+  async schedule(alert, seconds) {
+    clearTimeout(timers.get(alert.tag));
+    timers.set(
+      alert.tag,
+      setTimeout(() => void bestEffort(present(alert)), seconds * 1000),
+    );
+  },
+  unschedule: async (tag) => clearTimeout(timers.get(tag)),
   setBadge: async (count) => navigator.setAppBadge?.(count),
 };

@@ -1,0 +1,33 @@
+import type { Page } from 'playwright-core';
+
+/** As in a phone's browser, where only a service worker may show a notification. */
+export function refuseNotificationConstructor(page: Page) {
+  return page.addInitScript(() => {
+    if (typeof Notification === 'undefined') return;
+    window.Notification = new Proxy(Notification, {
+      construct() {
+        throw new TypeError('Illegal constructor. Use ServiceWorkerRegistration.showNotification() instead.');
+      },
+    });
+  });
+}
+
+/** The browser's own list of the page's notifications. */
+export function readTray(page: Page) {
+  return page.evaluate(async () => {
+    const shown = (await (await navigator.serviceWorker.getRegistration())?.getNotifications()) ?? [];
+    return shown.map(({ title, body, silent }) => ({ title, body, silent }));
+  });
+}
+
+/** No tool can click the system's tray, so this sends the service worker the event that a click would. */
+export async function tapAlert(page: Page, tag: string) {
+  const context = page.context();
+  const worker = context.serviceWorkers()[0] ?? (await context.waitForEvent('serviceworker'));
+  await worker.evaluate(`self.registration.getNotifications({ tag: ${JSON.stringify(tag)} }).then(([notification]) => {
+    const event = new NotificationEvent('notificationclick', { notification });
+    // Only an event of the browser's own may be extended, or move the focus.
+    event.waitUntil = (work) => work.catch(() => undefined);
+    self.dispatchEvent(event);
+  })`);
+}
