@@ -23,7 +23,9 @@ const OLD_DATA = `
       seq, direction, text, created_at, status, failed_version)
     select gen_random_uuid(), '${ID}', '${ID}', '${ID}', 1, 'text', '[]', sent.* from (values
       (1, 'in', E'How\\n much?', now() - interval '23 hours', 'delivered', null),
-      (2, 'out', '40 euros', now(), 'failed', 5)) sent`;
+      (2, 'out', '40 euros', now(), 'failed', 5)) sent;
+  insert into answers (id, company_id, conversation_id, kind, ordinal, author_id, author_name, at, seen_seq, wait_seconds)
+    values ('${ID}', '${ID}', '${ID}', 'reply', 1, '${ID}', 'Ana', now(), 0, 420)`;
 
 it('a wait from release 0.1 starts its clock at the upgrade, and loses a failed reply as its preview', async () => {
   const dataDir = tempDir();
@@ -42,6 +44,9 @@ it('a wait from release 0.1 starts its clock at the upgrade, and loses a failed 
   const firstStepAfterMs = () => stored().then(({ due_at, clock_started_at }) => +due_at - +clock_started_at);
   await expect.poll(firstStepAfterMs).toBe(15 * 60_000);
   expect(+(await stored()).clock_started_at).toBeGreaterThanOrEqual(upgradedAt);
+  expect(await server.db.selectFrom('answers').selectAll().execute()).toMatchObject([
+    { working_seconds: 420, client_working_seconds: 420 },
+  ]);
   // The mended preview is its only change: any alert would have raised the version again.
   expect(await stored()).toMatchObject({
     version: 6,

@@ -51,13 +51,13 @@ const history = `
   alter table answers
     add reason text,
     add undone_by_name text,
-    add working_seconds integer,
-    add client_working_seconds integer,
+    add working_seconds integer generated always as (wait_seconds) stored,
+    add client_working_seconds integer generated always as (wait_seconds) stored,
     add only_follow_ups boolean not null default false,
     add author_assigned_at timestamptz(3),
     add stopped_clock jsonb;
-  update answers set working_seconds = wait_seconds, client_working_seconds = wait_seconds
-  where wait_seconds is not null;
+  -- Generating them only filled them in: one rewrite of the table is quicker than updating each row.
+  alter table answers alter working_seconds drop expression, alter client_working_seconds drop expression;
 
   create table follow_up_marks (
     id uuid primary key,
