@@ -4,7 +4,7 @@ import IconLanguage from '@tabler/icons-react-native/IconLanguage';
 import IconMoon from '@tabler/icons-react-native/IconMoon';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import { useState, type ReactElement } from 'react';
-import { NotificationsRow } from '@/components/alerts/NotificationsRow';
+import { AlertSettings } from '@/components/alerts/AlertSettings';
 import { PermissionBanner } from '@/components/alerts/PermissionBanner';
 import { LanguageSheet } from '@/components/settings/LanguageSheet';
 import { NameSheet } from '@/components/settings/NameSheet';
@@ -14,7 +14,6 @@ import { SavedSwitchRow } from '@/components/shared/SwitchRow';
 import { TabPage } from '@/components/shared/TabPage';
 import { Avatar } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
-import { alertStrings } from '@/i18n/strings/alerts';
 import { LANGUAGE_NAMES, settingsStrings } from '@/i18n/strings/settings';
 import { tabStrings } from '@/i18n/strings/tabs';
 import { useAlerts } from '@/stores/alerts/alerts';
@@ -24,7 +23,6 @@ import { useSession } from '@/stores/session/session';
 
 export function SettingsScreen(): ReactElement {
   const words = useStrings(settingsStrings);
-  const alertWords = useStrings(alertStrings);
   const { roles } = useStrings(commonStrings);
   const { names } = useStrings(tabStrings);
   const navigation = useNavigation();
@@ -68,9 +66,7 @@ export function SettingsScreen(): ReactElement {
               onPress={() => setSheet('language')}
             />
           </RowGroup>
-          <RowGroup footer={alertWords.notificationsHelp}>
-            <NotificationsRow isOn={user.notificationsOn} />
-          </RowGroup>
+          <AlertSettings isOn={user.notificationsOn} />
           <RowGroup>
             <SignOutRow />
           </RowGroup>
