@@ -148,6 +148,12 @@ test('case 14: Undo brings back the original wait, and the history keeps the rea
   await heads.text('Reason: Called the client').waitFor();
   expect(await heads.button(/reason/i).count()).toBe(0);
 
+  await phone.setOffline(true);
+  await phone.button('Undo').click();
+  await phone.button('Cancel').click();
+  await phone.setOffline(false);
+  expect(await ann.row(client.id)).toMatchObject({ state: 'dismissed' });
+
   await phone.button('Undo').click();
 
   await phone.text('Unanswered · 12 min').waitFor();

@@ -71,7 +71,7 @@ function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProp
         {phone && (hasNone || (isError && !data)) ? (
           <Button
             role="link"
-            variant={isQuiet ? 'text' : 'primary'}
+            variant={isQuiet || !hasNone ? 'text' : 'primary'}
             size="small"
             icon={IconPhone}
             label={strings.call(phone)}

@@ -1,6 +1,7 @@
 import type { Dismissal } from '@sales-chat/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { CancelQueued } from '@/components/messages/RetryButton';
 import { DismissalReasonLine } from '@/components/queue/DismissalReasonLine';
 import { Button, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
@@ -35,6 +36,7 @@ export function DismissalMark({ dismissal, isLatestAnswer, isUndoing }: Dismissa
   return (
     <Mark title={strings.markedBy(byName)} color={undoneAt ? 'secondary' : 'body'} time={at} note={note}>
       <DismissalReasonLine dismissal={dismissal} />
+      {isUndoing && <CancelQueued of={id} />}
       {isLatestAnswer && !note && (
         <Button
           variant="text"

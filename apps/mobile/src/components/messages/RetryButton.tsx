@@ -3,10 +3,11 @@ import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { useState, type ReactElement } from 'react';
 import { Dialog } from '@/components/shared/Dialog';
 import { Button } from '@/components/ui';
-import { useStrings } from '@/i18n';
+import { commonStrings, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { useRow } from '@/stores/inbox/inbox';
 import { retryMessage } from '@/stores/queue/answers';
+import { removeAction, useQueue } from '@/stores/queue/queue';
 import { useServerClock } from '@/stores/shared/clock';
 
 export function RetryButton({ message }: { message: Message }): ReactElement | null {
@@ -41,5 +42,21 @@ export function RetryButton({ message }: { message: Message }): ReactElement | n
         />
       )}
     </>
+  );
+}
+
+/** Takes back a queued Retry of this message, or Undo of this dismissal, until it has been tried. */
+export function CancelQueued({ of: id }: { of: string }): ReactElement | null {
+  const { cancel } = useStrings(commonStrings);
+  const queued = useQueue(({ actions }) =>
+    actions.find(
+      (action) =>
+        (action.kind === 'retry' && action.messageId === id) ||
+        (action.kind === 'undo' && action.dismissalId === id),
+    ),
+  );
+  if (!queued || queued.attempted) return null;
+  return (
+    <Button variant="text" size="small" label={cancel} onPress={() => void removeAction(queued.clientId)} />
   );
 }
