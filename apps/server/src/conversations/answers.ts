@@ -119,10 +119,7 @@ export function latestAnswer(
   covered: ClientMessage[] | null = null,
 ): AnswerRecord {
   const { assigned_to, assigned_at, assigned_by_reply } = conversation.record;
-  const wasAssigned =
-    assigned_to === facts.author_id &&
-    assigned_by_reply !== facts.id &&
-    assigned_to === conversation.before.assigned_to;
+  const wasAssigned = assigned_to === facts.author_id && assigned_by_reply !== facts.id;
   return {
     ...facts,
     company_id: conversation.record.company_id,

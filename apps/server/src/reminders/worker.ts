@@ -20,12 +20,12 @@ const dueConversations = new DueWork({
 
 /** Fires reminders, overdue alerts, window warnings and follow-ups as they fall due. */
 export function startReminders(context: Context): Stoppable {
+  // Infinity asks for a check: at the start, as the clock may have stepped back while the server was down.
   let lastRoundAt = Infinity;
   const firing = dueConversations.start(context, async () => {
     const now = context.now();
-    // Also at the start, as the step may have come while the server was down.
-    if (+now < lastRoundAt && !(await restartClocksAheadOf(context, now))) lastRoundAt = Infinity;
-    else lastRoundAt = +now;
+    const clocksAreSound = +now >= lastRoundAt || (await restartClocksAheadOf(context, now));
+    lastRoundAt = clocksAreSound ? +now : Infinity;
     return (await dueConversations.findDue(context.db, now, 1)).length > 0 && fireBatch(context);
   });
   const reviewing = startReviews(context);
