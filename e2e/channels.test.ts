@@ -108,7 +108,7 @@ describe('Channels', () => {
     await phone.field('Token de acceso').fill(`credential-${messenger.accountRef}`);
     await phone.button('Cambiar token').click();
     await phone.text('El token es el mismo y no se ha probado').waitFor();
-    await phone.button(/Messenger · Error/).waitFor();
+    await phone.button(/Mensajería · Error/).waitFor();
   });
 
   test('a head is warned of a token that will end, and enters a business account that was not found', async () => {
