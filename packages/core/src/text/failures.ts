@@ -1,4 +1,5 @@
 import type { ChannelFailure, FailureCause, FailureCode, SendFailure } from '../api/failures.ts';
+import { CONNECT_CAUSES } from './errors/channels.ts';
 import type { Language, Translated } from './language.ts';
 
 const CODES: Record<FailureCode, Translated> = {
@@ -26,26 +27,6 @@ const CODES: Record<FailureCode, Translated> = {
   interrupted: { en: 'Sending stopped partway.', es: 'El envío quedó a medias.' },
   disconnected: { en: 'The channel is disconnected.', es: 'El canal está desconectado.' },
 };
-
-/** The causes for which Connect may be refused. They are error codes as well. */
-export const CONNECT_CAUSES = {
-  not_a_number_id: {
-    en: 'This ID is not a phone number ID. It may be the business account’s.',
-    es: 'Este ID no es el de un número de teléfono. Puede ser el de la cuenta de empresa.',
-  },
-  other_account: {
-    en: 'This token belongs to another account ID:',
-    es: 'Este token es de otro ID de cuenta:',
-  },
-  not_subscribed: {
-    en: 'The channel refused the subscription to this account’s messages. Check the token’s permissions.',
-    es: 'El canal rechazó la suscripción a los mensajes de esta cuenta. Revisa los permisos del token.',
-  },
-  wrong_business_account: {
-    en: 'That is the “WhatsApp account” ID. Enter the “Messaging account” ID.',
-    es: 'Ese es el ID de la «cuenta de WhatsApp». Escribe el de la «cuenta de mensajería».',
-  },
-} satisfies Partial<Record<FailureCause, Translated>>;
 
 const CAUSES: Record<FailureCause, Translated> = {
   ...CONNECT_CAUSES,

@@ -1,5 +1,24 @@
-import { CONNECT_CAUSES } from '../failures.ts';
 import type { ErrorTexts } from '../language.ts';
+
+/** Causes of a channel's failure that are also reasons to refuse Connect. */
+export const CONNECT_CAUSES = {
+  not_a_number_id: {
+    en: 'This ID is not a phone number ID. It may be the business account’s.',
+    es: 'Este ID no es el de un número de teléfono. Puede ser el de la cuenta de empresa.',
+  },
+  other_account: {
+    en: 'This token belongs to another account ID:',
+    es: 'Este token es de otro ID de cuenta:',
+  },
+  not_subscribed: {
+    en: 'The channel refused the subscription to this account’s messages. Check the token’s permissions.',
+    es: 'El canal rechazó la suscripción a los mensajes de esta cuenta. Revisa los permisos del token.',
+  },
+  wrong_business_account: {
+    en: 'That is the “WhatsApp account” ID. Enter the “Messaging account” ID.',
+    es: 'Ese es el ID de la «cuenta de WhatsApp». Escribe el de la «cuenta de mensajería».',
+  },
+} satisfies ErrorTexts;
 
 export const CHANNEL_ERRORS = {
   ...CONNECT_CAUSES,
