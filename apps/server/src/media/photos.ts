@@ -1,18 +1,17 @@
-import pLimit from 'p-limit';
 import type { Metadata } from 'sharp';
 import { Refusal } from '../common/errors.ts';
+import { encodePhoto } from './photo-encoder.ts';
 
 const MAX_PIXELS = 100_000_000;
 /** A decoder holds whole rows, so a very wide picture takes much memory whatever its height. */
-const MAX_SIDE = 30_000;
+const MAX_WIDTH = 16_384;
+const MAX_HEIGHT = 65_500;
 /** Enough for a progressive JPEG from a 50-megapixel camera. */
 const MAX_DECODED_BYTES = 160_000_000;
 /** The smaller of the two channels' limits, so that one stored file serves both. */
 const MAX_SENT_BYTES = 5_000_000;
 const LONGEST_SIDES = [4096, 2560, 1600, 1024];
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'gif']);
-
-const oneAtATime = pLimit(1);
 
 function notAPhoto(): never {
   throw new Refusal('not_a_photo');
@@ -34,21 +33,19 @@ function longestSideFor({ width, height }: Metadata, side: number): number {
   return Math.max(side, Math.round(long * readable));
 }
 
-/**
- * Judges an upload by its content, and re-encodes it upright, on white, within the channels' limits and with
- * no metadata.
- */
+/** Judges an upload by its content, and re-encodes it within the channels' limits. */
 export async function preparePhoto(file: string): Promise<{ bytes: Buffer; mime: string }> {
   // Loaded on first use: it is the server's slowest import.
   const { default: sharp } = await import('sharp');
-  // Its cache would keep decoded pictures, which are never asked for again.
+  // Its cache would keep the file open.
   sharp.cache(false);
   const image = await sharp(file, { limitInputPixels: false }).metadata().catch(notAPhoto);
   const { format, width, height } = image;
   if (!FORMATS.has(format)) notAPhoto();
   if (
     width * height > MAX_PIXELS ||
-    Math.max(width, height) > MAX_SIDE ||
+    width > MAX_WIDTH ||
+    height > MAX_HEIGHT ||
     decodedBytes(image) > MAX_DECODED_BYTES
   )
     throw new Refusal('photo_too_many_pixels');
@@ -58,18 +55,10 @@ export async function preparePhoto(file: string): Promise<{ bytes: Buffer; mime:
     ...(format === 'png' && index === 0 ? [{ side, as: 'png' as const }] : []),
     { side, as: 'jpeg' as const },
   ]);
-  return oneAtATime(async () => {
-    for (const { side, as } of attempts) {
-      const longest = longestSideFor(image, side);
-      const bytes = await sharp(file, { failOn: 'error', autoOrient: true })
-        .resize(longest, longest, { fit: 'inside', withoutEnlargement: true })
-        .flatten({ background: 'white' })
-        .toColourspace('srgb')
-        .toFormat(as, as === 'jpeg' ? { quality: 85 } : {})
-        .toBuffer()
-        .catch(notAPhoto);
-      if (bytes.length <= MAX_SENT_BYTES) return { bytes, mime: `image/${as}` };
-    }
-    throw new Refusal('photo_too_large');
-  });
+  for (const { side, as } of attempts) {
+    const longestSide = longestSideFor(image, side);
+    const bytes = await encodePhoto(file, { format: as, longestSide, maxBytes: MAX_SENT_BYTES });
+    if (bytes) return { bytes, mime: `image/${as}` };
+  }
+  throw new Refusal('photo_too_large');
 }
