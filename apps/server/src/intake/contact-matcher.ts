@@ -97,11 +97,10 @@ export class ContactMatcher {
       const stored = this.keys.get(inChannel(channel.id, key));
       const conversation = stored && this.conversations.get(stored.contact_id);
       if (!conversation) continue;
-      // Someone with an id of their own is not the number's earlier owner, who had another or gave it up.
-      const wasGivenUp = stored.retired_at !== null && at > stored.retired_at;
-      const isSomeoneElse =
-        isNumberKey(key) && client.userId && (wasGivenUp || areOthers(client, conversation.contact));
-      if (!isSomeoneElse) return conversation;
+      if (!isNumberKey(key) || !client.userId) return conversation;
+      // A number that was given up is its old owner's only until then. Any other needs the ids to agree.
+      if (stored.retired_at ? at <= stored.retired_at : !areOthers(client, conversation.contact))
+        return conversation;
     }
     return undefined;
   }
@@ -167,14 +166,14 @@ export class ContactMatcher {
 
     const userId = client.userId && this.holds(contact, userIdKey(client.userId)) ? client.userId : null;
     const phone = client.phone && this.holds(contact, numberKey(client.phone)) ? client.phone : null;
-    // An id changes with its number. So under another id, an event with an old part is old as a whole, and a
-    // current one with no number leaves the old number behind.
-    if (areOthers(client, contact)) {
-      if (!isCurrent || !userId || phone !== client.phone) return;
-      if (!phone) this.changeContact(conversation, { phone });
-    }
+    // An id changes with its number. So under another id, neither counts if one of them is old, and the stored
+    // number is left behind if the event has none.
+    const hasOtherId = areOthers(client, contact);
+    const hasOldIds = hasOtherId && (!isCurrent || !userId || phone !== client.phone);
+    if (hasOtherId && !hasOldIds && !phone) this.changeContact(conversation, { phone: null });
 
-    const given = { channel_user_id: userId, phone, name: client.name, username: client.username };
+    const ids = hasOldIds ? { channel_user_id: null, phone: null } : { channel_user_id: userId, phone };
+    const given = { ...ids, name: client.name, username: client.username };
     const changed = Object.entries(given).filter(([column, value]) => {
       const stored = contact[column as keyof typeof given];
       return value !== null && value !== stored && (isCurrent || stored === null);

@@ -27,9 +27,12 @@ export async function withPartialFile<T>(
   }
 }
 
-/** The file appears whole or not at all, and is on disk before any row says so. Gives its size. */
+/** The file appears whole or not at all, is on disk before any row says so. Gives its size. */
 export async function keepAsMedia({ settings }: Context, partialFile: string, id: string): Promise<number> {
+  const kept = await fs.stat(mediaFile(settings, id)).catch(nullIfMissing);
   const { size } = await fs.stat(partialFile);
+  // A download that runs twice never puts less in place of what came first.
+  if (kept && kept.size >= size) return kept.size;
   await syncToDisk(partialFile);
   await fs.mkdir(mediaFolder(settings), { recursive: true, mode: 0o700 });
   await fs.rename(partialFile, mediaFile(settings, id));

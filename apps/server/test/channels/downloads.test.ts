@@ -118,7 +118,13 @@ test('an error page is never served as the photo, and the download names this pr
   expect(agent).toMatch(/^SalesChat/);
 });
 
-test('a second run of a download that fails for good takes nothing from the first', async () => {
+test.each<[string, (response: ServerResponse) => unknown]>([
+  [
+    'fails for good',
+    (response) => response.writeHead(200, { 'content-length': 9 }).write('the', () => response.destroy()),
+  ],
+  ['brings less', (response) => response.end('the')],
+])('a second run of a download that %s takes nothing from the first', async (_, secondRun) => {
   const { company, server } = world;
   const asked = new Promise<ServerResponse>((resolve) => (sendFile = resolve));
   const voice = await voiceMessage();
@@ -127,7 +133,7 @@ test('a second run of a download that fails for good takes nothing from the firs
   await voice.arrives();
   await expect.poll(() => fetchJobs(server, company.messenger)).toEqual([]);
 
-  sendFile = (response) => response.write('the', () => response.destroy());
+  sendFile = secondRun;
   await server.db
     .insertInto('fetch_jobs')
     .values({ ...job!, tries: 8, due_at: new Date(0) })
@@ -186,7 +192,9 @@ test('a dead credential found by a download is reported, and a new one fetches t
   const { company, server } = world;
   describeFile = (response) => json(response, 401, { error: { code: 190, message: 'Expired' } });
   const voice = await voiceMessage();
-  await expect.poll(() => statusOf(company, company.messenger)).toMatchObject({ errorMessage: 'Expired' });
+  await expect
+    .poll(() => statusOf(company, company.messenger))
+    .toMatchObject({ status: 'error', errorMessage: expect.stringContaining('Expired') });
   const nextTryIn = async () => +(await fetchJobs(server, company.messenger))[0]!.due_at - Date.now();
   await expect.poll(nextTryIn).toBeLessThan(MINUTE);
   await skipTries(7);
