@@ -32,10 +32,13 @@ function workOutFigures(manager?: string) {
     .flatMap(({ answer, at, wrote }) => (answer === 'reply' ? at! - wrote : []))
     .sort((a, b) => a - b);
   const median = (times[Math.floor((times.length - 1) / 2)] + times[Math.floor(times.length / 2)]) / 2;
+  const replyTime = times.length ? `${Math.floor(median / 60)} min ${median % 60} s` : 'none';
   return {
     ...now,
     'Replies sent': String(times.length),
-    'Median first reply': times.length ? `${Math.floor(median / 60)} min ${median % 60} s` : 'none',
+    'Median first reply': replyTime,
+    // The shop is always open, and each client is assigned the moment that they write.
+    'In working time': replyTime,
     'No reply needed': String(theirs.filter(({ answer }) => answer === 'dismiss').length),
   };
 }
