@@ -29,18 +29,16 @@ export function JumpButton(props: JumpButtonProps): ReactElement | null {
   if (isAtEnd && isAllHeldSeen) return null;
 
   const hasUnseen = unseenCount > 0;
+  const pointsUp = hasUnseen && isUnseenAbove;
   const label = hasUnseen ? strings.newMessages(unseenCount) : strings.toNewest;
   return (
     <Touchable
       aria-label={label}
       aria-live="polite"
       onPress={hasUnseen ? onShowUnseen : onShowEnd}
-      style={[styles.button, hasUnseen && styles.withUnseen]}
+      style={[styles.button, pointsUp ? styles.atTop : styles.atBottom, hasUnseen && styles.withUnseen]}
     >
-      <Icon
-        glyph={hasUnseen && isUnseenAbove ? IconArrowUp : IconArrowDown}
-        color={hasUnseen ? 'onFill' : 'body'}
-      />
+      <Icon glyph={pointsUp ? IconArrowUp : IconArrowDown} color={hasUnseen ? 'onFill' : 'body'} />
       {hasUnseen && (
         <Text variant="button" color="onFill">
           {label}
@@ -54,7 +52,6 @@ const useStyles = themedStyles(({ colors }) => ({
   button: {
     position: 'absolute',
     right: space.md,
-    bottom: space.md,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
@@ -66,5 +63,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.composerRim,
     backgroundColor: colors.composer,
   },
+  atTop: { top: space.md },
+  atBottom: { bottom: space.md },
   withUnseen: { paddingHorizontal: space.md, borderColor: colors.page, backgroundColor: colors.accentFill },
 }));

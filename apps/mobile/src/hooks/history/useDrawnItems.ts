@@ -7,10 +7,11 @@ import { useSession } from '@/stores/session/session';
 import type { Spot } from '@/stores/timeline/spots';
 import { buildStretch, indexOfMessage, type Stretch, type TimelineItem } from '@/stores/timeline/timeline';
 
-const SHORTEST_ITEM_HEIGHT = 44;
-/** With fewer items than the first beyond either edge of the view, the second number is drawn there. */
-const MIN_SPARE = 16;
+const SHORTEST_ITEM_HEIGHT = 40;
+const HEADER_AND_COMPOSER_HEIGHT = 120;
+/** How many items are drawn beyond each edge of the view, whenever fewer than `MIN_SPARE` are left on one. */
 const SPARE = 30;
+const MIN_SPARE = 16;
 /** How many items are drawn at first above the one that the list opens at. */
 const LEAD = 2;
 
@@ -44,7 +45,9 @@ const indexOfSeq = (items: TimelineItem[], wanted: number): number =>
 
 /** Only enough to fill the screen from the spot down, or up from the end if that comes first. */
 function firstScreenful(spot: Spot, { items }: Stretch): Drawing['range'] {
-  const screenful = Math.ceil(Dimensions.get('window').height / SHORTEST_ITEM_HEIGHT);
+  const screenful = Math.ceil(
+    (Dimensions.get('window').height - HEADER_AND_COMPOSER_HEIGHT) / SHORTEST_ITEM_HEIGHT,
+  );
   const fromSpotOn = items.length - Math.max(0, indexOfSeq(items, spot.seq));
   if (spot.kind !== 'end' && fromSpotOn > screenful) return { start: -LEAD, end: screenful };
   return { start: Math.min(fromSpotOn - screenful, -LEAD), end: fromSpotOn + SPARE };

@@ -40,7 +40,9 @@ export function useTimelineScroll(row: ConversationRow, history: History, items:
     isUnseenAbove: false,
     overflows: false,
   });
-  const [waitLine, setWaitLine] = useState<{ seq: number; waitingFromSeq: number | null }>();
+  const lineAtSpot = { seq: spot.seq, waitingFromSeq: row.waitingFromSeq };
+  // More than a screenful is known not to fit, and need not be laid out twice to find that out.
+  const [waitLine, setWaitLine] = useState(spot.kind === 'waiting' && !reachesEnd ? lineAtSpot : undefined);
   const waitLineSeq = waitLine?.waitingFromSeq === row.waitingFromSeq ? waitLine.seq : undefined;
   const reachedSpot = useRef<Spot>(null);
   const drawsSpare = useRef(false);
@@ -90,8 +92,7 @@ export function useTimelineScroll(row: ConversationRow, history: History, items:
     if (scroller.viewHeight === 0) return;
     scroller.catchUp();
     const lacksWaitLine = reachedSpot.current !== spot && spot.kind === 'waiting' && waitLineSeq !== spot.seq;
-    if (lacksWaitLine && offsetOfSpot() < scroller.maxOffset - ROUNDING)
-      return setWaitLine({ seq: spot.seq, waitingFromSeq: row.waitingFromSeq });
+    if (lacksWaitLine && offsetOfSpot() < scroller.maxOffset - ROUNDING) return setWaitLine(lineAtSpot);
     scroller.rest(reachesEnd, move());
 
     const inView = scroller.inView(drawn.map(({ key }) => key));
