@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Linking } from 'react-native';
 import { seenSeqNow } from '@/stores/history/seen';
+import { knownRow } from '@/stores/inbox/inbox';
 import { cutNetwork, findRow, launchAs, open, press, send, world } from './support/app';
 
 async function openConversation(text = 'Hello') {
@@ -18,7 +19,8 @@ test('a reply answers the client even while the socket is down', async () => {
 
   await send('  Hi there ');
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'No reply needed' })).toBeNull());
+  await waitFor(() => expect(knownRow(client.id)?.state).toBe('answered'));
+  expect(screen.queryByRole('button', { name: 'No reply needed' })).toBeNull();
   expect(await client.received()).toEqual(['Hi there']);
 });
 
@@ -83,13 +85,13 @@ test('Call hands the client’s number to the dialler, and shows it where there 
   openURL.mockClear();
 });
 
-test('"No reply needed" is disabled while a pending reply would end the wait, and no longer once the client writes', async () => {
+test('"No reply needed" is not offered while a pending reply would end the wait, and is again once the client writes', async () => {
   const { socket, client, head } = await openConversation();
   await screen.findByRole('button', { name: 'No reply needed', disabled: false });
   cutNetwork();
 
   await send('On its way');
-  await screen.findByRole('button', { name: 'No reply needed', disabled: true });
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'No reply needed' })).toBeNull());
 
   await client.write('Thanks!');
   socket.emit('message:new', (await head.history(client.id)).items[0]);
@@ -158,7 +160,7 @@ test('only web addresses open, in text and in attachments', async () => {
   expect(await screen.findByRole('link', { name: /Video/ })).toBeDisabled();
   for (const link of screen.getAllByRole('link')) fireEvent.press(link);
 
-  expect(openURL.mock.calls).toEqual([['https://example.com/a?b=1']]);
+  await waitFor(() => expect(openURL.mock.calls).toEqual([['https://example.com/a?b=1']]));
 });
 
 test('a draft for a conversation that is taken away can still be copied', async () => {

@@ -9,7 +9,7 @@ import { radius, themedStyles } from '@/theme';
 import { Bubble, BubbleFooter, INK, NotSeenLabel } from './Bubble';
 import { contentOf, MessageContent } from './MessageContent';
 import { ServerPhoto } from './Photo';
-import { RetryButton } from './RetryButton';
+import { CancelQueued, RetryButton } from './RetryButton';
 
 interface MessageBubbleProps {
   message: Message;
@@ -56,6 +56,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
       )}
       {isOverlooked && <NotSeenLabel />}
       {look === 'failed' && message.sentBy !== null && <RetryButton message={message} />}
+      {isRetrying && <CancelQueued of={message.id} />}
     </>
   );
 
