@@ -11,7 +11,7 @@ test('four digits take the field and one tap, and a message opens where it was s
   const { head, client } = stage.company;
   const carla = await client('Carla', { text: `${'Good morning. '.repeat(20)}¿Tienen el sofá en verde?` });
   for (let count = 1; count <= 60; count++) await carla.write(`Later message ${count}`);
-  await head.reply(carla.id, 'Yes');
+  await head.dismiss(carla.id);
   await client('Dora');
   const { contact, version } = await head.row(carla.id);
   const phone = await chatOf(stage, head);
