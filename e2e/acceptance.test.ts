@@ -166,7 +166,7 @@ test('acceptance 9: a reply written offline is pending, then sent, and only then
 
   await phone.bubble('Yes, on Fridays').getByText('Pending').waitFor();
   await phone.text('Unanswered · 12 min').waitFor();
-  expect(await phone.button('No reply needed').isDisabled()).toBe(true);
+  expect(await phone.button('No reply needed').count()).toBe(0);
   expect(await ann.row(client.id)).toMatchObject({ state: 'unanswered' });
 
   await phone.setOffline(false);

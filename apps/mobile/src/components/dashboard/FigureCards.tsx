@@ -108,6 +108,6 @@ const useStyles = themedStyles(({ colors }) => ({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  person: { flexGrow: 1, flexBasis: 88, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  person: { flexGrow: 1, flexBasis: 112, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
 }));

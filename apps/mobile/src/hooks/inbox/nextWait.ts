@@ -5,7 +5,7 @@ import { knownRow, useInbox } from '@/stores/inbox/inbox';
 import { loadNextPage } from '@/stores/inbox/loading';
 import { listName } from '@/stores/inbox/merge';
 import type { QueuedAction } from '@/stores/queue/actions';
-import { useQueue } from '@/stores/queue/queue';
+import { isHeldBack, useQueue } from '@/stores/queue/queue';
 
 const ANSWERS: readonly QueuedAction['kind'][] = ['reply', 'retry', 'dismissal'];
 
@@ -13,7 +13,11 @@ const ANSWERS: readonly QueuedAction['kind'][] = ['reply', 'retry', 'dismissal']
 function nextWait(currentId: string, ids: string[], actions: readonly QueuedAction[]): string | undefined {
   const isBeingAnswered = (id: string): boolean =>
     actions.some(
-      ({ conversationId, kind, failure }) => conversationId === id && !failure && ANSWERS.includes(kind),
+      (action) =>
+        action.conversationId === id &&
+        ANSWERS.includes(action.kind) &&
+        !action.failure &&
+        !isHeldBack(action, actions),
     );
   const first = ids.find((id) => id !== currentId && !isBeingAnswered(id));
   return first && knownRow(first)?.state === 'unanswered' ? first : undefined;
