@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { CallResult, OutgoingCall } from '../adapters/shared/adapter.ts';
 import { type ChannelAccess, openChannel } from '../channels/access.ts';
 import { recordCallResult } from '../channels/health.ts';
+import { Refusal } from '../common/errors.ts';
 import { SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
@@ -118,6 +119,8 @@ export class Outbox implements Stoppable {
       try {
         return await this.change(call, (changes) => finishCall(changes, call, observation));
       } catch (error) {
+        // The client has been erased meanwhile.
+        if (error instanceof Refusal) return null;
         if (tries === RECORDING_TRIES) throw error;
         await sleep(SECOND);
       }
