@@ -22,7 +22,6 @@ async function newStores() {
     ...(await import('@/stores/history/merge')),
     ...(await import('@/stores/inbox/feature')),
     ...(await import('@/stores/inbox/inbox')),
-    ...(await import('@/stores/inbox/loading')),
     ...(await import('@/stores/inbox/merge')),
     ...(await import('@/stores/session/session')),
     ...(await import('@/stores/shared/feature')),
@@ -33,12 +32,12 @@ async function newStores() {
 /** The app's own event handling, fed by a real socket. A page that it asks for lands a step late, after newer events. */
 async function deviceOf(person: Person, filters: InboxFilters, watchedId: string) {
   const app = await newStores();
-  const { fetchFromTop, listedRows, nextLogicalTime } = app;
+  const { listedRows, nextLogicalTime } = app;
   const me = await person.get('/me');
   const viewer = me.user;
   app.useSession.setState({ status: 'signedIn', me });
   app.editHistories((histories) => histories.set(watchedId, app.EMPTY_HISTORY));
-  const data = () => app.useInbox.getState().data;
+  const data = () => (app.endBurstSoon.flush(), app.useInbox.getState().data);
   const history = () => app.historyOf(watchedId);
 
   const socket = await world.socketOf(person);
@@ -51,10 +50,20 @@ async function deviceOf(person: Person, filters: InboxFilters, watchedId: string
     if (isListening) app.applyServerEvent([app.inboxFeature, app.historyFeature], { name, payload });
   });
 
+  async function fetchFromTop(rowsNeeded: number) {
+    const requestedAt = nextLogicalTime();
+    let page = await fetchPage(filters);
+    while (page.nextCursor !== null && page.items.length < rowsNeeded) {
+      const next = await fetchPage({ ...filters, cursor: page.nextCursor });
+      page = { ...next, items: [...page.items, ...next.items] };
+    }
+    return { filters, page, requestedAt };
+  }
+
   async function resync() {
     isListening = true;
     const startedAt = nextLogicalTime();
-    const page = await fetchFromTop(fetchPage, filters, listedRows(data(), filters).length);
+    const page = await fetchFromTop(listedRows(data(), filters).length);
     landing.push(() => app.changeInbox((held) => app.withFreshStart(held, viewer, [page], startedAt)));
     if (viewer.role !== 'head') return;
     const requestedAt = nextLogicalTime();
@@ -85,7 +94,7 @@ async function deviceOf(person: Person, filters: InboxFilters, watchedId: string
     if (!isListening) await resync();
     await socket.drain();
     land();
-    const fresh = (await fetchFromTop(fetchPage, filters, Infinity)).page;
+    const fresh = (await fetchFromTop(Infinity)).page;
     const shown = listedRows(data(), filters);
     expect(shown).toEqual(fresh.items.slice(0, shown.length));
     await nextPage();
