@@ -18,6 +18,7 @@ import { phoneModel } from './support/phoneModel';
 // The real server's pushes, through the real app and libraries, into a model of the phone.
 jest.mock('expo-modules-core', () => require('./support/nativeNotifications').withNativeModules());
 jest.mock('@/services/api/builtInServer', () => ({ builtInServer: () => process.env.SERVER_WITH_RELAY }));
+jest.mock('expo-file-system', () => ({ File: class {}, Directory: class {}, Paths: {} }));
 jest.spyOn(console, 'debug').mockImplementation();
 
 const PATIENT = { timeout: 30_000, interval: 10 };
@@ -44,7 +45,7 @@ async function headsPhone(platform: 'ios' | 'android') {
   const phone = phoneModel(platform);
   const token = `token-${company.id}`;
   native.tokens.getDevicePushTokenAsync.mockResolvedValue(token);
-  stopApp = startApp({ transport: emitterTransport().transport, push: deviceGateway });
+  stopApp = startApp({ transport: emitterTransport().transport, push: { ...deviceGateway, platform } });
   await waitFor(() => expect(useSession.getState().status).toBe('signedOut'), PATIENT);
   await signIn(company.head.email, '000000', 'en');
   await waitFor(() => expect(useAlerts.getState().deviceToken).toBe(token), PATIENT);

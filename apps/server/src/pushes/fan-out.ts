@@ -1,5 +1,6 @@
 import { isAmong, joinsSummary, SUMMARY_TAG } from '@sales-chat/core';
 import { type RawBuilder, sql } from 'kysely';
+import { NOBODY } from '../conversations/waiting-counts.ts';
 import type { Database } from '../database/connect.ts';
 import { anyOf, insertAll } from '../database/queries.ts';
 import type { DeviceAlertRecord, PushJobRecord } from '../database/schema.ts';
@@ -75,9 +76,12 @@ async function queueChecks(tx: Database, jobs: PushJobRecord[], devices: Device[
   const isAuthor = sql`(${JSON.stringify(authors)}::text::jsonb ->> tag)::uuid = session_id`;
   await check(sql`tag = ${valuesOf('conversation_id')}`, sql`coalesce(${isAuthor}, clears_silently)`);
   if (jobs.some(({ reason }) => reason === 'recheck')) await check(isRechecked, sql`clears_silently`);
+  // A summary goes with its owner's last wait. The counts rule most out, without a look at the waits.
+  const isHead = sql`exists (select from members where user_id = d.user_id and role = 'head' and status = 'active')`;
   await check(
     sql`tag = ${SUMMARY_TAG} and company_id = ${anyOf(companiesOf(jobs))}
-      and not exists (select from waiting_counts where company_id = d.company_id and holder = d.user_id and waiting > 0)`,
+      and not exists (select from waiting_counts where company_id = d.company_id and waiting > 0
+        and (holder = d.user_id or (holder = ${NOBODY} and ${isHead})))`,
     sql`clears_silently or session_id = ${valuesOf('session_id')}`,
   );
 }

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { startDaySummaries } from '../../src/alerts/day-summaries.ts';
 import { HOUR, MINUTE, SECOND } from '../../src/common/time.ts';
 import { useWorld } from '../support/suite.ts';
 import { webhooksFrom } from '../support/webhook-bodies.ts';
@@ -114,6 +115,8 @@ describe('who is alerted, and when', () => {
     await manyWrite(40);
     const phone = await world.phoneOf(head);
     const socket = await world.socketOf(head);
+    // As another process would, it races the server's own for the opening.
+    onTestFinished(startDaySummaries(world.server.context).stop);
 
     for (const [step, wait] of [37 * HOUR, 15 * MINUTE, 45 * MINUTE].entries()) {
       world.server.passTime(wait);

@@ -65,9 +65,7 @@ async function createChannels(): Promise<void> {
 
 export const deviceGateway: PushGateway = {
   ...deviceTray,
-  get platform() {
-    return Platform.OS === 'ios' ? 'ios' : 'android';
-  },
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
   permission,
 
   async register() {

@@ -2,7 +2,7 @@ import { joinsSummary } from '@sales-chat/core';
 import type { PushGateway } from '@/services/push/gateway';
 import { clearAlert, emptyTray, takePush } from '@/services/push/tray';
 import { knownRow, onAccessLost, useInbox } from '@/stores/inbox/inbox';
-import { useSession } from '@/stores/session/session';
+import { perSession, useSession } from '@/stores/session/session';
 import type { Feature } from '@/stores/shared/feature';
 import { bestEffort } from '@/utils/errors';
 import type { Unsubscribe } from '@/utils/signal';
@@ -28,6 +28,9 @@ export function watchPushes(gateway: PushGateway): Unsubscribe[] {
 }
 
 const refreshSummarySoon = throttle(() => void bestEffort(refreshSummary()), SUMMARY_REFRESH_MS);
+
+/** Conversations in which a client's message has changed. The row with its new words is the next event. */
+const revisedIds = perSession(() => new Set<string>());
 
 function clearClient(conversationId: string, version?: number): void {
   forgetAlert(conversationId);
@@ -62,11 +65,11 @@ export const alertsFeature: Feature = {
     'conversation:erased': ({ conversationId }) => clearClient(conversationId),
     'conversation:updated'(row) {
       noteHeard(row);
-      if (!isRelayed()) void bestEffort(rewordAlert(row.id));
+      const words = revisedIds().delete(row.id);
+      if (!isRelayed()) void bestEffort(rewordAlert(row.id, { words }));
     },
-    'message:updated'({ conversationId, direction }) {
-      if (direction === 'in' && !isRelayed()) void bestEffort(rewordAlert(conversationId, { words: true }));
-    },
+    'message:updated': ({ conversationId, direction }) =>
+      direction === 'in' && revisedIds().add(conversationId),
   },
   onResync: ({ role }) => role && void enableAlerts(),
   afterResync: matchTrayToServer,

@@ -54,11 +54,10 @@ export async function raiseAlert(conversationId: string, reason: AlertReason): P
 }
 
 /** Quietly replaces an alert whose client has another name now or, with `words`, whose message has changed. */
-export async function rewordAlert(conversationId: string, { words = false } = {}): Promise<void> {
+export async function rewordAlert(conversationId: string, { words }: { words: boolean }): Promise<void> {
   const reason = shownReasons().get(conversationId);
   if (!reason) return;
   const shown = (await gateway().presented()).find(({ tag }) => tag === conversationId);
-  // Read after the tray, by when the row that follows a message's event has come too.
   const [row, user] = [knownRow(conversationId), currentUser()];
   if (!shown || !row || !user || !holdsAlert(user, row) || reason !== shownReasons().get(conversationId))
     return;
