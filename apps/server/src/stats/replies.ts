@@ -51,9 +51,9 @@ export function median(groups: Times[]): number | null {
   if (values.length === 0) return null;
   for (let index = 0; index < values.length; index++) values[index] = view.getInt32(index * BYTES_EACH);
 
-  const nthSmallest = (place: number): number => {
-    quickselect(values, place);
-    return values[place] as number;
-  };
-  return (nthSmallest((values.length - 1) >> 1) + nthSmallest(values.length >> 1)) / 2;
+  const [low, high] = [(values.length - 1) >> 1, values.length >> 1];
+  quickselect(values, low);
+  // All that follows `low` is now no smaller, so an even count's other middle value lies there.
+  if (high > low) quickselect(values, high, high);
+  return ((values[low] as number) + (values[high] as number)) / 2;
 }

@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { periodOf } from '../../src/stats/range.ts';
+import { median } from '../../src/stats/replies.ts';
 import { DATABASES, useWorld } from '../support/suite.ts';
 import { at } from './times.ts';
 
@@ -193,4 +195,16 @@ it.each([
   ['today', 'America/Havana', '2027-11-07T15:00:00Z', '2027-11-07T04:00:00.000Z'],
 ] as const)('starts %s in %s at the first instant of its first day (%s)', (range, zone, now, start) => {
   expect(periodOf({ range, tz: zone }, new Date(now)).since.toISOString()).toBe(start);
+});
+
+it('finds the same median as sorting does', () => {
+  const packed = (times: number[]) => Buffer.from(Int32Array.from(times).buffer).swap32();
+  fc.assert(
+    fc.property(fc.array(fc.array(fc.nat(5000), { maxLength: 400, size: 'max' })), (groups) => {
+      const sorted = groups.flat().sort((a, b) => a - b);
+      const middle = (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+      expect(median(groups.map(packed))).toBe(sorted.length > 0 ? middle : null);
+    }),
+    { seed: 1 },
+  );
 });
