@@ -129,6 +129,10 @@ test('cases 31 and 32: Retry answers what was read since the failure, and no row
   await client.write('hello??');
   await phone.open('Carla');
   await phone.bubble('hello??').waitFor();
+  await phone.setOffline(true);
+  await phone.button('Retry').click();
+  await phone.button('Cancel').click();
+  await phone.setOffline(false);
   await phone.button('Retry').click();
 
   await expect.poll(() => ann.row(client.id)).toMatchObject({ state: 'answered', notDelivered: false });

@@ -118,6 +118,9 @@ test('a text waits behind a photo whose upload fails, and follows it after Retry
 
   await phone.bubble('This is the one').getByText('Waits for the earlier reply.').waitFor();
   expect(await stage.company.head.row(client.id)).toMatchObject({ state: 'unanswered', lastSeq: 1 });
+  await phone.button('Discard').click();
+  await phone.text('The replies that wait behind it will then be sent without it.').waitFor();
+  await phone.button('Cancel').click();
   await phone.button('Retry').click();
   await expect.poll(client.received).toEqual(['', 'This is the one']);
 });

@@ -10,7 +10,7 @@ import { queueStrings } from '@/i18n/strings/queue';
 import { useRow } from '@/stores/inbox/inbox';
 import type { QueuedReply } from '@/stores/queue/actions';
 import { retryAction } from '@/stores/queue/answers';
-import { isSetAside, removeAction } from '@/stores/queue/queue';
+import { isHeldBack, isSetAside, removeAction, useQueue } from '@/stores/queue/queue';
 import { useServerClock } from '@/stores/shared/clock';
 import { bestEffort } from '@/utils/errors';
 
@@ -23,6 +23,9 @@ export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
   const [isCopied, setIsCopied] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const row = useRow(reply.conversationId);
+  const holdsOthers = useQueue(({ actions }) =>
+    actions.some((later) => !later.failure && isHeldBack(later, [reply])),
+  );
   const code = reply.failure?.code ?? '';
   const isWindowShut = useServerClock(
     (now) => row !== undefined && !reply.template && ['template', 'closed'].includes(replyWindowAt(row, now)),
@@ -57,7 +60,9 @@ export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
         <Dialog
           destructive
           title={queueWords.discardTitle}
-          message={queueWords.discardHelp}
+          message={
+            holdsOthers ? `${queueWords.discardHelp} ${queueWords.discardReleases}` : queueWords.discardHelp
+          }
           confirmLabel={strings.discard}
           onConfirm={() => void removeAction(reply.clientId)}
           onCancel={() => setIsDiscarding(false)}

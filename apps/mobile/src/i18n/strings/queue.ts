@@ -9,6 +9,7 @@ export const queueStrings = defineStrings({
     heldBack: 'Waits for the earlier reply. Retry or discard that one.',
     discardTitle: 'Discard this reply?',
     discardHelp: 'What you wrote will be deleted from this phone.',
+    discardReleases: 'The replies that wait behind it will then be sent without it.',
     /** By the code that the queue stores. */
     failures: {
       forbidden: 'The conversation was reassigned.',
@@ -44,6 +45,7 @@ export const queueStrings = defineStrings({
     heldBack: 'Espera a la respuesta anterior. Reinténtala o descártala.',
     discardTitle: '¿Descartar esta respuesta?',
     discardHelp: 'Lo que escribiste se borrará de este teléfono.',
+    discardReleases: 'Las respuestas que esperan detrás se enviarán sin ella.',
     failures: {
       forbidden: 'La conversación se reasignó.',
       photo_lost: 'El archivo ya no está en este teléfono.',

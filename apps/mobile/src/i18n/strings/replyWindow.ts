@@ -22,7 +22,7 @@ export const replyWindowStrings = defineStrings({
     sendTemplate: 'Send template',
   },
   es: {
-    closesIn: (wait) => `El plazo para responder termina en ${wait}.`,
+    closesIn: (wait) => `El plazo termina en ${wait}.`,
     hasClosed: 'El plazo terminó.',
     templateOnly: 'Pasaron más de 24 horas. Hasta que el cliente escriba, solo le llegará una plantilla.',
     noTemplates:
