@@ -132,6 +132,10 @@ function controlsOf(page: Page) {
     },
 
     /** Waits until the app's files are kept, so that it can be reloaded with no network. */
-    keptForOffline: () => page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined)),
+    keptForOffline: () =>
+      page.evaluate(async () => {
+        await navigator.serviceWorker.ready;
+        while (!(await caches.match('/'))) await new Promise((done) => setTimeout(done, 50));
+      }),
   };
 }
