@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { HOUR_MS, holdsAlert, TRAY_SIZE } from '@sales-chat/core';
 import { waitFor } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deviceGateway } from '@/services/push/deviceGateway';
 import { signIn } from '@/stores/lifecycle/signIn';
 import { resync } from '@/stores/lifecycle/resync';

@@ -76,5 +76,5 @@ export const ALERT_ENDINGS = {
 
 export const TEST_ALERT: Translated<AlertText> = {
   en: { title: 'Test alert', body: 'Alerts reach this device.' },
-  es: { title: 'Aviso de prueba', body: 'Los avisos llegan a este dispositivo.' },
+  es: { title: 'Alerta de prueba', body: 'Las alertas llegan a este dispositivo.' },
 };

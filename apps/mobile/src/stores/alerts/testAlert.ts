@@ -47,5 +47,5 @@ async function sendTestAlert(): Promise<TestOutcome> {
 }
 
 export function useTestAlert(): UseMutationResult<TestOutcome, Error, void> {
-  return useMutation({ mutationFn: sendTestAlert });
+  return useMutation({ mutationFn: sendTestAlert, gcTime: 0 });
 }
