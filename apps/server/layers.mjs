@@ -22,15 +22,15 @@ export default [
   'reminders', // reminders, overdue clients and follow-ups that fall due
   'team', // members, roles and invitations
   'media', // uploads, downloads and profile look-ups
+  'erasure', // erasing a client
   'delivery', // what channels report about a message: its status, a reaction, a deletion
   'replies', // storing replies, and the outbox that sends them
-  'erasure', // erasing a client
   'intake', // webhooks, and the clients and messages in them
   'pushes', // the push queue, the relay and tray matching
   'search', // finding clients and messages
   'saved-replies', // the company's saved replies
   'stats', // the dashboard's figures
-  'company', // creating a company
+  'company', // creating and deleting a company, and its settings
   'account', // signing in and out, and the signed-in person's profile
   'realtime', // sockets, and passing notices between processes
   'stand-in', // simulated channels for local mode

@@ -5,6 +5,7 @@ import type { Actor } from '../auth/identity.ts';
 import { announceProfile } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
+import { tablesOwnedBy } from '../database/owned-tables.ts';
 import { runTogether } from '../database/queries.ts';
 import { removeMediaFiles } from '../media/files.ts';
 import { expireInvitations } from '../team/invitations.ts';
@@ -68,14 +69,11 @@ export async function deleteCompany(context: Context, { companyId, userId }: Act
     if (hasOthers || conversation) throw new Refusal('company_in_use');
 
     const files = await tx.selectFrom('media').select('id').where('company_id', '=', companyId).execute();
-    const { rows: tables } = await sql<{ name: string }>`
-      select relname as name from pg_class join pg_attribute on attrelid = pg_class.oid
-      where relkind = 'r' and relnamespace = current_schema()::regnamespace and attname = 'company_id'
-      order by 1`.execute(tx);
+    const tables = await tablesOwnedBy(tx, 'company_id');
     // In one statement, as foreign keys are checked only at its end.
     await runTogether(
       tx,
-      ...tables.map(({ name }) => sql`delete from ${sql.table(name)} where company_id = ${companyId}`),
+      ...tables.map((name) => sql`delete from ${sql.table(name)} where company_id = ${companyId}`),
       sql`delete from companies where id = ${companyId}`,
     );
     return files.map(({ id }) => id);

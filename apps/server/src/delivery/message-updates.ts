@@ -8,6 +8,7 @@ import { changeConversations, type ChangeSet } from '../conversations/change-set
 import { channelRefs, insertAll, runTogether, type Statement } from '../database/queries.ts';
 import type { ChannelRecord, MessageRecord, Schema, SendCallRecord } from '../database/schema.ts';
 import type { OfChannel } from '../database/tables/columns.ts';
+import { wasErased } from '../erasure/client-data.ts';
 import { discardAttachments } from '../media/files.ts';
 import { inTurn } from '../work/turns.ts';
 import { completeQuote, refreshQuotesOf } from './quotes.ts';
@@ -36,6 +37,8 @@ export async function receiveUpdate(
     if (failure) await receiveAccountNews(context, channel, { kind: 'failure', failure }, received.at);
     return;
   }
+  // A message's id can spell out its client's number, so one of an erased client's is not stored again.
+  if (await wasErased(context, channel.id, update.targetId)) return;
   const owner = { company_id: channel.company_id, channel_id: channel.id };
   await runTogether(context.db, parkUpdate(owner, update, context.now()));
   // Its message may have been committed meanwhile. Intake looks for parked updates after its commit, so one

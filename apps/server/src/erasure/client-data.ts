@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import type { Vault } from '../common/vault.ts';
+import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
+import { tablesOwnedBy } from '../database/owned-tables.ts';
 import { anyOf, runTogether } from '../database/queries.ts';
 
 /** Answers hold no name or words of the client's, and stay for the figures. Calls are found by their message. */
@@ -10,14 +12,17 @@ const NOT_DELETED_BY_CONVERSATION = ['answers', 'send_calls'];
 export const erasedMessageHash = (vault: Vault, channelId: string, externalId: string): string =>
   vault.sign('erased message', channelId, externalId);
 
-/** Read from the database, so that a table added later cannot be forgotten here. */
-async function tablesByConversation(db: Database): Promise<string[]> {
-  const { rows } = await sql<{ name: string }>`
-    select relname as name from pg_class join pg_attribute on attrelid = pg_class.oid
-    where relnamespace = current_schema()::regnamespace and relkind = 'r' and relrowsecurity
-      and attname = 'conversation_id' and relname <> all (${NOT_DELETED_BY_CONVERSATION})
-    order by relname`.execute(db);
-  return rows.map(({ name }) => name);
+export async function wasErased(
+  { db, vault }: Context,
+  channelId: string,
+  externalId: string,
+): Promise<boolean> {
+  const hash = erasedMessageHash(vault, channelId, externalId);
+  return !!(await db
+    .selectFrom('erased_messages')
+    .select('hash')
+    .where('hash', '=', hash)
+    .executeTakeFirst());
 }
 
 /** Deletes every row of these clients, as the tables' owner. Gives the ids of the files to remove after the commit. */
@@ -37,7 +42,9 @@ export async function deleteClientData(db: Database, conversationIds: string[]):
     db,
   );
 
-  const tables = await tablesByConversation(db);
+  const tables = (await tablesOwnedBy(db, 'conversation_id')).filter(
+    (table) => !NOT_DELETED_BY_CONVERSATION.includes(table),
+  );
   await runTogether(
     db,
     sql`delete from send_calls where message_id in (select id from messages where conversation_id = ${ids})`,

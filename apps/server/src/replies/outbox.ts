@@ -65,7 +65,8 @@ export class Outbox implements Stoppable {
       if (this.stopping && !underWay) break;
       // Another process may be the one that sends it.
       await Promise.race([sleep(OUTCOME_POLL_MS), ...(underWay ? [underWay] : [])]);
-      current = await query.executeTakeFirstOrThrow();
+      // It is gone if its client has been erased meanwhile.
+      current = await query.executeTakeFirstOrThrow(() => new Refusal('forbidden'));
     }
     return current;
   }

@@ -33,6 +33,25 @@ describe('Erase', () => {
     expect(await erase(head)).toBe(403);
   });
 
+  it('drops the replies that are still on their way, and tells their author', async () => {
+    const { head, client, messenger, standIn } = world.company;
+    const ana = await client('Ana');
+    await head.dismiss(ana.id);
+    await standIn.script(messenger, ['hold']);
+    const send = (text: string) =>
+      head.call('POST', `/conversations/${ana.id}/messages`, { text, clientId: text });
+    const first = send('Goodbye');
+    await standIn.untilHeld(messenger);
+    const second = send('And thanks');
+    await expect.poll(() => head.allMessages(ana.id)).toHaveLength(3);
+
+    await head.delete(`/conversations/${ana.id}`);
+    await standIn.release(messenger);
+
+    expect([(await first).status, (await second).status]).toEqual([403, 403]);
+    await expect.poll(ana.received).toEqual(['Goodbye']);
+  });
+
   it('leaves no name, number, words or file, keeps the figures, and brings nothing back', async () => {
     const { head, client, hire } = world.company;
     const mia = await hire('Mia');
@@ -65,6 +84,7 @@ describe('Erase', () => {
     expect(fs.readdirSync(path.join(world.server.dataDir, 'media'))).toEqual([]);
     await quilla.write('zebrano sideboard', { id: 'wamid.first' });
     await quilla.send(edit);
+    await quilla.send(quilla.bodies.reaction('wamid.first', '👍'));
     await quilla.send(quilla.bodies.echo('zebrano costs 900', { id: reply.externalId }));
     expect((await head.allRows()).map(({ id }) => id)).toEqual([other.id]);
     const stored = await dump();
