@@ -22,13 +22,15 @@ describe.each(DATABASES)('search on %s', (database) => {
 
   it('finds a client by the start of any word, in any letter case and with or without accents', async () => {
     const { head, client } = world.company;
-    for (const name of ['José Ángel Núñez-Ruiz', 'Ирина Łukasz', 'ΟΔΥΣΣΕΑΣ Strauß']) await client(name);
+    for (const name of ['José Ángel Núñez-Ruiz', 'Ирина Łukasz', 'ΟΔΥΣΣΕΑΣ Strauß', 'Әлия Արամ Ħili'])
+      await client(name);
 
     for (const q of ['jose', 'ÁNG', ' nunez ', 'ruiz jo', 'ＪＯＳＥ']) {
       expect(await found(head, q), q).toEqual(['José Ángel Núñez-Ruiz']);
     }
     for (const q of ['ири', 'ИРИНА', 'lukasz']) expect(await found(head, q), q).toEqual(['Ирина Łukasz']);
     for (const q of ['οδυσσέας', 'strauss']) expect(await found(head, q), q).toEqual(['ΟΔΥΣΣΕΑΣ Strauß']);
+    for (const q of ['әлия', 'արամ', 'ħili']) expect(await found(head, q), q).toEqual(['Әлия Արամ Ħili']);
     expect(await found(head, 'ngel')).toEqual([]);
   });
 

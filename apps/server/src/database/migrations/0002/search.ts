@@ -4,7 +4,12 @@ const lettersBetween = (first: number, last: number): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
 
 // PostgreSQL's own letter case and word classes depend on the database's locale, and may know only ASCII.
-const CAPITALS = `ÆŒÞЄІЈЉЊЋЂЅЏҐ${lettersBetween(0x391, 0x3a1)}${lettersBetween(0x3a3, 0x3a9)}${lettersBetween(0x410, 0x42f)}`;
+const CAPITALS = [
+  'ÆŒÞÐĦŊƏƐƆƁƊƘ',
+  lettersBetween(0x391, 0x3a1) + lettersBetween(0x3a3, 0x3a9), // Greek
+  `${lettersBetween(0x410, 0x42f)}ЄІЈЉЊЋЂЅЏҐӘҒҚҢӨҰҮҺҖҘҠҪҲҶ`, // Cyrillic
+  lettersBetween(0x531, 0x556), // Armenian
+].join('');
 const UNFOLDED = `ŁłØøĐđıς${CAPITALS}`;
 const FOLDED = `llooddiσ${[...CAPITALS].map((letter) => letter.toLowerCase()).join('')}`;
 const ACCENTS = String.raw`[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u00ad\u200c-\u200f]`;
@@ -19,9 +24,9 @@ language plpgsql immutable strict parallel safe as $$
 begin
   if octet_length(given) <> length(given) then
     given := regexp_replace(normalize(given, nfkd), '${ACCENTS}', '', 'g');
-    if octet_length(given) <> length(given) then
-      given := regexp_replace(translate(replace(given, 'ß', 'ss'), '${UNFOLDED}', '${FOLDED}'), '${UNSPACED}', ' \\& ', 'g');
-    end if;
+    given := regexp_replace(replace(replace(given, 'ß', 'ss'), 'ẞ', 'ss'), '${UNSPACED}', ' \\& ', 'g');
+    -- translate() is slow with so many letters, and most messages have none of them.
+    if given ~ '[${UNFOLDED}]' then given := translate(given, '${UNFOLDED}', '${FOLDED}'); end if;
   end if;
   return array(
     select left(word, 40) from unnest(regexp_split_to_array(lower(given collate "C"), '${SEPARATORS}')) word
