@@ -7,6 +7,7 @@ import {
   isAlerted,
   isQuiet,
   keepsAlert,
+  replyWindowAt,
   SUMMARY_TAG,
   TEST_ALERT,
   TEST_TAG,
@@ -65,7 +66,7 @@ function planClient(due: DueAlert, now: number): Plan {
     return place.is_shown ? { ...clear(due, row.state, row.version), after: { is_shown: false } } : LEAVE;
   }
 
-  const reason = reasonToRaise(due, row);
+  const reason = reasonToRaise(due, row, now);
   if (reason) return show(due, row, reason, isQuiet(company, reason, now));
   if (row.state !== 'unanswered' && place.shown_reason !== 'undelivered')
     return clear(due, row.state, row.version);
@@ -77,11 +78,12 @@ function planClient(due: DueAlert, now: number): Plan {
   return isRenamed || hasOtherWords ? reworded : LEAVE;
 }
 
-function reasonToRaise({ place, person }: DueAlert, row: ConversationRow): AlertReason | null {
+function reasonToRaise({ place, person }: DueAlert, row: ConversationRow, now: number): AlertReason | null {
   const { reason, from_seq, burst } = place;
   if (!reason || reason === 'summary' || reason === 'test') return null;
   const isRestarted = reason === 'reminder' && (row.waitingFromSeq ?? 0) > (from_seq ?? Infinity);
-  if (isAlerted(person, reason, row) && !isRestarted) return reason;
+  const isTooLate = reason === 'window' && replyWindowAt(row, now) !== 'open';
+  if (isAlerted(person, reason, row) && !isRestarted && !isTooLate) return reason;
   // It took the place of an unsent alert that is still owed, such as that of the client's own message.
   return !burst && reason !== 'follow_up' && isAlerted(person, 'message', row) ? 'waiting' : null;
 }

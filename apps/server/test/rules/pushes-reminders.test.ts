@@ -68,6 +68,20 @@ describe('who is alerted, and when', () => {
     await expectHeard(phones, [['clear'], []]);
   });
 
+  it('a window’s warning that an outage held up is not sent once the window has closed', async () => {
+    const { ana, phones } = await overdueClient();
+    const socket = await world.socketOf(ana);
+    world.relay.mode = 'down';
+    world.server.passTime(21 * HOUR);
+    await expect.poll(() => socket.payloads('alert:raised')).toMatchObject([{ reason: 'window' }]);
+
+    world.server.passTime(2 * HOUR);
+    world.relay.mode = 'up';
+
+    await world.pushesSent();
+    expect(phones.flatMap(heard)).not.toContain('window');
+  });
+
   it('an overdue client is among the heads’ alerts, but their later messages alert only the holder', async () => {
     const { head, client, phones } = await overdueClient();
 
