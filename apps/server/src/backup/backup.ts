@@ -29,10 +29,9 @@ export async function backUp(storage: StorageSettings, job: Job): Promise<Totals
   if (existsSync(job.file) && !job.replace) {
     throw new StartupError(`${job.file} already exists. Choose another name, or add --replace.`);
   }
-  return writeArchive(job.file, (archive) =>
-    withReadableDatabase(storage, async (pool) => {
-      const mode = 'isolation level repeatable read, read only';
-      const { rows, fileIds } = await inPortableTransaction(pool, mode, async (client) => {
+  return writeArchive(job.file, async (archive) => {
+    const { rows, fileIds } = await withReadableDatabase(storage, (pool) =>
+      inPortableTransaction(pool, 'isolation level repeatable read, read only', async (client) => {
         const tables = await listTables(client);
         const manifest = await describe(client, tables, await findSecretKey(storage));
         await archive.addText(MANIFEST_ENTRY, JSON.stringify(manifest, null, 2));
@@ -41,12 +40,12 @@ export async function backUp(storage: StorageSettings, job: Job): Promise<Totals
           rows: await addRows(archive, client, tables, progress),
           fileIds: await storedFileIds(client),
         };
-      });
-      const missing = await addPhotos(archive, storage.dataDir, fileIds, job.progress);
-      if (missing.length > 0 && !job.skipMissing) await failUnlessDeleted(missing, pool, storage);
-      return { rows, files: fileIds.length - missing.length };
-    }),
-  );
+      }),
+    );
+    const missing = await addPhotos(archive, storage.dataDir, fileIds, job.progress);
+    if (missing.length > 0 && !job.skipMissing) await failUnlessDeleted(missing, storage);
+    return { rows, files: fileIds.length - missing.length };
+  });
 }
 
 async function withReadableDatabase<T>(
@@ -80,17 +79,13 @@ async function storedFileIds(client: pg.ClientBase | pg.Pool): Promise<string[]>
   return rows.map(({ id }) => id);
 }
 
-/** A file goes from the disk when its message is deleted, which may have happened since the snapshot. */
-async function failUnlessDeleted(
-  missing: string[],
-  pool: pg.Pool,
-  { dataDir }: StorageSettings,
-): Promise<void> {
-  const stillNamed = new Set(await storedFileIds(pool));
+/** A message may have been deleted, or a client erased, since the rows were read. So they are read afresh. */
+async function failUnlessDeleted(missing: string[], storage: StorageSettings): Promise<void> {
+  const stillNamed = new Set(await withReadableDatabase(storage, storedFileIds));
   const lost = missing.filter((id) => stillNamed.has(id));
   if (lost.length === 0) return;
   throw new StartupError(
-    `No backup was made, as files are missing from ${dataDir}: ${lost.length} in all, such as media/${lost[0]}. ` +
+    `No backup was made, as files are missing from ${storage.dataDir}: ${lost.length} in all, such as media/${lost[0]}. ` +
       "Use the server's DATA_DIR. If they are lost for good, add --skip-missing.",
   );
 }

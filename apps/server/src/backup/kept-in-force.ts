@@ -10,7 +10,7 @@ export async function rememberPresent(client: pg.ClientBase): Promise<void> {
     create temporary table present_users on commit drop as select id, email, display_name, language from users;
     create temporary table present_sessions on commit drop as select id, push_token_hash from sessions;
     create temporary table present_members on commit drop as
-      select company_id, user_id, role, status, joined_at from members;
+      select company_id, user_id, role, status, joined_at, invitation_problem from members;
     create temporary table present_erased_conversations on commit drop as select * from erased_conversations;
     create temporary table present_erased_messages on commit drop as select * from erased_messages`);
 }
@@ -27,8 +27,9 @@ const SIGN_OUTS = `
   delete from sign_in_codes`;
 
 const DEACTIVATIONS = `
-  update members set status = 'deactivated'
-  where (company_id, user_id) in (select company_id, user_id from present_members where status = 'deactivated');
+  update members set status = 'deactivated', invitation_problem = present.invitation_problem
+  from present_members present
+  where (present.company_id, present.user_id, present.status) = (members.company_id, members.user_id, 'deactivated');
 
   update members set role = 'manager'
   where (company_id, user_id) in (select company_id, user_id from present_members where role = 'manager');

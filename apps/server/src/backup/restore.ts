@@ -97,14 +97,15 @@ async function emptyDatabase(client: pg.ClientBase, replace: boolean): Promise<b
     select from pg_stat_activity
     where datname = current_database() and application_name = 'sales-chat' and pid <> pg_backend_pid()`);
   if (servers) throw new StartupError('A server is running on this database. Stop every one, then restore.');
-  if ((await appliedMigrations(client)).length === 0) return false;
+  const applied = await appliedMigrations(client);
+  if (applied.length === 0) return false;
   if (!replace) {
     throw new StartupError(
       'This database already holds data. Restore into a new DATA_DIR or database, or add --replace to delete that data.',
     );
   }
-  // Data from a newer release is read as it is.
-  if (areKnownMigrations(await appliedMigrations(client))) await migrateWithin(client, () => undefined);
+  // An older release's data lacks some of the tables that `rememberPresent` reads.
+  if (areKnownMigrations(applied)) await migrateWithin(client, () => undefined);
   await rememberPresent(client);
   await dropEverything(client);
   return true;

@@ -68,6 +68,20 @@ describe.concurrent.runIf(hasPostgres)('the data folder', () => {
   });
 });
 
+it('a backup beside the embedded server does not take an erased client’s photo for a lost one', async (test) => {
+  const { expect } = test;
+  const site = await newSite(test, 'embedded');
+  await site.start();
+  const head = await fillShop(site);
+  const ana = await head.rowOf('Ana');
+
+  const backup = site.spawn(['backup']);
+  await expect.poll(() => fs.readdirSync(site.env.DATA_DIR), { timeout: 30_000 }).toContain('snapshot');
+  await head.delete(`/conversations/${ana.id}`);
+
+  expect(await backup.ended).toEqual({ code: 0, output: expect.stringContaining('Saved') });
+});
+
 it.runIf(hasPostgres)('restore --replace keeps later sign-outs, deactivations and erasures', async (test) => {
   const { expect } = test;
   const site = await newSite(test, 'postgres');
@@ -82,6 +96,8 @@ it.runIf(hasPostgres)('restore --replace keeps later sign-outs, deactivations an
   await clientWrites(site, 'Ana', 'Forget me');
   await site.run(['backup', 'before.tar.gz']);
 
+  const invited = (await founder.get('/team')).items.find(({ status }) => status === 'invited');
+  await founder.patch(`/team/${invited.userId}`, { status: 'deactivated' });
   await lostPhone.post('/auth/sign-out');
   await founder.patch(`/team/${mia.userId}`, { status: 'deactivated' });
   await founder.dismiss(ana.id);
@@ -96,6 +112,7 @@ it.runIf(hasPostgres)('restore --replace keeps later sign-outs, deactivations an
   expect((await signIn(site, 'mia@example.com').then((again) => again.get('/me'))).company).toBeNull();
   expect((await founder.get('/me')).user.role).toBe('manager');
   const head = await signIn(site, 'next@example.com');
+  expect((await head.patch(`/team/${invited.userId}`, { status: 'active' })).status).toBe('invited');
   await clientWrites(site, 'Ana', 'Forget me');
   const { items, unansweredCount } = await head.inbox();
   expect(items.map(({ contact, assignedTo }) => [contact.name, assignedTo]).sort()).toEqual([
