@@ -53,6 +53,7 @@ export class DueWork<Table extends keyof Schema> {
     let lastRoundAt = -Infinity;
     const loop = startLoop({ name, everyMs: pollMs, pauseMs, log: context.log }, async () => {
       const now = context.now();
+      if (lastRoundAt - +now > CLOCK_TOLERANCE_MS) await this.endBackOffs(context.db, now);
       // Also at the start and at intervals, as the step may have been another process's.
       if (+now < lastRoundAt || performance.now() - checkedAt >= CLOCK_CHECK_EVERY_MS) {
         await this.recoverFromClockStep(context.db, now);
@@ -99,6 +100,12 @@ export class DueWork<Table extends keyof Schema> {
     set: Partial<Row<Table>> = {},
   ): Promise<void> {
     await sql`${this.update(dueAt, set)} where ${this.matches(where)}`.execute(db);
+  }
+
+  /** After a step that is shorter than the longest wait, due times alone do not show which are too late. */
+  private async endBackOffs(db: Database, now: Date): Promise<void> {
+    const { isLeased } = this.options;
+    if (isLeased) await this.reschedule(db, sql`not (${isLeased}) and ${this.dueAt} > ${now}`, now);
   }
 
   private async recoverFromClockStep(db: Database, now: Date): Promise<void> {

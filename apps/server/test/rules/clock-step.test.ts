@@ -17,7 +17,7 @@ describe.each(DATABASES)('when the clock steps back, on %s', (kind) => {
     world.server.db.selectFrom(table).selectAll().where('company_id', '=', world.company.id).execute();
   const newest = async (client) => (await world.company.head.history(client.id)).items[0];
 
-  it('a reply that a busy channel refused is tried again', async () => {
+  it.each([HOUR, MINUTE])('a reply that a busy channel refused is tried again after %i ms', async (step) => {
     const { head, standIn, messenger } = world.company;
     const client = await world.company.client('Zoë');
     await standIn.script(messenger, ['retry_later']);
@@ -25,7 +25,7 @@ describe.each(DATABASES)('when the clock steps back, on %s', (kind) => {
     const reply = head.reply(client.id, 'Yes');
     await expect.poll(() => rowsOf('send_calls')).toMatchObject([{ outcome: 'refused' }]);
 
-    world.server.passTime(-HOUR);
+    world.server.passTime(-step);
 
     await reply;
     await expect.poll(client.received).toEqual(['Yes']);
