@@ -3,7 +3,7 @@ import type { Vault } from '../common/vault.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
 import { tablesOwnedBy } from '../database/owned-tables.ts';
-import { anyOf, runTogether } from '../database/queries.ts';
+import { anyOf, insertAll, runTogether } from '../database/queries.ts';
 
 /** Answers hold no name or words of the client's, and stay for the figures. Calls are found by their message. */
 const NOT_DELETED_BY_CONVERSATION = ['answers', 'send_calls'];
@@ -23,6 +23,24 @@ export async function wasErased(
     .select('hash')
     .where('hash', '=', hash)
     .executeTakeFirst());
+}
+
+/** For a reply whose id the channel gave only after the Erase. Its echo or receipts may be stored by now. */
+export async function eraseLateReply(
+  { db, vault }: Context,
+  channelId: string,
+  externalId: string,
+): Promise<void> {
+  await runTogether(
+    db,
+    insertAll(
+      'erased_messages',
+      [{ hash: erasedMessageHash(vault, channelId, externalId) }],
+      sql`on conflict do nothing`,
+    ),
+    sql`delete from early_echoes where channel_id = ${channelId} and external_id = ${externalId}`,
+    sql`delete from parked_news where channel_id = ${channelId} and target_id = ${externalId}`,
+  );
 }
 
 /** Deletes every row of these clients, as the tables' owner. Gives the ids of the files to remove after the commit. */

@@ -11,6 +11,7 @@ import type { MessageRecord, OutboxRecord, SendCallRecord } from '../database/sc
 import { applyParkedUpdates } from '../delivery/message-updates.ts';
 import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
 import type { ReplyRef } from '../delivery/tracked-reply.ts';
+import { eraseLateReply } from '../erasure/client-data.ts';
 import { mediaFile, mediaIdOf, signedMediaPath } from '../media/locations.ts';
 import { ChannelLimiter } from '../work/channel-limiter.ts';
 import type { Loop, Stoppable } from '../work/loop.ts';
@@ -121,7 +122,11 @@ export class Outbox implements Stoppable {
         return await this.change(call, (changes) => finishCall(changes, call, observation));
       } catch (error) {
         // The client has been erased meanwhile.
-        if (error instanceof Refusal) return null;
+        if (error instanceof Refusal) {
+          if (observation.externalId)
+            await eraseLateReply(this.context, call.channel_id, observation.externalId);
+          return null;
+        }
         if (tries === RECORDING_TRIES) throw error;
         await sleep(SECOND);
       }

@@ -34,22 +34,26 @@ describe('Erase', () => {
   });
 
   it('drops the replies that are still on their way, and tells their author', async () => {
-    const { head, client, messenger, standIn } = world.company;
-    const ana = await client('Ana');
+    const { head, client, socialDm, standIn } = world.company;
+    const ana = await client('Ana', { channel: socialDm });
+    await standIn.autoEvents(socialDm, false);
     await head.dismiss(ana.id);
-    await standIn.script(messenger, ['hold']);
+    await standIn.script(socialDm, ['hold']);
     const send = (text: string) =>
       head.call('POST', `/conversations/${ana.id}/messages`, { text, clientId: text });
     const first = send('Goodbye');
-    await standIn.untilHeld(messenger);
+    await standIn.untilHeld(socialDm);
     const second = send('And thanks');
     await expect.poll(() => head.allMessages(ana.id)).toHaveLength(3);
 
     await head.delete(`/conversations/${ana.id}`);
-    await standIn.release(messenger);
+    await standIn.release(socialDm);
 
     expect([(await first).status, (await second).status]).toEqual([403, 403]);
     await expect.poll(ana.received).toEqual(['Goodbye']);
+    const [sent] = await standIn.received(socialDm, 'Ana');
+    await ana.send(ana.bodies.echo('Goodbye', { id: sent.id }));
+    await expect.poll(dump).not.toContain('Goodbye');
   });
 
   it('leaves no name, number, words or file, keeps the figures, and brings nothing back', async () => {
