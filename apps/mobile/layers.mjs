@@ -28,6 +28,7 @@ export default [
   'hooks/shared', // Hooks that several features use
   'hooks', // React hooks, in a folder per feature
   'components/ui', // Primitives: text, buttons, pills, banners
+  'components/gestures', // A sheet's motion and a photo's zoom, which a browser loads later
   'components/forms', // Text fields, and their link to a form
   'components/shared', // Sheets, dialogs, row groups and other parts that several features use
   'components/onboarding', // Sign-in's steps and page

@@ -1,9 +1,11 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import zlib from 'node:zlib';
 import { expoExport } from './expo.mjs';
 
-const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|otf|ico)$/;
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ico)$/;
 // The two highest levels take ten times as long for a tenth less.
 const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
 
@@ -25,6 +27,8 @@ export function buildWeb(outDir) {
       EXPO_PUBLIC_SERVER_URL: '',
       EXPO_NO_DOTENV: '1',
     });
+    addFont(staged);
+    listFiles(staged);
     precompress(staged);
     if (fs.existsSync(outDir)) fs.renameSync(outDir, path.join(workDir, 'old'));
     fs.renameSync(staged, outDir);
@@ -35,6 +39,39 @@ export function buildWeb(outDir) {
 
 /** @type {(dir: string) => boolean} */
 const isReplaceable = (dir) => fs.readdirSync(dir).length === 0 || fs.existsSync(path.join(dir, '_expo'));
+
+/**
+ * Declares Inter in the page, with a file for each script, which the browser fetches when a text needs it.
+ * Expo's export does not follow a style sheet to its fonts.
+ * @type {(dir: string) => void}
+ */
+function addFont(dir) {
+  const styleSheet = createRequire(import.meta.url).resolve('@fontsource-variable/inter/wght.css');
+  const faces = fs.readFileSync(styleSheet, 'utf8').replace(/\.\/files\/([\w-]+)\.woff2/g, (file, name) => {
+    const content = fs.readFileSync(path.join(path.dirname(styleSheet), file));
+    const address = `/assets/${name}.${createHash('md5').update(content).digest('hex')}.woff2`;
+    fs.writeFileSync(path.join(dir, address), content);
+    return address;
+  });
+  const latin = faces.match(/\/assets\/inter-latin-wght[^)]+/)?.[0];
+  const head = `<link rel="preload" href="${latin}" as="font" crossorigin /><style>${faces}</style></head>`;
+  const page = path.join(dir, 'index.html');
+  fs.writeFileSync(page, fs.readFileSync(page, 'utf8').replace('</head>', head));
+}
+
+/**
+ * The app keeps these for use with no network, whether or not it has needed them yet.
+ * @type {(dir: string) => void}
+ */
+function listFiles(dir) {
+  const files = fs
+    .readdirSync(dir, { recursive: true, encoding: 'utf8' })
+    .map((name) => `/${name.split(path.sep).join('/')}`)
+    .filter(
+      (address) => /^\/(_expo|assets)\//.test(address) && fs.statSync(path.join(dir, address)).isFile(),
+    );
+  fs.writeFileSync(path.join(dir, 'app-files.json'), JSON.stringify(files));
+}
 
 /** @type {(dir: string) => void} */
 function precompress(dir) {

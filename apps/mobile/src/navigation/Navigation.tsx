@@ -1,19 +1,16 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { SheetProvider } from '@/components/gestures';
+import { LoadingView } from '@/components/ui';
 import { useAlertTaps } from '@/hooks/alerts/useAlertTaps';
 import { navigationRef, type RootStackParams } from '@/routes';
-import { CompanyScreen } from '@/screens/CompanyScreen';
-import { ConversationScreen } from '@/screens/ConversationScreen';
-import { CreateCompanyScreen } from '@/screens/CreateCompanyScreen';
-import { DismissalsScreen } from '@/screens/DismissalsScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { useIsHead, useSession } from '@/stores/session/session';
 import { useTheme } from '@/theme';
 import { linking } from './linking';
-import { Tabs } from './Tabs';
+import { useSignedInScreens, type SignedInScreens } from './useSignedInScreens';
 
 const KEEP_PAGE_TITLE = { enabled: false };
 
@@ -27,11 +24,14 @@ export function Navigation(): ReactElement {
     }),
     [scheme, colors],
   );
+  const isSignedIn = useSession(({ me }) => me !== null);
+  const screens = useSignedInScreens(isSignedIn);
+  if (isSignedIn && !screens) return <LoadingView />;
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking} documentTitle={KEEP_PAGE_TITLE}>
-      <BottomSheetModalProvider>
-        <RootStack />
-      </BottomSheetModalProvider>
+      <SheetProvider>
+        <RootStack screens={screens} />
+      </SheetProvider>
     </NavigationContainer>
   );
 }
@@ -39,7 +39,7 @@ export function Navigation(): ReactElement {
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 /** The session alone decides which screens exist, so a 401 or a sign-out needs no redirect. */
-function RootStack(): ReactElement {
+function RootStack({ screens }: { screens: SignedInScreens | undefined }): ReactElement {
   const stage = useSession(({ me }) => (me ? (me.company ? 'member' : 'noCompany') : 'signedOut'));
   const [entrance, setEntrance] = useState(stage);
   if (stage !== 'member' && stage !== entrance) setEntrance(stage);
@@ -56,21 +56,25 @@ function RootStack(): ReactElement {
       {stage === 'signedOut' && (
         <Stack.Screen name="SignIn" component={SignInScreen} options={{ animationTypeForReplace: 'pop' }} />
       )}
-      {stage === 'noCompany' && <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />}
-      {stage === 'member' && (
+      {screens && stage === 'noCompany' && (
+        <Stack.Screen name="CreateCompany" component={screens.CreateCompanyScreen} />
+      )}
+      {screens && stage === 'member' && (
         <>
-          <Stack.Screen name="Tabs">{() => <Tabs isNewCompany={entrance === 'noCompany'} />}</Stack.Screen>
+          <Stack.Screen name="Tabs">
+            {() => <screens.Tabs isNewCompany={entrance === 'noCompany'} />}
+          </Stack.Screen>
           <Stack.Screen
             name="Conversation"
-            component={ConversationScreen}
+            component={screens.ConversationScreen}
             getId={({ params }) => params.conversationId}
           />
         </>
       )}
-      {stage === 'member' && isHead && (
+      {screens && stage === 'member' && isHead && (
         <>
-          <Stack.Screen name="Company" component={CompanyScreen} />
-          <Stack.Screen name="Dismissals" component={DismissalsScreen} />
+          <Stack.Screen name="Company" component={screens.CompanyScreen} />
+          <Stack.Screen name="Dismissals" component={screens.DismissalsScreen} />
         </>
       )}
     </Stack.Navigator>

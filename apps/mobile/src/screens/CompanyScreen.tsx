@@ -1,7 +1,6 @@
 import type { Company } from '@sales-chat/core';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClosedDates } from '@/components/company/ClosedDates';
 import { DeleteCompanyRow } from '@/components/company/DeleteCompanyRow';
@@ -9,7 +8,15 @@ import { HoursSection } from '@/components/company/HoursSection';
 import { NewClientsChoice } from '@/components/company/NewClientsChoice';
 import { UnsavedChangesGuard } from '@/components/company/UnsavedChangesGuard';
 import { TextField, type TextFieldProps } from '@/components/forms/TextField';
-import { Button, ErrorText, OfflineBanner, PushedHeader, RequestError, Screen } from '@/components/ui';
+import {
+  Button,
+  ErrorText,
+  KeyboardAvoidingView,
+  OfflineBanner,
+  PushedHeader,
+  RequestError,
+  Screen,
+} from '@/components/ui';
 import { useCompanyForm } from '@/hooks/company/useCompanyForm';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';

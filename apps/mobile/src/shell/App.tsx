@@ -1,9 +1,4 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { LANGUAGES } from '@sales-chat/core';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -13,6 +8,7 @@ import { useSession } from '@/stores/session/session';
 import { bestEffort } from '@/utils/errors';
 import { keepForOffline } from './keepForOffline';
 import { Root } from './Root';
+import { useInter } from './useInter';
 
 void bestEffort(SplashScreen.preventAutoHideAsync());
 
@@ -26,14 +22,9 @@ function followUserLanguage(): () => void {
 
 /** Holds the splash screen until the fonts, the session and its cache are loaded. */
 function useLaunch(): boolean {
-  const [hasFonts, fontError] = useFonts({
-    Inter_400Regular,
-    Inter_500Medium,
-    Inter_600SemiBold,
-    Inter_700Bold,
-  });
+  const hasFonts = useInter();
   const isRestored = useSession(({ status }) => status !== 'loading');
-  const isReady = isRestored && (hasFonts || fontError !== null);
+  const isReady = isRestored && hasFonts;
   const language = useLanguage();
 
   useEffect(() => followUserLanguage(), []);

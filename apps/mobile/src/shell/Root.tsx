@@ -5,9 +5,8 @@ import * as SystemUI from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from '@/components/ui';
 import { Navigation } from '@/navigation/Navigation';
 import { CrashScreen } from '@/screens/CrashScreen';
 import { queryClient } from '@/stores/shared/queries';
@@ -23,7 +22,7 @@ export function Root(): ReactElement {
   useEffect(() => void bestEffort(SystemUI.setBackgroundColorAsync(colors.page)), [colors]);
 
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <View style={styles.window}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="auto" />
@@ -38,7 +37,7 @@ export function Root(): ReactElement {
           </View>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,19 +1,12 @@
-/** A weight is a font file of its own: `fontWeight` would fall back to the phone's font. */
-export const fonts = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-} as const;
+import { fonts, type Font, type Weight } from './fonts';
 
-interface TypeStyle {
-  fontFamily: string;
+interface TypeStyle extends Font {
   fontSize: number;
   lineHeight: number;
 }
 
-function face(weight: keyof typeof fonts, fontSize: number, lineHeight: number): TypeStyle {
-  return { fontFamily: fonts[weight], fontSize, lineHeight };
+function face(weight: Weight, fontSize: number, lineHeight: number): TypeStyle {
+  return { ...fonts[weight], fontSize, lineHeight };
 }
 
 export const typography = {

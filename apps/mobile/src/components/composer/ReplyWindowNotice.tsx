@@ -10,8 +10,7 @@ import IconPhone from '@tabler/icons-react-native/IconPhone';
 import IconTemplate from '@tabler/icons-react-native/IconTemplate';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Button, Text } from '@/components/ui';
+import { Button, Text, useIsKeyboardOpen } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { replyWindowStrings } from '@/i18n/strings/replyWindow';
 import { formatWait } from '@/i18n/time';
@@ -94,7 +93,7 @@ interface NoticeProps {
 function Notice({ words, isQuiet, children }: NoticeProps): ReactElement | null {
   const styles = useStyles();
   // Hidden while typing: on a small phone, it and the keyboard would leave no room for the messages.
-  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  const isTyping = useIsKeyboardOpen();
   if (isTyping) return null;
   return (
     <View style={isQuiet ? styles.line : styles.card}>

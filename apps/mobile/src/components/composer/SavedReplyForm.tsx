@@ -1,5 +1,5 @@
 import { newSavedReply, type NewSavedReply } from '@sales-chat/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FormField, FormFooter } from '@/components/forms/Form';
@@ -26,14 +26,22 @@ export function SavedReplyForm({ editing, onChange, onDone }: SavedReplyFormProp
   const common = useStrings(commonStrings);
   const [isDeleting, setIsDeleting] = useState(false);
   const { id } = editing;
+  const isSaved = useRef(false);
   const form = useSchemaForm({
     schema: newSavedReply,
     defaults: { title: editing.title, text: editing.text },
     fieldOf: { invalid_saved_reply_title: 'title', invalid_saved_reply_text: 'text' },
-    onSubmit: (reply) => saveReply(reply, id).then(onDone),
+    async onSubmit(reply) {
+      await saveReply(reply, id);
+      isSaved.current = true;
+      onDone();
+    },
   });
   const [title, text] = useWatch({ control: form.control, name: ['title', 'text'] });
-  useEffect(() => onChange({ id, title, text }), [id, title, text, onChange]);
+  useEffect(() => {
+    // A saved form empties itself, maybe before it is gone, and that must not open it again.
+    if (!isSaved.current) onChange({ id, title, text });
+  }, [id, title, text, onChange]);
 
   return (
     <>

@@ -1,16 +1,10 @@
 import { contentLabel } from '@sales-chat/core';
 import IconX from '@tabler/icons-react-native/IconX';
 import { Image } from 'expo-image';
-import {
-  Fragment,
-  lazy,
-  Suspense,
-  type ComponentType,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import type { ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Zoomable } from '@/components/gestures';
 import { IconButton } from '@/components/ui';
 import { usePhotoSource } from '@/hooks/history/usePhotoSource';
 import { useCoversList } from '@/hooks/shared/useCoversList';
@@ -19,26 +13,12 @@ import type { PhotoAddress } from '@/stores/timeline/overlay';
 import { radius, space } from '@/theme';
 import { black } from '@/theme/ramps';
 
-// A browser fetches this part at the first photo, and with no network still shows the photo, unzoomed.
-const Zoomable = lazy<ComponentType<PropsWithChildren>>(() =>
-  import('./Zoomable').catch(() => ({ default: Fragment })),
-);
-
 export function PhotoViewer({ photo, onClose }: { photo: PhotoAddress; onClose: () => void }): ReactElement {
   const common = useStrings(commonStrings);
   const label = contentLabel('photo', useLanguage());
   const { top } = useSafeAreaInsets();
   const source = usePhotoSource(photo);
   useCoversList();
-  const image = (
-    <Image
-      source={source}
-      contentFit="contain"
-      allowDownscaling={false}
-      accessibilityLabel={label}
-      style={styles.fill}
-    />
-  );
   return (
     <Modal
       statusBarTranslucent
@@ -48,9 +28,15 @@ export function PhotoViewer({ photo, onClose }: { photo: PhotoAddress; onClose: 
       onRequestClose={onClose}
     >
       <View style={styles.page}>
-        <Suspense fallback={image}>
-          <Zoomable>{image}</Zoomable>
-        </Suspense>
+        <Zoomable>
+          <Image
+            source={source}
+            contentFit="contain"
+            allowDownscaling={false}
+            accessibilityLabel={label}
+            style={styles.fill}
+          />
+        </Zoomable>
         <IconButton
           glyph={IconX}
           label={common.close}

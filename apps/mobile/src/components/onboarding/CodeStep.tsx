@@ -69,6 +69,6 @@ export function CodeStep({ email, delivery, onBack }: CodeStepProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  code: { fontFamily: fonts.semibold, fontSize: 22, letterSpacing: 6, textAlign: 'center' },
+  code: { ...fonts.semibold, fontSize: 22, letterSpacing: 6, textAlign: 'center' },
   others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

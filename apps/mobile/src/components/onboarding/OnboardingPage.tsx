@@ -1,9 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner, Screen, Text } from '@/components/ui';
+import { KeyboardAvoidingView, OfflineBanner, Screen, Text } from '@/components/ui';
 import { useConnection } from '@/stores/shared/connection';
 import { space } from '@/theme';
 import mark from '../../../assets/splash.png';

@@ -1,27 +1,15 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
-import {
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetFrame } from '@/components/gestures';
 import { IconButton, Text } from '@/components/ui';
 import { useBackKey } from '@/hooks/shared/useBackKey';
 import { useCoversList } from '@/hooks/shared/useCoversList';
 import { commonStrings, useStrings } from '@/i18n';
 import { hideToast } from '@/stores/shared/toast';
-import { radius, space, themedStyles } from '@/theme';
+import { space, themedStyles } from '@/theme';
 
 interface SheetProps {
   visible?: boolean;
@@ -29,8 +17,6 @@ interface SheetProps {
   onClose: () => void;
   children: ReactNode;
 }
-
-const MOTION = { duration: 250 };
 
 /** Open while mounted and `visible`. Its content scrolls, and stays above the keyboard. */
 export function Sheet({ visible = true, ...rest }: SheetProps): ReactElement | null {
@@ -42,8 +28,6 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
   const common = useStrings(commonStrings);
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const modal = useRef<BottomSheetModal>(null);
 
   useBackKey(onClose);
   useCoversList();
@@ -52,55 +36,30 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
     if (!isFocused) onClose();
   }, [isFocused, onClose]);
   useLayoutEffect(() => {
-    const sheet = modal.current;
-    sheet?.present();
     // An earlier toast would lie over the sheet's controls.
     hideToast();
-    // Unmounted alone, a sheet that has not begun to rise would stay behind, with nothing to close it.
-    return () => {
-      Keyboard.dismiss();
-      sheet?.dismiss();
-    };
+    return () => Keyboard.dismiss();
   }, []);
 
   return (
-    <BottomSheetModal
-      ref={modal}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      stackBehavior="push"
-      topInset={insets.top}
-      maxDynamicContentSize={(height - insets.top) * 0.92}
-      keyboardBlurBehavior="restore"
-      animationConfigs={MOTION}
-      containerComponent={Host}
-      backdropComponent={Backdrop}
-      backgroundComponent={null}
-      handleComponent={Handle}
-      style={styles.sheet}
-      // Once unmounted it slides away by itself, and must not then close a sheet that has opened since.
-      onDismiss={() => modal.current && onClose()}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          ref={takeFocus}
-          tabIndex={-1}
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" color="title" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton glyph={IconX} label={common.close} color="secondary" onPress={onClose} />
-          </View>
-          {children}
+    <SheetFrame onClose={onClose}>
+      <View
+        ref={takeFocus}
+        tabIndex={-1}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" color="title" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton glyph={IconX} label={common.close} color="secondary" onPress={onClose} />
         </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        {children}
+      </View>
+    </SheetFrame>
   );
 }
 
@@ -109,48 +68,8 @@ function takeFocus(content: unknown): void {
   if (Platform.OS === 'web' && content instanceof HTMLElement) content.focus({ preventScroll: true });
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  sheet: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl, backgroundColor: colors.page },
+const useStyles = themedStyles(() => ({
   content: { gap: space.lg, paddingHorizontal: space.lg, outlineStyle: 'solid', outlineWidth: 0 },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },
   title: { flex: 1 },
-}));
-
-/** Keeps VoiceOver off the screen underneath. On the web, public/index.html styles it by its id. */
-function Host({ children }: PropsWithChildren): ReactElement {
-  const styles = usePartStyles();
-  return (
-    <View testID="sheet-host" accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.host]}>
-      {children}
-    </View>
-  );
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-    />
-  );
-}
-
-function Handle(): ReactElement {
-  const styles = usePartStyles();
-  return (
-    <View style={styles.grip}>
-      <View style={styles.handle} />
-    </View>
-  );
-}
-
-const usePartStyles = themedStyles(({ colors }) => ({
-  host: { pointerEvents: 'box-none' },
-  grip: { paddingTop: space.sm, paddingBottom: space.xs },
-  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colors.rule },
 }));

@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Icon';
 export * from './IconLabel';
 export * from './InfoBox';
+export * from './keyboard';
 export * from './Pill';
 export * from './PillChoice';
 export * from './PillRow';

@@ -15,12 +15,13 @@ export interface Playback {
   release: () => void;
 }
 
-/** Plays as soon as the recording has loaded. The audio library itself is loaded at the first call. */
+/** Plays as soon as the recording has loaded. The audio library itself starts at the first call. */
 export async function startPlayback(
   url: string,
   onStatus: (status: PlaybackStatus) => void,
 ): Promise<Playback> {
-  const [audio, uri] = await Promise.all([import('expo-audio'), publicAddressOf(url)]);
+  const audio = require('expo-audio') as typeof import('expo-audio');
+  const uri = await publicAddressOf(url);
   await audio.setAudioModeAsync({ playsInSilentMode: true });
   const player = audio.createAudioPlayer({ uri }, { updateInterval: UPDATE_INTERVAL_MS });
   let isAwaitingLoad = true;

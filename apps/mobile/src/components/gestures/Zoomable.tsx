@@ -9,7 +9,7 @@ const MAX_SCALE = 12;
 const TAP_FACTOR = 2.5;
 
 /** Fills the window. Pinch or double-tap to zoom, and drag to look around. */
-export default function Zoomable({ children }: PropsWithChildren): ReactElement {
+export function Zoomable({ children }: PropsWithChildren): ReactElement {
   const { width, height } = useWindowDimensions();
   const view = useSharedValue({ scale: 1, x: 0, y: 0 });
 

@@ -1,0 +1,3 @@
+import { laterPart } from '@/hooks/shared/laterPart';
+
+export const useSignedInScreens = laterPart(() => import('./signedInScreens'));
