@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { alertsApi } from '@/services/api/alerts';
 import { sessionApi } from '@/services/api/session';
 import { alertsFeature } from '@/stores/alerts/feature';
+import { setInboxFilters } from '@/stores/inbox/inbox';
 import { useQueue } from '@/stores/queue/queue';
 import { setMe } from '@/stores/session/profile';
 import { UnreachableError } from '@/utils/errors';
@@ -172,4 +173,15 @@ test('a tap on the alert of a reassigned client opens the Inbox with a toast', a
   expect(await screen.findByText('Conversation reassigned')).toBeOnTheScreen();
   expect(await screen.findByText(/No conversations yet/)).toBeOnTheScreen();
   expect(screen.queryByText('Any news?')).toBeNull();
+});
+
+test('a tapped summary shows the waiting clients, whatever search or filter was left on', async () => {
+  const { push } = await managerWithAlert();
+  act(() => setInboxFilters({ filter: 'follow_up' }));
+  fireEvent.changeText(screen.getByLabelText('Search'), 'nobody');
+  await screen.findByText('Nothing found');
+
+  act(push.tapSummary);
+
+  expect(await findRow('Carla', 'Unanswered')).toBeOnTheScreen();
 });

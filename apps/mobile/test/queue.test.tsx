@@ -165,6 +165,59 @@ test('a follow-up that the server could not be given says so, and Retry sets it'
   await waitFor(async () => expect((await ann.row(client.id)).followUp).toMatchObject({ byName: 'Ann' }));
 });
 
+test('a follow-up whose answers were all lost is not called unsaved', async () => {
+  const { socket } = await openConversation();
+  await send('I will check');
+  world.intercept = async (call, pass) => {
+    const response = await pass();
+    return call.endsWith('/follow-up') ? new Response('', { status: 502 }) : response;
+  };
+  await press('Remind me');
+  await press(/^In 1 hour/);
+  await screen.findByText('Follow-up not saved');
+
+  act(() => socket.setUp(true));
+
+  await waitFor(() => expect(screen.queryByText('Follow-up not saved')).toBeNull());
+  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+});
+
+test('a client whose reply is held back still gets their alert back, and is not passed over by Next', async () => {
+  const { ann, client, push, socket } = await openConversation();
+  const reply = { kind: 'reply', photos: [], documents: [], seenSeq: 1 } as const;
+  await act(async () => {
+    await enqueue(knownRow(client.id)!, { ...reply, text: 'The price' }, { code: 'unreachable' });
+    await enqueue(knownRow(client.id)!, { ...reply, text: 'Let me know' });
+  });
+  await screen.findByText(/^Waits for the earlier reply/);
+  push.tray.clear();
+  await press('Back');
+  await waitFor(() => expect(push.tray.has(client.id)).toBe(true));
+
+  await world.company.client('Dora', { assignee: ann });
+  act(() => socket.setUp(true));
+  await open('Dora');
+  await press('No reply needed');
+  await press('Next');
+
+  expect(await screen.findByText('Let me know')).toBeOnTheScreen();
+});
+
+test('a manager who missed an Erase is told that, and keeps no reply to that client', async () => {
+  const { client } = await openConversation();
+  const restore = cutNetwork();
+  await send('Too late');
+  await screen.findByText('Pending');
+  await world.company.head.dismiss(client.id);
+  await world.company.head.delete(`/conversations/${client.id}`);
+
+  restore();
+
+  await screen.findByText('Conversation erased');
+  await waitFor(async () => expect(await stored()).not.toContain('Too late'));
+  expect(screen.queryByText(/reassigned/)).toBeNull();
+});
+
 test('signing out offline erases the phone and ends its pushes, and the server is told at the next launch', async () => {
   const { push } = await openConversation();
   const { session } = JSON.parse(

@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { StatsRange } from '@sales-chat/core';
 import { getStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
+import { isErased } from '@/stores/inbox/inbox';
+import { isHead } from '@/stores/session/session';
 import { showToast } from '@/stores/shared/toast';
 
 export type TabParams = {
@@ -50,7 +52,10 @@ export function switchToConversation(conversationId: string): void {
   navigationRef.navigate('Conversation', { conversationId });
 }
 
-export function returnToInboxAsReassigned(): void {
+/** For a conversation that this user can no longer see. */
+export function leaveLostConversation(conversationId: string): void {
+  const { erased, reassigned } = getStrings(conversationStrings);
   returnToInbox();
-  showToast({ title: getStrings(conversationStrings).reassigned });
+  // A head may see every conversation that there is.
+  showToast({ title: isErased(conversationId) || isHead() ? erased : reassigned });
 }

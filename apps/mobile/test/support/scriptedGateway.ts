@@ -1,3 +1,4 @@
+import { SUMMARY_TAG } from '@sales-chat/core';
 import type {
   AlertData,
   AlertPermission,
@@ -60,5 +61,6 @@ export function scriptedGateway(permission: AlertPermission = 'granted') {
     push: (push: AlertData) => received.emit({ title: '', body: '', silent: false, isShown: false, ...push }),
     /** As on a phone, the tap takes the alert out of the tray. */
     tap,
+    tapSummary: () => opened.emit({ tag: SUMMARY_TAG, kind: 'summary', version: 0 }),
   };
 }

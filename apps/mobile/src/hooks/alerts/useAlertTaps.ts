@@ -1,8 +1,9 @@
 import { SUMMARY_TAG } from '@sales-chat/core';
 import { useEffect } from 'react';
-import { navigationRef, returnToInbox, returnToInboxAsReassigned, switchToConversation } from '@/routes';
+import { leaveLostConversation, navigationRef, returnToInbox, switchToConversation } from '@/routes';
 import { useAlerts } from '@/stores/alerts/alerts';
-import { fetchRow, useInbox } from '@/stores/inbox/inbox';
+import { fetchRow, setInboxFilters, useInbox } from '@/stores/inbox/inbox';
+import { setSearchText } from '@/stores/search/search';
 import { useSession } from '@/stores/session/session';
 import { bestEffort } from '@/utils/errors';
 
@@ -16,8 +17,15 @@ async function openTapped(conversationId: string): Promise<void> {
   ]);
   if (!useSession.getState().me?.company || !navigationRef.isReady()) return;
   const { data, openId } = useInbox.getState();
-  if (data.known.get(conversationId)?.row === null) return returnToInboxAsReassigned();
+  if (data.known.get(conversationId)?.row === null) return leaveLostConversation(conversationId);
   if (openId !== conversationId) switchToConversation(conversationId);
+}
+
+/** A search or a filter left on from earlier would hide the clients that the summary counts. */
+function showEveryWait(): void {
+  setSearchText('');
+  setInboxFilters({});
+  if (navigationRef.isReady()) returnToInbox();
 }
 
 /** Call once, in the navigator. A tap that launched the app is held until a member's screens are there. */
@@ -27,8 +35,7 @@ export function useAlertTaps(): void {
   useEffect(() => {
     if (!tapped || !isMember) return;
     useAlerts.setState({ tapped: null });
-    if (tapped.tag === SUMMARY_TAG) {
-      if (navigationRef.isReady()) returnToInbox();
-    } else if (tapped.conversationId) void openTapped(tapped.conversationId);
+    if (tapped.tag === SUMMARY_TAG) showEveryWait();
+    else if (tapped.conversationId) void openTapped(tapped.conversationId);
   }, [tapped, isMember]);
 }

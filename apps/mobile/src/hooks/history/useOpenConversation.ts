@@ -1,15 +1,11 @@
 import { PAGE_SIZE } from '@sales-chat/core';
 import { useCallback, useEffect, useState } from 'react';
-import { getStrings } from '@/i18n';
-import { conversationStrings } from '@/i18n/strings/conversation';
-import { returnToInbox, returnToInboxAsReassigned } from '@/routes';
+import { leaveLostConversation } from '@/routes';
 import { restoreAlerts } from '@/stores/alerts/alerts';
 import { fetchNewestPage, fetchPage, historyOf, trimHistory, useHistories } from '@/stores/history/histories';
 import { holds, isWholeThrough } from '@/stores/history/merge';
-import { fetchRow, isErased, knownRow, useInbox, useIsAccessLost, useRow } from '@/stores/inbox/inbox';
-import { isHead } from '@/stores/session/session';
+import { fetchRow, knownRow, useInbox, useIsAccessLost, useRow } from '@/stores/inbox/inbox';
 import { useConnection } from '@/stores/shared/connection';
-import { showToast } from '@/stores/shared/toast';
 import { openingSeq } from '@/stores/timeline/spots';
 import { bestEffort } from '@/utils/errors';
 
@@ -45,13 +41,6 @@ async function fetchConversation(id: string, foundSeq?: number): Promise<void> {
   await Promise.all([opensFarBack && fetchOpeningPage(id, foundSeq), fetchRow(id), fetchNewestPage(id)]);
   // The row that has just come may have been waiting for longer than the phone knew.
   await fetchOpeningPage(id, foundSeq);
-}
-
-function leaveLostConversation(id: string): void {
-  // A head may see every conversation that there is.
-  if (!isErased(id) && !isHead()) return returnToInboxAsReassigned();
-  returnToInbox();
-  showToast({ title: getStrings(conversationStrings).erased });
 }
 
 /** Keeps the conversation on screen current. It only reads: opening changes no state. */

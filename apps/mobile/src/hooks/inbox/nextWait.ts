@@ -5,21 +5,11 @@ import { knownRow, useInbox } from '@/stores/inbox/inbox';
 import { loadNextPage } from '@/stores/inbox/loading';
 import { listName } from '@/stores/inbox/merge';
 import type { QueuedAction } from '@/stores/queue/actions';
-import { isHeldBack, useQueue } from '@/stores/queue/queue';
-
-const ANSWERS: readonly QueuedAction['kind'][] = ['reply', 'retry', 'dismissal'];
+import { isBeingAnswered, useQueue } from '@/stores/queue/queue';
 
 /** A client whose answer is on its way from this phone is passed over, or offline Next would go in circles. */
 function nextWait(currentId: string, ids: string[], actions: readonly QueuedAction[]): string | undefined {
-  const isBeingAnswered = (id: string): boolean =>
-    actions.some(
-      (action) =>
-        action.conversationId === id &&
-        ANSWERS.includes(action.kind) &&
-        !action.failure &&
-        !isHeldBack(action, actions),
-    );
-  const first = ids.find((id) => id !== currentId && !isBeingAnswered(id));
+  const first = ids.find((id) => id !== currentId && !isBeingAnswered(id, actions));
   return first && knownRow(first)?.state === 'unanswered' ? first : undefined;
 }
 

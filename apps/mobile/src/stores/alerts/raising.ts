@@ -9,12 +9,10 @@ import {
 import type { LocalAlert } from '@/services/push/gateway';
 import { showAlert } from '@/services/push/tray';
 import { knownRow } from '@/stores/inbox/inbox';
-import { useQueue } from '@/stores/queue/queue';
+import { isBeingAnswered, useQueue } from '@/stores/queue/queue';
 import { currentUser, perSession, useSession } from '@/stores/session/session';
 import { serverNow } from '@/stores/shared/clock';
 import { gateway } from './device';
-
-/** Shows one client's alert from the app itself. */
 
 /** Why each alert that this app has shown was raised, so that it can be worded again. */
 const shownReasons = perSession(() => new Map<string, AlertReason>());
@@ -71,13 +69,10 @@ export const forgetAlert = (conversationId: string): void => void shownReasons()
 /** The rows of those of these clients who wait for this user, with no answer on its way from this phone. */
 export function rowsToRestore(conversationIds: string[]): ConversationRow[] {
   const user = currentUser();
-  const answering = useQueue
-    .getState()
-    .actions.filter(({ kind, failure }) => !failure && (kind === 'reply' || kind === 'dismissal'))
-    .map(({ conversationId }) => conversationId);
+  const { actions } = useQueue.getState();
   return conversationIds
     .flatMap((id) => knownRow(id) ?? [])
-    .filter((row) => user && holdsAlert(user, row) && !answering.includes(row.id));
+    .filter((row) => user && holdsAlert(user, row) && !isBeingAnswered(row.id, actions));
 }
 
 /** Silently puts back the alerts of those of these conversations that still wait for this user. */

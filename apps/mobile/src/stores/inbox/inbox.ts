@@ -1,6 +1,7 @@
 import type { ConversationRow, InboxFilters, User } from '@sales-chat/core';
 import { create } from 'zustand';
 import { inboxApi } from '@/services/api/inbox';
+import { sessionApi } from '@/services/api/session';
 import { currentUser, perSession } from '@/stores/session/session';
 import { hasStatus } from '@/utils/errors';
 import { nextLogicalTime } from '@/utils/logicalClock';
@@ -112,6 +113,14 @@ export function setInboxFilters(filters: InboxFilters): void {
   setInbox({ filters, error: null });
 }
 
+/** The server refuses an erased conversation just as it does someone else's. */
+function wasErased(id: string): Promise<boolean> {
+  return sessionApi.listErasures().then(
+    ({ items }) => items.some(({ conversationId }) => conversationId === id),
+    () => false,
+  );
+}
+
 /** A 403 for a conversation means that it is no longer this user's to see. */
 export async function removingRowIfForbidden<T>(
   id: string,
@@ -121,7 +130,8 @@ export async function removingRowIfForbidden<T>(
   try {
     return await call(requestedAt);
   } catch (error) {
-    if (hasStatus(error, 403)) removeRow(id, { requestedAt });
+    if (hasStatus(error, 403))
+      removeRow(id, (await wasErased(id)) ? { version: ERASED_VERSION } : { requestedAt });
     throw error;
   }
 }

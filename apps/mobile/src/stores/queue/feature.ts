@@ -12,8 +12,8 @@ import { setAsideStoredReplies } from './staleReplies';
 /** A request whose answers were all lost may still have got through. */
 function dropFailuresThatGotThrough(): void {
   for (const { clientId, conversationId, failure } of useQueue.getState().actions) {
-    const { messages, dismissals } = historyOf(conversationId);
-    if (failure && [...messages, ...dismissals].some((item) => item.clientId === clientId))
+    const { messages, dismissals, followUpMarks } = historyOf(conversationId);
+    if (failure && [...messages, ...dismissals, ...followUpMarks].some((item) => item.clientId === clientId))
       void removeAction(clientId);
   }
 }

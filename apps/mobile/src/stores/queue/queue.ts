@@ -114,6 +114,17 @@ export function isHeldBack(action: QueuedAction, actions: readonly QueuedAction[
   );
 }
 
+/** Whether an answer to that client will leave this phone with no more help from its author. */
+export function isBeingAnswered(conversationId: string, actions: readonly QueuedAction[]): boolean {
+  return actions.some(
+    (action) =>
+      action.conversationId === conversationId &&
+      (reachesClient(action) || action.kind === 'dismissal') &&
+      !action.failure &&
+      !isHeldBack(action, actions),
+  );
+}
+
 export function actionsOf(conversationId: string): QueuedAction[] {
   return useQueue.getState().actions.filter((action) => action.conversationId === conversationId);
 }

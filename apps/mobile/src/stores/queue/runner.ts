@@ -1,8 +1,10 @@
 import { queueApi } from '@/services/api/queue';
+import { isErased } from '@/stores/inbox/inbox';
 import { perSession, useSession } from '@/stores/session/session';
 import { isOnline, useConnection } from '@/stores/shared/connection';
 import { ApiError, bestEffort, hasStatus, isTemporary, logUnexpected } from '@/utils/errors';
 import { MAX_TRIES, type ActionFailure, type QueuedAction } from './actions';
+import { forgetErased } from './lostConversations';
 import { changeAction, isHeldBack, queuedAction, removeAction, useQueue } from './queue';
 import { reportConfirmed, reportFailed } from './reportOutcome';
 import { AbandonedError, FileLostError, refetchAfterAction, sendAction } from './sendAction';
@@ -99,6 +101,7 @@ function failureOf(error: unknown): ActionFailure {
 /** A failed reply stays in the queue, so that its text is not lost. A dismissal or follow-up stays if a retry could work. */
 async function fail(action: QueuedAction, error: unknown): Promise<void> {
   if (!queuedAction(action.clientId)) return;
+  if (isErased(action.conversationId)) return forgetErased(action.conversationId);
   const failure = failureOf(error);
   const { kind } = action;
   const isKept = kind === 'reply' || ((kind === 'dismissal' || kind === 'followUp') && isTemporary(error));
