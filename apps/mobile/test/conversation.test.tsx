@@ -1,3 +1,4 @@
+import { DAY_MS } from '@sales-chat/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Linking } from 'react-native';
@@ -175,4 +176,13 @@ test('a draft for a conversation that is taken away can still be copied', async 
 
   await press('1 reply was not sent');
   expect(await screen.findByText('Half an offer')).toBeOnTheScreen();
+});
+
+test('"No reply needed" on yesterday’s message is dated today', async () => {
+  const client = await world.company.client('Carla', { at: Date.now() - DAY_MS });
+  await world.company.head.dismiss(client.id);
+  await launchAs(world.company.head);
+  await open('Carla');
+
+  expect(screen.getByTestId('timeline')).toHaveTextContent(/Yesterday.*Hello.*Today.*marked/);
 });

@@ -8,7 +8,7 @@ import { useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { formatDayAndClock } from '@/i18n/time';
+import { formatClock, formatDayAndClock } from '@/i18n/time';
 import type { QueuedDismissal } from '@/stores/queue/actions';
 import { retryAction, undoDismissal } from '@/stores/queue/answers';
 import { removeAction } from '@/stores/queue/queue';
@@ -85,8 +85,7 @@ interface MarkProps {
 
 function Mark({ title, color, time, note, children }: MarkProps): ReactElement {
   const styles = useStyles();
-  const language = useLanguage();
-  const when = useServerClock((now) => formatDayAndClock(time, now, language));
+  const when = formatClock(time, useLanguage());
   return (
     <View testID="dismissal" style={styles.mark}>
       <View aria-live="polite" style={styles.words}>

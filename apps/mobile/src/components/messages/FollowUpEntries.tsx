@@ -52,7 +52,7 @@ export function FollowUpMarkLine({ mark }: { mark: FollowUpMark }): ReactElement
   const language = useLanguage();
   const { action, byName, note } = mark;
   const due = useServerClock((now) => formatDayAndClock(mark.dueAt, now, language));
-  const when = useServerClock((now) => formatDayAndClock(mark.at, now, language));
+  const when = formatClock(mark.at, language);
   // A newer server may have actions that this app lacks.
   const describe = strings.followUpMarks[action] ?? strings.followUpMarks.replaced;
   return (

@@ -117,8 +117,7 @@ export function buildStretch(
 
   let day: string | undefined;
   const items = placed.map((item, index) => {
-    // A mark may be much later than the message that it follows, and says its own day.
-    const itsDay = item.author ? new Date(item.time).toDateString() : day;
+    const itsDay = new Date(item.time).toDateString();
     const startsDay = itsDay !== day;
     day = itsDay;
     return {
