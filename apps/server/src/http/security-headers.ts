@@ -17,8 +17,9 @@ export function addSecurityHeaders(app: FastifyInstance, settings: Settings): vo
         scriptSrc: [SELF],
         // React Native for Web writes its styles into the page.
         styleSrc: [SELF, "'unsafe-inline'"],
-        // Clients' social_dm photos stay at the channel's own address.
+        // Clients' social_dm photos and voice notes stay at the channel's own address.
         imgSrc: [SELF, 'blob:', 'data:', 'https:'],
+        mediaSrc: [SELF, 'https:'],
         fontSrc: [SELF, 'data:'],
         connectSrc: [SELF, 'blob:', 'data:'],
         objectSrc: [NONE],
