@@ -58,6 +58,18 @@ test('a template is not sent with a value missing, and needs no reminder if that
   expect((await client.row()).followUp).toBeNull();
 });
 
+test('a template does not move a follow-up that is already set', async () => {
+  const client = await clientWhoWrote('Carla', 30 * HOUR_MS);
+  const dueAt = new Date(Date.now() + HOUR_MS).toISOString();
+  await stage.company.head.put(`/conversations/${(await client.row()).id}/follow-up`, { dueAt });
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.open('Carla');
+  await phone.button('Send a template').click();
+  await phone.button(/^quote ready/).click();
+
+  expect(await phone.page.getByRole('checkbox', { name: 'Remind me tomorrow' }).isChecked()).toBe(false);
+});
+
 test('with no template it says so and offers Call, and a reply that the window stops has no Retry', async () => {
   await stage.company.standIn.setTemplates(stage.company.messenger, []);
   const client = await clientWhoWrote('Carla', 30 * HOUR_MS);

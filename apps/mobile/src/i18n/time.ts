@@ -1,9 +1,7 @@
-import type { Language, Translated } from '@sales-chat/core';
+import { DAY_MS, type Language, type Translated } from '@sales-chat/core';
 import dayjs from 'dayjs';
 import { plural } from './language';
 import 'dayjs/locale/es';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 type Unit = 'd' | 'h' | 'min';
 

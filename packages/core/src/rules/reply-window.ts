@@ -1,9 +1,11 @@
 import type { ConversationRow } from '../api/conversations.ts';
 import type { Message } from '../api/messages.ts';
-import { DAY_MS, HUMAN_AGENT_WINDOW_MS, REPLY_WINDOW_MS } from '../limits.ts';
+import { DAY_MS, HOUR_MS, HUMAN_AGENT_WINDOW_MS, MINUTE_MS, REPLY_WINDOW_MS } from '../limits.ts';
 
 /** What a channel will take: any reply, a template only, a reply with the human-agent tag, or nothing. */
 export type ReplyWindow = 'open' | 'template' | 'human_agent' | 'closed';
+
+const COUNTDOWN_MS = 3 * HOUR_MS;
 
 type Row = Pick<ConversationRow, 'channelType' | 'lastInboundAt'>;
 
@@ -38,4 +40,14 @@ export function canRetry(
     default:
       return Boolean(template) || window === 'open' || window === 'human_agent';
   }
+}
+
+/** The whole minutes left in a waiting client's window, once few enough to warn of. 0 when it has closed. */
+export function windowCountdown(
+  row: Pick<ConversationRow, 'state' | 'lastInboundAt'>,
+  time: number,
+): number | null {
+  const closesAt = row.state === 'unanswered' ? windowClosesAt(row) : null;
+  if (closesAt === null || closesAt - time > COUNTDOWN_MS) return null;
+  return Math.max(0, Math.ceil((closesAt - time) / MINUTE_MS));
 }

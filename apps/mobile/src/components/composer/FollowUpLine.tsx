@@ -6,6 +6,7 @@ import { Button, Icon, Text, Touchable } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { conversationStrings } from '@/i18n/strings/conversation';
+import { inboxStrings } from '@/i18n/strings/inbox';
 import { formatDayAndClock } from '@/i18n/time';
 import { retryAction } from '@/stores/queue/answers';
 import { endFollowUp, setFollowUp, type ShownFollowUp } from '@/stores/queue/followUps';
@@ -24,11 +25,12 @@ interface FollowUpLineProps {
 export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLineProps): ReactElement {
   const strings = useStrings(answerStrings);
   const { retry, statuses, undo } = useStrings(conversationStrings);
+  const { followUpSet, followUpNotSaved } = useStrings(inboxStrings);
   const language = useLanguage();
   const { dueAt, note, isPending, failedAction } = followUp;
   const when = useServerClock((now) => formatDayAndClock(dueAt, now, language));
   const detail = failedAction
-    ? strings.reminderNotSaved
+    ? followUpNotSaved
     : [isPending && statuses.pending, note].filter(Boolean).join(' · ');
 
   /** Done lies beside Next, and a slip of the thumb must not lose a promise. */
@@ -41,9 +43,9 @@ export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLine
   return (
     <View style={styles.line}>
       <Touchable
-        aria-label={[strings.reminderAt(when), detail].filter(Boolean).join('. ')}
+        aria-label={[followUpSet(when), detail].filter(Boolean).join('. ')}
         onPress={onChange}
-        style={styles.reminder}
+        style={styles.followUp}
       >
         <Icon glyph={IconBell} size={18} color={failedAction ? 'dangerText' : 'secondary'} />
         <View style={styles.words}>
@@ -74,9 +76,9 @@ export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLine
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  reminder: {
+  followUp: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexBasis: 110,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,9 @@
 import {
-  HOUR_MS,
   HUMAN_AGENT_WINDOW_MS,
   REPLY_WINDOW_MS,
   replyWindowAt,
   windowClosesAt,
+  windowCountdown,
   type ConversationRow,
 } from '@sales-chat/core';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
@@ -21,8 +21,6 @@ import { radius, space, themedStyles } from '@/theme';
 import { bestEffort } from '@/utils/errors';
 import { TemplateSheet } from './TemplateSheet';
 
-const WARNING_MS = 3 * HOUR_MS;
-
 interface ReplyWindowNoticeProps {
   row: ConversationRow;
   /** Settles what a template would answer, before its sheet covers the history. */
@@ -36,11 +34,11 @@ export function ReplyWindowNotice(props: ReplyWindowNoticeProps): ReactElement |
   const strings = useStrings(replyWindowStrings);
   const window = useServerClock((now) => replyWindowAt(row, now));
   const words = useServerClock((now) => {
-    const left = (windowClosesAt(row) ?? 0) - now;
-    if (window === 'open')
-      return row.unansweredSince && left <= WARNING_MS ? strings.closesIn(formatWait(left / 1000)) : null;
+    const minutesLeft = windowCountdown(row, now);
+    if (window === 'open') return minutesLeft ? strings.closesIn(formatWait(minutesLeft * 60)) : null;
     if (window !== 'human_agent') return strings.closed;
-    return strings.humanAgent(formatWait((left + HUMAN_AGENT_WINDOW_MS - REPLY_WINDOW_MS) / 1000));
+    const endsAt = (windowClosesAt(row) ?? 0) - REPLY_WINDOW_MS + HUMAN_AGENT_WINDOW_MS;
+    return strings.humanAgent(formatWait((endsAt - now) / 1000));
   });
   if (window === 'template') return <TemplateNotice {...props} />;
   return words ? <Notice words={words} isQuiet={window === 'open' || !row.unansweredSince} /> : null;

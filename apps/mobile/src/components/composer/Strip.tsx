@@ -17,7 +17,7 @@ import { useActionsOf } from '@/stores/queue/queue';
 import { isEndOfWaitPending } from '@/stores/timeline/timeline';
 import { radius, space, themedStyles } from '@/theme';
 import { FollowUpLine } from './FollowUpLine';
-import { ReminderSheet } from './ReminderSheet';
+import { FollowUpSheet } from './FollowUpSheet';
 
 /** Before an answer: the wait, and "No reply needed". After one: "Remind me" and Next. */
 export function Strip({ row, onDismiss }: { row: ConversationRow; onDismiss: () => void }): ReactElement {
@@ -95,7 +95,7 @@ export function Strip({ row, onDismiss }: { row: ConversationRow; onDismiss: () 
           </View>
         )
       )}
-      <ReminderSheet
+      <FollowUpSheet
         visible={isChoosingTime}
         row={row}
         currentNote={followUp?.note ?? ''}

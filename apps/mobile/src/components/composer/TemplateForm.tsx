@@ -13,6 +13,7 @@ import { vibrate } from '@/utils/vibrate';
 interface TemplateFormProps {
   template: Template;
   values: Record<string, string>;
+  hasFollowUp: boolean;
   onChange: (values: Record<string, string>) => void;
   onSend: (remindTomorrow: boolean) => void;
   onChooseAnother?: () => void;
@@ -20,11 +21,11 @@ interface TemplateFormProps {
 
 /** A template's values, under the text that the client will read. */
 export function TemplateForm(props: TemplateFormProps): ReactElement {
-  const { template, values, onChange, onSend, onChooseAnother } = props;
+  const { template, values, hasFollowUp, onChange, onSend, onChooseAnother } = props;
   const strings = useStrings(replyWindowStrings);
   const styles = useStyles();
-  // A template seldom answers the client's question.
-  const [remind, setRemind] = useState(true);
+  // A template seldom answers the client's question, but a time already promised must not move unasked.
+  const [remind, setRemind] = useState(!hasFollowUp);
   const [hasTried, setHasTried] = useState(false);
   const isMissing = (key: string): boolean => singleLine(values[key] ?? '') === '';
 

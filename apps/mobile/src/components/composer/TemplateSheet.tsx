@@ -6,7 +6,7 @@ import { ErrorView, LoadingView, Text } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { replyWindowStrings } from '@/i18n/strings/replyWindow';
 import { sendTemplate } from '@/stores/queue/answers';
-import { setFollowUp, tomorrowMorning } from '@/stores/queue/followUps';
+import { setFollowUp, tomorrowMorning, useFollowUp } from '@/stores/queue/followUps';
 import { startingValues, useTemplates } from '@/stores/queue/templates';
 import { serverNow } from '@/stores/shared/clock';
 import { TemplateForm } from './TemplateForm';
@@ -25,6 +25,7 @@ const keyOf = ({ name, language }: Template): string => `${name.replaceAll('_', 
 export function TemplateSheet({ row, seenSeq, onSent, onClose }: TemplateSheetProps): ReactElement | null {
   const strings = useStrings(replyWindowStrings);
   const { data: templates, error, refetch } = useTemplates(row);
+  const followUp = useFollowUp(row);
   const [chosenKey, setChosenKey] = useState<string>();
   const [typed, setTyped] = useState<Record<string, Record<string, string>>>({});
   if (seenSeq === null) return null;
@@ -39,7 +40,7 @@ export function TemplateSheet({ row, seenSeq, onSent, onClose }: TemplateSheetPr
     if (!(await sendTemplate(row, template, valuesOf(template), seenSeq))) return;
     setChosenKey(undefined);
     onSent();
-    if (remind) await setFollowUp(row.id, tomorrowMorning(serverNow()), row.followUp?.note ?? '');
+    if (remind) await setFollowUp(row.id, tomorrowMorning(serverNow()), followUp?.note ?? row.dueNote ?? '');
   };
 
   function content(): ReactElement {
@@ -48,6 +49,7 @@ export function TemplateSheet({ row, seenSeq, onSent, onClose }: TemplateSheetPr
         <TemplateForm
           template={chosen}
           values={valuesOf(chosen)}
+          hasFollowUp={followUp !== null}
           onChange={(values) => setTyped({ ...typed, [keyOf(chosen)]: values })}
           onSend={(remind) => void send(chosen, remind)}
           onChooseAnother={isOnly ? undefined : () => setChosenKey(undefined)}

@@ -55,6 +55,7 @@ export function RowContent({ row, found, onPress }: RowContentProps): ReactEleme
     (row.state === 'dismissed' ? strings.noReplyNeeded : strings.answered);
   const holder =
     row.assigneeName !== null && row.assigneeAway ? strings.away(row.assigneeName) : row.assigneeName;
+  const needsHead = row.assignedTo === null || row.assigneeAway;
   const spoken = [
     row.contact.name,
     state,
@@ -103,9 +104,10 @@ export function RowContent({ row, found, onPress }: RowContentProps): ReactEleme
             {isHead && (
               <Text
                 variant="footnote"
-                color={row.assignedTo && !row.assigneeAway ? 'secondary' : 'accentText'}
+                color={needsHead ? 'accentText' : 'secondary'}
+                align="right"
                 numberOfLines={1}
-                style={styles.shrink}
+                style={needsHead ? styles.wholeHolder : styles.holder}
               >
                 {holder ?? common.unassigned}
               </Text>
@@ -131,5 +133,7 @@ const styles = StyleSheet.create({
   preview: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // A name is cut to the room that the marks leave, rather than make the row taller.
+  holder: { flexGrow: 1, flexShrink: 1, flexBasis: 52, minWidth: 0 },
+  wholeHolder: { flexGrow: 1, flexShrink: 1 },
 });

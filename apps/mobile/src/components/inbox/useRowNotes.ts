@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, windowClosesAt, type ConversationRow } from '@sales-chat/core';
+import { windowCountdown, type ConversationRow } from '@sales-chat/core';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconBell from '@tabler/icons-react-native/IconBell';
@@ -16,8 +16,6 @@ import { useFollowUp } from '@/stores/queue/followUps';
 import { useActionsOf } from '@/stores/queue/queue';
 import { useServerClock } from '@/stores/shared/clock';
 import type { ColorRole } from '@/theme';
-
-const WINDOW_WARNING_MS = 3 * HOUR_MS;
 
 export interface RowNote {
   text: string;
@@ -61,12 +59,7 @@ function useAnswerNote(row: ConversationRow): RowNote | undefined {
 
 function useWindowNote(row: ConversationRow): RowNote | undefined {
   const strings = useStrings(inboxStrings);
-  const closesAt = row.state === 'unanswered' ? windowClosesAt(row) : null;
-  const minutesLeft = useServerClock((now) =>
-    closesAt === null || closesAt - now > WINDOW_WARNING_MS
-      ? null
-      : Math.max(0, Math.ceil((closesAt - now) / MINUTE_MS)),
-  );
+  const minutesLeft = useServerClock((now) => windowCountdown(row, now));
   if (minutesLeft === null) return undefined;
   return minutesLeft > 0
     ? trouble(strings.windowClosesIn(formatWait(minutesLeft * 60)), IconHourglassLow)

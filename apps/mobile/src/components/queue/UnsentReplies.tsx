@@ -24,7 +24,7 @@ function UnsentBanner({ replies }: { replies: QueuedReply[] }): ReactElement {
   return (
     <>
       <Banner
-        tone="info"
+        tone="danger"
         icon={IconAlertCircle}
         message={strings.unsentBanner(replies.length)}
         onPress={() => setIsOpen(true)}

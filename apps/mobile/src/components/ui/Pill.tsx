@@ -49,7 +49,7 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     paddingVertical: space.sm,
     borderRadius: radius.full,
     borderWidth: 1,

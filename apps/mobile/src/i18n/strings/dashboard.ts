@@ -25,7 +25,7 @@ export const dashboardStrings = defineStrings({
     none: 'none',
     nothingYet: 'No replies in this period, and nobody is waiting.',
     method:
-      'First reply is counted from the client’s message. “In working time”, also in the chart, is the same median without closed hours, and a member’s starts no earlier than when they were given the client. Unanswered and oldest wait are as of now, whatever the period. Days follow your time zone.',
+      'First reply is counted from the client’s message. “In working time”, also in the chart, is the same median without closed hours, and a member’s starts no earlier than when they were given the client. Unanswered and oldest wait are as of now, whatever the period. Days follow this device’s time zone.',
   },
   es: {
     range: 'Periodo',
@@ -51,6 +51,6 @@ export const dashboardStrings = defineStrings({
     none: 'sin datos',
     nothingYet: 'No hay respuestas en este periodo y nadie está esperando.',
     method:
-      'La primera respuesta se cuenta desde el mensaje del cliente. «En horario laboral», también en el gráfico, es la misma mediana sin las horas de cierre, y la de cada persona no empieza antes de que recibiera al cliente. Las conversaciones sin responder y la espera más larga son de ahora, sea cual sea el periodo. Los días siguen tu zona horaria.',
+      'La primera respuesta se cuenta desde el mensaje del cliente. «En horario laboral», también en el gráfico, es la misma mediana sin las horas de cierre, y la de cada persona no empieza antes de que recibiera al cliente. Las conversaciones sin responder y la espera más larga son de ahora, sea cual sea el periodo. Los días siguen la zona horaria de este dispositivo.',
   },
 });

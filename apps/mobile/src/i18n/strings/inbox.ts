@@ -76,7 +76,7 @@ export const inboxStrings = defineStrings({
     answered: 'Respondida',
     notDelivered: 'No entregado',
     draft: 'Borrador',
-    replyPending: 'Respuesta pendiente de envío',
+    replyPending: 'Envío pendiente',
     replyNotSent: 'Respuesta no enviada',
     dismissalPending: '«No requiere respuesta» pendiente',
     dismissalNotSaved: '«No requiere respuesta» no se guardó',

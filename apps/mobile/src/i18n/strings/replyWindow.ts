@@ -22,8 +22,8 @@ export const replyWindowStrings = defineStrings({
     sendTemplate: 'Send template',
   },
   es: {
-    closesIn: (wait) => `El plazo termina en ${wait}.`,
-    hasClosed: 'El plazo terminó.',
+    closesIn: (wait) => `El plazo para responder acaba en ${wait}.`,
+    hasClosed: 'Plazo vencido.',
     templateOnly: 'Pasaron más de 24 horas. Hasta que el cliente escriba, solo le llegará una plantilla.',
     noTemplates:
       'Pasaron más de 24 horas y esta cuenta no tiene plantillas aprobadas. Al cliente no le llegará nada hasta que escriba.',

@@ -74,7 +74,7 @@ export function ChosenTime({ row, chosen, onPick, onSet }: ChosenTimeProps): Rea
       {problem ? <ErrorText message={problem} /> : <PastWindowMark row={row} time={time} />}
       <Button
         size="large"
-        label={strings.setReminder}
+        label={strings.setFollowUp}
         disabled={problem !== undefined}
         onPress={() => onSet(time)}
       />

@@ -9,9 +9,9 @@ import { describeProblem, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { setFollowUp, tomorrowMorning } from '@/stores/queue/followUps';
 import { serverNow } from '@/stores/shared/clock';
-import { ChosenTime, QuickTimes, type DayAndClock } from './ReminderTimes';
+import { ChosenTime, QuickTimes, type DayAndClock } from './FollowUpTimes';
 
-interface ReminderSheetProps {
+interface FollowUpSheetProps {
   visible: boolean;
   row: ConversationRow;
   /** Of the follow-up that a new one would replace. */
@@ -25,7 +25,7 @@ function startingChoice(): DayAndClock {
 }
 
 /** A note that was typed outlasts a closed sheet. */
-export function ReminderSheet(props: ReminderSheetProps): ReactElement | null {
+export function FollowUpSheet(props: FollowUpSheetProps): ReactElement | null {
   const { visible, row, currentNote, onClose } = props;
   const strings = useStrings(answerStrings);
   const [typedNote, setTypedNote] = useState<string>();
