@@ -8,6 +8,7 @@ import { deleteClientData } from '../erasure/client-data.ts';
 export async function rememberPresent(client: pg.ClientBase): Promise<void> {
   await client.query(`
     create temporary table present_users on commit drop as select id, email, display_name, language from users;
+    create temporary table present_media on commit drop as select id from media;
     create temporary table present_sessions on commit drop as select id, push_token_hash from sessions;
     create temporary table present_members on commit drop as
       select company_id, user_id, role, status, joined_at, invitation_problem from members;
@@ -34,7 +35,10 @@ const DEACTIVATIONS = `
   update members set role = 'manager'
   where (company_id, user_id) in (select company_id, user_id from present_members where role = 'manager');
 
-  update conversations set assigned_to = null, assignee_away = false, version = version + 1
+  -- A waiting client's clock starts again, as at any change of assignee. Being due has its steps worked out.
+  update conversations
+  set assigned_to = null, assignee_away = false, version = version + 1, reminded = false, overdue = false,
+    clock_started_at = case when state = 'unanswered' then now() end, due_at = now()
   where (company_id, assigned_to) in (select company_id, user_id from members where status = 'deactivated')`;
 
 /** If every head in the backup has lost that role since, those who took over keep the company. */
@@ -55,14 +59,16 @@ const ERASURES = `
   insert into erased_conversations select * from present_erased_conversations on conflict do nothing;
   insert into erased_messages select * from present_erased_messages on conflict do nothing`;
 
-/** Applies them to the restored rows. Gives the ids of erased clients' files, which must not come back. */
+/** Applies them to the restored rows. Gives the ids of erased clients' files, and of those newer than the backup. */
 export async function keepInForce(client: pg.ClientBase): Promise<string[]> {
   for (const script of [SIGN_OUTS, DEACTIVATIONS, SUCCESSORS, ERASURES]) await client.query(script);
   const { rows } = await client.query<{ id: string }>(
     'select id from contacts join erased_conversations using (id)',
   );
-  return deleteClientData(
-    databaseOn(client),
-    rows.map(({ id }) => id),
+  const erasedIds = rows.map(({ id }) => id);
+  const erasedFiles = await deleteClientData(databaseOn(client), erasedIds);
+  const newer = await client.query<{ id: string }>(
+    'select id from present_media except select id from media',
   );
+  return [...erasedFiles, ...newer.rows.map(({ id }) => id)];
 }

@@ -30,8 +30,8 @@ export async function addPhotos(
   return missing;
 }
 
-export async function dropStagedPhotos(stagingDir: string, ids: string[]): Promise<void> {
-  for (const id of ids) await fs.rm(path.join(stagingDir, MEDIA, id), { force: true });
+export async function removePhotos(dataDir: string, ids: string[]): Promise<void> {
+  for (const id of ids) await fs.rm(path.join(dataDir, MEDIA, id), { force: true });
 }
 
 export async function stagePhoto(entry: ArchiveEntry, stagingDir: string): Promise<void> {

@@ -25,7 +25,7 @@ import {
   rowCountOf,
   type Totals,
 } from './manifest.ts';
-import { dropStagedPhotos, placeStagedPhotos, stagePhoto } from './photos.ts';
+import { placeStagedPhotos, removePhotos, stagePhoto } from './photos.ts';
 import { insertBatch } from './rows.ts';
 import { inPortableTransaction, withDatabase } from './transaction.ts';
 
@@ -42,6 +42,7 @@ export async function restore(storage: StorageSettings, job: Job): Promise<Total
   // After a move to PostgreSQL, an embedded server that still ran would go on storing messages.
   const embeddedLock = storage.databaseUrl ? await lockDataDir(storage.dataDir) : null;
 
+  let unwantedFiles: string[] = [];
   const restoreRows = async (client: pg.ClientBase): Promise<Totals> => {
     const isReplacing = await emptyDatabase(client, job.replace);
     await fs.rm(stagingDir, { recursive: true, force: true });
@@ -50,7 +51,7 @@ export async function restore(storage: StorageSettings, job: Job): Promise<Total
       const loaded = await load(client, { manifest, entries, stagingDir }, job);
       await migrateWithin(client, job.progress);
       await client.query(MARK_QUEUED_REPLIES_UNCONFIRMED);
-      if (isReplacing) await dropStagedPhotos(stagingDir, await keepInForce(client));
+      if (isReplacing) unwantedFiles = await keepInForce(client);
       await placeStagedPhotos(stagingDir, storage.dataDir);
       return loaded;
     } catch (error) {
@@ -65,6 +66,7 @@ export async function restore(storage: StorageSettings, job: Job): Promise<Total
     inPortableTransaction(pool, 'read write', restoreRows),
   ).finally(() => embeddedLock?.close());
   await rememberKind(storage);
+  await removePhotos(storage.dataDir, unwantedFiles);
   return { ...totals, hasSameKey: manifest.keyFingerprint === fingerprintOf(await findSecretKey(storage)) };
 }
 

@@ -98,6 +98,9 @@ it.runIf(hasPostgres)('restore --replace keeps later sign-outs, deactivations an
 
   const invited = (await founder.get('/team')).items.find(({ status }) => status === 'invited');
   await founder.patch(`/team/${invited.userId}`, { status: 'deactivated' });
+  await founder.reply((await founder.rowOf('Ben')).id, 'Newer', {
+    attachments: [(await founder.upload(png)).body],
+  });
   await lostPhone.post('/auth/sign-out');
   await founder.patch(`/team/${mia.userId}`, { status: 'deactivated' });
   await founder.dismiss(ana.id);
