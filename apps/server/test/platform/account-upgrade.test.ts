@@ -1,15 +1,10 @@
-import { PGlite } from '@electric-sql/pglite';
+import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
-import { migrateWithin } from '../../src/database/migrate.ts';
+import { startTestServer } from '../support/server.ts';
 
 it('counts 0.1’s sign-ins from the upgrade, and works out how its invitations ended', async () => {
-  const db = await PGlite.create();
-  onTestFinished(() => db.close());
-  const client = {
-    query: async (text, values) => (values?.length ? db.query(text, values) : (await db.exec(text)).at(-1)),
-  };
-  await migrateWithin(client, () => undefined, '0001-initial');
-  await db.exec(`
+  const server = await startTestServer({
+    oldData: `
     insert into companies values (gen_random_uuid(), 'Oak', now());
     insert into users (id, email, display_name)
       select gen_random_uuid(), name, name from unnest(array['lapsed', 'left', 'withdrawn']) name;
@@ -19,13 +14,15 @@ it('counts 0.1’s sign-ins from the upgrade, and works out how its invitations 
         case when email = 'left' then now() end
       from companies c, users u;
     insert into sessions (id, token_hash, user_id, created_at)
-      select gen_random_uuid(), email, id, now() - interval '200 days' from users`);
+      select gen_random_uuid(), email, id, now() - interval '200 days' from users`,
+  });
+  onTestFinished(server.close);
 
-  await migrateWithin(client, () => undefined);
-
-  const { rows } = await db.query(`
+  const { rows } = await sql`
     select email, invitation_problem as problem, last_used_at > now() - interval '1 hour' as "isFresh"
-    from users u join members m on m.user_id = u.id join sessions s on s.user_id = u.id order by email`);
+    from users u join members m on m.user_id = u.id join sessions s on s.user_id = u.id order by email`.execute(
+    server.db,
+  );
   expect(rows).toEqual([
     { email: 'lapsed', problem: 'lapsed', isFresh: true },
     { email: 'left', problem: null, isFresh: true },

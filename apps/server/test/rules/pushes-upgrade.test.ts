@@ -1,11 +1,7 @@
-import { pino } from 'pino';
 import { expect, it, onTestFinished } from 'vitest';
 import { hashToken, Vault } from '../../src/common/vault.ts';
-import { inLongTransaction, migrateWithin } from '../../src/database/migrate.ts';
-import { openTestDatabase } from '../support/databases.ts';
 import { startRelay } from '../support/relay.ts';
 import { startTestServer } from '../support/server.ts';
-import { tempDir } from '../support/temp-dir.ts';
 
 const SECRET_KEY = 'a key that is at least 32 characters long';
 const id = (n: number) => `00000000-0000-7000-8000-00000000000${n}`;
@@ -36,17 +32,10 @@ const OLD_DATA = `
     ('${id(5)}', '${SHOP}', '${ALERT_QUEUED}', 'message', now()), ('${id(6)}', '${SHOP}', '${CLEAR_QUEUED}', 'clear', null)`;
 
 it('the upgrade from 0.1 sends what was queued and nothing else, and its alerts can still be cleared', async () => {
-  const dataDir = tempDir();
-  const old = await openTestDatabase('PGlite', dataDir, pino({ level: 'silent' }));
-  await inLongTransaction(old.pool, 'read write', (client) =>
-    migrateWithin(client, () => undefined, '0001-initial'),
-  );
-  await old.pool.query(OLD_DATA);
-  await old.close();
   const relay = await startRelay();
   onTestFinished(relay.close);
 
-  const server = await startTestServer({ env: { DATA_DIR: dataDir, SECRET_KEY, PUSH_RELAY_URL: relay.url } });
+  const server = await startTestServer({ oldData: OLD_DATA, env: { SECRET_KEY, PUSH_RELAY_URL: relay.url } });
   onTestFinished(server.close);
   await expect.poll(() => relay.notifications).toHaveLength(2);
   await (await server.signIn('head@shop.example')).dismiss(IN_TRAY);

@@ -1,9 +1,5 @@
-import { pino } from 'pino';
 import { expect, it, onTestFinished } from 'vitest';
-import { inLongTransaction, migrateWithin } from '../../src/database/migrate.ts';
-import { openTestDatabase } from '../support/databases.ts';
 import { startTestServer } from '../support/server.ts';
-import { tempDir } from '../support/temp-dir.ts';
 
 const ID = '00000000-0000-7000-8000-000000000001';
 
@@ -28,16 +24,9 @@ const OLD_DATA = `
     values ('${ID}', '${ID}', '${ID}', 'reply', 1, '${ID}', 'Ana', now(), 0, 420)`;
 
 it('a wait from release 0.1 starts its clock at the upgrade, and loses a failed reply as its preview', async () => {
-  const dataDir = tempDir();
-  const old = await openTestDatabase('PGlite', dataDir, pino({ level: 'silent' }));
-  await inLongTransaction(old.pool, 'read write', (client) =>
-    migrateWithin(client, () => undefined, '0001-initial'),
-  );
-  await old.pool.query(OLD_DATA);
-  await old.close();
   const upgradedAt = Date.now();
 
-  const server = await startTestServer({ env: { DATA_DIR: dataDir } });
+  const server = await startTestServer({ oldData: OLD_DATA, database: 'PGlite' });
   onTestFinished(server.close);
 
   const stored = () => server.db.selectFrom('conversations').selectAll().executeTakeFirstOrThrow();

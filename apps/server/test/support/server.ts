@@ -3,6 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { pino } from 'pino';
 import { DEFAULT_TIMINGS, type Timings } from '../../src/context.ts';
+import { inLongTransaction, migrateWithin } from '../../src/database/migrate.ts';
 import type { Schema } from '../../src/database/schema.ts';
 import { startServer } from '../../src/server.ts';
 import { readSettings } from '../../src/settings/settings.ts';
@@ -42,11 +43,13 @@ export interface TestServerOptions {
   /** A DATA_DIR here holds an embedded database, which outlives the server. */
   env?: Record<string, string>;
   lan?: boolean;
+  /** SQL that fills a database of release 0.1, which the server then upgrades. */
+  oldData?: string;
 }
 
 /** The real server in this process. A test file shares one, and gives each test a company of its own. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const { env = {}, database: kind = env.DATA_DIR ? 'PGlite' : 'any', webDir, lan } = options;
+  const { env = {}, database: kind = env.DATA_DIR ? 'PGlite' : 'any', webDir, lan, oldData } = options;
   const scratch = await fs.mkdtemp(path.join(os.tmpdir(), 'sales-chat-test-'));
   const settings = readSettings({ ...TEST_ENV, DATA_DIR: scratch, ...env }, { lan });
   const logs: string[] = [];
@@ -61,6 +64,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
   );
   const clock = testClock();
   const database = await openTestDatabase(kind, settings.dataDir, log);
+  if (oldData) {
+    await inLongTransaction(database.pool, 'read write', async (client) => {
+      await migrateWithin(client, () => undefined, '0001-initial');
+      await client.query(oldData);
+    });
+  }
   const server = await startServer({ settings, log, webDir, database, now: clock.now });
   const url = `http://127.0.0.1:${server.port}`;
 
