@@ -64,9 +64,9 @@ test('a search hit opens at its message, highlighted, and the history pages on f
   await writeLines(client, 10, 115);
   await head.dismiss(client.id);
   const phone = await chatOf(stage, head);
-  await phone.page.route(/cursor=after/, (route) => route.abort(), { times: 1 });
+  let retries = 0;
+  await phone.page.route(/cursor=after/, (route) => (retries === 0 ? route.abort() : route.continue()));
 
-  await phone.page.getByRole('searchbox').or(phone.button('Search')).first().click();
   await phone.page.getByRole('searchbox').fill('walnut');
   await phone.text('sideboard').click();
 
@@ -75,12 +75,11 @@ test('a search hit opens at its message, highlighted, and the history pages on f
   expect((await phone.textsInView()).slice(0, 4)).toContain('The walnut sideboard');
 
   const appeared = new Set(await phone.textsInView());
-  let retries = 0;
   const readOn = async () => {
     if (await phone.button('Try again').isVisible()) {
+      retries++;
       // A real click would first scroll the button into view.
       await phone.button('Try again').dispatchEvent('click');
-      retries++;
     }
     for (const text of await phone.textsInView()) appeared.add(text);
     await phone.scrollBy(500);

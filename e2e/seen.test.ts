@@ -171,3 +171,19 @@ test('a reconnect that brings over 50 messages keeps the reader’s place, and s
   await phone.button(/^(69|70) new messages$/).click();
   await expect.poll(async () => (await phone.textsInView())[0]).toMatch(/^Line 2[12]\./);
 });
+
+test('a message under a toast is seen only once the toast has gone', async () => {
+  await writeLines(await stage.company.client('Carla'), 1, 30);
+  const phone = await chatOf(stage, stage.company.head);
+  await expect.poll(phone.stored).toContain('Line 29.');
+  await phone.setOffline(true);
+  await phone.button('Refresh').click();
+  const toast = phone.page.getByRole('status').getByText('The server did not answer');
+  await toast.waitFor();
+
+  await phone.open('Carla');
+  const unseenWithToast = await unseenCount(phone);
+  await toast.click();
+
+  await expect.poll(() => unseenCount(phone)).toBeLessThan(unseenWithToast);
+});

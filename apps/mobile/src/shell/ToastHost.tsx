@@ -6,6 +6,7 @@ import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Icon, KeyboardStickyView, Text, Touchable } from '@/components/ui';
 import { useInbox } from '@/stores/inbox/inbox';
+import { useCovers } from '@/stores/shared/covers';
 import { hideToast, useToastStore, type ToastMessage } from '@/stores/shared/toast';
 import { radius, space, themedStyles } from '@/theme';
 
@@ -26,7 +27,7 @@ export function ToastHost(): ReactElement | null {
   const isInConversation = useInbox(({ openId }) => openId !== null);
   const { top, bottom } = useSafeAreaInsets();
   if (!toast) return null;
-  // At the foot of a conversation it would hide the newest message, which would still count as seen.
+  // At the foot of a conversation it would hide the newest message.
   const place = isInConversation ? { top: top + BELOW_TOP } : { bottom: bottom + ABOVE_BOTTOM };
   return (
     <KeyboardStickyView enabled={!isInConversation} style={[styles.host, place]}>
@@ -38,7 +39,10 @@ export function ToastHost(): ReactElement | null {
 function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   const styles = useStyles();
   const [entrance] = useState(() => new Animated.Value(0));
+  const { top } = useSafeAreaInsets();
   const { title, tone = 'info', action } = toast;
+
+  useEffect(() => () => useCovers.setState({ toastEdge: 0 }), []);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.title);
@@ -49,7 +53,13 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
 
   const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [space.lg, 0] });
   return (
-    <Animated.View role="status" style={[styles.toast, { opacity: entrance, transform: [{ translateY }] }]}>
+    <Animated.View
+      role="status"
+      onLayout={({ nativeEvent }) =>
+        useCovers.setState({ toastEdge: top + BELOW_TOP + nativeEvent.layout.height })
+      }
+      style={[styles.toast, { opacity: entrance, transform: [{ translateY }] }]}
+    >
       <Touchable onPress={hideToast} style={styles.message}>
         <Icon {...TONES[tone]} />
         <Text variant="previewStrong" color="title" style={styles.title}>

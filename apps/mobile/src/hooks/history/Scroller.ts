@@ -81,16 +81,18 @@ export class Scroller {
     return boxOf(this.items.get(key)?.[part] ?? null).top - boxOf(this.content).top;
   }
 
-  /** `keys` are those of the drawn items, in order. */
-  inView(keys: readonly string[]): ItemInView[] {
+  /** `keys` are those of the drawn items, in order. Nothing is readable above `coveredTo` in the window. */
+  inView(keys: readonly string[], coveredTo = 0): ItemInView[] {
     const viewTop = boxOf(this.content).top + this.offset;
     const viewBottom = viewTop + this.viewHeight;
+    const readableTop = viewTop + Math.max(0, coveredTo - boxOf(this.frame).top);
     const found: ItemInView[] = [];
     for (const [index, key] of keys.entries()) {
       const { top, height } = boxOf(this.items.get(key)?.inner ?? null);
       if (top >= viewBottom) break;
-      const shown = Math.min(top + height, viewBottom) - Math.max(top, viewTop);
-      if (shown > 0) found.push({ index, isReadable: shown >= Math.min(height - ROUNDING, READABLE_HEIGHT) });
+      if (height === 0 || top + height <= viewTop) continue;
+      const readable = Math.min(top + height, viewBottom) - Math.max(top, readableTop);
+      found.push({ index, isReadable: readable >= Math.min(height - ROUNDING, READABLE_HEIGHT) });
     }
     return found;
   }

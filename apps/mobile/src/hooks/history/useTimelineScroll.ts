@@ -5,6 +5,7 @@ import { useStableCallback } from '@/hooks/shared/useStableCallback';
 import type { History } from '@/stores/history/merge';
 import { unseenSeqs } from '@/stores/history/seen';
 import { noteOnScreen, notesOf } from '@/stores/history/seenNotes';
+import { useCovers } from '@/stores/shared/covers';
 import type { Spot } from '@/stores/timeline/spots';
 import { indexOfMessage, type TimelineItem } from '@/stores/timeline/timeline';
 import { ROUNDING, Scroller } from './Scroller';
@@ -95,7 +96,10 @@ export function useTimelineScroll(row: ConversationRow, history: History, items:
     if (lacksWaitLine && offsetOfSpot() < scroller.maxOffset - ROUNDING) return setWaitLine(lineAtSpot);
     scroller.rest(reachesEnd, move());
 
-    const inView = scroller.inView(drawn.map(({ key }) => key));
+    const inView = scroller.inView(
+      drawn.map(({ key }) => key),
+      useCovers.getState().toastEdge,
+    );
     if (isWatched() && !scroller.isMoving) {
       const readable = inView.flatMap(({ index, isReadable }) => (isReadable && drawn[index]) || []);
       noteOnScreen(

@@ -26,7 +26,7 @@ export interface Seen {
 type WaitOfRow = Pick<ConversationRow, 'id' | 'lastSeq' | 'waitingFromSeq'>;
 
 /** A message's event may come ahead of its row's, so all that is newer than the row may be waiting. */
-export function firstWaitingSeq({ waitingFromSeq, lastSeq }: WaitOfRow): number {
+function firstWaitingSeq({ waitingFromSeq, lastSeq }: WaitOfRow): number {
   return waitingFromSeq ?? lastSeq + 1;
 }
 

@@ -1,7 +1,11 @@
 import { create } from 'zustand';
 
-/** How many sheets, dialogs and photo viewers lie over the screen. */
-export const useCovers = create(() => ({ count: 0 }));
+export const useCovers = create(() => ({
+  /** How many sheets, dialogs and photo viewers lie over the screen. */
+  count: 0,
+  /** How far down the window a toast reaches in a conversation, or 0 with none. */
+  toastEdge: 0,
+}));
 
 /** Returns the function that takes the cover away. */
 export function addCover(): () => void {
