@@ -185,3 +185,13 @@ test('a tapped summary shows the waiting clients, whatever search or filter was 
 
   expect(await findRow('Carla', 'Unanswered')).toBeOnTheScreen();
 });
+
+test('a clear from before a restore of the server holds back no alert after it', async () => {
+  const { client, push, socket } = await managerWithAlert();
+  push.push({ tag: client.id, kind: 'clear', conversationId: client.id, version: 99 });
+  await waitFor(() => expect(push.tray.size).toBe(0));
+
+  act(() => socket.setUp(true));
+
+  await waitFor(() => expect(push.tray.has(client.id)).toBe(true));
+});

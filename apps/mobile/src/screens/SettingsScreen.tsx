@@ -16,7 +16,7 @@ import { Avatar } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { LANGUAGE_NAMES, settingsStrings } from '@/i18n/strings/settings';
 import { tabStrings } from '@/i18n/strings/tabs';
-import { useAlerts } from '@/stores/alerts/alerts';
+import { useAlerts } from '@/stores/alerts/device';
 import { resync } from '@/stores/lifecycle/resync';
 import { saveProfile } from '@/stores/session/profile';
 import { useSession } from '@/stores/session/session';

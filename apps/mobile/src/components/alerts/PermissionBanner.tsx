@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { Banner } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { alertStrings } from '@/i18n/strings/alerts';
-import { enableAlerts } from '@/stores/alerts/alerts';
+import { enableAlerts } from '@/stores/alerts/device';
 import { showToast } from '@/stores/shared/toast';
 
 export function PermissionBanner(): ReactElement {

@@ -1,7 +1,7 @@
 import { SUMMARY_TAG } from '@sales-chat/core';
 import { useEffect } from 'react';
 import { leaveLostConversation, navigationRef, returnToInbox, switchToConversation } from '@/routes';
-import { useAlerts } from '@/stores/alerts/alerts';
+import { useAlerts } from '@/stores/alerts/device';
 import { fetchRow, setInboxFilters, useInbox } from '@/stores/inbox/inbox';
 import { setSearchText } from '@/stores/search/search';
 import { useSession } from '@/stores/session/session';

@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@sales-chat/core';
 import { useCallback, useEffect, useState } from 'react';
 import { leaveLostConversation } from '@/routes';
-import { restoreAlerts } from '@/stores/alerts/alerts';
+import { restoreAlerts } from '@/stores/alerts/raising';
 import { fetchNewestPage, fetchPage, historyOf, trimHistory, useHistories } from '@/stores/history/histories';
 import { holds, isWholeThrough } from '@/stores/history/merge';
 import { fetchRow, knownRow, useInbox, useIsAccessLost, useRow } from '@/stores/inbox/inbox';

@@ -1,6 +1,7 @@
 import { SUMMARY_TAG, TRAY_SIZE } from '@sales-chat/core';
 import { getStrings } from '@/i18n';
 import { alertStrings } from '@/i18n/strings/alerts';
+import { nextLogicalTime } from '@/utils/logicalClock';
 import type { AlertData, LocalAlert, ReceivedPush, ShownAlert, Tray } from './gateway';
 
 /**
@@ -10,8 +11,8 @@ import type { AlertData, LocalAlert, ReceivedPush, ShownAlert, Tray } from './ga
 
 const CLEARS_REMEMBERED = 500;
 
-/** The version of each tag's latest clear, for an alert that arrives after it. */
-const clearedAt = new Map<string, number>();
+/** Each tag's latest clear and its logical time, for an alert that arrives after it. */
+const clears = new Map<string, { version: number; at: number }>();
 let lastStep: Promise<unknown> = Promise.resolve();
 
 /** Each step reads the tray and then changes it, so they take turns. */
@@ -23,7 +24,7 @@ function inTurn(step: () => Promise<unknown>): Promise<void> {
 
 export const isClientsAlert = ({ kind }: AlertData): boolean => kind === 'alert' || kind === 'undelivered';
 
-const isOvertaken = ({ tag, version }: AlertData): boolean => version < (clearedAt.get(tag) ?? 0);
+const isOvertaken = ({ tag, version }: AlertData): boolean => version < (clears.get(tag)?.version ?? 0);
 
 const hasNewer = (shown: ShownAlert[], tag: string, version: number): boolean =>
   shown.some((alert) => alert.tag === tag && alert.version > version);
@@ -41,13 +42,22 @@ export function showAlert(tray: Tray, alert: LocalAlert): Promise<void> {
 export function clearAlert(tray: Tray, tag: string, version?: number): Promise<void> {
   return inTurn(async () => {
     if (version === undefined) return tray.dismiss(tag);
-    const latest = Math.max(version, clearedAt.get(tag) ?? 0);
-    clearedAt.delete(tag);
-    clearedAt.set(tag, latest);
-    const [oldest] = clearedAt.keys();
-    if (oldest && clearedAt.size > CLEARS_REMEMBERED) clearedAt.delete(oldest);
+    const latest = Math.max(version, clears.get(tag)?.version ?? 0);
+    clears.delete(tag);
+    clears.set(tag, { version: latest, at: nextLogicalTime() });
+    const [oldest] = clears.keys();
+    if (oldest && clears.size > CLEARS_REMEMBERED) clears.delete(oldest);
     if (!hasNewer(await tray.presented(), tag, version)) await tray.dismiss(tag);
   });
+}
+
+/**
+ * Takes a row that was current at the logical time `knownAt`. If an earlier clear is of a higher version, the
+ * server was restored from a backup, and that clear must not hold back the client's new alerts.
+ */
+export function forgetUndoneClear({ id, version }: { id: string; version: number }, knownAt: number): void {
+  const clear = clears.get(id);
+  if (clear && clear.version > version && clear.at < knownAt) clears.delete(id);
 }
 
 export function takePush(tray: Tray, push: ReceivedPush): Promise<void> {
@@ -77,7 +87,7 @@ async function trim(tray: Tray, shown: ShownAlert[], newTag?: string): Promise<v
 
 export function emptyTray(tray: Tray): Promise<void> {
   return inTurn(async () => {
-    clearedAt.clear();
+    clears.clear();
     await Promise.all((await tray.presented()).map(({ tag }) => tray.dismiss(tag)));
   });
 }

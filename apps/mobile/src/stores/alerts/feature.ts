@@ -1,10 +1,11 @@
 import { joinsSummary } from '@sales-chat/core';
 import type { PushGateway } from '@/services/push/gateway';
-import { clearAlert, emptyTray, takePush } from '@/services/push/tray';
+import { clearAlert, emptyTray, forgetUndoneClear, takePush } from '@/services/push/tray';
 import { knownRow, onAccessLost, useInbox } from '@/stores/inbox/inbox';
 import { perSession, useSession } from '@/stores/session/session';
 import type { Feature } from '@/stores/shared/feature';
 import { bestEffort } from '@/utils/errors';
+import { nextLogicalTime } from '@/utils/logicalClock';
 import type { Unsubscribe } from '@/utils/signal';
 import { throttle } from '@/utils/throttle';
 import { dropBurst, gatherAlert } from './bursts';
@@ -65,6 +66,7 @@ export const alertsFeature: Feature = {
     'conversation:erased': ({ conversationId }) => clearClient(conversationId),
     'conversation:updated'(row) {
       noteHeard(row);
+      forgetUndoneClear(row, nextLogicalTime());
       const words = revisedIds().delete(row.id);
       if (!isRelayed()) void bestEffort(rewordAlert(row.id, { words }));
     },

@@ -9,7 +9,7 @@ import {
 } from '@sales-chat/core';
 import { alertsApi } from '@/services/api/alerts';
 import type { ShownAlert } from '@/services/push/gateway';
-import { clearAlert, isClientsAlert, showAlert, trimTray } from '@/services/push/tray';
+import { clearAlert, forgetUndoneClear, isClientsAlert, showAlert, trimTray } from '@/services/push/tray';
 import { changeInbox, knownRow, useInbox } from '@/stores/inbox/inbox';
 import { withCount, withRows } from '@/stores/inbox/merge';
 import { currentUser, perSession } from '@/stores/session/session';
@@ -53,6 +53,7 @@ async function dropStaleAlerts(): Promise<HeldAlerts> {
   changeInbox((data, viewer) =>
     withCount(withRows(data, viewer, held.items, requestedAt), held, requestedAt),
   );
+  for (const row of held.items) forgetUndoneClear(row, requestedAt);
 
   const isStale = ({ tag, kind, version }: ShownAlert): boolean => {
     const row = knownRow(tag);

@@ -4,7 +4,7 @@ import { apiSession } from '@/services/api/client';
 import { serverUrl } from '@/services/api/serverUrl';
 import { sessionApi } from '@/services/api/session';
 import { hasRecordsOf, SOLE_RECORD } from '@/services/storage/recordStore';
-import { endPushes } from '@/stores/alerts/alerts';
+import { endPushes } from '@/stores/alerts/device';
 import { forgetSession, readSession, revokeSignedOutTokens, saveSession } from '@/stores/session/credentials';
 import { storedProfile } from '@/stores/session/profile';
 import { loadServer } from '@/stores/session/server';
