@@ -1,19 +1,21 @@
 // Takes the pictures in docs/screenshots from the running app: npm run screenshots
 import fs from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { WEEKDAYS } from '@sales-chat/core';
 import sharp from 'sharp';
 import { startTestServer } from '../apps/server/test/support/server.ts';
 import { busyMorning } from './support/busy-morning.ts';
 import { launchBrowser, openPhone, type Phone, WEB_DIR } from './support/phone.ts';
-import { card, rowOf } from './support/shell-steps.ts';
+import { card, openCompanyPage, rowOf } from './support/shell-steps.ts';
 
 const FOLDER = fileURLToPath(new URL('../docs/screenshots/', import.meta.url));
 const SETTLE_MS = 600;
 
 /** A zone in which it is now past 1 pm, so that the pictures show a working day whenever they are taken. */
 function middayZone() {
-  const hoursAhead = 13 - new Date().getUTCHours();
-  return `Etc/GMT${hoursAhead > 0 ? '-' : '+'}${Math.abs(hoursAhead)}`;
+  const hourIn = (timeZone: string) => new Date().toLocaleString('en-GB', { timeZone, hour: 'numeric' });
+  const zones = ['Europe/Madrid', ...Intl.supportedValuesOf('timeZone')];
+  return zones.find((zone) => hourIn(zone) === '13') ?? 'UTC';
 }
 
 async function take({ page }: Phone, name: string) {
@@ -29,13 +31,17 @@ const server = await startTestServer({ webDir: WEB_DIR });
 const browser = await launchBrowser();
 try {
   const { head } = await busyMorning(server);
+  const hours = Object.fromEntries(
+    WEEKDAYS.slice(0, 6).map((day) => [day, [{ from: '09:00', to: '19:00' }]]),
+  );
+  await head.patch('/company', { timeZone: middayZone(), hours });
   const phone = await openPhone(browser, server.url, {
     viewport: { width: 390, height: 720 },
     deviceScaleFactor: 1.5,
     timezoneId: middayZone(),
   });
   await phone.signIn(head.email);
-  await rowOf(phone, 'Maria Lopez').waitFor();
+  await phone.text('Overdue').waitFor();
   await take(phone, 'inbox');
 
   await phone.page.emulateMedia({ colorScheme: 'dark' });
@@ -55,9 +61,29 @@ try {
     await phone.openTab(tab);
     await take(phone, tab.toLowerCase());
   }
+  await openCompanyPage(phone);
+  await take(phone, 'company');
+  await phone.button('Back').click();
   await phone.openTab('Channels');
   await phone.button('Connect').click();
   await take(phone, 'connect');
+  await phone.button('Close').click();
+
+  await phone.openTab('Inbox');
+  await rowOf(phone, 'Maria Lopez').click();
+  await phone.text('Smoked, please').waitFor();
+  await phone.field('Message').fill('Let me ask the driver, and I will get back to you.');
+  await phone.button('Send').click();
+  await phone.button('Remind me').click();
+  await phone.field('Note (optional)').fill('Friday delivery');
+  await take(phone, 'follow-up');
+  await phone.button(/^In 1 hour/).click();
+
+  await phone.button('Next').click();
+  await phone.button('Send a template').click();
+  await phone.button(/^quote ready/).click();
+  await phone.field('Value for {{quote}}').fill('Q-117');
+  await take(phone, 'template');
 } finally {
   await browser.close();
   await server.close();

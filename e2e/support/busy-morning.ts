@@ -3,13 +3,14 @@ import { standInClient } from '../../apps/server/test/support/stand-in.ts';
 import type { TestServer } from '../../apps/server/test/support/server.ts';
 
 const MINUTE = 60_000;
+const DAY = 24 * 60;
 
 /** An invented furniture shop some hours into its day, made through the API and the stand-in channels. */
 export async function busyMorning(server: TestServer) {
   const now = Date.now();
   const goTo = (minutesAgo: number) => server.clock.set(now - minutesAgo * MINUTE);
   const standIn = standInClient(server.url);
-  goTo(240);
+  goTo(3 * DAY);
 
   async function person(displayName: string, head?: Person) {
     const email = `${displayName.split(' ')[0].toLowerCase()}@oakandash.example`;
@@ -22,7 +23,11 @@ export async function busyMorning(server: TestServer) {
   const head = await person('Helen Ward');
   await head.post('/companies', { name: 'Oak & Ash' });
   const [ana, ben] = [await person('Ana Ruiz', head), await person('Ben Okafor', head)];
-  await head.post('/team/invite', { email: 'chloe@oakandash.example', role: 'manager' });
+  await head.post('/team/invite', {
+    email: 'chloe@oakandash.example',
+    role: 'manager',
+    displayName: 'Chloe Martin',
+  });
   const messenger = await head.post('/channels', {
     type: 'messenger',
     accountRef: '15550100',
@@ -53,6 +58,7 @@ export async function busyMorning(server: TestServer) {
     await author.reply(id, text);
   }
 
+  await writes(30 * 60, 'Lena Fischer', 'Is my quote for the sideboard ready?', ben);
   await replies(
     171,
     ben,
@@ -63,12 +69,9 @@ export async function busyMorning(server: TestServer) {
   await replies(147.5, ana, yuki, 'It left this morning.');
   await writes(140, 'Yuki Mori', 'Thank you!', ana, socialDm);
   await ana.dismiss(yuki);
-  await replies(
-    84,
-    ben,
-    await writes(90, 'Omar Haddad', 'Could you send me a quote?', ben),
-    'It is in your mail now.',
-  );
+  const omar = await writes(110, 'Omar Haddad', 'Could you send me a quote?', ben);
+  await replies(104, ben, omar, 'I will check with the workshop.');
+  await ben.put(`/conversations/${omar}/follow-up`, { dueAt: new Date(now + 120 * MINUTE).toISOString() });
   const maria = await writes(66, 'Maria Lopez', 'Hello! Do you have the oak dining table in 180 cm?', ana);
   await replies(62, ana, maria, 'Hello Maria! We do, in natural and smoked oak. Both are in stock.');
   await writes(48, 'Maria Lopez', 'Smoked, please, with six chairs.', ana);
