@@ -50,7 +50,9 @@ describe('States, schemes and sizes', () => {
 
     await rowOf(phone, 'Maria').waitFor();
     await phone.text('Offline').waitFor();
-    expect(await phone.page.evaluate(() => document.fonts.check('700 16px "Inter Variable"'))).toBe(true);
+    const hasInter = () =>
+      [...document.fonts].some(({ family, status }) => /Inter/.test(family) && status === 'loaded');
+    await expect.poll(() => phone.page.evaluate(hasInter)).toBe(true);
     const kept = await phone.page.evaluate(async () =>
       (await (await caches.open('app-files')).keys()).map(({ url }) => new URL(url).pathname),
     );

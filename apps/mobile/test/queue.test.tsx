@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY_MS } from '@sales-chat/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { knownRow } from '@/stores/inbox/inbox';
 import { signOut } from '@/stores/lifecycle/signIn';
 import { MAX_QUEUED_ACTIONS } from '@/stores/queue/actions';
@@ -178,7 +178,7 @@ test('a follow-up whose answers were all lost is not called unsaved', async () =
 
   act(() => socket.setUp(true));
 
-  await waitFor(() => expect(screen.queryByText('Follow-up not saved')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Follow-up not saved'));
   expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
 });
 
