@@ -23,7 +23,14 @@ export function useStage(serverOptions: TestServerOptions = {}) {
 
     /** A phone on the Sign-in screen. It closes with the test. */
     async newPhone(options?: PhoneOptions) {
-      const phone = await openPhone(browser, stage.server.url, options);
+      const phone = await openPhone(browser, stage.server.url, {
+        ...options,
+        async prepare(page) {
+          // Once the service worker has claimed the page, Chromium no longer lets routing be switched on.
+          await page.context().route('**/never-requested', (route) => route.abort());
+          await options?.prepare?.(page);
+        },
+      });
       phones.push(phone);
       return phone;
     },
