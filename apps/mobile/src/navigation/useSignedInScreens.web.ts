@@ -1,3 +1,11 @@
 import { laterPart } from '@/hooks/shared/laterPart';
+import { readSession } from '@/stores/session/credentials';
 
-export const useSignedInScreens = laterPart(() => import('./signedInScreens'));
+const screens = laterPart(() => import('./signedInScreens'));
+
+export const useSignedInScreens = screens.usePart;
+
+/** Lets the screens arrive while the session's cache is being read. */
+export async function preloadSignedInScreens(): Promise<void> {
+  if (await readSession()) screens.load();
+}

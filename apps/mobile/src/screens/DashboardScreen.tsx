@@ -3,7 +3,7 @@ import { statsRange, type Figures, type StatsRange, type TotalFigures } from '@s
 import IconClock from '@tabler/icons-react-native/IconClock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MemberCard, TotalCard } from '@/components/dashboard/FigureCards';
+import { MemberCards, TotalCard } from '@/components/dashboard/FigureCards';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { TabPage } from '@/components/shared/TabPage';
 import { PillChoice, Text } from '@/components/ui';
@@ -65,14 +65,7 @@ export function DashboardScreen(): ReactElement {
               />
             </RowGroup>
           )}
-          {stats.items.map((line) => (
-            <MemberCard
-              key={line.userId ?? 'none'}
-              line={line}
-              onOpenInbox={() => openInbox(line)}
-              onOpenDismissals={() => openDismissals(line.userId ?? undefined)}
-            />
-          ))}
+          <MemberCards lines={stats.items} onOpenInbox={openInbox} onOpenDismissals={openDismissals} />
           <Text variant="footnote" color="secondary" style={styles.aside}>
             {words.method}
           </Text>

@@ -8,12 +8,15 @@ import { InviteSheet } from '@/components/team/InviteSheet';
 import { MemberRow } from '@/components/team/MemberRow';
 import { MemberSheet } from '@/components/team/MemberSheet';
 import { Button, EmptyView } from '@/components/ui';
+import { useFirstThenAll } from '@/hooks/shared/useFirstThenAll';
 import { useCurrentTeam } from '@/hooks/team/useCurrentTeam';
 import { useStrings } from '@/i18n';
 import { tabStrings } from '@/i18n/strings/tabs';
 import { teamStrings } from '@/i18n/strings/team';
 import { teamList } from '@/stores/team/team';
 
+const SHORTEST_ROW_HEIGHT = 84;
+const HEADER_HEIGHT = 60;
 const STATUS_ORDER: Member['status'][] = ['active', 'invited', 'deactivated'];
 
 function byStatusThenName(a: Member, b: Member): number {
@@ -45,11 +48,7 @@ export function TeamScreen(): ReactElement {
       <TabPage title={names.Team} actions={invite} data={items} error={error} reload={teamList.refresh}>
         {(members) => (
           <>
-            <RowGroup>
-              {[...members].sort(byStatusThenName).map((member) => (
-                <MemberRow key={member.userId} member={member} onPress={() => setOpenId(member.userId)} />
-              ))}
-            </RowGroup>
+            <MemberRows members={members} onOpen={setOpenId} />
             {members.length === 1 && (
               <EmptyView icon={IconUsers} title={words.aloneTitle} help={words.aloneHelp} />
             )}
@@ -59,5 +58,22 @@ export function TeamScreen(): ReactElement {
       <InviteSheet visible={isInviting} onClose={() => setInviting(false)} />
       {open && <MemberSheet key={open.userId} member={open} onClose={() => setOpenId(null)} />}
     </>
+  );
+}
+
+function MemberRows({
+  members,
+  onOpen,
+}: {
+  members: Member[];
+  onOpen: (userId: string) => void;
+}): ReactElement {
+  const drawn = useFirstThenAll([...members].sort(byStatusThenName), SHORTEST_ROW_HEIGHT, HEADER_HEIGHT);
+  return (
+    <RowGroup>
+      {drawn.map((member) => (
+        <MemberRow key={member.userId} member={member} onPress={() => onOpen(member.userId)} />
+      ))}
+    </RowGroup>
   );
 }

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { phoneLanguage, useLanguage, useLanguageStore } from '@/i18n';
+import { preloadSignedInScreens } from '@/navigation/useSignedInScreens';
 import { startApp } from '@/stores/lifecycle/startApp';
 import { useSession } from '@/stores/session/session';
 import { bestEffort } from '@/utils/errors';
@@ -10,7 +11,7 @@ import { keepForOffline } from './keepForOffline';
 import { Root } from './Root';
 import { useInter } from './useInter';
 
-void bestEffort(SplashScreen.preventAutoHideAsync());
+void bestEffort(SplashScreen.preventAutoHideAsync(), preloadSignedInScreens());
 
 function followUserLanguage(): () => void {
   return useSession.subscribe(({ me }) =>

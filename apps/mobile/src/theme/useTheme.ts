@@ -20,12 +20,13 @@ export function useTheme(): Theme {
   return useSystemTheme();
 }
 
-/** Builds a style sheet once per scheme, and returns the hook that picks the current one. */
+/** Builds a style sheet once for each scheme that is used, and returns the hook that picks the current one. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Styles>,
 ): () => Styles {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheets: Partial<Record<Theme['scheme'], Styles>> = {};
+  const sheetFor = (theme: Theme): Styles => (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
   return function useStyles(): Styles {
-    return sheets[useTheme().scheme];
+    return sheetFor(useTheme());
   };
 }

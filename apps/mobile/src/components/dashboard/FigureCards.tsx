@@ -3,6 +3,7 @@ import IconUserQuestion from '@tabler/icons-react-native/IconUserQuestion';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Badge, Icon, Text, Touchable } from '@/components/ui';
+import { useFirstThenAll } from '@/hooks/shared/useFirstThenAll';
 import { commonStrings, useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { inboxStrings } from '@/i18n/strings/inbox';
@@ -14,6 +15,9 @@ import { FigureRow } from './FigureRow';
 import { useFigureWords } from './useFigureWords';
 
 const AVATAR_SIZE = 24;
+const USUAL_CARD_HEIGHT = 120;
+/** The header, the ranges and the whole team's card. */
+const HEIGHT_ABOVE_CARDS = 320;
 
 export function TotalCard({
   stats,
@@ -45,6 +49,23 @@ export function TotalCard({
   );
 }
 
+interface MemberCardsProps {
+  lines: Live<Figures>[];
+  onOpenInbox: (line: Figures) => void;
+  onOpenDismissals: (userId?: string) => void;
+}
+
+export function MemberCards({ lines, onOpenInbox, onOpenDismissals }: MemberCardsProps): ReactElement[] {
+  return useFirstThenAll(lines, USUAL_CARD_HEIGHT, HEIGHT_ABOVE_CARDS).map((line) => (
+    <MemberCard
+      key={line.userId ?? 'none'}
+      line={line}
+      onOpenInbox={() => onOpenInbox(line)}
+      onOpenDismissals={() => onOpenDismissals(line.userId ?? undefined)}
+    />
+  ));
+}
+
 interface MemberCardProps {
   line: Live<Figures>;
   onOpenInbox: () => void;
@@ -52,7 +73,7 @@ interface MemberCardProps {
 }
 
 /** A member's figures, or the clients who have nobody. */
-export function MemberCard({ line, onOpenInbox, onOpenDismissals }: MemberCardProps): ReactElement {
+function MemberCard({ line, onOpenInbox, onOpenDismissals }: MemberCardProps): ReactElement {
   const styles = useStyles();
   const words = useStrings(dashboardStrings);
   const { unassigned } = useStrings(commonStrings);

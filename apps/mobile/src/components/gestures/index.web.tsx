@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { laterPart } from '@/hooks/shared/laterPart';
 import type { SheetFrameProps } from './SheetFrame';
 
-const useLibrary = laterPart(() => import('./library'));
+const { usePart: useLibrary } = laterPart(() => import('./library'));
 const useOpenSheets = create<Record<string, SheetFrameProps>>(() => ({}));
 
 export function SheetProvider({ children }: PropsWithChildren): ReactElement {

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, type ReactElement } from 'react';
-import { Pressable, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { openOverlay } from '@/stores/timeline/overlay';
 import { vibrate } from '@/utils/vibrate';
 
@@ -29,10 +29,16 @@ export function CopyOnLongPress({
     openOverlay({ kind: 'copy', what, text });
   }, [text, what]);
   return (
-    <Pressable {...rest} accessible={false} tabIndex={-1} onLongPress={offerCopy} style={[style, PLAIN]}>
+    <Pressable
+      {...rest}
+      accessible={false}
+      tabIndex={-1}
+      onLongPress={offerCopy}
+      style={[style, styles.plain]}
+    >
       <LongPressContext value={offerCopy}>{children}</LongPressContext>
     </Pressable>
   );
 }
 
-const PLAIN = { cursor: 'auto', outlineStyle: 'solid', outlineWidth: 0 } as const;
+const styles = StyleSheet.create({ plain: { cursor: 'auto', outlineStyle: 'solid', outlineWidth: 0 } });

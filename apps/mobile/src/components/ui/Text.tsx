@@ -1,7 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { describeProblem } from '@/i18n';
-import { typography, useTheme, type ColorRole, type TextVariant } from '@/theme';
+import { themedStyles, typography, type ColorRole, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -10,6 +15,17 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right' | 'auto';
 }
 
+// In style sheets, these are worked out once. A browser works out a plain style object at every render.
+const faces = StyleSheet.create({ ...typography });
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useInks = themedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);
+
 export function Text({
   variant = 'body',
   color = 'body',
@@ -17,9 +33,13 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
-  const tone = { color: colors[color], textAlign: align === 'auto' ? undefined : align };
-  return <NativeText {...rest} style={[typography[variant], tone, style]} />;
+  const inks = useInks();
+  return (
+    <NativeText
+      {...rest}
+      style={[faces[variant], inks[color], align !== 'auto' && alignments[align], style]}
+    />
+  );
 }
 
 /** Shows nothing without a message. A screen reader hears each new one. */

@@ -5,6 +5,12 @@ import { create } from 'zustand';
 const WARM_UP_DELAY_MS = 500;
 const RETRY_MS = 2000;
 
+interface LaterPart<Part> {
+  /** Gives the part once it is there. */
+  usePart: (isNeeded: boolean) => Part | undefined;
+  load: () => void;
+}
+
 /** Metro names the file that it could not load. */
 async function isGoneFromServer(error: unknown): Promise<boolean> {
   const { request } = error as { request?: string };
@@ -14,11 +20,11 @@ async function isGoneFromServer(error: unknown): Promise<boolean> {
 }
 
 /**
- * A part of the app that a browser downloads by itself. The hook gives it once it is there. It is fetched at
- * once if it is needed, and otherwise just after the first screen, so that a page that stays open needs
- * nothing more from a server that is upgraded or out of reach.
+ * A part of the app that a browser downloads by itself. It is fetched at once if it is needed, and otherwise
+ * just after the first screen, so that a page that stays open needs nothing more from a server that is
+ * upgraded or out of reach.
  */
-export function laterPart<Part>(importPart: () => Promise<Part>): (isNeeded: boolean) => Part | undefined {
+export function laterPart<Part>(importPart: () => Promise<Part>): LaterPart<Part> {
   const useLoaded = create<{ part?: Part }>(() => ({}));
   let loading: Promise<void> | undefined;
 
@@ -33,12 +39,13 @@ export function laterPart<Part>(importPart: () => Promise<Part>): (isNeeded: boo
   }
   const load = (): void => void (loading ??= loadUntilThere());
 
-  return function usePart(isNeeded) {
+  function usePart(isNeeded: boolean): Part | undefined {
     useEffect(() => {
       if (isNeeded) return load();
       const timer = setTimeout(load, WARM_UP_DELAY_MS);
       return () => clearTimeout(timer);
     }, [isNeeded]);
     return useLoaded(({ part }) => part);
-  };
+  }
+  return { usePart, load };
 }

@@ -6,6 +6,8 @@ import { serverSuffix } from '@/services/api/serverUrl';
 export interface RecordStore<T> {
   /** Leaves out, and leaves alone, any record that is damaged. */
   readAll: (userId: string) => Promise<Map<string, T>>;
+  /** For records that are many and large: each comes as the function that parses it. */
+  readAllLazily: (userId: string) => Promise<Map<string, () => T | undefined>>;
   write: (userId: string, id: string, value: T) => Promise<void>;
   remove: (userId: string, id: string) => Promise<void>;
   clear: (userId: string) => Promise<void>;
@@ -58,14 +60,20 @@ export function defineRecordStore<T>(
   const allVersions = (userId: string): string => `${userPrefix(userId)}${name}/`;
   const keyOf = (userId: string, id: string): string => `${allVersions(userId)}v${version}/${id}`;
 
+  async function readAllLazily(userId: string): Promise<Map<string, () => T | undefined>> {
+    const prefix = keyOf(userId, '');
+    const keys = await keysUnder(prefix);
+    const stored = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
+    return new Map(stored.map(([key, json]) => [key.slice(prefix.length), () => parseStored(schema, json)]));
+  }
+
   return {
+    readAllLazily,
     async readAll(userId) {
-      const prefix = keyOf(userId, '');
-      const keys = await keysUnder(prefix);
       const records = new Map<string, T>();
-      for (const [key, json] of keys.length > 0 ? await AsyncStorage.multiGet(keys) : []) {
-        const record = parseStored(schema, json);
-        if (record !== undefined) records.set(key.slice(prefix.length), record);
+      for (const [id, parse] of await readAllLazily(userId)) {
+        const record = parse();
+        if (record !== undefined) records.set(id, record);
       }
       return records;
     },

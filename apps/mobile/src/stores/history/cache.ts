@@ -21,9 +21,10 @@ import { currentUser, perSession } from '@/stores/session/session';
 import { bestEffort } from '@/utils/errors';
 import { throttle } from '@/utils/throttle';
 import { useHistories } from './histories';
-import { newestPart, type History } from './merge';
+import { EMPTY_HISTORY, newestPart, type History } from './merge';
 
-const MAX_HISTORY_CHARACTERS = 24_000;
+/** Room for a page of short messages. */
+const MAX_HISTORY_CHARACTERS = 32_000;
 
 const storedMessage: z.ZodMiniType<Message> = z.looseObject({
   id: z.string(),
@@ -86,23 +87,34 @@ const storedFollowUpMark: z.ZodMiniType<FollowUpMark> = z.looseObject({
   afterSeq: z.int(),
 });
 
-export const storedHistories = defineRecordStore<History>(
-  'history',
-  1,
-  z.object({
-    messages: z.array(storedMessage),
-    dismissals: z.array(storedDismissal),
-    followUpMarks: z._default(z.array(storedFollowUpMark), []),
-    fromSeq: z.nullable(z.int()),
-    rowVersion: z.int(),
-  }),
-);
+const historyShape = {
+  messages: z.array(storedMessage),
+  dismissals: z.array(storedDismissal),
+  followUpMarks: z._default(z.array(storedFollowUpMark), []),
+  fromSeq: z.nullable(z.int()),
+  rowVersion: z.int(),
+};
+
+export const storedHistories = defineRecordStore<History>('history', 1, z.object(historyShape));
 
 /** What is on disk, so that only the histories that changed are written. */
 const cacheState = perSession<{ saved: ReadonlyMap<string, History> }>(() => ({ saved: new Map() }));
 
+/** Parsing them all would hold up the Inbox at launch, so each is parsed when it is first looked at. */
+function parsedOnUse(parse: () => History | undefined): History {
+  let parsed: History | undefined;
+  const history = {} as History;
+  for (const field of Object.keys(historyShape) as (keyof History)[])
+    Object.defineProperty(history, field, {
+      enumerable: true,
+      get: () => (parsed ??= parse() ?? EMPTY_HISTORY)[field],
+    });
+  return history;
+}
+
 export async function loadCachedHistories({ userId }: User): Promise<void> {
-  const histories = await storedHistories.readAll(userId);
+  const stored = await storedHistories.readAllLazily(userId);
+  const histories = new Map([...stored].map(([id, parse]) => [id, parsedOnUse(parse)]));
   cacheState().saved = histories;
   useHistories.setState({ histories });
 }

@@ -13,7 +13,11 @@ const PREFETCH_DELAY_MS = 200;
 const MAX_CACHED_HISTORIES = 70;
 
 /** `staleIds` are the histories that may have missed events. */
-const prefetchState = perSession(() => ({ isRunning: false, staleIds: new Set<string>() }));
+const prefetchState = perSession(() => ({
+  isRunning: false,
+  hasReadCache: false,
+  staleIds: new Set<string>(),
+}));
 
 function waitingOnFirstPage(): ConversationRow[] {
   return listedRows(useInbox.getState().data, {})
@@ -32,11 +36,21 @@ export function markHistoriesStale(): void {
   prefetchState().staleIds = new Set(useHistories.getState().histories.keys());
 }
 
+/** The first look at a cached history parses it. One at a time, that holds up no frame and no tap. */
+async function readCacheGently(): Promise<void> {
+  for (const history of useHistories.getState().histories.values()) {
+    await new Promise((done) => setTimeout(done));
+    void history.messages;
+  }
+}
+
 /** Keeps the waiting clients on the first page readable, and so answerable, with no network. */
 export async function prefetchWaitingHistories(): Promise<void> {
   const state = prefetchState();
   if (state.isRunning) return;
   state.isRunning = true;
+  if (!state.hasReadCache) await readCacheGently();
+  state.hasReadCache = true;
   const tried = new Set<string>();
   const attempt = ({ id, version }: ConversationRow): string => `${id} ${version}`;
   const next = (): ConversationRow | undefined =>
