@@ -6,7 +6,7 @@ import IconPlugConnected from '@tabler/icons-react-native/IconPlugConnected';
 import IconSettings from '@tabler/icons-react-native/IconSettings';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Badge, Icon, Text, Touchable, type Glyph } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { tabStrings } from '@/i18n/strings/tabs';
@@ -16,6 +16,7 @@ import { DashboardScreen } from '@/screens/DashboardScreen';
 import { InboxScreen } from '@/screens/InboxScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TeamScreen } from '@/screens/TeamScreen';
+import { prefetchFigures } from '@/stores/dashboard/figures';
 import { useUnansweredCount } from '@/stores/inbox/inbox';
 import { useIsHead } from '@/stores/session/session';
 import { space, themedStyles } from '@/theme';
@@ -35,7 +36,11 @@ export function Tabs({ isNewCompany }: { isNewCompany: boolean }): ReactElement 
       <Tab.Screen name="Inbox" component={InboxScreen} />
       {isHead && (
         <>
-          <Tab.Screen name="Dashboard" component={DashboardScreen} />
+          <Tab.Screen
+            name="Dashboard"
+            component={DashboardScreen}
+            listeners={{ tabPress: prefetchFigures }}
+          />
           <Tab.Screen name="Team" component={TeamScreen} />
           <Tab.Screen name="Channels" component={ChannelsScreen} />
         </>
@@ -45,11 +50,13 @@ export function Tabs({ isNewCompany }: { isNewCompany: boolean }): ReactElement 
   );
 }
 
-/** In a browser the other tabs stay in the page, where the Tab key would reach their controls. */
+const UNDRAWN = Platform.select({ web: { contentVisibility: 'hidden' } as ViewStyle });
+
+/** In a browser the other tabs stay in the page, where they would be drawn and the Tab key would reach them. */
 function TabContent({ children }: PropsWithChildren): ReactElement {
   const inert = !useIsFocused();
   return (
-    <View {...Platform.select({ web: { inert } })} style={StyleSheet.absoluteFill}>
+    <View {...Platform.select({ web: { inert } })} style={[StyleSheet.absoluteFill, inert && UNDRAWN]}>
       {children}
     </View>
   );

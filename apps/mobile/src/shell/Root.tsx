@@ -10,12 +10,20 @@ import { KeyboardProvider } from '@/components/ui';
 import { Navigation } from '@/navigation/Navigation';
 import { CrashScreen } from '@/screens/CrashScreen';
 import { queryClient } from '@/stores/shared/queries';
-import { MAX_APP_WIDTH, themedStyles, useTheme } from '@/theme';
+import { MAX_APP_WIDTH, ThemeContext, themedStyles, useSystemTheme, useTheme } from '@/theme';
 import { bestEffort, logUnexpected } from '@/utils/errors';
 import { ToastHost } from './ToastHost';
 
 /** All that is on screen, once the app has started. */
 export function Root(): ReactElement {
+  return (
+    <ThemeContext value={useSystemTheme()}>
+      <Window />
+    </ThemeContext>
+  );
+}
+
+function Window(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
 

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { darkColors, lightColors, type Colors } from './colors';
@@ -13,11 +14,14 @@ const dark: Theme = { scheme: 'dark', colors: darkColors };
 const systemTheme = (): Theme => (Appearance.getColorScheme() === 'dark' ? dark : light);
 
 // One listener for the whole app: on the web, `useColorScheme` subscribes anew at each render of each caller.
-const useSystemTheme = create<Theme>(systemTheme);
+export const useSystemTheme = create<Theme>(systemTheme);
 Appearance.addChangeListener(() => useSystemTheme.setState(systemTheme(), true));
 
+/** Every text and icon reads the theme, and a context costs them less than a subscription each. */
+export const ThemeContext = createContext(systemTheme());
+
 export function useTheme(): Theme {
-  return useSystemTheme();
+  return useContext(ThemeContext);
 }
 
 /** Builds a style sheet once for each scheme that is used, and returns the hook that picks the current one. */

@@ -21,6 +21,8 @@ const DRAW_DISTANCE = 250;
 const BROWSER_SCROLLING = Platform.select({
   web: { style: { overflowAnchor: 'none', overscrollBehaviorY: 'contain' } as ViewStyle },
 });
+/** Left alone, the list draws and measures its first screen two rows at a time. */
+const OVERRIDES = { ...BROWSER_SCROLLING, initialDrawBatchSize: SCREENFUL };
 
 const keyOf = (id: string): string => id;
 
@@ -68,7 +70,7 @@ export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): 
           keyboardShouldPersistTaps="handled"
           onScroll={() => noteLastRowShown(list.current?.computeVisibleIndices().endIndex ?? 0)}
           maintainVisibleContentPosition={NO_ANCHORING}
-          overrideProps={BROWSER_SCROLLING}
+          overrideProps={OVERRIDES}
           contentContainerStyle={ids.length === 0 ? styles.grow : undefined}
           ListEmptyComponent={InboxEmpty}
           ListFooterComponent={ids.length > 0 ? InboxFooter : undefined}

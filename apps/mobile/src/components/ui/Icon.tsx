@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorRole } from '@/theme';
 
@@ -12,11 +12,15 @@ interface IconProps {
 }
 
 /** Decorative: the control or the text beside it carries the name. */
-export function Icon({ glyph: Drawing, size = 20, color = 'secondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 20,
+  color = 'secondary',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Drawing size={size} color={colors[color]} strokeWidth={size > 28 ? 1.5 : 2} />
     </View>
   );
-}
+});

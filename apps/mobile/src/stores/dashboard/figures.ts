@@ -2,6 +2,7 @@ import type { DismissalsPage, Figures, Stats, StatsRange, TotalFigures } from '@
 import {
   useInfiniteQuery,
   useQuery,
+  type FetchQueryOptions,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -42,16 +43,24 @@ async function fetchStats(range: StatsRange): Promise<LiveStats> {
 }
 
 /** At midnight every range begins on another day. */
-const useToday = (): string => useServerClock((now) => new Date(now).toDateString());
+const dayAt = (now: number): string => new Date(now).toDateString();
+const useToday = (): string => useServerClock(dayAt);
+
+const figuresQuery = (range: StatsRange, day: string): FetchQueryOptions<LiveStats> => ({
+  queryKey: [...FIGURES.queryKey, range, day],
+  queryFn: () => fetchStats(range),
+  staleTime: 0,
+});
 
 /** The range's figures, kept current while `isShown`. */
 export function useFigures(range: StatsRange, isShown: boolean): UseQueryResult<LiveStats> {
-  return useQuery({
-    queryKey: [...FIGURES.queryKey, range, useToday()],
-    queryFn: () => fetchStats(range),
-    enabled: isShown,
-    staleTime: 0,
-  });
+  return useQuery({ ...figuresQuery(range, useToday()), enabled: isShown });
+}
+
+/** Asks at the first tap, so that the server works while the screen is being drawn. */
+export function prefetchFigures(): void {
+  if (queryClient.getQueryCache().findAll(FIGURES).length === 0)
+    void queryClient.prefetchQuery(figuresQuery('today', dayAt(serverNow())));
 }
 
 /** The dismissals behind a figure: one member's, or everyone's. */
