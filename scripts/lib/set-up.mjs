@@ -12,7 +12,12 @@ const WEB = {
 };
 export const SERVER = {
   output: 'dist/server',
-  inputs: [...SHARED_INPUTS, 'apps/server/src', 'scripts/lib/server-bundle.mjs'],
+  inputs: [
+    ...SHARED_INPUTS,
+    'apps/server/src',
+    'scripts/lib/server-bundle.mjs',
+    'scripts/lib/empty-database.mjs',
+  ],
 };
 
 /** @returns {Promise<void>} */
