@@ -5,7 +5,7 @@ import { ChannelRegistry, STAND_IN_PREFIX } from './adapters/registry.ts';
 import { Vault } from './common/vault.ts';
 import { type Context, DEFAULT_TIMINGS, type Timings } from './context.ts';
 import { connect } from './database/connect.ts';
-import { migrate } from './database/migrate.ts';
+import { migrate, type ReportStep } from './database/migrate.ts';
 import { openServedDatabase } from './database/open.ts';
 import type { OpenDatabase } from './database/pool.ts';
 import { readDatabaseRoles } from './database/row-security.ts';
@@ -29,6 +29,8 @@ export interface ServerOptions {
   webDir?: string;
   /** In place of the one that the settings name. The server closes it. */
   database?: OpenDatabase;
+  /** Told of each step of upgrading stored data. Default: the log. */
+  reportUpgrade?: ReportStep;
   now?: () => Date;
   timings?: Partial<Timings>;
 }
@@ -65,7 +67,7 @@ async function assemble(
   const { settings, log, webDir, now = (): Date => new Date() } = options;
   const database = options.database ?? (await openServedDatabase(settings, log));
   onClose(() => database.close());
-  await migrate(database.pool, (step) => log.info(step));
+  await migrate(database.pool, options.reportUpgrade ?? ((step): void => log.info(step)));
   const db = connect(database.pool);
   await enterMode(db, settings.mode);
 

@@ -14,9 +14,11 @@ export async function serve(env: Environment, options: { lan?: boolean }): Promi
   const log = pino({ level: settings.logLevel }, destination({ dest: process.stderr.fd, sync: true }));
   // The build puts the web export beside the server's bundle.
   const webDir = env.WEB_DIR || fileURLToPath(new URL('../web', import.meta.url));
-  const server = await startServer({ settings, log, webDir }).catch((error: unknown) => {
-    throw explainListenFailure(error, settings);
-  });
+  const server = await startServer({ settings, log, webDir, reportUpgrade: console.log }).catch(
+    (error: unknown) => {
+      throw explainListenFailure(error, settings);
+    },
+  );
   const stopAsked = waitForSignal();
   console.log(banner(settings, server));
   await stopAsked;

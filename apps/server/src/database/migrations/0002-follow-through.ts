@@ -5,12 +5,12 @@ import { erasure } from './0002/erasure.ts';
 import { intake } from './0002/intake.ts';
 import { replies } from './0002/replies.ts';
 import { savedReplies } from './0002/saved-replies.ts';
-import { search } from './0002/search.ts';
+import { search, searchWords } from './0002/search.ts';
 import { stats } from './0002/stats.ts';
 import { toolsFor } from './0002/tools.ts';
 import { waits } from './0002/waits.ts';
 
-const PARTS = [accounts, waits, intake, replies, alerts, stats, savedReplies, erasure, search];
+const PARTS = [accounts, waits, intake, replies, alerts, stats, savedReplies, erasure, searchWords, search];
 
 export const followThrough = (report: (step: string) => void): Migration => ({
   async up(db) {

@@ -41,18 +41,14 @@ begin
     || array(select '#' || substr(phone, start) from generate_series(1, length(phone) - 3) start));
 end $$`;
 
-const index = `
-create table message_words (
-  conversation_id uuid not null,
-  seq integer not null,
-  company_id uuid not null,
-  created_at timestamptz(3) not null,
-  words tsvector not null
-);
-insert into message_words
-select conversation_id, seq, company_id, created_at, array_to_tsvector(search_words(text))
+// Unlike an insert, "create table as" works on several cores.
+const storedWords = `
+create table message_words as
+select conversation_id, seq, company_id, created_at, array_to_tsvector(search_words(text)) as words
 from messages where text <> '';
+alter table message_words alter company_id set not null, alter created_at set not null, alter words set not null`;
 
+const index = `
 set local maintenance_work_mem = '48MB';
 alter table message_words add primary key (conversation_id, seq);
 create index on message_words (company_id, created_at, conversation_id, seq);
@@ -169,8 +165,12 @@ begin
     order by created_at desc, conversation_id desc, seq desc limit most;
 end $$`;
 
+export async function searchWords({ run }: Tools): Promise<void> {
+  for (const script of [words, storedWords]) await run(script);
+}
+
 export async function search({ run, secure, roles }: Tools): Promise<void> {
-  for (const script of [words, index, finders]) await run(script);
+  for (const script of [index, finders]) await run(script);
   await secure('message_words');
   await run(`
     revoke execute on function find_clients, find_messages, search_viewer from public;
