@@ -68,8 +68,10 @@ export async function listDismissals(
     manager && sql`d.author_id = ${manager}`,
     cursor && beforeCursor(cursor),
   ];
-  const covered = sql`from messages
-    where conversation_id = d.conversation_id and seq = any(d.covered_seqs) and direction = 'in'`;
+  // One look-up for each seq. With `= any`, PostgreSQL may read the conversation's whole history.
+  const covered = sql`from unnest(d.covered_seqs) wanted cross join lateral (
+    select seq, kind, text, created_at from messages
+    where conversation_id = d.conversation_id and seq = wanted and direction = 'in' limit 1) message`;
   const { rows } = await sql<Listed>`
     select d.*, ${NEVER_ANSWERED} as never_answered,
       (select json_build_object('seq', seq, 'kind', kind, 'text', text) ${covered} order by seq desc limit 1) as last,
