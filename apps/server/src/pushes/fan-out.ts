@@ -73,7 +73,8 @@ async function queueChecks(tx: Database, jobs: PushJobRecord[], devices: Device[
       where ${where}`.execute(tx);
 
   // The phone that last acted on a client is in its owner's hand, and needs no word of what it did.
-  const isAuthor = sql`(${JSON.stringify(authors)}::text::jsonb ->> tag)::uuid = session_id`;
+  // As a subquery, the JSON is parsed once and not for each row.
+  const isAuthor = sql`((select ${JSON.stringify(authors)}::text::jsonb) ->> tag)::uuid = session_id`;
   await check(sql`tag = ${valuesOf('conversation_id')}`, sql`coalesce(${isAuthor}, clears_silently)`);
   if (jobs.some(({ reason }) => reason === 'recheck')) await check(isRechecked, sql`clears_silently`);
   // A summary goes with its owner's last wait. The counts rule most out, without a look at the waits.

@@ -20,6 +20,7 @@ const LEASE = sql`${RELAY_TIMEOUT_MS + 4 * ROUND_MS}::float8 * interval '1 ms'`;
 export function startPushQueue(context: Context): Stoppable | null {
   if (!context.settings.pushRelayUrl) return null;
   let size = ROUND_SIZE.first;
+  let sent = 0;
   let burstTimer: NodeJS.Timeout | undefined;
 
   /** True if more may be due. */
@@ -31,6 +32,7 @@ export function startPushQueue(context: Context): Stoppable | null {
     if (stillBursting.length > 0) burstTimer = setTimeout(loop.wake, context.timings.burstGapMs / 2).unref();
 
     const due = await readDueAlerts(context, size, stillBursting);
+    sent = due.length;
     if (due.length === 0) return false;
     const isFull = due.length === size;
     const startedAt = performance.now();
@@ -42,8 +44,15 @@ export function startPushQueue(context: Context): Stoppable | null {
     return isFull;
   }
 
-  const loop = startLoop({ name: 'Sending pushes', everyMs: 2 * SECOND, pauseMs: 50, log: context.log }, () =>
-    withLease(context, sendRound),
+  const loop = startLoop(
+    { name: 'Sending pushes', everyMs: 2 * SECOND, pauseMs: 50, log: context.log },
+    async () => {
+      sent = 0;
+      const hasMore = await withLease(context, sendRound);
+      // A round takes a dozen queries whatever its size, so under a flood the next one is left to fill up.
+      if (!hasMore && sent >= ROUND_SIZE.first) await sleep(BUSY_PAUSE_MS);
+      return hasMore;
+    },
   );
   context.signals.on('queued:push_jobs', loop.wake);
   return loop;

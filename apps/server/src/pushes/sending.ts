@@ -43,7 +43,9 @@ const TEST_STOPS: Record<Delivery['outcome'], TestAlertResult['stoppedAt']> = {
 
 /** Sends these, and notes each one's result. Throws if the relay could not be reached, leaving those queued. */
 export async function sendDueAlerts(context: Context, due: DueAlert[]): Promise<void> {
-  const attempts = due.map((alert) => prepare(context, alert));
+  const sealed = new Set(due.map(({ place }) => place.token_sealed));
+  const tokens = new Map([...sealed].map((token) => [token, context.vault.open(token)]));
+  const attempts = due.map((alert) => prepare(alert, tokens.get(alert.place.token_sealed), context.now()));
   const sending = attempts.filter((attempt): attempt is Attempt & { push: Push } => attempt.push !== null);
   const deliveries = await sendThroughRelay(
     context.settings,
@@ -62,11 +64,10 @@ export async function sendDueAlerts(context: Context, due: DueAlert[]): Promise<
   if (outage) throw new Error(outage.cause ?? undefined);
 }
 
-function prepare({ vault, now }: Context, due: DueAlert): Attempt {
+function prepare(due: DueAlert, token: string | null | undefined, now: Date): Attempt {
   const { place, person, counts } = due;
-  const { push, after } = planPush(due, now().getTime());
+  const { push, after } = planPush(due, now.getTime());
   if (!push) return { ...due, after, push: null, delivery: SENT };
-  const token = vault.open(place.token_sealed);
   if (!token) return { ...due, after, push: null, delivery: UNREADABLE_TOKEN };
   const badge = person.role ? countSeenBy(counts, person).unansweredCount : 0;
   return {
