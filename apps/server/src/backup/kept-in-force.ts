@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import { databaseOn } from '../database/migrate.ts';
+import { databaseOn } from '../database/connect.ts';
 import { deleteClientData } from '../erasure/client-data.ts';
 
 /** What a restore over present data must not undo: sign-outs, deactivations, a head's loss of that role, and erasures. */

@@ -9,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import { toDate, toEpoch } from '../common/time.ts';
 import type { Database } from '../database/connect.ts';
-import { insertAll, runTogether, updateAll } from '../database/queries.ts';
+import { insertAll, updateAll, writeAhead } from '../database/queries.ts';
 import type { AnswerRecord } from '../database/schema.ts';
 import { type LockedConversation, toClientMessage } from './locked-conversation.ts';
 
@@ -37,26 +37,22 @@ export class RecentHistory {
   ): Promise<RecentHistory> {
     const { id, waiting_from_seq, last_seq } = conversation.record;
     const fromSeq = Math.min(reopenedSeq, waiting_from_seq ?? last_seq + 1);
-    const stored = await tx
-      .selectFrom('messages')
-      .select(['seq', 'created_at', 'direction'])
-      .select(sql<string>`case when direction = 'note' then text else '' end`.as('text'))
-      .where('conversation_id', '=', id)
-      .where('seq', '>=', fromSeq)
-      .where('direction', '<>', 'out')
-      .orderBy('seq')
-      .execute();
+    const [{ rows: stored }, { rows: standing }] = await Promise.all([
+      sql<Parameters<typeof toClientMessage>[0]>`
+        select seq, created_at, direction, case when direction = 'note' then text else '' end as text from messages
+        where conversation_id = ${id} and seq >= ${fromSeq} and direction <> 'out' order by seq`.execute(tx),
+      // The latest standing answer decides between "answered" and "dismissed". Two are read, as the caller may
+      // end one.
+      sql<AnswerRecord>`
+        select * from answers where conversation_id = ${id} and ended_at is null and seen_seq >= ${fromSeq}
+        union
+        (select * from answers where conversation_id = ${id} and ended_at is null order by ordinal desc limit 2)
+        order by ordinal`.execute(tx),
+    ]);
     const messages = [
       ...stored,
       ...conversation.addedMessages.filter(({ direction }) => direction !== 'out'),
     ];
-    // The latest standing answer decides between "answered" and "dismissed". Two are read, as the caller may
-    // end one.
-    const { rows: standing } = await sql<AnswerRecord>`
-      select * from answers where conversation_id = ${id} and ended_at is null and seen_seq >= ${fromSeq}
-      union
-      (select * from answers where conversation_id = ${id} and ended_at is null order by ordinal desc limit 2)
-      order by ordinal`.execute(tx);
     return new RecentHistory(tx, conversation, fromSeq, messages.map(toClientMessage), standing);
   }
 
@@ -65,7 +61,7 @@ export class RecentHistory {
   }
 
   /** Stores an answer that takes effect, ends or stands again, with the state and stats that follow. */
-  async apply(answer: AnswerRecord, { isNew }: { isNew: boolean }): Promise<void> {
+  apply(answer: AnswerRecord, { isNew }: { isNew: boolean }): void {
     const others = this.standing.filter(({ id }) => id !== answer.id);
     const standing = answer.ended_at ? others : [...others, answer].sort((a, b) => a.ordinal - b.ordinal);
     const verdict = judge(this.messages, standing.map(toAnswer));
@@ -76,7 +72,7 @@ export class RecentHistory {
     const restated = others
       .filter(({ seen_seq }) => seen_seq >= this.fromSeq)
       .filter((other) => toEpoch(restate(other).wait_started_at) !== toEpoch(other.wait_started_at));
-    await runTogether(
+    writeAhead(
       this.tx,
       insertAll('answers', isNew ? [restate(answer)] : []),
       updateAll('answers', (isNew ? restated : [answer, ...restated]).map(restate)),

@@ -5,7 +5,7 @@ import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import { toEpoch } from '../common/time.ts';
 import type { Context } from '../context.ts';
-import type { Database } from '../database/connect.ts';
+import { type Database, inTransaction, sendAhead } from '../database/connect.ts';
 import { lostRace } from '../database/errors.ts';
 import { anyOf, insertAll, isId, runTogether, type Statement, updateAll } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
@@ -15,12 +15,17 @@ import { noticesOf } from './change-notices.ts';
 import { settleClock } from './clocks.ts';
 import { LockedConversation } from './locked-conversation.ts';
 import { findPreviewAgain } from './preview.ts';
-import { readForChange } from './queries.ts';
+import { readForChange, type StoredConversation } from './queries.ts';
 import { rotateNewClients } from './rotation.ts';
 import { toRow } from './serializers.ts';
 import { lockWaitingCounts } from './waiting-counts.ts';
 
 const RACE_TRIES = 5;
+
+/** A row of a locking statement. Null where it passed one over. */
+export interface Locked {
+  id: string | null;
+}
 
 /**
  * The only way to change conversations. It locks them, writes their changes with the pushes that follow
@@ -40,7 +45,7 @@ export async function changeConversations<T>(
   for (let tries = 1; ; tries++) {
     try {
       const [changes, result] = await (actor === 'server'
-        ? context.db.transaction().execute(run)
+        ? inTransaction(context.db, run)
         : asMember(context, actor, run));
       changes.announce();
       return result;
@@ -90,39 +95,41 @@ export class ChangeSet {
     return conversation;
   }
 
-  /** Locks in id order, to avoid deadlocks. */
+  /** Locks in id order, to avoid deadlocks. A query that is asked straight after this call runs under the locks. */
   async lockAll(ids: string[]): Promise<LockedConversation[]> {
     const missing = ids.filter((id) => !this.held.has(id.toLowerCase()));
     if (missing.length > 0) {
-      const locked = await this.tx
-        .selectFrom('conversations')
-        .select('id')
-        .where('id', '=', anyOf(missing))
-        .orderBy('id')
-        .forNoKeyUpdate()
-        .execute();
-      await this.readLocked(locked.map(({ id }) => id));
+      const lock = sql`select id from conversations where id = ${anyOf(missing)} order by id for no key update`;
+      await this.holdLocked(sendAhead(this.tx, lock.$castTo<Locked>()), missing);
     }
     return ids.flatMap((id) => this.held.get(id.toLowerCase()) ?? []);
   }
 
   /** Locks those that nobody else has, and waits for none. `selection` follows `from conversations c`. */
   async lockFree(selection: RawBuilder<unknown>): Promise<LockedConversation[]> {
-    const { rows } = await sql<{ id: string }>`
-      select id from conversations c ${selection} for no key update skip locked`.execute(this.tx);
-    const ids = rows.map(({ id }) => id);
-    const known = ids.flatMap((id) => this.held.get(id) ?? []);
-    return [...known, ...(await this.readLocked(ids.filter((id) => !this.held.has(id))))];
+    const lock = sql<Locked>`select id from conversations c ${selection} for no key update skip locked`;
+    return this.holdLocked(lock.execute(this.tx));
   }
 
   /**
-   * Separate from the locking statement, which after waiting for a lock would join stale rows of other
-   * tables.
+   * Reads what a statement locks. That takes a statement of its own, as one that has waited for a lock would
+   * join stale rows of other tables. If the locking was sent ahead, the `expected` ids are read in the same trip.
    */
-  async readLocked(ids: string[]): Promise<LockedConversation[]> {
-    const found = (await readForChange(this.tx, ids)).map((stored) => new LockedConversation(stored));
-    for (const conversation of found) this.hold(conversation);
-    return found;
+  async holdLocked(
+    locking: Promise<{ rows: Locked[] }>,
+    expected?: string[] | RawBuilder<unknown>,
+  ): Promise<LockedConversation[]> {
+    const [{ rows }, early = []] = await Promise.all([locking, expected && readForChange(this.tx, expected)]);
+    const ids = new Set(rows.flatMap(({ id }) => id ?? []));
+    const holdNew = (found: StoredConversation[]): void => {
+      for (const stored of found)
+        if (ids.has(stored.record.id) && !this.held.has(stored.record.id))
+          this.hold(new LockedConversation(stored));
+    };
+    holdNew(early);
+    const unread = [...ids].filter((id) => !this.held.has(id));
+    if (unread.length > 0) holdNew(await readForChange(this.tx, unread));
+    return [...ids].flatMap((id) => this.held.get(id) ?? []);
   }
 
   hold(conversation: LockedConversation): void {

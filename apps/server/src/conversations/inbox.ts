@@ -46,13 +46,16 @@ export async function readWaitingIds(db: Database, companyId: string, holder?: s
 export function readInbox(context: Context, actor: Actor, query: InboxQuery): Promise<InboxPage> {
   const selection = inboxSelection(query, PAGE_SIZE + 1);
   return asMember(context, actor, async (tx) => {
-    const found = await selectConversations(tx, selection);
+    const [found, counts] = await Promise.all([
+      selectConversations(tx, selection),
+      readWaitingCounts(tx, actor.companyId),
+    ]);
     const items = found.slice(0, PAGE_SIZE).map(toRow);
     const last = found.length > PAGE_SIZE ? items.at(-1) : undefined;
     return {
       items,
       nextCursor: last ? `${rowSortKey(last)}_${last.id}` : null,
-      ...countSeenBy(await readWaitingCounts(tx, actor.companyId), actor),
+      ...countSeenBy(counts, actor),
       serverTime: context.now().toISOString(),
     };
   });

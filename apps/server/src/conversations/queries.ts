@@ -39,22 +39,51 @@ async function selectJoined(
   company: RawBuilder<unknown> = sql`null`,
 ): Promise<Joined[]> {
   const { rows } = await sql<Joined>`
-    select c.*, k.*, ${company} as company,
-      (select display_name from users where id = c.assigned_to) as assignee_name,
-      (select away from members where company_id = c.company_id and user_id = c.assigned_to) as is_away
+    select c.*, k.channel_user_id, k.phone, k.name, k.username, k.avatar_url, k.identified_at, k.looked_up_at,
+      ${company} as company, assignee.*
     from (select * from conversations c ${selection}) c
     cross join lateral (select * from contacts where id = c.id limit 1) k
+    left join lateral (
+      select (select display_name from users where id = m.user_id) as assignee_name, m.away as is_away
+      from members m where m.company_id = c.company_id and m.user_id = c.assigned_to limit 1
+    ) assignee on true
     order by c.sort_key, c.id`.execute(db);
   return rows;
 }
 
+/** For reading only: the one row serves as both records, as taking 50 of them apart is a tenth of a page's time. */
 function toFull(row: Joined): FullConversation {
-  const { channel_user_id, phone, name, username, avatar_url, identified_at, looked_up_at, ...rest } = row;
-  const { assignee_name: assigneeName, is_away, company, holder, sort_key, ...record } = rest;
+  row.assignee_away = row.is_away ?? false;
+  return { record: row, contact: row, assigneeName: row.assignee_name };
+}
+
+/** Each record has its own table's columns alone, so that it can be written back. */
+function toStored(row: Joined): StoredConversation {
+  const {
+    channel_user_id,
+    phone,
+    name,
+    username,
+    avatar_url,
+    identified_at,
+    looked_up_at,
+    assignee_name,
+    is_away,
+    company,
+    holder,
+    sort_key,
+    ...record
+  } = row;
   const { id, company_id, channel_id } = record;
   const details = { channel_user_id, phone, name, username, avatar_url, identified_at, looked_up_at };
   record.assignee_away = is_away ?? false;
-  return { record, contact: { id, company_id, channel_id, ...details }, assigneeName };
+  return {
+    record,
+    contact: { id, company_id, channel_id, ...details },
+    assigneeName: assignee_name,
+    settings: toSettings(company as CompanyJson),
+    wasAway: row.assignee_away,
+  };
 }
 
 /** `selection` is SQL that follows `from conversations c`, and must bound the rows by an index. */
@@ -69,14 +98,13 @@ export async function readConversations(db: Database, ids: string[]): Promise<Fu
   return ids.length === 0 ? [] : selectConversations(db, sql`where c.id = ${anyOf(ids)}`);
 }
 
-export async function readForChange(db: Database, ids: string[]): Promise<StoredConversation[]> {
-  if (ids.length === 0) return [];
-  const rows = await selectJoined(db, sql`where c.id = ${anyOf(ids)}`, companyJson('c.company_id'));
-  return rows.map((row) => ({
-    ...toFull(row),
-    settings: toSettings(row.company as CompanyJson),
-    wasAway: row.assignee_away,
-  }));
+/** `ids` is a list, or SQL that gives an array. */
+export async function readForChange(
+  db: Database,
+  ids: string[] | RawBuilder<unknown>,
+): Promise<StoredConversation[]> {
+  const rows = await selectJoined(db, sql`where c.id = any(${ids})`, companyJson('c.company_id'));
+  return rows.map(toStored);
 }
 
 /** One that is hidden and one that does not exist are refused alike. */

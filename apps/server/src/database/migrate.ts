@@ -1,7 +1,7 @@
-import { Kysely, type Migration, Migrator, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { type Migration, Migrator } from 'kysely';
 import type pg from 'pg';
 import { hasErrorCode, StartupError } from '../common/errors.ts';
-import type { Database } from './connect.ts';
+import { databaseOn } from './connect.ts';
 import { initial } from './migrations/0001-initial.ts';
 import { followThrough } from './migrations/0002-follow-through.ts';
 
@@ -15,13 +15,6 @@ export const MIGRATIONS: Record<string, (report: ReportStep) => Migration> = {
 
 /** Any number that nothing else locks on. */
 const MIGRATION_LOCK = 7_270_001;
-
-/** Runs queries on one connection, inside whatever transaction it has open. */
-export function databaseOn(client: pg.ClientBase): Database {
-  const borrowed = { query: client.query.bind(client), release: () => undefined } as PostgresPoolClient;
-  const pool = { connect: () => Promise.resolve(borrowed), end: () => Promise.resolve() };
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
-}
 
 /** One transaction with no time limits, for upkeep. It commits only if `work` succeeds. */
 export async function inLongTransaction<T>(

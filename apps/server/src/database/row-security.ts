@@ -1,6 +1,6 @@
 import type { Role } from '@sales-chat/core';
 import { sql } from 'kysely';
-import type { Database } from './connect.ts';
+import { type Database, inTransaction, sendAhead } from './connect.ts';
 
 export type DatabaseRoles = Record<Role, string>;
 
@@ -17,10 +17,13 @@ export function asMember<T>(
   actor: { userId: string; companyId: string; role: Role },
   work: (tx: Database) => Promise<T>,
 ): Promise<T> {
-  return db.transaction().execute(async (tx) => {
-    await sql`select set_config('role', ${databaseRoles[actor.role]}, true),
+  return inTransaction(db, (tx) => {
+    void sendAhead(
+      tx,
+      sql`select set_config('role', ${databaseRoles[actor.role]}, true),
       set_config('app.company_id', ${actor.companyId}, true),
-      set_config('app.user_id', ${actor.userId}, true)`.execute(tx);
+      set_config('app.user_id', ${actor.userId}, true)`,
+    );
     return work(tx);
   });
 }

@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { ClientIdentity, IdentityChange } from '../adapters/shared/events.ts';
 import { cappedAt } from '../common/time.ts';
-import type { ChangeSet } from '../conversations/change-set.ts';
+import type { ChangeSet, Locked } from '../conversations/change-set.ts';
 import { emptyConversation, type LockedConversation } from '../conversations/locked-conversation.ts';
 import { toSettings } from '../conversations/queries.ts';
+import { sendAhead } from '../database/connect.ts';
 import { anyOf, channelRefs, insertAll, updateAll } from '../database/queries.ts';
 import type { ContactKeyRecord, ContactRecord } from '../database/schema.ts';
 import {
@@ -36,7 +37,10 @@ export class ContactMatcher {
     private readonly skippedIds: Set<string>,
   ) {}
 
-  /** Locks the conversation of every client that the events name, in id order, or each that is free. */
+  /**
+   * Locks the conversation of every client that the events name, in id order, or each that is free. A query that
+   * is asked straight after this call runs under the locks.
+   */
   static async open(
     changes: ChangeSet,
     events: Routed<ClientEvent>[],
@@ -45,24 +49,24 @@ export class ContactMatcher {
     const wanted = events.flatMap(({ channel, event }) =>
       keysNamedBy(event).map((key) => [channel.id, key] as const),
     );
-    const { rows } = await sql<ContactKeyRecord & { locked_id: string | null; skipped_id: string | null }>`
-      select known.*, locked.id as locked_id,
+    const known = sql`${channelRefs(wanted)} cross join lateral (
+      select * from contact_keys where channel_id = wanted.channel_id and key = wanted.ref limit 1) k`;
+    const locking = sendAhead(
+      changes.tx,
+      sql<ContactKeyRecord & Locked & { skipped_id: string | null }>`
+      select known.*, locked.id,
         (select id from conversations where id = known.contact_id and locked.id is null and not ${waits}) as skipped_id
-      from (
-        select k.* from ${channelRefs(wanted)} cross join lateral (
-          select * from contact_keys where channel_id = wanted.channel_id and key = wanted.ref limit 1
-        ) k order by contact_id
-      ) known
+      from (select k.* from ${known} order by contact_id) known
       left join lateral (
         select id from conversations where id = known.contact_id for no key update ${sql.raw(waits ? '' : 'skip locked')}
-      ) locked on true`.execute(changes.tx);
-    const keys = rows.map(({ locked_id, skipped_id, ...key }) => key);
-    const lockedIds = rows.flatMap(({ locked_id }) => locked_id ?? []);
+      ) locked on true`,
+    );
+    const held = await changes.holdLocked(locking, sql`array(select contact_id from ${known})`);
+    const conversations = new Map(held.map((locked) => [locked.record.id, locked]));
+    const { rows } = await locking;
+    const keys = rows.map(({ id, skipped_id, ...key }) => key);
     const skippedIds = new Set(rows.flatMap(({ skipped_id }) => skipped_id ?? []));
     const ids = [...new Set(keys.map(({ contact_id }) => contact_id))];
-    const conversations = new Map(
-      (await changes.readLocked(lockedIds)).map((locked) => [locked.record.id, locked]),
-    );
 
     // Contacts with no conversation yet: a change of number came before their first message.
     const idsWithoutMessages = ids.filter((id) => !conversations.has(id) && !skippedIds.has(id));

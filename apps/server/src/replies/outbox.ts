@@ -16,7 +16,14 @@ import { mediaFile, mediaIdOf, signedMediaPath } from '../media/locations.ts';
 import { ChannelLimiter } from '../work/channel-limiter.ts';
 import type { Loop, Stoppable } from '../work/loop.ts';
 import { inTurn } from '../work/turns.ts';
-import { beginSending, type Caller, finishCall, outboxEntries, type StartedCall } from './send-step.ts';
+import {
+  beginSending,
+  type Caller,
+  finishCall,
+  type FinishedCall,
+  outboxEntries,
+  type StartedCall,
+} from './send-step.ts';
 
 const SENDS_PER_CHANNEL = 50;
 const RECORDING_TRIES = 20;
@@ -28,7 +35,7 @@ type QueuedReply = Pick<OutboxRecord, 'message_id' | 'conversation_id' | 'channe
  * Sends stored replies: each conversation's in the order written, and different conversations' side by side.
  */
 export class Outbox implements Stoppable {
-  private readonly limiter: ChannelLimiter;
+  private readonly limiter: ChannelLimiter<MessageRecord | undefined>;
   private readonly storing = new Set<Promise<unknown>>();
   private loop: Loop | null = null;
   private stopping = false;
@@ -65,9 +72,9 @@ export class Outbox implements Stoppable {
       const underWay = this.limiter.underWay(stored.id);
       if (this.stopping && !underWay) break;
       // Another process may be the one that sends it.
-      await Promise.race([sleep(OUTCOME_POLL_MS), ...(underWay ? [underWay] : [])]);
+      const outcome = await Promise.race([sleep(OUTCOME_POLL_MS), ...(underWay ? [underWay] : [])]);
       // It is gone if its client has been erased meanwhile.
-      current = await query.executeTakeFirstOrThrow(() => new Refusal('forbidden'));
+      current = outcome ?? (await query.executeTakeFirstOrThrow(() => new Refusal('forbidden')));
     }
     return current;
   }
@@ -78,18 +85,23 @@ export class Outbox implements Stoppable {
     );
   }
 
-  private async makeCalls(first: StartedCall | null): Promise<void> {
+  /** Gives the reply as the last call left it, unless it is known to have changed since. */
+  private async makeCalls(first: StartedCall | null): Promise<MessageRecord | undefined> {
     const { context } = this;
+    let reply: MessageRecord | undefined;
     for (let started = first; started;) {
       const { call } = started;
       const { observation, access } = await callChannel(context, started);
       const mayBeOvertaken = !access.failure && access.adapter.reportsDelivery && isFileBeforeWords(started);
       if (observation.outcome === 'sent' && mayBeOvertaken) await this.awaitDelivery(call);
-      started = await this.record(call, observation);
+      const finished = await this.record(call, observation);
       await recordCallResult(context, access, observation.failure ?? null);
-      if (observation.externalId)
-        await applyParkedUpdates(context, [[call.channel_id, observation.externalId]]);
+      const { externalId } = observation;
+      const wasUpdated = externalId && (await applyParkedUpdates(context, [[call.channel_id, externalId]]));
+      reply = wasUpdated ? undefined : finished?.message;
+      started = finished?.next ?? null;
     }
+    return reply;
   }
 
   /** It gives up soon, as a phone that is switched off reports nothing. */
@@ -116,7 +128,7 @@ export class Outbox implements Stoppable {
   }
 
   /** The channel's answer exists only in memory, so it is worth outlasting a database restart for. */
-  private async record(call: SendCallRecord, observation: Observation): Promise<StartedCall | null> {
+  private async record(call: SendCallRecord, observation: Observation): Promise<FinishedCall | null> {
     for (let tries = 1; ; tries++) {
       try {
         return await this.change(call, (changes) => finishCall(changes, call, observation));

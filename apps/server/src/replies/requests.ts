@@ -7,7 +7,7 @@ import type { Database } from '../database/connect.ts';
 import { isId } from '../database/queries.ts';
 import type { ConversationRecord, MessageRecord } from '../database/schema.ts';
 import { attachUploads } from '../media/uploads.ts';
-import { type Caller, enqueue, enqueueNew } from './send-step.ts';
+import { type Caller, enqueue, enqueueStarted, isBehindAnother } from './send-step.ts';
 import type { FilledTemplate } from './templates.ts';
 
 export function findRepeated(
@@ -31,11 +31,15 @@ export function storeReply(
   reply: Omit<NewReply, 'template'> & Partial<FilledTemplate>,
   caller: Caller,
 ): Promise<MessageRecord> {
+  if (!isId(conversationId)) throw new Refusal('forbidden');
   return changeConversations(context, actor, async (changes) => {
-    const conversation = await changes.lock(conversationId);
-    const { record } = conversation;
-    const repeated = await findRepeated(changes.tx, record.id, reply.clientId);
+    const [conversation, repeated, isBehind] = await Promise.all([
+      changes.lock(conversationId),
+      findRepeated(changes.tx, conversationId, reply.clientId),
+      isBehindAnother(changes, conversationId),
+    ]);
     if (repeated) return repeated;
+    const { record } = conversation;
 
     const attachments = await attachUploads(changes.tx, record, reply.attachments);
     const message = conversation.append({
@@ -53,7 +57,8 @@ export function storeReply(
       attempt: 1,
       attempt_version: versionSeen(record, reply.seenVersion),
     });
-    await enqueueNew(changes, conversation, message, caller);
+    if (isBehind || !caller.hasRoom(message.channel_id)) enqueue(changes, message);
+    else enqueueStarted(changes, conversation, message, caller);
     return message;
   });
 }

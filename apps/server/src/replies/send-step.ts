@@ -37,6 +37,11 @@ export interface StartedCall {
   asHumanAgent: boolean;
 }
 
+export interface FinishedCall {
+  message: MessageRecord;
+  next: StartedCall | null;
+}
+
 /** Whoever makes the calls. */
 export interface Caller {
   hasRoom(channelId: string): boolean;
@@ -51,14 +56,12 @@ export function enqueue(changes: ChangeSet, message: MessageRecord, callId: stri
 }
 
 /** A reply that nothing holds up has its first call recorded with it, which saves a transaction. */
-export async function enqueueNew(
+export function enqueueStarted(
   changes: ChangeSet,
   conversation: LockedConversation,
   message: MessageRecord,
   caller: Caller,
-): Promise<void> {
-  const isBehind = await isBehindAnother(changes, { ...message, position: message.version });
-  if (isBehind || !caller.hasRoom(message.channel_id)) return enqueue(changes, message);
+): void {
   const reply = { changes, conversation, message, calls: [] };
   message.parts = partsOf(reply);
   const started = startCall(reply, 0);
@@ -70,7 +73,12 @@ export async function enqueueNew(
 export async function beginSending(changes: ChangeSet, ref: ReplyRef): Promise<StartedCall | null> {
   const reply = await TrackedReply.load(changes, ref);
   const entry = reply.outboxEntry;
-  if (!entry || entry.due_at > changes.now || (await isBehindAnother(changes, entry))) return null;
+  if (
+    !entry ||
+    entry.due_at > changes.now ||
+    (await isBehindAnother(changes, entry.conversation_id, entry.position))
+  )
+    return null;
   await splitIntoParts(reply);
   if (entry.call_id) await markCallUnconfirmed(reply, entry.call_id);
   return proceed(reply, entry);
@@ -97,12 +105,13 @@ export async function finishCall(
   changes: ChangeSet,
   call: SendCallRecord,
   observation: Observation,
-): Promise<StartedCall | null> {
+): Promise<FinishedCall> {
   const reply = await TrackedReply.load(changes, call);
+  const { message, outboxEntry } = reply;
   await reply.observe(call.id, observation);
-  if (reply.outboxEntry?.call_id === call.id) return proceed(reply, reply.outboxEntry);
+  if (outboxEntry?.call_id === call.id) return { message, next: await proceed(reply, outboxEntry) };
   await reply.settle();
-  return null;
+  return { message, next: null };
 }
 
 /** Takes the entry off the outbox, puts it off for a retry, or records the next call and gives it. */
@@ -180,16 +189,13 @@ function newCall({ changes, message, calls }: Reply, partIndex: number): SendCal
   };
 }
 
-async function isBehindAnother(
+/** With no `position`, for a reply that is yet to be queued. */
+export async function isBehindAnother(
   { tx }: ChangeSet,
-  entry: Pick<OutboxRecord, 'conversation_id' | 'position'>,
+  conversationId: string,
+  position = Infinity,
 ): Promise<boolean> {
-  const ahead = await tx
-    .selectFrom('outbox')
-    .select('message_id')
-    .where('conversation_id', '=', entry.conversation_id)
-    .where('position', '<', entry.position)
-    .limit(1)
-    .executeTakeFirst();
-  return ahead !== undefined;
+  const { rows } = await sql<{ first: number | null }>`
+    select min(position) as first from outbox where conversation_id = ${conversationId}`.execute(tx);
+  return (rows[0]?.first ?? Infinity) < position;
 }

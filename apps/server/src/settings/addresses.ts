@@ -20,7 +20,7 @@ export const isLoopbackAddress = addressesIn(['127.0.0.0/8', '::1']);
 
 /** `hostname` is a URL's, so an IPv6 address has its brackets. */
 export function isLoopbackHost(hostname: string): boolean {
-  return hostname === 'localhost' || hostname === '[::1]' || isLoopbackAddress(hostname);
+  return ['localhost', '127.0.0.1', '[::1]'].includes(hostname) || isLoopbackAddress(hostname);
 }
 
 export function lanAddresses(): string[] {

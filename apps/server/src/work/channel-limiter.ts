@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
 
 /** Work under way, capped per channel so that a hanging one cannot take every slot. */
-export class ChannelLimiter {
-  private readonly running = new Map<string, Promise<void>>();
+export class ChannelLimiter<Result = void> {
+  private readonly running = new Map<string, Promise<Result | undefined>>();
   private readonly load = new Map<string, number>();
 
   constructor(
@@ -19,7 +19,8 @@ export class ChannelLimiter {
     return [...this.load].filter(([, load]) => load >= this.perChannel).map(([channelId]) => channelId);
   }
 
-  underWay(id: string): Promise<void> | undefined {
+  /** Work that fails gives undefined. */
+  underWay(id: string): Promise<Result | undefined> | undefined {
     return this.running.get(id);
   }
 
@@ -28,22 +29,23 @@ export class ChannelLimiter {
   }
 
   /** Does nothing if that id is under way or its channel is full. */
-  run(id: string, channelId: string, work: () => Promise<void>): void {
+  run(id: string, channelId: string, work: () => Promise<Result>): void {
     if (!this.running.has(id) && this.hasRoom(channelId)) this.start(id, channelId, work);
   }
 
   /** For work that can no longer be put off, whatever the load. */
-  start(id: string, channelId: string, work: () => Promise<void>): void {
+  start(id: string, channelId: string, work: () => Promise<Result>): void {
     this.load.set(channelId, (this.load.get(channelId) ?? 0) + 1);
     const started = work()
       .then(
-        () => true,
+        (result) => ({ result }),
         (error: unknown) => this.log.error({ err: error, id }, 'Background work failed, and stays queued'),
       )
       .then((succeeded) => {
         this.running.delete(id);
         this.load.set(channelId, (this.load.get(channelId) ?? 1) - 1);
         if (succeeded) this.onFreed();
+        return succeeded?.result;
       });
     this.running.set(id, started);
   }

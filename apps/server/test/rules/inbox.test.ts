@@ -1,5 +1,6 @@
 import { compareRows, conversationRow, historyPage, inboxPage, matchesFilters } from '@sales-chat/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { Connection } from '../../src/database/connection.ts';
 import { readInbox } from '../../src/conversations/inbox.ts';
 import { useWorld } from '../support/suite.ts';
 import { webhooksFrom } from '../support/webhook-bodies.ts';
@@ -82,13 +83,16 @@ describe('the Inbox and history', () => {
       displayName: '',
     };
     async function cost() {
-      let queries = 0;
-      const counter = {
-        transformQuery: ({ node }) => (queries++, node),
-        transformResult: async ({ result }) => result,
-      };
-      const { items } = await readInbox({ ...context, db: context.db.withPlugin(counter) }, actor, {});
-      return { rows: items.length, queries };
+      const sent = vi.spyOn(Connection.prototype, 'query');
+      const { items } = await readInbox(context, actor, {});
+      // Background work goes on meanwhile, on other connections or before and after the transaction.
+      const texts = sent.mock.calls.map(([text]) => text);
+      const start = texts.findIndex((text) => text.includes(`set_config('role'`));
+      const own = texts.filter(
+        (_, at) => at >= start && sent.mock.contexts[at] === sent.mock.contexts[start],
+      );
+      sent.mockRestore();
+      return { rows: items.length, queries: own.indexOf('commit') };
     }
 
     await addClients(5);

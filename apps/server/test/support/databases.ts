@@ -40,7 +40,7 @@ export async function openTestDatabase(
 /** Like the embedded database, so that code that waits for a second connection hangs here too. */
 function withOneConnection(url: string, log: Logger): OpenDatabase {
   const pool = createPool(
-    { connectionString: url, max: 1, idleTimeoutMillis: 0, connectionTimeoutMillis: 30_000 },
+    { connectionString: url, pipeline: true, max: 1, idleTimeoutMillis: 0, connectionTimeoutMillis: 30_000 },
     log,
   );
   return { pool, embedded: true, close: () => endPool(pool) };
