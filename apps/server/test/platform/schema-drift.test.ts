@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { sql } from 'kysely';
 import ts from 'typescript';
 import { expect, test } from 'vitest';
-import { readConversation } from '../../src/conversations/queries.ts';
+import { readForChange } from '../../src/conversations/queries.ts';
 import { useWorld } from '../support/suite.ts';
 
 const SCHEMA_FILE = fileURLToPath(new URL('../../src/database/schema.ts', import.meta.url));
@@ -83,7 +83,8 @@ test('a conversation is read with all of its own and its contact’s columns, ea
   const { holder, sort_key, ...record } = await stored('conversations');
   const contact = await stored('contacts');
 
-  expect(await readConversation(db, id)).toEqual({ record, contact, assigneeName: null });
+  const [read] = await readForChange(db, [id]);
+  expect([read.record, read.contact]).toEqual([record, contact]);
   // The two are read as one row, where a column of one would hide the other's of the same name.
   expect(Object.keys(contact).filter((column) => column in record)).toEqual([
     'id',
