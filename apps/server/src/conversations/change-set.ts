@@ -7,7 +7,7 @@ import { toEpoch } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { type Database, inTransaction, sendAhead } from '../database/connect.ts';
 import { lostRace } from '../database/errors.ts';
-import { anyOf, insertAll, isId, runTogether, type Statement, updateAll } from '../database/queries.ts';
+import { anyOf, insertAll, isId, type Statement, updateAll, writeAhead } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import type { Schema } from '../database/schema.ts';
 import type { Notice } from '../notices.ts';
@@ -153,7 +153,7 @@ export class ChangeSet {
       await lockWaitingCounts(this.tx, [...new Set(changed.map(({ record }) => record.company_id))]);
 
     this.alertNotices = raiseAndClearAlerts(this, changed, this.author);
-    await runTogether(
+    writeAhead(
       this.tx,
       ...this.statements,
       updateAll('conversations', updated.map(toColumns)),

@@ -1,5 +1,5 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient, type RawBuilder } from 'kysely';
-import type pg from 'pg';
+import pg from 'pg';
 import { Connection } from './connection.ts';
 import type { Schema } from './schema.ts';
 
@@ -8,6 +8,8 @@ export type Database = Kysely<Schema>;
 interface Queryable {
   query(text: string, values: unknown[]): Promise<pg.QueryResult>;
 }
+
+const { prepareValue } = (pg as unknown as { utils: { prepareValue(value: unknown): unknown } }).utils;
 
 const pools = new WeakMap<Database, pg.Pool>();
 /** Each open transaction's connection, and the answers to all of its statements. */
@@ -36,7 +38,7 @@ export function databaseOn(client: Queryable): Database {
 
 /**
  * A transaction that saves round trips: `sendAhead` works in it, and queries asked together (`Promise.all`)
- * travel together. It commits only once every statement has succeeded, and otherwise throws the first error.
+ * travel together. So does the commit, which the database turns into a rollback after any failure.
  */
 export async function inTransaction<T>(db: Database, work: (tx: Database) => Promise<T>): Promise<T> {
   const pool = pools.get(db);
@@ -48,12 +50,15 @@ export async function inTransaction<T>(db: Database, work: (tx: Database) => Pro
   let isBroken = false;
   try {
     void ask(tx, 'begin');
-    const result = await work(tx).finally(() => Promise.all(answers));
-    await ask(tx, 'commit');
+    const result = await work(tx);
+    void ask(tx, 'commit');
+    await Promise.all(answers);
     return result;
   } catch (error) {
     transactions.delete(tx);
     await connection.query('rollback').catch(() => (isBroken = true));
+    // After one statement has failed, the others only say so.
+    await Promise.all(answers);
     throw error;
   } finally {
     transactions.delete(tx);
@@ -74,5 +79,10 @@ function ask(tx: Database, text: string, values?: readonly unknown[]): Promise<p
 /** Sends a statement of an `inTransaction` at once, ahead of whatever is asked next. Nobody need wait for it. */
 export function sendAhead<Row>(tx: Database, statement: RawBuilder<Row>): Promise<{ rows: Row[] }> {
   const { sql, parameters } = statement.compile(tx);
-  return ask(tx, sql, parameters);
+  // A value that cannot be sent must throw here. Left to pg, the commit would go out without the statement.
+  return ask(
+    tx,
+    sql,
+    parameters.map((value) => prepareValue(value)),
+  );
 }

@@ -36,14 +36,10 @@ export class Router {
       webhooks.flatMap(({ accounts, events }) => [...accounts, ...events].map((named) => named.accountRef)),
     );
     const hasNotice = webhooks.some(({ events }) => events.some(({ type }) => type === 'account_notice'));
-    const connected = await context.db
-      .selectFrom('channels')
-      .selectAll()
-      .select(companyJson('channels.company_id').as('company'))
-      .where('type', '=', anyOf(context.channels.types).$castTo<ChannelType>())
-      .where('status', '<>', sql.lit('disconnected'))
-      .$if(!hasNotice, (query) => query.where('account_ref', '=', anyOf([...refs])))
-      .execute();
+    const { rows: connected } = await sql<RoutedChannel>`
+      select *, ${companyJson('channels.company_id')} as company from channels
+      where type = ${anyOf(context.channels.types)} and status <> 'disconnected'
+        ${hasNotice ? sql`` : sql`and account_ref = ${anyOf([...refs])}`}`.execute(context.db);
     const byAccount = new Map(
       connected.map((channel) => [`${channel.type} ${channel.account_ref}`, channel]),
     );
