@@ -10,6 +10,7 @@ import { bestEffort } from '@/utils/errors';
 import { keepForOffline } from './keepForOffline';
 import { Root } from './Root';
 import { useInter } from './useInter';
+import { warmUp } from './warmUp';
 
 void bestEffort(SplashScreen.preventAutoHideAsync(), preloadSignedInScreens());
 
@@ -34,9 +35,10 @@ function useLaunch(): boolean {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
   useEffect(() => {
-    if (!isReady) return;
+    if (!isReady) return undefined;
     SplashScreen.hide();
     void bestEffort(keepForOffline());
+    return warmUp();
   }, [isReady]);
 
   return isReady;

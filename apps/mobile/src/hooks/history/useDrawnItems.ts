@@ -8,7 +8,8 @@ import type { Spot } from '@/stores/timeline/spots';
 import { buildStretch, indexOfMessage, type Stretch, type TimelineItem } from '@/stores/timeline/timeline';
 
 const SHORTEST_ITEM_HEIGHT = 40;
-const HEADER_AND_COMPOSER_HEIGHT = 120;
+/** With the strip between them, at their shortest. */
+const HEADER_AND_COMPOSER_HEIGHT = 165;
 /** How many items are drawn beyond each edge of the view, whenever fewer than `MIN_SPARE` are left on one. */
 const SPARE = 30;
 const MIN_SPARE = 16;
