@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Actor } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
@@ -27,6 +28,8 @@ export async function changeInBatches<T>(
     });
     results.push(result);
     for (const { record } of batch) left.delete(record.id);
+    // The embedded database never yields to the network, so requests get their turn here.
+    await setImmediate();
   }
   return { results, skipped: [...left] };
 }

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
 export interface Stoppable {
@@ -29,6 +29,8 @@ export function startLoop(
       try {
         if (await round()) wanted = true;
         else if (options.pauseMs) await sleep(options.pauseMs);
+        // The embedded database never yields to the network, so requests get their turn between rounds.
+        if (wanted) await setImmediate();
       } catch (error) {
         options.log.error({ err: error }, `${options.name} failed, and will be tried again`);
         // Waiting for the next poll keeps a busy server from hammering whatever is down.
