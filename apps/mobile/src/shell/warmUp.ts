@@ -1,4 +1,5 @@
 import * as core from '@sales-chat/core';
+import * as forms from 'react-hook-form';
 
 const DELAY_MS = 800;
 
@@ -8,8 +9,7 @@ const DELAY_MS = 800;
  */
 export function warmUp(): () => void {
   const timer = setTimeout(() => {
-    Object.values(core);
-    require('react-hook-form');
+    [core, forms].forEach((module) => Object.values(module));
   }, DELAY_MS);
   return () => clearTimeout(timer);
 }
