@@ -10,8 +10,8 @@ import type { LockedConversation } from './locked-conversation.ts';
 export const BATCH_SIZE = 200;
 
 /**
- * Changes many conversations, and passes over those that someone else has locked. Gives
- * each committed batch's result, and the ids that it did not get.
+ * Changes many conversations, each batch in the Inbox's order, and passes over those that someone else has
+ * locked. Gives each committed batch's result, and the ids that it did not get.
  */
 export async function changeInBatches<T>(
   context: Context,
@@ -23,7 +23,8 @@ export async function changeInBatches<T>(
   const left = new Set(ids);
   for (let start = 0; start < ids.length; start += BATCH_SIZE) {
     const [batch, result] = await changeConversations(context, actor, async (changes) => {
-      const locked = await changes.lockFree(sql`where c.id = ${anyOf(ids.slice(start, start + BATCH_SIZE))}`);
+      const wanted = anyOf(ids.slice(start, start + BATCH_SIZE));
+      const locked = await changes.lockFree(sql`where c.id = ${wanted} order by c.sort_key, c.id`);
       return [locked, await work(locked, changes)] as const;
     });
     results.push(result);

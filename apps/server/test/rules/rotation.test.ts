@@ -117,7 +117,8 @@ describe('who gets a client', () => {
     const after = await head.allRows();
     expect([planned.moved, ...planned.shares.map(({ count }) => count)]).toEqual([40, 7, 7, 7, 7, 6, 6]);
     expect(loads(after)).toEqual({ Ana: 7, Ben: 7, Cai: 7, Dan: 7, Eva: 6, Fay: 6, null: 1 });
-    expect(after.slice(0, 3).map(({ assigneeName }) => assigneeName)).toEqual(['Ana', 'Ben', 'Cai']);
+    const initials = after.slice(0, 40).map(({ assigneeName }) => assigneeName[0]);
+    expect(initials.join('')).toBe('ABCDEF'.repeat(7).slice(0, 40));
     expect(after.map(({ unansweredSince }) => unansweredSince)).toEqual(
       before.map(({ unansweredSince }) => unansweredSince),
     );
