@@ -3,7 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { root } from './run.mjs';
 
-const NOT_AN_INPUT = /^(node_modules|dist|ios|android|test|test-output|__tests__|\..*|.*\.test\..*)$/;
+const NOT_AN_INPUT =
+  /^(node_modules|dist|ios|android|test|test-output|__tests__|\..*|.*\.test\..*|.*\.tsbuildinfo)$/;
 
 /** @type {(input: string) => string[]} */
 function filesOf(input) {

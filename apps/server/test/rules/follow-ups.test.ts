@@ -12,6 +12,8 @@ describe('follow-ups', () => {
   beforeEach(async () => {
     world.server.clock.set(at('10:00'));
     head = world.company.head;
+    // A receipt would change the row at a moment of its own.
+    await world.company.standIn.autoEvents(world.company.messenger, false);
     ana = await world.company.hire('Ana');
     client = await world.company.client('Zoë', { assignee: ana, at: at('10:00') });
     path = `/conversations/${client.id}/follow-up`;

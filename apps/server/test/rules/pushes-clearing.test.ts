@@ -85,7 +85,8 @@ describe('clearing and rewording alerts on a closed phone', () => {
   });
 
   it('an erased client’s "not delivered" leaves the tray', async () => {
-    const { head } = world.company;
+    const { head, standIn, messenger } = world.company;
+    await standIn.autoEvents(messenger, false);
     const client = await world.company.client('Zoë');
     const first = await head.reply(client.id, 'One');
     await head.reply(client.id, 'Two');

@@ -82,5 +82,8 @@ async function unpackEmptyDatabase(folder: string): Promise<void> {
       else await pipeline(entry, createWriteStream(target, { mode: 0o600 }));
     }
   };
-  await Promise.all([pipeline(createReadStream(EMPTY_DATABASE), createGunzip(), tar as unknown as Writable), write()]);
+  await Promise.all([
+    pipeline(createReadStream(EMPTY_DATABASE), createGunzip(), tar as unknown as Writable),
+    write(),
+  ]);
 }
