@@ -17,6 +17,8 @@ const server = spawnCommand(command, [], options);
 try {
   const [, url] = await server.printed(/App: +(\S+)\n/);
   const content = await readShop(await fillShop({ url }));
+  // The waits' clocks run on after a restore, and change these.
+  for (const { row } of content.conversations) for (const field of ['version', 'overdue']) delete row[field];
   await server.signal('SIGTERM');
   const { code, output } = await spawnCommand(command, ['backup', `${fixture}.tar.gz`, '--replace'], options)
     .ended;
