@@ -17,7 +17,6 @@ interface ConversationChange {
   before: ConversationRecord;
   record: ConversationRecord;
   alertReason: AlertReason | null;
-  addedMessages: MessageRecord[];
   changedMessages: Map<string, MessageRecord>;
 }
 
@@ -55,12 +54,6 @@ function newlyWaitedOn(before: AlertState, after: AlertState, author: Author): A
     userId: isGiven ? userId : null,
     heads: heads && holdersOf(after).heads && !holdersOf(before).heads,
   };
-}
-
-/** A reply on its way changes no alert's words. Checking for that would race with the clear that follows it. */
-function isAboutReplies({ addedMessages, changedMessages }: ConversationChange): boolean {
-  const messages = [...addedMessages, ...changedMessages.values()];
-  return messages.length > 0 && messages.every(({ direction }) => direction === 'out');
 }
 
 function alertsRaised(change: ConversationChange, author: Author): [AlertReason, Audience][] {
@@ -101,7 +94,7 @@ export function raiseAndClearAlerts(
       if (room)
         notices.push(emit([room, ...more], 'alert:cleared', { conversationId }, roomsOf(company_id, has)));
     }
-    if (isLost || (isAnyone(had) && !change.alertReason && !isAboutReplies(change))) {
+    if (isLost || (isAnyone(had) && !change.alertReason)) {
       const isRevised = [...change.changedMessages.values()].some(({ direction }) => direction === 'in');
       const reason = isLost && state === 'unanswered' ? 'passed_on' : isRevised ? 'reword' : 'check';
       const losers = isLost && { user_id: had.userId, to_heads: had.heads };
