@@ -46,7 +46,9 @@ test('deep in a long list, Refresh keeps the place, the Tab key follows the scre
     page
       .getByTestId('inbox-row')
       .evaluateAll((rows) => rows.map((row) => Number(/\d+/.exec(row.ariaLabel!))));
-  const isAscending = async () => (await numbers()).every((number, index, all) => number === all[0] + index);
+  // The list may keep a row that has scrolled far away, so the numbers can have gaps.
+  const isAscending = async () =>
+    (await numbers()).every((number, index, all) => !index || number > all[index - 1]);
   await phone.row('Client 3').hover();
   await expect
     .poll(async () => (await page.mouse.wheel(0, 900), Math.max(...(await numbers()))), { timeout: 60_000 })

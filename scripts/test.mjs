@@ -9,11 +9,10 @@ import { install } from './lib/set-up.mjs';
 /** @typedef {{ title: string, command: string[], reportFile?: string }} Stage */
 
 const OUTPUT_DIR = path.join(root, 'test-output');
-const CORES = os.availableParallelism();
 /** A stage of tests keeps up to two cores busy, and holds databases or browsers of up to 4 GB. */
 const STAGES_AT_ONCE = Math.max(
   1,
-  Math.min(CORES > 2 ? CORES : 1, Math.floor(os.totalmem() / (4 * 2 ** 30))),
+  Math.min(os.availableParallelism() - 1, Math.floor(os.totalmem() / (4 * 2 ** 30))),
 );
 
 const total = { passed: 0, failed: 0, skipped: 0 };

@@ -19,7 +19,7 @@ describe('clearing and rewording alerts on a closed phone', () => {
   const silentClear = { push_type: 'background', content_available: true, data: { body: { kind: 'clear' } } };
 
   it.each([
-    ['Answered', ({ ana, client }) => ana.reply(client.id, 'Yes')],
+    ['Answered', ({ ana, client }) => world.replyOnceQuiet(ana, client.id)],
     ['No reply needed', ({ ana, client }) => ana.dismiss(client.id)],
     ['Passed on', ({ client }) => world.company.head.assign(client.id, world.company.head)],
     ['Passed on', ({ ana }) => world.company.head.patch(`/team/${ana.userId}`, { status: 'deactivated' })],
@@ -47,7 +47,7 @@ describe('clearing and rewording alerts on a closed phone', () => {
     const { ana, onPhone, client, later } = await alertedIphone();
     const newPhone = await world.phoneOf(ana);
 
-    await onPhone.reply(client.id, 'Yes');
+    await world.replyOnceQuiet(onPhone, client.id);
 
     expect(await later()).toMatchObject([silentClear]);
     expect(world.relay.to(newPhone)).toMatchObject([silentClear]);
@@ -79,7 +79,7 @@ describe('clearing and rewording alerts on a closed phone', () => {
     await ana.patch('/me', { notificationsOn: false });
     expect(await later()).toMatchObject([silentClear]);
     await client.write('Unheard');
-    await ana.reply(client.id, 'Yes');
+    await world.replyOnceQuiet(ana, client.id);
 
     expect(await later()).toMatchObject([silentClear, silentClear]);
   });

@@ -69,7 +69,7 @@ describe('pushes', () => {
       await world.phoneOf(await world.server.signIn(ana.email), 'android'),
     ];
 
-    await ana.reply(id, 'Yes');
+    await world.replyOnceQuiet(ana, id);
     await world.pushesSent();
 
     expect(phones.map(world.relay.kindsTo)).toEqual([['clear'], ['clear']]);

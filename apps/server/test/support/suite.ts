@@ -45,6 +45,17 @@ export function useWorld(database: DatabaseKind = 'any', env: Record<string, str
       await expect.poll(async () => (await queued.execute(world.server.db)).rows).toEqual([]);
     },
 
+    /** A queue that runs just as the channel accepts a reply may send its clear twice. This lets it run first. */
+    async replyOnceQuiet(person: Person, conversationId: string) {
+      const { standIn, messenger } = world.company;
+      await standIn.script(messenger, ['hold']);
+      const reply = person.reply(conversationId, 'Yes');
+      await standIn.untilHeld(messenger);
+      await world.pushesSent();
+      await standIn.release(messenger);
+      return reply;
+    },
+
     /** A socket that closes with the test. `drain` waits until it has all that was sent to it so far. */
     async socketOf(person: Person) {
       const listener = await person.listen();

@@ -18,7 +18,12 @@ export async function buildCommand() {
 }
 
 export function spawnCommand(command, args, { cwd, env }) {
-  const child = spawn(process.execPath, [command, ...args], { cwd, env, stdio: ['ignore', 'pipe', 'pipe'] });
+  // Optimising the embedded database's code would double the cost of a process that lives for seconds.
+  const child = spawn(process.execPath, ['--liftoff-only', command, ...args], {
+    cwd,
+    env,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   const running = {
     output: '',
     hasEnded: false,
