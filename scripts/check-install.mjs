@@ -32,9 +32,13 @@ async function checkWebApp(address) {
   await download(new URL('/health', address));
   const [, script] = /<script src="([^"]+)"/.exec(await download(new URL(address))) ?? [];
   assert.ok(script, 'the page loads the app');
-  const assets = (await download(new URL(script, address))).match(/(?<=")\/assets\/[^"]+\.\w+(?=")/g) ?? [];
-  assert.ok(assets.length > 0, 'the app names its fonts');
-  for (const asset of assets) await download(new URL(asset, address));
+  /** @type {string[]} */
+  const files = JSON.parse(await download(new URL('/app-files.json', address)));
+  assert.ok(
+    files.includes(script) && files.some((file) => file.endsWith('.woff2')),
+    'the app lists its code and fonts',
+  );
+  for (const file of files) await download(new URL(file, address));
 }
 
 /** @type {(cwd: string) => { cwd: string, env: Record<string, string | undefined> }} */
