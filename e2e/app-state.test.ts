@@ -17,9 +17,9 @@ const ACTIVE = [0, 1, 25, 49, 50, 55];
 async function newStores() {
   vi.resetModules();
   return {
-    ...(await import('@/stores/history/feature')),
-    ...(await import('@/stores/history/histories')),
-    ...(await import('@/stores/history/merge')),
+    ...(await import('@/stores/conversation/historyFeature')),
+    ...(await import('@/stores/conversation/histories')),
+    ...(await import('@/stores/conversation/historyMerge')),
     ...(await import('@/stores/inbox/feature')),
     ...(await import('@/stores/inbox/inbox')),
     ...(await import('@/stores/inbox/merge')),

@@ -19,14 +19,11 @@ export default [
   'stores/savedReplies', // The company's saved replies
   'stores/inbox', // Rows, filters and the count: merging, paging and their cache
   'stores/search', // Finding clients and messages
-  'stores/history', // Messages and dismissals: merging, paging, prefetching and their cache
-  'stores/queue', // Drafts, and the actions that wait to reach the server
-  'stores/timeline', // A history and its queued actions, as one list to draw
+  'stores/conversation', // Histories, what was seen, drafts, and the actions that wait to reach the server
   'stores/alerts', // What is in the tray, and the device's push token
   'stores/lifecycle', // Launch, sign-in, resync and sign-out, which drive every feature
   'routes', // Route names and parameters, and navigating from outside a screen
-  'hooks/shared', // Hooks that several features use
-  'hooks', // React hooks, in a folder per feature
+  'hooks', // Hooks that several features use. A feature's own are beside its components
   'components/ui', // Primitives: text, buttons, pills, banners
   'components/gestures', // A sheet's motion and a photo's zoom, which a browser loads later
   'components/forms', // Text fields, and their link to a form
@@ -38,11 +35,8 @@ export default [
   'components/team', // Members, invitations and the manager picker
   'components/channels', // Channel rows, the connect form and the error banner
   'components/dashboard', // The figures' cards
-  'components/messages', // A message's bubble and what it holds
-  'components/queue', // The composer, and replies that are not sent yet
-  'components/composer', // The strip above the composer, and its sheets
+  'components/conversation', // The header, the timeline, the bubbles, the wait bar and the composer
   'components/inbox', // The list, its rows and its filters
-  'components/conversation', // The header, the timeline and the wait strip
   'screens', // One file per screen
   'navigation', // The stack and the tabs
   'shell', // The root component: fonts, providers, the toast and the error boundary

@@ -3,7 +3,7 @@ import { alertsApi } from '@/services/api/alerts';
 import { sessionApi } from '@/services/api/session';
 import { alertsFeature } from '@/stores/alerts/feature';
 import { setInboxFilters } from '@/stores/inbox/inbox';
-import { useQueue } from '@/stores/queue/queue';
+import { useQueue } from '@/stores/conversation/queue';
 import { setMe } from '@/stores/session/profile';
 import { UnreachableError } from '@/utils/errors';
 import { cutNetwork, findRow, kill, launch, launchAs, open, press, send, world } from './support/app';

@@ -2,7 +2,7 @@ import { DAY_MS } from '@sales-chat/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Linking } from 'react-native';
-import { seenSeqNow } from '@/stores/history/seen';
+import { seenSeqNow } from '@/stores/conversation/seen';
 import { knownRow } from '@/stores/inbox/inbox';
 import { cutNetwork, findRow, launchAs, open, press, send, world } from './support/app';
 

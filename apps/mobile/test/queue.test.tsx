@@ -3,8 +3,8 @@ import { DAY_MS } from '@sales-chat/core';
 import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { knownRow } from '@/stores/inbox/inbox';
 import { signOut } from '@/stores/lifecycle/signIn';
-import { MAX_QUEUED_ACTIONS } from '@/stores/queue/actions';
-import { enqueue, useQueue } from '@/stores/queue/queue';
+import { MAX_QUEUED_ACTIONS } from '@/stores/conversation/actions';
+import { enqueue, useQueue } from '@/stores/conversation/queue';
 import {
   cutNetwork,
   findRow,

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SheetProvider } from '@/components/gestures';
 import { LoadingView } from '@/components/ui';
-import { useAlertTaps } from '@/hooks/alerts/useAlertTaps';
+import { useAlertTaps } from './useAlertTaps';
 import { navigationRef, type RootStackParams } from '@/routes';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { useIsHead, useSession } from '@/stores/session/session';

@@ -1,4 +1,4 @@
-import { laterPart } from '@/hooks/shared/laterPart';
+import { laterPart } from '@/hooks/laterPart';
 import { readSession } from '@/stores/session/credentials';
 
 const screens = laterPart(() => import('./signedInScreens'));

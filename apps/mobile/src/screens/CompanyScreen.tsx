@@ -17,7 +17,7 @@ import {
   RequestError,
   Screen,
 } from '@/components/ui';
-import { useCompanyForm } from '@/hooks/company/useCompanyForm';
+import { useCompanyForm } from '@/components/company/useCompanyForm';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
 import type { RootScreenProps } from '@/routes';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ConversationBody } from '@/components/conversation/ConversationBody';
 import { ConversationHeader } from '@/components/conversation/ConversationHeader';
-import { MessageOverlay } from '@/components/messages/MessageOverlay';
-import { ConnectionBanner } from '@/components/queue/ConnectionBanner';
+import { MessageOverlay } from '@/components/conversation/MessageOverlay';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { ErrorView, LoadingView, Screen } from '@/components/ui';
-import { useOpenConversation } from '@/hooks/history/useOpenConversation';
+import { useOpenConversation } from '@/components/conversation/useOpenConversation';
 import { describeProblem } from '@/i18n';
 import type { RootScreenProps } from '@/routes';
 import { useRow } from '@/stores/inbox/inbox';

@@ -4,7 +4,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import { useCallback, type ReactElement } from 'react';
 import { DismissalRow } from '@/components/dashboard/DismissalRow';
-import { ConnectionBanner } from '@/components/queue/ConnectionBanner';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { PagedList } from '@/components/shared/PagedList';
 import { PausedWhenCovered } from '@/components/shared/PausedWhenCovered';
 import { EmptyView, PushedHeader, Screen } from '@/components/ui';

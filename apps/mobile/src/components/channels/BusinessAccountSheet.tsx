@@ -2,7 +2,7 @@ import { type Channel, channelChange } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { FormField, FormFooter, VERBATIM } from '@/components/forms/Form';
 import { Sheet } from '@/components/shared/Sheet';
-import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
 import { setBusinessAccount } from '@/stores/channels/channels';

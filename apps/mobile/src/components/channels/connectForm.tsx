@@ -2,7 +2,7 @@ import { channelConnection, type ChannelConnection } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormField, VERBATIM } from '@/components/forms/Form';
-import { useSchemaForm, type SchemaForm } from '@/hooks/shared/useSchemaForm';
+import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
 import { connectChannel } from '@/stores/channels/channels';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '@/components/shared/Row';
 import { Button, ErrorText, Pill } from '@/components/ui';
-import type { CompanyForm } from '@/hooks/company/useCompanyForm';
+import type { CompanyForm } from './useCompanyForm';
 import { describeProblem, useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
 import { space } from '@/theme';

@@ -4,7 +4,7 @@ import IconX from '@tabler/icons-react-native/IconX';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, Text } from '@/components/ui';
-import { type DayGroup, type Weekday, withSpanAdded } from '@/hooks/company/dayGroups';
+import { type DayGroup, type Weekday, withSpanAdded } from './dayGroups';
 import { useLanguage, useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
 import { space } from '@/theme';

@@ -1,7 +1,7 @@
 import { companySettings } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/shared/Row';
-import type { CompanyForm } from '@/hooks/company/useCompanyForm';
+import type { CompanyForm } from './useCompanyForm';
 import { useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
 import { useTeam } from '@/stores/team/team';

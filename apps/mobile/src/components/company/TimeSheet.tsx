@@ -2,7 +2,7 @@ import type { Language } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { Sheet } from '@/components/shared/Sheet';
 import { PillChoice } from '@/components/ui';
-import { clockOf } from '@/hooks/company/dayGroups';
+import { clockOf } from './dayGroups';
 import { useLanguage, useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
 import { formatClock } from '@/i18n/time';

@@ -3,17 +3,17 @@ import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AnswerPanel } from '@/components/composer/AnswerPanel';
+import { AnswerPanel } from './AnswerPanel';
 import { EmptyView, KeyboardAvoidingView } from '@/components/ui';
-import type { Jumps } from '@/hooks/history/useJumps';
-import type { FirstLoad } from '@/hooks/history/useOpenConversation';
+import type { Jumps } from './useJumps';
+import type { FirstLoad } from './useOpenConversation';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { useHistory } from '@/stores/history/histories';
-import { holds, newestHeldSeq } from '@/stores/history/merge';
-import { useActionsOf } from '@/stores/queue/queue';
+import { useHistory } from '@/stores/conversation/histories';
+import { holds, newestHeldSeq } from '@/stores/conversation/historyMerge';
+import { useActionsOf } from '@/stores/conversation/queue';
 import { useIsOffline } from '@/stores/shared/connection';
-import { openingSeq } from '@/stores/timeline/spots';
+import { openingSeq } from '@/stores/conversation/spots';
 import { Timeline } from './Timeline';
 
 interface ConversationBodyProps {

@@ -2,7 +2,7 @@ import type { ConversationRow } from '@sales-chat/core';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { CopyOnLongPress } from '@/components/messages/LongPress';
+import { CopyOnLongPress } from './LongPress';
 import { ContactAvatar } from '@/components/shared/ChannelMark';
 import { IconButton, PushedHeader, Text } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';

@@ -1,17 +1,17 @@
 import type { Dismissal } from '@sales-chat/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { CancelQueued } from '@/components/messages/RetryButton';
-import { DismissalReasonLine } from '@/components/queue/DismissalReasonLine';
+import { CancelQueued } from './RetryButton';
+import { DismissalReasonLine } from './DismissalReasonLine';
 import { Button, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { formatClock, formatDayAndClock } from '@/i18n/time';
-import type { QueuedDismissal } from '@/stores/queue/actions';
-import { retryAction, undoDismissal } from '@/stores/queue/answers';
-import { removeAction } from '@/stores/queue/queue';
+import type { QueuedDismissal } from '@/stores/conversation/actions';
+import { retryAction, undoDismissal } from '@/stores/conversation/answers';
+import { removeAction } from '@/stores/conversation/queue';
 import { useServerClock } from '@/stores/shared/clock';
 import { radius, space, themedStyles, type ColorRole } from '@/theme';
 

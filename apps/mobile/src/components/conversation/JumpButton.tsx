@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { useHistory } from '@/stores/history/histories';
-import { newestHeldSeq } from '@/stores/history/merge';
-import { useSeen } from '@/stores/history/seen';
+import { useHistory } from '@/stores/conversation/histories';
+import { newestHeldSeq } from '@/stores/conversation/historyMerge';
+import { useSeen } from '@/stores/conversation/seen';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 
 interface JumpButtonProps {

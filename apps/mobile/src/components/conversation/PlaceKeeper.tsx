@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
-import type { Scroller } from '@/hooks/history/Scroller';
-import type { TimelineItem } from '@/stores/timeline/timeline';
+import type { Scroller } from './Scroller';
+import type { TimelineItem } from '@/stores/conversation/timeline';
 
 interface PlaceKeeperProps {
   scroller: Scroller;

@@ -1,11 +1,11 @@
 import type { ConversationRow } from '@sales-chat/core';
 import type { ReactElement } from 'react';
-import { DueFollowUp, FollowUpMarkLine } from '@/components/messages/FollowUpEntries';
-import { MessageBubble } from '@/components/messages/MessageBubble';
-import { QueuedReplyBubble } from '@/components/queue/QueuedReplyBubble';
-import type { Overlooked } from '@/stores/history/seen';
-import type { QueuedAction } from '@/stores/queue/actions';
-import type { TimelineItem } from '@/stores/timeline/timeline';
+import { DueFollowUp, FollowUpMarkLine } from './FollowUpEntries';
+import { MessageBubble } from './MessageBubble';
+import { QueuedReplyBubble } from './QueuedReplyBubble';
+import type { Overlooked } from '@/stores/conversation/seen';
+import type { QueuedAction } from '@/stores/conversation/actions';
+import type { TimelineItem } from '@/stores/conversation/timeline';
 import { DismissalMark, QueuedDismissalMark } from './DismissalMark';
 
 interface TimelineEntryProps {

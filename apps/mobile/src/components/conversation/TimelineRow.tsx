@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Scroller } from '@/hooks/history/Scroller';
-import type { TimelineItem } from '@/stores/timeline/timeline';
+import type { Scroller } from './Scroller';
+import type { TimelineItem } from '@/stores/conversation/timeline';
 import { space, themedStyles } from '@/theme';
 import { DayLine, WaitLine } from './TimelineLines';
 

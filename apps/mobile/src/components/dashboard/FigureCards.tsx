@@ -3,7 +3,7 @@ import IconUserQuestion from '@tabler/icons-react-native/IconUserQuestion';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Badge, Icon, Text, Touchable } from '@/components/ui';
-import { useFirstThenAll } from '@/hooks/shared/useFirstThenAll';
+import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { commonStrings, useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { inboxStrings } from '@/i18n/strings/inbox';

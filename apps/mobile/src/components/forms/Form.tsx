@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button, ErrorText } from '@/components/ui';
-import type { SchemaForm } from '@/hooks/shared/useSchemaForm';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { describeProblem } from '@/i18n';
 import { space } from '@/theme';
 import { TextField, type TextFieldProps } from './TextField';

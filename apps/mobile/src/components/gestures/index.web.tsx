@@ -3,7 +3,7 @@
 import { useId, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
-import { laterPart } from '@/hooks/shared/laterPart';
+import { laterPart } from '@/hooks/laterPart';
 import type { SheetFrameProps } from './SheetFrame';
 
 const { usePart: useLibrary } = laterPart(() => import('./library'));

@@ -5,8 +5,8 @@ import { ActivityIndicator, Platform, StyleSheet, View, type ViewStyle } from 'r
 import { ListEnd } from '@/components/shared/ListEnd';
 import { OrderedCell } from '@/components/shared/OrderedCell';
 import { NO_ANCHORING } from '@/components/shared/PagedList';
-import { usePullGesture } from '@/hooks/inbox/usePullGesture';
-import { useStableOrder } from '@/hooks/inbox/useStableOrder';
+import { usePullGesture } from './usePullGesture';
+import { useStableOrder } from './useStableOrder';
 import { commonStrings, useStrings } from '@/i18n';
 import { useInbox, useIsListWhole } from '@/stores/inbox/inbox';
 import { loadNextPage, noteLastRowShown } from '@/stores/inbox/loading';

@@ -5,7 +5,7 @@ import IconX from '@tabler/icons-react-native/IconX';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 import { Icon, IconButton } from '@/components/ui';
-import { useBackKey } from '@/hooks/shared/useBackKey';
+import { useBackKey } from '@/hooks/useBackKey';
 import { useStrings } from '@/i18n';
 import { searchStrings } from '@/i18n/strings/search';
 import { setSearchText, useSearch } from '@/stores/search/search';

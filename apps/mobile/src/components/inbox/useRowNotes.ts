@@ -10,10 +10,10 @@ import type { Glyph } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { formatDayAndClock, formatWait } from '@/i18n/time';
-import type { QueuedAction } from '@/stores/queue/actions';
-import { useHasDraft } from '@/stores/queue/drafts';
-import { useFollowUp } from '@/stores/queue/followUps';
-import { useActionsOf } from '@/stores/queue/queue';
+import type { QueuedAction } from '@/stores/conversation/actions';
+import { useHasDraft } from '@/stores/conversation/drafts';
+import { useFollowUp } from '@/stores/conversation/followUps';
+import { useActionsOf } from '@/stores/conversation/queue';
 import { useServerClock } from '@/stores/shared/clock';
 import type { ColorRole } from '@/theme';
 

@@ -1,7 +1,7 @@
 import { codeRequest, type CodeRequested } from '@sales-chat/core';
 import type { ReactElement, ReactNode } from 'react';
 import { FormField, FormFooter, VERBATIM } from '@/components/forms/Form';
-import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
 import { requestSignInCode } from '@/stores/lifecycle/signIn';

@@ -2,7 +2,7 @@ import { profileChange, type ProfileChange } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { FormField, FormFooter } from '@/components/forms/Form';
 import { Sheet } from '@/components/shared/Sheet';
-import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { commonStrings, useStrings } from '@/i18n';
 import { settingsStrings } from '@/i18n/strings/settings';
 

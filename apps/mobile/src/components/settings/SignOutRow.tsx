@@ -5,8 +5,8 @@ import { Row } from '@/components/shared/Row';
 import { useStrings } from '@/i18n';
 import { settingsStrings } from '@/i18n/strings/settings';
 import { signOut } from '@/stores/lifecycle/signIn';
-import { countDrafts } from '@/stores/queue/drafts';
-import { useQueue } from '@/stores/queue/queue';
+import { countDrafts } from '@/stores/conversation/drafts';
+import { useQueue } from '@/stores/conversation/queue';
 
 /** Signing out erases whatever has not left the phone, so it asks first if there is any. */
 export function SignOutRow(): ReactElement {

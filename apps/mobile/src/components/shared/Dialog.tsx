@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, RequestError, Text } from '@/components/ui';
-import { useCoversList } from '@/hooks/shared/useCoversList';
+import { useCoversList } from '@/hooks/useCoversList';
 import { commonStrings, useStrings } from '@/i18n';
 import { radius, space, themedStyles } from '@/theme';
 

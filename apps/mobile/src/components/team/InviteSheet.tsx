@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormField, FormFooter, VERBATIM } from '@/components/forms/Form';
 import { Sheet } from '@/components/shared/Sheet';
-import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useStrings } from '@/i18n';
 import { teamStrings } from '@/i18n/strings/team';
 import { showToast } from '@/stores/shared/toast';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { Avatar, ErrorView, Icon, LoadingView } from '@/components/ui';
-import { useCurrentTeam } from '@/hooks/team/useCurrentTeam';
+import { useCurrentTeam } from './useCurrentTeam';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';
 import { withAlikeNames } from '@/stores/team/alikeNames';
 import { teamList } from '@/stores/team/team';

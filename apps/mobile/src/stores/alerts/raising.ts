@@ -9,7 +9,7 @@ import {
 import type { LocalAlert } from '@/services/push/gateway';
 import { showAlert } from '@/services/push/tray';
 import { knownRow } from '@/stores/inbox/inbox';
-import { isBeingAnswered, useQueue } from '@/stores/queue/queue';
+import { isBeingAnswered, useQueue } from '@/stores/conversation/queue';
 import { currentUser, perSession, useSession } from '@/stores/session/session';
 import { serverNow } from '@/stores/shared/clock';
 import { gateway } from './device';

@@ -1,9 +1,9 @@
 import { alertsFeature } from '@/stores/alerts/feature';
 import { channelsFeature } from '@/stores/channels/channels';
 import { dashboardFeature } from '@/stores/dashboard/figures';
-import { historyFeature } from '@/stores/history/feature';
+import { historyFeature } from '@/stores/conversation/historyFeature';
 import { inboxFeature } from '@/stores/inbox/feature';
-import { queueFeature } from '@/stores/queue/feature';
+import { queueFeature } from '@/stores/conversation/queueFeature';
 import { savedRepliesFeature } from '@/stores/savedReplies/savedReplies';
 import { searchFeature } from '@/stores/search/search';
 import { profileFeature } from '@/stores/session/profile';

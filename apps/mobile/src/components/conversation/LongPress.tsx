@@ -1,0 +1,44 @@
+import { createContext, useCallback, useContext, type ReactElement } from 'react';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { openOverlay } from '@/stores/conversation/overlay';
+import { vibrate } from '@/utils/vibrate';
+
+const LongPressContext = createContext<(() => void) | undefined>(undefined);
+
+/** For a photo or a link within `CopyOnLongPress`, which takes every touch that begins on it. */
+export function useLongPress(): (() => void) | undefined {
+  return useContext(LongPressContext);
+}
+
+interface CopyOnLongPressProps extends ViewProps {
+  text: string | undefined;
+  what?: 'text' | 'number';
+}
+
+/** It is no stop for the Tab key or a screen reader, which go on to what it holds. */
+export function CopyOnLongPress({
+  text,
+  what = 'text',
+  style,
+  children,
+  ...rest
+}: CopyOnLongPressProps): ReactElement {
+  const offerCopy = useCallback(() => {
+    if (!text) return;
+    vibrate('tap');
+    openOverlay({ kind: 'copy', what, text });
+  }, [text, what]);
+  return (
+    <Pressable
+      {...rest}
+      accessible={false}
+      tabIndex={-1}
+      onLongPress={offerCopy}
+      style={[style, styles.plain]}
+    >
+      <LongPressContext value={offerCopy}>{children}</LongPressContext>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ plain: { cursor: 'auto', outlineStyle: 'solid', outlineWidth: 0 } });

@@ -1,0 +1,78 @@
+import IconPhotoOff from '@tabler/icons-react-native/IconPhotoOff';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Text, Touchable } from '@/components/ui';
+import { usePhotoSource } from './usePhotoSource';
+import { useStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import { useConnection } from '@/stores/shared/connection';
+import { openOverlay, type PhotoAddress } from '@/stores/conversation/overlay';
+import { radius, space, themedStyles } from '@/theme';
+import { useLongPress } from './LongPress';
+
+// Fixed, so that the list does not jump when a photo arrives.
+const PHOTO_SIZE = 220;
+const STICKER_SIZE = 128;
+
+interface PhotoProps {
+  photo: PhotoAddress;
+  size: number;
+  isSticker?: boolean;
+}
+
+function Photo({ photo, size, isSticker }: PhotoProps): ReactElement {
+  const strings = useStrings(conversationStrings);
+  const styles = useStyles();
+  const source = usePhotoSource(photo);
+  const onLongPress = useLongPress();
+  // A failure lasts until the next resync, which every reconnect brings.
+  const [failedAtResync, setFailedAtResync] = useState<number>();
+  const hasFailed = useConnection(({ resyncCount }) => resyncCount === failedAtResync);
+  return (
+    <Touchable
+      aria-label={hasFailed ? `${strings.photoUnavailable}. ${strings.retry}` : strings.viewPhoto}
+      onPress={() => (hasFailed ? setFailedAtResync(undefined) : openOverlay({ kind: 'photo', photo }))}
+      onLongPress={onLongPress}
+      style={[styles.frame, (!isSticker || hasFailed) && styles.filled, { width: size, height: size }]}
+    >
+      {hasFailed ? (
+        <>
+          <Icon glyph={IconPhotoOff} size={28} />
+          <Text variant="caption" color="secondary" align="center">
+            {strings.photoUnavailable}
+          </Text>
+        </>
+      ) : (
+        source && (
+          <Image
+            source={source}
+            contentFit={isSticker ? 'contain' : 'cover'}
+            onError={() => setFailedAtResync(useConnection.getState().resyncCount)}
+            style={StyleSheet.absoluteFill}
+          />
+        )
+      )}
+    </Touchable>
+  );
+}
+
+export function ServerPhoto({ url, isSticker }: { url: string; isSticker: boolean }): ReactElement {
+  return <Photo photo={{ url }} size={isSticker ? STICKER_SIZE : PHOTO_SIZE} isSticker={isSticker} />;
+}
+
+export function UnsentPhoto({ id, size = PHOTO_SIZE }: { id: string; size?: number }): ReactElement {
+  return <Photo photo={{ savedId: id }} size={size} />;
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radius.lg,
+    overflow: 'hidden',
+  },
+  filled: { backgroundColor: colors.control },
+}));

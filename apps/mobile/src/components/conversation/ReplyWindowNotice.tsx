@@ -1,0 +1,125 @@
+import {
+  HUMAN_AGENT_WINDOW_MS,
+  REPLY_WINDOW_MS,
+  replyWindowAt,
+  windowClosesAt,
+  windowCountdown,
+  type ConversationRow,
+} from '@sales-chat/core';
+import IconPhone from '@tabler/icons-react-native/IconPhone';
+import IconTemplate from '@tabler/icons-react-native/IconTemplate';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Text, useIsKeyboardOpen } from '@/components/ui';
+import { useStrings } from '@/i18n';
+import { replyWindowStrings } from '@/i18n/strings/replyWindow';
+import { formatWait } from '@/i18n/time';
+import { callNumber } from '@/services/device/links';
+import { useTemplates } from '@/stores/conversation/templates';
+import { useServerClock } from '@/stores/shared/clock';
+import { radius, space, themedStyles } from '@/theme';
+import { bestEffort } from '@/utils/errors';
+import { TemplateSheet } from './TemplateSheet';
+
+interface ReplyWindowNoticeProps {
+  row: ConversationRow;
+  /** Settles what a template would answer, before its sheet covers the history. */
+  onChooseTemplate: (open: (seenSeq: number) => void) => void;
+  onSent: () => void;
+}
+
+/** What the channel will still take, once that is less than any reply. */
+export function ReplyWindowNotice(props: ReplyWindowNoticeProps): ReactElement | null {
+  const { row } = props;
+  const strings = useStrings(replyWindowStrings);
+  const window = useServerClock((now) => replyWindowAt(row, now));
+  const words = useServerClock((now) => {
+    const minutesLeft = windowCountdown(row, now);
+    if (window === 'open') return minutesLeft ? strings.closesIn(formatWait(minutesLeft * 60)) : null;
+    if (window !== 'human_agent') return strings.closed;
+    const endsAt = (windowClosesAt(row) ?? 0) - REPLY_WINDOW_MS + HUMAN_AGENT_WINDOW_MS;
+    return strings.humanAgent(formatWait((endsAt - now) / 1000));
+  });
+  if (window === 'template') return <TemplateNotice {...props} />;
+  return words ? <Notice words={words} isQuiet={window === 'open' || !row.unansweredSince} /> : null;
+}
+
+function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProps): ReactElement {
+  const strings = useStrings(replyWindowStrings);
+  const { data, isError } = useTemplates(row);
+  const [seenSeq, setSeenSeq] = useState<number | null>(null);
+  const { phone } = row.contact;
+  const hasNone = data?.length === 0;
+  const isQuiet = !row.unansweredSince;
+  const words = hasNone ? strings.noTemplates : isQuiet ? strings.hasClosed : strings.templateOnly;
+
+  return (
+    <>
+      <Notice words={words} isQuiet={isQuiet}>
+        {!hasNone && (
+          <Button
+            variant={isQuiet ? 'text' : 'primary'}
+            size="small"
+            icon={isQuiet ? undefined : IconTemplate}
+            label={strings.useTemplate}
+            onPress={() => onChooseTemplate(setSeenSeq)}
+          />
+        )}
+        {phone && (hasNone || (isError && !data)) ? (
+          <Button
+            role="link"
+            variant={isQuiet || !hasNone ? 'text' : 'primary'}
+            size="small"
+            icon={IconPhone}
+            label={strings.call(phone)}
+            onPress={() => void bestEffort(callNumber(phone))}
+          />
+        ) : null}
+      </Notice>
+      <TemplateSheet row={row} seenSeq={seenSeq} onSent={onSent} onClose={() => setSeenSeq(null)} />
+    </>
+  );
+}
+
+interface NoticeProps {
+  words: string;
+  /** A small line in place of a card, while the window keeps nobody from an answer. */
+  isQuiet: boolean;
+  children?: ReactNode;
+}
+
+function Notice({ words, isQuiet, children }: NoticeProps): ReactElement | null {
+  const styles = useStyles();
+  // Hidden while typing: on a small phone, it and the keyboard would leave no room for the messages.
+  const isTyping = useIsKeyboardOpen();
+  if (isTyping) return null;
+  return (
+    <View style={isQuiet ? styles.line : styles.card}>
+      <Text variant="footnote" color={isQuiet ? 'secondary' : 'body'} style={isQuiet && styles.lineWords}>
+        {words}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+  },
+  lineWords: { flexGrow: 1, flexBasis: 110, paddingLeft: space.xs },
+  card: {
+    gap: space.sm,
+    marginHorizontal: space.md,
+    marginTop: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+}));

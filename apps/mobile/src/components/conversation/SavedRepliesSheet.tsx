@@ -1,0 +1,109 @@
+import type { SavedReply } from '@sales-chat/core';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { useState, type ReactElement } from 'react';
+import { TextField } from '@/components/forms/TextField';
+import { RowGroup } from '@/components/shared/Row';
+import { Sheet } from '@/components/shared/Sheet';
+import { Button, ErrorView, LoadingView, Text } from '@/components/ui';
+import { describeProblem, useStrings } from '@/i18n';
+import { composerStrings } from '@/i18n/strings/composer';
+import { draftOf } from '@/stores/conversation/drafts';
+import { insertSavedReply, slashQuery } from '@/stores/conversation/savedReplyDrafts';
+import { findSavedReplies, mayChange, useSavedReplies } from '@/stores/savedReplies/savedReplies';
+import { SavedReplyForm, type Editing } from './SavedReplyForm';
+import { SavedReplyRow } from './SavedReplyRow';
+
+/** A list this long gets a search field. */
+const SEARCH_FROM = 7;
+/** A sheet draws all its rows at once, and 200 would slow its opening. */
+const FIRST_ROWS = 30;
+
+interface SavedRepliesSheetProps {
+  visible: boolean;
+  conversationId: string;
+  onClose: () => void;
+}
+
+/** Closed in the middle of an edit, it opens on that edit again. */
+export function SavedRepliesSheet({
+  visible,
+  conversationId,
+  onClose,
+}: SavedRepliesSheetProps): ReactElement {
+  const strings = useStrings(composerStrings);
+  const [editing, setEditing] = useState<Editing | null>(null);
+  const title = !editing ? strings.savedReplies : editing.id ? strings.editSaved : strings.newSaved;
+
+  function pick(reply: SavedReply): void {
+    insertSavedReply(conversationId, reply);
+    onClose();
+  }
+
+  /** What is in the composer is most likely what is worth saving. */
+  function add(): void {
+    const { text } = draftOf(conversationId);
+    setEditing({ title: '', text: slashQuery(text) === null ? text : '' });
+  }
+
+  return (
+    <Sheet visible={visible} title={title} onClose={onClose}>
+      {editing ? (
+        <SavedReplyForm editing={editing} onChange={setEditing} onDone={() => setEditing(null)} />
+      ) : (
+        <SavedReplyList onPick={pick} onEdit={setEditing} onAdd={add} />
+      )}
+    </Sheet>
+  );
+}
+
+interface SavedReplyListProps {
+  onPick: (reply: SavedReply) => void;
+  onEdit: (reply: SavedReply) => void;
+  onAdd: () => void;
+}
+
+function SavedReplyList({ onPick, onEdit, onAdd }: SavedReplyListProps): ReactElement {
+  const strings = useStrings(composerStrings);
+  const { data: replies, error, refetch } = useSavedReplies();
+  const [query, setQuery] = useState('');
+  const [showsAll, setShowsAll] = useState(false);
+  if (!replies)
+    return error ? <ErrorView message={describeProblem(error)} onRetry={refetch} /> : <LoadingView />;
+
+  const found = findSavedReplies(replies, query);
+  const shown = showsAll ? found : found.slice(0, FIRST_ROWS);
+  return (
+    <>
+      {(replies.length >= SEARCH_FROM || query !== '') && (
+        <TextField
+          inSheet
+          label={strings.findSaved}
+          value={query}
+          onChangeText={setQuery}
+          autoCorrect={false}
+        />
+      )}
+      {found.length === 0 ? (
+        <Text variant="help" color="secondary">
+          {replies.length === 0 ? strings.noneSaved : strings.noneFound}
+        </Text>
+      ) : (
+        <RowGroup>
+          {shown.map((reply) => (
+            <SavedReplyRow
+              key={reply.id}
+              reply={reply}
+              lines={2}
+              onPress={() => onPick(reply)}
+              onEdit={mayChange(reply) ? () => onEdit(reply) : undefined}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {shown.length < found.length && (
+        <Button variant="text" label={strings.showAll(found.length)} onPress={() => setShowsAll(true)} />
+      )}
+      <Button variant="secondary" icon={IconPlus} label={strings.newSaved} onPress={onAdd} />
+    </>
+  );
+}

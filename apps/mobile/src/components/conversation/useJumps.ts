@@ -1,0 +1,61 @@
+import type { ConversationRow } from '@sales-chat/core';
+import { useEffect, useMemo, useState } from 'react';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { describeProblem } from '@/i18n';
+import { fetchPage, historyOf } from '@/stores/conversation/histories';
+import { holds } from '@/stores/conversation/historyMerge';
+import { unseenSeqs } from '@/stores/conversation/seen';
+import { notesOf } from '@/stores/conversation/seenNotes';
+import { showToast } from '@/stores/shared/toast';
+import { endSpot, firstShownSeq, type Spot } from '@/stores/conversation/spots';
+import type { Scroller } from './Scroller';
+import type { DrawnItems } from './useDrawnItems';
+import type { FirstLoad } from './useOpenConversation';
+
+export interface Jumps {
+  /** Goes to the first waiting message that was never on screen, however far away it is. */
+  showUnseen: () => void;
+  showEnd: () => void;
+}
+
+interface JumpOptions {
+  row: ConversationRow;
+  items: DrawnItems;
+  scroller: Scroller;
+  opening: () => Spot;
+  firstLoad: FirstLoad;
+}
+
+export function useJumps({ row, items, scroller, opening, firstLoad }: JumpOptions): Jumps {
+  const unseen = (): number[] => unseenSeqs(row, historyOf(row.id), notesOf(row.id));
+
+  const goToUnseen = useStableCallback(() => {
+    const seqs = new Set(unseen());
+    const seq = firstShownSeq(historyOf(row.id), (seq) => seqs.has(seq));
+    if (seq !== undefined) items.goTo({ kind: 'unseen', seq });
+  });
+
+  const showUnseen = useStableCallback(() => {
+    const [seq] = unseen();
+    if (seq === undefined || holds(historyOf(row.id), seq)) return goToUnseen();
+    fetchPage(row.id, { side: 'around', seq })
+      .catch((error: unknown) => showToast({ tone: 'error', title: describeProblem(error) }))
+      .finally(goToUnseen);
+  });
+
+  const showEnd = useStableCallback(() => items.goTo(endSpot(historyOf(row.id))));
+
+  // The list opened on what the phone had. If the server has more, it opens again, unless the reader has moved on.
+  const [opened] = useState({ spot: items.spot, lastSeq: items.stretch.lastSeq });
+  const openAgain = useStableCallback(() => {
+    if (scroller.hasReaderMoved || items.spot !== opened.spot || opened.spot.kind === 'found') return;
+    const spot = opening();
+    const isSame = spot.kind === opened.spot.kind && spot.seq === opened.spot.seq;
+    if (!isSame || items.stretch.lastSeq !== opened.lastSeq) items.goTo(spot);
+  });
+  useEffect(() => {
+    if (firstLoad === 'done') openAgain();
+  }, [firstLoad, openAgain]);
+
+  return useMemo(() => ({ showUnseen, showEnd }), [showUnseen, showEnd]);
+}

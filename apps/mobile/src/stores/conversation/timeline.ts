@@ -1,0 +1,163 @@
+import type { ConversationRow, Dismissal, FollowUpMark, Message } from '@sales-chat/core';
+import { newestHeldSeq, stretchAround, type History } from './historyMerge';
+import { canWait, shownMessages } from './seen';
+import type { QueuedAction, QueuedDismissal, QueuedReply } from './actions';
+import { isHeldBack } from './queue';
+
+/** Messages from one author this close together are drawn as one run. */
+const RUN_GAP_MS = 5 * 60_000;
+
+type Entry =
+  | { type: 'message'; message: Message }
+  | { type: 'dismissal'; dismissal: Dismissal }
+  | { type: 'followUpMark'; mark: FollowUpMark }
+  | { type: 'queuedReply'; action: QueuedReply }
+  | { type: 'queuedDismissal'; action: QueuedDismissal };
+
+interface Placing {
+  /** The same for a queued action and for what the server makes of it. */
+  key: string;
+  time: number;
+  startsDay: boolean;
+  endsRun: boolean;
+}
+
+export type TimelineItem = Entry & Placing;
+
+/** The queued actions that the history does not show yet. */
+export function unconfirmed(history: History, actions: readonly QueuedAction[]): QueuedAction[] {
+  const confirmed = new Set([...history.messages, ...history.dismissals].map(({ clientId }) => clientId));
+  return actions.filter(({ clientId }) => !confirmed.has(clientId));
+}
+
+/** What is drawn after a message, though it may have been made much later. */
+function marksOf(history: History, queued: readonly QueuedAction[]): { entry: Entry; afterSeq: number }[] {
+  const stored = [
+    ...history.dismissals.map((dismissal) => ({
+      entry: { type: 'dismissal' as const, dismissal },
+      afterSeq: dismissal.seenSeq,
+      at: dismissal.at,
+    })),
+    ...history.followUpMarks.map((mark) => ({
+      entry: { type: 'followUpMark' as const, mark },
+      afterSeq: mark.afterSeq,
+      at: mark.at,
+    })),
+  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  const unsent = queued.flatMap((action) =>
+    action.kind === 'dismissal'
+      ? { entry: { type: 'queuedDismissal' as const, action }, afterSeq: action.seenSeq }
+      : [],
+  );
+  return [...stored, ...unsent].sort((a, b) => a.afterSeq - b.afterSeq);
+}
+
+/** A dismissal follows the last message that its author had seen, so one that came unseen is drawn below it. */
+function entriesOf(history: History, messages: Message[], actions: readonly QueuedAction[]): Entry[] {
+  const queued = unconfirmed(history, actions);
+  const firstSeq = messages[0]?.seq ?? 0;
+  const lastSeq = messages.at(-1)?.seq ?? 0;
+  const isNewest = lastSeq === newestHeldSeq(history);
+  const marks = marksOf(history, queued).filter(
+    ({ afterSeq }) => afterSeq >= firstSeq && (isNewest || afterSeq <= lastSeq),
+  );
+
+  const entries: Entry[] = [];
+  for (const message of shownMessages({ ...history, messages })) {
+    while (marks[0] && marks[0].afterSeq < message.seq) {
+      entries.push(marks[0].entry);
+      marks.shift();
+    }
+    entries.push({ type: 'message', message });
+  }
+  const replies = queued.flatMap((action) =>
+    isNewest && action.kind === 'reply' ? { type: 'queuedReply' as const, action } : [],
+  );
+  return [...entries, ...marks.map(({ entry }) => entry), ...replies];
+}
+
+function describe(entry: Entry, userId: string): { key: string; time: number; author: string | null } {
+  if (entry.type === 'message') {
+    const { id, clientId, createdAt, direction, sentBy } = entry.message;
+    return {
+      key: clientId ? `reply ${clientId}` : id,
+      time: Date.parse(createdAt),
+      author: sentBy ?? direction,
+    };
+  }
+  if (entry.type === 'dismissal')
+    return { key: entry.dismissal.id, time: Date.parse(entry.dismissal.at), author: null };
+  if (entry.type === 'followUpMark')
+    return { key: entry.mark.id, time: Date.parse(entry.mark.at), author: null };
+  const { kind, clientId, queuedAt } = entry.action;
+  return { key: `${kind} ${clientId}`, time: queuedAt, author: kind === 'reply' ? userId : null };
+}
+
+/** A part of a history with no message missing, as it is drawn. */
+export interface Stretch {
+  items: TimelineItem[];
+  firstSeq: number;
+  lastSeq: number;
+}
+
+export function buildStretch(
+  history: History,
+  aroundSeq: number,
+  actions: readonly QueuedAction[],
+  userId: string,
+): Stretch {
+  const messages = stretchAround(history, aroundSeq);
+  const placed = entriesOf(history, messages, actions).map((entry) => ({
+    ...entry,
+    ...describe(entry, userId),
+  }));
+  type Placed = (typeof placed)[number];
+  const isOneRun = (a?: Placed, b?: Placed): boolean =>
+    Boolean(a?.author && a.author === b?.author && Math.abs(b.time - a.time) < RUN_GAP_MS);
+
+  let day: string | undefined;
+  const items = placed.map((item, index) => {
+    const itsDay = new Date(item.time).toDateString();
+    const startsDay = itsDay !== day;
+    day = itsDay;
+    return {
+      ...item,
+      startsDay,
+      endsRun: !isOneRun(item, placed[index + 1]),
+    };
+  });
+  return { items, firstSeq: messages[0]?.seq ?? 1, lastSeq: messages.at(-1)?.seq ?? 0 };
+}
+
+/** Where the first message that passes `test` is drawn, or -1. */
+export function indexOfMessage(items: readonly TimelineItem[], test: (message: Message) => boolean): number {
+  return items.findIndex((item) => item.type === 'message' && test(item.message));
+}
+
+/** Whether an answer that is still on its way covers all that the client has written. */
+export function isEndOfWaitPending(
+  row: ConversationRow,
+  history: History,
+  actions: readonly QueuedAction[],
+): boolean {
+  const { messages } = history;
+  const queued = unconfirmed(history, actions).filter(
+    (action) => !action.failure && !isHeldBack(action, actions),
+  );
+  const isRetried = (id: string): boolean =>
+    queued.some((action) => action.kind === 'retry' && action.messageId === id);
+  const claims = [
+    ...messages.flatMap(({ id, status, seenSeq }) =>
+      status === 'pending' || isRetried(id) ? (seenSeq ?? 0) : [],
+    ),
+    ...queued.flatMap((action) => {
+      const reachesBack =
+        action.kind === 'dismissal' && (action.fromSeq ?? 0) <= (row.waitingFromSeq ?? Infinity);
+      if (action.kind === 'retry') return action.seenSeq ?? [];
+      return action.kind === 'reply' || reachesBack ? action.seenSeq : [];
+    }),
+  ];
+  const isHistoryBehind = newestHeldSeq(history) < row.lastSeq;
+  const lastClientSeq = isHistoryBehind ? row.lastSeq : (messages.findLast(canWait)?.seq ?? 0);
+  return claims.some((seenSeq) => seenSeq >= lastClientSeq);
+}
