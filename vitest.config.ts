@@ -15,8 +15,6 @@ const withServer = {
   experimental: { fsModuleCache: true, fsModuleCachePath: 'test-output/cache/modules' },
   testTimeout: 240_000,
   hookTimeout: 120_000,
-  // Real processes and browsers can miss a moment on a crowded CI machine. The report names each second try.
-  retry: process.env.CI ? 1 : 0,
   expect: { poll: { timeout: 20_000 } },
 };
 const POSTGRES = 'apps/server/test/support/global-setup.ts';
