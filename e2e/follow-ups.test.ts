@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@sales-chat/core';
+import { DAY, HOUR } from '@sales-chat/core';
 import { expect, test } from 'vitest';
 import { chatOf, MINUTE, minutesAgo } from './support/chat.ts';
 import { useStage } from './support/stage.ts';
@@ -34,7 +34,7 @@ test('"I\'ll check and get back to you" comes back in red, with its note, until 
   await phone.button(/^Follow-up: .*Ask the workshop$/).waitFor();
   await phone.back();
 
-  stage.server.passTime(HOUR_MS + MINUTE);
+  stage.server.passTime(HOUR + MINUTE);
 
   await expect.poll(() => phone.rowText('Carla')).toMatch(/(?=[^]*Follow up · )[^]*Ask the workshop/);
   await phone.open('Carla');
@@ -62,7 +62,7 @@ test('a follow-up set offline survives a reload, and Done ends it, with an Undo'
 
   await pending.waitFor();
   await phone.setOffline(false);
-  const tomorrow = new Date(Date.now() + DAY_MS).toISOString().slice(0, 10);
+  const tomorrow = new Date(Date.now() + DAY).toISOString().slice(0, 10);
   await expect.poll(followUp).toMatchObject({ dueAt: `${tomorrow}T09:00:00.000Z` });
   await phone.button('Done').click();
   await expect.poll(followUp).toBeNull();

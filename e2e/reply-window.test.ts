@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@sales-chat/core';
+import { DAY, HOUR } from '@sales-chat/core';
 import { expect, test } from 'vitest';
 import { chatOf } from './support/chat.ts';
 import { useStage } from './support/stage.ts';
@@ -17,7 +17,7 @@ async function clientWhoWrote(name: string, ago: number, channel = stage.company
 }
 
 test('a client who wrote 30 hours ago is answered by template in five taps from the Inbox', async () => {
-  const client = await clientWhoWrote('Carla', 30 * HOUR_MS);
+  const client = await clientWhoWrote('Carla', 30 * HOUR);
   const phone = await chatOf(stage, stage.company.head);
 
   await phone.open('Carla');
@@ -40,7 +40,7 @@ test('a client who wrote 30 hours ago is answered by template in five taps from 
 });
 
 test('a template is not sent with a value missing, and needs no reminder if that is unticked', async () => {
-  const client = await clientWhoWrote('Carla', 30 * HOUR_MS);
+  const client = await clientWhoWrote('Carla', 30 * HOUR);
   const phone = await chatOf(stage, stage.company.head);
   await phone.open('Carla');
   await phone.button('Send a template').click();
@@ -59,8 +59,8 @@ test('a template is not sent with a value missing, and needs no reminder if that
 });
 
 test('a template does not move a follow-up that is already set', async () => {
-  const client = await clientWhoWrote('Carla', 30 * HOUR_MS);
-  const dueAt = new Date(Date.now() + HOUR_MS).toISOString();
+  const client = await clientWhoWrote('Carla', 30 * HOUR);
+  const dueAt = new Date(Date.now() + HOUR).toISOString();
   await stage.company.head.put(`/conversations/${(await client.row()).id}/follow-up`, { dueAt });
   const phone = await chatOf(stage, stage.company.head);
   await phone.open('Carla');
@@ -72,7 +72,7 @@ test('a template does not move a follow-up that is already set', async () => {
 
 test('with no template it says so and offers Call, and a reply that the window stops has no Retry', async () => {
   await stage.company.standIn.setTemplates(stage.company.messenger, []);
-  const client = await clientWhoWrote('Carla', 30 * HOUR_MS);
+  const client = await clientWhoWrote('Carla', 30 * HOUR);
   const phone = await chatOf(stage, stage.company.head);
   await phone.open('Carla');
 
@@ -85,8 +85,8 @@ test('with no template it says so and offers Call, and a reply that the window s
 });
 
 test('social_dm says how long a reply can still go, and when none can', async () => {
-  const recent = await clientWhoWrote('Carla', 30 * HOUR_MS, stage.company.socialDm);
-  await clientWhoWrote('Dora', 8 * DAY_MS, stage.company.socialDm);
+  const recent = await clientWhoWrote('Carla', 30 * HOUR, stage.company.socialDm);
+  await clientWhoWrote('Dora', 8 * DAY, stage.company.socialDm);
   const phone = await chatOf(stage, stage.company.head);
 
   await phone.open('Carla');

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@sales-chat/core';
+import { DAY } from '@sales-chat/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Linking } from 'react-native';
@@ -179,7 +179,7 @@ test('a draft for a conversation that is taken away can still be copied', async 
 });
 
 test('"No reply needed" on yesterday’s message is dated today', async () => {
-  const client = await world.company.client('Carla', { at: Date.now() - DAY_MS });
+  const client = await world.company.client('Carla', { at: Date.now() - DAY });
   await world.company.head.dismiss(client.id);
   await launchAs(world.company.head);
   await open('Carla');

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DAY_MS } from '@sales-chat/core';
+import { DAY } from '@sales-chat/core';
 import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { knownRow } from '@/stores/inbox/inbox';
 import { signOut } from '@/stores/lifecycle/signIn';
@@ -134,7 +134,7 @@ test('a reply over 24 hours old is listed as unsent with the one after it, and h
   const [offer] = useQueue.getState().actions;
   kill();
   const [key] = (await AsyncStorage.getAllKeys()).filter((name) => name.endsWith(offer.clientId));
-  await AsyncStorage.setItem(key, JSON.stringify({ ...offer, queuedAt: offer.queuedAt - DAY_MS - 60_000 }));
+  await AsyncStorage.setItem(key, JSON.stringify({ ...offer, queuedAt: offer.queuedAt - DAY - 60_000 }));
   restore();
 
   await launch();

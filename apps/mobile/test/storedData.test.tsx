@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { HOUR_MS } from '@sales-chat/core';
+import { HOUR } from '@sales-chat/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/stores/lifecycle/signIn';
 import { draftOf } from '@/stores/conversation/drafts';
@@ -34,7 +34,7 @@ afterEach(() => jest.mocked(Date.now).mockRestore?.());
 test('what release 0.1 stored opens whole, with no network', async () => {
   // An hour later, as a reply that is a day old is no longer sent by itself.
   const realNow = Date.now;
-  const shift = recordsIn('outbox')[0].value.queuedAt + HOUR_MS - realNow();
+  const shift = recordsIn('outbox')[0].value.queuedAt + HOUR - realNow();
   jest.spyOn(Date, 'now').mockImplementation(() => realNow() + shift);
   await installFixture();
   await launchOffline();

@@ -1,7 +1,7 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { HOUR_MS, holdsAlert, TRAY_SIZE } from '@sales-chat/core';
+import { HOUR, holdsAlert, TRAY_SIZE } from '@sales-chat/core';
 import { waitFor } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 import { deviceGateway } from '@/services/push/deviceGateway';
@@ -112,7 +112,7 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
           if (act === 'give' || act === 'take') await head.assign(id, act === 'give' ? ana : null);
           if (act === 'away') await ana.patch('/me', { away: (away = !away) });
           phone.state = state;
-          const sent = await pushes(act === 'wait' ? HOUR_MS : 0);
+          const sent = await pushes(act === 'wait' ? HOUR : 0);
           if (fate === 'now') await deliver(sent);
           if (fate === 'late') late.unshift(...sent);
         }

@@ -1,8 +1,7 @@
 import type { EventEmitter } from 'node:events';
-import { REPLY_WAIT_MS } from '@sales-chat/core';
+import { REPLY_WAIT_MS, SECOND } from '@sales-chat/core';
 import type { Logger } from 'pino';
 import type { ChannelRegistry } from './adapters/registry.ts';
-import { SECOND } from './common/time.ts';
 import type { Vault } from './common/vault.ts';
 import type { Database } from './database/connect.ts';
 import type { DatabaseRoles } from './database/row-security.ts';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { Refusal } from './common/errors.ts';
-import { SECOND } from './common/time.ts';
 import type { Context } from './context.ts';
 import { type Api, done, DONE } from './http/api.ts';
 

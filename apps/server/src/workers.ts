@@ -1,9 +1,9 @@
+import { MINUTE } from '@sales-chat/core';
 import { deleteExpiredCodes } from './account/sign-in-codes.ts';
 import { startDaySummaries } from './alerts/day-summaries.ts';
 import { endUnusedSessions } from './auth/sessions.ts';
 import { deleteEndedThrottles } from './auth/throttle.ts';
 import { startChannelChecks } from './channels/checks.ts';
-import { MINUTE } from './common/time.ts';
 import type { Context } from './context.ts';
 import { deleteOldTaps } from './conversations/handled-taps.ts';
 import { startCountAnnouncer } from './conversations/waiting-counts.ts';

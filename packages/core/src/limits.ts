@@ -1,15 +1,17 @@
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+// Times are in milliseconds.
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
 
 export const MAX_REPLY_CHARACTERS = 4096;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTOS_PER_REPLY = 10;
 export const PAGE_SIZE = 50;
 /** Both channels take free-form replies for this long after the client's last message. */
-export const REPLY_WINDOW_MS = DAY_MS;
+export const REPLY_WINDOW_MS = DAY;
 /** On social_dm a person's own reply is taken for this long, if the vendor has granted that. */
-export const HUMAN_AGENT_WINDOW_MS = 7 * DAY_MS;
+export const HUMAN_AGENT_WINDOW_MS = 7 * DAY;
 /** How long a reply request waits for the channel before it answers `pending`. */
 export const REPLY_WAIT_MS = 8000;
 

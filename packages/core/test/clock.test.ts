@@ -5,9 +5,9 @@ import {
   clockAfterChange,
   clockAfterUndo,
   clockFrom,
-  DAY_MS,
+  DAY,
   dueStep,
-  MINUTE_MS,
+  MINUTE,
   nextStepAt,
 } from '../src/index.ts';
 
@@ -27,7 +27,7 @@ const waitSince = (start) => ({ clock: clockFrom(start), lastInboundAt: start, w
 /** Every step with its time, for a server that looks whenever `nextLook` says. */
 function stepsOf(settings, start, nextLook = (wait, now) => nextStepAt(settings, wait, now)) {
   const fired = [];
-  for (let wait = waitSince(start), now = start; now < start + 4 * DAY_MS; now = nextLook(wait, now)) {
+  for (let wait = waitSince(start), now = start; now < start + 4 * DAY; now = nextLook(wait, now)) {
     for (let step; (step = dueStep(settings, wait, now)); wait = afterStep(wait, step))
       fired.push([step, now]);
   }
@@ -71,7 +71,7 @@ describe('a wait’s clock', () => {
 
   it('does not warn of a window that has closed', () => {
     const settings = { ...DEFAULTS, remindAfterMinutes: null, escalateAfterMinutes: null };
-    expect([dueStep(settings, waitSince(0), DAY_MS - 1), dueStep(settings, waitSince(0), DAY_MS)]).toEqual([
+    expect([dueStep(settings, waitSince(0), DAY - 1), dueStep(settings, waitSince(0), DAY)]).toEqual([
       'window',
       null,
     ]);
@@ -85,7 +85,7 @@ describe('a wait’s clock', () => {
       escalateAfterMinutes: 1440,
     };
     const now = time('04 12:00');
-    expect(nextStepAt(settings, { ...waitSince(now), windowWarned: true }, now)).toBe(now + 30 * DAY_MS);
+    expect(nextStepAt(settings, { ...waitSince(now), windowWarned: true }, now)).toBe(now + 30 * DAY);
   });
 
   it('fires the same steps when asked every minute as when asked only at the times that it names', () => {
@@ -98,9 +98,9 @@ describe('a wait’s clock', () => {
       escalateAfterMinutes: fc.option(fc.integer({ min: 100, max: 1440 })),
     });
     const property = fc.property(settings, fc.nat(7 * 1440), (given, minute) => {
-      const start = time('04 00:00') + minute * MINUTE_MS;
+      const start = time('04 00:00') + minute * MINUTE;
       const steps = stepsOf(given, start);
-      expect(stepsOf(given, start, (_wait, now) => now + MINUTE_MS)).toEqual(steps);
+      expect(stepsOf(given, start, (_wait, now) => now + MINUTE)).toEqual(steps);
       expect(new Set(steps.map(([step]) => step)).size).toBe(steps.length);
     });
     fc.assert(property, { seed: 20270104, numRuns: 30 });

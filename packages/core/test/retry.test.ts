@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { canRetry, describeChannelFailure, describeFailure, failureCause, HOUR_MS } from '../src/index.ts';
+import { canRetry, describeChannelFailure, describeFailure, failureCause, HOUR } from '../src/index.ts';
 
 const failure = (cause) =>
   ({ code: 'refused', cause, reason: 'Their words.', partsSent: 0, partsTotal: 1 }) as const;
@@ -21,7 +21,7 @@ test.each([
   (channelType, hours, template, cause, can) => {
     const start = new Date(0).toISOString();
     const message = { failure: failure(cause), template, createdAt: start };
-    expect(canRetry(message, { channelType, lastInboundAt: start }, hours * HOUR_MS)).toBe(can);
+    expect(canRetry(message, { channelType, lastInboundAt: start }, hours * HOUR)).toBe(can);
   },
 );
 

@@ -1,4 +1,4 @@
-import { DAY_MS, type Language, type Translated } from '@sales-chat/core';
+import { DAY, type Language, type Translated } from '@sales-chat/core';
 import dayjs from 'dayjs';
 import { plural } from './language';
 import 'dayjs/locale/es';
@@ -79,7 +79,7 @@ export function formatClock(time: Time, language: Language): string {
 /** By the calendar, so that a day on which the clocks change counts as one. */
 function dayNumber(time: Time): number {
   const date = new Date(time);
-  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY;
 }
 
 const daysAgo = (time: Time, now: number): number => dayNumber(now) - dayNumber(time);

@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
-import type { CodeRequested, Language } from '@sales-chat/core';
+import { type CodeRequested, DAY, type Language, MINUTE } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { type Limit, refund, throttle } from '../auth/throttle.ts';
 import { Refusal } from '../common/errors.ts';
-import { DAY, MINUTE, plus } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import { sameSecret } from '../common/vault.ts';
 import type { Context } from '../context.ts';
 import { whyMailFailed } from '../mail/mailer.ts';

@@ -1,6 +1,5 @@
-import { localDay, openingOn } from '@sales-chat/core';
+import { localDay, openingOn, SECOND } from '@sales-chat/core';
 import { toCompany } from '../auth/company.ts';
-import { SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { emit, userRoom } from '../notices.ts';
 import { startLoop, type Stoppable } from '../work/loop.ts';

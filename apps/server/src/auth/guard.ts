@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
+import { MINUTE } from '@sales-chat/core';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../common/errors.ts';
-import { MINUTE } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { Api } from '../http/api.ts';
 import { headOf, type Identity } from './identity.ts';

@@ -1,8 +1,7 @@
-import type { Me, Membership } from '@sales-chat/core';
+import { DAY, type Me, type Membership } from '@sales-chat/core';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import { Refusal } from '../common/errors.ts';
-import { DAY } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { identityOfSession, type Profile } from './identity.ts';
 

@@ -1,6 +1,6 @@
-import type { PushRegistration } from '@sales-chat/core';
+import { DAY, MINUTE, type PushRegistration } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
-import { DAY, MINUTE, plus } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import { hashToken, randomToken } from '../common/vault.ts';
 import type { Context } from '../context.ts';
 import { sessionRoom } from '../notices.ts';

@@ -1,5 +1,6 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@sales-chat/core';
 import { type AccountCheck, ChannelError } from '../adapters/shared/adapter.ts';
-import { DAY, HOUR, MINUTE, plus, SECOND } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { ChannelRecord } from '../database/schema.ts';
 import { DueWork } from '../work/due-work.ts';

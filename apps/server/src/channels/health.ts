@@ -1,7 +1,8 @@
+import { SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { v4 as newStamp } from 'uuid';
 import type { AccountNews, CallFailure } from '../adapters/shared/failures.ts';
-import { cappedAt, plus, SECOND } from '../common/time.ts';
+import { cappedAt, plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { anyOf } from '../database/queries.ts';
 import type { ChannelRecord } from '../database/schema.ts';

@@ -1,8 +1,3 @@
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
-
 export const plus = (time: Date, milliseconds: number): Date => new Date(time.getTime() + milliseconds);
 export const laterOf = (a: Date | null, b: Date): Date => (a && a > b ? a : b);
 export const toDate = (epoch: number | null): Date | null => (epoch === null ? null : new Date(epoch));

@@ -5,9 +5,10 @@ import {
   clockAfterChange,
   clockAfterUndo,
   dueStep,
+  MINUTE,
   nextStepAt,
 } from '@sales-chat/core';
-import { MINUTE, toDate, toEpoch } from '../common/time.ts';
+import { toDate, toEpoch } from '../common/time.ts';
 import type { ConversationRecord } from '../database/schema.ts';
 import type { LockedConversation } from './locked-conversation.ts';
 

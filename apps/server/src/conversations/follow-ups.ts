@@ -1,8 +1,14 @@
-import type { ConversationRow, FollowUp, FollowUpMark, NewFollowUp } from '@sales-chat/core';
+import {
+  type ConversationRow,
+  DAY,
+  type FollowUp,
+  type FollowUpMark,
+  type NewFollowUp,
+} from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
-import { DAY, plus } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { changeConversation, isRepeatedAction } from './change-set.ts';
 import type { LockedConversation } from './locked-conversation.ts';

@@ -1,5 +1,6 @@
+import { DAY } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { DAY, plus } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 
 /** Four times as long as a phone stays signed in unused, so none can still be repeating the action. */

@@ -1,5 +1,6 @@
+import { SECOND } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
-import { plus, SECOND } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { insertAll } from '../database/queries.ts';
 import type { MemberRecord, Schema } from '../database/schema.ts';

@@ -1,7 +1,6 @@
-import type { User, WaitingCount } from '@sales-chat/core';
+import { SECOND, type User, type WaitingCount } from '@sales-chat/core';
 import type { Selectable } from 'kysely';
 import { NIL } from 'uuid';
-import { SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
 import { anyOf } from '../database/queries.ts';

@@ -1,8 +1,9 @@
+import { DAY } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { MessageUpdate } from '../adapters/shared/events.ts';
 import { receiveAccountNews } from '../channels/health.ts';
-import { cappedAt, DAY, plus } from '../common/time.ts';
+import { cappedAt, plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
 import { channelRefs, insertAll, runTogether, type Statement } from '../database/queries.ts';

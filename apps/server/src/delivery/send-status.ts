@@ -1,6 +1,5 @@
-import type { Message, SendFailure } from '@sales-chat/core';
+import { type Message, SECOND, type SendFailure } from '@sales-chat/core';
 import type { CallFailure } from '../adapters/shared/failures.ts';
-import { SECOND } from '../common/time.ts';
 import type { SendCallRecord } from '../database/schema.ts';
 
 /** What a reply's calls to the channel add up to. Responses and statuses give the same result in any order. */

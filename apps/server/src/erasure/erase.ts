@@ -1,8 +1,9 @@
+import { DAY } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { clearErasedAlerts } from '../alerts/tray-checks.ts';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
-import { DAY, plus } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { changeConversations } from '../conversations/change-set.ts';
 import type { Database } from '../database/connect.ts';

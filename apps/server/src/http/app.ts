@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger';
-import { isErrorCode } from '@sales-chat/core';
+import { isErrorCode, SECOND } from '@sales-chat/core';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyError,
@@ -10,7 +10,6 @@ import Fastify, {
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
 import { Refusal } from '../common/errors.ts';
-import { SECOND } from '../common/time.ts';
 import type { Settings } from '../settings/settings.ts';
 import type { Api } from './api.ts';
 import { isRefusedLocally } from './local-guard.ts';

@@ -1,6 +1,7 @@
+import { MINUTE } from '@sales-chat/core';
 import { sql } from 'kysely';
 import type { MessageEvent } from '../adapters/shared/events.ts';
-import { cappedAt, MINUTE, plus } from '../common/time.ts';
+import { cappedAt, plus } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import type { LockedConversation } from '../conversations/locked-conversation.ts';
 import { findCall, TrackedReply } from '../delivery/tracked-reply.ts';

@@ -1,8 +1,7 @@
-import type { ChannelType } from '@sales-chat/core';
+import { type ChannelType, HOUR } from '@sales-chat/core';
 import { sql } from 'kysely';
 import type { ChannelEvent, ParsedWebhook } from '../adapters/shared/events.ts';
 import { recordLastEvent } from '../channels/health.ts';
-import { HOUR } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { type CompanyJson, companyJson } from '../conversations/queries.ts';
 import { anyOf } from '../database/queries.ts';

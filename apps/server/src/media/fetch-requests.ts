@@ -1,7 +1,7 @@
-import type { Attachment } from '@sales-chat/core';
+import { type Attachment, DAY } from '@sales-chat/core';
 import { v7 as newId } from 'uuid';
 import type { IncomingAttachment } from '../adapters/shared/events.ts';
-import { DAY, plus } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import type { LockedConversation } from '../conversations/locked-conversation.ts';
 import { insertAll } from '../database/queries.ts';

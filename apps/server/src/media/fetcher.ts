@@ -1,8 +1,9 @@
+import { HOUR, MINUTE, SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { ChannelError } from '../adapters/shared/adapter.ts';
 import { openChannel } from '../channels/access.ts';
 import { recordCallResult } from '../channels/health.ts';
-import { HOUR, MINUTE, plus, SECOND } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { FetchJobRecord } from '../database/schema.ts';
 import { ChannelLimiter } from '../work/channel-limiter.ts';

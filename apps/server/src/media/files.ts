@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import type { Attachment } from '@sales-chat/core';
+import { type Attachment, HOUR } from '@sales-chat/core';
 import { nullIfMissing, syncToDisk } from '../common/disk.ts';
-import { HOUR } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import { anyOf } from '../database/queries.ts';

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { MINUTE } from '../common/time.ts';
+import { MINUTE } from '@sales-chat/core';
 import { sameSecret } from '../common/vault.ts';
 import type { Context } from '../context.ts';
 import { isId } from '../database/queries.ts';

@@ -5,9 +5,9 @@
 import { execFile } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
+import { MINUTE } from '@sales-chat/core';
 import pLimit from 'p-limit';
 import { hasErrorCode, Refusal } from '../common/errors.ts';
-import { MINUTE } from '../common/time.ts';
 
 /** An exit code that Node does not use itself. */
 const UNREADABLE = 65;

@@ -1,11 +1,11 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { type Attachment, singleLine } from '@sales-chat/core';
+import { type Attachment, DAY, singleLine } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { v4 as newUnguessableId } from 'uuid';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
-import { DAY, plus } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
 import { anyOf } from '../database/queries.ts';

@@ -1,9 +1,9 @@
-import type { Company, ConversationRow, User } from '@sales-chat/core';
+import { type Company, type ConversationRow, MINUTE, SECOND, type User } from '@sales-chat/core';
 import { SUMMARY_TAG } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { readWaitGroups, type WaitGroup } from '../alerts/held-waits.ts';
 import { toCompany } from '../auth/company.ts';
-import { MINUTE, plus, SECOND } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { readConversations } from '../conversations/queries.ts';
 import { toRow } from '../conversations/serializers.ts';

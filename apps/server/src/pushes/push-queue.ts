@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { startLoop, type Stoppable } from '../work/loop.ts';
 import { closeBursts } from './bursts.ts';

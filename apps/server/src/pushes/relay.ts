@@ -1,6 +1,11 @@
-import { ALERT_CHANNELS, type AlertText, type PushBody, type PushRegistration } from '@sales-chat/core';
+import {
+  ALERT_CHANNELS,
+  type AlertText,
+  type PushBody,
+  type PushRegistration,
+  SECOND,
+} from '@sales-chat/core';
 import { z } from 'zod';
-import { SECOND } from '../common/time.ts';
 import type { Settings } from '../settings/settings.ts';
 
 /** Speaks to a self-hosted gorush relay, in the shapes that expo-notifications reads on the phone. */

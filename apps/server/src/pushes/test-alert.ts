@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { TEST_TAG, type TestAlertResult } from '@sales-chat/core';
+import { SECOND, TEST_TAG, type TestAlertResult } from '@sales-chat/core';
 import { sql } from 'kysely';
 import type { Identity } from '../auth/identity.ts';
-import { SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { placeOn, readDevices } from './devices.ts';
 import { queueAlerts } from './fan-out.ts';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { SECOND } from '@sales-chat/core';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { SECOND } from '../common/time.ts';
 import type { Notice } from '../notices.ts';
 import { type Bundle, PeerStream } from './peer-stream.ts';
 import type { Sockets } from './sockets.ts';

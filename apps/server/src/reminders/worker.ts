@@ -1,5 +1,6 @@
+import { SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { plus, SECOND } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { BATCH_SIZE, changeInBatches } from '../conversations/batches.ts';
 import { changeConversations } from '../conversations/change-set.ts';

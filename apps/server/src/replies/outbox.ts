@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
 import type { CallResult, OutgoingCall } from '../adapters/shared/adapter.ts';
 import { type ChannelAccess, openChannel } from '../channels/access.ts';
 import { recordCallResult } from '../channels/health.ts';
 import { Refusal } from '../common/errors.ts';
-import { SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
 import type { MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';

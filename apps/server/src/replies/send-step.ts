@@ -1,8 +1,8 @@
-import { replyWindowAt } from '@sales-chat/core';
+import { MINUTE, replyWindowAt, SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { ReplyPart } from '../adapters/shared/adapter.ts';
-import { laterOf, MINUTE, plus, SECOND, toIso } from '../common/time.ts';
+import { laterOf, plus, toIso } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import type { LockedConversation } from '../conversations/locked-conversation.ts';
 import { insertAll, runTogether, updateAll } from '../database/queries.ts';

@@ -1,6 +1,8 @@
 import {
   countCharacters,
   fillTemplate,
+  MINUTE,
+  SECOND,
   singleLine,
   type Template,
   type TemplateChoice,
@@ -9,7 +11,6 @@ import { ChannelError, type ChannelTemplate, type SentTemplate } from '../adapte
 import { openChannel } from '../channels/access.ts';
 import { toRefusal } from '../channels/connections.ts';
 import { Refusal } from '../common/errors.ts';
-import { MINUTE, SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 
 const CACHE_LIFE_MS = MINUTE;

@@ -1,6 +1,6 @@
+import { MINUTE, SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { teamChanged } from '../auth/users.ts';
-import { MINUTE, SECOND } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { MemberRecord } from '../database/schema.ts';
 import { type Mailer, whyMailFailed } from '../mail/mailer.ts';

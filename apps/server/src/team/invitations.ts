@@ -1,11 +1,11 @@
-import type { Invitation, Member } from '@sales-chat/core';
+import { DAY, type Invitation, type Member } from '@sales-chat/core';
 import { sql } from 'kysely';
 import type { Actor } from '../auth/identity.ts';
 import { INVITATION_LIFE_MS } from '../auth/me.ts';
 import { type Limit, throttle } from '../auth/throttle.ts';
 import { ensureUser } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
-import { DAY, plus } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';

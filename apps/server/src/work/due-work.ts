@@ -1,5 +1,6 @@
+import { SECOND } from '@sales-chat/core';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
-import { plus, SECOND } from '../common/time.ts';
+import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
 import type { Schema } from '../database/schema.ts';

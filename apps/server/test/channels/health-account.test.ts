@@ -1,6 +1,6 @@
+import { DAY, HOUR, MINUTE } from '@sales-chat/core';
 import { expect, test } from 'vitest';
 import { CHECK_EVERY_MS, checkDueChannels } from '../../src/channels/checks.ts';
-import { DAY, HOUR, MINUTE } from '../../src/common/time.ts';
 import { businessOf } from '../../src/stand-in/webhooks.ts';
 import { useWorld } from '../support/suite.ts';
 import { statusOf } from './helpers.ts';

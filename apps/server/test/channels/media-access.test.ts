@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
+import { MINUTE } from '@sales-chat/core';
 import { expect, test } from 'vitest';
-import { MINUTE } from '../../src/common/time.ts';
 import type { Person } from '../support/client.ts';
 import { useWorld } from '../support/suite.ts';
 import { lastMessage, picture, rowsOf } from './helpers.ts';

@@ -1,5 +1,5 @@
+import { DAY } from '@sales-chat/core';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { DAY } from '../../src/common/time.ts';
 import { cleanUpParkedUpdates } from '../../src/delivery/message-updates.ts';
 import { sequence } from '../support/samples.ts';
 import { webhooksFrom } from '../support/stand-in.ts';

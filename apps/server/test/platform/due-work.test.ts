@@ -1,5 +1,6 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@sales-chat/core';
 import { afterEach, describe, expect, it } from 'vitest';
-import { DAY, HOUR, MINUTE, plus, SECOND } from '../../src/common/time.ts';
+import { plus } from '../../src/common/time.ts';
 import { DueWork, nextRetryAt } from '../../src/work/due-work.ts';
 import { DATABASES, useWorld } from '../support/suite.ts';
 

@@ -1,5 +1,6 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@sales-chat/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { DAY, HOUR, MINUTE, plus, SECOND } from '../../src/common/time.ts';
+import { plus } from '../../src/common/time.ts';
 import { startTestServer } from '../support/server.ts';
 import { startSmtpServer } from '../support/smtp.ts';
 import { DATABASES, useWorld } from '../support/suite.ts';

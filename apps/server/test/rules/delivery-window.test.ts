@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, type Template } from '@sales-chat/core';
+import { DAY, HOUR, type Template } from '@sales-chat/core';
 import { describe, expect, it } from 'vitest';
 import { lastMessage, messagesOf, picture, rowsOf, statusOf } from '../channels/helpers.ts';
 import { useWorld } from '../support/suite.ts';
@@ -30,7 +30,7 @@ async function silentFor(milliseconds: number, channel = world.company.messenger
 describe('templates', () => {
   it('case 51: one answers a client of 30 hours ago, and the window stays closed until they write', async () => {
     const { head, standIn, messenger } = world.company;
-    const ana = await silentFor(30 * HOUR_MS);
+    const ana = await silentFor(30 * HOUR);
     const text =
       'Order A-7\n\nHello Ana, your order leaves our workshop on {{1}} May.\n\nReply here with any question.';
 
@@ -48,7 +48,7 @@ describe('templates', () => {
 
   it('case 52: one that is refused, or fails later, leaves the wait and says what to do', async () => {
     const { head, standIn, messenger } = world.company;
-    const ana = await silentFor(30 * HOUR_MS);
+    const ana = await silentFor(30 * HOUR);
     const { unansweredSince } = await head.row(ana.id);
 
     await standIn.script(messenger, ['template_paused']);
@@ -65,7 +65,7 @@ describe('templates', () => {
   });
 
   it('case 53: a bad choice gets 400 and sends nothing, and values become one line', async () => {
-    const ana = await silentFor(30 * HOUR_MS);
+    const ana = await silentFor(30 * HOUR);
     const refusals = [
       await ana.send('quote_ready', { quote: 'Q-1' }),
       await ana.send('quote_ready', { quote: 'Q-1', name: ' \n' }),
@@ -149,9 +149,9 @@ describe('templates', () => {
 
 describe('the human-agent tag', () => {
   it.each([
-    [23 * HOUR_MS, [undefined, undefined]],
-    [25 * HOUR_MS, ['HUMAN_AGENT', 'HUMAN_AGENT']],
-    [8 * DAY_MS, []],
+    [23 * HOUR, [undefined, undefined]],
+    [25 * HOUR, ['HUMAN_AGENT', 'HUMAN_AGENT']],
+    [8 * DAY, []],
   ])('after %i ms the parts of a reply arrive with %j', async (silence, tags) => {
     const { head, socialDm } = world.company;
     const ana = await silentFor(silence, socialDm);
@@ -163,7 +163,7 @@ describe('the human-agent tag', () => {
 
   it('without the vendor’s grant the reply says so, and the channel stays active', async () => {
     const { head, standIn, socialDm } = world.company;
-    const ana = await silentFor(30 * HOUR_MS, socialDm);
+    const ana = await silentFor(30 * HOUR, socialDm);
     await standIn.script(socialDm, ['human_agent_refused']);
     expect((await head.reply(ana.id, 'Yes')).failure.cause).toBe('human_agent_not_granted');
     expect((await statusOf(world.company, socialDm)).status).toBe('active');

@@ -1,5 +1,6 @@
+import { DAY } from '@sales-chat/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { DAY, plus } from '../../src/common/time.ts';
+import { plus } from '../../src/common/time.ts';
 import { deleteOldTaps } from '../../src/conversations/handled-taps.ts';
 import { useWorld } from '../support/suite.ts';
 import { alertsOf, goTo } from './chasing.ts';

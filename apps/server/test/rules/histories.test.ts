@@ -1,7 +1,6 @@
-import { dismissalCoverage, inShownOrder, REPLY_WINDOW_MS } from '@sales-chat/core';
+import { dismissalCoverage, inShownOrder, MINUTE, REPLY_WINDOW_MS, SECOND } from '@sales-chat/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { MINUTE, SECOND } from '../../src/common/time.ts';
 import { DATABASES, useWorld } from '../support/suite.ts';
 import { goTo, NINE_TO_SEVEN } from './chasing.ts';
 import { History, Team } from './histories-model.ts';

@@ -1,5 +1,5 @@
+import { HOUR, MINUTE, SECOND } from '@sales-chat/core';
 import { describe, expect, it } from 'vitest';
-import { HOUR, MINUTE, SECOND } from '../../src/common/time.ts';
 import { webhooksFrom } from '../support/webhook-bodies.ts';
 import { DATABASES, useWorld } from '../support/suite.ts';
 

@@ -1,6 +1,6 @@
+import { HOUR, MINUTE, SECOND } from '@sales-chat/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startDaySummaries } from '../../src/alerts/day-summaries.ts';
-import { HOUR, MINUTE, SECOND } from '../../src/common/time.ts';
 import { useWorld } from '../support/suite.ts';
 import { webhooksFrom } from '../support/webhook-bodies.ts';
 

@@ -1,5 +1,6 @@
+import { DAY } from '@sales-chat/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { DAY, plus } from '../../src/common/time.ts';
+import { plus } from '../../src/common/time.ts';
 import { useWorld } from '../support/suite.ts';
 import { NINE_TO_SEVEN } from './chasing.ts';
 import { at } from './times.ts';

@@ -1,5 +1,6 @@
+import { DAY, HOUR, MINUTE } from '@sales-chat/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { DAY, HOUR, MINUTE, plus } from '../../src/common/time.ts';
+import { plus } from '../../src/common/time.ts';
 import { hasPostgres } from '../support/postgres.ts';
 import { useWorld } from '../support/suite.ts';
 import { alertsOf, goTo, holdLock, NINE_TO_SEVEN, untilNothingIsDue } from './chasing.ts';

@@ -1,5 +1,5 @@
 import type { CompanySettings } from '../api/company.ts';
-import { DAY_MS, HOUR_MS, MINUTE_MS, REPLY_WINDOW_MS } from '../limits.ts';
+import { DAY, HOUR, MINUTE, REPLY_WINDOW_MS } from '../limits.ts';
 import { afterWorkingMs, isOpen, lastClosing, type Schedule, workingMsBetween } from './working-time.ts';
 
 /** The rules for chasing a wait. Times are epoch milliseconds. */
@@ -23,10 +23,10 @@ export interface ChasedWait {
 
 type ChaseSettings = Omit<CompanySettings, 'newClients'>;
 
-const WARNING_BEFORE_WINDOW_CLOSES_MS = 2 * HOUR_MS;
-const WARNING_BEFORE_CLOSING_MS = HOUR_MS;
+const WARNING_BEFORE_WINDOW_CLOSES_MS = 2 * HOUR;
+const WARNING_BEFORE_CLOSING_MS = HOUR;
 /** With very short hours a step can be years off. It is looked for no further than this at a time. */
-const LOOK_AHEAD_MS = 30 * DAY_MS;
+const LOOK_AHEAD_MS = 30 * DAY;
 
 export const clockFrom = (startedAt: number): Clock => ({ startedAt, reminded: false, overdue: false });
 
@@ -75,7 +75,7 @@ function stepsAhead(settings: ChaseSettings, wait: ChasedWait, now: number): { s
     if (minutes === null) return;
     steps.push({
       step,
-      at: afterWorkingMs(settings, clock.startedAt, minutes * MINUTE_MS, now + LOOK_AHEAD_MS),
+      at: afterWorkingMs(settings, clock.startedAt, minutes * MINUTE, now + LOOK_AHEAD_MS),
     });
   };
   if (!clock.overdue) addAfter('overdue', settings.escalateAfterMinutes);

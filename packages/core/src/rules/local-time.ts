@@ -1,5 +1,5 @@
 import { IANAZone } from 'luxon';
-import { DAY_MS, MINUTE_MS } from '../limits.ts';
+import { DAY, MINUTE } from '../limits.ts';
 
 /**
  * A zone's wall clock. Times are epoch milliseconds, and a local day is counted from 1970-01-01 on that
@@ -19,14 +19,14 @@ const stretchesByZone = new Map<string, Map<number, Stretch[]>>();
 /** One UTC day as a single stretch, or as two if the clocks change on it. */
 export function stretchesOfUtcDay(timeZone: string, day: number): Stretch[] {
   const known = stretchesByZone.get(timeZone) ?? new Map<number, Stretch[]>();
-  const stretches = known.get(day) ?? findStretches(IANAZone.create(timeZone), day * DAY_MS);
+  const stretches = known.get(day) ?? findStretches(IANAZone.create(timeZone), day * DAY);
   stretchesByZone.set(timeZone, known.set(day, stretches));
   return stretches;
 }
 
 function findStretches(zone: IANAZone, from: number): Stretch[] {
-  const offsetAt = (time: number): number => Math.round(zone.offset(time) * MINUTE_MS);
-  const to = from + DAY_MS;
+  const offsetAt = (time: number): number => Math.round(zone.offset(time) * MINUTE);
+  const to = from + DAY;
   const [offset, nextOffset] = [offsetAt(from), offsetAt(to - 1)];
   if (offset === nextOffset) return [{ from, to, offset }];
   let [before, after] = [from, to - 1];
@@ -41,7 +41,7 @@ function findStretches(zone: IANAZone, from: number): Stretch[] {
   ];
 }
 
-export const dayOf = (time: number): number => Math.floor(time / DAY_MS);
+export const dayOf = (time: number): number => Math.floor(time / DAY);
 
 function wallClock(timeZone: string, time: number): number {
   return time + (stretchesOfUtcDay(timeZone, dayOf(time)).find(({ to }) => time < to)?.offset ?? 0);
@@ -50,12 +50,12 @@ function wallClock(timeZone: string, time: number): number {
 export const localDay = (timeZone: string, time: number): number => dayOf(wallClock(timeZone, time));
 
 export function localMinute(timeZone: string, time: number): number {
-  return Math.floor((wallClock(timeZone, time) - localDay(timeZone, time) * DAY_MS) / MINUTE_MS);
+  return Math.floor((wallClock(timeZone, time) - localDay(timeZone, time) * DAY) / MINUTE);
 }
 
 /** The first moment at which the wall clock has reached this minute of this local day. */
 export function momentOn(timeZone: string, day: number, minute = 0): number {
-  const wanted = day * DAY_MS + minute * MINUTE_MS;
+  const wanted = day * DAY + minute * MINUTE;
   for (let utcDay = dayOf(wanted) - 1; ; utcDay++) {
     const reached = stretchesOfUtcDay(timeZone, utcDay).find(({ to, offset }) => to + offset > wanted);
     if (reached) return Math.max(reached.from, wanted - reached.offset);
@@ -63,7 +63,7 @@ export function momentOn(timeZone: string, day: number, minute = 0): number {
 }
 
 /** As "2027-12-25". */
-export const dateOfDay = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const dateOfDay = (day: number): string => new Date(day * DAY).toISOString().slice(0, 10);
 
 /** Of "09:30". */
 export const minuteOfClock = (clock: string): number =>

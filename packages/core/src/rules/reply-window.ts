@@ -1,11 +1,11 @@
 import type { ConversationRow } from '../api/conversations.ts';
 import type { Message } from '../api/messages.ts';
-import { DAY_MS, HOUR_MS, HUMAN_AGENT_WINDOW_MS, MINUTE_MS, REPLY_WINDOW_MS } from '../limits.ts';
+import { DAY, HOUR, HUMAN_AGENT_WINDOW_MS, MINUTE, REPLY_WINDOW_MS } from '../limits.ts';
 
 /** What a channel will take: any reply, a template only, a reply with the human-agent tag, or nothing. */
 export type ReplyWindow = 'open' | 'template' | 'human_agent' | 'closed';
 
-const COUNTDOWN_MS = 3 * HOUR_MS;
+const COUNTDOWN_MS = 3 * HOUR;
 
 type Row = Pick<ConversationRow, 'channelType' | 'lastInboundAt'>;
 
@@ -34,7 +34,7 @@ export function canRetry(
     case 'template_unusable':
       return false;
     case 'marketing_withheld':
-      return time - Date.parse(createdAt) >= DAY_MS;
+      return time - Date.parse(createdAt) >= DAY;
     case 'human_agent_not_granted':
       return window === 'open';
     default:
@@ -49,5 +49,5 @@ export function windowCountdown(
 ): number | null {
   const closesAt = row.state === 'unanswered' ? windowClosesAt(row) : null;
   if (closesAt === null || closesAt - time > COUNTDOWN_MS) return null;
-  return Math.max(0, Math.ceil((closesAt - time) / MINUTE_MS));
+  return Math.max(0, Math.ceil((closesAt - time) / MINUTE));
 }

@@ -1,5 +1,5 @@
 import type { CompanySettings } from '../api/company.ts';
-import { DAY_MS, MINUTE_MS, WEEKDAYS } from '../limits.ts';
+import { DAY, MINUTE, WEEKDAYS } from '../limits.ts';
 import { dateOfDay, dayOf, localDay, minuteOfClock, momentOn, stretchesOfUtcDay } from './local-time.ts';
 
 /** Working time is real time during which the company's wall clock is inside its hours. */
@@ -32,12 +32,12 @@ function spansOf({ hours, closedDates }: Schedule, day: number): [from: number, 
 function* workingPieces(schedule: Schedule, start: number, end = Infinity): Generator<Period> {
   if (!schedule.hours) return yield* start < end ? [{ from: start, to: end }] : [];
   let counted = start;
-  for (let utcDay = dayOf(start); utcDay * DAY_MS < end; utcDay++) {
+  for (let utcDay = dayOf(start); utcDay * DAY < end; utcDay++) {
     for (const { from, to, offset } of stretchesOfUtcDay(schedule.timeZone, utcDay)) {
       const pieces: Period[] = [];
       // A span of the day before may run past midnight.
       for (let day = dayOf(from + offset) - 1; day <= dayOf(to + offset); day++) {
-        const moment = (minute: number): number => day * DAY_MS + minute * MINUTE_MS - offset;
+        const moment = (minute: number): number => day * DAY + minute * MINUTE - offset;
         for (const [opens, closes] of spansOf(schedule, day)) {
           pieces.push({ from: Math.max(moment(opens), from), to: Math.min(moment(closes), to, end) });
         }

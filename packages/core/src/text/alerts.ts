@@ -1,6 +1,6 @@
 import type { AlertReason } from '../api/alerts.ts';
 import type { ConversationRow } from '../api/conversations.ts';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../limits.ts';
+import { DAY, HOUR, MINUTE } from '../limits.ts';
 import { describeContent } from './content.ts';
 import type { Language, Translated } from './language.ts';
 
@@ -39,9 +39,9 @@ export function describeAlert(row: ConversationRow, reason: AlertReason, languag
 }
 
 function roughly(milliseconds: number): string {
-  if (milliseconds >= 2 * DAY_MS) return `${Math.floor(milliseconds / DAY_MS)} d`;
-  if (milliseconds >= HOUR_MS) return `${Math.floor(milliseconds / HOUR_MS)} h`;
-  return `${Math.max(1, Math.floor(milliseconds / MINUTE_MS))} min`;
+  if (milliseconds >= 2 * DAY) return `${Math.floor(milliseconds / DAY)} d`;
+  if (milliseconds >= HOUR) return `${Math.floor(milliseconds / HOUR)} h`;
+  return `${Math.max(1, Math.floor(milliseconds / MINUTE))} min`;
 }
 
 const SUMMARIES: Translated<(count: number, wait: string) => AlertText> = {

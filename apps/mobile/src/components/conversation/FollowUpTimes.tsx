@@ -1,4 +1,4 @@
-import { MINUTE_MS, replyWindowAt, type ConversationRow } from '@sales-chat/core';
+import { MINUTE, replyWindowAt, type ConversationRow } from '@sales-chat/core';
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
@@ -22,7 +22,7 @@ interface TimesProps {
   onSet: (time: number) => void;
 }
 
-const useMinute = (): number => useServerClock((now) => now - (now % MINUTE_MS));
+const useMinute = (): number => useServerClock((now) => now - (now % MINUTE));
 
 export function QuickTimes({
   row,

@@ -1,4 +1,4 @@
-import { contentLabel, describeFailure, MINUTE_MS, type Message } from '@sales-chat/core';
+import { contentLabel, describeFailure, MINUTE, type Message } from '@sales-chat/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
@@ -33,7 +33,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
   const reason = message.failure ? describeFailure(message.failure, language) : message.error;
   const content = contentOf(message);
   const wentOutLater =
-    look === 'outbound' && Date.parse(message.sentAt ?? '') - Date.parse(message.createdAt) >= MINUTE_MS;
+    look === 'outbound' && Date.parse(message.sentAt ?? '') - Date.parse(message.createdAt) >= MINUTE;
   const copyText = content.words || message.attachments[0]?.name || contentLabel(message.kind, language);
 
   const footer = (

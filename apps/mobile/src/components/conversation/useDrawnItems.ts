@@ -5,7 +5,12 @@ import { holds, newestHeldSeq } from '@/stores/conversation/historyMerge';
 import type { QueuedAction } from '@/stores/conversation/actions';
 import { useSession } from '@/stores/session/session';
 import type { Spot } from '@/stores/conversation/spots';
-import { buildStretch, indexOfMessage, type Stretch, type TimelineItem } from '@/stores/conversation/timeline';
+import {
+  buildStretch,
+  indexOfMessage,
+  type Stretch,
+  type TimelineItem,
+} from '@/stores/conversation/timeline';
 
 const SHORTEST_ITEM_HEIGHT = 40;
 /** With the strip between them, at their shortest. */

@@ -2,7 +2,13 @@ import { PAGE_SIZE } from '@sales-chat/core';
 import { useCallback, useEffect, useState } from 'react';
 import { leaveLostConversation } from '@/routes';
 import { restoreAlerts } from '@/stores/alerts/raising';
-import { fetchNewestPage, fetchPage, historyOf, trimHistory, useHistories } from '@/stores/conversation/histories';
+import {
+  fetchNewestPage,
+  fetchPage,
+  historyOf,
+  trimHistory,
+  useHistories,
+} from '@/stores/conversation/histories';
 import { holds, isWholeThrough } from '@/stores/conversation/historyMerge';
 import { fetchRow, knownRow, useInbox, useIsAccessLost, useRow } from '@/stores/inbox/inbox';
 import { useConnection } from '@/stores/shared/connection';

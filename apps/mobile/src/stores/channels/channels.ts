@@ -4,7 +4,7 @@ import {
   type ChannelConnection,
   type ChannelType,
   type ConnectedChannel,
-  DAY_MS,
+  DAY,
   type FailureCause,
   type FailureCode,
 } from '@sales-chat/core';
@@ -58,7 +58,7 @@ export async function setBusinessAccount(id: string, change: ChannelChange): Pro
 
 /** The server renews a token daily, so one that is within a week of its end has long failed to renew. */
 export function tokenEndsSoon({ status, tokenExpiresAt }: Channel, now: number): boolean {
-  return status === 'active' && !!tokenExpiresAt && Date.parse(tokenExpiresAt) - now <= 7 * DAY_MS;
+  return status === 'active' && !!tokenExpiresAt && Date.parse(tokenExpiresAt) - now <= 7 * DAY;
 }
 
 export async function disconnectChannel(id: string): Promise<void> {

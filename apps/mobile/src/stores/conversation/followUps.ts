@@ -1,4 +1,4 @@
-import { HOUR_MS, nextOpening, singleLine, type ConversationRow } from '@sales-chat/core';
+import { HOUR, nextOpening, singleLine, type ConversationRow } from '@sales-chat/core';
 import dayjs from 'dayjs';
 import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '@/stores/session/session';
@@ -68,8 +68,8 @@ export type QuickTime = 'inOneHour' | 'inThreeHours' | 'nextOpening' | 'tomorrow
 export function quickTimes(now: number): [QuickTime, number][] {
   const company = useSession.getState().me?.company;
   return [
-    ['inOneHour', now + HOUR_MS],
-    ['inThreeHours', now + 3 * HOUR_MS],
+    ['inOneHour', now + HOUR],
+    ['inThreeHours', now + 3 * HOUR],
     company?.hours ? ['nextOpening', nextOpening(company, now)] : ['tomorrow', tomorrowMorning(now)],
   ];
 }

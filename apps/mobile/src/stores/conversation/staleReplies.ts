@@ -1,11 +1,11 @@
-import { DAY_MS } from '@sales-chat/core';
+import { DAY } from '@sales-chat/core';
 import { serverNow } from '@/stores/shared/clock';
 import { reachesClient, storedActions, type QueuedAction } from './actions';
 import { changeAction, removeAction, useQueue } from './queue';
 import { reportFailed } from './reportOutcome';
 
 /** What was true when a reply was written may no longer be, so after this long its author decides. */
-const MAX_REPLY_AGE_MS = DAY_MS;
+const MAX_REPLY_AGE_MS = DAY;
 
 const isWaitingToLeave = (action: QueuedAction): boolean => reachesClient(action) && !action.failure;
 

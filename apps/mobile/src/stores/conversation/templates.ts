@@ -1,10 +1,10 @@
-import { MINUTE_MS, type ConversationRow, type Template } from '@sales-chat/core';
+import { MINUTE, type ConversationRow, type Template } from '@sales-chat/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queueApi } from '@/services/api/queue';
 import { nameToGreet } from '@/stores/savedReplies/clientName';
 
 /** Templates change at the vendor, which sends the app no event. */
-const FRESH_MS = MINUTE_MS;
+const FRESH_MS = MINUTE;
 
 /** Of the row's channel, so that a morning of closed windows asks once. */
 export function useTemplates({ id, channelId }: ConversationRow): UseQueryResult<Template[]> {
