@@ -18,7 +18,14 @@ const layered = (folder, layers) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/test-output/', 'apps/mobile/ios/', 'apps/mobile/android/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.wireit/',
+    '**/test-output/',
+    'apps/mobile/ios/',
+    'apps/mobile/android/',
+  ]),
   js.configs.recommended,
   { files: ['apps/mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
   typescript.configs.recommended,

@@ -17,7 +17,7 @@ const withServer = {
   hookTimeout: 120_000,
   expect: { poll: { timeout: 20_000 } },
 };
-const POSTGRES = 'apps/server/test/support/global-setup.ts';
+const POSTGRES = 'apps/server/test/support/shared-postgres.ts';
 
 export default defineConfig({
   test: {
@@ -29,7 +29,7 @@ export default defineConfig({
           ...withServer,
           name: 'server',
           include: ['apps/server/test/**/*.test.ts'],
-          globalSetup: [POSTGRES],
+          globalSetup: ['apps/server/test/support/global-setup.ts', POSTGRES],
           maxConcurrency: 3,
         },
       },

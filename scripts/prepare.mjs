@@ -7,5 +7,5 @@ import { build, install } from './lib/set-up.mjs';
 const isInCheckout = `${process.env.INIT_CWD}${path.sep}`.startsWith(root);
 if (!isInCheckout || ['pack', 'publish'].includes(process.env.npm_command)) {
   await install();
-  await build();
+  build();
 }

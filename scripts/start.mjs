@@ -2,7 +2,7 @@ import { build, install } from './lib/set-up.mjs';
 
 try {
   await install();
-  await build();
+  build();
 } catch (error) {
   console.error(`The set-up did not finish. ${error.message}`);
   process.exit(1);

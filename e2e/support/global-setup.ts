@@ -1,2 +1,4 @@
+import { build } from '../../scripts/lib/set-up.mjs';
+
 // So that a run of these tests alone never drives an out-of-date export.
-export { build as setup } from '../../scripts/lib/set-up.mjs';
+export const setup = () => build();

@@ -32,15 +32,10 @@ export function commandOf(packageName, command = packageName) {
   return path.join(path.dirname(manifest), typeof bin === 'string' ? bin : bin[command]);
 }
 
-/** @type {(args: string[]) => string[]} */
-export function npmCommand(args) {
-  const script = process.env.npm_execpath;
-  // On Windows, npm is a batch file that cannot be spawned, but it names its own script.
-  return script?.endsWith('npm-cli.js') ? [process.execPath, script, ...args] : ['npm', ...args];
-}
-
 /** @type {(args: string[], options?: import('node:child_process').SpawnSyncOptions) => string} */
 export function runNpm(args, options) {
-  const [program, ...rest] = npmCommand(args);
-  return run(program, rest, options);
+  const script = process.env.npm_execpath;
+  // On Windows, npm is a batch file that cannot be spawned, but it names its own script.
+  if (script?.endsWith('npm-cli.js')) return run(process.execPath, [script, ...args], options);
+  return run('npm', args, options);
 }

@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { addEmptyDatabase } from './empty-database.mjs';
 import { root } from './run.mjs';
 
 // The bundled CommonJS packages expect these.
@@ -28,5 +27,4 @@ export async function bundleServer(outDir) {
     banner: { js: COMMON_JS_NAMES },
     logLevel: 'warning',
   });
-  await addEmptyDatabase(outDir);
 }

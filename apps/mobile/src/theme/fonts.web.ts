@@ -1,4 +1,4 @@
-/** The web build declares it in the page, as one small file for each script (scripts/lib/web.mjs). */
+/** The web build declares it in the page, as one small file for each script (scripts/build-web.mjs). */
 const fontFamily = '"Inter Variable", sans-serif';
 
 export const fonts = {

@@ -8,11 +8,11 @@ import sharp from 'sharp';
 import { it } from 'vitest';
 import { request } from '../support/client.ts';
 import { freePort } from '../support/ports.ts';
+import { canUse, NGINX } from '../support/programs.ts';
 import { signedRequest, webhooksFrom } from '../support/webhook-bodies.ts';
 import { ACCOUNT, APP_SECRET, openShop } from './support/shop.ts';
 import { newSite } from './support/site.ts';
 
-const NGINX = '/usr/sbin/nginx';
 const GUIDE = path.resolve(import.meta.dirname, '../../../../docs/going-live.md');
 
 /** Debian's nginx on loopback, with a new certificate and the guide's own `location` block. */
@@ -45,7 +45,7 @@ async function startNginx(test, { dir, url }) {
   return { url: `https://127.0.0.1:${port}`, ca };
 }
 
-it.runIf(process.env.CI || fs.existsSync(NGINX))(
+it.runIf(canUse('nginx') && canUse('openssl'))(
   'the guide’s nginx passes a webhook, a socket and a 10 MB photo',
   async (test) => {
     const { expect } = test;

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createMailer } from '../../src/mail/mailer.ts';
 import { signIn } from '../support/client.ts';
+import { canUse } from '../support/programs.ts';
 import { startTestServer } from '../support/server.ts';
 import { startSmtpServer } from '../support/smtp.ts';
 
@@ -41,7 +42,7 @@ function send(smtpUrl) {
   return mailer.sendCode('ana@example.com', '012345', 'en');
 }
 
-describe.runIf(cert || process.env.CI)('a mail server with TLS and a login', () => {
+describe.runIf(canUse('openssl'))('a mail server with TLS and a login', () => {
   it('carries a code that signs in, and an invitation that gives the address', async () => {
     const { smtp, urlWith } = await strictServer(true);
     const server = await startTestServer({

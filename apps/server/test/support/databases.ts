@@ -1,7 +1,8 @@
 import fs from 'node:fs';
+import path from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import type { Logger } from 'pino';
-import { cachedFolder } from '../../../../scripts/lib/stamps.mjs';
+import { root } from '../../../../scripts/lib/run.mjs';
 import { serveEmbedded } from '../../src/database/embedded.ts';
 import { openDatabase } from '../../src/database/open.ts';
 import { createPool, endPool, type OpenDatabase } from '../../src/database/pool.ts';
@@ -13,11 +14,9 @@ export type DatabaseKind = 'PGlite' | 'PostgreSQL' | 'any';
 /** For `describe.each`. The global set-up says so when there is no PostgreSQL. */
 export const DATABASES: DatabaseKind[] = hasPostgres ? ['PGlite', 'PostgreSQL'] : ['PGlite'];
 
-/** A first start spends seconds on making an empty database. This copies one, unless `dataDir` has data. */
-export async function seedEmbeddedDatabase(dataDir: string) {
-  const empty = await cachedFolder({ name: 'pglite', inputs: ['package-lock.json'] }, async (draft) => {
-    await (await PGlite.create(draft)).close();
-  });
+/** A first start spends seconds on making an empty database. This copies the build's, unless `dataDir` has data. */
+export function seedEmbeddedDatabase(dataDir: string) {
+  const empty = path.join(root, 'dist/empty-database');
   fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   if (fs.readdirSync(dataDir).length === 0) fs.cpSync(empty, `${dataDir}/database`, { recursive: true });
 }
@@ -29,7 +28,7 @@ export async function openTestDatabase(
   log: Logger,
 ): Promise<OpenDatabase> {
   if (kind === 'PGlite' || (kind === 'any' && !hasPostgres)) {
-    await seedEmbeddedDatabase(dataDir);
+    seedEmbeddedDatabase(dataDir);
     return serveEmbedded(await PGlite.create(`${dataDir}/database`), log);
   }
   const { url, drop } = await createPostgresDatabase();

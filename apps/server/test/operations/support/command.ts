@@ -3,23 +3,24 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { bundleServer } from '../../../../../scripts/lib/server-bundle.mjs';
-import { SERVER } from '../../../../../scripts/lib/set-up.mjs';
-import { cachedFolder } from '../../../../../scripts/lib/stamps.mjs';
+import { root } from '../../../../../scripts/lib/run.mjs';
+import { build } from '../../../../../scripts/lib/set-up.mjs';
+
+const FOLDER = path.join(root, 'test-output/command');
 
 /** The bundled command, as operators run it, with a stub for the web app. */
-export async function buildCommand() {
-  const folder = await cachedFolder({ name: 'command', inputs: SERVER.inputs }, async (draft) => {
-    await bundleServer(path.join(draft, 'server'));
-    fs.mkdirSync(path.join(draft, 'web'));
-    fs.writeFileSync(path.join(draft, 'web/index.html'), '<title>Web app</title>');
-  });
-  return path.join(folder, 'server/main.js');
+export const COMMAND = path.join(FOLDER, 'server/main.js');
+
+export function buildCommand() {
+  build('build:server');
+  fs.cpSync(path.join(root, 'dist/server'), path.join(FOLDER, 'server'), { recursive: true });
+  fs.mkdirSync(path.join(FOLDER, 'web'), { recursive: true });
+  fs.writeFileSync(path.join(FOLDER, 'web/index.html'), '<title>Web app</title>');
 }
 
-export function spawnCommand(command, args, { cwd, env }) {
+export function spawnCommand(args, { cwd, env }) {
   // Optimising the embedded database's code would double the cost of a process that lives for seconds.
-  const child = spawn(process.execPath, ['--liftoff-only', command, ...args], {
+  const child = spawn(process.execPath, ['--liftoff-only', COMMAND, ...args], {
     cwd,
     env,
     stdio: ['ignore', 'pipe', 'pipe'],

@@ -7,18 +7,14 @@ import { seedEmbeddedDatabase } from '../../support/databases.ts';
 import { createPostgresDatabase, hasPostgres } from '../../support/postgres.ts';
 import { startSmtpServer } from '../../support/smtp.ts';
 import { SECRET_KEY } from './shop.ts';
-import { buildCommand, spawnCommand } from './command.ts';
+import { spawnCommand } from './command.ts';
 import { startOutsideWorld } from './outside.ts';
 
 export const DATABASES = hasPostgres ? ['embedded', 'postgres'] : ['embedded'];
 
 /** One installation, with real server processes, that ends with the test. By default on the quicker database. */
 export async function newSite(test: TestContext, database = DATABASES.at(-1)) {
-  const [command, outside, smtp] = await Promise.all([
-    buildCommand(),
-    startOutsideWorld(),
-    startSmtpServer(),
-  ]);
+  const [outside, smtp] = await Promise.all([startOutsideWorld(), startSmtpServer()]);
   const postgres = database === 'postgres' ? await createPostgresDatabase() : null;
   const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'sales-chat-test-'));
   const env = {
@@ -41,13 +37,13 @@ export async function newSite(test: TestContext, database = DATABASES.at(-1)) {
   });
 
   function spawn(args: string[] = [], overrides = {}) {
-    processes.push(spawnCommand(command, args, { cwd: dir, env: { ...env, ...overrides } }));
+    processes.push(spawnCommand(args, { cwd: dir, env: { ...env, ...overrides } }));
     return processes.at(-1);
   }
 
   async function start(overrides = {}, args: string[] = []) {
     const { DATABASE_URL, DATA_DIR } = { ...env, ...overrides };
-    if (!DATABASE_URL && DATA_DIR) await seedEmbeddedDatabase(DATA_DIR);
+    if (!DATABASE_URL && DATA_DIR) seedEmbeddedDatabase(DATA_DIR);
     const running = spawn(args, overrides);
     const [, live, local] = await running.printed(/Listening on: .* port (\d+)\n|App: +http:\S+:(\d+)\S*\n/);
     site.url = `http://127.0.0.1:${live ?? local}`;
