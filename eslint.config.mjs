@@ -43,7 +43,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {
-    files: ['apps/server/src/**/*.ts'],
+    files: ['apps/server/src/**/*.ts', 'packages/stand-in/src/**/*.ts'],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     // A promise that nobody awaits ends the process when it fails.
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
@@ -87,6 +87,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['packages/stand-in/src/page/**'], languageOptions: { globals: globals.browser } },
   // Metro, Jest and Node's preloading take modules by require().
   { files: ['**/*.cjs', 'apps/mobile/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {

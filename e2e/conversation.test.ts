@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import type { Locator } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { messengerMessage, newMessageId } from '../apps/server/src/stand-in/webhooks.ts';
+import { messengerMessage, newMessageId } from '@sales-chat/stand-in/webhooks';
 import type { TestClient } from '../apps/server/test/support/company.ts';
 import { chatOf, MINUTE } from './support/chat.ts';
 import { useStage } from './support/stage.ts';

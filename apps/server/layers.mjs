@@ -33,7 +33,6 @@ export default [
   'company', // creating and deleting a company, and its settings
   'account', // signing in and out, and the signed-in person's profile
   'realtime', // sockets, and passing notices between processes
-  'stand-in', // simulated channels for local mode
   'backup', // backup and restore
 
   // Assembly

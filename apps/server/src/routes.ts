@@ -1,6 +1,8 @@
 import { accountRoutes, signInRoutes } from './account/routes.ts';
+import { STAND_IN_PREFIX } from './adapters/registry.ts';
 import { requireSignIn } from './auth/guard.ts';
 import { channelRoutes } from './channels/routes.ts';
+import { Refusal } from './common/errors.ts';
 import { companyRoutes } from './company/routes.ts';
 import type { Context } from './context.ts';
 import { conversationRoutes } from './conversations/routes.ts';
@@ -24,6 +26,8 @@ export async function addRoutes(app: Api, context: Context, outbox: Outbox): Pro
   signInRoutes(app, context);
   mediaRoutes(app, context);
   await app.register(async (scope: Api) => webhookRoutes(scope, context));
+  if (context.channels.standInTypes.length > 0)
+    await app.register((scope: Api) => standInRoutes(scope, context));
 
   await app.register(async (signedIn: Api) => {
     await requireSignIn(signedIn, context);
@@ -44,5 +48,27 @@ export async function addRoutes(app: Api, context: Context, outbox: Outbox): Pro
     channelRoutes(signedIn, context, resumeFetches);
     teamRoutes(signedIn, context);
     await signedIn.register((scope: Api) => uploadRoutes(scope, context));
+  });
+}
+
+/** The simulated channels of local mode. A live server never loads them. */
+async function standInRoutes(scope: Api, { channels, db, now, origin }: Context): Promise<void> {
+  const { standIn } = await import('@sales-chat/stand-in');
+  scope.addHook('onRequest', async (request) => {
+    if (!channels.standInPathFor(request.ip)) throw new Refusal('forbidden');
+  });
+  await scope.register(standIn, {
+    prefix: STAND_IN_PREFIX,
+    appSecret: (type) => channels.appSecret(type),
+    now,
+    serverUrl: origin,
+    listAccounts: () =>
+      db
+        .selectFrom('channels')
+        .select(['type', 'account_ref as accountRef', 'display_name as displayName'])
+        .where('status', '<>', 'disconnected')
+        .where('type', 'in', channels.standInTypes)
+        .orderBy('id')
+        .execute(),
   });
 }

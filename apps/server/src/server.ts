@@ -19,7 +19,6 @@ import { Outbox } from './replies/outbox.ts';
 import { addRoutes } from './routes.ts';
 import { loadSecretKey } from './settings/secret-key.ts';
 import type { Settings } from './settings/settings.ts';
-import { mountStandIn } from './stand-in/mount.ts';
 import { startWorkers } from './workers.ts';
 
 export interface ServerOptions {
@@ -100,7 +99,6 @@ async function assemble(
 
   const outbox = new Outbox(context);
   await addRoutes(app, context, outbox);
-  await mountStandIn(app, context);
   if (webDir) await app.register(webApp, { dir: webDir });
   onClose(() => {
     sockets.close();

@@ -28,12 +28,8 @@ export function accessTo({ channels, vault }: Context, channel: ChannelRecord): 
   }
   const credential = vault.open(channel.credential_sealed);
   if (credential === null) return lost('secret_key_changed');
-  return {
-    channel,
-    failure: null,
-    adapter: setUp.adapter,
-    account: { accountRef: channel.account_ref, credential },
-  };
+  const account = channels.account(channel.type, channel.account_ref, credential);
+  return { channel, failure: null, adapter: setUp.adapter, account };
 }
 
 export async function openChannel(context: Context, id: string): Promise<ChannelAccess> {

@@ -69,8 +69,9 @@ export async function connectChannel(
   if (!setUp) throw new Refusal('channel_not_set_up');
   const key = { type, account_ref: accountRef };
   const before = await findOwn(context, head, key);
+  const account = context.channels.account(type, accountRef, credential);
   const found = await setUp.adapter
-    .connect({ accountRef, credential }, checkSignal(), before?.business_ref ?? before?.parent_ref)
+    .connect(account, checkSignal(), before?.business_ref ?? before?.parent_ref)
     .catch(refuse);
 
   const isSame = !!before?.credential_sealed && context.vault.open(before.credential_sealed) === credential;

@@ -31,7 +31,7 @@ function photo() {
 
 async function callsFor(type: ChannelType, call: Partial<OutgoingCall>) {
   const api = await fakeApi((response) => json(response, 200, ACCEPTED));
-  expect(await send(type, `${api.baseUrl}/`, call)).toEqual({ accepted: true, externalId: 'sent-1' });
+  expect(await send(type, api.baseUrl, call)).toEqual({ accepted: true, externalId: 'sent-1' });
   const last = api.requests.at(-1)!;
   expect(last).toMatchObject({
     method: 'POST',

@@ -9,8 +9,8 @@ import type { OutgoingCall } from '../../src/adapters/shared/adapter.ts';
 import type { ChannelEvent } from '../../src/adapters/shared/events.ts';
 import { createAdapter } from '../../src/adapters/registry.ts';
 import { hasValidSignature } from '../../src/adapters/shared/signature.ts';
-import { standIn } from '../../src/stand-in/index.ts';
-import { BoundedMap } from '../../src/stand-in/bounded-map.ts';
+import { standIn } from '@sales-chat/stand-in';
+import { BoundedMap } from '@sales-chat/stand-in/bounded-map';
 import { fakeApi } from '../support/fake-api.ts';
 import { standInClient, webhooksFrom } from '../support/stand-in.ts';
 import { tempDir } from '../support/temp-dir.ts';
@@ -47,7 +47,7 @@ async function start(type: ChannelType) {
   onTestFinished(() => app.close());
 
   const adapter = createAdapter(type, `${url}/stand-in/${type}/v25.0`);
-  const account = { type, accountRef: 'shop', credential: 'any-credential' };
+  const account = { type, accountRef: 'shop', credential: 'shop:any-credential' };
   const recipient = webhooksFrom(account, 'Zoë').client;
   const send = (call: Partial<OutgoingCall> = {}) =>
     adapter.send(account, { callId: 'call-1', recipient, text: 'Yes', ...call }, signal);

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { DAY, MINUTE } from '@sales-chat/core';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { clientNamed, messengerMessage } from '../../src/stand-in/webhooks.ts';
+import { clientNamed, messengerMessage } from '@sales-chat/stand-in/webhooks';
 import { fakeApi, json } from '../support/fake-api.ts';
 import { freePort } from '../support/ports.ts';
 import { sequence } from '../support/samples.ts';

@@ -1,7 +1,7 @@
 import type { ChannelType } from '@sales-chat/core';
-import type { CallKind, Outcome, Refusal } from '../../src/stand-in/outcomes.ts';
-import type { ChatMessage } from '../../src/stand-in/simulation.ts';
-import type { AccountKey, Client } from '../../src/stand-in/webhooks.ts';
+import type { CallKind, Outcome, Refusal } from '@sales-chat/stand-in/outcomes';
+import type { ChatMessage } from '@sales-chat/stand-in/simulation';
+import type { AccountKey, Client } from '@sales-chat/stand-in/webhooks';
 
 export type { AccountKey, ChatMessage, Outcome, Refusal };
 export { postWebhook, signedRequest, webhooksFrom } from './webhook-bodies.ts';

@@ -1,5 +1,5 @@
 import type { ChannelType } from '@sales-chat/core';
-import { type Refusal, refused } from '../../src/stand-in/outcomes.ts';
+import { type Refusal, refused } from '@sales-chat/stand-in/outcomes';
 import {
   type AccountKey,
   type Client,
@@ -12,7 +12,7 @@ import {
   socialDmEvent,
   statusWebhook,
   type WireStatus,
-} from '../../src/stand-in/webhooks.ts';
+} from '@sales-chat/stand-in/webhooks';
 
 export { signedRequest };
 

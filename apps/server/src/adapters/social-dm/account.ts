@@ -3,9 +3,6 @@ import { objectUrl, subscribe } from '../shared/api.ts';
 import { idOf, itemsOf, labelOf } from '../shared/lenient-json.ts';
 import { socialDmApi as api } from './errors.ts';
 
-/** Real credentials belong to one account. The stand-in takes any, and learns the account from this. */
-export const ACCOUNT_HINT_HEADER = 'x-account-hint';
-
 const NEEDED_FIELDS = 'messages,messaging_postbacks,messaging_seen,message_reactions,messaging_referral';
 /** One field that an app may not have fails the whole call, so these are given up in turn. */
 const OPTIONAL_FIELDS = [',standby,message_edit', ',standby', ',message_edit', ''];
@@ -27,13 +24,12 @@ async function subscribeAccount(
 }
 
 export async function checkAccount(
-  { baseUrl, isStandIn }: { baseUrl: string; isStandIn: boolean },
+  baseUrl: string,
   account: ChannelAccount,
   signal: AbortSignal,
 ): Promise<AccountCheck> {
   const { accountRef } = account;
-  const headers = isStandIn ? { [ACCOUNT_HINT_HEADER]: accountRef } : undefined;
-  const answer = await api.ask(`${baseUrl}/me?fields=user_id,username`, { account, signal, headers });
+  const answer = await api.ask(`${baseUrl}/me?fields=user_id,username`, { account, signal });
   // The vendor's pages show it both bare and in a list.
   const me = itemsOf(answer.data)[0] ?? answer;
   // As a JSON number, so long an id has lost its last digits.

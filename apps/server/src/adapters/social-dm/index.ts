@@ -9,13 +9,13 @@ import { parseSocialDmWebhook } from './webhook.ts';
 const LIMITS = { text: { max: 1000, measure: (text: string): number => Buffer.byteLength(text) } };
 const HUMAN_AGENT_TAG = { messaging_type: 'MESSAGE_TAG', tag: 'HUMAN_AGENT' };
 
-export function createSocialDmAdapter(baseUrl: string, isStandIn: boolean): ChannelAdapter {
+export function createSocialDmAdapter(baseUrl: string): ChannelAdapter {
   return {
     echoesOwnSends: true,
     reportsDelivery: false,
     parseWebhook: parseSocialDmWebhook,
     splitReply: (text, photoCount) => replyParts(text, photoCount, LIMITS),
-    connect: (account, signal) => checkAccount({ baseUrl, isStandIn }, account, signal),
+    connect: (account, signal) => checkAccount(baseUrl, account, signal),
 
     send(account, { recipient, text, file, asHumanAgent }, signal) {
       const type = file?.mime.startsWith('image/') ? 'image' : 'file';

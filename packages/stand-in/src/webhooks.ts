@@ -1,7 +1,6 @@
 /** Webhook bodies as the two channels write them. */
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
 import type { ChannelType } from '@sales-chat/core';
-import { signWebhook } from '../adapters/shared/signature.ts';
 import type { WireError } from './outcomes.ts';
 
 export interface AccountKey {
@@ -173,6 +172,7 @@ export function signedRequest(
     /[\u0080-\uffff]/g,
     (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
-  const headers = { 'content-type': 'application/json', 'x-hub-signature-256': signWebhook(body, appSecret) };
+  const signature = `sha256=${createHmac('sha256', appSecret).update(body).digest('hex')}`;
+  const headers = { 'content-type': 'application/json', 'x-hub-signature-256': signature };
   return { method: 'POST', headers, body };
 }

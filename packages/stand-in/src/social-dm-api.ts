@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { ACCOUNT_HINT_HEADER } from '../adapters/social-dm/account.ts';
 import { credentialOf, deliver, playOutcome, recipientAt } from './calls.ts';
 import { acceptedPdf, acceptedPhoto, fetchFile, MEGABYTE } from './files.ts';
 import type { Simulation } from './simulation.ts';
@@ -75,7 +74,7 @@ export async function socialDmApi(
   });
 
   app.get('/v25.0/me', async (request, reply) => {
-    const account = accountOf(request, z.string().parse(request.headers[ACCOUNT_HINT_HEADER]));
+    const account = accountOf(request, decodeURIComponent(credentialOf(request).replace(/:.*/, '')));
     await playOutcome(simulation, account, 'connect', reply);
     return {
       id: `9${account.accountRef}`,
