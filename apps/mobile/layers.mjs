@@ -28,8 +28,8 @@ export default [
   'components/gestures', // A sheet's motion and a photo's zoom, which a browser loads later
   'components/forms', // Text fields, and their link to a form
   'components/shared', // Sheets, dialogs, row groups and other parts that several features use
-  'components/onboarding', // Sign-in's steps and page
-  'components/settings', // Settings' rows and sheets
+  'components/onboarding', // The page that Sign-in and Create company share
+  'components/settings', // The sheet that changes a display name
   'components/company', // The Company page: hours, closed dates and delays
   'components/alerts', // The notifications switch and the permission banner
   'components/team', // Members, invitations and the manager picker

@@ -8,8 +8,8 @@ import IconUsers from '@tabler/icons-react-native/IconUsers';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Badge, Icon, Text, Touchable, type Glyph } from '@/components/ui';
-import { useStrings } from '@/i18n';
-import { tabStrings } from '@/i18n/strings/tabs';
+import { commonStrings, useStrings } from '@/i18n';
+import { inboxStrings } from '@/i18n/strings/inbox';
 import type { TabParams } from '@/routes';
 import { ChannelsScreen } from '@/screens/ChannelsScreen';
 import { DashboardScreen } from '@/screens/DashboardScreen';
@@ -74,7 +74,8 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const words = useStrings(tabStrings);
+  const { tabs } = useStrings(commonStrings);
+  const { unansweredCount } = useStrings(inboxStrings);
   const unanswered = useUnansweredCount();
 
   return (
@@ -89,7 +90,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             key={route.key}
             role={TAB_ROLE}
             aria-selected={isCurrent}
-            aria-label={count ? `${words.names[name]}, ${words.unanswered(count)}` : words.names[name]}
+            aria-label={count ? `${tabs[name]}, ${unansweredCount(count)}` : tabs[name]}
             style={styles.tab}
             onPress={() => {
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -104,7 +105,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
             >
-              {words.names[name]}
+              {tabs[name]}
             </Text>
             {count > 0 && <Badge label={count > 999 ? '999+' : String(count)} style={styles.count} />}
           </Touchable>

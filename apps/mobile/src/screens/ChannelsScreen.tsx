@@ -10,9 +10,8 @@ import { ConnectSheet } from '@/components/channels/ConnectSheet';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { TabPage } from '@/components/shared/TabPage';
 import { Button, EmptyView } from '@/components/ui';
-import { useStrings } from '@/i18n';
+import { commonStrings, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
-import { tabStrings } from '@/i18n/strings/tabs';
 import { openServerPage } from '@/services/device/links';
 import { channelsList, useChannels } from '@/stores/channels/channels';
 import { useSession } from '@/stores/session/session';
@@ -22,7 +21,7 @@ const hasNoEventsYet = ({ status, lastEventAt }: Channel): boolean =>
 
 export function ChannelsScreen(): ReactElement {
   const words = useStrings(channelStrings);
-  const { names } = useStrings(tabStrings);
+  const { tabs } = useStrings(commonStrings);
   const server = useSession(({ me }) => me?.server);
   const standInPath = server?.standInPath;
   const isFocused = useIsFocused();
@@ -43,7 +42,7 @@ export function ChannelsScreen(): ReactElement {
   return (
     <>
       <TabPage
-        title={names.Channels}
+        title={tabs.Channels}
         actions={connect}
         data={items}
         error={error}

@@ -26,12 +26,12 @@ export function CreateCompanyScreen(): ReactElement {
   const leave = <Button variant="text" label={settings.signOut} onPress={() => void signOut()} />;
 
   // Most people who end up here meant to rejoin a team, and a company of their own would keep them out of it.
-  const ending = membership && membership.status !== 'invited' && words.endings[membership.status];
-  if (ending && !wantsOwn) {
+  const notice = membership && membership.status !== 'invited' && words.notAMember[membership.status];
+  if (notice && !wantsOwn) {
     return (
       <OnboardingPage
-        title={ending.title}
-        intro={ending.intro(membership.companyName)}
+        title={notice.title}
+        intro={notice.intro(membership.companyName)}
         footer={<Button variant="secondary" label={words.createOwn} onPress={() => setWantsOwn(true)} />}
       >
         <InfoBox message={words.opensByItself(email)} />

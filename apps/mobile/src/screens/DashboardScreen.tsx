@@ -3,13 +3,12 @@ import { statsRange, type Figures, type StatsRange, type TotalFigures } from '@s
 import IconClock from '@tabler/icons-react-native/IconClock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MemberCards, TotalCard } from '@/components/dashboard/FigureCards';
+import { MemberCard, TotalCard } from '@/components/dashboard/FigureCards';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { TabPage } from '@/components/shared/TabPage';
 import { PillChoice, Text } from '@/components/ui';
-import { useStrings } from '@/i18n';
+import { commonStrings, useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
-import { tabStrings } from '@/i18n/strings/tabs';
 import { useFigures } from '@/stores/dashboard/figures';
 import { setInboxFilters } from '@/stores/inbox/inbox';
 import { setSearchText } from '@/stores/search/search';
@@ -20,7 +19,7 @@ const isIdle = (line: TotalFigures): boolean => line.unansweredNow + line.replie
 
 export function DashboardScreen(): ReactElement {
   const words = useStrings(dashboardStrings);
-  const { names } = useStrings(tabStrings);
+  const { tabs } = useStrings(commonStrings);
   const navigation = useNavigation();
   const [range, setRange] = useState<StatsRange>('today');
   const { data, error, refetch } = useFigures(range, useIsFocused());
@@ -46,7 +45,7 @@ export function DashboardScreen(): ReactElement {
     </View>
   );
   return (
-    <TabPage title={names.Dashboard} toolbar={ranges} data={data} error={error} reload={refetch}>
+    <TabPage title={tabs.Dashboard} toolbar={ranges} data={data} error={error} reload={refetch}>
       {(stats) => (
         <View style={styles.cards}>
           {isIdle(stats.total) && (
@@ -65,7 +64,14 @@ export function DashboardScreen(): ReactElement {
               />
             </RowGroup>
           )}
-          <MemberCards lines={stats.items} onOpenInbox={openInbox} onOpenDismissals={openDismissals} />
+          {stats.items.map((line) => (
+            <MemberCard
+              key={line.userId ?? 'none'}
+              line={line}
+              onOpenInbox={() => openInbox(line)}
+              onOpenDismissals={() => openDismissals(line.userId ?? undefined)}
+            />
+          ))}
           <Text variant="footnote" color="secondary" style={styles.aside}>
             {words.method}
           </Text>

@@ -1,20 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { statsRange, type ListedDismissal } from '@sales-chat/core';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { describeContent, statsRange, type ListedDismissal } from '@sales-chat/core';
 import type { ListRenderItem } from '@shopify/flash-list';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
-import { useCallback, type ReactElement } from 'react';
-import { DismissalRow } from '@/components/dashboard/DismissalRow';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { PagedList } from '@/components/shared/PagedList';
 import { PausedWhenCovered } from '@/components/shared/PausedWhenCovered';
-import { EmptyView, PushedHeader, Screen } from '@/components/ui';
-import { useStrings } from '@/i18n';
+import { Badge, EmptyView, PushedHeader, Screen, Text, Touchable } from '@/components/ui';
+import { useLanguage, useStrings } from '@/i18n';
+import { answerStrings } from '@/i18n/strings/answers';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
+import { formatDayAndClock, formatWait } from '@/i18n/time';
 import type { RootScreenProps } from '@/routes';
 import { useDismissals } from '@/stores/dashboard/figures';
+import { useServerClock } from '@/stores/shared/clock';
 import { useTeam } from '@/stores/team/team';
+import { space } from '@/theme';
 
 const keyOf = ({ id }: ListedDismissal): string => id;
+const renderItem: ListRenderItem<ListedDismissal> = ({ item }) => <DismissalRow item={item} />;
 
 export function DismissalsScreen({ route, navigation }: RootScreenProps<'Dismissals'>): ReactElement {
   const words = useStrings(dashboardStrings);
@@ -24,21 +29,6 @@ export function DismissalsScreen({ route, navigation }: RootScreenProps<'Dismiss
   const query = useDismissals(range, manager, useIsFocused());
   const member = useTeam().data?.find(({ userId }) => userId === manager);
   const whose = manager ? member?.displayName : words.wholeTeam;
-
-  const renderItem = useCallback<ListRenderItem<ListedDismissal>>(
-    ({ item }) => (
-      <DismissalRow
-        item={item}
-        onPress={() =>
-          navigation.navigate('Conversation', {
-            conversationId: item.conversationId,
-            seq: item.seq ?? undefined,
-          })
-        }
-      />
-    ),
-    [navigation],
-  );
 
   return (
     <Screen>
@@ -59,3 +49,63 @@ export function DismissalsScreen({ route, navigation }: RootScreenProps<'Dismiss
     </Screen>
   );
 }
+
+function DismissalRow({ item }: { item: ListedDismissal }): ReactElement {
+  const navigation = useNavigation();
+  const words = useStrings(dashboardStrings);
+  const { reasons, noReason } = useStrings(answerStrings);
+  const language = useLanguage();
+  const { conversationId, seq, contactName, kind, text, reason, waitedSeconds, neverAnswered } = item;
+  const time = useServerClock((now) => formatDayAndClock(item.at, now, language));
+  const name = contactName ?? words.erasedClient;
+  const message = kind && describeContent(kind, text ?? '', language).replace(/\s+/g, ' ');
+  const facts = [
+    item.byName,
+    waitedSeconds !== null && words.waited(formatWait(waitedSeconds)),
+    reason ? reasons[reason] : noReason,
+  ].filter(Boolean);
+
+  return (
+    <Touchable
+      aria-label={[name, message, neverAnswered && words.neverAnswered, ...facts, time]
+        .filter(Boolean)
+        .join(', ')}
+      disabled={contactName === null}
+      onPress={() => navigation.navigate('Conversation', { conversationId, seq: seq ?? undefined })}
+      style={styles.row}
+    >
+      <View style={styles.line}>
+        <Text
+          variant="name"
+          color={contactName ? 'title' : 'secondary'}
+          numberOfLines={1}
+          style={styles.fill}
+        >
+          {name}
+        </Text>
+        <Text variant="footnote" color="secondary">
+          {time}
+        </Text>
+      </View>
+      {message ? (
+        <Text variant="preview" numberOfLines={3}>
+          {message}
+        </Text>
+      ) : null}
+      <View style={[styles.line, styles.wrap]}>
+        {neverAnswered && <Badge tone={reason ? 'neutral' : 'danger'} label={words.neverAnswered} />}
+        <Text variant="footnote" color="secondary" style={styles.shrink}>
+          {facts.join(' · ')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: 10 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});

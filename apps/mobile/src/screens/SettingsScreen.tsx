@@ -1,30 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
+import { LANGUAGES } from '@sales-chat/core';
 import IconBuildingStore from '@tabler/icons-react-native/IconBuildingStore';
 import IconLanguage from '@tabler/icons-react-native/IconLanguage';
+import IconLogout from '@tabler/icons-react-native/IconLogout';
 import IconMoon from '@tabler/icons-react-native/IconMoon';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import { useState, type ReactElement } from 'react';
 import { AlertSettings } from '@/components/alerts/AlertSettings';
 import { PermissionBanner } from '@/components/alerts/PermissionBanner';
-import { LanguageSheet } from '@/components/settings/LanguageSheet';
 import { NameSheet } from '@/components/settings/NameSheet';
-import { SignOutRow } from '@/components/settings/SignOutRow';
+import { Dialog } from '@/components/shared/Dialog';
 import { Row, RowGroup } from '@/components/shared/Row';
+import { Sheet } from '@/components/shared/Sheet';
 import { SavedSwitchRow } from '@/components/shared/SwitchRow';
 import { TabPage } from '@/components/shared/TabPage';
-import { Avatar } from '@/components/ui';
-import { commonStrings, useStrings } from '@/i18n';
+import { Avatar, RequestError } from '@/components/ui';
+import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { LANGUAGE_NAMES, settingsStrings } from '@/i18n/strings/settings';
-import { tabStrings } from '@/i18n/strings/tabs';
 import { useAlerts } from '@/stores/alerts/device';
+import { countDrafts } from '@/stores/conversation/drafts';
+import { useQueue } from '@/stores/conversation/queue';
 import { resync } from '@/stores/lifecycle/resync';
-import { saveProfile } from '@/stores/session/profile';
+import { signOut } from '@/stores/lifecycle/signIn';
+import { saveProfile, useSaveProfile } from '@/stores/session/profile';
 import { useSession } from '@/stores/session/session';
 
 export function SettingsScreen(): ReactElement {
   const words = useStrings(settingsStrings);
-  const { roles } = useStrings(commonStrings);
-  const { names } = useStrings(tabStrings);
+  const { roles, tabs } = useStrings(commonStrings);
   const navigation = useNavigation();
   const me = useSession((session) => session.me ?? undefined);
   const isDenied = useAlerts(({ permission }) => permission === 'denied');
@@ -32,7 +35,7 @@ export function SettingsScreen(): ReactElement {
   const close = (): void => setSheet(null);
 
   return (
-    <TabPage title={names.Settings} banner={isDenied && <PermissionBanner />} data={me} reload={resync}>
+    <TabPage title={tabs.Settings} banner={isDenied && <PermissionBanner />} data={me} reload={resync}>
       {({ user, company }) => (
         <>
           <RowGroup title={company?.name}>
@@ -83,5 +86,66 @@ export function SettingsScreen(): ReactElement {
         </>
       )}
     </TabPage>
+  );
+}
+
+/** The language is kept on the server, which words pushes and mail in it too. */
+function LanguageSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const words = useStrings(settingsStrings);
+  const current = useLanguage();
+  const { isPending, error, mutate } = useSaveProfile();
+  return (
+    <Sheet title={words.language} onClose={onClose}>
+      <RowGroup>
+        {LANGUAGES.map((language) => (
+          <Row
+            key={language}
+            label={LANGUAGE_NAMES[language]}
+            selected={language === current}
+            disabled={isPending}
+            onPress={() => mutate({ language }, { onSuccess: onClose })}
+          />
+        ))}
+      </RowGroup>
+      <RequestError error={error} />
+    </Sheet>
+  );
+}
+
+/** Signing out erases whatever has not left the phone, so it asks first if there is any. */
+function SignOutRow(): ReactElement {
+  const words = useStrings(settingsStrings);
+  const [warning, setWarning] = useState<string | null>(null);
+
+  function warnOrSignOut(): void {
+    const drafts = countDrafts();
+    const { actions } = useQueue.getState();
+    const dismissals = actions.filter(({ kind }) => kind === 'dismissal').length;
+    const replies = actions.filter(({ kind }) => kind === 'reply' || kind === 'retry').length;
+    const others = actions.length - dismissals - replies;
+    const losses = [
+      replies > 0 && words.unsentReplies(replies),
+      dismissals > 0 && words.unsentDismissals(dismissals),
+      others > 0 && words.unsentChanges(others),
+      drafts > 0 && words.drafts(drafts),
+    ].filter(Boolean);
+    if (losses.length === 0) void signOut();
+    else setWarning([...losses, words.signOutMessage].join(' '));
+  }
+
+  return (
+    <>
+      <Row danger icon={IconLogout} label={words.signOut} onPress={warnOrSignOut} />
+      {warning !== null && (
+        <Dialog
+          destructive
+          title={words.signOutTitle}
+          message={warning}
+          confirmLabel={words.signOut}
+          onConfirm={() => void signOut()}
+          onCancel={() => setWarning(null)}
+        />
+      )}
+    </>
   );
 }

@@ -7,16 +7,12 @@ import { TabPage } from '@/components/shared/TabPage';
 import { InviteSheet } from '@/components/team/InviteSheet';
 import { MemberRow } from '@/components/team/MemberRow';
 import { MemberSheet } from '@/components/team/MemberSheet';
-import { Button, EmptyView } from '@/components/ui';
-import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { useCurrentTeam } from '@/components/team/useCurrentTeam';
-import { useStrings } from '@/i18n';
-import { tabStrings } from '@/i18n/strings/tabs';
+import { Button, EmptyView } from '@/components/ui';
+import { commonStrings, useStrings } from '@/i18n';
 import { teamStrings } from '@/i18n/strings/team';
 import { teamList } from '@/stores/team/team';
 
-const SHORTEST_ROW_HEIGHT = 84;
-const HEADER_HEIGHT = 60;
 const STATUS_ORDER: Member['status'][] = ['active', 'invited', 'deactivated'];
 
 function byStatusThenName(a: Member, b: Member): number {
@@ -28,7 +24,7 @@ function byStatusThenName(a: Member, b: Member): number {
 
 export function TeamScreen(): ReactElement {
   const words = useStrings(teamStrings);
-  const { names } = useStrings(tabStrings);
+  const { tabs } = useStrings(commonStrings);
   const { data: items, error } = useCurrentTeam();
   const [isInviting, setInviting] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
@@ -45,10 +41,14 @@ export function TeamScreen(): ReactElement {
   );
   return (
     <>
-      <TabPage title={names.Team} actions={invite} data={items} error={error} reload={teamList.refresh}>
+      <TabPage title={tabs.Team} actions={invite} data={items} error={error} reload={teamList.refresh}>
         {(members) => (
           <>
-            <MemberRows members={members} onOpen={setOpenId} />
+            <RowGroup>
+              {[...members].sort(byStatusThenName).map((member) => (
+                <MemberRow key={member.userId} member={member} onPress={() => setOpenId(member.userId)} />
+              ))}
+            </RowGroup>
             {members.length === 1 && (
               <EmptyView icon={IconUsers} title={words.aloneTitle} help={words.aloneHelp} />
             )}
@@ -58,22 +58,5 @@ export function TeamScreen(): ReactElement {
       <InviteSheet visible={isInviting} onClose={() => setInviting(false)} />
       {open && <MemberSheet key={open.userId} member={open} onClose={() => setOpenId(null)} />}
     </>
-  );
-}
-
-function MemberRows({
-  members,
-  onOpen,
-}: {
-  members: Member[];
-  onOpen: (userId: string) => void;
-}): ReactElement {
-  const drawn = useFirstThenAll([...members].sort(byStatusThenName), SHORTEST_ROW_HEIGHT, HEADER_HEIGHT);
-  return (
-    <RowGroup>
-      {drawn.map((member) => (
-        <MemberRow key={member.userId} member={member} onPress={() => onOpen(member.userId)} />
-      ))}
-    </RowGroup>
   );
 }

@@ -1,4 +1,4 @@
-import type { Channel } from '@sales-chat/core';
+import { describeChannelFailure, type Channel } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { ChannelMark } from '@/components/shared/ChannelMark';
 import { Row } from '@/components/shared/Row';
@@ -6,9 +6,9 @@ import { Text } from '@/components/ui';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
 import { formatDayAndClock } from '@/i18n/time';
+import { tokenEndsSoon } from '@/stores/channels/channels';
 import { useServerClock } from '@/stores/shared/clock';
 import type { ColorRole } from '@/theme';
-import { useChannelWarning } from './useChannelWarning';
 
 const STATUS_INK: Record<Channel['status'], ColorRole> = {
   active: 'successText',
@@ -37,11 +37,27 @@ export function ChannelRow({ channel, onPress }: { channel: Channel; onPress: ()
       <Text variant="footnote" color="secondary">
         {lastEvent}
       </Text>
-      {warning !== null && (
+      {warning !== undefined && (
         <Text variant="footnote" color="dangerText">
           {warning}
         </Text>
       )}
     </Row>
   );
+}
+
+/** What a head has to do about a channel, if anything. */
+export function useChannelWarning(channel: Channel): string | undefined {
+  const words = useStrings(channelStrings);
+  const language = useLanguage();
+  const { type, status, failure, errorMessage, businessAccountRef, tokenExpiresAt } = channel;
+  const expiry = useServerClock((now) =>
+    tokenExpiresAt && tokenEndsSoon(channel, now) ? formatDayAndClock(tokenExpiresAt, now, language) : null,
+  );
+
+  if (status === 'error')
+    return failure ? describeChannelFailure(failure, language) : (errorMessage ?? undefined);
+  if (expiry) return words.tokenEnds(expiry);
+  const lacksAccount = type === 'messenger' && status === 'active' && !businessAccountRef;
+  return lacksAccount ? words.noBusinessAccount : undefined;
 }

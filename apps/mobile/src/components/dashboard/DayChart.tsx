@@ -7,7 +7,7 @@ import { useLanguage, useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { formatMonthDay, formatWeekday } from '@/i18n/time';
 import { space, useTheme } from '@/theme';
-import { replyTime } from './useFigureWords';
+import { replyTime } from './FigureRow';
 
 const HEIGHT = 80;
 /** So that a small value does not look like none. */

@@ -1,31 +1,25 @@
-import type { Figures } from '@sales-chat/core';
+import type { Figures, TotalFigures } from '@sales-chat/core';
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconUserQuestion from '@tabler/icons-react-native/IconUserQuestion';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Badge, Icon, Text, Touchable } from '@/components/ui';
-import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { commonStrings, useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import type { Live, LiveStats } from '@/stores/dashboard/figures';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { DayChart } from './DayChart';
-import { DismissalsLine } from './DismissalsLine';
-import { FigureRow } from './FigureRow';
-import { useFigureWords } from './useFigureWords';
+import { FigureRow, useFigureWords } from './FigureRow';
 
 const AVATAR_SIZE = 24;
-const USUAL_CARD_HEIGHT = 120;
-/** The header, the ranges and the whole team's card. */
-const HEIGHT_ABOVE_CARDS = 320;
 
-export function TotalCard({
-  stats,
-  onOpenDismissals,
-}: {
+interface TotalCardProps {
   stats: LiveStats;
   onOpenDismissals: () => void;
-}): ReactElement {
+}
+
+export function TotalCard({ stats, onOpenDismissals }: TotalCardProps): ReactElement {
   const styles = useStyles();
   const { wholeTeam } = useStrings(dashboardStrings);
   const { now, inRange, dismissals, speak } = useFigureWords(stats.total);
@@ -49,23 +43,6 @@ export function TotalCard({
   );
 }
 
-interface MemberCardsProps {
-  lines: Live<Figures>[];
-  onOpenInbox: (line: Figures) => void;
-  onOpenDismissals: (userId?: string) => void;
-}
-
-export function MemberCards({ lines, onOpenInbox, onOpenDismissals }: MemberCardsProps): ReactElement[] {
-  return useFirstThenAll(lines, USUAL_CARD_HEIGHT, HEIGHT_ABOVE_CARDS).map((line) => (
-    <MemberCard
-      key={line.userId ?? 'none'}
-      line={line}
-      onOpenInbox={() => onOpenInbox(line)}
-      onOpenDismissals={() => onOpenDismissals(line.userId ?? undefined)}
-    />
-  ));
-}
-
 interface MemberCardProps {
   line: Live<Figures>;
   onOpenInbox: () => void;
@@ -73,7 +50,7 @@ interface MemberCardProps {
 }
 
 /** A member's figures, or the clients who have nobody. */
-function MemberCard({ line, onOpenInbox, onOpenDismissals }: MemberCardProps): ReactElement {
+export function MemberCard({ line, onOpenInbox, onOpenDismissals }: MemberCardProps): ReactElement {
   const styles = useStyles();
   const words = useStrings(dashboardStrings);
   const { unassigned } = useStrings(commonStrings);
@@ -117,6 +94,43 @@ function MemberCard({ line, onOpenInbox, onOpenDismissals }: MemberCardProps): R
   );
 }
 
+interface DismissalsLineProps {
+  /** Whose they are, for a screen reader. */
+  name: string;
+  line: TotalFigures;
+  onPress: () => void;
+}
+
+/** The foot of a card. It opens the list, if there is anything to list. */
+function DismissalsLine({ name, line, onPress }: DismissalsLineProps): ReactElement {
+  const styles = useStyles();
+  const words = useStrings(dashboardStrings);
+  const count = `${words.dismissals}: ${line.dismissals}`;
+  if (line.dismissals === 0) {
+    return (
+      <Text aria-hidden variant="caption" color="secondary" style={styles.noDismissals}>
+        {count}
+      </Text>
+    );
+  }
+  const never = line.neverAnswered > 0 && words.neverAnsweredCount(line.neverAnswered);
+  const isAlarming = line.neverAnsweredUnexplained > 0;
+  const spoken = [count, never, isAlarming && words.unexplainedCount(line.neverAnsweredUnexplained), name];
+  return (
+    <Touchable aria-label={spoken.filter(Boolean).join('. ')} onPress={onPress} style={styles.dismissals}>
+      <View style={styles.dismissalCounts}>
+        <Text variant="footnote">{count}</Text>
+        {never && (
+          <Text variant="pill" color={isAlarming ? 'dangerText' : 'secondary'}>
+            {never}
+          </Text>
+        )}
+      </View>
+      <Icon glyph={IconChevronRight} size={16} />
+    </Touchable>
+  );
+}
+
 const useStyles = themedStyles(({ colors }) => ({
   card: { borderRadius: radius.md, backgroundColor: colors.card },
   body: { minHeight: TOUCH_TARGET, gap: 6, paddingHorizontal: space.md, paddingVertical: 10 },
@@ -131,4 +145,22 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   person: { flexGrow: 1, flexBasis: 112, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
+  noDismissals: { paddingHorizontal: space.md, paddingBottom: 10 },
+  dismissals: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  dismissalCounts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 }));

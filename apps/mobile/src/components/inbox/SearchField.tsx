@@ -7,7 +7,7 @@ import { Keyboard, TextInput, View } from 'react-native';
 import { Icon, IconButton } from '@/components/ui';
 import { useBackKey } from '@/hooks/useBackKey';
 import { useStrings } from '@/i18n';
-import { searchStrings } from '@/i18n/strings/search';
+import { inboxStrings } from '@/i18n/strings/inbox';
 import { setSearchText, useSearch } from '@/stores/search/search';
 import { radius, space, themedStyles, TOUCH_TARGET, typography, useTheme } from '@/theme';
 
@@ -19,7 +19,7 @@ function clear(): void {
 export function SearchField(): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const strings = useStrings(searchStrings);
+  const strings = useStrings(inboxStrings);
   const typed = useSearch((state) => state.typed);
   const [isFocused, setIsFocused] = useState(false);
   const isOnScreen = useIsFocused();
@@ -30,7 +30,7 @@ export function SearchField(): ReactElement {
       <TextInput
         role="searchbox"
         aria-label={strings.search}
-        placeholder={strings.placeholder}
+        placeholder={strings.searchPlaceholder}
         placeholderTextColor={colors.placeholder}
         keyboardAppearance={scheme}
         enterKeyHint="search"
@@ -50,9 +50,9 @@ export function SearchField(): ReactElement {
 
 /** While it is there, the back key ends the search too. */
 function ClearButton(): ReactElement {
-  const strings = useStrings(searchStrings);
+  const strings = useStrings(inboxStrings);
   useBackKey(clear);
-  return <IconButton glyph={IconX} size={18} color="secondary" label={strings.clear} onPress={clear} />;
+  return <IconButton glyph={IconX} size={18} color="secondary" label={strings.clearSearch} onPress={clear} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -5,7 +5,7 @@ import { useCallback, type ReactElement } from 'react';
 import { PagedList } from '@/components/shared/PagedList';
 import { EmptyView, Text } from '@/components/ui';
 import { useStrings } from '@/i18n';
-import { searchStrings } from '@/i18n/strings/search';
+import { inboxStrings } from '@/i18n/strings/inbox';
 import { useIsAccessLost, useRow } from '@/stores/inbox/inbox';
 import { excerptOf } from '@/stores/search/excerpt';
 import { useSearchResults } from '@/stores/search/search';
@@ -19,7 +19,7 @@ interface SearchResultsProps {
 const keyOf = ({ conversation, message }: SearchHit): string => `${conversation.id} ${message?.id}`;
 
 export function SearchResults({ words, onOpen }: SearchResultsProps): ReactElement {
-  const strings = useStrings(searchStrings);
+  const strings = useStrings(inboxStrings);
   const renderItem = useCallback<ListRenderItem<SearchHit>>(
     ({ item }) => <Hit hit={item} words={words} onOpen={onOpen} />,
     [words, onOpen],

@@ -15,24 +15,17 @@ interface NameSheetProps {
   onClose: () => void;
 }
 
-export function NameSheet({
-  visible,
-  title,
-  help,
-  displayName,
-  save,
-  onClose,
-}: NameSheetProps): ReactElement {
+export function NameSheet({ help, displayName, save, ...sheet }: NameSheetProps): ReactElement {
   const words = useStrings(settingsStrings);
   const common = useStrings(commonStrings);
   const form = useSchemaForm({
     schema: profileChange,
     defaults: { displayName },
     fieldOf: { invalid_display_name: 'displayName' },
-    onSubmit: (change) => save(change).then(onClose),
+    onSubmit: (change) => save(change).then(sheet.onClose),
   });
   return (
-    <Sheet visible={visible} title={title} onClose={onClose}>
+    <Sheet {...sheet}>
       <FormField
         inSheet
         form={form}

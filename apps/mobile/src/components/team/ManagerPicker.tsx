@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { Avatar, ErrorView, Icon, LoadingView } from '@/components/ui';
-import { useCurrentTeam } from './useCurrentTeam';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';
 import { withAlikeNames } from '@/stores/team/alikeNames';
 import { teamList } from '@/stores/team/team';
 import { vibrate } from '@/utils/vibrate';
-import { MemberBadges } from './MemberBadges';
+import { MemberBadges } from './MemberRow';
+import { useCurrentTeam } from './useCurrentTeam';
 
 const AVATAR_SIZE = 32;
 
@@ -23,13 +23,8 @@ interface ManagerPickerProps {
   onClose: () => void;
 }
 
-export function ManagerPicker({
-  title,
-  nobodyLabel,
-  selectedId,
-  onPick,
-  onClose,
-}: ManagerPickerProps): ReactElement {
+export function ManagerPicker(props: ManagerPickerProps): ReactElement {
+  const { title, nobodyLabel, selectedId, onPick, onClose } = props;
   const common = useStrings(commonStrings);
   const { data: items, error } = useCurrentTeam();
   const members = items?.filter(({ status }) => status === 'active');

@@ -50,6 +50,11 @@ export const inboxStrings = defineStrings({
     nobodyTakesClients:
       'Nobody can take these clients. They go to other members who take new clients and are not away.',
     openTeam: 'Open Team',
+    search: 'Search',
+    searchPlaceholder: 'Name, number or message',
+    clearSearch: 'Clear search',
+    nothingFound: 'Nothing found',
+    nothingFoundHelp: 'Try the start of a name, 4 or more digits of a number, or words from a message.',
   },
   es: {
     title: 'Bandeja',
@@ -101,5 +106,11 @@ export const inboxStrings = defineStrings({
     nobodyTakesClients:
       'Nadie puede recibir estos clientes. Van a otras personas que reciban clientes nuevos y no estén ausentes.',
     openTeam: 'Abrir Equipo',
+    search: 'Buscar',
+    searchPlaceholder: 'Nombre, número o texto',
+    clearSearch: 'Borrar la búsqueda',
+    nothingFound: 'Sin resultados',
+    nothingFoundHelp:
+      'Prueba con el inicio de un nombre, 4 o más cifras de un número o palabras de un mensaje.',
   },
 });

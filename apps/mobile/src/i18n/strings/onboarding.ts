@@ -34,7 +34,7 @@ export const onboardingStrings = defineStrings({
     joining: (email: string): string =>
       `Joining a team? Ask its head of sales to invite ${email}, and your Inbox opens by itself.`,
     joined: (company: string): string => `You have joined ${company}.`,
-    endings: {
+    notAMember: {
       deactivated: {
         title: 'Your account was deactivated',
         intro: (company: string): string =>
@@ -87,7 +87,7 @@ export const onboardingStrings = defineStrings({
     joining: (email) =>
       `¿Te unes a un equipo? Pide a su dirección de ventas que invite a ${email} y tu bandeja se abrirá sola.`,
     joined: (company) => `Te has unido a ${company}.`,
-    endings: {
+    notAMember: {
       deactivated: {
         title: 'Tu cuenta está desactivada',
         intro: (company) => `Para volver a ${company}, pide a su dirección de ventas que la reactive.`,
