@@ -5,7 +5,12 @@ import type { Person } from '../apps/server/test/support/client.ts';
 import type { TestClient } from '../apps/server/test/support/company.ts';
 import { useWorld } from '../apps/server/test/support/suite.ts';
 
+// The stores import these, which load only on a phone or in a browser.
 vi.mock('expo-image', () => ({ Image: {} }));
+vi.mock('expo-crypto', () => ({}));
+vi.mock('expo-file-system', () => ({}));
+vi.mock('expo-haptics', () => ({}));
+vi.mock('expo-localization', () => ({ getLocales: () => [] }));
 
 const world = useWorld();
 
@@ -17,7 +22,7 @@ const ACTIVE = [0, 1, 25, 49, 50, 55];
 async function newStores() {
   vi.resetModules();
   return {
-    ...(await import('@/stores/conversation/historyFeature')),
+    ...(await import('@/stores/conversation/feature')),
     ...(await import('@/stores/conversation/histories')),
     ...(await import('@/stores/conversation/historyMerge')),
     ...(await import('@/stores/inbox/feature')),

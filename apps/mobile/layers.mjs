@@ -1,25 +1,20 @@
 // The folders of src, from the bottom up. Each may import only from those listed before it.
 export default [
   'types', // Declarations for imported images and icons
-  'utils', // Small helpers that know nothing of the product: errors, ids, throttling
+  'utils', // Small helpers that know nothing of the product: errors, ids, haptics
   'theme', // Colours, type, spacing and themed style sheets
   'i18n', // The current language, shared words, and the wording of times and errors
   'i18n/strings', // Each feature's words, in both languages
-  'services/api', // The HTTP client, and each feature's calls
+  'services/api', // The HTTP client, the socket and the server's address
   'services/storage', // Records on disk, and the keychain
-  'services/realtime', // The socket
   'services/device', // The network's state, and opening links
   'services/photos', // Picking photos, and keeping them until they are sent
   'services/push', // The phone's or the browser's notifications
   'stores/shared', // The Feature interface, the query client, the connection, the clock and toasts
   'stores/session', // Who is signed in: the profile and the saved token
-  'stores/team', // The members, for heads
-  'stores/channels', // The connected channels, for heads
-  'stores/dashboard', // The figures
-  'stores/savedReplies', // The company's saved replies
-  'stores/inbox', // Rows, filters and the count: merging, paging and their cache
-  'stores/search', // Finding clients and messages
-  'stores/conversation', // Histories, what was seen, drafts, and the actions that wait to reach the server
+  'stores/inbox', // Rows, filters, the count and search
+  'stores/company', // What a head manages: the team, the channels and the figures
+  'stores/conversation', // Histories, what was seen, drafts, saved replies, and the actions that wait to reach the server
   'stores/alerts', // What is in the tray, and the device's push token
   'stores/lifecycle', // Launch, sign-in, resync and sign-out, which drive every feature
   'routes', // Route names and parameters, and navigating from outside a screen

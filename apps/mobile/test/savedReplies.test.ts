@@ -1,5 +1,5 @@
 import type { Contact } from '@sales-chat/core';
-import { fillInName } from '@/stores/savedReplies/clientName';
+import { fillInName } from '@/stores/conversation/savedReplies';
 
 const contactNamed = (name: string) => ({ name, username: 'carla.r', externalId: '15550100001' }) as Contact;
 

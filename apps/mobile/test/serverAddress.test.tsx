@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { readAddress } from '@/services/api/serverAddress';
+import { readAddress } from '@/stores/session/server';
 import { signOut } from '@/stores/lifecycle/signIn';
 import { useSession } from '@/stores/session/session';
 import { showToast } from '@/stores/shared/toast';

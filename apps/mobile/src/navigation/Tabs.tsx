@@ -16,7 +16,7 @@ import { DashboardScreen } from '@/screens/DashboardScreen';
 import { InboxScreen } from '@/screens/InboxScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TeamScreen } from '@/screens/TeamScreen';
-import { prefetchFigures } from '@/stores/dashboard/figures';
+import { prefetchFigures } from '@/stores/company/figures';
 import { useUnansweredCount } from '@/stores/inbox/inbox';
 import { useIsHead } from '@/stores/session/session';
 import { space, themedStyles } from '@/theme';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { leaveLostConversation, navigationRef, returnToInbox, switchToConversation } from '@/routes';
 import { useAlerts } from '@/stores/alerts/device';
 import { fetchRow, setInboxFilters, useInbox } from '@/stores/inbox/inbox';
-import { setSearchText } from '@/stores/search/search';
+import { setSearchText } from '@/stores/inbox/search';
 import { useSession } from '@/stores/session/session';
 import { bestEffort } from '@/utils/errors';
 

@@ -13,7 +13,7 @@ import { Button, EmptyView } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
 import { openServerPage } from '@/services/device/links';
-import { channelsList, useChannels } from '@/stores/channels/channels';
+import { channelsList, useChannels } from '@/stores/company/channels';
 import { useSession } from '@/stores/session/session';
 
 const hasNoEventsYet = ({ status, lastEventAt }: Channel): boolean =>

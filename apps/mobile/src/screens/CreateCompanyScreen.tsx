@@ -8,7 +8,7 @@ import { useStrings } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
 import { settingsStrings } from '@/i18n/strings/settings';
 import { signOut } from '@/stores/lifecycle/signIn';
-import { createCompany } from '@/stores/session/company';
+import { createCompany } from '@/stores/session/profile';
 import { useSession } from '@/stores/session/session';
 
 export function CreateCompanyScreen(): ReactElement {

@@ -9,9 +9,9 @@ import { TabPage } from '@/components/shared/TabPage';
 import { PillChoice, Text } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
-import { useFigures } from '@/stores/dashboard/figures';
+import { useFigures } from '@/stores/company/figures';
 import { setInboxFilters } from '@/stores/inbox/inbox';
-import { setSearchText } from '@/stores/search/search';
+import { setSearchText } from '@/stores/inbox/search';
 import { useSession } from '@/stores/session/session';
 import { space } from '@/theme';
 

@@ -13,9 +13,9 @@ import { answerStrings } from '@/i18n/strings/answers';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { formatDayAndClock, formatWait } from '@/i18n/time';
 import type { RootScreenProps } from '@/routes';
-import { useDismissals } from '@/stores/dashboard/figures';
+import { useDismissals } from '@/stores/company/figures';
 import { useServerClock } from '@/stores/shared/clock';
-import { useTeam } from '@/stores/team/team';
+import { useTeam } from '@/stores/company/team';
 import { space } from '@/theme';
 
 const keyOf = ({ id }: ListedDismissal): string => id;

@@ -17,7 +17,7 @@ import { describeProblem, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { useInbox, useUnansweredCount } from '@/stores/inbox/inbox';
 import { refreshInbox } from '@/stores/inbox/loading';
-import { useSearch } from '@/stores/search/search';
+import { useSearch } from '@/stores/inbox/search';
 import { useIsHead } from '@/stores/session/session';
 import { reconnect, useConnection } from '@/stores/shared/connection';
 import { showToast } from '@/stores/shared/toast';

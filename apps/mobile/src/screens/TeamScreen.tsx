@@ -11,7 +11,7 @@ import { useCurrentTeam } from '@/components/team/useCurrentTeam';
 import { Button, EmptyView } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { teamStrings } from '@/i18n/strings/team';
-import { teamList } from '@/stores/team/team';
+import { teamList } from '@/stores/company/team';
 
 const STATUS_ORDER: Member['status'][] = ['active', 'invited', 'deactivated'];
 

@@ -6,7 +6,7 @@ import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Icon, KeyboardStickyView, Text, Touchable } from '@/components/ui';
 import { useInbox } from '@/stores/inbox/inbox';
-import { useCovers } from '@/stores/shared/covers';
+import { useCovers } from '@/stores/shared/overlays';
 import { hideToast, useToastStore, type ToastMessage } from '@/stores/shared/toast';
 import { radius, space, themedStyles } from '@/theme';
 

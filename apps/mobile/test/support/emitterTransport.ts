@@ -1,6 +1,6 @@
 import type { ServerEventName, ServerEventPayloads } from '@sales-chat/core';
 import { act } from '@testing-library/react-native';
-import type { RealtimeListener, RealtimeTransport, ServerEvent } from '@/services/realtime/socket';
+import type { RealtimeListener, RealtimeTransport, ServerEvent } from '@/services/api/socket';
 
 /** The socket, in process: the test decides which events arrive, and when. */
 export function emitterTransport() {

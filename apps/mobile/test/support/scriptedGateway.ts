@@ -7,7 +7,7 @@ import type {
   ReceivedPush,
   ShownAlert,
 } from '@/services/push/gateway';
-import { createSignal } from '@/utils/signal';
+import { createSignal } from './signal';
 
 /** A gateway driven by the test, for the stores and screens. What a real phone does is in phoneModel.ts. */
 export function scriptedGateway(permission: AlertPermission = 'granted') {

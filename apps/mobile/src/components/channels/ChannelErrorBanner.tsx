@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
-import { tokenEndsSoon, useChannels } from '@/stores/channels/channels';
+import { tokenEndsSoon, useChannels } from '@/stores/company/channels';
 import { useServerClock } from '@/stores/shared/clock';
 
 export function ChannelErrorBanner(): ReactElement | null {

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
 import { formatDayAndClock } from '@/i18n/time';
-import { tokenEndsSoon } from '@/stores/channels/channels';
+import { tokenEndsSoon } from '@/stores/company/channels';
 import { useServerClock } from '@/stores/shared/clock';
 import type { ColorRole } from '@/theme';
 

@@ -10,7 +10,7 @@ import { ErrorText, Text } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { commonStrings, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
-import { disconnectChannel, setBusinessAccount } from '@/stores/channels/channels';
+import { disconnectChannel, setBusinessAccount } from '@/stores/company/channels';
 import { showToast } from '@/stores/shared/toast';
 import { useChannelWarning } from './ChannelRow';
 import { CredentialField, useConnectForm } from './ConnectSheet';

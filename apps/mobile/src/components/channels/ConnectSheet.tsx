@@ -7,7 +7,7 @@ import { InfoBox, PillChoice } from '@/components/ui';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { commonStrings, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
-import { connectChannel } from '@/stores/channels/channels';
+import { connectChannel } from '@/stores/company/channels';
 import { showToast } from '@/stores/shared/toast';
 
 interface ConnectSheetProps {

@@ -4,8 +4,8 @@ import { ConfirmAction } from '@/components/shared/Dialog';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
-import { deleteCompany } from '@/stores/session/company';
-import { useTeam } from '@/stores/team/team';
+import { deleteCompany } from '@/stores/session/profile';
+import { useTeam } from '@/stores/company/team';
 
 /** Shown only to someone who is alone in their company. */
 export function DeleteCompanyRow({ name }: { name: string }): ReactElement | null {

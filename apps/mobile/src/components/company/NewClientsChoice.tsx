@@ -4,7 +4,7 @@ import { Row, RowGroup } from '@/components/shared/Row';
 import type { CompanyForm } from './useCompanyForm';
 import { useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
-import { useTeam } from '@/stores/team/team';
+import { useTeam } from '@/stores/company/team';
 
 export function NewClientsChoice({ form: { values, change } }: { form: CompanyForm }): ReactElement {
   const words = useStrings(companyStrings);

@@ -7,8 +7,7 @@ import { Sheet } from '@/components/shared/Sheet';
 import { ErrorView, Text } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
-import { phoneTimeZone } from '@/services/device/timeZone';
-import { useTimeZones } from '@/stores/session/company';
+import { phoneTimeZone, useTimeZones } from '@/stores/session/profile';
 import { foldText } from '@/utils/foldText';
 
 const MOST_SHOWN = 8;

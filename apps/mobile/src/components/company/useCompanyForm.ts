@@ -1,17 +1,16 @@
 import {
-  type Company,
-  type CompanyChange,
   companyChange,
   delaysAreInOrder,
+  type Company,
+  type CompanyChange,
   type ErrorCode,
 } from '@sales-chat/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { problemCode } from '@/i18n';
-import { phoneTimeZone } from '@/services/device/timeZone';
-import { saveCompany } from '@/stores/session/company';
+import { phoneTimeZone, saveCompany } from '@/stores/session/profile';
 import { vibrate } from '@/utils/vibrate';
-import { type DayGroup, OFFICE_HOURS, toDayGroups, toWeeklyHours } from './dayGroups';
+import { OFFICE_HOURS, toDayGroups, toWeeklyHours, type DayGroup } from './dayGroups';
 
 /** The settings as they are edited: hours by groups of days, and delays as typed. */
 interface Values extends Pick<Company, 'name' | 'timeZone' | 'closedDates' | 'newClients'> {

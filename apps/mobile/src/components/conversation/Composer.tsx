@@ -8,7 +8,7 @@ import { useComposerKeys } from './useComposerKeys';
 import { describeProblem, useStrings } from '@/i18n';
 import { composerStrings } from '@/i18n/strings/composer';
 import { changeDraft, useDraft, useHasDraft } from '@/stores/conversation/drafts';
-import { completeSlash } from '@/stores/conversation/savedReplyDrafts';
+import { completeSlash } from '@/stores/conversation/savedReplies';
 import { radius, space, themedStyles, TOUCH_TARGET, typography, useTheme } from '@/theme';
 import { ComposerTools } from './ComposerTools';
 import { DraftFiles } from './DraftFiles';

@@ -10,10 +10,10 @@ import type { FirstLoad } from './useOpenConversation';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { useHistory } from '@/stores/conversation/histories';
-import { holds, newestHeldSeq } from '@/stores/conversation/historyMerge';
+import { hasMessage, newestHeldSeq } from '@/stores/conversation/historyMerge';
 import { useActionsOf } from '@/stores/conversation/queue';
 import { useIsOffline } from '@/stores/shared/connection';
-import { openingSeq } from '@/stores/conversation/spots';
+import { openingSeq } from '@/stores/conversation/timeline';
 import { Timeline } from './Timeline';
 
 interface ConversationBodyProps {
@@ -42,7 +42,7 @@ export function ConversationBody({
   // Showing the end first, and then leaping back, would be worse than a moment's wait.
   const seq = openingSeq(row, foundSeq) ?? Infinity;
   const awaitsOlderPage =
-    firstLoad === 'running' && !isOffline && seq < newestHeldSeq(history) && !holds(history, seq);
+    firstLoad === 'running' && !isOffline && seq < newestHeldSeq(history) && !hasMessage(history, seq);
   const hasTimeline = (history.fromSeq !== null || actions.length > 0) && !awaitsOlderPage;
 
   return (

@@ -11,7 +11,7 @@ import { ManagerPicker } from '@/components/team/ManagerPicker';
 import { IconButton } from '@/components/ui';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { eraseConversation } from '@/stores/conversation/historyFeature';
+import { eraseConversation } from '@/stores/conversation/feature';
 import { assignConversation } from '@/stores/inbox/inbox';
 import { showToast } from '@/stores/shared/toast';
 

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type ViewProps } from 'react-native';
-import { openOverlay } from '@/stores/conversation/overlay';
+import { openOverlay } from '@/stores/shared/overlays';
 import { vibrate } from '@/utils/vibrate';
 
 const LongPressContext = createContext<(() => void) | undefined>(undefined);

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/shared/Sheet';
 import { commonStrings, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { showToast } from '@/stores/shared/toast';
-import { closeOverlay, useOverlay } from '@/stores/conversation/overlay';
+import { closeOverlay, useOverlay } from '@/stores/shared/overlays';
 import { PhotoViewer } from './PhotoViewer';
 
 /** The photo or the menu that was opened from the conversation, until it is closed or the conversation is. */

@@ -7,7 +7,7 @@ import { usePhotoSource } from './usePhotoSource';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { useConnection } from '@/stores/shared/connection';
-import { openOverlay, type PhotoAddress } from '@/stores/conversation/overlay';
+import { openOverlay, type PhotoAddress } from '@/stores/shared/overlays';
 import { radius, space, themedStyles } from '@/theme';
 import { useLongPress } from './LongPress';
 

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui';
 import { usePhotoSource } from './usePhotoSource';
 import { useCoversList } from '@/hooks/useCoversList';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
-import type { PhotoAddress } from '@/stores/conversation/overlay';
+import type { PhotoAddress } from '@/stores/shared/overlays';
 import { radius, space } from '@/theme';
 import { black } from '@/theme/ramps';
 

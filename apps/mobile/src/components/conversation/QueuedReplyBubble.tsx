@@ -10,7 +10,7 @@ import { queueStrings } from '@/i18n/strings/queue';
 import type { QueuedReply } from '@/stores/conversation/actions';
 import { cancelReply } from '@/stores/conversation/answers';
 import { isHeldBack, useQueue } from '@/stores/conversation/queue';
-import { describeActionFailure } from '@/stores/conversation/reportOutcome';
+import { describeActionFailure } from '@/stores/conversation/queueRunner';
 import { UnsentActions } from './UnsentActions';
 
 /** A reply that the server has not got. Only the server's answer ever shows one as sent. */

@@ -8,8 +8,13 @@ import { Button, ErrorView, LoadingView, Text } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { composerStrings } from '@/i18n/strings/composer';
 import { draftOf } from '@/stores/conversation/drafts';
-import { insertSavedReply, slashQuery } from '@/stores/conversation/savedReplyDrafts';
-import { findSavedReplies, mayChange, useSavedReplies } from '@/stores/savedReplies/savedReplies';
+import {
+  findSavedReplies,
+  insertSavedReply,
+  mayChange,
+  slashQuery,
+  useSavedReplies,
+} from '@/stores/conversation/savedReplies';
 import { SavedReplyForm, type Editing } from './SavedReplyForm';
 import { SavedReplyRow } from './SavedReplyRow';
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { commonStrings, useStrings } from '@/i18n';
 import { composerStrings } from '@/i18n/strings/composer';
-import { deleteSavedReply, saveReply } from '@/stores/savedReplies/savedReplies';
+import { deleteSavedReply, saveReply } from '@/stores/conversation/savedReplies';
 import { space, typography } from '@/theme';
 
 /** A new one has no id. */

@@ -2,8 +2,12 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { RowGroup } from '@/components/shared/Row';
 import { useDraft } from '@/stores/conversation/drafts';
-import { insertSavedReply, slashQuery } from '@/stores/conversation/savedReplyDrafts';
-import { findSavedReplies, useSavedReplies } from '@/stores/savedReplies/savedReplies';
+import {
+  findSavedReplies,
+  insertSavedReply,
+  slashQuery,
+  useSavedReplies,
+} from '@/stores/conversation/savedReplies';
 import { SavedReplyRow } from './SavedReplyRow';
 
 /** On a shorter screen, only two matches fit above the keyboard. */

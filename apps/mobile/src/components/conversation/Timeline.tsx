@@ -13,7 +13,7 @@ import { isUnchecked, type History } from '@/stores/conversation/historyMerge';
 import { overlookedMessages } from '@/stores/conversation/seen';
 import type { QueuedAction } from '@/stores/conversation/actions';
 import { useIsOffline } from '@/stores/shared/connection';
-import { openingSpot, type Spot } from '@/stores/conversation/spots';
+import { openingTarget, type ScrollTarget } from '@/stores/conversation/timeline';
 import { JumpButton } from './JumpButton';
 import { PlaceKeeper } from './PlaceKeeper';
 import { TimelineEntry } from './TimelineEntry';
@@ -36,7 +36,7 @@ interface TimelineProps {
 export function Timeline({ ref, row, history, actions, foundSeq, firstLoad }: TimelineProps): ReactElement {
   const strings = useStrings(conversationStrings);
   const isOffline = useIsOffline();
-  const opening = (): Spot => openingSpot(row, history, foundSeq);
+  const opening = (): ScrollTarget => openingTarget(row, history, foundSeq);
   const items = useDrawnItems(row.id, actions, opening);
   const { stretch, drawn, spot } = items;
   const { scroller, settle, waitLineSeq, isAtEnd, isUnseenAbove, overflows } = useTimelineScroll(

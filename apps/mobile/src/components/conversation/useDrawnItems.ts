@@ -1,15 +1,15 @@
 import { useMemo, useState } from 'react';
 import { Dimensions } from 'react-native';
 import { historyOf, useHistory } from '@/stores/conversation/histories';
-import { holds, newestHeldSeq } from '@/stores/conversation/historyMerge';
+import { hasMessage, newestHeldSeq } from '@/stores/conversation/historyMerge';
 import type { QueuedAction } from '@/stores/conversation/actions';
 import { useSession } from '@/stores/session/session';
-import type { Spot } from '@/stores/conversation/spots';
 import {
-  buildStretch,
+  buildSegment,
   indexOfMessage,
-  type Stretch,
+  type ScrollTarget,
   type TimelineItem,
+  type TimelineSegment,
 } from '@/stores/conversation/timeline';
 
 const SHORTEST_ITEM_HEIGHT = 40;
@@ -22,7 +22,7 @@ const MIN_SPARE = 16;
 const LEAD = 2;
 
 interface Drawing {
-  spot: Spot;
+  spot: ScrollTarget;
   /** The message that `start` and `end` count from, as a page that lands changes every index. */
   anchorSeq: number;
   /** Either may reach past what is on the phone. */
@@ -32,16 +32,16 @@ interface Drawing {
 }
 
 export interface DrawnItems {
-  stretch: Stretch;
+  stretch: TimelineSegment;
   /** The part of the stretch that is laid out. */
   drawn: TimelineItem[];
-  spot: Spot;
+  spot: ScrollTarget;
   listKey: number;
   reachesEnd: boolean;
   /** Whether the drawing would go on, had the phone the messages. */
   wantsOlder: boolean;
   wantsNewer: boolean;
-  goTo: (spot: Spot) => void;
+  goTo: (spot: ScrollTarget) => void;
   /** Takes the indexes in `drawn` of the first and last items in view. */
   drawAround: (first: number, last: number) => void;
 }
@@ -50,7 +50,7 @@ const indexOfSeq = (items: TimelineItem[], wanted: number): number =>
   indexOfMessage(items, ({ seq }) => seq === wanted);
 
 /** Only enough to fill the screen from the spot down, or up from the end if that comes first. */
-function firstScreenful(spot: Spot, { items }: Stretch): Drawing['range'] {
+function firstScreenful(spot: ScrollTarget, { items }: TimelineSegment): Drawing['range'] {
   const screenful = Math.ceil(
     (Dimensions.get('window').height - HEADER_AND_COMPOSER_HEIGHT) / SHORTEST_ITEM_HEIGHT,
   );
@@ -63,23 +63,23 @@ function firstScreenful(spot: Spot, { items }: Stretch): Drawing['range'] {
 export function useDrawnItems(
   conversationId: string,
   actions: QueuedAction[],
-  firstSpot: () => Spot,
+  firstSpot: () => ScrollTarget,
 ): DrawnItems {
   const history = useHistory(conversationId);
   const userId = useSession(({ me }) => me?.user.userId ?? '');
-  function newDrawing(spot: Spot, listKey: number): Drawing {
+  function newDrawing(spot: ScrollTarget, listKey: number): Drawing {
     // A jump may follow a fetch that no render has shown yet.
-    const range = firstScreenful(spot, buildStretch(historyOf(conversationId), spot.seq, actions, userId));
+    const range = firstScreenful(spot, buildSegment(historyOf(conversationId), spot.seq, actions, userId));
     return { spot, anchorSeq: spot.seq, range, listKey };
   }
   const [drawing, setDrawing] = useState(() => newDrawing(firstSpot(), 0));
   const { spot, anchorSeq, range, listKey } = drawing;
-  const startAfresh = (spot: Spot): void => setDrawing(newDrawing(spot, listKey + 1));
+  const startAfresh = (spot: ScrollTarget): void => setDrawing(newDrawing(spot, listKey + 1));
   // The history has only now come, or the server has lost the message in a restore.
-  if (!holds(history, anchorSeq) && anchorSeq !== newestHeldSeq(history)) startAfresh(firstSpot());
+  if (!hasMessage(history, anchorSeq) && anchorSeq !== newestHeldSeq(history)) startAfresh(firstSpot());
 
   const stretch = useMemo(
-    () => buildStretch(history, anchorSeq, actions, userId),
+    () => buildSegment(history, anchorSeq, actions, userId),
     [history, anchorSeq, actions, userId],
   );
   const { items, firstSeq, lastSeq } = stretch;

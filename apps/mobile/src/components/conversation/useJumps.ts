@@ -3,11 +3,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { describeProblem } from '@/i18n';
 import { fetchPage, historyOf } from '@/stores/conversation/histories';
-import { holds } from '@/stores/conversation/historyMerge';
-import { unseenSeqs } from '@/stores/conversation/seen';
-import { notesOf } from '@/stores/conversation/seenNotes';
+import { hasMessage } from '@/stores/conversation/historyMerge';
+import { notesOf, unseenSeqs } from '@/stores/conversation/seen';
 import { showToast } from '@/stores/shared/toast';
-import { endSpot, firstShownSeq, type Spot } from '@/stores/conversation/spots';
+import { endTarget, firstShownSeq, type ScrollTarget } from '@/stores/conversation/timeline';
 import type { Scroller } from './Scroller';
 import type { DrawnItems } from './useDrawnItems';
 import type { FirstLoad } from './useOpenConversation';
@@ -22,7 +21,7 @@ interface JumpOptions {
   row: ConversationRow;
   items: DrawnItems;
   scroller: Scroller;
-  opening: () => Spot;
+  opening: () => ScrollTarget;
   firstLoad: FirstLoad;
 }
 
@@ -37,13 +36,13 @@ export function useJumps({ row, items, scroller, opening, firstLoad }: JumpOptio
 
   const showUnseen = useStableCallback(() => {
     const [seq] = unseen();
-    if (seq === undefined || holds(historyOf(row.id), seq)) return goToUnseen();
+    if (seq === undefined || hasMessage(historyOf(row.id), seq)) return goToUnseen();
     fetchPage(row.id, { side: 'around', seq })
       .catch((error: unknown) => showToast({ tone: 'error', title: describeProblem(error) }))
       .finally(goToUnseen);
   });
 
-  const showEnd = useStableCallback(() => items.goTo(endSpot(historyOf(row.id))));
+  const showEnd = useStableCallback(() => items.goTo(endTarget(historyOf(row.id))));
 
   // The list opened on what the phone had. If the server has more, it opens again, unless the reader has moved on.
   const [opened] = useState({ spot: items.spot, lastSeq: items.stretch.lastSeq });

@@ -9,10 +9,10 @@ import {
   trimHistory,
   useHistories,
 } from '@/stores/conversation/histories';
-import { holds, isWholeThrough } from '@/stores/conversation/historyMerge';
+import { hasMessage, isCompleteThrough } from '@/stores/conversation/historyMerge';
 import { fetchRow, knownRow, useInbox, useIsAccessLost, useRow } from '@/stores/inbox/inbox';
 import { useConnection } from '@/stores/shared/connection';
-import { openingSeq } from '@/stores/conversation/spots';
+import { openingSeq } from '@/stores/conversation/timeline';
 import { bestEffort } from '@/utils/errors';
 
 /** A message's event may come just after its row's, and needs no fetch then. */
@@ -33,7 +33,7 @@ interface OpenConversation {
 /** The message that the conversation opens at, if the phone lacks it. */
 function missingOpeningSeq(id: string, foundSeq?: number): number | null {
   const seq = openingSeq(knownRow(id), foundSeq);
-  return seq === null || holds(historyOf(id), seq) ? null : seq;
+  return seq === null || hasMessage(historyOf(id), seq) ? null : seq;
 }
 
 async function fetchOpeningPage(id: string, foundSeq?: number): Promise<void> {
@@ -55,7 +55,7 @@ export function useOpenConversation(id: string, foundSeq?: number): OpenConversa
   const [error, setError] = useState<unknown>(null);
   const lastSeq = useRow(id)?.lastSeq ?? 0;
   const hasGap = useHistories(
-    () => historyOf(id).fromSeq !== null && !isWholeThrough(historyOf(id), lastSeq),
+    () => historyOf(id).fromSeq !== null && !isCompleteThrough(historyOf(id), lastSeq),
   );
   const isAccessLost = useIsAccessLost(id);
 
@@ -70,7 +70,7 @@ export function useOpenConversation(id: string, foundSeq?: number): OpenConversa
   useEffect(() => {
     useInbox.setState({ openId: id });
     const isCached =
-      isWholeThrough(historyOf(id), knownRow(id)?.lastSeq ?? Infinity) &&
+      isCompleteThrough(historyOf(id), knownRow(id)?.lastSeq ?? Infinity) &&
       missingOpeningSeq(id, foundSeq) === null;
     const timer = setTimeout(load, isCached ? DRAWING_HEAD_START_MS : 0);
     const stopListening = useConnection.subscribe(({ resyncCount }, before) => {

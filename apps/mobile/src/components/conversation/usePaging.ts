@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { PagePlace } from '@/services/api/history';
-import { fetchPage } from '@/stores/conversation/histories';
+import { fetchPage, type PageQuery } from '@/stores/conversation/histories';
 import { useConnection, useIsOffline } from '@/stores/shared/connection';
 
 export interface Paging {
@@ -9,7 +8,7 @@ export interface Paging {
 }
 
 /** Fetches the page on that side of `seq`, unless it is null. A failure is tried again at the next resync. */
-export function usePaging(conversationId: string, side: PagePlace['side'], seq: number | null): Paging {
+export function usePaging(conversationId: string, side: PageQuery['side'], seq: number | null): Paging {
   const isOffline = useIsOffline();
   const resyncCount = useConnection((connection) => connection.resyncCount);
   const attempt = `${seq} ${resyncCount}`;

@@ -2,7 +2,7 @@ import type { ImageSource } from 'expo-image';
 import { useEffect, useMemo, useState } from 'react';
 import { imageSourceOf } from '@/services/device/links';
 import { showPhoto } from '@/services/photos/photoFiles';
-import type { PhotoAddress } from '@/stores/conversation/overlay';
+import type { PhotoAddress } from '@/stores/shared/overlays';
 
 /** The same object for as long as the photo is the same, as a new one would make it load again. */
 export function usePhotoSource(photo: PhotoAddress): ImageSource | undefined {

@@ -3,11 +3,9 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { History } from '@/stores/conversation/historyMerge';
-import { unseenSeqs } from '@/stores/conversation/seen';
-import { noteOnScreen, notesOf } from '@/stores/conversation/seenNotes';
-import { useCovers } from '@/stores/shared/covers';
-import type { Spot } from '@/stores/conversation/spots';
-import { indexOfMessage, type TimelineItem } from '@/stores/conversation/timeline';
+import { noteOnScreen, notesOf, unseenSeqs } from '@/stores/conversation/seen';
+import { useCovers } from '@/stores/shared/overlays';
+import { indexOfMessage, type ScrollTarget, type TimelineItem } from '@/stores/conversation/timeline';
 import { ROUNDING, Scroller } from './Scroller';
 import type { DrawnItems } from './useDrawnItems';
 import { useIsWatched, useOnWatchedChange } from './watched';
@@ -45,7 +43,7 @@ export function useTimelineScroll(row: ConversationRow, history: History, items:
   // More than a screenful is known not to fit, and need not be laid out twice to find that out.
   const [waitLine, setWaitLine] = useState(spot.kind === 'waiting' && !reachesEnd ? lineAtSpot : undefined);
   const waitLineSeq = waitLine?.waitingFromSeq === row.waitingFromSeq ? waitLine.seq : undefined;
-  const reachedSpot = useRef<Spot>(null);
+  const reachedSpot = useRef<ScrollTarget>(null);
   const drawsSpare = useRef(false);
   const unseen = (): Set<number> => new Set(unseenSeqs(row, history, notesOf(row.id)));
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useCovers } from '@/stores/shared/covers';
+import { useCovers } from '@/stores/shared/overlays';
 
 /** Returns a check of whether anyone can see this screen: it is on top, nothing covers it, and the app is in front. */
 export function useIsWatched(): () => boolean {

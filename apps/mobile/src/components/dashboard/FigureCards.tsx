@@ -7,7 +7,7 @@ import { Avatar, Badge, Icon, Text, Touchable } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import type { Live, LiveStats } from '@/stores/dashboard/figures';
+import type { Live, LiveStats } from '@/stores/company/figures';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { DayChart } from './DayChart';
 import { FigureRow, useFigureWords } from './FigureRow';

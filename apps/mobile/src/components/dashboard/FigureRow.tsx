@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { formatReplyTime, formatWait } from '@/i18n/time';
-import type { Live } from '@/stores/dashboard/figures';
+import type { Live } from '@/stores/company/figures';
 import { useWaitSeconds } from '@/stores/shared/clock';
 import { space } from '@/theme';
 

@@ -10,7 +10,7 @@ import { inboxStrings } from '@/i18n/strings/inbox';
 import { setInboxFilters, useInbox } from '@/stores/inbox/inbox';
 import { listName } from '@/stores/inbox/merge';
 import { useIsHead } from '@/stores/session/session';
-import { useTeam } from '@/stores/team/team';
+import { useTeam } from '@/stores/company/team';
 
 export function FilterChips(): ReactElement {
   const strings = useStrings(inboxStrings);

@@ -9,7 +9,7 @@ import { Button, EmptyView, ErrorView, LoadingView } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { openServerPage } from '@/services/device/links';
-import { useChannels } from '@/stores/channels/channels';
+import { useChannels } from '@/stores/company/channels';
 import { setInboxFilters, useInbox, useIsListWhole } from '@/stores/inbox/inbox';
 import { refreshInbox } from '@/stores/inbox/loading';
 import { listName } from '@/stores/inbox/merge';

@@ -8,7 +8,7 @@ import { Icon, IconButton } from '@/components/ui';
 import { useBackKey } from '@/hooks/useBackKey';
 import { useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { setSearchText, useSearch } from '@/stores/search/search';
+import { setSearchText, useSearch } from '@/stores/inbox/search';
 import { radius, space, themedStyles, TOUCH_TARGET, typography, useTheme } from '@/theme';
 
 function clear(): void {

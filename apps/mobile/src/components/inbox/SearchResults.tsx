@@ -7,8 +7,7 @@ import { EmptyView, Text } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { useIsAccessLost, useRow } from '@/stores/inbox/inbox';
-import { excerptOf } from '@/stores/search/excerpt';
-import { useSearchResults } from '@/stores/search/search';
+import { excerptOf, useSearchResults } from '@/stores/inbox/search';
 import { RowContent } from './InboxRow';
 
 interface SearchResultsProps {

@@ -7,7 +7,7 @@ import { useStrings } from '@/i18n';
 import { queueStrings } from '@/i18n/strings/queue';
 import type { QueuedReply } from '@/stores/conversation/actions';
 import { useFailedReplies } from '@/stores/conversation/queue';
-import { describeActionFailure } from '@/stores/conversation/reportOutcome';
+import { describeActionFailure } from '@/stores/conversation/queueRunner';
 import { radius, space, themedStyles } from '@/theme';
 import { UnsentActions } from '@/components/conversation/UnsentActions';
 

@@ -7,7 +7,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useStrings } from '@/i18n';
 import { teamStrings } from '@/i18n/strings/team';
 import { showToast } from '@/stores/shared/toast';
-import { inviteMember } from '@/stores/team/team';
+import { inviteMember } from '@/stores/company/team';
 import { RoleChoice } from './RoleChoice';
 
 /** Stays mounted while closed, so that a stray tap outside loses nothing typed. */

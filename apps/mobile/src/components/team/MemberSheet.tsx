@@ -14,7 +14,7 @@ import { InfoBox, RequestError, Text } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { teamStrings, type Question } from '@/i18n/strings/team';
 import { showToast } from '@/stores/shared/toast';
-import { changeMember, resendInvitation, useChangeMember } from '@/stores/team/team';
+import { changeMember, resendInvitation, useChangeMember } from '@/stores/company/team';
 import { useMemberWords } from './MemberRow';
 import { RoleChoice } from './RoleChoice';
 

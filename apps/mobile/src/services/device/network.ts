@@ -1,9 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { serverUrl } from '@/services/api/serverUrl';
-import type { Unsubscribe } from '@/utils/signal';
 
 /** Reports each time the phone loses its network, regains it or moves to another. */
-export function watchNetwork(onChange: (hasNetwork: boolean) => void): Unsubscribe {
+export function watchNetwork(onChange: (hasNetwork: boolean) => void): () => void {
   // The socket tells whether the server is there. NetInfo's own probe would ask a third party.
   NetInfo.configure({ reachabilityUrl: `${serverUrl()}/health`, reachabilityShouldRun: () => false });
 

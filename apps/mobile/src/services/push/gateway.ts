@@ -1,5 +1,4 @@
 import type { AlertText, PushBody, PushRegistration } from '@sales-chat/core';
-import type { Unsubscribe } from '@/utils/signal';
 
 export type AlertPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -46,11 +45,11 @@ export interface PushGateway extends Tray {
   register: () => Promise<string | null>;
   /** Ends this device's token, which stops pushes even if the server cannot be told. */
   unregister: () => Promise<void>;
-  onTokenChange: (listener: (token: string) => void) => Unsubscribe;
+  onTokenChange: (listener: (token: string) => void) => () => void;
   /** A push from the relay reached the running app. */
-  onReceive: (listener: (push: ReceivedPush) => void) => Unsubscribe;
+  onReceive: (listener: (push: ReceivedPush) => void) => () => void;
   /** An alert was tapped, the one that launched the app included. */
-  onOpen: (listener: (alert: AlertData) => void) => Unsubscribe;
+  onOpen: (listener: (alert: AlertData) => void) => () => void;
   /** Presents it later, even if the app has been suspended by then. Replaces one with the same tag. */
   schedule: (alert: LocalAlert, seconds: number) => Promise<void>;
   unschedule: (tag: string) => Promise<void>;

@@ -1,13 +1,12 @@
 import { joinsSummary } from '@sales-chat/core';
+import { throttle } from 'es-toolkit/function/throttle';
 import type { PushGateway } from '@/services/push/gateway';
 import { clearAlert, emptyTray, forgetUndoneClear, takePush } from '@/services/push/tray';
 import { knownRow, onAccessLost, useInbox } from '@/stores/inbox/inbox';
 import { perSession, useSession } from '@/stores/session/session';
-import type { Feature } from '@/stores/shared/feature';
+import type { Feature, Unsubscribe } from '@/stores/shared/feature';
 import { bestEffort } from '@/utils/errors';
 import { nextLogicalTime } from '@/utils/logicalClock';
-import type { Unsubscribe } from '@/utils/signal';
-import { throttle } from '@/utils/throttle';
 import { dropBurst, gatherAlert } from './bursts';
 import { enableAlerts, gateway, isRelayed, sendDeviceToken, useAlerts } from './device';
 import { matchTrayToServer, noteHeard, raiseSummary, refreshSummary } from './matching';
@@ -28,7 +27,9 @@ export function watchPushes(gateway: PushGateway): Unsubscribe[] {
   ];
 }
 
-const refreshSummarySoon = throttle(() => void bestEffort(refreshSummary()), SUMMARY_REFRESH_MS);
+const refreshSummarySoon = throttle(() => void bestEffort(refreshSummary()), SUMMARY_REFRESH_MS, {
+  edges: ['trailing'],
+});
 
 /** Conversations in which a client's message has changed. The row with its new words is the next event. */
 const revisedIds = perSession(() => new Set<string>());

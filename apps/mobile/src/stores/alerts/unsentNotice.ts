@@ -6,7 +6,7 @@ import type { QueuedAction } from '@/stores/conversation/actions';
 import { useQueue } from '@/stores/conversation/queue';
 import { currentUser } from '@/stores/session/session';
 import { bestEffort } from '@/utils/errors';
-import type { Unsubscribe } from '@/utils/signal';
+import type { Unsubscribe } from '@/stores/shared/feature';
 import { gateway } from './device';
 
 /** A phone stops the app's timers in the background, so a queued reply stalls there. The system says so. */

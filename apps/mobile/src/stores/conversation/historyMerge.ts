@@ -101,22 +101,22 @@ export function isUnchecked({ checkedAt = NO_LOGICAL_TIME }: History, message: M
   return receivedAtOf(message) < checkedAt;
 }
 
-export const holds = ({ messages }: History, seq: number): boolean =>
+export const hasMessage = ({ messages }: History, seq: number): boolean =>
   messages.some((message) => message.seq === seq);
 
 export const newestHeldSeq = ({ messages }: History): number => messages.at(-1)?.seq ?? 0;
 
 /** The messages on both sides of `seq` with none missing between them, or none if it is not held. */
-export function stretchAround({ messages }: History, seq: number): Message[] {
+export function consecutiveAround({ messages }: History, seq: number): Message[] {
   const index = messages.findIndex((message) => message.seq === seq);
   return index < 0 ? [] : messages.filter((message, at) => message.seq - at === seq - index);
 }
 
 /** Whether the newest page is held, up to `lastSeq` at least and with no gap. */
-export function isWholeThrough(history: History, lastSeq: number): boolean {
+export function isCompleteThrough(history: History, lastSeq: number): boolean {
   const newest = newestHeldSeq(history);
   if (history.fromSeq === null || newest < lastSeq) return false;
-  return stretchAround(history, newest).length >= Math.min(PAGE_SIZE, newest - history.fromSeq + 1);
+  return consecutiveAround(history, newest).length >= Math.min(PAGE_SIZE, newest - history.fromSeq + 1);
 }
 
 /** The newest part of a history that fits these limits. */

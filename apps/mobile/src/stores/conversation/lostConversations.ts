@@ -19,7 +19,7 @@ export async function keepDraftAsUnsent(id: string, knownName?: string): Promise
     enqueue(conversation, reply, { code: 'forbidden' }).then(() => changeDraft(id, EMPTY_DRAFT)),
   );
   beingKept().delete(id);
-  if (isErased(id)) await forgetErased(id);
+  if (isErased(id)) await forgetUnsent(id);
 }
 
 /** No event tells a phone that was offline of a reassignment, so it asks about each draft that the Inbox lacks. */
@@ -33,7 +33,7 @@ export async function checkUnlistedDrafts(): Promise<void> {
   }
 }
 
-export async function forgetErased(id: string): Promise<void> {
+export async function forgetUnsent(id: string): Promise<void> {
   const draft = draftOf(id);
   if (!isBlank(draft)) changeDraft(id, EMPTY_DRAFT);
   // The last goes first, so that none is let through as those ahead of it go.

@@ -1,12 +1,12 @@
 import { PAGE_SIZE, type ConversationRow } from '@sales-chat/core';
+import { throttle } from 'es-toolkit/function/throttle';
 import { knownRow, useInbox } from '@/stores/inbox/inbox';
 import { listedRows } from '@/stores/inbox/merge';
 import { perSession } from '@/stores/session/session';
 import { isOnline } from '@/stores/shared/connection';
 import { bestEffort } from '@/utils/errors';
-import { throttle } from '@/utils/throttle';
 import { editHistories, fetchNewestPage, historyOf, useHistories } from './histories';
-import { isWholeThrough } from './historyMerge';
+import { isCompleteThrough } from './historyMerge';
 
 const PARALLEL_FETCHES = 3;
 const PREFETCH_DELAY_MS = 200;
@@ -28,7 +28,8 @@ function waitingOnFirstPage(): ConversationRow[] {
 function isBehind({ id, version, lastSeq }: ConversationRow): boolean {
   const history = historyOf(id);
   return (
-    !isWholeThrough(history, lastSeq) || (prefetchState().staleIds.has(id) && history.rowVersion !== version)
+    !isCompleteThrough(history, lastSeq) ||
+    (prefetchState().staleIds.has(id) && history.rowVersion !== version)
   );
 }
 
@@ -70,9 +71,13 @@ export async function prefetchWaitingHistories(): Promise<void> {
   dropSpareHistories();
 }
 
-export const prefetchSoon = throttle(() => {
-  if (isOnline()) void prefetchWaitingHistories();
-}, PREFETCH_DELAY_MS);
+export const prefetchSoon = throttle(
+  () => {
+    if (isOnline()) void prefetchWaitingHistories();
+  },
+  PREFETCH_DELAY_MS,
+  { edges: ['trailing'] },
+);
 
 /** Drops those that the user may no longer see, and then the least recent beyond the limit. */
 export function dropSpareHistories(): void {

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { deletePhoto } from '@/services/photos/photoFiles';
-import { storedHistories } from './historyCache';
 import { currentUser, perSession } from '@/stores/session/session';
 import { serverNow } from '@/stores/shared/clock';
 import { bestEffort } from '@/utils/errors';
@@ -17,6 +16,7 @@ import {
   type QueuedReply,
   type ReplyContent,
 } from './actions';
+import { storedHistories } from './histories';
 
 /** What the user did that the server has not confirmed, in the order done. */
 export const useQueue = create<{ actions: readonly QueuedAction[] }>(() => ({ actions: [] }));

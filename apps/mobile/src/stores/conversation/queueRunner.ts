@@ -1,14 +1,19 @@
+import { DAY, type Message } from '@sales-chat/core';
+import { describeProblem, getStrings } from '@/i18n';
+import { queueStrings } from '@/i18n/strings/queue';
 import { queueApi } from '@/services/api/queue';
-import { isErased } from '@/stores/inbox/inbox';
+import { isErased, knownRow, useInbox } from '@/stores/inbox/inbox';
 import { perSession, useSession } from '@/stores/session/session';
+import { serverNow } from '@/stores/shared/clock';
 import { isOnline, useConnection } from '@/stores/shared/connection';
+import { showToast } from '@/stores/shared/toast';
 import { ApiError, bestEffort, hasStatus, isTemporary, logUnexpected } from '@/utils/errors';
-import { MAX_TRIES, type ActionFailure, type QueuedAction } from './actions';
-import { forgetErased } from './lostConversations';
+import { vibrate } from '@/utils/vibrate';
+import { MAX_TRIES, reachesClient, storedActions, type ActionFailure, type QueuedAction } from './actions';
+import { historyOf } from './histories';
+import { forgetUnsent } from './lostConversations';
 import { changeAction, isHeldBack, queuedAction, removeAction, useQueue } from './queue';
-import { reportConfirmed, reportFailed } from './reportOutcome';
 import { AbandonedError, FileLostError, refetchAfterAction, sendAction } from './sendAction';
-import { setAsideOldReplies } from './staleReplies';
 
 const RETRY_DELAY_MS = 1000;
 const OFFLINE_DELAY_MS = 10_000;
@@ -101,10 +106,77 @@ function failureOf(error: unknown): ActionFailure {
 /** A failed reply stays in the queue, so that its text is not lost. A dismissal or follow-up stays if a retry could work. */
 async function fail(action: QueuedAction, error: unknown): Promise<void> {
   if (!queuedAction(action.clientId)) return;
-  if (isErased(action.conversationId)) return forgetErased(action.conversationId);
+  if (isErased(action.conversationId)) return forgetUnsent(action.conversationId);
   const failure = failureOf(error);
   const { kind } = action;
   const isKept = kind === 'reply' || ((kind === 'dismissal' || kind === 'followUp') && isTemporary(error));
   await (isKept ? changeAction(action.clientId, { failure }) : removeAction(action.clientId));
   reportFailed(action, failure);
+}
+
+/** What was true when a reply was written may no longer be, so after this long its author decides. */
+const MAX_REPLY_AGE_MS = DAY;
+
+const isWaitingToLeave = (action: QueuedAction): boolean => reachesClient(action) && !action.failure;
+
+/** Lists as unsent each reply that has waited too long, with the later ones that were meant to follow it. */
+export function setAsideOldReplies(busyConversations: ReadonlySet<string>): void {
+  const waiting = useQueue.getState().actions.filter(isWaitingToLeave);
+  const isOld = ({ queuedAt }: QueuedAction): boolean => serverNow() - queuedAt > MAX_REPLY_AGE_MS;
+  const firstOld = waiting.find((action) => isOld(action) && !busyConversations.has(action.conversationId));
+  if (!firstOld) return;
+
+  // The last goes first: each change runs the queue again, which must not find a later reply free to leave.
+  const last =
+    waiting.findLast(({ conversationId }) => conversationId === firstOld.conversationId) ?? firstOld;
+  const failure = { code: isOld(last) ? 'too_old' : 'after_unsent' };
+  // A retry's message is on the server, where it goes on showing as failed.
+  void (last.kind === 'reply' ? changeAction(last.clientId, { failure }) : removeAction(last.clientId));
+  if (last === firstOld) reportFailed(last, failure);
+  setAsideOldReplies(busyConversations);
+}
+
+/** For a new sign-in: whatever is on disk was written under one that the server ended. */
+export async function setAsideStoredReplies(userId: string): Promise<void> {
+  for (const [id, action] of await storedActions.readAll(userId)) {
+    if (!isWaitingToLeave(action)) continue;
+    await (action.kind === 'reply'
+      ? storedActions.write(userId, id, { ...action, failure: { code: 'signed_out' } })
+      : storedActions.remove(userId, id));
+  }
+}
+
+export function describeActionFailure(failure: ActionFailure): string {
+  const known: Partial<Record<string, string>> = getStrings(queueStrings).failures;
+  return known[failure.code] ?? describeProblem(failure);
+}
+
+/** The open conversation shows these outcomes in place. Elsewhere they would go unnoticed without a toast. */
+export function reportConfirmed(action: QueuedAction, message: Message | undefined): void {
+  if (message?.status === 'failed') vibrate('failed');
+  const row = knownRow(action.conversationId);
+  if (!row || row.id === useInbox.getState().openId) return;
+
+  const strings = getStrings(queueStrings);
+  const seenSeq =
+    action.kind === 'dismissal' ? action.seenSeq : message?.status === 'pending' ? null : message?.seenSeq;
+  if (message?.status === 'failed') {
+    showToast({ tone: 'error', title: strings.replyNotDeliveredTo(action.contactName) });
+  } else if (typeof seenSeq === 'number' && (row.waitingFromSeq ?? 0) > seenSeq) {
+    showToast({ title: strings.stillWaitingFor(action.contactName) });
+  }
+}
+
+export function reportFailed(action: QueuedAction, failure: ActionFailure): void {
+  // An Undo whose answer was lost is refused when it is tried again, having worked.
+  const { dismissals } = historyOf(action.conversationId);
+  if (action.kind === 'undo' && dismissals.some(({ id, undoneAt }) => id === action.dismissalId && undoneAt))
+    return;
+
+  vibrate('failed');
+  const strings = getStrings(queueStrings);
+  const isOpen = action.conversationId === useInbox.getState().openId;
+  if (isOpen && queuedAction(action.clientId) && failure.code !== 'forbidden') return;
+  const what = strings.notSaved[action.kind](action.contactName);
+  showToast({ tone: 'error', title: `${what} ${describeActionFailure(failure)}` });
 }

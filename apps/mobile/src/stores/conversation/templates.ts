@@ -1,7 +1,7 @@
 import { MINUTE, type ConversationRow, type Template } from '@sales-chat/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queueApi } from '@/services/api/queue';
-import { nameToGreet } from '@/stores/savedReplies/clientName';
+import { nameToGreet } from './savedReplies';
 
 /** Templates change at the vendor, which sends the app no event. */
 const FRESH_MS = MINUTE;

@@ -1,8 +1,8 @@
 import type { ConversationRow, Dismissal, FollowUpMark, Message } from '@sales-chat/core';
-import { newestHeldSeq, stretchAround, type History } from './historyMerge';
-import { canWait, shownMessages } from './seen';
 import type { QueuedAction, QueuedDismissal, QueuedReply } from './actions';
+import { consecutiveAround, hasMessage, newestHeldSeq, type History } from './historyMerge';
 import { isHeldBack } from './queue';
+import { canWait, shownMessages } from './seen';
 
 /** Messages from one author this close together are drawn as one run. */
 const RUN_GAP_MS = 5 * 60_000;
@@ -94,19 +94,19 @@ function describe(entry: Entry, userId: string): { key: string; time: number; au
 }
 
 /** A part of a history with no message missing, as it is drawn. */
-export interface Stretch {
+export interface TimelineSegment {
   items: TimelineItem[];
   firstSeq: number;
   lastSeq: number;
 }
 
-export function buildStretch(
+export function buildSegment(
   history: History,
   aroundSeq: number,
   actions: readonly QueuedAction[],
   userId: string,
-): Stretch {
-  const messages = stretchAround(history, aroundSeq);
+): TimelineSegment {
+  const messages = consecutiveAround(history, aroundSeq);
   const placed = entriesOf(history, messages, actions).map((entry) => ({
     ...entry,
     ...describe(entry, userId),
@@ -160,4 +160,37 @@ export function isEndOfWaitPending(
   const isHistoryBehind = newestHeldSeq(history) < row.lastSeq;
   const lastClientSeq = isHistoryBehind ? row.lastSeq : (messages.findLast(canWait)?.seq ?? 0);
   return claims.some((seenSeq) => seenSeq >= lastClientSeq);
+}
+
+/** A place that the list goes to, at a message that is on the phone. */
+export interface ScrollTarget {
+  /** `found` is a message that a search or a list pointed to. */
+  kind: 'end' | 'waiting' | 'unseen' | 'found';
+  seq: number;
+}
+
+export const endTarget = (history: History): ScrollTarget => ({ kind: 'end', seq: newestHeldSeq(history) });
+
+/** The message that a conversation opens at, or null for its end. */
+export function openingSeq(row: ConversationRow | undefined, foundSeq?: number): number | null {
+  const isReal = foundSeq !== undefined && foundSeq >= 1 && foundSeq <= (row?.lastSeq ?? Infinity);
+  return isReal ? foundSeq : (row?.waitingFromSeq ?? null);
+}
+
+/** The first of these messages in the order on screen, where a delayed one comes earlier than its `seq`. */
+export function firstShownSeq(history: History, isOneOfThem: (seq: number) => boolean): number | undefined {
+  const lowest = history.messages.find((message) => canWait(message) && isOneOfThem(message.seq));
+  const messages = lowest ? consecutiveAround(history, lowest.seq) : [];
+  return shownMessages({ ...history, messages }).find(
+    (message) => canWait(message) && isOneOfThem(message.seq),
+  )?.seq;
+}
+
+/** Where the conversation opens. If that message is not on the phone, the next best place that is. */
+export function openingTarget(row: ConversationRow, history: History, foundSeq?: number): ScrollTarget {
+  if (foundSeq !== undefined && hasMessage(history, foundSeq)) return { kind: 'found', seq: foundSeq };
+  const { waitingFromSeq } = row;
+  const seq = firstShownSeq(history, (seq) => seq >= (waitingFromSeq ?? Infinity));
+  if (seq === undefined) return endTarget(history);
+  return { kind: hasMessage(history, waitingFromSeq ?? 0) ? 'waiting' : 'unseen', seq };
 }

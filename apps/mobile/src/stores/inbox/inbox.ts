@@ -1,12 +1,12 @@
 import type { ConversationRow, InboxFilters, User } from '@sales-chat/core';
+import { throttle } from 'es-toolkit/function/throttle';
 import { create } from 'zustand';
 import { inboxApi } from '@/services/api/inbox';
 import { sessionApi } from '@/services/api/session';
 import { currentUser, perSession } from '@/stores/session/session';
+import type { Unsubscribe } from '@/stores/shared/feature';
 import { hasStatus } from '@/utils/errors';
 import { nextLogicalTime } from '@/utils/logicalClock';
-import type { Unsubscribe } from '@/utils/signal';
-import { throttle } from '@/utils/throttle';
 import {
   EMPTY_INBOX,
   ERASED_VERSION,
@@ -70,10 +70,14 @@ export function changeInbox(change: (data: InboxData, viewer: User) => InboxData
   setInbox({ data: change(current, viewer) });
 }
 
-export const endBurstSoon = throttle(() => {
-  burst().changes = 0;
-  if (burst().unshown.size > 0) changeInbox();
-}, BURST_MS);
+export const endBurstSoon = throttle(
+  () => {
+    burst().changes = 0;
+    if (burst().unshown.size > 0) changeInbox();
+  },
+  BURST_MS,
+  { edges: ['trailing'] },
+);
 
 function heldRow(id: string): KnownRow | undefined {
   return burst().unshown.get(id) ?? useInbox.getState().data.known.get(id);

@@ -1,14 +1,13 @@
 import { alertsFeature } from '@/stores/alerts/feature';
-import { channelsFeature } from '@/stores/channels/channels';
-import { dashboardFeature } from '@/stores/dashboard/figures';
-import { historyFeature } from '@/stores/conversation/historyFeature';
+import { channelsFeature } from '@/stores/company/channels';
+import { dashboardFeature } from '@/stores/company/figures';
+import { teamFeature } from '@/stores/company/team';
+import { historyFeature, queueFeature } from '@/stores/conversation/feature';
+import { savedRepliesFeature } from '@/stores/conversation/savedReplies';
 import { inboxFeature } from '@/stores/inbox/feature';
-import { queueFeature } from '@/stores/conversation/queueFeature';
-import { savedRepliesFeature } from '@/stores/savedReplies/savedReplies';
-import { searchFeature } from '@/stores/search/search';
+import { searchFeature } from '@/stores/inbox/search';
 import { profileFeature } from '@/stores/session/profile';
 import type { Feature } from '@/stores/shared/feature';
-import { teamFeature } from '@/stores/team/team';
 
 /** Each step of a session, and each socket event, reaches these in this order. */
 export const FEATURES: readonly Feature[] = [

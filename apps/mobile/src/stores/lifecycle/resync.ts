@@ -1,20 +1,23 @@
+import { throttle } from 'es-toolkit/function/throttle';
 import { sessionApi } from '@/services/api/session';
 import { useInbox } from '@/stores/inbox/inbox';
 import { refreshInbox } from '@/stores/inbox/loading';
 import { currentUser, perSession, useSession } from '@/stores/session/session';
 import { connect, disconnect, isOnline, useConnection } from '@/stores/shared/connection';
-import { applyServerEvent } from '@/stores/shared/feature';
+import { applyServerEvent, type Unsubscribe } from '@/stores/shared/feature';
 import { bestEffort, isTemporary, logUnexpected } from '@/utils/errors';
-import type { Unsubscribe } from '@/utils/signal';
-import { throttle } from '@/utils/throttle';
 import { FEATURES } from './features';
 
 const RESYNC_RETRY_MS = 5000;
 
 /** With the socket up, no reconnect will come to repeat a fetch that failed. */
-const resyncSoon = throttle(() => {
-  if (isOnline()) void resync();
-}, RESYNC_RETRY_MS);
+const resyncSoon = throttle(
+  () => {
+    if (isOnline()) void resync();
+  },
+  RESYNC_RETRY_MS,
+  { edges: ['trailing'] },
+);
 
 const replayedErasures = perSession(() => new Set<string>());
 

@@ -9,10 +9,10 @@ import { forgetSession, readSession, revokeSignedOutTokens, saveSession } from '
 import { storedProfile } from '@/stores/session/profile';
 import { loadServer } from '@/stores/session/server';
 import { currentUser, perSession, useSession } from '@/stores/session/session';
+import type { Unsubscribe } from '@/stores/shared/feature';
 import { queryClient } from '@/stores/shared/queries';
 import { hideToast } from '@/stores/shared/toast';
 import { bestEffort } from '@/utils/errors';
-import type { Unsubscribe } from '@/utils/signal';
 import { FEATURES } from './features';
 import { resync, startSync } from './resync';
 

@@ -1,8 +1,8 @@
 import { AppState, type AppStateStatus } from 'react-native';
+import { socketTransport, type RealtimeTransport } from '@/services/api/socket';
 import { watchNetwork } from '@/services/device/network';
 import { deviceGateway } from '@/services/push/deviceGateway';
 import type { PushGateway } from '@/services/push/gateway';
-import { socketTransport, type RealtimeTransport } from '@/services/realtime/socket';
 import { watchPushes } from '@/stores/alerts/feature';
 import { revokeSignedOutTokens } from '@/stores/session/credentials';
 import { currentUser, useSession } from '@/stores/session/session';

@@ -1,23 +1,26 @@
 import {
   LANGUAGES,
+  timeZoneNamed,
   type ChannelType,
   type Company,
+  type CompanyChange,
   type Me,
   type Membership,
   type ProfileChange,
   type Role,
 } from '@sales-chat/core';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
 import * as z from 'zod/mini';
-import { getStrings } from '@/i18n';
+import { getStrings, problemCode } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
 import { sessionApi } from '@/services/api/session';
 import {
   defineRecordStore,
+  flagOrFalse,
   nullableText,
   openEnum,
   SOLE_RECORD,
-  flagOrFalse,
 } from '@/services/storage/recordStore';
 import type { Feature } from '@/stores/shared/feature';
 import { showToast } from '@/stores/shared/toast';
@@ -109,3 +112,34 @@ export const profileFeature: Feature = {
   },
   onResync: () => void bestEffort(revokeSignedOutTokens(), refreshMe()),
 };
+
+export async function createCompany(name: string, timeZone = phoneTimeZone()): Promise<void> {
+  try {
+    setMe(await sessionApi.createCompany({ name, timeZone }));
+  } catch (error) {
+    if (problemCode(error) === 'invitation_waiting') return acceptInvitation();
+    // A phone can know a zone that is newer than the server's list.
+    if (problemCode(error) === 'invalid_time_zone' && timeZone !== 'UTC') return createCompany(name, 'UTC');
+    throw error;
+  }
+}
+
+export async function saveCompany(change: CompanyChange): Promise<void> {
+  setMe(await sessionApi.updateCompany(change));
+}
+
+export async function deleteCompany(): Promise<void> {
+  setMe(await sessionApi.deleteCompany());
+}
+
+export function useTimeZones(): UseQueryResult<string[]> {
+  return useQuery({
+    queryKey: ['time-zones'],
+    queryFn: async () => (await sessionApi.listTimeZones()).items,
+  });
+}
+
+/** UTC if the phone has no zone, or only an offset. */
+export function phoneTimeZone(): string {
+  return timeZoneNamed(getCalendars()[0].timeZone ?? '') ?? 'UTC';
+}

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { RealtimeLink, RealtimeListener, RealtimeTransport } from '@/services/realtime/socket';
+import type { RealtimeLink, RealtimeListener, RealtimeTransport } from '@/services/api/socket';
 
 /** A first connection that takes longer than this is shown as offline. */
 const CONNECT_TIMEOUT_MS = 4000;

@@ -1,6 +1,7 @@
 import type { ServerEventName, ServerEventPayloads, User } from '@sales-chat/core';
-import type { ServerEvent } from '@/services/realtime/socket';
-import type { Unsubscribe } from '@/utils/signal';
+import type { ServerEvent } from '@/services/api/socket';
+
+export type Unsubscribe = () => void;
 
 /** What a feature does at each step of a session. `stores/lifecycle/features.ts` lists them all. */
 export interface Feature {

@@ -3,9 +3,8 @@ import { MutationCache, QueryCache, QueryClient, useQuery, type UseQueryResult }
 import * as z from 'zod/mini';
 import { defineRecordStore, SOLE_RECORD } from '@/services/storage/recordStore';
 import { bestEffort, logUnexpected } from '@/utils/errors';
-import type { Unsubscribe } from '@/utils/signal';
 import { vibrate } from '@/utils/vibrate';
-import type { Feature } from './feature';
+import type { Feature, Unsubscribe } from './feature';
 
 /** For data that is only fetched. Socket events and resyncs say when it is stale, so no timer does. */
 export const queryClient = new QueryClient({

@@ -1,7 +1,7 @@
 import type { ServerEventName, ServerEventPayloads } from '@sales-chat/core';
 import { io } from 'socket.io-client';
-import { REQUEST_TIMEOUT_MS } from '@/services/api/client';
-import { serverUrl } from '@/services/api/serverUrl';
+import { REQUEST_TIMEOUT_MS } from './client';
+import { serverUrl } from './serverUrl';
 
 export type ServerEvent = {
   [Name in ServerEventName]: { name: Name; payload: ServerEventPayloads[Name] };

@@ -7,12 +7,12 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { throttle, type ThrottledFunction } from 'es-toolkit/function/throttle';
 import { dashboardApi } from '@/services/api/dashboard';
-import { phoneTimeZone } from '@/services/device/timeZone';
+import { phoneTimeZone } from '@/stores/session/profile';
 import { serverNow, useServerClock } from '@/stores/shared/clock';
 import type { Feature } from '@/stores/shared/feature';
 import { queryClient } from '@/stores/shared/queries';
-import { throttle, type Throttled } from '@/utils/throttle';
 
 /** However busy the team is, an open dashboard asks no more often than this. */
 const REFETCH_INTERVAL_MS = 2000;
@@ -92,9 +92,10 @@ function forgetErased({ conversationId }: { conversationId: string }): void {
 const refetch = (): void => void queryClient.invalidateQueries(FIGURES);
 
 // It lets a fetch under way finish, or on a slow network a busy team's figures would never arrive.
-const refetchSoon: Throttled = throttle(
+const refetchSoon: ThrottledFunction<() => void> = throttle(
   () => (queryClient.isFetching(FIGURES) ? refetchSoon() : refetch()),
   REFETCH_INTERVAL_MS,
+  { edges: ['trailing'] },
 );
 
 export const dashboardFeature: Feature = {

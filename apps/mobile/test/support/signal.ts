@@ -1,8 +1,6 @@
-export type Unsubscribe = () => void;
-
-export interface Signal<T> {
+interface Signal<T> {
   emit: (value: T) => void;
-  listen: (listener: (value: T) => void) => Unsubscribe;
+  listen: (listener: (value: T) => void) => () => void;
 }
 
 export function createSignal<T = void>(): Signal<T> {

@@ -1,10 +1,10 @@
 import {
+  DAY,
   type Channel,
   type ChannelChange,
   type ChannelConnection,
   type ChannelType,
   type ConnectedChannel,
-  DAY,
   type FailureCause,
   type FailureCode,
 } from '@sales-chat/core';

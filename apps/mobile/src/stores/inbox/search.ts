@@ -5,14 +5,14 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { debounce } from 'es-toolkit/function/debounce';
 import { create } from 'zustand';
 import { inboxApi } from '@/services/api/inbox';
-import { changeInbox, useInbox } from '@/stores/inbox/inbox';
-import { withRows } from '@/stores/inbox/merge';
 import type { Feature } from '@/stores/shared/feature';
 import { queryClient } from '@/stores/shared/queries';
 import { nextLogicalTime } from '@/utils/logicalClock';
-import { throttle } from '@/utils/throttle';
+import { changeInbox, useInbox } from './inbox';
+import { withRows } from './merge';
 
 const TYPING_PAUSE_MS = 200;
 const RESULTS = { queryKey: ['search'] };
@@ -22,14 +22,13 @@ type Results = InfiniteData<SearchPage>;
 /** `words` follows `typed` after a pause, so that a keystroke renders only the field. Empty shows the Inbox. */
 export const useSearch = create(() => ({ typed: '', words: '' }));
 
-const searchSoon = throttle(() => {
+const searchSoon = debounce(() => {
   const words = singleLine(useSearch.getState().typed);
   useSearch.setState({ words: countCharacters(words) >= MIN_SEARCH_CHARACTERS ? words : '' });
 }, TYPING_PAUSE_MS);
 
 export function setSearchText(typed: string): void {
   useSearch.setState({ typed });
-  searchSoon.cancel();
   searchSoon();
   if (typed === '') searchSoon.flush();
 }
@@ -81,3 +80,40 @@ export const searchFeature: Feature = {
   onRoleChange: () => setSearchText(''),
   reset: () => setSearchText(''),
 };
+
+export interface ExcerptPart {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Enough to make sense of the match, and few enough that it stays on the first line. */
+const CHARACTERS_BEFORE_MATCH = 24;
+const MAX_PARTS = 80;
+const BETWEEN_WORDS = /([^\p{L}\p{M}\p{N}]+)/u;
+
+const folded = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** A message from just before the first word that was searched for, with each such word marked. */
+export function excerptOf(text: string, search: string): ExcerptPart[] {
+  const wanted = folded(search).match(/[\p{L}\p{N}]+/gu) ?? [];
+  const parts = text
+    .replace(/\s+/g, ' ')
+    .split(BETWEEN_WORDS)
+    .map((part) => {
+      const word = folded(part);
+      const isMatch = wanted.some((one, index) =>
+        index === wanted.length - 1 ? word.startsWith(one) : word === one,
+      );
+      return { text: part, isMatch };
+    });
+  let start = Math.max(
+    0,
+    parts.findIndex(({ isMatch }) => isMatch),
+  );
+  // Words and the gaps between them alternate.
+  for (let room = CHARACTERS_BEFORE_MATCH; start > 0; start -= 2) {
+    room -= (parts[start - 1]?.text.length ?? 0) + (parts[start - 2]?.text.length ?? 0);
+    if (room < 0) break;
+  }
+  return [...(start > 0 ? [{ text: '…', isMatch: false }] : []), ...parts.slice(start, start + MAX_PARTS)];
+}

@@ -1,0 +1,97 @@
+import type { Contact, NewSavedReply, SavedReply } from '@sales-chat/core';
+import * as z from 'zod/mini';
+import { savedRepliesApi } from '@/services/api/savedReplies';
+import { knownRow } from '@/stores/inbox/inbox';
+import { currentUser, isHead } from '@/stores/session/session';
+import type { Feature } from '@/stores/shared/feature';
+import { defineStoredList, queryClient } from '@/stores/shared/queries';
+import { changeDraft, draftOf } from './drafts';
+
+const LIST_NAME = 'saved-replies';
+
+const savedReplyList = defineStoredList<SavedReply>({
+  name: LIST_NAME,
+  fetchList: savedRepliesApi.list,
+  idOf: ({ id }) => id,
+  isAllowed: () => Boolean(currentUser()?.role),
+  storedItem: z.looseObject({ id: z.string(), title: z.string(), text: z.string(), by: z.string() }),
+});
+
+export const useSavedReplies = savedReplyList.useList;
+
+export const heldSavedReplies = (): SavedReply[] => queryClient.getQueryData<SavedReply[]>([LIST_NAME]) ?? [];
+
+export const mayChange = ({ by }: SavedReply): boolean => isHead() || by === currentUser()?.userId;
+
+/** With no `id`, it adds one. */
+export async function saveReply(reply: NewSavedReply, id?: string): Promise<void> {
+  savedReplyList.upsert(await (id ? savedRepliesApi.change(id, reply) : savedRepliesApi.add(reply)));
+}
+
+export async function deleteSavedReply(id: string): Promise<void> {
+  await savedRepliesApi.remove(id);
+  await savedReplyList.refresh();
+}
+
+const plain = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/** Whatever the letter case and accents. Titles that begin with it come first, then other titles, then texts. */
+export function findSavedReplies(replies: SavedReply[], query: string): SavedReply[] {
+  const wanted = plain(query.trim());
+  const found = [
+    ...replies.filter(({ title }) => plain(title).startsWith(wanted)),
+    ...replies.filter(({ title }) => plain(title).includes(wanted)),
+    ...replies.filter(({ text }) => plain(text).includes(wanted)),
+  ];
+  return [...new Set(found)];
+}
+
+export const savedRepliesFeature: Feature = {
+  ...savedReplyList.feature,
+  events: { 'saved-replies:changed': () => void savedReplyList.refresh() },
+};
+
+/** Null for a client known only by a number, a username or the server's "Client 1234". */
+export function nameToGreet({ name, username, externalId }: Contact): string | null {
+  const isStandIn = name === `@${username}` || name === `Client ${externalId.slice(-4)}`;
+  return isStandIn || !/\p{L}/u.test(name) ? null : name;
+}
+
+/** With no name to use, the slot goes with its comma: "Thanks, {name}!" becomes "Thanks!". */
+export function fillInName(text: string, contact: Contact): string {
+  const name = nameToGreet(contact);
+  if (name) return text.replace(/\{name\}/gi, () => name);
+  return text
+    .replace(
+      /(^|[.!?] +)([¡¿]?)\{name\}[,:!.]? *([¡¿]?.?)/gim,
+      (_slot, before: string, _opening, next: string) => before + next.toUpperCase(),
+    )
+    .replace(/,? ?\{name\}/gi, '');
+}
+
+/** A last line that begins with a slash. */
+const SLASH_LINE = /(^|\n)\/([^\n]*)$/;
+
+/** What follows the slash, or null if the draft is not asking for a saved reply. */
+export const slashQuery = (text: string): string | null => SLASH_LINE.exec(text)?.[2] ?? null;
+
+/** Adds it to what is typed, in place of a line that asked for it. */
+export function insertSavedReply(conversationId: string, { text }: SavedReply): void {
+  const row = knownRow(conversationId);
+  if (!row) return;
+  const typed = draftOf(conversationId).text.replace(SLASH_LINE, '$1');
+  const gap = /\S$/.test(typed) ? ' ' : '';
+  changeDraft(conversationId, { text: typed + gap + fillInName(text, row.contact) });
+}
+
+/** Takes the best match for a slash, so that Enter does not send "/price" to a client. False if there is none. */
+export function completeSlash(conversationId: string): boolean {
+  const query = slashQuery(draftOf(conversationId).text);
+  const [best] = query === null ? [] : findSavedReplies(heldSavedReplies(), query);
+  if (best) insertSavedReply(conversationId, best);
+  return best !== undefined;
+}
