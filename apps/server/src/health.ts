@@ -5,6 +5,7 @@ import { SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { Refusal } from './common/errors.ts';
 import type { Context } from './context.ts';
+import { inTransaction } from './database/connect.ts';
 import { type Api, done, DONE } from './http/api.ts';
 
 /** Anyone may ask, so a good result is reused for this long. */
@@ -12,7 +13,7 @@ const FRESH_FOR_MS = SECOND;
 
 /** A new table needs new room on the disk. Changing a row in place would go on working on a full one. */
 function writeToDatabase({ db }: Context): Promise<void> {
-  return db.transaction().execute(async (tx) => {
+  return inTransaction(db, async (tx) => {
     await sql`lock table conversations, messages in row exclusive mode`.execute(tx);
     await sql`create temporary table health_check on commit drop as select 1 as written`.execute(tx);
   });

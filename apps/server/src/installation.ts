@@ -1,6 +1,6 @@
 import { DISCONNECTED } from './channels/connections.ts';
 import { StartupError } from './common/errors.ts';
-import type { Database } from './database/connect.ts';
+import { type Database, inTransaction } from './database/connect.ts';
 import type { Settings } from './settings/settings.ts';
 
 /**
@@ -8,7 +8,7 @@ import type { Settings } from './settings/settings.ts';
  * code.
  */
 export function enterMode(db: Database, mode: Settings['mode']): Promise<void> {
-  return db.transaction().execute(async (tx) => {
+  return inTransaction(db, async (tx) => {
     await tx
       .insertInto('installation')
       .values({ has_been_live: false })

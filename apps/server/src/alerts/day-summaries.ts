@@ -1,6 +1,7 @@
 import { localDay, openingOn, SECOND } from '@sales-chat/core';
 import { toCompany } from '../auth/company.ts';
 import type { Context } from '../context.ts';
+import { inTransaction } from '../database/connect.ts';
 import { emit, userRoom } from '../notices.ts';
 import { startLoop, type Stoppable } from '../work/loop.ts';
 import { heldBy, readWaitGroups } from './held-waits.ts';
@@ -33,7 +34,7 @@ async function summariseOpenedCompanies(context: Context): Promise<void> {
 }
 
 async function summarise(context: Context, companyId: string, today: number, opening: number): Promise<void> {
-  const holders = await context.db.transaction().execute(async (tx) => {
+  const holders = await inTransaction(context.db, async (tx) => {
     const mark = { sent_at: new Date(opening), local_day: today };
     const isOurs = await tx
       .insertInto('day_summaries')

@@ -3,6 +3,7 @@ import { v7 as newId } from 'uuid';
 import { plus } from '../common/time.ts';
 import { hashToken, randomToken } from '../common/vault.ts';
 import type { Context } from '../context.ts';
+import { inTransaction } from '../database/connect.ts';
 import { sessionRoom } from '../notices.ts';
 import { type Identity, identityOfToken } from './identity.ts';
 
@@ -70,7 +71,7 @@ export async function registerDevice(
   sessionId: string,
   device: PushRegistration,
 ): Promise<void> {
-  await context.db.transaction().execute(async (db) => {
+  await inTransaction(context.db, async (db) => {
     await forgetDevice({ db }, device.token);
     await db
       .updateTable('sessions')

@@ -5,6 +5,7 @@ import type { Actor } from '../auth/identity.ts';
 import { announceProfile } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
+import { inTransaction } from '../database/connect.ts';
 import { tablesOwnedBy } from '../database/owned-tables.ts';
 import { runTogether } from '../database/queries.ts';
 import { removeMediaFiles } from '../media/files.ts';
@@ -31,25 +32,22 @@ export async function createCompany(
   }
 
   const id = newId();
-  await db
-    .transaction()
-    .execute(async (tx) => {
-      await tx.insertInto('companies').values({ id, name, time_zone: timeZone, created_at: now() }).execute();
-      await tx
-        .insertInto('members')
-        .values({ company_id: id, user_id: user.userId, role: 'head', status: 'active', joined_at: now() })
-        .execute();
-    })
-    .catch((error: unknown) => {
-      throw isInAnotherCompany(error) ? new Refusal('already_in_company') : error;
-    });
+  await inTransaction(db, async (tx) => {
+    await tx.insertInto('companies').values({ id, name, time_zone: timeZone, created_at: now() }).execute();
+    await tx
+      .insertInto('members')
+      .values({ company_id: id, user_id: user.userId, role: 'head', status: 'active', joined_at: now() })
+      .execute();
+  }).catch((error: unknown) => {
+    throw isInAnotherCompany(error) ? new Refusal('already_in_company') : error;
+  });
   await announceProfile(context, user.userId);
 }
 
 /** For a company made by mistake, which would keep its founder out of the one that they meant to join. */
 export async function deleteCompany(context: Context, { companyId, userId }: Actor): Promise<void> {
   await expireInvitations(context);
-  const uploads = await context.db.transaction().execute(async (tx) => {
+  const uploads = await inTransaction(context.db, async (tx) => {
     // A new member needs the company's row, and a new client a channel's, so neither can slip in.
     await tx.selectFrom('companies').select('id').where('id', '=', companyId).forUpdate().execute();
     await tx.selectFrom('channels').select('id').where('company_id', '=', companyId).forUpdate().execute();

@@ -9,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import { toDate, toEpoch } from '../common/time.ts';
 import type { Database } from '../database/connect.ts';
-import { insertAll, updateAll, writeAhead } from '../database/queries.ts';
+import { insertAll, runTogether, updateAll } from '../database/queries.ts';
 import type { AnswerRecord } from '../database/schema.ts';
 import { type LockedConversation, toClientMessage } from './locked-conversation.ts';
 
@@ -37,18 +37,16 @@ export class RecentHistory {
   ): Promise<RecentHistory> {
     const { id, waiting_from_seq, last_seq } = conversation.record;
     const fromSeq = Math.min(reopenedSeq, waiting_from_seq ?? last_seq + 1);
-    const [{ rows: stored }, { rows: standing }] = await Promise.all([
-      sql<Parameters<typeof toClientMessage>[0]>`
-        select seq, created_at, direction, case when direction = 'note' then text else '' end as text from messages
-        where conversation_id = ${id} and seq >= ${fromSeq} and direction <> 'out' order by seq`.execute(tx),
-      // The latest standing answer decides between "answered" and "dismissed". Two are read, as the caller may
-      // end one.
-      sql<AnswerRecord>`
-        select * from answers where conversation_id = ${id} and ended_at is null and seen_seq >= ${fromSeq}
-        union
-        (select * from answers where conversation_id = ${id} and ended_at is null order by ordinal desc limit 2)
-        order by ordinal`.execute(tx),
-    ]);
+    const { rows: stored } = await sql<Parameters<typeof toClientMessage>[0]>`
+      select seq, created_at, direction, case when direction = 'note' then text else '' end as text from messages
+      where conversation_id = ${id} and seq >= ${fromSeq} and direction <> 'out' order by seq`.execute(tx);
+    // The latest standing answer decides between "answered" and "dismissed". Two are read, as the caller may
+    // end one.
+    const { rows: standing } = await sql<AnswerRecord>`
+      select * from answers where conversation_id = ${id} and ended_at is null and seen_seq >= ${fromSeq}
+      union
+      (select * from answers where conversation_id = ${id} and ended_at is null order by ordinal desc limit 2)
+      order by ordinal`.execute(tx);
     const messages = [
       ...stored,
       ...conversation.addedMessages.filter(({ direction }) => direction !== 'out'),
@@ -61,7 +59,7 @@ export class RecentHistory {
   }
 
   /** Stores an answer that takes effect, ends or stands again, with the state and stats that follow. */
-  apply(answer: AnswerRecord, { isNew }: { isNew: boolean }): void {
+  async apply(answer: AnswerRecord, { isNew }: { isNew: boolean }): Promise<void> {
     const others = this.standing.filter(({ id }) => id !== answer.id);
     const standing = answer.ended_at ? others : [...others, answer].sort((a, b) => a.ordinal - b.ordinal);
     const verdict = judge(this.messages, standing.map(toAnswer));
@@ -72,7 +70,7 @@ export class RecentHistory {
     const restated = others
       .filter(({ seen_seq }) => seen_seq >= this.fromSeq)
       .filter((other) => toEpoch(restate(other).wait_started_at) !== toEpoch(other.wait_started_at));
-    writeAhead(
+    await runTogether(
       this.tx,
       insertAll('answers', isNew ? [restate(answer)] : []),
       updateAll('answers', (isNew ? restated : [answer, ...restated]).map(restate)),

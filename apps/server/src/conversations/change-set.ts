@@ -5,9 +5,9 @@ import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import { toEpoch } from '../common/time.ts';
 import type { Context } from '../context.ts';
-import { type Database, inTransaction, sendAhead } from '../database/connect.ts';
+import { type Database, inTransaction } from '../database/connect.ts';
 import { lostRace } from '../database/errors.ts';
-import { anyOf, insertAll, isId, type Statement, updateAll, writeAhead } from '../database/queries.ts';
+import { anyOf, insertAll, isId, runTogether, type Statement, updateAll } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import type { Schema } from '../database/schema.ts';
 import type { Notice } from '../notices.ts';
@@ -15,17 +15,12 @@ import { noticesOf } from './change-notices.ts';
 import { settleClock } from './clocks.ts';
 import { LockedConversation } from './locked-conversation.ts';
 import { findPreviewAgain } from './preview.ts';
-import { readForChange, type StoredConversation } from './queries.ts';
+import { readForChange } from './queries.ts';
 import { rotateNewClients } from './rotation.ts';
 import { toRow } from './serializers.ts';
 import { lockWaitingCounts } from './waiting-counts.ts';
 
 const RACE_TRIES = 5;
-
-/** A row of a locking statement. Null where it passed one over. */
-export interface Locked {
-  id: string | null;
-}
 
 /**
  * The only way to change conversations. It locks them, writes their changes with the pushes that follow
@@ -95,41 +90,26 @@ export class ChangeSet {
     return conversation;
   }
 
-  /** Locks in id order, to avoid deadlocks. A query that is asked straight after this call runs under the locks. */
+  /** Locks in id order, to avoid deadlocks. */
   async lockAll(ids: string[]): Promise<LockedConversation[]> {
     const missing = ids.filter((id) => !this.held.has(id.toLowerCase()));
-    if (missing.length > 0) {
-      const lock = sql`select id from conversations where id = ${anyOf(missing)} order by id for no key update`;
-      await this.holdLocked(sendAhead(this.tx, lock.$castTo<Locked>()), missing);
-    }
+    if (missing.length > 0)
+      await this.lockAndRead(sql`where id = ${anyOf(missing)} order by id for no key update`);
     return ids.flatMap((id) => this.held.get(id.toLowerCase()) ?? []);
   }
 
   /** Locks those that nobody else has, and waits for none. `selection` follows `from conversations c`. */
-  async lockFree(selection: RawBuilder<unknown>): Promise<LockedConversation[]> {
-    const lock = sql<Locked>`select id from conversations c ${selection} for no key update skip locked`;
-    return this.holdLocked(lock.execute(this.tx));
+  lockFree(selection: RawBuilder<unknown>): Promise<LockedConversation[]> {
+    return this.lockAndRead(sql`${selection} for no key update skip locked`);
   }
 
-  /**
-   * Reads what a statement locks. That takes a statement of its own, as one that has waited for a lock would
-   * join stale rows of other tables. If the locking was sent ahead, the `expected` ids are read in the same trip.
-   */
-  async holdLocked(
-    locking: Promise<{ rows: Locked[] }>,
-    expected?: string[] | RawBuilder<unknown>,
-  ): Promise<LockedConversation[]> {
-    const [{ rows }, early = []] = await Promise.all([locking, expected && readForChange(this.tx, expected)]);
-    const ids = new Set(rows.flatMap(({ id }) => id ?? []));
-    const holdNew = (found: StoredConversation[]): void => {
-      for (const stored of found)
-        if (ids.has(stored.record.id) && !this.held.has(stored.record.id))
-          this.hold(new LockedConversation(stored));
-    };
-    holdNew(early);
-    const unread = [...ids].filter((id) => !this.held.has(id));
-    if (unread.length > 0) holdNew(await readForChange(this.tx, unread));
-    return [...ids].flatMap((id) => this.held.get(id) ?? []);
+  /** Reading takes a statement of its own, as one that has waited for a lock would join stale rows. */
+  private async lockAndRead(locking: RawBuilder<unknown>): Promise<LockedConversation[]> {
+    const { rows } = await sql<{ id: string }>`select id from conversations c ${locking}`.execute(this.tx);
+    const ids = rows.map(({ id }) => id);
+    const unread = ids.filter((id) => !this.held.has(id));
+    for (const stored of await readForChange(this.tx, unread)) this.hold(new LockedConversation(stored));
+    return ids.flatMap((id) => this.held.get(id) ?? []);
   }
 
   hold(conversation: LockedConversation): void {
@@ -153,7 +133,7 @@ export class ChangeSet {
       await lockWaitingCounts(this.tx, [...new Set(changed.map(({ record }) => record.company_id))]);
 
     this.alertNotices = raiseAndClearAlerts(this, changed, this.author);
-    writeAhead(
+    await runTogether(
       this.tx,
       ...this.statements,
       updateAll('conversations', updated.map(toColumns)),

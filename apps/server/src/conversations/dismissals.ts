@@ -47,7 +47,7 @@ export function dismiss(
         facts,
         uncovered.filter(({ seq }) => coveredSeqs.has(seq)),
       );
-      recent.apply(dismissal, { isNew: true });
+      await recent.apply(dismissal, { isNew: true });
       conversation.changedDismissals.push(toDismissal(dismissal));
     }
 
@@ -76,7 +76,7 @@ export function undoDismissal(
 
     const undone = { ...latest, ended_at: now, undone_by_name: actor.displayName };
     const recent = await RecentHistory.open(tx, conversation, latest.covered_seqs?.[0]);
-    recent.apply(undone, { isNew: false });
+    await recent.apply(undone, { isNew: false });
     if (latest.stopped_clock) resumeClock(conversation, latest.stopped_clock, now);
     conversation.changedDismissals.push(toDismissal(undone));
   });

@@ -40,16 +40,19 @@ export function readHistory(
     const onPage = (seq: string): RawBuilder<boolean> =>
       sql`conversation_id = ${id} and ${sql.ref(seq)} between ${lowest} and ${highest}`;
 
-    const [messages, dismissals, marks] = await Promise.all([
-      tx.selectFrom('messages').selectAll().where(onPage('seq')).orderBy('seq', 'desc').execute(),
-      tx
-        .selectFrom('answers')
-        .selectAll()
-        .where(onPage('seen_seq'))
-        .where('kind', '=', 'dismissal')
-        .execute(),
-      tx.selectFrom('follow_up_marks').selectAll().where(onPage('after_seq')).execute(),
-    ]);
+    const messages = await tx
+      .selectFrom('messages')
+      .selectAll()
+      .where(onPage('seq'))
+      .orderBy('seq', 'desc')
+      .execute();
+    const dismissals = await tx
+      .selectFrom('answers')
+      .selectAll()
+      .where(onPage('seen_seq'))
+      .where('kind', '=', 'dismissal')
+      .execute();
+    const marks = await tx.selectFrom('follow_up_marks').selectAll().where(onPage('after_seq')).execute();
     return {
       items: messages.map(toMessage),
       dismissals: dismissals.sort(newestFirst).map(toDismissal),

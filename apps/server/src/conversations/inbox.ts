@@ -46,10 +46,8 @@ export async function readWaitingIds(db: Database, companyId: string, holder?: s
 export function readInbox(context: Context, actor: Actor, query: InboxQuery): Promise<InboxPage> {
   const selection = inboxSelection(query, PAGE_SIZE + 1);
   return asMember(context, actor, async (tx) => {
-    const [found, counts] = await Promise.all([
-      selectConversations(tx, selection),
-      readWaitingCounts(tx, actor.companyId),
-    ]);
+    const found = await selectConversations(tx, selection);
+    const counts = await readWaitingCounts(tx, actor.companyId);
     const items = found.slice(0, PAGE_SIZE).map(toRow);
     const last = found.length > PAGE_SIZE ? items.at(-1) : undefined;
     return {

@@ -98,12 +98,9 @@ export async function readConversations(db: Database, ids: string[]): Promise<Fu
   return ids.length === 0 ? [] : selectConversations(db, sql`where c.id = ${anyOf(ids)}`);
 }
 
-/** `ids` is a list, or SQL that gives an array. */
-export async function readForChange(
-  db: Database,
-  ids: string[] | RawBuilder<unknown>,
-): Promise<StoredConversation[]> {
-  const rows = await selectJoined(db, sql`where c.id = any(${ids})`, companyJson('c.company_id'));
+export async function readForChange(db: Database, ids: string[]): Promise<StoredConversation[]> {
+  if (ids.length === 0) return [];
+  const rows = await selectJoined(db, sql`where c.id = ${anyOf(ids)}`, companyJson('c.company_id'));
   return rows.map(toStored);
 }
 

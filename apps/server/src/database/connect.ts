@@ -1,88 +1,59 @@
-import { Kysely, PostgresDialect, type PostgresPoolClient, type RawBuilder } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { Connection } from './connection.ts';
+import { ANSWER_LIMIT_MS } from './pool.ts';
 import type { Schema } from './schema.ts';
 
 export type Database = Kysely<Schema>;
 
-interface Queryable {
-  query(text: string, values: unknown[]): Promise<pg.QueryResult>;
+/** A connection that has prepared more statements than this is replaced, which frees them. */
+const MOST_PREPARED_STATEMENTS = 500;
+const CAN_BE_PREPARED = /^\s*(select|with|insert|update|delete)\b/;
+
+/** For each connection, the names of its prepared statements by their text. */
+const preparedOn = new WeakMap<pg.PoolClient, Map<string, string>>();
+
+/** Planning a query under row-level security costs more than running it, so a connection plans each once. */
+function preparingStatements(client: pg.PoolClient): PostgresPoolClient {
+  const names = preparedOn.get(client) ?? new Map<string, string>();
+  preparedOn.set(client, names);
+  let isInDoubt = false;
+
+  async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    if (!names.has(text) && CAN_BE_PREPARED.test(text)) names.set(text, `s${names.size}`);
+    const config = { name: names.get(text), text, values, query_timeout: ANSWER_LIMIT_MS };
+    try {
+      return await client.query(config);
+    } catch (error) {
+      // After a failure that is not the database's own answer, the connection's state is unknown.
+      if (!(error instanceof pg.DatabaseError)) isInDoubt = true;
+      throw error;
+    }
+  }
+  return {
+    // Kysely's type also asks for cursors, which we do not use.
+    query: query as unknown as PostgresPoolClient['query'],
+    release: (isBroken?: boolean) =>
+      client.release(isBroken || isInDoubt || names.size > MOST_PREPARED_STATEMENTS),
+  };
 }
 
-const { prepareValue } = (pg as unknown as { utils: { prepareValue(value: unknown): unknown } }).utils;
-
-const pools = new WeakMap<Database, pg.Pool>();
-/** Each open transaction's connection, and the answers to all of its statements. */
-const transactions = new WeakMap<Database, { connection: Connection; answers: Promise<unknown>[] }>();
-
-function databaseOver(take: () => Promise<Queryable & { release(): void }>): Database {
+function databaseOver(connect: () => Promise<PostgresPoolClient>): Database {
   // Whoever opened the pool closes it.
-  const pool = {
-    connect: take as unknown as () => Promise<PostgresPoolClient>,
-    end: () => Promise.resolve(),
-  };
+  const pool = { connect, end: () => Promise.resolve() };
   return new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
 }
 
 export function connect(pool: pg.Pool): Database {
-  const db = databaseOver(() => Connection.from(pool));
-  pools.set(db, pool);
-  return db;
+  return databaseOver(async () => preparingStatements(await pool.connect()));
 }
 
 /** Runs queries on one connection, inside whatever transaction it has open. */
-export function databaseOn(client: Queryable): Database {
+export function databaseOn(client: pg.ClientBase): Database {
   const borrowed = { query: client.query.bind(client), release: (): void => undefined };
   return databaseOver(() => Promise.resolve(borrowed));
 }
 
-/**
- * A transaction that saves round trips: `sendAhead` works in it, and queries asked together (`Promise.all`)
- * travel together. So does the commit, which the database turns into a rollback after any failure.
- */
-export async function inTransaction<T>(db: Database, work: (tx: Database) => Promise<T>): Promise<T> {
-  const pool = pools.get(db);
-  if (!pool) throw new Error('Transactions do not nest');
-  const connection = await Connection.from(pool);
-  const answers: Promise<unknown>[] = [];
-  const tx = databaseOn({ query: (text, values) => ask(tx, text, values) });
-  transactions.set(tx, { connection, answers });
-  let isBroken = false;
-  try {
-    void ask(tx, 'begin');
-    const result = await work(tx);
-    void ask(tx, 'commit');
-    await Promise.all(answers);
-    return result;
-  } catch (error) {
-    transactions.delete(tx);
-    await connection.query('rollback').catch(() => (isBroken = true));
-    // After one statement has failed, the others only say so.
-    await Promise.all(answers);
-    throw error;
-  } finally {
-    transactions.delete(tx);
-    connection.release(isBroken);
-  }
-}
-
-function ask(tx: Database, text: string, values?: readonly unknown[]): Promise<pg.QueryResult> {
-  const open = transactions.get(tx);
-  if (!open) throw new Error('No transaction is open');
-  const answer = open.connection.query(text, values);
-  // Its failure is the transaction's, whether or not anyone waits for it.
-  answer.catch(() => undefined);
-  open.answers.push(answer);
-  return answer;
-}
-
-/** Sends a statement of an `inTransaction` at once, ahead of whatever is asked next. Nobody need wait for it. */
-export function sendAhead<Row>(tx: Database, statement: RawBuilder<Row>): Promise<{ rows: Row[] }> {
-  const { sql, parameters } = statement.compile(tx);
-  // A value that cannot be sent must throw here. Left to pg, the commit would go out without the statement.
-  return ask(
-    tx,
-    sql,
-    parameters.map((value) => prepareValue(value)),
-  );
+/** Commits only if `work` and all of its statements succeed. Transactions do not nest. */
+export function inTransaction<T>(db: Database, work: (tx: Database) => Promise<T>): Promise<T> {
+  return db.transaction().execute(work);
 }

@@ -38,6 +38,7 @@ async function openPostgres(url: string, log: Logger): Promise<OpenDatabase> {
       connectionString: url,
       application_name: 'sales-chat',
       max: 12,
+      // In this mode pg ends a connection whose query times out, so the pool does not hand it out again.
       pipeline: true,
       idleTimeoutMillis: 60_000,
       connectionTimeoutMillis: 10_000,

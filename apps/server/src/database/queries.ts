@@ -1,6 +1,6 @@
 import { type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
 import { z } from 'zod';
-import { type Database, sendAhead } from './connect.ts';
+import type { Database } from './connect.ts';
 import type { Schema } from './schema.ts';
 
 export type Statement = RawBuilder<unknown>;
@@ -35,22 +35,12 @@ export function updateAll<Table extends keyof Schema>(
     where stored.id = given.id and stored.id = ${anyOf(rows.map(({ id }) => id))}`;
 }
 
-function asOne(statements: (Statement | null)[]): Statement | null {
+/** Runs them as one statement, so they do not see each other's rows. */
+export async function runTogether(db: Database, ...statements: (Statement | null)[]): Promise<void> {
   const named = statements
     .filter((statement) => statement !== null)
     .map((statement, index) => sql`${sql.raw(`s${index}`)} as (${statement})`);
-  return named.length > 0 ? sql`with ${sql.join(named)} select` : null;
-}
-
-/** One round trip. The statements do not see each other's rows. */
-export async function runTogether(db: Database, ...statements: (Statement | null)[]): Promise<void> {
-  await asOne(statements)?.execute(db);
-}
-
-/** The same with no round trip of its own. Later statements see its rows, and its failure is the transaction's. */
-export function writeAhead(tx: Database, ...statements: (Statement | null)[]): void {
-  const write = asOne(statements);
-  if (write) void sendAhead(tx, write);
+  if (named.length > 0) await sql`with ${sql.join(named)} select`.execute(db);
 }
 
 export function anyOf(values: readonly string[]): RawBuilder<string> {

@@ -1,6 +1,6 @@
 import type { Role } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { type Database, inTransaction, sendAhead } from './connect.ts';
+import { type Database, inTransaction } from './connect.ts';
 
 export type DatabaseRoles = Record<Role, string>;
 
@@ -17,13 +17,10 @@ export function asMember<T>(
   actor: { userId: string; companyId: string; role: Role },
   work: (tx: Database) => Promise<T>,
 ): Promise<T> {
-  return inTransaction(db, (tx) => {
-    void sendAhead(
-      tx,
-      sql`select set_config('role', ${databaseRoles[actor.role]}, true),
+  return inTransaction(db, async (tx) => {
+    await sql`select set_config('role', ${databaseRoles[actor.role]}, true),
       set_config('app.company_id', ${actor.companyId}, true),
-      set_config('app.user_id', ${actor.userId}, true)`,
-    );
+      set_config('app.user_id', ${actor.userId}, true)`.execute(tx);
     return work(tx);
   });
 }

@@ -6,7 +6,7 @@ import { lockActiveMember } from '../conversations/assignment.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import type { LockedConversation } from '../conversations/locked-conversation.ts';
 import type { Database } from '../database/connect.ts';
-import { isId, updateAll, writeAhead } from '../database/queries.ts';
+import { isId, runTogether, updateAll } from '../database/queries.ts';
 import type { AnswerRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
 import { type Observation, observe, type SendStatus, sendStatusOf, wasAccepted } from './send-status.ts';
 
@@ -48,13 +48,11 @@ export class TrackedReply {
     changes: ChangeSet,
     { conversation_id, message_id: id }: ReplyRef,
   ): Promise<TrackedReply> {
-    const [conversation, { rows }] = await Promise.all([
-      changes.lock(conversation_id),
-      sql<MessageRecord & { calls: string; entry: string | null }>`
-        select *, (select to_json(outbox)::text from outbox where message_id = ${id}) as entry,
-          (select coalesce(json_agg(call order by number), '[]')::text from send_calls call where message_id = ${id}) as calls
-        from messages where id = ${id}`.execute(changes.tx),
-    ]);
+    const conversation = await changes.lock(conversation_id);
+    const { rows } = await sql<MessageRecord & { calls: string; entry: string | null }>`
+      select *, (select to_json(outbox)::text from outbox where message_id = ${id}) as entry,
+        (select coalesce(json_agg(call order by number), '[]')::text from send_calls call where message_id = ${id}) as calls
+      from messages where id = ${id} and conversation_id = ${conversation.record.id}`.execute(changes.tx);
     if (!rows[0]) throw new Error(`Reply ${id} is not stored`);
     const { calls, entry, ...stored } = rows[0];
     const message = conversation.changedMessages.get(id) ?? stored;
@@ -80,7 +78,7 @@ export class TrackedReply {
     const observed = call && observe(call, observation);
     if (!call || !observed || isDeepStrictEqual(call, observed)) return;
     const isAcceptance = !call.accepted_at && observed.accepted_at;
-    writeAhead(this.changes.tx, updateAll('send_calls', [Object.assign(call, observed)]));
+    await runTogether(this.changes.tx, updateAll('send_calls', [Object.assign(call, observed)]));
     if (isAcceptance) await this.assignToReplyingHead();
   }
 
@@ -133,7 +131,7 @@ export class TrackedReply {
       seen_seq,
     } as const;
     const recent = await RecentHistory.open(changes.tx, conversation);
-    recent.apply(latestAnswer(conversation, facts), { isNew: !earlier });
+    await recent.apply(latestAnswer(conversation, facts), { isNew: !earlier });
   }
 
   /**
@@ -151,7 +149,8 @@ export class TrackedReply {
   private async withdraw(): Promise<void> {
     const answer = await readAnswer(this.changes.tx, this.message.id);
     if (!answer) throw new Error(`${this.message.id} went out but has no answer`);
-    (await this.historyAround(answer)).apply({ ...answer, ended_at: this.changes.now }, { isNew: false });
+    const recent = await this.historyAround(answer);
+    await recent.apply({ ...answer, ended_at: this.changes.now }, { isNew: false });
   }
 
   /** Starts after the messages that earlier replies cover, as a change to this answer cannot affect those. */

@@ -2,10 +2,9 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { ClientIdentity, IdentityChange } from '../adapters/shared/events.ts';
 import { cappedAt } from '../common/time.ts';
-import type { ChangeSet, Locked } from '../conversations/change-set.ts';
+import type { ChangeSet } from '../conversations/change-set.ts';
 import { emptyConversation, type LockedConversation } from '../conversations/locked-conversation.ts';
 import { toSettings } from '../conversations/queries.ts';
-import { sendAhead } from '../database/connect.ts';
 import { anyOf, channelRefs, insertAll, updateAll } from '../database/queries.ts';
 import type { ContactKeyRecord, ContactRecord } from '../database/schema.ts';
 import {
@@ -38,8 +37,7 @@ export class ContactMatcher {
   ) {}
 
   /**
-   * Locks the conversation of every client that the events name, in id order, or each that is free. A query that
-   * is asked straight after this call runs under the locks.
+   * Locks the conversation of every client that the events name, in id order, or each that is free.
    */
   static async open(
     changes: ChangeSet,
@@ -51,21 +49,22 @@ export class ContactMatcher {
     );
     const known = sql`${channelRefs(wanted)} cross join lateral (
       select * from contact_keys where channel_id = wanted.channel_id and key = wanted.ref limit 1) k`;
-    const locking = sendAhead(
+    const named = await sql<{ contact_id: string }>`select distinct contact_id from ${known}`.execute(
       changes.tx,
-      sql<ContactKeyRecord & Locked & { skipped_id: string | null }>`
-      select known.*, locked.id,
-        (select id from conversations where id = known.contact_id and locked.id is null and not ${waits}) as skipped_id
-      from (select k.* from ${known} order by contact_id) known
-      left join lateral (
-        select id from conversations where id = known.contact_id for no key update ${sql.raw(waits ? '' : 'skip locked')}
-      ) locked on true`,
     );
-    const held = await changes.holdLocked(locking, sql`array(select contact_id from ${known})`);
+    const namedIds = named.rows.map(({ contact_id }) => contact_id);
+    const held = await (waits
+      ? changes.lockAll(namedIds)
+      : changes.lockFree(sql`where id = ${anyOf(namedIds)}`));
     const conversations = new Map(held.map((locked) => [locked.record.id, locked]));
-    const { rows } = await locking;
-    const keys = rows.map(({ id, skipped_id, ...key }) => key);
-    const skippedIds = new Set(rows.flatMap(({ skipped_id }) => skipped_id ?? []));
+    const { rows } = await sql<ContactKeyRecord & { conversation_id: string | null }>`
+      select k.*, (select id from conversations where id = k.contact_id) as conversation_id from ${known}`.execute(
+      changes.tx,
+    );
+    const keys = rows.map(({ conversation_id, ...key }) => key);
+    const skippedIds = new Set(
+      rows.flatMap(({ conversation_id: id }) => (id && !conversations.has(id) ? id : [])),
+    );
     const ids = [...new Set(keys.map(({ contact_id }) => contact_id))];
 
     // Contacts with no conversation yet: a change of number came before their first message.

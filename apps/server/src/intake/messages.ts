@@ -30,10 +30,8 @@ export async function storeClientEvents(
   events: Routed<ClientEvent>[],
   patience: Patience,
 ): Promise<Outcome> {
-  const [contacts, known] = await Promise.all([
-    ContactMatcher.open(changes, events, patience.waitsForConversations),
-    readKnown(changes, events, patience.lockTimeout),
-  ]);
+  const contacts = await ContactMatcher.open(changes, events, patience.waitsForConversations);
+  const known = await readKnown(changes, events, patience.lockTimeout);
   const fetches = new FetchRequests(changes);
   const writer = new MessageWriter(changes, known.copies, fetches);
   const earlyEchoes = new EarlyEchoes(changes, known.echoes);

@@ -1,6 +1,7 @@
 import { MAX_ALERTS_AT_ONCE, SUMMARY_TAG } from '@sales-chat/core';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
+import { inTransaction } from '../database/connect.ts';
 import { anyOf } from '../database/queries.ts';
 import type { DeviceAlertRecord } from '../database/schema.ts';
 import { placeOn } from './devices.ts';
@@ -32,7 +33,7 @@ export async function closeBursts({ db, timings }: Context): Promise<string[]> {
     const ofKind = (kind: Burst['burst']): Burst[] => large.filter(({ burst }) => burst === kind);
     const isIn = (kind: Burst['burst']): unknown =>
       sql`queued_at is not null and burst = ${kind} and token_hash = ${anyOf(ofKind(kind).map((burst) => burst.token_hash))}`;
-    await db.transaction().execute(async (tx) => {
+    await inTransaction(db, async (tx) => {
       await sql`update device_alerts set burst = null, clears_silently = true where ${isIn('clears')}`.execute(
         tx,
       );

@@ -1,7 +1,7 @@
 import { isAmong, joinsSummary, SUMMARY_TAG } from '@sales-chat/core';
 import { type RawBuilder, sql } from 'kysely';
 import { NOBODY } from '../conversations/waiting-counts.ts';
-import type { Database } from '../database/connect.ts';
+import { type Database, inTransaction } from '../database/connect.ts';
 import { anyOf, insertAll } from '../database/queries.ts';
 import type { DeviceAlertRecord, PushJobRecord } from '../database/schema.ts';
 import { type Device, type NewDeviceAlert, placeOn, readDevices } from './devices.ts';
@@ -17,7 +17,7 @@ const isRaise = (job: PushJobRecord): job is Raise => !CHECKS.some((check) => ch
 
 /** True if more jobs may be waiting. */
 export function fanOutJobs(db: Database): Promise<boolean> {
-  return db.transaction().execute(async (tx) => {
+  return inTransaction(db, async (tx) => {
     const { rows: jobs } = await sql<PushJobRecord>`
       with taken as (
         delete from push_jobs

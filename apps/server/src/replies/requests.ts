@@ -31,15 +31,12 @@ export function storeReply(
   reply: Omit<NewReply, 'template'> & Partial<FilledTemplate>,
   caller: Caller,
 ): Promise<MessageRecord> {
-  if (!isId(conversationId)) throw new Refusal('forbidden');
   return changeConversations(context, actor, async (changes) => {
-    const [conversation, repeated, isBehind] = await Promise.all([
-      changes.lock(conversationId),
-      findRepeated(changes.tx, conversationId, reply.clientId),
-      isBehindAnother(changes, conversationId),
-    ]);
-    if (repeated) return repeated;
+    const conversation = await changes.lock(conversationId);
     const { record } = conversation;
+    const repeated = await findRepeated(changes.tx, record.id, reply.clientId);
+    if (repeated) return repeated;
+    const isBehind = await isBehindAnother(changes, record.id);
 
     const attachments = await attachUploads(changes.tx, record, reply.attachments);
     const message = conversation.append({
