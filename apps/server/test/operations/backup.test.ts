@@ -122,18 +122,18 @@ describe.concurrent('a backup', () => {
     const { expect } = test;
     const [from, to] = await Promise.all([newSite(test, 'postgres'), newSite(test, 'postgres')]);
     const file = path.join(from.dir, 'queued.tar.gz');
-    await from.start(withKey);
+    const server = await from.start(withKey);
     const head = await openShop(from);
     await clientWrites(from, 'Ana', 'Hello');
     const { id } = await head.rowOf('Ana');
     const replies = [];
     for (const text of ['hang', 'behind it']) {
-      replies.push(head.reply(id, text));
+      replies.push(head.reply(id, text).catch(() => undefined));
       await expect.poll(() => head.allMessages(id)).toHaveLength(1 + replies.length);
     }
+    // Left running, it would give up on the hanging call during a slow backup.
+    await server.signal('SIGKILL');
     await from.run(['backup', file]);
-    from.outside.releaseSends();
-    await Promise.all(replies);
 
     await to.run(['restore', file], withKey);
     await to.start(withKey);

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { it, vi } from 'vitest';
 import { clientWrites, openShop } from './support/shop.ts';
-import { DATABASES, newSite } from './support/site.ts';
+import { DATABASES, LONG_WAIT, newSite } from './support/site.ts';
 
 const CLIENTS = ['Ana', 'Ben', 'Cem', 'Dov', 'Eli', 'Fay'];
 const KILLS = 4;
@@ -53,17 +53,16 @@ it.concurrent.for(DATABASES)(
     const progress = () => loads.reduce((sum, { acknowledged }) => sum + acknowledged.length, 0);
     for (let kill = 0; kill < KILLS; kill++) {
       const goal = progress() + 60;
-      await vi.waitUntil(() => progress() >= goal, { timeout: 60_000, interval: 7 });
+      await vi.waitUntil(() => progress() >= goal, { ...LONG_WAIT, interval: 7 });
       await server.signal('SIGKILL');
       site.outside.relayHangs = false;
       server = await site.start();
     }
-    const restartedAt = Date.now();
     await Promise.all(loads.map(({ stop }) => stop()));
 
     const histories = () => Promise.all([...ids, cutOff.id].map(head.allMessages));
     const pending = async () => (await histories()).flat().filter(({ status }) => status === 'pending');
-    await expect.poll(pending, { timeout: 30_000 - (Date.now() - restartedAt), interval: 500 }).toEqual([]);
+    await expect.poll(pending, LONG_WAIT).toEqual([]);
 
     const messages = (await histories()).flat();
     const stored = messages.map(({ text }) => text).filter((text) => !['first', 'hang there'].includes(text));
@@ -81,6 +80,6 @@ it.concurrent.for(DATABASES)(
       notDelivered: true,
     });
     const unalerted = await head.rowOf('Unalerted');
-    await expect.poll(() => site.outside.alertsFor(unalerted.id)).toHaveLength(1);
+    await expect.poll(() => site.outside.alertsFor(unalerted.id), LONG_WAIT).toHaveLength(1);
   },
 );

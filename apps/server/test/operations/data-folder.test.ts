@@ -76,7 +76,7 @@ it('a backup beside the embedded server does not take an erased client’s photo
   const ana = await head.rowOf('Ana');
 
   const backup = site.spawn(['backup']);
-  await expect.poll(() => fs.readdirSync(site.env.DATA_DIR), { timeout: 30_000 }).toContain('snapshot');
+  for await (const { filename } of fs.promises.watch(site.env.DATA_DIR)) if (filename === 'snapshot') break;
   await head.delete(`/conversations/${ana.id}`);
 
   expect(await backup.ended).toEqual({ code: 0, output: expect.stringContaining('Saved') });

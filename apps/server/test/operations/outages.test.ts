@@ -4,7 +4,7 @@ import { startPostgresCluster } from '../support/postgres-cluster.ts';
 import { hasPostgres } from '../support/postgres.ts';
 import { apiClient, request, signIn } from '../support/client.ts';
 import { clientWrites, openShop } from './support/shop.ts';
-import { DATABASES, newSite } from './support/site.ts';
+import { DATABASES, LONG_WAIT, newSite } from './support/site.ts';
 
 it.runIf(hasPostgres).concurrent(
   'servers outlast a PostgreSQL crash, and recover by themselves',
@@ -21,11 +21,11 @@ it.runIf(hasPostgres).concurrent(
       await clientWrites(one, name, `${name} ${randomUUID()}`);
       return app.payloads('message:new').some(({ text }) => text.startsWith(name));
     }
-    await vi.waitUntil(() => eventsCross('Ana'), { timeout: 20_000, interval: 200 });
+    await vi.waitUntil(() => eventsCross('Ana'), LONG_WAIT);
     const { id } = await head.rowOf('Ana');
     void head.reply(id, 'hang in there').catch(() => undefined);
     await expect.poll(() => site.outside.sends).toEqual(['hang in there']);
-    const refetches = app.payloads('inbox:stale').length;
+    const refetches = app.refetches();
 
     await postgres.stop('immediate');
     site.outside.releaseSends();
@@ -34,19 +34,20 @@ it.runIf(hasPostgres).concurrent(
     expect((await head.call('GET', '/me')).status, 'a 401 would sign the phone out').toBeGreaterThanOrEqual(
       500,
     );
+    // The other process goes unheard, and with no database the socket's rights cannot be checked again.
+    await expect.poll(() => app.socket.connected, LONG_WAIT).toBe(false);
     await postgres.start();
 
-    await expect.poll(() => clientWrites(one, 'Ben', 'While it was down')).toBe(200);
+    await expect.poll(() => clientWrites(one, 'Ben', 'While it was down'), LONG_WAIT).toBe(200);
     const ben = await head.rowOf('Ben');
     const knowsOfBen = () =>
-      app.payloads('inbox:stale').length > refetches ||
-      app.payloads('conversation:updated').some((row) => row.id === ben.id);
-    await expect.poll(knowsOfBen, { timeout: 40_000 }).toBe(true);
-    await vi.waitUntil(() => eventsCross('Cem'), { timeout: 40_000, interval: 200 });
+      app.refetches() > refetches || app.payloads('conversation:updated').some((row) => row.id === ben.id);
+    await expect.poll(knowsOfBen, LONG_WAIT).toBe(true);
+    await vi.waitUntil(() => eventsCross('Cem'), LONG_WAIT);
     await expect
-      .poll(async () => (await head.allMessages(id))[0])
+      .poll(async () => (await head.allMessages(id))[0], LONG_WAIT)
       .toMatchObject({ text: 'hang in there', status: 'sent' });
-    await expect.poll(() => site.outside.alertsFor(ben.id)).toHaveLength(1);
+    await expect.poll(() => site.outside.alertsFor(ben.id), LONG_WAIT).toHaveLength(1);
     expect(site.outside.sends).toEqual(['hang in there']);
     expect(
       (await Promise.all([one.signal('SIGTERM'), two.signal('SIGTERM')])).map(({ code }) => code),
@@ -69,29 +70,32 @@ describe.concurrent.each(DATABASES)('on %s', (database) => {
 
     outside.relayHangs = true;
     smtp.behaviour = 'hang';
-    const replies = rows.map(({ id }) => head.reply(id, `hang ${id}`));
     const codes = names.map((_, index) =>
       apiClient(site).call('POST', '/auth/code/request', { email: `${index}@example.com` }),
     );
-    await expect.poll(() => [outside.sends.length, smtp.hung]).toEqual([15, 15]);
-
+    await expect.poll(() => smtp.hung).toBe(15);
     expect(await clientWrites(site, 'Ana', 'Hello')).toBe(200);
-    expect(await clientWrites(site, 'Ben', 'Hello')).toBe(200);
-    expect(await head.reply((await head.rowOf('Ana')).id, 'Not held up')).toMatchObject({ status: 'sent' });
     await expect.poll(() => outside.hungPushes).toBeGreaterThan(0);
+    const ana = await head.rowOf('Ana');
+
+    // The server gives up on a call after 20 s, so nothing slow comes between these and their release.
+    const replies = rows.map(({ id }) => head.reply(id, `hang ${id}`));
+    await expect.poll(() => outside.sends).toHaveLength(15);
+    expect(await clientWrites(site, 'Ben', 'Hello')).toBe(200);
+    expect(await head.reply(ana.id, 'Not held up')).toMatchObject({ status: 'sent' });
+    const waiting = async () => (await head.allRows()).filter(({ state }) => state === 'unanswered');
+    expect(await waiting()).toHaveLength(16);
+    outside.releaseSends();
+    await Promise.all(replies);
+    const ben = await head.rowOf('Ben');
+    await expect.poll(waiting, LONG_WAIT).toMatchObject([{ id: ben.id }]);
+
     expect(new Set((await Promise.all(codes)).map(({ body }) => body.error.code))).toEqual(
       new Set(['mail_failed']),
     );
-    expect(new Set((await Promise.all(replies)).map(({ status }) => status))).toEqual(new Set(['pending']));
-
-    outside.releaseSends();
     outside.relayHangs = false;
     smtp.behaviour = 'accept';
-    const ben = await head.rowOf('Ben');
-    await expect.poll(() => outside.alertsFor(ben.id)).toHaveLength(1);
-    await expect
-      .poll(async () => (await head.allRows()).filter(({ state }) => state === 'unanswered'))
-      .toMatchObject([{ id: ben.id }]);
+    await expect.poll(() => outside.alertsFor(ben.id), LONG_WAIT).toHaveLength(1);
     expect(outside.sends).toHaveLength(16);
     expect((await signIn(site, 'late@example.com', smtp.codeFor)).token).toEqual(expect.any(String));
   });

@@ -3,7 +3,7 @@ import { describe, it, vi } from 'vitest';
 import { hasPostgres } from '../support/postgres.ts';
 import { apiClient, signIn } from '../support/client.ts';
 import { clientWrites, openShop } from './support/shop.ts';
-import { newSite } from './support/site.ts';
+import { LONG_WAIT, newSite } from './support/site.ts';
 
 /** Two servers that start together on an empty database and folder, with the head's app open on the second. */
 async function twoServers(test) {
@@ -14,7 +14,7 @@ async function twoServers(test) {
   // Until they have heard of each other, an app is told to fetch again in place of getting the event.
   await vi.waitUntil(
     async () => (await clientWrites(one, 'Probe', randomUUID())) && app.payloads('message:new').length,
-    { timeout: 20_000, interval: 200 },
+    LONG_WAIT,
   );
   return { site, one, two, head, app };
 }

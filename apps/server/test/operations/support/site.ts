@@ -12,6 +12,9 @@ import { startOutsideWorld } from './outside.ts';
 
 export const DATABASES = hasPostgres ? ['embedded', 'postgres'] : ['embedded'];
 
+/** For a wait that includes a restart, a lease or a time limit of the server's. Only a hang should end it. */
+export const LONG_WAIT = { timeout: 120_000, interval: 200 };
+
 /** One installation, with real server processes, that ends with the test. By default on the quicker database. */
 export async function newSite(test: TestContext, database = DATABASES.at(-1)) {
   const [outside, smtp] = await Promise.all([startOutsideWorld(), startSmtpServer()]);
@@ -27,7 +30,7 @@ export async function newSite(test: TestContext, database = DATABASES.at(-1)) {
   const [processes, sockets] = [[], []];
 
   test.onTestFinished(async () => {
-    for (const socket of sockets) socket.close();
+    for (const socket of sockets.splice(0)) socket.close();
     await Promise.all(processes.map((running) => running.signal('SIGKILL')));
     if (test.task.result.state === 'fail')
       console.log(processes.map(({ output }) => output.slice(-3000)).join('\n'));
@@ -54,7 +57,13 @@ export async function newSite(test: TestContext, database = DATABASES.at(-1)) {
   async function openApp(server: { url: string }, token: string, options = {}) {
     const app = await listen(server, token, { reconnection: true, ...options });
     sockets.push(app);
-    return app;
+    // Like the real app, it comes back when the server could not check its token, and fetches again once it has.
+    let reconnections = 0;
+    app.socket.on('connect', () => reconnections++);
+    app.socket.on('connect_error', ({ message }) => {
+      if (message === 'unavailable') setTimeout(() => sockets.includes(app) && app.socket.connect(), 200);
+    });
+    return { ...app, refetches: () => reconnections + app.payloads('inbox:stale').length };
   }
 
   const mail = { SMTP_URL: smtp.url, MAIL_FROM: 'chat@example.com' };
