@@ -30,8 +30,8 @@ export default [
   'search', // finding clients and messages
   'saved-replies', // the company's saved replies
   'stats', // the dashboard's figures
-  'company', // creating and deleting a company, and its settings
   'account', // signing in and out, and the signed-in person's profile
+  'company', // creating and deleting a company, and its settings
   'realtime', // sockets, and passing notices between processes
   'backup', // backup and restore
 

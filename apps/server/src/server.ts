@@ -19,6 +19,7 @@ import { Outbox } from './replies/outbox.ts';
 import { addRoutes } from './routes.ts';
 import { loadSecretKey } from './settings/secret-key.ts';
 import type { Settings } from './settings/settings.ts';
+import { unassignDeactivatedMembers } from './team/member-changes.ts';
 import { startWorkers } from './workers.ts';
 
 export interface ServerOptions {
@@ -96,6 +97,8 @@ async function assemble(
     },
   };
   onClose(() => context.mailer?.close());
+
+  await unassignDeactivatedMembers(context);
 
   const outbox = new Outbox(context);
   await addRoutes(app, context, outbox);

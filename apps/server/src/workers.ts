@@ -13,7 +13,7 @@ import { deleteUnsentUploads } from './media/uploads.ts';
 import { startPushQueue } from './pushes/push-queue.ts';
 import { startReminders } from './reminders/worker.ts';
 import type { Outbox } from './replies/outbox.ts';
-import { startInvitationMail } from './team/invitation-mail.ts';
+import { startInvitationMail } from './team/invitations.ts';
 import { startLoop, type Stoppable } from './work/loop.ts';
 
 /** A worker gives null when the settings leave it nothing to do. */

@@ -1,8 +1,12 @@
-import type { ProfileChange } from '@sales-chat/core';
+import type { Me, Membership, ProfileChange } from '@sales-chat/core';
+import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import { recheckTrays } from '../alerts/tray-checks.ts';
-import { type Identity, memberOf } from '../auth/identity.ts';
+import { type Identity, identityOfSession, memberOf, type Profile } from '../auth/identity.ts';
 import { announceProfile, memberRenamed, teamChanged } from '../auth/users.ts';
+import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
+import { expireInvitations } from '../team/invitations.ts';
 import { setOwnAway } from '../team/member-changes.ts';
 
 export async function changeProfile(
@@ -28,4 +32,47 @@ export async function changeProfile(
     context.publish([teamChanged(company.id)]);
   if (differs('displayName')) context.publish([memberRenamed(company.id, user.userId)]);
   if (differs('notificationsOn') && !notificationsOn) await recheckTrays(context, company.id, user.userId);
+}
+
+/** For a person with no company: an invitation if they have one, or else how their latest membership ended. */
+async function readMembership(context: Context, userId: string): Promise<Membership | null> {
+  await expireInvitations(context);
+  const latest = await context.db
+    .selectFrom('members as m')
+    .innerJoin('companies as c', 'c.id', 'm.company_id')
+    .select(['c.name as companyName', 'm.status', 'm.invitation_problem as problem'])
+    .where('m.user_id', '=', userId)
+    .where('m.status', '<>', 'active')
+    .orderBy(sql`m.status = 'invited'`, 'desc')
+    .orderBy(sql`greatest(m.invited_at, m.joined_at)`, 'desc')
+    .executeTakeFirst();
+  if (!latest) return null;
+  const { companyName, status, problem } = latest;
+  if (status === 'invited') return { companyName, status };
+  return { companyName, status: problem === 'lapsed' || problem === 'withdrawn' ? problem : 'deactivated' };
+}
+
+export async function toMe(
+  context: Context,
+  request: FastifyRequest,
+  { user, company }: Profile,
+): Promise<Me> {
+  const server = {
+    pushRelay: context.settings.pushRelayUrl !== null,
+    standInPath: context.channels.standInPathFor(request.ip),
+    channelTypes: context.channels.types,
+    standInTypes: context.channels.standInTypes,
+  };
+  return { user, company, membership: company ? null : await readMembership(context, user.userId), server };
+}
+
+/** Reads it again, for a request that has changed it. */
+export async function readMe(
+  context: Context,
+  request: FastifyRequest,
+  sessionId = request.identity.sessionId,
+): Promise<Me> {
+  const identity = await identityOfSession(context.db, sessionId);
+  if (!identity) throw new Refusal('unauthorized');
+  return toMe(context, request, identity);
 }

@@ -7,13 +7,12 @@ import {
   pushRegistration,
   signedIn,
 } from '@sales-chat/core';
-import { readMe, toMe } from '../auth/me.ts';
 import { endSession, registerDevice, startSession } from '../auth/sessions.ts';
 import { ensureUser } from '../auth/users.ts';
 import type { Context } from '../context.ts';
 import { type Api, done, DONE } from '../http/api.ts';
 import { acceptInvitation } from '../team/invitations.ts';
-import { changeProfile } from './profile.ts';
+import { changeProfile, readMe, toMe } from './profile.ts';
 import { codeDelivery, issueCode, redeemCode } from './sign-in-codes.ts';
 
 export function signInRoutes(api: Api, context: Context): void {
@@ -81,7 +80,7 @@ export function accountRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       await changeProfile(context, request.identity, request.body);
-      return readMe(context, request, request.identity.sessionId);
+      return readMe(context, request);
     },
   );
 
@@ -95,7 +94,7 @@ export function accountRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       await acceptInvitation(context, request.identity.user.userId);
-      return readMe(context, request, request.identity.sessionId);
+      return readMe(context, request);
     },
   );
 

@@ -1,5 +1,5 @@
 import { localDay, openingOn, SECOND } from '@sales-chat/core';
-import { toCompany } from '../auth/company.ts';
+import { toCompany } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { inTransaction } from '../database/connect.ts';
 import { emit, userRoom } from '../notices.ts';

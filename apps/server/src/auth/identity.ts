@@ -1,10 +1,8 @@
 import type { Company, Role, User } from '@sales-chat/core';
 import { type Nullable, sql } from 'kysely';
 import { Refusal } from '../common/errors.ts';
-import { hashToken } from '../common/vault.ts';
 import type { Database } from '../database/connect.ts';
 import type { CompanyRecord } from '../database/schema.ts';
-import { toCompany } from './company.ts';
 
 export interface Profile {
   user: User;
@@ -38,8 +36,8 @@ interface SignedIn extends Nullable<CompanyRecord> {
   away: boolean | null;
 }
 
-/** Read on every request, so that a deactivation or a role change takes effect at once. */
-async function findIdentities(
+/** One for each sign-in. Read on every request, so that a deactivation or a role change takes effect at once. */
+export async function findIdentities(
   db: Database,
   column: 's.token_hash' | 's.id' | 's.user_id' | 'm.company_id',
   value: string,
@@ -68,23 +66,8 @@ async function findIdentities(
   }));
 }
 
-const findIdentity = async (...search: Parameters<typeof findIdentities>): Promise<Identity | null> =>
-  (await findIdentities(...search))[0] ?? null;
-
-export const identityOfToken = (db: Database, token: string): Promise<Identity | null> =>
-  findIdentity(db, 's.token_hash', hashToken(token));
-
-export const identityOfSession = (db: Database, sessionId: string): Promise<Identity | null> =>
-  findIdentity(db, 's.id', sessionId);
-
-/** Null for a person who is signed in nowhere. */
-export const identityOfUser = (db: Database, userId: string): Promise<Identity | null> =>
-  findIdentity(db, 's.user_id', userId);
-
-/** One for each member who is signed in somewhere. */
-export async function identitiesInCompany(db: Database, companyId: string): Promise<Identity[]> {
-  const sessions = await findIdentities(db, 'm.company_id', companyId);
-  return [...new Map(sessions.map((identity) => [identity.user.userId, identity])).values()];
+export async function identityOfSession(db: Database, sessionId: string): Promise<Identity | undefined> {
+  return (await findIdentities(db, 's.id', sessionId))[0];
 }
 
 export function memberOf({ user, company, sessionId }: Profile & Pick<Actor, 'sessionId'>): Actor {
@@ -102,4 +85,18 @@ export function headOf(profile: Profile & Pick<Actor, 'sessionId'>): Actor {
   const actor = memberOf(profile);
   if (actor.role !== 'head') throw new Refusal('head_only');
   return actor;
+}
+
+export function toCompany(record: CompanyRecord): Company {
+  return {
+    id: record.id,
+    name: record.name,
+    createdAt: record.created_at.toISOString(),
+    timeZone: record.time_zone,
+    hours: record.hours,
+    closedDates: record.closed_dates,
+    remindAfterMinutes: record.remind_after_minutes,
+    escalateAfterMinutes: record.escalate_after_minutes,
+    newClients: record.new_clients,
+  };
 }

@@ -1,11 +1,12 @@
 import { DAY, MINUTE, type PushRegistration } from '@sales-chat/core';
+import { type Expression, sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { plus } from '../common/time.ts';
 import { hashToken, randomToken } from '../common/vault.ts';
 import type { Context } from '../context.ts';
 import { inTransaction } from '../database/connect.ts';
 import { sessionRoom } from '../notices.ts';
-import { type Identity, identityOfToken } from './identity.ts';
+import { findIdentities, type Identity } from './identity.ts';
 
 const UNUSED_LIFE_MS = 90 * DAY;
 const RECORD_USE_EVERY_MS = 60 * MINUTE;
@@ -34,7 +35,7 @@ export async function resumeSession(
   { db, now }: Pick<Context, 'db' | 'now'>,
   token: string,
 ): Promise<Identity | null> {
-  const identity = await identityOfToken(db, token);
+  const [identity] = await findIdentities(db, 's.token_hash', hashToken(token));
   if (!identity) return null;
   const unusedMs = +now() - +identity.lastUsedAt;
   if (unusedMs >= UNUSED_LIFE_MS) return null;
@@ -51,18 +52,17 @@ export async function resumeSession(
 }
 
 /** Ends their pushes and sockets too. */
-export async function endUnusedSessions({ db, now, publish }: Context): Promise<void> {
-  const ended = await db
-    .deleteFrom('sessions')
-    .where('last_used_at', '<=', plus(now(), -UNUSED_LIFE_MS))
-    .returning('id')
-    .execute();
+async function endSessions({ db, publish }: Context, which: Expression<boolean>): Promise<void> {
+  const ended = await db.deleteFrom('sessions').where(which).returning('id').execute();
   if (ended.length > 0) publish(ended.map(({ id }) => ({ type: 'disconnect', room: sessionRoom(id) })));
 }
 
-export async function endSession({ db, publish }: Context, sessionId: string): Promise<void> {
-  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-  publish([{ type: 'disconnect', room: sessionRoom(sessionId) }]);
+export function endSession(context: Context, sessionId: string): Promise<void> {
+  return endSessions(context, sql`id = ${sessionId}`);
+}
+
+export function endUnusedSessions(context: Context): Promise<void> {
+  return endSessions(context, sql`last_used_at <= ${plus(context.now(), -UNUSED_LIFE_MS)}`);
 }
 
 /** A device belongs to whoever registered it last, so its pushes for anyone before them end here. */

@@ -4,7 +4,7 @@ import { v7 as newId } from 'uuid';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
 import { emit, headsRoom, type Notice, setRooms, userRoom } from '../notices.ts';
-import { identityOfUser, type Profile } from './identity.ts';
+import { findIdentities, type Profile } from './identity.ts';
 
 /** Gives the id of the person with this email. `language` counts only if they have none yet. */
 export async function ensureUser(db: Database, email: string, language: Language | null): Promise<string> {
@@ -35,6 +35,6 @@ export const memberRenamed = (companyId: string, userId: string): Notice =>
 
 /** Brings the person's open sockets in line with the database. */
 export async function announceProfile(context: Context, userId: string): Promise<void> {
-  const identity = await identityOfUser(context.db, userId);
+  const [identity] = await findIdentities(context.db, 's.user_id', userId);
   if (identity) context.publish([setRooms(identity.user, identity.company?.id), profileUpdated(identity)]);
 }

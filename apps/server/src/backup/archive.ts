@@ -1,3 +1,4 @@
+import { createHmac } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
@@ -5,7 +6,42 @@ import type { Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
+import { z } from 'zod';
 import { syncToDisk } from '../common/disk.ts';
+
+/**
+ * A backup is a .tar.gz of `manifest.json`, then `tables/<table>/<first row>.json`, then `media/<file>`.
+ * A batch is an array of rows, and a row an array of its columns in PostgreSQL's text form, or null.
+ */
+export const BACKUP_FORMAT = 1;
+export const MANIFEST_ENTRY = 'manifest.json';
+
+export const manifestSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  createdAt: z.string(),
+  migrations: z.array(z.string()).min(1),
+  tables: z.array(z.object({ name: z.string(), columns: z.array(z.string()), rows: z.number() })),
+  sequences: z.array(z.object({ name: z.string(), value: z.string() })),
+  keyFingerprint: z.string().nullable(),
+});
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export interface Totals {
+  rows: number;
+  files: number;
+}
+
+export type ReportProgress = (what: string, done?: number, total?: number) => void;
+
+/** A backup or restore, as the operator asked for it. */
+export interface Job {
+  file: string;
+  /** Whether the operator asked to overwrite what is in the way. */
+  replace: boolean;
+  /** Whether a backup may leave out files that the database names and the disk lacks. */
+  skipMissing?: boolean;
+  progress: ReportProgress;
+}
 
 export interface ArchiveWriter {
   addText(name: string, text: string): Promise<void>;
@@ -63,4 +99,12 @@ export async function* readArchive(file: string): AsyncGenerator<ArchiveEntry, v
     else entry.resume();
   }
   await read;
+}
+
+export const rowCountOf = (manifest: Manifest): number =>
+  manifest.tables.reduce((sum, { rows }) => sum + rows, 0);
+
+/** Tells whether two keys are the same, and nothing else about them. */
+export function fingerprintOf(secretKey: string | null): string | null {
+  return secretKey && createHmac('sha256', secretKey).update('backup fingerprint').digest('hex').slice(0, 16);
 }

@@ -1,8 +1,8 @@
 import path from 'node:path';
+import type { Job, ReportProgress, Totals } from '../backup/archive.ts';
 import { backUp } from '../backup/backup.ts';
-import type { Job, ReportProgress, Totals } from '../backup/manifest.ts';
 import { restore } from '../backup/restore.ts';
-import type { Environment } from '../settings/reader.ts';
+import type { Environment } from '../settings/env-file.ts';
 import { secretKeyFile } from '../settings/secret-key.ts';
 import { readStorageSettings } from '../settings/settings.ts';
 

@@ -3,7 +3,7 @@ import { destination, type Logger, pino } from 'pino';
 import { hasErrorCode, StartupError } from '../common/errors.ts';
 import { startServer } from '../server.ts';
 import { lanAddresses } from '../settings/addresses.ts';
-import type { Environment } from '../settings/reader.ts';
+import type { Environment } from '../settings/env-file.ts';
 import { readSettings, type Settings } from '../settings/settings.ts';
 
 const STOP_LIMIT_MS = 40_000;

@@ -1,16 +1,29 @@
-import type { NewCompany, User } from '@sales-chat/core';
+import { isDeepStrictEqual } from 'node:util';
+import { type CompanyChange, delaysAreInOrder, type NewCompany, type User } from '@sales-chat/core';
+import { uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import type { Actor } from '../auth/identity.ts';
-import { announceProfile } from '../auth/users.ts';
+import { type Actor, findIdentities, toCompany } from '../auth/identity.ts';
+import { announceProfile, profileUpdated } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
+import { changeConversations } from '../conversations/change-set.ts';
+import { followSettingsChange } from '../conversations/reviews.ts';
 import { inTransaction } from '../database/connect.ts';
 import { tablesOwnedBy } from '../database/owned-tables.ts';
 import { runTogether } from '../database/queries.ts';
 import { removeMediaFiles } from '../media/files.ts';
 import { expireInvitations } from '../team/invitations.ts';
 import { isInAnotherCompany } from '../team/members.ts';
+
+/** A change to one of these moves the reminders of clients who are waiting. */
+const CLOCK_SETTINGS = [
+  'timeZone',
+  'hours',
+  'closedDates',
+  'remindAfterMinutes',
+  'escalateAfterMinutes',
+] as const;
 
 export async function createCompany(
   context: Context,
@@ -78,4 +91,32 @@ export async function deleteCompany(context: Context, { companyId, userId }: Act
   });
   await announceProfile(context, userId);
   await removeMediaFiles(context, uploads);
+}
+
+export async function changeCompany(context: Context, head: Actor, change: CompanyChange): Promise<void> {
+  await changeConversations(context, head, async (changes) => {
+    const { tx } = changes;
+    const record = await tx.selectFrom('companies').selectAll().forNoKeyUpdate().executeTakeFirstOrThrow();
+    const saved = toCompany(record);
+    const wanted = { ...saved, ...change };
+    if (!delaysAreInOrder(wanted))
+      throw new Refusal('delays_out_of_order', '(escalateAfterMinutes, remindAfterMinutes)');
+
+    await tx
+      .updateTable('companies')
+      .set({
+        name: wanted.name,
+        time_zone: wanted.timeZone,
+        hours: wanted.hours && sql`${JSON.stringify(wanted.hours)}::jsonb`,
+        closed_dates: wanted.closedDates,
+        remind_after_minutes: wanted.remindAfterMinutes,
+        escalate_after_minutes: wanted.escalateAfterMinutes,
+        new_clients: wanted.newClients,
+      })
+      .execute();
+    const movesClocks = CLOCK_SETTINGS.some((field) => !isDeepStrictEqual(wanted[field], saved[field]));
+    if (movesClocks) followSettingsChange(changes, head.companyId);
+  });
+  const signedIn = await findIdentities(context.db, 'm.company_id', head.companyId);
+  context.publish(uniqBy(signedIn, ({ user }) => user.userId).map(profileUpdated));
 }

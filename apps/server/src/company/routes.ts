@@ -1,13 +1,12 @@
 import { companyChange, isErrorCode, me, newCompany, timeZoneList } from '@sales-chat/core';
 import type { FastifySchemaValidationError } from 'fastify';
+import { readMe } from '../account/profile.ts';
 import { headOnly } from '../auth/guard.ts';
 import { headOf } from '../auth/identity.ts';
-import { readMe } from '../auth/me.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import type { Api } from '../http/api.ts';
-import { createCompany, deleteCompany } from './companies.ts';
-import { changeCompany } from './settings.ts';
+import { changeCompany, createCompany, deleteCompany } from './companies.ts';
 
 /** Settings come several to a request, so a refusal says which one it is about. */
 function refuseNamingField([issue]: FastifySchemaValidationError[]): Refusal {
@@ -24,7 +23,7 @@ export function companyRoutes(api: Api, context: Context): void {
     { schema: { summary: 'Create a company and become its head', body: newCompany, response: { 200: me } } },
     async (request) => {
       await createCompany(context, request.identity.user, request.body);
-      return readMe(context, request, request.identity.sessionId);
+      return readMe(context, request);
     },
   );
 
@@ -42,7 +41,7 @@ export function companyRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       await changeCompany(context, headOf(request.identity), request.body);
-      return readMe(context, request, request.identity.sessionId);
+      return readMe(context, request);
     },
   );
 
@@ -69,7 +68,7 @@ export function companyRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       await deleteCompany(context, headOf(request.identity));
-      return readMe(context, request, request.identity.sessionId);
+      return readMe(context, request);
     },
   );
 }

@@ -1,6 +1,6 @@
 import type { CompanySettings } from '@sales-chat/core';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
-import { toCompany } from '../auth/company.ts';
+import { toCompany } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Database } from '../database/connect.ts';
 import { anyOf, isId } from '../database/queries.ts';

@@ -23,7 +23,10 @@ const REFUSALS: Record<DatabaseKind, string> = {
 };
 
 /** Null for a new folder. `postgres` is the database that DATABASE_URL names, if it is set. */
-export async function servedKind(dataDir: string, postgres?: pg.Pool): Promise<DatabaseKind | null> {
+export async function servedKind(
+  dataDir: string,
+  postgres?: pg.Pool | pg.ClientBase,
+): Promise<DatabaseKind | null> {
   const stored = await fs.readFile(kindFile(dataDir), 'utf8').catch(nullIfMissing);
   if (stored !== null) return stored.trim() === 'postgres' ? 'postgres' : 'embedded';
   // Release 0.1 left no record, so its folders are judged by where the data is.
@@ -32,7 +35,7 @@ export async function servedKind(dataDir: string, postgres?: pg.Pool): Promise<D
   return !postgres && existsSync(path.join(dataDir, 'media')) ? 'postgres' : null;
 }
 
-export async function requireServedKind(storage: Storage, postgres?: pg.Pool): Promise<void> {
+export async function requireServedKind(storage: Storage, postgres?: pg.Pool | pg.ClientBase): Promise<void> {
   const served = await servedKind(storage.dataDir, postgres);
   if (served && served !== wantedKind(storage))
     throw new StartupError(`${storage.dataDir} ${REFUSALS[served]}`);

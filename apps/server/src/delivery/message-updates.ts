@@ -9,7 +9,7 @@ import { changeConversations, type ChangeSet } from '../conversations/change-set
 import { channelRefs, insertAll, runTogether, type Statement } from '../database/queries.ts';
 import type { ChannelRecord, MessageRecord, Schema, SendCallRecord } from '../database/schema.ts';
 import type { OfChannel } from '../database/tables/columns.ts';
-import { wasErased } from '../erasure/client-data.ts';
+import { wasErased } from '../erasure/erase.ts';
 import { discardAttachments } from '../media/files.ts';
 import { inTurn } from '../work/turns.ts';
 import { completeQuote, refreshQuotesOf } from './quotes.ts';

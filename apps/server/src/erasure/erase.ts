@@ -4,17 +4,21 @@ import { clearErasedAlerts } from '../alerts/tray-checks.ts';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import { plus } from '../common/time.ts';
+import type { Vault } from '../common/vault.ts';
 import type { Context } from '../context.ts';
 import { changeConversations } from '../conversations/change-set.ts';
 import type { Database } from '../database/connect.ts';
-import { insertAll, runTogether } from '../database/queries.ts';
+import { tablesOwnedBy } from '../database/owned-tables.ts';
+import { anyOf, insertAll, runTogether } from '../database/queries.ts';
 import { asOwner } from '../database/row-security.ts';
 import { removeMediaFiles } from '../media/files.ts';
 import { companyRoom, emit } from '../notices.ts';
-import { deleteClientData, erasedMessageHash } from './client-data.ts';
 
-/** A phone that was away for longer has lost its sign-in, and its cache with it. */
-const TOLD_TO_PHONES_MS = 100 * DAY;
+/** How long an erasure is listed. A phone that was away for longer has lost its sign-in and its cache. */
+const LISTED_FOR_MS = 100 * DAY;
+
+/** Answers hold no name or words of the client's, and stay for the figures. Calls are found by their message. */
+const NOT_DELETED_BY_CONVERSATION = ['answers', 'send_calls'];
 
 async function readExternalIds(db: Database, conversationId: string): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
@@ -56,7 +60,78 @@ export function readRecentErasures(tx: Database, now: Date): Promise<{ conversat
   return tx
     .selectFrom('erased_conversations')
     .select('id as conversationId')
-    .where('erased_at', '>', plus(now, -TOLD_TO_PHONES_MS))
+    .where('erased_at', '>', plus(now, -LISTED_FOR_MS))
     .orderBy('erased_at', 'desc')
     .execute();
+}
+
+/** What `erased_messages` keeps of a channel's message id. */
+export const erasedMessageHash = (vault: Vault, channelId: string, externalId: string): string =>
+  vault.sign('erased message', channelId, externalId);
+
+export async function wasErased(
+  { db, vault }: Context,
+  channelId: string,
+  externalId: string,
+): Promise<boolean> {
+  const hash = erasedMessageHash(vault, channelId, externalId);
+  return !!(await db
+    .selectFrom('erased_messages')
+    .select('hash')
+    .where('hash', '=', hash)
+    .executeTakeFirst());
+}
+
+/** For a reply whose id the channel gave only after the Erase. Its echo or receipts may be stored by now. */
+export async function eraseLateReply(
+  { db, vault }: Context,
+  channelId: string,
+  externalId: string,
+): Promise<void> {
+  await runTogether(
+    db,
+    insertAll(
+      'erased_messages',
+      [{ hash: erasedMessageHash(vault, channelId, externalId) }],
+      sql`on conflict do nothing`,
+    ),
+    sql`delete from early_echoes where channel_id = ${channelId} and external_id = ${externalId}`,
+    sql`delete from parked_news where channel_id = ${channelId} and target_id = ${externalId}`,
+  );
+}
+
+/** Deletes every row of these clients, as the tables' owner. Gives the ids of the files to remove after the commit. */
+export async function deleteClientData(db: Database, conversationIds: string[]): Promise<string[]> {
+  const ids = anyOf(conversationIds);
+  // The waiting counts follow updates, not deletions. Only a restored backup can hold an erased client who waits.
+  await sql`update conversations set state = 'answered' where id = ${ids} and state = 'unanswered'`.execute(
+    db,
+  );
+
+  const theirs = sql`${conversationIds}::uuid[]`;
+  const { rows: files } = await sql<{ id: string }>`
+    with shared as (
+      update media set conversation_ids = array(select unnest(conversation_ids) except select unnest(${theirs}))
+      where conversation_ids && ${theirs} and not conversation_ids <@ ${theirs})
+    delete from media where conversation_ids && ${theirs} and conversation_ids <@ ${theirs} returning id`.execute(
+    db,
+  );
+
+  const tables = (await tablesOwnedBy(db, 'conversation_id')).filter(
+    (table) => !NOT_DELETED_BY_CONVERSATION.includes(table),
+  );
+  await runTogether(
+    db,
+    sql`delete from send_calls where message_id in (select id from messages where conversation_id = ${ids})`,
+    sql`delete from parked_news where (channel_id, target_id) in (
+      select channel_id, coalesce(corrects, external_id) from messages where conversation_id = ${ids})`,
+    sql`delete from parked_news where news ->> 'conversationId' = ${ids}`,
+    sql`delete from early_echoes
+      where client_keys && array(select channel_id || ' ' || key from contact_keys where contact_id = ${ids})`,
+    ...tables.map((table) => sql`delete from ${sql.table(table)} where conversation_id = ${ids}`),
+    sql`delete from conversations where id = ${ids}`,
+    sql`delete from contact_keys where contact_id = ${ids}`,
+    sql`delete from contacts where id = ${ids}`,
+  );
+  return files.map(({ id }) => id);
 }

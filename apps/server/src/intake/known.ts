@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import { anyOf, channelRefs } from '../database/queries.ts';
 import type { EarlyEchoRecord, MessageRecord } from '../database/schema.ts';
-import { erasedMessageHash } from '../erasure/client-data.ts';
+import { erasedMessageHash } from '../erasure/erase.ts';
 import { type ClientEvent, inChannel, keysNamedBy } from './contact-keys.ts';
 import type { Routed } from './routing.ts';
 

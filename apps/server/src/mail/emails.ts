@@ -18,7 +18,7 @@ const email = (subject: string, ...paragraphs: string[]): Email => ({
   text: `${paragraphs.join('\n\n')}\n`,
 });
 
-const CODE_EMAILS: Translated<(code: string) => Email> = {
+export const CODE_EMAILS: Translated<(code: string) => Email> = {
   en: (code) =>
     email(
       'Your Sales Chat sign-in code',
@@ -51,10 +51,6 @@ const INVITATION_EMAILS: Translated<(invitation: Invitation) => Email> = {
       'La invitación dura 14 días.',
     ),
 };
-
-export function codeEmail(code: string, language: Language): Email {
-  return CODE_EMAILS[language](code);
-}
 
 export function invitationEmail(invitation: Invitation): Email {
   return INVITATION_EMAILS[invitation.language]({

@@ -1,8 +1,9 @@
 import type { Language } from '@sales-chat/core';
+import { TimeoutError, withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
 import { isLoopbackHost } from '../settings/addresses.ts';
 import type { Settings } from '../settings/settings.ts';
-import { codeEmail, type Email, type Invitation, invitationEmail } from './emails.ts';
+import { CODE_EMAILS, type Email, type Invitation, invitationEmail } from './emails.ts';
 
 export interface Mailer {
   sendCode(to: string, code: string, language: Language): Promise<void>;
@@ -19,30 +20,20 @@ interface SmtpError {
 /** Under the 10 s after which the app tells a person to try again. */
 const DEADLINE_MS = 7000;
 
-export function createMailer(mail: NonNullable<Settings['mail']>): Mailer {
-  const transport = createTransport(withDefaults(mail.smtpUrl));
+export function createMailer({ smtpUrl, from }: NonNullable<Settings['mail']>): Mailer {
+  const transport = createTransport(withDefaults(smtpUrl));
 
-  function send(to: string, email: Email): Promise<void> {
-    return new Promise((resolve, reject) => {
-      // The transport's time limits are for each step, and a slow server can stay under every one.
-      const deadline = setTimeout(
-        () => reject(new Error('The mail server did not answer in time')),
-        DEADLINE_MS,
-      );
-      transport
-        .sendMail({
-          from: mail.from,
-          to: { name: '', address: to },
-          headers: { 'Auto-Submitted': 'auto-generated' },
-          ...email,
-        })
-        .then(() => resolve(), reject)
-        .finally(() => clearTimeout(deadline));
+  async function send(to: string, email: Email): Promise<void> {
+    const headers = { 'Auto-Submitted': 'auto-generated' };
+    const mail = { from, to: { name: '', address: to }, headers, ...email };
+    // The transport's time limits are for each step, and a slow server can stay under every one.
+    await withTimeout(() => transport.sendMail(mail), DEADLINE_MS).catch((error: unknown) => {
+      throw error instanceof TimeoutError ? new Error('The mail server did not answer in time') : error;
     });
   }
 
   return {
-    sendCode: (to, code, language) => send(to, codeEmail(code, language)),
+    sendCode: (to, code, language) => send(to, CODE_EMAILS[language](code)),
     sendInvitation: (invitation) => send(invitation.to, invitationEmail(invitation)),
     close: () => transport.close(),
   };

@@ -2,7 +2,7 @@ import { type Company, type ConversationRow, MINUTE, SECOND, type User } from '@
 import { SUMMARY_TAG } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { readWaitGroups, type WaitGroup } from '../alerts/held-waits.ts';
-import { toCompany } from '../auth/company.ts';
+import { toCompany } from '../auth/identity.ts';
 import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
 import { readConversations } from '../conversations/queries.ts';

@@ -4,8 +4,16 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Notice } from '../notices.ts';
-import { type Bundle, PeerStream } from './peer-stream.ts';
 import type { Sockets } from './sockets.ts';
+
+interface Bundle {
+  origin: string;
+  number: number;
+  notices: Notice[];
+}
+
+const GAP_WAIT_MS = 2000;
+const SILENCE_MS = 10_000;
 
 /** Passes notices between the processes on one PostgreSQL: one message a commit, and none while alone. */
 export class Cluster {
@@ -33,6 +41,7 @@ export class Cluster {
     else this.send(notices);
   }
 
+  /** Tells the others that this process is alive. If any of their notices were lost, has the apps fetch again. */
   beat(): void {
     this.send([]);
     const broken = [...this.peers].filter(([, peer]) => peer.broken);
@@ -69,4 +78,39 @@ function releasingDeadListeners(pool: pg.Pool): pg.Pool {
     return client.once('end', () => client.release(true));
   };
   return { connect, query: pool.query.bind(pool) } as pg.Pool;
+}
+
+/**
+ * What one other process has published. The adapter can reorder bundles, and drops them silently while the
+ * database is away, so they are numbered: a gap that does not close, or silence, means that some were lost.
+ */
+export class PeerStream {
+  private readonly early = new Map<number, Notice[]>();
+  private next: number;
+  private lastReceivedAt = performance.now();
+  private stalledAt: number | null = null;
+
+  constructor(
+    firstNumber: number,
+    private readonly deliver: (notices: Notice[]) => void,
+  ) {
+    this.next = firstNumber;
+  }
+
+  receive({ number, notices }: Bundle): void {
+    this.lastReceivedAt = performance.now();
+    if (number < this.next) return;
+    this.early.set(number, notices);
+    for (let ready; (ready = this.early.get(this.next)); this.next++) {
+      this.early.delete(this.next);
+      this.stalledAt = null;
+      this.deliver(ready);
+    }
+    if (this.early.size > 0) this.stalledAt ??= this.lastReceivedAt;
+  }
+
+  get broken(): boolean {
+    const now = performance.now();
+    return now - this.lastReceivedAt > SILENCE_MS || now - (this.stalledAt ?? now) > GAP_WAIT_MS;
+  }
 }

@@ -6,6 +6,9 @@ import type { Context } from '../context.ts';
 import { isRefusedLocally } from '../http/local-guard.ts';
 import { memberRooms, type Notice, sessionRoom, userRoom } from '../notices.ts';
 
+/** More than one commit sends to one phone, as when thousands of clients change hands. */
+export const MAX_QUEUED_EVENTS = 20_000;
+
 type SocketContext = Pick<Context, 'db' | 'log' | 'now' | 'settings'>;
 
 /** This process's sockets. Their rooms mirror what the database lets each person see. */
@@ -40,8 +43,8 @@ export class Sockets {
     });
     this.io.on('connection', (socket) => {
       joinWrites(socket);
-      const identity = socket.data as Identity;
-      moveTo(socket, roomsOf(identity));
+      closeWhenFarBehind(socket);
+      moveTo(socket, roomsOf(socket.data as Identity));
       // A revocation between the handshake's check and the joins above found no socket to act on.
       void this.recheck(socket);
     });
@@ -102,21 +105,19 @@ function moveTo(socket: Socket, rooms: string[]): void {
 }
 
 /**
- * Sends all of a commit's events to a phone in one TCP write. Engine.IO makes one for each, and with a
+ * Sends the events that have queued for a phone in one TCP write. Engine.IO makes one for each, and with a
  * thousand phones those system calls were over half of the server's time.
  */
 function joinWrites({ conn }: Socket): void {
   const tcp = conn.request.socket;
+  conn.on('flush', () => tcp.cork()).on('drain', () => tcp.uncork());
+}
+
+/** A phone that stops reading must not fill the server's memory. Its app reconnects and fetches again. */
+function closeWhenFarBehind({ conn }: Socket): void {
+  let queued = 0;
+  conn.on('flush', () => (queued = 0));
   conn.on('packetCreate', () => {
-    const { transport } = conn;
-    if (transport.name !== 'websocket' || !transport.writable) return;
-    // Packets queue while a transport is busy, and leave together when it says that it is ready.
-    transport.writable = false;
-    process.nextTick(() => {
-      tcp.cork();
-      transport.writable = true;
-      transport.emit('ready');
-      tcp.uncork();
-    });
+    if (++queued > MAX_QUEUED_EVENTS) conn.close(true);
   });
 }

@@ -11,7 +11,7 @@ import type { MessageRecord, OutboxRecord, SendCallRecord } from '../database/sc
 import { applyParkedUpdates } from '../delivery/message-updates.ts';
 import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
 import type { ReplyRef } from '../delivery/tracked-reply.ts';
-import { eraseLateReply } from '../erasure/client-data.ts';
+import { eraseLateReply } from '../erasure/erase.ts';
 import { mediaFile, mediaIdOf, signedMediaPath } from '../media/locations.ts';
 import { ChannelLimiter } from '../work/channel-limiter.ts';
 import type { Loop, Stoppable } from '../work/loop.ts';
@@ -26,7 +26,7 @@ import {
 } from './send-step.ts';
 
 const SENDS_PER_CHANNEL = 50;
-const RECORDING_TRIES = 20;
+const RECORDING_TRIES = 120;
 const OUTCOME_POLL_MS = 100;
 
 type QueuedReply = Pick<OutboxRecord, 'message_id' | 'conversation_id' | 'channel_id'>;

@@ -1,22 +1,45 @@
 import {
   MAX_SAVED_REPLIES,
   newSavedReply,
+  type NewSavedReply,
   savedReply,
+  type SavedReply,
   savedReplyChange,
   savedReplyList,
 } from '@sales-chat/core';
-import { memberOf } from '../auth/identity.ts';
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { type Actor, type Identity, memberOf } from '../auth/identity.ts';
+import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
+import type { Database } from '../database/connect.ts';
+import { isId } from '../database/queries.ts';
+import { asMember } from '../database/row-security.ts';
 import { type Api, done, DONE, idParams } from '../http/api.ts';
-import { addSavedReply, changeSavedReply, deleteSavedReply, listSavedReplies } from './saved-replies.ts';
+import { companyRoom, emit } from '../notices.ts';
 
+const COLUMNS = ['id', 'title', 'text', 'author_id as by'] as const;
 const WHO_MAY = 'For its author, or a head.';
 
 export function savedReplyRoutes(api: Api, context: Context): void {
+  /** Runs a change as this member, then tells the whole company. */
+  async function change<T>(identity: Identity, work: (tx: Database, actor: Actor) => Promise<T>): Promise<T> {
+    const actor = memberOf(identity);
+    const result = await asMember(context, actor, (tx) => work(tx, actor));
+    context.publish([emit([companyRoom(actor.companyId)], 'saved-replies:changed', {})]);
+    return result;
+  }
+
   api.get(
     '/saved-replies',
     { schema: { summary: 'List the company’s saved replies', response: { 200: savedReplyList } } },
-    async ({ identity }) => ({ items: await listSavedReplies(context, memberOf(identity)) }),
+    async ({ identity }) => {
+      const replies = await asMember(context, memberOf(identity), (tx) =>
+        tx.selectFrom('saved_replies').select(COLUMNS).orderBy('id').execute(),
+      );
+      // Sorted here, as the embedded database's collation would put "Ávila" after "Zamora".
+      return { items: replies.sort((a, b) => a.title.localeCompare(b.title)) };
+    },
   );
 
   api.post(
@@ -29,7 +52,7 @@ export function savedReplyRoutes(api: Api, context: Context): void {
         response: { 200: savedReply },
       },
     },
-    ({ identity, body }) => addSavedReply(context, memberOf(identity), body),
+    ({ identity, body }) => change(identity, (tx, actor) => addSavedReply(tx, actor, body)),
   );
 
   api.patch(
@@ -43,7 +66,13 @@ export function savedReplyRoutes(api: Api, context: Context): void {
         response: { 200: savedReply },
       },
     },
-    ({ identity, params, body }) => changeSavedReply(context, memberOf(identity), params.id, body),
+    ({ identity, params, body }) =>
+      change(identity, async (tx) => {
+        const reply = await lockToChange(tx, params.id);
+        const { title = reply.title, text = reply.text } = body;
+        await tx.updateTable('saved_replies').set({ title, text }).where('id', '=', reply.id).execute();
+        return { ...reply, title, text };
+      }),
   );
 
   api.delete(
@@ -56,9 +85,34 @@ export function savedReplyRoutes(api: Api, context: Context): void {
         response: { 200: done },
       },
     },
-    async ({ identity, params }) => {
-      await deleteSavedReply(context, memberOf(identity), params.id);
-      return DONE;
-    },
+    ({ identity, params }) =>
+      change(identity, async (tx) => {
+        const { id } = await lockToChange(tx, params.id);
+        await tx.deleteFrom('saved_replies').where('id', '=', id).execute();
+        return DONE;
+      }),
   );
+}
+
+async function addSavedReply(tx: Database, actor: Actor, reply: NewSavedReply): Promise<SavedReply> {
+  // So that two people cannot both add the last one.
+  await sql`select pg_advisory_xact_lock('saved_replies'::regclass::oid::int, hashtext(${actor.companyId}))`.execute(
+    tx,
+  );
+  const held = await tx.selectFrom('saved_replies').select('id').execute();
+  if (held.length >= MAX_SAVED_REPLIES) throw new Refusal('too_many_saved_replies');
+  return tx
+    .insertInto('saved_replies')
+    .values({ id: newId(), company_id: actor.companyId, author_id: actor.userId, ...reply })
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+/** Row-level security lets a manager read every reply, but lock only their own. */
+async function lockToChange(tx: Database, id: string): Promise<SavedReply> {
+  if (!isId(id)) throw new Refusal('not_found');
+  const reply = tx.selectFrom('saved_replies').select(COLUMNS).where('id', '=', id);
+  const locked = await reply.forUpdate().executeTakeFirst();
+  if (locked) return locked;
+  throw new Refusal((await reply.executeTakeFirst()) ? 'not_your_saved_reply' : 'not_found');
 }

@@ -3,7 +3,8 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { parse } from 'dotenv';
 import { nullIfMissing } from '../common/disk.ts';
 import { StartupError } from '../common/errors.ts';
-import type { Environment } from './reader.ts';
+
+export type Environment = Record<string, string | undefined>;
 
 /** The settings in a .env file, or none if there is no such file. */
 export async function readEnvFile(file: string): Promise<Environment> {

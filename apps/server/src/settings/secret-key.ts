@@ -4,7 +4,7 @@ import path from 'node:path';
 import { nullIfMissing, prepareDataDir, syncToDisk } from '../common/disk.ts';
 import { hasErrorCode, StartupError } from '../common/errors.ts';
 import type { Settings } from './settings.ts';
-import { longSecret } from './values.ts';
+import { longSecret } from './variables.ts';
 
 export const secretKeyFile = (dataDir: string): string => path.join(dataDir, 'secret-key');
 
@@ -16,7 +16,7 @@ export async function findSecretKey({ secretKey, dataDir }: KeySettings): Promis
   const file = secretKeyFile(dataDir);
   const stored = await fs.readFile(file, 'utf8').catch(nullIfMissing);
   if (stored === null) return null;
-  const key = longSecret.parse(stored.trim());
+  const key = longSecret.safeParse(stored.trim()).data;
   if (key) return key;
   throw new StartupError(`${file} does not hold a whole key. Put back its copy, or set SECRET_KEY.`);
 }

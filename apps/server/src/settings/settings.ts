@@ -1,10 +1,12 @@
-import os from 'node:os';
 import path from 'node:path';
 import type { ChannelType } from '@sales-chat/core';
+import { mapValues, uniqBy } from 'es-toolkit';
 import type { FastifyServerOptions } from 'fastify';
+import type { z } from 'zod';
+import { StartupError } from '../common/errors.ts';
 import { isLoopbackAddress, isLoopbackHost } from './addresses.ts';
-import { type Environment, SettingsReader } from './reader.ts';
-import * as kinds from './values.ts';
+import type { Environment } from './env-file.ts';
+import { serverVariables, storageVariables } from './variables.ts';
 
 export interface Settings {
   mode: 'local' | 'lan' | 'live';
@@ -33,111 +35,87 @@ export type StorageSettings = Pick<Settings, 'dataDir' | 'databaseUrl' | 'secret
 
 const LOOPBACK = '127.0.0.1';
 const EVERY_INTERFACE = '0.0.0.0';
-const LOG_LEVELS = kinds.oneOf('trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent');
 
-export function readSettings(env: Environment, options: { lan?: boolean } = {}): Settings {
-  const reader = new SettingsReader(env);
-  const mode = readMode(reader, options.lan ?? false);
-  const settings: Settings = {
-    mode,
-    ...readNetwork(reader, mode),
-    ...readStorage(reader),
+/** When the first variable is set, the second is needed, for the reason given. */
+const REQUIREMENTS = [
+  ['PUBLIC_URL', 'SMTP_URL', 'live mode sends sign-in codes by mail'],
+  ['PUBLIC_URL', 'MAIL_FROM', 'live mode sends sign-in codes by mail'],
+  ['PUBLIC_URL', 'SECRET_KEY', 'live mode needs a key of at least 32 characters'],
+  ['PUBLIC_URL', 'COMPANY_CREATORS', 'live mode needs the emails that may create a company, or *'],
+  ['PUBLIC_URL', 'PUSH_RELAY_URL', 'live mode needs the address of your push relay, or "none"'],
+  ['SMTP_URL', 'MAIL_FROM', 'it is required with SMTP_URL'],
+  ['MESSENGER_API_URL', 'MESSENGER_APP_SECRET', 'it is required with MESSENGER_API_URL'],
+  ['MESSENGER_API_URL', 'WEBHOOK_VERIFY_TOKEN', "it is required with a channel's URL"],
+  ['SOCIAL_DM_API_URL', 'SOCIAL_DM_APP_SECRET', 'it is required with SOCIAL_DM_API_URL'],
+  ['SOCIAL_DM_API_URL', 'WEBHOOK_VERIFY_TOKEN', "it is required with a channel's URL"],
+] as const;
+
+export function readSettings(environment: Environment, { lan = false } = {}): Settings {
+  const given = withoutEmpty(environment);
+  const env = parseOrRefuse(serverVariables, given, conflictsIn(given, lan));
+  const isLive = env.PUBLIC_URL !== undefined;
+  return {
+    mode: isLive ? 'live' : lan ? 'lan' : 'local',
+    port: env.PORT,
+    host: isLive ? (env.LISTEN_HOST ?? LOOPBACK) : lan ? EVERY_INTERFACE : LOOPBACK,
+    publicUrl: env.PUBLIC_URL ?? null,
+    trustProxy: isLive && (env.TRUST_PROXY ?? isProxyOnThisMachine),
+    ...readStorageSettings(given),
     channels: {
-      messenger: readChannel(reader, 'MESSENGER', mode),
-      social_dm: readChannel(reader, 'SOCIAL_DM', mode),
+      messenger: toChannel(env.MESSENGER_API_URL, env.MESSENGER_APP_SECRET),
+      social_dm: toChannel(env.SOCIAL_DM_API_URL, env.SOCIAL_DM_APP_SECRET),
     },
     standInSecrets: {
-      messenger: reader.read('MESSENGER_APP_SECRET', kinds.anyText),
-      social_dm: reader.read('SOCIAL_DM_APP_SECRET', kinds.anyText),
+      messenger: env.MESSENGER_APP_SECRET ?? null,
+      social_dm: env.SOCIAL_DM_APP_SECRET ?? null,
     },
-    webhookVerifyToken: reader.read('WEBHOOK_VERIFY_TOKEN', kinds.anyText),
-    pushRelayUrl: reader.read('PUSH_RELAY_URL', kinds.urlOrNone),
-    pushIosTopic: reader.read('PUSH_IOS_TOPIC', kinds.anyText) ?? 'app.saleschat.inbox',
-    pushIosSandbox: reader.read('PUSH_IOS_SANDBOX', kinds.flag) ?? false,
-    mail: readMail(reader, mode),
-    companyCreators: reader.read('COMPANY_CREATORS', kinds.emailsOrAnyone) ?? 'anyone',
-    rateLimitPerMinute:
-      reader.read('RATE_LIMIT_PER_MINUTE', kinds.wholeNumber(1, Number.MAX_SAFE_INTEGER)) ?? 3000,
-    logLevel: reader.read('LOG_LEVEL', LOG_LEVELS) ?? 'info',
+    webhookVerifyToken: env.WEBHOOK_VERIFY_TOKEN ?? null,
+    pushRelayUrl: env.PUSH_RELAY_URL ?? null,
+    pushIosTopic: env.PUSH_IOS_TOPIC,
+    pushIosSandbox: env.PUSH_IOS_SANDBOX,
+    mail: env.SMTP_URL && env.MAIL_FROM ? { smtpUrl: env.SMTP_URL, from: env.MAIL_FROM } : null,
+    companyCreators: env.COMPANY_CREATORS,
+    rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
+    logLevel: env.LOG_LEVEL,
   };
-  reader.finish();
-  return settings;
 }
 
 /** Backup and restore need no more than this, so they work on a machine that is not yet set up to go live. */
-export function readStorageSettings(env: Environment): StorageSettings {
-  const reader = new SettingsReader(env);
-  const storage = readStorage(reader);
-  reader.finish();
-  return storage;
+export function readStorageSettings(environment: Environment): StorageSettings {
+  const env = parseOrRefuse(storageVariables, withoutEmpty(environment));
+  return { dataDir: env.DATA_DIR, databaseUrl: env.DATABASE_URL ?? null, secretKey: env.SECRET_KEY ?? null };
 }
 
-function readMode(reader: SettingsReader, lan: boolean): Settings['mode'] {
-  if (!reader.has('PUBLIC_URL')) return lan ? 'lan' : 'local';
-  if (lan) reader.report('--lan is for local mode. Leave it out, or unset PUBLIC_URL.');
-  reader.require(['SMTP_URL', 'MAIL_FROM'], 'live mode sends sign-in codes by mail');
-  reader.require(['SECRET_KEY'], 'live mode needs a key of at least 32 characters');
-  reader.require(['COMPANY_CREATORS'], 'live mode needs the emails that may create a company, or *');
-  reader.require(['PUSH_RELAY_URL'], 'live mode needs the address of your push relay, or "none"');
-  return 'live';
+const withoutEmpty = (env: Environment): Environment => mapValues(env, (value) => value?.trim() || undefined);
+
+/** One start names every problem. A value is never quoted, as it may be a secret. */
+function parseOrRefuse<T>(variables: z.ZodType<T>, env: Environment, conflicts: string[] = []): T {
+  const { data, error } = variables.safeParse(env);
+  if (data && conflicts.length === 0) return data;
+  const wrong = error?.issues.map(({ path, message }) => `${path.join()} must be ${message}.`) ?? [];
+  const lines = [...conflicts, ...wrong].map((problem) => `  - ${problem}`);
+  throw new StartupError(['Correct these settings, in the environment or in .env:', ...lines].join('\n'));
 }
 
-function readStorage(reader: SettingsReader): StorageSettings {
-  return {
-    dataDir: reader.read('DATA_DIR', kinds.folder) ?? path.join(os.homedir(), '.sales-chat'),
-    databaseUrl: reader.read('DATABASE_URL', kinds.postgresUrl),
-    secretKey: reader.read('SECRET_KEY', kinds.longSecret),
-  };
-}
-
-function readNetwork(
-  reader: SettingsReader,
-  mode: Settings['mode'],
-): Pick<Settings, 'port' | 'host' | 'publicUrl' | 'trustProxy'> {
-  const port = reader.read('PORT', kinds.wholeNumber(0, 65535)) ?? 3000;
-  if (mode !== 'live') {
-    return { port, host: mode === 'lan' ? EVERY_INTERFACE : LOOPBACK, publicUrl: null, trustProxy: false };
+function conflictsIn(env: Environment, lan: boolean): string[] {
+  const missing = REQUIREMENTS.filter(([set, needed]) => env[set] && !env[needed]);
+  const conflicts = uniqBy(missing, ([, name]) => name).map(([, name, why]) => `${name} is missing: ${why}.`);
+  if (env.PUBLIC_URL && lan) conflicts.push('--lan is for local mode. Leave it out, or unset PUBLIC_URL.');
+  for (const name of ['MESSENGER_API_URL', 'SOCIAL_DM_API_URL']) {
+    const url = URL.parse(env[name] ?? '');
+    if (url && !env.PUBLIC_URL && !isLoopbackHost(url.hostname))
+      conflicts.push(
+        `${name} is not a loopback address, and a real channel needs live mode: set PUBLIC_URL.`,
+      );
   }
-  return {
-    port,
-    host: reader.read('LISTEN_HOST', kinds.ipAddress) ?? LOOPBACK,
-    publicUrl: reader.read('PUBLIC_URL', kinds.secureOrigin),
-    trustProxy: reader.read('TRUST_PROXY', kinds.proxiesOrNone) ?? isProxyOnThisMachine,
-  };
+  return conflicts;
+}
+
+function toChannel(apiUrl?: string, appSecret?: string): Settings['channels'][ChannelType] {
+  return apiUrl && appSecret ? { apiUrl, appSecret } : null;
 }
 
 /** Only the address that the nearest proxy appended counts: a client can write all those before it. */
 function isProxyOnThisMachine(address: string, hop: number): boolean {
   return hop === 0 && isLoopbackAddress(address);
-}
-
-function isLoopbackUrl(url: string): boolean {
-  return isLoopbackHost(new URL(url).hostname);
-}
-
-function readChannel(
-  reader: SettingsReader,
-  prefix: string,
-  mode: Settings['mode'],
-): Settings['channels'][ChannelType] {
-  const [urlName, secretName] = [`${prefix}_API_URL`, `${prefix}_APP_SECRET`];
-  if (!reader.has(urlName)) return null;
-  reader.require([secretName], `it is required with ${urlName}`);
-  reader.require(['WEBHOOK_VERIFY_TOKEN'], "it is required with a channel's URL");
-  const apiUrl = reader.read(urlName, kinds.secureUrl);
-  if (apiUrl && mode !== 'live' && !isLoopbackUrl(apiUrl)) {
-    reader.report(
-      `${urlName} is not a loopback address, and a real channel needs live mode: set PUBLIC_URL.`,
-    );
-  }
-  const appSecret = reader.read(secretName, kinds.anyText);
-  return apiUrl && appSecret ? { apiUrl, appSecret } : null;
-}
-
-function readMail(reader: SettingsReader, mode: Settings['mode']): Settings['mail'] {
-  if (mode !== 'live' && reader.has('SMTP_URL'))
-    reader.require(['MAIL_FROM'], 'it is required with SMTP_URL');
-  const smtpUrl = reader.read('SMTP_URL', kinds.smtpUrl);
-  const from = reader.read('MAIL_FROM', kinds.sender);
-  return smtpUrl && from ? { smtpUrl, from } : null;
 }

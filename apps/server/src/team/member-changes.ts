@@ -1,4 +1,5 @@
 import type { Member, MemberChange } from '@sales-chat/core';
+import { sql } from 'kysely';
 import { recheckTrays } from '../alerts/tray-checks.ts';
 import type { Actor } from '../auth/identity.ts';
 import { memberRenamed } from '../auth/users.ts';
@@ -96,13 +97,33 @@ function statusChange(
   return member.invitation_problem ? freshInvitation(context, head) : { status };
 }
 
-/** Their conversations keep their waits and pass to the heads, and their tokens and sockets end. */
-async function deactivate(changes: ChangeSet, { user_id: userId }: MemberRecord): Promise<void> {
+/** Their clients pass to the heads, and their tokens and sockets end. */
+async function deactivate(changes: ChangeSet, member: MemberRecord): Promise<void> {
   const { tx } = changes;
-  const held = await tx.selectFrom('conversations').select('id').where('holder', '=', userId).execute();
+  await unassignClientsOf(changes, member);
+  await asOwner(tx, () => tx.deleteFrom('sessions').where('user_id', '=', member.user_id).execute());
+  changes.notices.push({ type: 'disconnect', room: userRoom(member.user_id) });
+}
+
+async function unassignClientsOf(changes: ChangeSet, { company_id, user_id }: MemberRecord): Promise<void> {
+  const held = await changes.tx
+    .selectFrom('conversations')
+    .select('id')
+    .where('company_id', '=', company_id)
+    .where('holder', '=', user_id)
+    .execute();
   for (const conversation of await changes.lockAll(held.map(({ id }) => id))) {
-    if (conversation.record.assigned_to === userId) conversation.assign(null);
+    if (conversation.record.assigned_to === user_id) conversation.assign(null);
   }
-  await asOwner(tx, () => tx.deleteFrom('sessions').where('user_id', '=', userId).execute());
-  changes.notices.push({ type: 'disconnect', room: userRoom(userId) });
+}
+
+/** Run at each start, as a restored backup can give clients back to someone who has been deactivated since. */
+export function unassignDeactivatedMembers(context: Context): Promise<void> {
+  return changeConversations(context, 'server', async (changes) => {
+    const { rows } = await sql<MemberRecord>`
+      select * from members m where status = 'deactivated'
+        and exists (select from conversations where company_id = m.company_id and holder = m.user_id)
+      for share`.execute(changes.tx);
+    for (const member of rows) await unassignClientsOf(changes, member);
+  });
 }

@@ -1,4 +1,7 @@
 import pg from 'pg';
+import { pino } from 'pino';
+import { inLongTransaction } from '../database/migrate.ts';
+import { type DatabaseSource, openDatabase } from '../database/open.ts';
 
 export interface Table {
   name: string;
@@ -6,9 +9,32 @@ export interface Table {
   columns: { name: string; type: string }[];
 }
 
+const BATCH_ROWS = 2000;
+
 export const quoted = pg.escapeIdentifier;
 
 const SCHEMA = '(select oid from pg_namespace where nspname = current_schema())';
+
+/** Text forms that mean the same on every server, whatever its own settings. */
+const PORTABLE_SESSION = `
+  set local datestyle = 'ISO, YMD';
+  set local intervalstyle = postgres;
+  set local timezone = 'UTC';
+  set local extra_float_digits = 3;
+  set local row_security = off`;
+
+/** Opens the database for one transaction with no time limits. */
+export async function inPortableTransaction<T>(
+  source: DatabaseSource,
+  mode: Parameters<typeof inLongTransaction>[1],
+  work: (client: pg.ClientBase) => Promise<T>,
+): Promise<T> {
+  const database = await openDatabase(source, pino({ level: 'fatal' }));
+  return inLongTransaction(database.pool, mode, async (client) => {
+    await client.query(PORTABLE_SESSION);
+    return work(client);
+  }).finally(() => database.close());
+}
 
 /** Every table of ours has row-level security, which tells it from one that someone else added. */
 export async function listTables(client: pg.ClientBase): Promise<Table[]> {
@@ -67,4 +93,43 @@ export async function dropEverything(client: pg.ClientBase): Promise<void> {
   );
   await client.query(`drop table ${[...tables, 'kysely_migration', 'kysely_migration_lock'].join()} cascade`);
   for (const { name } of functions) await client.query(`drop function ${name}`);
+}
+
+export async function countRows(client: pg.ClientBase, table: Table): Promise<number> {
+  const { rows } = await client.query<{ count: string }>(`select count(*) from ${quoted(table.name)}`);
+  return Number(rows[0]?.count);
+}
+
+/** Values stay text from end to end, so that no number, time or JSON value is rounded on the way. */
+export async function* readBatches(client: pg.ClientBase, table: Table): AsyncGenerator<unknown[][]> {
+  const columns = table.columns.map(({ name }) => `${quoted(name)}::text`);
+  await client.query(
+    `declare backup_rows no scroll cursor for select ${columns.join()} from ${quoted(table.name)}`,
+  );
+  for (;;) {
+    const { rows } = await client.query({ text: `fetch ${BATCH_ROWS} from backup_rows`, rowMode: 'array' });
+    if (rows.length === 0) break;
+    yield rows;
+  }
+  await client.query('close backup_rows');
+}
+
+/** `batch` is the JSON of rows from `readBatches`, with values in the order of `names`. Returns how many. */
+export async function insertBatch(
+  client: pg.ClientBase,
+  table: Table,
+  names: string[],
+  batch: string,
+): Promise<number> {
+  const values = names.map((name, index) => {
+    const column = table.columns.find((known) => known.name === name);
+    if (!column) throw new Error(`the column ${table.name}.${name} is unknown`);
+    return `(item ->> ${index})::${column.type}`;
+  });
+  const { rowCount } = await client.query(
+    `insert into ${quoted(table.name)} (${names.map(quoted).join()}) overriding system value
+     select ${values.join()} from jsonb_array_elements($1::jsonb) as item`,
+    [batch],
+  );
+  return rowCount ?? 0;
 }
