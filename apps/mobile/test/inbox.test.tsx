@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as notes from '@/components/inbox/useRowNotes';
+import * as notes from '@/components/inbox/InboxRow';
 import { knownRow, useInbox } from '@/stores/inbox/inbox';
 import { cutNetwork, findRow, launchAs, press, world } from './support/app';
 

@@ -1,6 +1,5 @@
 import type { ColorRole } from '@/theme';
-import { darkColors, lightColors } from '@/theme/colors';
-import { avatarFills, channelFills, white } from '@/theme/ramps';
+import { avatarFills, channelFills, darkColors, lightColors, white } from '@/theme/colors';
 
 const GROUNDS_OF: Partial<Record<ColorRole, ColorRole[]>> = {
   title: ['page', 'card', 'control'],

@@ -1,13 +1,25 @@
-import type { ReactElement } from 'react';
-import { ConversationBody } from '@/components/conversation/ConversationBody';
+import type { ConversationRow } from '@sales-chat/core';
+import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AnswerPanel } from '@/components/conversation/AnswerPanel';
 import { ConversationHeader } from '@/components/conversation/ConversationHeader';
 import { MessageOverlay } from '@/components/conversation/MessageOverlay';
+import { Timeline } from '@/components/conversation/Timeline';
+import type { Jumps } from '@/components/conversation/useJumps';
+import { useOpenConversation, type FirstLoad } from '@/components/conversation/useOpenConversation';
 import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
-import { ErrorView, LoadingView, Screen } from '@/components/ui';
-import { useOpenConversation } from '@/components/conversation/useOpenConversation';
-import { describeProblem } from '@/i18n';
+import { EmptyView, ErrorView, KeyboardAvoidingView, LoadingView, Screen } from '@/components/ui';
+import { describeProblem, useStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
 import type { RootScreenProps } from '@/routes';
+import { useHistory } from '@/stores/conversation/histories';
+import { hasMessage, newestHeldSeq } from '@/stores/conversation/historyMerge';
+import { useActionsOf } from '@/stores/conversation/queue';
+import { openingSeq } from '@/stores/conversation/timeline';
 import { useRow } from '@/stores/inbox/inbox';
+import { useIsOffline } from '@/stores/shared/connection';
 
 export function ConversationScreen({ route, navigation }: RootScreenProps<'Conversation'>): ReactElement {
   const { conversationId, seq } = route.params;
@@ -49,3 +61,54 @@ function Conversation({ id, foundSeq, onBack }: ConversationProps): ReactElement
     </Screen>
   );
 }
+
+interface ConversationBodyProps {
+  row: ConversationRow;
+  foundSeq: number | undefined;
+  firstLoad: FirstLoad;
+  /** Shown while there is no history. */
+  placeholder: ReactElement;
+}
+
+function ConversationBody({ row, foundSeq, firstLoad, placeholder }: ConversationBodyProps): ReactElement {
+  const strings = useStrings(conversationStrings);
+  const { bottom } = useSafeAreaInsets();
+  const isOffline = useIsOffline();
+  const history = useHistory(row.id);
+  const actions = useActionsOf(row.id);
+  const timeline = useRef<Jumps>(null);
+  const showUnseen = useCallback(() => timeline.current?.showUnseen(), []);
+  const showEnd = useCallback(() => timeline.current?.showEnd(), []);
+
+  // Showing the end first, and then leaping back, would be worse than a moment's wait.
+  const seq = openingSeq(row, foundSeq) ?? Infinity;
+  const awaitsOlderPage =
+    firstLoad === 'running' && !isOffline && seq < newestHeldSeq(history) && !hasMessage(history, seq);
+  const hasTimeline = (history.fromSeq !== null || actions.length > 0) && !awaitsOlderPage;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+      <View style={styles.fill}>
+        {hasTimeline ? (
+          <Timeline
+            ref={timeline}
+            row={row}
+            history={history}
+            actions={actions}
+            foundSeq={foundSeq}
+            firstLoad={firstLoad}
+          />
+        ) : isOffline ? (
+          <EmptyView icon={IconWifiOff} title={strings.historyOffline} help={strings.historyOfflineHelp} />
+        ) : (
+          placeholder
+        )}
+      </View>
+      <View style={{ paddingBottom: bottom }}>
+        <AnswerPanel row={row} onShowUnseen={showUnseen} onAnswered={showEnd} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,9 +1,8 @@
 import { newCompany } from '@sales-chat/core';
 import { useState, type ReactElement } from 'react';
-import { FormField, FormFooter } from '@/components/forms/Form';
+import { FormField, FormFooter, useSchemaForm } from '@/components/forms/Form';
 import { OnboardingPage } from '@/components/onboarding/OnboardingPage';
 import { Button, InfoBox } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useStrings } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
 import { settingsStrings } from '@/i18n/strings/settings';

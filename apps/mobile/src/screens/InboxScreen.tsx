@@ -5,21 +5,20 @@ import { Keyboard } from 'react-native';
 import { ChannelErrorBanner } from '@/components/channels/ChannelErrorBanner';
 import { FilterChips, ManagerFilter } from '@/components/inbox/Filters';
 import { InboxList } from '@/components/inbox/InboxList';
-import { OldListBanner } from '@/components/inbox/OldListBanner';
 import { SearchField } from '@/components/inbox/SearchField';
 import { SearchResults } from '@/components/inbox/SearchResults';
 import { ShareOut } from '@/components/inbox/ShareOut';
-import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { UnsentReplies } from '@/components/inbox/UnsentReplies';
+import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { PausedWhenCovered } from '@/components/shared/PausedWhenCovered';
-import { Badge, IconButton, Screen, TabHeader } from '@/components/ui';
+import { Badge, Banner, IconButton, Screen, TabHeader } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { useInbox, useUnansweredCount } from '@/stores/inbox/inbox';
+import { useInbox, useIsListWhole, useUnansweredCount } from '@/stores/inbox/inbox';
 import { refreshInbox } from '@/stores/inbox/loading';
 import { useSearch } from '@/stores/inbox/search';
 import { useIsHead } from '@/stores/session/session';
-import { reconnect, useConnection } from '@/stores/shared/connection';
+import { reconnect, useConnection, useIsOffline } from '@/stores/shared/connection';
 import { showToast } from '@/stores/shared/toast';
 import { vibrate } from '@/utils/vibrate';
 
@@ -91,4 +90,15 @@ function UnansweredCount(): ReactElement | null {
   const isNarrowed = useInbox(({ filters }) => filters.manager !== undefined);
   const describe = isNarrowed ? strings.teamUnansweredCount : strings.unansweredCount;
   return count > 0 ? <Badge wraps label={describe(count)} /> : null;
+}
+
+/** Offline has a banner of its own, and a list with nothing to show has an error in its place. */
+function OldListBanner({ onPress }: { onPress: () => void }): ReactElement | null {
+  const { mayBeOld } = useStrings(inboxStrings);
+  const isOffline = useIsOffline();
+  const isWhole = useIsListWhole();
+  const isShown = useInbox((state) => state.mayBeOld && (isWhole || state.ids.length > 0));
+  return isShown && !isOffline ? (
+    <Banner tone="warning" icon={IconRefresh} message={mayBeOld} onPress={onPress} />
+  ) : null;
 }

@@ -2,12 +2,11 @@ import { codeRequest, codeVerification, type CodeRequested } from '@sales-chat/c
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FormField, FormFooter, VERBATIM } from '@/components/forms/Form';
+import { FormField, FormFooter, useSchemaForm, VERBATIM } from '@/components/forms/Form';
 import { TextField } from '@/components/forms/TextField';
 import { OnboardingPage } from '@/components/onboarding/OnboardingPage';
 import { Button, RequestError } from '@/components/ui';
 import { useBackKey } from '@/hooks/useBackKey';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { commonStrings, describeProblem, useLanguage, useStrings } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
 import { requestSignInCode, signIn } from '@/stores/lifecycle/signIn';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ErrorCode } from '../text/errors/index.ts';
+import type { ErrorCode } from '../text/errors.ts';
 import { channelFailure } from './failures.ts';
 import { failsWith, timestamp, withoutBlanks } from './fields.ts';
 

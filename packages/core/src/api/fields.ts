@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countCharacters } from '../limits.ts';
-import type { ErrorCode } from '../text/errors/index.ts';
+import type { ErrorCode } from '../text/errors.ts';
 
 /** Each validation message is an error code, which the server and the app's forms turn into text. */
 export const failsWith = (error: ErrorCode): { error: ErrorCode } => ({ error });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { singleLine } from './fields.ts';
 
 export const template = z.object({
   name: z.string(),
@@ -17,3 +18,11 @@ export const templateChoice = z.object({
   values: z.record(z.string().max(128), z.string().max(4096)).default({}).describe('By key.'),
 });
 export type TemplateChoice = z.infer<typeof templateChoice>;
+
+/** The text as the client will read it. A value that is still missing keeps its {{key}}. */
+export function fillTemplate(text: string, values: Record<string, string>): string {
+  return text.replace(
+    /\{\{([\w.]+)\}\}/g,
+    (slot, key: string) => (Object.hasOwn(values, key) && singleLine(values[key] ?? '')) || slot,
+  );
+}

@@ -1,5 +1,5 @@
 import type { ChannelFailure, FailureCause, FailureCode, SendFailure } from '../api/failures.ts';
-import { CONNECT_CAUSES } from './errors/channels.ts';
+import { CONNECT_CAUSES } from './errors.ts';
 import type { Language, Translated } from './language.ts';
 
 const CODES: Record<FailureCode, Translated> = {

@@ -3,6 +3,3 @@ export type Language = (typeof LANGUAGES)[number];
 
 /** One text in every language, so that a missing translation fails the type check. */
 export type Translated<T = string> = Record<Language, T>;
-
-/** By error code. The HTTP status is 400 unless given. */
-export type ErrorTexts = Record<string, Translated & { status?: number }>;

@@ -1,10 +1,9 @@
 import { channelConnection, type ChannelConnection, type ServerInfo } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { FormField, FormFooter, VERBATIM } from '@/components/forms/Form';
+import { FormField, FormFooter, useSchemaForm, VERBATIM, type SchemaForm } from '@/components/forms/Form';
 import { Sheet } from '@/components/shared/Sheet';
 import { InfoBox, PillChoice } from '@/components/ui';
-import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { commonStrings, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
 import { connectChannel } from '@/stores/company/channels';

@@ -1,11 +1,16 @@
-import type { ConversationRow } from '@sales-chat/core';
-import { memo, type ReactElement } from 'react';
+import { contentLabel, type ConversationRow } from '@sales-chat/core';
+import { memo, useState, type ReactElement } from 'react';
+import { Dialog, type DialogProps } from '@/components/shared/Dialog';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import { markNoReplyNeeded, sendDraft } from '@/stores/conversation/answers';
+import { useLanguage, useStrings } from '@/i18n';
+import { answerStrings } from '@/i18n/strings/answers';
+import { markNoReplyNeeded, sendDraft, takeCrossingReply } from '@/stores/conversation/answers';
+import { historyOf } from '@/stores/conversation/histories';
+import { seenNow } from '@/stores/conversation/seen';
+import { useConnection } from '@/stores/shared/connection';
 import { Composer } from './Composer';
 import { ReplyWindowNotice } from './ReplyWindowNotice';
 import { WaitBar } from './WaitBar';
-import { useAnswerQuestions } from './useAnswerQuestions';
 
 interface AnswerPanelProps {
   row: ConversationRow;
@@ -49,3 +54,58 @@ export const AnswerPanel = memo(function AnswerPanel(props: AnswerPanelProps): R
     </>
   );
 });
+
+interface AnswerQuestions {
+  dialog: ReactElement | null;
+  /** Calls `answer` with the `seenSeq` that it may claim: at once if every waiting message has been on screen. */
+  askIfUnseen: (kind: 'reply' | 'dismissal', answer: (seenSeq: number) => void) => void;
+  /** Calls `send`: at once unless a colleague has replied since typing began. */
+  askIfCrossed: (send: () => void) => void;
+}
+
+/** What is asked before an answer that its author might regret. */
+function useAnswerQuestions(row: ConversationRow, onShowUnseen: () => void): AnswerQuestions {
+  const strings = useStrings(answerStrings);
+  const language = useLanguage();
+  const [question, setQuestion] = useState<Omit<DialogProps, 'onCancel'> | null>(null);
+
+  const closing = (step: () => void) => (): void => {
+    setQuestion(null);
+    step();
+  };
+
+  const askIfUnseen: AnswerQuestions['askIfUnseen'] = (kind, answer) => {
+    const { seenSeq, unseenCount, waitingCount, lastSeq } = seenNow(row);
+    if (unseenCount === 0) return answer(seenSeq);
+    const isOnPhone = historyOf(row.id).messages.some(({ seq }) => seq === seenSeq + 1);
+    // What cannot be shown is not asked about: the reply goes, and the client goes on waiting.
+    if (kind === 'reply' && !isOnPhone && useConnection.getState().status === 'offline')
+      return answer(seenSeq);
+
+    setQuestion({
+      title: strings.unseenTitle(unseenCount),
+      message: strings.unseenHelp,
+      confirmLabel: strings.showUnseen(unseenCount),
+      onConfirm: closing(onShowUnseen),
+      other: {
+        label: (kind === 'reply' ? strings.answerAll : strings.clearAll)(waitingCount),
+        // A message that arrives while the question is open is not among those counted.
+        onPress: closing(() => answer(lastSeq)),
+      },
+    });
+  };
+
+  function askIfCrossed(send: () => void): void {
+    const crossing = takeCrossingReply(row.id);
+    if (!crossing) return send();
+    setQuestion({
+      title: strings.justReplied(crossing.sentByName),
+      message: crossing.text || contentLabel(crossing.kind, language),
+      confirmLabel: strings.sendAnyway,
+      onConfirm: closing(send),
+    });
+  }
+
+  const dialog = question && <Dialog {...question} onCancel={() => setQuestion(null)} />;
+  return { dialog, askIfUnseen, askIfCrossed };
+}

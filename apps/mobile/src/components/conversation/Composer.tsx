@@ -3,16 +3,15 @@ import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import { memo, useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { ErrorText, IconButton, Text } from '@/components/ui';
-import { useAttaching } from './useAttaching';
-import { useComposerKeys } from './useComposerKeys';
 import { describeProblem, useStrings } from '@/i18n';
 import { composerStrings } from '@/i18n/strings/composer';
 import { changeDraft, useDraft, useHasDraft } from '@/stores/conversation/drafts';
 import { completeSlash } from '@/stores/conversation/savedReplies';
 import { radius, space, themedStyles, TOUCH_TARGET, typography, useTheme } from '@/theme';
-import { ComposerTools } from './ComposerTools';
+import { ComposerTools, useAttaching } from './ComposerTools';
 import { DraftFiles } from './DraftFiles';
-import { SlashMatches } from './SlashMatches';
+import { SlashMatches } from './SavedReplies';
+import { useComposerKeys } from './useComposerKeys';
 
 const COUNTER_FROM = MAX_REPLY_CHARACTERS - 200;
 

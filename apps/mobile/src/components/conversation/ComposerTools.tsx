@@ -1,3 +1,4 @@
+import { MAX_PHOTOS_PER_REPLY } from '@sales-chat/core';
 import IconMessageBolt from '@tabler/icons-react-native/IconMessageBolt';
 import IconPaperclip from '@tabler/icons-react-native/IconPaperclip';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
@@ -5,12 +6,48 @@ import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui';
-import type { Attaching } from './useAttaching';
-import { useStrings } from '@/i18n';
+import { describeProblem, getStrings, useStrings } from '@/i18n';
 import { composerStrings } from '@/i18n/strings/composer';
-import { draftOf, useDraft } from '@/stores/conversation/drafts';
+import { pickDocuments, pickPhotos } from '@/services/photos/pickFiles';
+import { filesOf } from '@/stores/conversation/actions';
+import { changeDraft, draftOf, useDraft } from '@/stores/conversation/drafts';
 import { TOUCH_TARGET, useTheme } from '@/theme';
-import { SavedRepliesSheet } from './SavedRepliesSheet';
+import { logUnexpected } from '@/utils/errors';
+import { SavedRepliesSheet } from './SavedReplies';
+
+const PICKERS = { photos: pickPhotos, documents: pickDocuments };
+
+interface Attaching {
+  add: (kind: keyof typeof PICKERS) => Promise<void>;
+  /** While chosen files are being prepared. */
+  isBusy: boolean;
+  /** Why a file was left out. */
+  problem: string | undefined;
+  clearProblem: () => void;
+}
+
+/** Picks photos and PDFs into a conversation's draft. */
+export function useAttaching(conversationId: string): Attaching {
+  const [isBusy, setIsBusy] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  const add: Attaching['add'] = async (kind) => {
+    const room = MAX_PHOTOS_PER_REPLY - filesOf(draftOf(conversationId)).length;
+    if (room < 1) return setProblem(describeProblem('too_many_photos'));
+    setProblem(undefined);
+    try {
+      const { files, refusal } = await PICKERS[kind](room, () => setIsBusy(true));
+      changeDraft(conversationId, { [kind]: [...draftOf(conversationId)[kind], ...files] });
+      setProblem(refusal && describeProblem(refusal));
+    } catch (error) {
+      logUnexpected(error);
+      setProblem(getStrings(composerStrings).fileNotSaved);
+    }
+    setIsBusy(false);
+  };
+
+  return { add, isBusy, problem, clearProblem: () => setProblem(undefined) };
+}
 
 interface ComposerToolsProps {
   conversationId: string;

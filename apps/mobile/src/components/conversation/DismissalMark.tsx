@@ -1,8 +1,8 @@
-import type { Dismissal } from '@sales-chat/core';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { CancelQueued } from './RetryButton';
-import { DismissalReasonLine } from './DismissalReasonLine';
+import { DISMISSAL_REASONS, type Dismissal, type DismissalReason } from '@sales-chat/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, RowGroup } from '@/components/shared/Row';
+import { Sheet } from '@/components/shared/Sheet';
 import { Button, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
@@ -10,10 +10,12 @@ import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { formatClock, formatDayAndClock } from '@/i18n/time';
 import type { QueuedDismissal } from '@/stores/conversation/actions';
-import { retryAction, undoDismissal } from '@/stores/conversation/answers';
-import { removeAction } from '@/stores/conversation/queue';
+import { giveReason, retryAction, undoDismissal } from '@/stores/conversation/answers';
+import { removeAction, useQueue } from '@/stores/conversation/queue';
+import { useSession } from '@/stores/session/session';
 import { useServerClock } from '@/stores/shared/clock';
 import { radius, space, themedStyles, type ColorRole } from '@/theme';
+import { CancelQueued } from './RetryButton';
 
 interface DismissalMarkProps {
   dismissal: Dismissal;
@@ -101,6 +103,55 @@ function Mark({ title, color, time, note, children }: MarkProps): ReactElement {
   );
 }
 
+/** Why no reply was needed. Everyone reads it, and the dismissal's author can give or change it. */
+function DismissalReasonLine({ dismissal }: { dismissal: Dismissal }): ReactElement | null {
+  const strings = useStrings(answerStrings);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { id, conversationId, by, undoneAt } = dismissal;
+  const isMine = useSession(({ me }) => me?.user.userId === by);
+  const reason = useQueue(({ actions }) => {
+    const queued = actions.findLast((action) => action.kind === 'reason' && action.dismissalId === id);
+    return queued?.kind === 'reason' ? queued.reason : dismissal.reason;
+  });
+  // A newer server may have reasons that this app has no words for.
+  const words = reason && strings.reasonIs(strings.reasons[reason] ?? reason);
+
+  function choose(chosen: DismissalReason | null): void {
+    setIsChoosing(false);
+    if (chosen !== reason) void giveReason(conversationId, id, chosen);
+  }
+
+  if (!isMine || undoneAt) {
+    return words ? (
+      <Text variant="caption" align="center" style={styles.reason}>
+        {words}
+      </Text>
+    ) : null;
+  }
+  return (
+    <>
+      <Button
+        variant="text"
+        size="small"
+        label={words ?? strings.addReason}
+        onPress={() => setIsChoosing(true)}
+      />
+      <Sheet visible={isChoosing} title={strings.reasonTitle} onClose={() => setIsChoosing(false)}>
+        <RowGroup>
+          {[...DISMISSAL_REASONS, ...(reason ? [null] : [])].map((option) => (
+            <Row
+              key={option ?? 'none'}
+              label={option ? strings.reasons[option] : strings.noReason}
+              selected={option === reason}
+              onPress={() => choose(option)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}
+
 const useStyles = themedStyles(({ colors }) => ({
   mark: {
     alignSelf: 'center',
@@ -120,3 +171,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   words: { paddingHorizontal: space.md, paddingTop: space.sm },
 }));
+
+const styles = StyleSheet.create({
+  reason: { paddingHorizontal: space.md, paddingTop: 2, paddingBottom: space.sm },
+});

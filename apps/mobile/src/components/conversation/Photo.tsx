@@ -1,11 +1,12 @@
 import IconPhotoOff from '@tabler/icons-react-native/IconPhotoOff';
-import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { Image, type ImageSource } from 'expo-image';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { usePhotoSource } from './usePhotoSource';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
+import { imageSourceOf } from '@/services/device/links';
+import { showPhoto } from '@/services/photos/photoFiles';
 import { useConnection } from '@/stores/shared/connection';
 import { openOverlay, type PhotoAddress } from '@/stores/shared/overlays';
 import { radius, space, themedStyles } from '@/theme';
@@ -63,6 +64,20 @@ export function ServerPhoto({ url, isSticker }: { url: string; isSticker: boolea
 
 export function UnsentPhoto({ id, size = PHOTO_SIZE }: { id: string; size?: number }): ReactElement {
   return <Photo photo={{ savedId: id }} size={size} />;
+}
+
+/** The same object for as long as the photo is the same, as a new one would make it load again. */
+export function usePhotoSource(photo: PhotoAddress): ImageSource | undefined {
+  const url = 'url' in photo ? photo.url : undefined;
+  const savedId = 'savedId' in photo ? photo.savedId : undefined;
+  const [saved, setSaved] = useState<ImageSource>();
+  useEffect(() => {
+    if (savedId === undefined) return undefined;
+    const showing = showPhoto(savedId);
+    void showing.then(({ uri }) => setSaved({ uri }));
+    return () => void showing.then(({ release }) => release());
+  }, [savedId]);
+  return useMemo(() => (url === undefined ? saved : imageSourceOf(url)), [url, saved]);
 }
 
 const useStyles = themedStyles(({ colors }) => ({

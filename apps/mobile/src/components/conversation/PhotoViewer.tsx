@@ -6,12 +6,12 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Zoomable } from '@/components/gestures';
 import { IconButton } from '@/components/ui';
-import { usePhotoSource } from './usePhotoSource';
+import { usePhotoSource } from './Photo';
 import { useCoversList } from '@/hooks/useCoversList';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import type { PhotoAddress } from '@/stores/shared/overlays';
 import { radius, space } from '@/theme';
-import { black } from '@/theme/ramps';
+import { black } from '@/theme/colors';
 
 export function PhotoViewer({ photo, onClose }: { photo: PhotoAddress; onClose: () => void }): ReactElement {
   const common = useStrings(commonStrings);

@@ -1,24 +1,31 @@
 import type { ConversationRow } from '@sales-chat/core';
-import { useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
+import {
+  Component,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { ListEnd } from '@/components/shared/ListEnd';
+import { useStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import type { QueuedAction } from '@/stores/conversation/actions';
+import { fetchPage, type PageQuery } from '@/stores/conversation/histories';
+import { isUnchecked, type History } from '@/stores/conversation/historyMerge';
+import { overlookedMessages } from '@/stores/conversation/seen';
+import { openingTarget, type ScrollTarget, type TimelineItem } from '@/stores/conversation/timeline';
+import { useConnection, useIsOffline } from '@/stores/shared/connection';
+import { JumpButton } from './JumpButton';
+import type { Scroller } from './Scroller';
+import { DayLine, TimelineEntry, TimelineRow } from './TimelineRow';
 import { useDrawnItems } from './useDrawnItems';
 import { useJumps, type Jumps } from './useJumps';
 import type { FirstLoad } from './useOpenConversation';
-import { usePaging } from './usePaging';
 import { useTimelineScroll } from './useTimelineScroll';
-import { useStrings } from '@/i18n';
-import { conversationStrings } from '@/i18n/strings/conversation';
-import { isUnchecked, type History } from '@/stores/conversation/historyMerge';
-import { overlookedMessages } from '@/stores/conversation/seen';
-import type { QueuedAction } from '@/stores/conversation/actions';
-import { useIsOffline } from '@/stores/shared/connection';
-import { openingTarget, type ScrollTarget } from '@/stores/conversation/timeline';
-import { JumpButton } from './JumpButton';
-import { PlaceKeeper } from './PlaceKeeper';
-import { TimelineEntry } from './TimelineEntry';
-import { DayLine } from './TimelineLines';
-import { TimelineRow } from './TimelineRow';
 
 /** The first child is the list's top end, which is no place to keep. */
 const KEEP_PLACE = { minIndexForVisible: 1 };
@@ -118,6 +125,49 @@ export function Timeline({ ref, row, history, actions, foundSeq, firstLoad }: Ti
       />
     </View>
   );
+}
+
+interface Paging {
+  error: unknown;
+  retry: () => void;
+}
+
+/** Fetches the page on that side of `seq`, unless it is null. A failure is tried again at the next resync. */
+function usePaging(conversationId: string, side: PageQuery['side'], seq: number | null): Paging {
+  const isOffline = useIsOffline();
+  const resyncCount = useConnection((connection) => connection.resyncCount);
+  const attempt = `${seq} ${resyncCount}`;
+  const [failure, setFailure] = useState<{ attempt: string; error: unknown }>();
+  const hasFailed = failure?.attempt === attempt;
+
+  useEffect(() => {
+    if (seq === null || isOffline || hasFailed) return;
+    fetchPage(conversationId, { side, seq }).catch((error: unknown) => setFailure({ attempt, error }));
+  }, [conversationId, side, seq, isOffline, hasFailed, attempt]);
+
+  return { error: hasFailed ? failure.error : null, retry: () => setFailure(undefined) };
+}
+
+interface PlaceKeeperProps {
+  scroller: Scroller;
+  drawn: TimelineItem[];
+  children: ReactNode;
+}
+
+/** Keeps what is in view still while items above it come and go. A class, as no hook runs just before a commit. */
+class PlaceKeeper extends Component<PlaceKeeperProps> {
+  override getSnapshotBeforeUpdate({ scroller, drawn }: PlaceKeeperProps): null {
+    scroller.holdPlace(drawn.map(({ key }) => key));
+    return null;
+  }
+
+  override componentDidUpdate(): void {
+    this.props.scroller.restorePlace();
+  }
+
+  override render(): ReactNode {
+    return this.props.children;
+  }
 }
 
 const styles = StyleSheet.create({

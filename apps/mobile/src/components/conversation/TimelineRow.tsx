@@ -1,9 +1,20 @@
+import type { ConversationRow } from '@sales-chat/core';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Scroller } from './Scroller';
+import { Text } from '@/components/ui';
+import { useLanguage, useStrings } from '@/i18n';
+import { conversationStrings } from '@/i18n/strings/conversation';
+import { formatDay, formatDayAndClock } from '@/i18n/time';
+import type { QueuedAction } from '@/stores/conversation/actions';
+import type { Overlooked } from '@/stores/conversation/seen';
 import type { TimelineItem } from '@/stores/conversation/timeline';
+import { useServerClock } from '@/stores/shared/clock';
 import { space, themedStyles } from '@/theme';
-import { DayLine, WaitLine } from './TimelineLines';
+import { DismissalMark, QueuedDismissalMark } from './DismissalMark';
+import { DueFollowUp, FollowUpMarkLine } from './FollowUpEntries';
+import { MessageBubble } from './MessageBubble';
+import { QueuedReplyBubble } from './QueuedReplyBubble';
+import type { Scroller } from './Scroller';
 
 const HIGHLIGHT_MS = 2500;
 
@@ -48,6 +59,74 @@ function Highlight(): ReactElement | null {
   return isOver ? null : <View testID="highlight" style={styles.highlight} />;
 }
 
+interface TimelineEntryProps {
+  item: TimelineItem;
+  row: ConversationRow;
+  actions: QueuedAction[];
+  overlooked: Overlooked | null;
+}
+
+export function TimelineEntry({ item, row, actions, overlooked }: TimelineEntryProps): ReactElement {
+  switch (item.type) {
+    case 'message': {
+      const { message } = item;
+      const isOverlooked = overlooked?.seqs.includes(message.seq) ?? false;
+      if (message.direction === 'note') return <DueFollowUp message={message} isOverlooked={isOverlooked} />;
+      return (
+        <MessageBubble
+          message={message}
+          contactName={row.contact.name}
+          endsRun={item.endsRun}
+          isOverlooked={isOverlooked}
+          isRetrying={actions.some((action) => action.kind === 'retry' && action.messageId === message.id)}
+        />
+      );
+    }
+    case 'dismissal': {
+      const { dismissal } = item;
+      return (
+        <DismissalMark
+          dismissal={dismissal}
+          isLatestAnswer={dismissal.id === row.dismissalId}
+          isUndoing={actions.some((action) => action.kind === 'undo' && action.dismissalId === dismissal.id)}
+        />
+      );
+    }
+    case 'followUpMark':
+      return <FollowUpMarkLine mark={item.mark} />;
+    case 'queuedReply':
+      return <QueuedReplyBubble reply={item.action} />;
+    case 'queuedDismissal':
+      return <QueuedDismissalMark action={item.action} />;
+  }
+}
+
+export function DayLine({ time }: { time: number }): ReactElement {
+  const styles = useStyles();
+  const language = useLanguage();
+  return (
+    <Text variant="captionStrong" color="secondary" align="center" style={styles.day}>
+      {useServerClock((now) => formatDay(time, now, language))}
+    </Text>
+  );
+}
+
+function WaitLine({ since }: { since: string }): ReactElement {
+  const strings = useStrings(conversationStrings);
+  const styles = useStyles();
+  const language = useLanguage();
+  const when = useServerClock((now) => formatDayAndClock(since, now, language));
+  return (
+    <View style={styles.wait}>
+      <View style={styles.rule} />
+      <Text variant="captionStrong" color="dangerText" align="center" style={styles.words}>
+        {strings.waitingSince(when)}
+      </Text>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
 const useStyles = themedStyles(({ colors }) => ({
   inRun: { paddingBottom: 2 },
   runEnd: { paddingBottom: space.sm },
@@ -60,4 +139,14 @@ const useStyles = themedStyles(({ colors }) => ({
     borderLeftColor: colors.accentFill,
     backgroundColor: colors.selected,
   },
+  day: { paddingVertical: space.sm },
+  wait: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  rule: { flex: 1, height: 1, backgroundColor: colors.dangerText },
+  words: { flexShrink: 1 },
 }));

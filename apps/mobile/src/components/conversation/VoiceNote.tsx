@@ -1,12 +1,13 @@
 import { contentLabel, type Attachment, type ContentKind } from '@sales-chat/core';
 import IconPlayerPause from '@tabler/icons-react-native/IconPlayerPause';
 import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { usePlayback } from './usePlayback';
-import { useLanguage, useStrings } from '@/i18n';
+import { describeProblem, useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
+import { startPlayback, type Playback, type PlaybackStatus } from '@/services/device/audio';
+import { showToast } from '@/stores/shared/toast';
 import { space, TOUCH_TARGET, useTheme, type ColorRole } from '@/theme';
 import { AttachmentLink } from './AttachmentLink';
 import { useLongPress } from './LongPress';
@@ -58,6 +59,53 @@ export function VoiceNote({ attachment, kind, ink }: VoiceNoteProps): ReactEleme
       </View>
     </Touchable>
   );
+}
+
+const AT_START: PlaybackStatus = { state: 'ended', position: 0, seconds: 0 };
+
+/** Pauses the recording that was started last, so that two never play at once. */
+let pauseLatest: (() => void) | undefined;
+
+function usePlayback(url: string): PlaybackStatus & { toggle: () => void } {
+  const [status, setStatus] = useState(AT_START);
+  const playback = useRef<Promise<Playback | undefined>>(null);
+
+  const send = (command: keyof Playback): void =>
+    void playback.current?.then((player) => player?.[command]());
+  useEffect(() => {
+    const held = playback;
+    return () => {
+      void held.current?.then((player) => player?.release());
+      held.current = null;
+    };
+  }, []);
+
+  function onStatus(latest: PlaybackStatus): void {
+    const isOver = latest.state === 'ended' || latest.state === 'unplayable';
+    setStatus(isOver ? { ...latest, position: 0 } : latest);
+    if (!isOver) return;
+    send('release');
+    playback.current = null;
+  }
+
+  function pause(): void {
+    send('pause');
+    setStatus((before) => (before.state === 'playing' ? { ...before, state: 'paused' } : before));
+  }
+
+  function play(): void {
+    pauseLatest?.();
+    pauseLatest = pause;
+    setStatus((before) => ({ ...before, state: 'playing' }));
+    if (playback.current) return send('play');
+    playback.current = startPlayback(url, onStatus).catch((error: unknown) => {
+      onStatus(AT_START);
+      showToast({ tone: 'error', title: describeProblem(error) });
+      return undefined;
+    });
+  }
+
+  return { ...status, toggle: status.state === 'playing' ? pause : play };
 }
 
 const styles = StyleSheet.create({

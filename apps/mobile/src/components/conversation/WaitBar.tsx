@@ -1,20 +1,24 @@
-import type { ConversationRow } from '@sales-chat/core';
+import { WAITING_KEYS_END, type ConversationRow } from '@sales-chat/core';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { WaitBadge } from '@/components/shared/WaitBadge';
 import { Badge, Button, ErrorText } from '@/components/ui';
-import { openNextWait, useHasNextWait } from './nextWait';
 import { useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { useHistory } from '@/stores/conversation/histories';
-import { overlookedMessages } from '@/stores/conversation/seen';
+import { switchToConversation } from '@/routes';
+import type { QueuedAction } from '@/stores/conversation/actions';
 import { useFollowUp } from '@/stores/conversation/followUps';
-import { useActionsOf } from '@/stores/conversation/queue';
+import { useHistory } from '@/stores/conversation/histories';
+import { isBeingAnswered, useActionsOf, useQueue } from '@/stores/conversation/queue';
+import { overlookedMessages } from '@/stores/conversation/seen';
 import { isEndOfWaitPending } from '@/stores/conversation/timeline';
+import { knownRow, useInbox } from '@/stores/inbox/inbox';
+import { loadNextPage } from '@/stores/inbox/loading';
+import { listName } from '@/stores/inbox/merge';
 import { radius, space, themedStyles } from '@/theme';
 import { FollowUpLine } from './FollowUpLine';
 import { FollowUpSheet } from './FollowUpSheet';
@@ -103,6 +107,29 @@ export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: (
       />
     </View>
   );
+}
+
+/** A client whose answer is on its way from this phone is passed over, or offline Next would go in circles. */
+function nextWait(currentId: string, ids: string[], actions: readonly QueuedAction[]): string | undefined {
+  const first = ids.find((id) => id !== currentId && !isBeingAnswered(id, actions));
+  return first && knownRow(first)?.state === 'unanswered' ? first : undefined;
+}
+
+function useHasNextWait(conversationId: string): boolean {
+  const actions = useQueue((state) => state.actions);
+  const hasNext = useInbox(({ ids }) => nextWait(conversationId, ids, actions) !== undefined);
+  const edge = useInbox(({ data, filters }) => data.ranges[listName(filters)]?.edge);
+  // Someone who goes from Next to Next never scrolls the Inbox, which is what loads its pages.
+  useEffect(() => {
+    if (!hasNext && edge && edge.key < WAITING_KEYS_END) void loadNextPage();
+  }, [hasNext, edge]);
+  return hasNext;
+}
+
+/** Opens the longest other wait in the Inbox, under its filters. */
+function openNextWait(conversationId: string): void {
+  const next = nextWait(conversationId, useInbox.getState().ids, useQueue.getState().actions);
+  if (next) switchToConversation(next);
 }
 
 const useStyles = themedStyles(({ colors }) => ({

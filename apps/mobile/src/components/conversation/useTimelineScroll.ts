@@ -1,14 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ConversationRow } from '@sales-chat/core';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { History } from '@/stores/conversation/historyMerge';
 import { noteOnScreen, notesOf, unseenSeqs } from '@/stores/conversation/seen';
-import { useCovers } from '@/stores/shared/overlays';
 import { indexOfMessage, type ScrollTarget, type TimelineItem } from '@/stores/conversation/timeline';
+import { useCovers } from '@/stores/shared/overlays';
 import { ROUNDING, Scroller } from './Scroller';
 import type { DrawnItems } from './useDrawnItems';
-import { useIsWatched, useOnWatchedChange } from './watched';
 
 /** Items beyond the screen are drawn this much later, so that opening draws no more than it shows. */
 const SPARE_ITEMS_DELAY_MS = 400;
@@ -126,4 +127,33 @@ export function useTimelineScroll(row: ConversationRow, history: History, items:
   }, [settle]);
 
   return { ...position, scroller, waitLineSeq, settle };
+}
+
+/** Returns a check of whether anyone can see this screen: it is on top, nothing covers it, and the app is in front. */
+function useIsWatched(): () => boolean {
+  const navigation = useNavigation();
+  return () =>
+    navigation.isFocused() &&
+    useCovers.getState().count === 0 &&
+    AppState.currentState !== 'background' &&
+    AppState.currentState !== 'inactive';
+}
+
+function useOnWatchedChange(onChange: () => void): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // Not at once: one cover may be giving way to another, and the list may be about to move.
+    const changeSoon = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(onChange);
+    };
+    const appState = AppState.addEventListener('change', changeSoon);
+    const stops = [useCovers.subscribe(changeSoon), navigation.addListener('focus', changeSoon)];
+    return () => {
+      clearTimeout(timer);
+      appState.remove();
+      stops.forEach((stop) => stop());
+    };
+  }, [navigation, onChange]);
 }

@@ -9,7 +9,7 @@ import type { QueuedReply } from '@/stores/conversation/actions';
 import { useFailedReplies } from '@/stores/conversation/queue';
 import { describeActionFailure } from '@/stores/conversation/queueRunner';
 import { radius, space, themedStyles } from '@/theme';
-import { UnsentActions } from '@/components/conversation/UnsentActions';
+import { UnsentActions } from '@/components/conversation/QueuedReplyBubble';
 
 /** Keeps what the user typed within reach, even when its conversation has been taken from them. */
 export function UnsentReplies(): ReactElement | null {

@@ -1,8 +1,7 @@
 import { profileChange, type ProfileChange } from '@sales-chat/core';
 import type { ReactElement } from 'react';
-import { FormField, FormFooter } from '@/components/forms/Form';
+import { FormField, FormFooter, useSchemaForm } from '@/components/forms/Form';
 import { Sheet } from '@/components/shared/Sheet';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { commonStrings, useStrings } from '@/i18n';
 import { settingsStrings } from '@/i18n/strings/settings';
 

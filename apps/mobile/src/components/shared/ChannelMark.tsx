@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, type Glyph } from '@/components/ui';
 import { radius, themedStyles } from '@/theme';
-import { channelFills } from '@/theme/ramps';
+import { channelFills } from '@/theme/colors';
 
 export const CHANNEL_GLYPHS: Record<ChannelType, Glyph> = { messenger: IconMessageCircle, social_dm: IconAt };
 

@@ -1,13 +1,12 @@
 import { invitation, type Invitation } from '@sales-chat/core';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { FormField, FormFooter, VERBATIM } from '@/components/forms/Form';
+import { FormField, FormFooter, useSchemaForm, VERBATIM } from '@/components/forms/Form';
 import { Sheet } from '@/components/shared/Sheet';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useStrings } from '@/i18n';
 import { teamStrings } from '@/i18n/strings/team';
-import { showToast } from '@/stores/shared/toast';
 import { inviteMember } from '@/stores/company/team';
+import { showToast } from '@/stores/shared/toast';
 import { RoleChoice } from './RoleChoice';
 
 /** Stays mounted while closed, so that a stray tap outside loses nothing typed. */

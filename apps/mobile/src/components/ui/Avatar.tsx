@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '@/theme';
-import { avatarFills } from '@/theme/ramps';
+import { avatarFills } from '@/theme/colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,13 +1,15 @@
 import type { SavedReply } from '@sales-chat/core';
+import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
 import { RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
-import { Button, ErrorView, LoadingView, Text } from '@/components/ui';
+import { Button, ErrorView, IconButton, LoadingView, Text, Touchable } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { composerStrings } from '@/i18n/strings/composer';
-import { draftOf } from '@/stores/conversation/drafts';
+import { draftOf, useDraft } from '@/stores/conversation/drafts';
 import {
   findSavedReplies,
   insertSavedReply,
@@ -15,8 +17,8 @@ import {
   slashQuery,
   useSavedReplies,
 } from '@/stores/conversation/savedReplies';
+import { space } from '@/theme';
 import { SavedReplyForm, type Editing } from './SavedReplyForm';
-import { SavedReplyRow } from './SavedReplyRow';
 
 /** A list this long gets a search field. */
 const SEARCH_FROM = 7;
@@ -112,3 +114,68 @@ function SavedReplyList({ onPick, onEdit, onAdd }: SavedReplyListProps): ReactEl
     </>
   );
 }
+
+/** On a shorter screen, only two matches fit above the keyboard. */
+const TALL_SCREEN = 700;
+
+/** The saved replies that match what follows a "/". The field keeps the keyboard. */
+export function SlashMatches({ conversationId }: { conversationId: string }): ReactElement | null {
+  const query = useDraft(conversationId, ({ text }) => slashQuery(text));
+  return query === null ? null : <Matches conversationId={conversationId} query={query} />;
+}
+
+function Matches({ conversationId, query }: { conversationId: string; query: string }): ReactElement | null {
+  const room = useWindowDimensions().height < TALL_SCREEN ? 2 : 3;
+  const matches = findSavedReplies(useSavedReplies().data ?? [], query).slice(0, room);
+  if (matches.length === 0) return null;
+  return (
+    <RowGroup>
+      {matches.map((reply) => (
+        <SavedReplyRow
+          key={reply.id}
+          reply={reply}
+          lines={1}
+          onPress={() => insertSavedReply(conversationId, reply)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+interface SavedReplyRowProps {
+  reply: SavedReply;
+  /** Of its text. */
+  lines: number;
+  onPress: () => void;
+  onEdit?: () => void;
+}
+
+function SavedReplyRow({ reply, lines, onPress, onEdit }: SavedReplyRowProps): ReactElement {
+  const strings = useStrings(composerStrings);
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={onPress} style={styles.words}>
+        <Text variant="previewStrong" color="title" numberOfLines={1}>
+          {reply.title}
+        </Text>
+        <Text variant="footnote" color="secondary" numberOfLines={lines}>
+          {reply.text.replace(/\s+/g, ' ')}
+        </Text>
+      </Touchable>
+      {onEdit && (
+        <IconButton
+          glyph={IconPencil}
+          size={20}
+          label={strings.edit(reply.title)}
+          color="secondary"
+          onPress={onEdit}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});
