@@ -1,5 +1,5 @@
 import type { EventEmitter } from 'node:events';
-import { REPLY_WAIT_MS, SECOND } from '@sales-chat/core';
+import { BURST_GAP_MS, REPLY_WAIT_MS, SECOND } from '@sales-chat/core';
 import type { Logger } from 'pino';
 import type { ChannelRegistry } from './adapters/registry.ts';
 import type { Vault } from './common/vault.ts';
@@ -31,7 +31,7 @@ export const DEFAULT_TIMINGS: Timings = {
   replyWaitMs: REPLY_WAIT_MS,
   sendRetryDelaysMs: [2 * SECOND, 8 * SECOND],
   fileDeliveryWaitMs: 2 * SECOND,
-  burstGapMs: SECOND,
+  burstGapMs: BURST_GAP_MS,
 };
 
 export interface Context {

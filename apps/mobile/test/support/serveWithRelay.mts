@@ -5,8 +5,8 @@ import { startTestServer } from '../../../server/test/support/server.ts';
 
 const relay = await startRelay();
 const server = await startTestServer({ env: { PUSH_RELAY_URL: relay.url } });
-server.shortenWaits({ burstGapMs: 20 });
-const queued = sql`select id from push_jobs union all select id from device_alerts where queued_at is not null`;
+server.shortenWaits({ burstGapMs: 0 });
+const queued = sql`select id from push_jobs union all select id from device_alerts where due_at is not null`;
 
 // Each message moves the clock on by that many milliseconds, and is answered with the pushes sent since the last.
 process.on('message', async (milliseconds: number) => {

@@ -1,7 +1,7 @@
 import type { Me, Membership, ProfileChange } from '@sales-chat/core';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
-import { recheckTrays } from '../alerts/tray-checks.ts';
+import { recheckTrays } from '../alerts/push-jobs.ts';
 import { type Identity, identityOfSession, memberOf, type Profile } from '../auth/identity.ts';
 import { announceProfile, memberRenamed, teamChanged } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
@@ -31,7 +31,8 @@ export async function changeProfile(
   if (differs('displayName') || differs('notificationsOn') || differs('away'))
     context.publish([teamChanged(company.id)]);
   if (differs('displayName')) context.publish([memberRenamed(company.id, user.userId)]);
-  if (differs('notificationsOn') && !notificationsOn) await recheckTrays(context, company.id, user.userId);
+  if (differs('notificationsOn') && !notificationsOn)
+    await recheckTrays(context, { company_id: company.id, user_id: user.userId });
 }
 
 /** For a person with no company: an invitation if they have one, or else how their latest membership ended. */

@@ -8,7 +8,7 @@ import {
   NO_ONE,
   reachesAway,
 } from '@sales-chat/core';
-import type { ConversationRecord, MessageRecord } from '../database/schema.ts';
+import type { ConversationRecord } from '../database/schema.ts';
 import { AWAY_ROOM, emit, headsRoom, type Notice, userRoom } from '../notices.ts';
 import { type NewPushJob, queuePushes, type Transaction } from './push-jobs.ts';
 
@@ -17,11 +17,10 @@ interface ConversationChange {
   before: ConversationRecord;
   record: ConversationRecord;
   alertReason: AlertReason | null;
-  changedMessages: Map<string, MessageRecord>;
 }
 
 /** Who made a change. Null for the server itself. */
-export type Author = { userId: string; sessionId?: string } | null;
+type Author = { userId: string } | null;
 
 type AlertColumns = Pick<
   ConversationRecord,
@@ -80,7 +79,7 @@ export function raiseAndClearAlerts(
   const notices: Notice[] = [];
 
   for (const change of changed) {
-    const { id: conversationId, company_id, waiting_from_seq: from_seq, state } = change.record;
+    const { id: conversationId, company_id, state, preview_direction } = change.record;
     const job = { company_id, conversation_id: conversationId };
     const had = alertKeepers(toAlertState(change.before));
     // The end of a wait clears its alert, also where an earlier reply stays "Not delivered".
@@ -93,12 +92,10 @@ export function raiseAndClearAlerts(
       const [room, ...more] = roomsOf(company_id, { ...had, heads: had.heads || !isAnyone(has) });
       if (room)
         notices.push(emit([room, ...more], 'alert:cleared', { conversationId }, roomsOf(company_id, has)));
-    }
-    if (isLost || (isAnyone(had) && !change.alertReason)) {
-      const isRevised = [...change.changedMessages.values()].some(({ direction }) => direction === 'in');
-      const reason = isLost && state === 'unanswered' ? 'passed_on' : isRevised ? 'reword' : 'check';
-      const losers = isLost && { user_id: had.userId, to_heads: had.heads };
-      jobs.push({ ...job, ...losers, reason, session_id: author?.sessionId ?? null });
+      jobs.push({ ...job, user_id: had.userId, to_heads: had.heads });
+    } else if (isAnyone(had) && !change.alertReason && preview_direction === 'in') {
+      // The client's name or words may have changed.
+      jobs.push(job);
     }
 
     for (const [reason, audience] of alertsRaised(change, author)) {
@@ -106,7 +103,7 @@ export function raiseAndClearAlerts(
       if (!room) continue;
       const except = reachesAway(reason) ? [] : [AWAY_ROOM];
       notices.push(emit([room, ...more], 'alert:raised', { conversationId, reason }, except));
-      jobs.push({ ...job, reason, user_id: audience.userId, to_heads: audience.heads, from_seq });
+      jobs.push({ ...job, reason, user_id: audience.userId, to_heads: audience.heads });
     }
   }
   queuePushes(changes, jobs);

@@ -69,5 +69,5 @@ async function summarise(context: Context, companyId: string, today: number, ope
   });
   if (holders.length === 0) return;
   context.publish(holders.map(({ userId, count }) => emit([userRoom(userId)], 'alert:summary', { count })));
-  context.signals.emit('queued:push_jobs');
+  context.signals.emit('queued:device_alerts');
 }

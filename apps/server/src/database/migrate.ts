@@ -4,6 +4,7 @@ import { hasErrorCode, StartupError } from '../common/errors.ts';
 import { databaseOn } from './connect.ts';
 import { initial } from './migrations/0001-initial.ts';
 import { followThrough } from './migrations/0002-follow-through.ts';
+import { lookAgain } from './migrations/0003-look-again.ts';
 
 /** Told of each step of a migration, as one over a long history takes a while. */
 export type ReportStep = (step: string) => void;
@@ -11,6 +12,7 @@ export type ReportStep = (step: string) => void;
 export const MIGRATIONS: Record<string, (report: ReportStep) => Migration> = {
   '0001-initial': () => initial,
   '0002-follow-through': followThrough,
+  '0003-look-again': () => lookAgain,
 };
 
 /** Any number that nothing else locks on. */

@@ -1,6 +1,6 @@
 import { DAY } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { clearErasedAlerts } from '../alerts/tray-checks.ts';
+import { recheckTrays } from '../alerts/push-jobs.ts';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import { plus } from '../common/time.ts';
@@ -53,7 +53,7 @@ export async function eraseClient(context: Context, head: Actor, conversationId:
     });
   });
   await removeMediaFiles(context, files);
-  await clearErasedAlerts(context, head.companyId, conversationId);
+  await recheckTrays(context, { company_id: head.companyId, conversation_id: conversationId });
 }
 
 export function readRecentErasures(tx: Database, now: Date): Promise<{ conversationId: string }[]> {

@@ -1,114 +1,108 @@
-import { isAmong, joinsSummary, SUMMARY_TAG } from '@sales-chat/core';
-import { type RawBuilder, sql } from 'kysely';
-import { NOBODY } from '../conversations/waiting-counts.ts';
-import { type Database, inTransaction } from '../database/connect.ts';
+import { burstEndsAt, isAmong, joinsSummary, MAX_ALERTS_AT_ONCE, SUMMARY_TAG } from '@sales-chat/core';
+import { groupBy, partition, uniq, uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Context } from '../context.ts';
+import type { Database } from '../database/connect.ts';
 import { anyOf, insertAll } from '../database/queries.ts';
 import type { DeviceAlertRecord, PushJobRecord } from '../database/schema.ts';
-import { type Device, type NewDeviceAlert, placeOn, readDevices } from './devices.ts';
-
-/** Turns jobs, which are about conversations, into what each phone is to be sent. */
+import { deviceAlerts, type MembersPhone, newDeviceAlert, readPhones } from './device-alerts.ts';
 
 const JOBS_AT_ONCE = 1000;
-const CHECKS = ['check', 'passed_on', 'reword', 'recheck'] as const;
 
-type Raise = PushJobRecord & { reason: NonNullable<DeviceAlertRecord['reason']> };
+/** Turns jobs, which name people, into due rows for their phones. True if more jobs may be waiting. */
+export async function fanOutJobs(context: Context, tx: Database): Promise<boolean> {
+  const { rows: newestFirst } = await sql<PushJobRecord>`
+    with taken as (
+      delete from push_jobs
+      where id = any (array(select id from push_jobs order by id limit ${sql.lit(JOBS_AT_ONCE)})) returning *
+    ) select * from taken order by id desc`.execute(tx);
+  if (newestFirst.length === 0) return false;
 
-const isRaise = (job: PushJobRecord): job is Raise => !CHECKS.some((check) => check === job.reason);
-
-/** True if more jobs may be waiting. */
-export function fanOutJobs(db: Database): Promise<boolean> {
-  return inTransaction(db, async (tx) => {
-    const { rows: jobs } = await sql<PushJobRecord>`
-      with taken as (
-        delete from push_jobs
-        where id = any (array(select id from push_jobs order by id limit ${sql.lit(JOBS_AT_ONCE)})) returning *
-      ) select * from taken order by id`.execute(tx);
-    if (jobs.length === 0) return false;
-    const devices = await readDevices(tx, 'm.company_id', companiesOf(jobs));
-    await queueChecks(
-      tx,
-      jobs.filter((job) => !isRaise(job)),
-      devices,
-    );
-    await queueAlerts(tx, addressAlerts(jobs.filter(isRaise), devices));
-    return jobs.length === JOBS_AT_ONCE;
-  });
-}
-
-const companiesOf = (jobs: PushJobRecord[]): string[] => [...new Set(jobs.map((job) => job.company_id))];
-
-function devicesOf({ company_id, user_id, to_heads }: PushJobRecord, devices: Device[]): Device[] {
-  const audience = { userId: user_id, heads: to_heads };
-  return devices.filter(
-    (device) =>
-      device.company_id === company_id && isAmong(audience, { userId: device.user_id, role: device.role }),
+  const now = context.now();
+  const phones = await readPhones(tx, 'm.company_id', uniq(newestFirst.map((job) => job.company_id)));
+  const rows = newestFirst.flatMap((job) =>
+    phonesOf(job, phones).map((phone) =>
+      newDeviceAlert(phone, job.conversation_id ?? SUMMARY_TAG, { reason: job.reason, due_at: now }),
+    ),
   );
-}
+  const [alerts, lost] = partition(rows, ({ reason }) => reason !== null);
+  const [inBursts, urgent] = partition(alerts, ({ reason }) => joinsSummary(reason));
 
-async function queueChecks(tx: Database, jobs: PushJobRecord[], devices: Device[]): Promise<void> {
-  if (jobs.length === 0) return;
-  // A phone that was never sent the alert may have put it in its tray itself.
-  const places = jobs
-    .filter(({ reason }) => reason !== 'recheck')
-    .flatMap((job) => devicesOf(job, devices).map((device) => placeOn(device, job.conversation_id)));
-  await insertAll('device_alerts', places, sql`on conflict do nothing`)?.execute(tx);
-
-  const valuesOf = (
-    column: 'conversation_id' | 'user_id' | 'session_id',
-    reason?: PushJobRecord['reason'],
-  ): RawBuilder<string> =>
-    anyOf(jobs.flatMap((job) => (reason && job.reason !== reason ? [] : (job[column] ?? []))));
-  const authors = Object.fromEntries(
-    jobs.flatMap((job) => (job.session_id ? [[job.conversation_id, job.session_id]] : [])),
-  );
-  const isRechecked = sql`user_id = ${valuesOf('user_id', 'recheck')}`;
-  const isHandedOver = sql`(tag = ${valuesOf('conversation_id', 'passed_on')} or ${isRechecked})`;
-  const check = (where: RawBuilder<unknown>, silently: RawBuilder<unknown>): Promise<unknown> =>
-    sql`update device_alerts d set
-      queued_at = coalesce(queued_at, clock_timestamp()),
-      retry_at = null,
-      burst = case when reason is null and platform = 'ios' and ${isHandedOver} then 'clears' else burst end,
-      reword = reword or tag = ${valuesOf('conversation_id', 'reword')},
-      clears_silently = ${silently}
-      where ${where}`.execute(tx);
-
-  // The phone that last acted on a client is in its owner's hand, and needs no word of what it did.
-  // As a subquery, the JSON is parsed once and not for each row.
-  const isAuthor = sql`((select ${JSON.stringify(authors)}::text::jsonb) ->> tag)::uuid = session_id`;
-  await check(sql`tag = ${valuesOf('conversation_id')}`, sql`coalesce(${isAuthor}, clears_silently)`);
-  if (jobs.some(({ reason }) => reason === 'recheck')) await check(isRechecked, sql`clears_silently`);
-  // A summary goes with its owner's last wait. The counts rule most out, without a look at the waits.
-  const isHead = sql`exists (select from members where user_id = d.user_id and role = 'head' and status = 'active')`;
-  await check(
-    sql`tag = ${SUMMARY_TAG} and company_id = ${anyOf(companiesOf(jobs))}
-      and not exists (select from waiting_counts where company_id = d.company_id and waiting > 0
-        and (holder = d.user_id or (holder = ${NOBODY} and ${isHead})))`,
-    sql`clears_silently or session_id = ${valuesOf('session_id')}`,
-  );
-}
-
-function addressAlerts(jobs: Raise[], devices: Device[]): NewDeviceAlert[] {
-  const alerts = new Map<string, NewDeviceAlert>();
-  for (const job of jobs) {
-    const { reason, from_seq } = job;
-    const tag = reason === 'summary' ? SUMMARY_TAG : job.conversation_id;
-    for (const device of devicesOf(job, devices)) {
-      const key = tag + device.token_hash;
-      const mayJoin = reason !== 'summary' && joinsSummary(reason) && alerts.get(key)?.burst !== null;
-      alerts.set(key, { ...placeOn(device, tag), reason, from_seq, burst: mayJoin ? 'alerts' : null });
-    }
+  const checks = newestFirst.filter(({ reason }) => reason === null);
+  if (checks.length > 0) await lookAgain(tx, checks, lost, now);
+  await queueAlerts(tx, urgent);
+  if (inBursts.length > 0) {
+    await queueAlerts(tx, await gatherBursts(context, tx, inBursts));
+    setTimeout(() => context.signals.emit('queued:device_alerts'), context.timings.burstGapMs).unref();
   }
-  return [...alerts.values()];
+  return newestFirst.length === JOBS_AT_ONCE;
 }
 
-/** Each takes the place of one that is still unsent. If that was a client's message, no summary can stand in. */
-export async function queueAlerts(db: Database, alerts: NewDeviceAlert[]): Promise<void> {
+function phonesOf({ company_id, user_id, to_heads }: PushJobRecord, phones: MembersPhone[]): MembersPhone[] {
+  const audience = { userId: user_id, heads: to_heads };
+  return phones.filter(
+    (phone) =>
+      phone.company_id === company_id && isAmong(audience, { userId: phone.user_id, role: phone.role }),
+  );
+}
+
+/** Makes due the rows that these jobs are about, and the summaries of the phones that have `lost` an alert. */
+async function lookAgain(
+  tx: Database,
+  jobs: PushJobRecord[],
+  lost: DeviceAlertRecord[],
+  now: Date,
+): Promise<void> {
+  // A phone that was never sent the alert may have put it in its tray itself.
+  const ofClients = lost.filter(({ tag }) => tag !== SUMMARY_TAG);
+  await insertAll('device_alerts', ofClients, sql`on conflict do nothing`)?.execute(tx);
+
+  const people = jobs.flatMap((job) => (job.conversation_id ? [] : (job.user_id ?? [])));
+  const isConcerned = sql`tag = ${anyOf(jobs.flatMap((job) => job.conversation_id ?? []))}
+    or (tag = ${SUMMARY_TAG} and token_hash = ${anyOf(uniq(lost.map((row) => row.token_hash)))})
+    or ${people.length > 0 ? sql`user_id = ${anyOf(people)}` : sql`false`}`;
+  // A row that is already queued keeps its turn, unless it is waiting for a retry.
+  await deviceAlerts.reschedule(tx, sql`(${isConcerned}) and (due_at is null or tries > 0)`, now);
+}
+
+/** Each replaces the unsent alert of its tag. Of several with one tag, the first is kept. */
+async function queueAlerts(tx: Database, alerts: DeviceAlertRecord[]): Promise<void> {
   const replace = sql`on conflict (tag, token_hash) do update set
-    (company_id, user_id, session_id, token_sealed, reason, from_seq, tries, retry_at, test_result) = (
-      excluded.company_id, excluded.user_id, excluded.session_id, excluded.token_sealed,
-      excluded.reason, excluded.from_seq, 0, null, null),
-    queued_at = case when excluded.burst is null then coalesce(device_alerts.queued_at, excluded.queued_at)
-      else excluded.queued_at end,
-    burst = case when device_alerts.reason is null or device_alerts.burst is not null then excluded.burst end`;
-  await insertAll('device_alerts', alerts, replace)?.execute(db);
+    (company_id, user_id, token_sealed, reason, burst_began_at, tries, is_claimed) = (
+      excluded.company_id, excluded.user_id, excluded.token_sealed, excluded.reason, excluded.burst_began_at, 0, false),
+    due_at = case when excluded.burst_began_at is null then least(device_alerts.due_at, excluded.due_at)
+      else excluded.due_at end`;
+  const distinct = uniqBy(alerts, ({ tag, token_hash }) => tag + token_hash);
+  await insertAll('device_alerts', distinct, replace)?.execute(tx);
+}
+
+/** Adds these alerts to each phone's burst, and puts it off until its end. Gives the rows to queue. */
+async function gatherBursts(
+  context: Context,
+  tx: Database,
+  alerts: DeviceAlertRecord[],
+): Promise<DeviceAlertRecord[]> {
+  const now = context.now();
+  const byPhone = groupBy(alerts, (alert) => alert.token_hash);
+  const { rows: unsent } = await sql<DeviceAlertRecord>`
+    select * from device_alerts
+    where due_at is not null and reason is not null and token_hash = ${anyOf(Object.keys(byPhone))}
+      and (burst_began_at is not null or tag = ${anyOf(uniq(alerts.map(({ tag }) => tag)))})`.execute(tx);
+
+  return Object.entries(byPhone).flatMap(([tokenHash, added]) => {
+    const own = unsent.filter((row) => row.token_hash === tokenHash);
+    const [earlier, urgent] = partition(own, (row) => row.burst_began_at !== null);
+    // A client's unsent message keeps its own alert, which no summary may stand in for.
+    const joining = added.filter(({ tag }) => !urgent.some((row) => row.tag === tag));
+    const burst = uniqBy([...joining, ...earlier], ({ tag }) => tag);
+    if (!joining[0]) return [];
+
+    const beganAt = earlier[0]?.burst_began_at ?? now;
+    const endsAt = new Date(burstEndsAt(+beganAt, +now, context.timings.burstGapMs));
+    const timing = { burst_began_at: beganAt, due_at: endsAt };
+    if (burst.length <= MAX_ALERTS_AT_ONCE && !burst.some(({ tag }) => tag === SUMMARY_TAG))
+      return burst.map((row) => ({ ...row, ...timing }));
+    const summary = newDeviceAlert(joining[0], SUMMARY_TAG, { reason: 'summary', ...timing });
+    return [summary, ...earlier.map((row) => ({ ...row, reason: null, burst_began_at: null, due_at: now }))];
+  });
 }

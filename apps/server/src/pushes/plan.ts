@@ -1,29 +1,45 @@
 import {
   ALERT_ENDINGS,
   type AlertReason,
+  type Company,
   type ConversationRow,
   describeAlert,
   describeSummary,
   isAlerted,
   isQuiet,
+  joinsSummary,
   keepsAlert,
+  MAX_ALERTS_AT_ONCE,
   replyWindowAt,
+  rewordedAlert,
   SUMMARY_TAG,
-  TEST_ALERT,
-  TEST_TAG,
+  type User,
 } from '@sales-chat/core';
-import { heldBy } from '../alerts/held-waits.ts';
-import { hashToken } from '../common/vault.ts';
+import { heldBy, type WaitGroup } from '../alerts/held-waits.ts';
+import type { HolderCount } from '../conversations/waiting-counts.ts';
 import type { DeviceAlertRecord } from '../database/schema.ts';
-import type { DueAlert } from './due-alerts.ts';
+import { digestOf } from './device-alerts.ts';
 import type { Push } from './relay.ts';
 
-/** Decides from the present state, so that an alert held up by an outage is not sent after the reply. */
+/** A due row, with the present state of all that decides what its phone is sent. */
+export interface DueAlert {
+  alert: DeviceAlertRecord;
+  /** With no role once they have been deactivated. */
+  person: Pick<User, 'userId' | 'role' | 'away' | 'language' | 'notificationsOn'>;
+  /** False after a sign-out, or once someone else has signed in on the phone. */
+  isSignedIn: boolean;
+  /** Missing for the summary and for an erased client. */
+  row: (ConversationRow & { reminded: boolean }) | undefined;
+  company: Company;
+  counts: HolderCount[];
+  /** Null where no summary needs them. */
+  waits: WaitGroup[] | null;
+}
 
 export interface Plan {
   push?: Pick<Push, 'body' | 'text' | 'quiet'>;
-  /** What to note once the push has gone. Null forgets the place. */
-  after: Partial<DeviceAlertRecord> | null;
+  /** What the tray shows once the push has gone. Null deletes the row. */
+  after: Partial<Pick<DeviceAlertRecord, 'shown_reason' | 'shown_digest'>> | null;
 }
 
 const LEAVE: Plan = { after: {} };
@@ -31,86 +47,83 @@ const LEAVE: Plan = { after: {} };
 /** Above any version that an erased client's alert can have had. */
 const LAST_VERSION = 2 ** 31;
 
-export function planPush(due: DueAlert, now: number): Plan {
-  const { place, person, isSignedIn } = due;
+/** Decides from the present state, so that an alert held up by an outage is not sent after the reply. */
+export function planPush(due: DueAlert, round: DueAlert[], now: number): Plan {
+  const { alert, person, row, company } = due;
   // Signing out empties the tray. A deactivation happens with the phone closed, so its clears still go.
-  if (!isSignedIn && (person.role || place.tag === TEST_TAG)) return { after: null };
-  if (place.tag === TEST_TAG) {
-    if (!place.reason) return { after: null };
-    return {
-      push: { body: { kind: 'test', version: now }, text: TEST_ALERT[person.language], quiet: false },
-      after: {},
-    };
+  if (!due.isSignedIn && person.role) return { after: null };
+  if (alert.tag === SUMMARY_TAG) return planSummary(due, now);
+  if (!row) return clear(due, LAST_VERSION, 'erased');
+  if (isPassedOn(due)) {
+    const handover = round.filter(
+      (other) => other.alert.token_hash === alert.token_hash && isPassedOn(other),
+    );
+    return clear(due, row.version, handover.length > MAX_ALERTS_AT_ONCE ? null : row.state);
   }
-  return place.tag === SUMMARY_TAG ? planSummary(due, now) : planClient(due, now);
-}
-
-function planSummary(due: DueAlert, now: number): Plan {
-  const { place, person, company, waits } = due;
-  const { count, since } = heldBy(person, waits);
-  if (count === 0 || !person.notificationsOn) return clear(due, 'summary', now);
-  if (!place.reason || person.away) return LEAVE;
-  const text = describeSummary(count, now - since, person.language);
-  return {
-    push: { body: { kind: 'summary', count, version: now }, text, quiet: isQuiet(company, 'summary', now) },
-    after: { is_shown: true, clears_silently: false },
-  };
-}
-
-function planClient(due: DueAlert, now: number): Plan {
-  const { place, person, row, company } = due;
-  if (!row) return clear(due, 'erased', LAST_VERSION);
-  if (!keepsAlert(person, row)) return clear(due, row.state, row.version);
+  if (!keepsAlert(person, row)) return clear(due, row.version, row.state);
   if (!person.notificationsOn) {
-    // A phone may drop a silent clear, so another follows when the wait ends.
-    return place.is_shown ? { ...clear(due, row.state, row.version), after: { is_shown: false } } : LEAVE;
+    // A phone may drop a silent clear, so the row stays and another follows when the wait ends.
+    return alert.shown_reason ? { ...clear(due, row.version, null), after: { shown_reason: null } } : LEAVE;
   }
 
   const reason = reasonToRaise(due, row, now);
   if (reason) return show(due, row, reason, isQuiet(company, reason, now));
-  if (row.state !== 'unanswered' && place.shown_reason !== 'undelivered')
-    return clear(due, row.state, row.version);
-  if (!place.is_shown) return LEAVE;
-
-  const reworded = show(due, row, place.shown_reason ?? 'waiting', true);
-  const isRenamed = place.title_digest !== null && place.title_digest !== reworded.after?.title_digest;
-  const hasOtherWords = place.reword && place.body_digest !== reworded.after?.body_digest;
-  return isRenamed || hasOtherWords ? reworded : LEAVE;
+  const shown = alert.shown_reason;
+  if (row.state !== 'unanswered' && shown !== 'undelivered') return clear(due, row.version, row.state);
+  if (!shown || shown === 'summary') return LEAVE;
+  const text = rewordedAlert(row, shown, person.language);
+  return text && digestOf(row.id, text) !== alert.shown_digest ? show(due, row, shown, true) : LEAVE;
 }
 
-function reasonToRaise({ place, person }: DueAlert, row: ConversationRow, now: number): AlertReason | null {
-  const { reason, from_seq, burst } = place;
-  if (!reason || reason === 'summary' || reason === 'test') return null;
-  const isRestarted = reason === 'reminder' && (row.waitingFromSeq ?? 0) > (from_seq ?? Infinity);
-  const isTooLate = reason === 'window' && replyWindowAt(row, now) !== 'open';
-  if (isAlerted(person, reason, row) && !isRestarted && !isTooLate) return reason;
-  // It took the place of an unsent alert that is still owed, such as that of the client's own message.
-  return !burst && reason !== 'follow_up' && isAlerted(person, 'message', row) ? 'waiting' : null;
+const isPassedOn = ({ person, row }: DueAlert): boolean =>
+  row?.state === 'unanswered' && !keepsAlert(person, row);
+
+function planSummary(due: DueAlert, now: number): Plan {
+  const { alert, person, company, waits } = due;
+  if (!person.notificationsOn) return clear(due, now, null);
+  if (!waits) return LEAVE;
+  const { count, since } = heldBy(person, waits);
+  if (count === 0) return clear(due, now, 'summary');
+  if (!alert.reason || person.away) return LEAVE;
+  const text = describeSummary(count, now - since, person.language);
+  return {
+    push: { body: { kind: 'summary', count, version: now }, text, quiet: isQuiet(company, 'summary', now) },
+    after: { shown_reason: 'summary' },
+  };
+}
+
+function reasonToRaise(
+  { alert: { reason }, person }: DueAlert,
+  row: NonNullable<DueAlert['row']>,
+  now: number,
+): AlertReason | null {
+  if (!reason || reason === 'summary') return null;
+  if (reason === 'reminder' && !row.reminded) return null;
+  if (reason === 'window' && replyWindowAt(row, now) !== 'open') return null;
+  if (isAlerted(person, reason, row)) return reason;
+  // While it was unsent it may have kept a reminder or a handover out of the queue.
+  return !joinsSummary(reason) && isAlerted(person, 'waiting', row) ? 'waiting' : null;
 }
 
 function show({ person }: DueAlert, row: ConversationRow, reason: AlertReason, quiet: boolean): Plan {
   const text = describeAlert(row, reason, person.language);
   const kind = row.state === 'unanswered' ? 'alert' : 'undelivered';
-  const digest = (words: string): string => hashToken(row.id + words).slice(0, 12);
   return {
     push: { body: { kind, conversationId: row.id, reason, version: row.version }, text, quiet },
-    after: {
-      is_shown: true,
-      shown_reason: reason,
-      title_digest: digest(text.title),
-      body_digest: digest(text.body),
-      clears_silently: false,
-    },
+    after: { shown_reason: reason, shown_digest: digestOf(row.id, text) },
   };
 }
 
-/** iOS drops most silent pushes, so there a passive alert takes the old one's place and says why. */
-function clear({ place, person }: DueAlert, ending: keyof typeof ALERT_ENDINGS, version: number): Plan {
-  const isReplaced =
-    place.platform === 'ios' && place.is_shown && !place.clears_silently && person.notificationsOn;
+/** iOS drops most silent pushes, so there a passive alert with the `ending` replaces the old one. */
+function clear(
+  { alert, person }: DueAlert,
+  version: number,
+  ending: keyof typeof ALERT_ENDINGS | null,
+): Plan {
+  const isReplaced = ending && alert.platform === 'ios' && alert.shown_reason && person.notificationsOn;
   const text = isReplaced ? { title: '', body: ALERT_ENDINGS[ending][person.language] } : null;
   return {
-    push: { body: { kind: 'clear', conversationId: place.tag, version }, text, quiet: true },
+    push: { body: { kind: 'clear', conversationId: alert.tag, version }, text, quiet: true },
     after: null,
   };
 }

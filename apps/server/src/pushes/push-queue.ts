@@ -1,81 +1,130 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '@sales-chat/core';
+import { SUMMARY_TAG, TRAY_SIZE } from '@sales-chat/core';
+import { partition, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { v7 as newId } from 'uuid';
 import type { Context } from '../context.ts';
-import { startLoop, type Stoppable } from '../work/loop.ts';
-import { closeBursts } from './bursts.ts';
-import { isDue, readDueAlerts } from './due-alerts.ts';
+import { countSeenBy } from '../conversations/waiting-counts.ts';
+import { type Database, inTransaction } from '../database/connect.ts';
+import { anyOf, insertAll, isId, updateAll } from '../database/queries.ts';
+import type { DeviceAlertRecord } from '../database/schema.ts';
+import { nextRetryAt } from '../work/due-work.ts';
+import type { Stoppable } from '../work/loop.ts';
+import { deviceAlerts, newDeviceAlert, NOTHING_DUE, RETRY_DELAYS_MS } from './device-alerts.ts';
+import { heldAtLeast, readDueAlerts } from './due-alerts.ts';
 import { fanOutJobs } from './fan-out.ts';
-import { RELAY_TIMEOUT_MS } from './relay.ts';
-import { sendDueAlerts } from './sending.ts';
+import { type DueAlert, type Plan, planPush } from './plan.ts';
+import { type Failure, PUSHES_AT_ONCE, sendThroughRelay } from './relay.ts';
 
-/** A round is sized to take about this long, which is how long a new alert waits behind any backlog. */
-const ROUND_MS = SECOND;
-const ROUND_SIZE = { least: 5, first: 20, most: 200 };
-const BUSY_PAUSE_MS = 200;
-const LEASE = sql`${RELAY_TIMEOUT_MS + 4 * ROUND_MS}::float8 * interval '1 ms'`;
+/** A round takes a dozen queries whatever its size, so under a flood the next one is left to fill up. */
+const PAUSE_MS = 200;
+/** Any number that nothing else locks on. */
+const CLAIMING_LOCK = 7_270_003;
+
+type Attempt = DueAlert & Plan;
 
 /** Feeds stored pushes to the relay, for as long as it takes the relay to accept them. */
 export function startPushQueue(context: Context): Stoppable | null {
   if (!context.settings.pushRelayUrl) return null;
-  let size = ROUND_SIZE.first;
-  let sent = 0;
-  let burstTimer: NodeJS.Timeout | undefined;
+  return deviceAlerts.start(context, () => runRound(context), { pauseMs: PAUSE_MS });
+}
 
-  /** True if more may be due. */
-  async function sendRound(): Promise<boolean> {
-    const fanOutUntil = performance.now() + 2 * ROUND_MS;
-    while ((await fanOutJobs(context.db)) && performance.now() < fanOutUntil);
-    const stillBursting = await closeBursts(context);
-    clearTimeout(burstTimer);
-    if (stillBursting.length > 0) burstTimer = setTimeout(loop.wake, context.timings.burstGapMs / 2).unref();
-
-    const due = await readDueAlerts(context, size, stillBursting);
-    sent = due.length;
-    if (due.length === 0) return false;
-    const isFull = due.length === size;
-    const startedAt = performance.now();
-    await sendDueAlerts(context, due).finally(() => {
-      const fits = Math.floor((due.length * ROUND_MS) / (performance.now() - startedAt));
-      const ceiling = isFull ? Math.min(2 * size, ROUND_SIZE.most) : Math.max(size / 2, ROUND_SIZE.first);
-      size = Math.floor(Math.max(ROUND_SIZE.least, Math.min(fits, ceiling)));
-    });
-    return isFull;
+/** True if more may be due. */
+async function runRound(context: Context): Promise<boolean> {
+  const claimed = await inTransaction(context.db, async (tx) => {
+    if (await isAnotherRoundSending(tx, context.now())) return 'busy';
+    return (await fanOutJobs(context, tx)) ? 'more jobs' : claimInTurns(tx, context.now());
+  });
+  if (claimed === 'more jobs') return true;
+  if (claimed === 'busy') {
+    // That round may have begun before our job was stored, so this one comes back after its pause.
+    context.signals.emit('queued:device_alerts');
+    return false;
   }
+  if (claimed.length > 0) await sendPushes(context, claimed);
+  return claimed.length === PUSHES_AT_ONCE;
+}
 
-  const loop = startLoop(
-    { name: 'Sending pushes', everyMs: 2 * SECOND, pauseMs: 50, log: context.log },
-    async () => {
-      sent = 0;
-      const hasMore = await withLease(context, sendRound);
-      // A round takes a dozen queries whatever its size, so under a flood the next one is left to fill up.
-      if (!hasMore && sent >= ROUND_SIZE.first) await sleep(BUSY_PAUSE_MS);
-      return hasMore;
-    },
+/** One round runs at a time among all processes, so that an alert cannot overtake the push that clears it. */
+async function isAnotherRoundSending(tx: Database, now: Date): Promise<boolean> {
+  await sql`select pg_advisory_xact_lock(${sql.lit(CLAIMING_LOCK)})`.execute(tx);
+  const { rows } = await sql`select from device_alerts where is_claimed and due_at > ${now} limit 1`.execute(
+    tx,
   );
-  context.signals.on('queued:push_jobs', loop.wake);
-  return loop;
+  return rows.length > 0;
+}
+
+/** Companies take turns, so that none waits behind another's backlog. Within one, alerts go before clears. */
+async function claimInTurns(tx: Database, now: Date): Promise<string[]> {
+  const where = sql`id = any (array(
+    select id from device_alerts where due_at <= ${now}
+    order by row_number() over (partition by company_id order by reason is null, due_at)
+    limit ${sql.lit(PUSHES_AT_ONCE)}))`;
+  const claimed = await deviceAlerts.claim(tx, now, { where, set: { is_claimed: true } });
+  return claimed.map(({ id }) => id);
+}
+
+/** Stores each push's own result. Throws if the relay could not be reached, leaving those pushes due. */
+async function sendPushes(context: Context, ids: string[]): Promise<void> {
+  const { db, now } = context;
+  const due = await putOffChanged(context, await readDueAlerts(db, ids));
+  const attempts = due.map((one) => ({ ...one, ...planPush(one, due, +now()) }));
+  const pushes = attempts.flatMap(({ alert, person, counts, push }) => {
+    const badge = person.role ? countSeenBy(counts, person).unansweredCount : 0;
+    return push ? [{ ...push, id: alert.id, tag: alert.tag, phone: alert, badge }] : [];
+  });
+  const failures = await sendThroughRelay(context, pushes);
+
+  const rows = attempts.flatMap((attempt) => rowAfter(attempt, failures.get(attempt.alert.id), now()) ?? []);
+  const gone = attempts.map(({ alert }) => alert.id).filter((id) => !rows.some((row) => row.id === id));
+  // A phone that trims a full tray adds a summary itself, which has to be cleared in the end.
+  const summaries = attempts.filter(overflowsTray).map(({ alert }) => newDeviceAlert(alert, SUMMARY_TAG));
+  await insertAll('device_alerts', summaries, sql`on conflict do nothing`)?.execute(db);
+  await updateAll('device_alerts', rows)?.execute(db);
+  if (gone.length > 0) await db.deleteFrom('device_alerts').where('id', '=', anyOf(gone)).execute();
+
+  const [unreached, undelivered] = partition(
+    [...failures.values()],
+    ({ outcome }) => outcome === 'unreachable',
+  );
+  for (const cause of uniq(undelivered.map(({ cause }) => cause)))
+    context.log.warn({ cause }, 'A push could not be delivered');
+  if (unreached[0]) throw new Error(unreached[0].cause);
 }
 
 /**
- * One round runs at a time among all processes, so that an alert cannot overtake the push that clears it. With
- * nothing to do, it takes no lease and writes nothing.
+ * A change that came after the fan-out shows in what was read, but its job is still to come. Its rows wait for
+ * that job, or their clears would be sent now and again then. Gives the other rows.
  */
-async function withLease({ db, now }: Context, round: () => Promise<boolean>): Promise<boolean> {
-  const holder = newId();
-  // A lease that ends further off than any can shows that the clock has stepped back.
-  const { rows } = await sql<{ has_work: boolean; is_ours: boolean }>`
-    with work as (select where exists (select from push_jobs) or exists (select from device_alerts where ${isDue(now())})),
-    lease as (
-      insert into push_lease select true, ${holder}::uuid, now() + ${LEASE} from work
-      on conflict (id) do update set holder = excluded.holder, ends_at = excluded.ends_at
-      where push_lease.ends_at not between now() and now() + 2 * ${LEASE} returning id
-    ) select exists (select from work) as has_work, exists (select from lease) as is_ours`.execute(db);
-  if (!rows[0]?.is_ours) {
-    // The holder may have read the queue before our job was in it.
-    if (rows[0]?.has_work) await sleep(BUSY_PAUSE_MS);
-    return rows[0]?.has_work ?? false;
-  }
-  return round().finally(() => db.deleteFrom('push_lease').where('holder', '=', holder).execute());
+async function putOffChanged({ db, now }: Context, due: DueAlert[]): Promise<DueAlert[]> {
+  const jobs = await db
+    .selectFrom('push_jobs')
+    .select('conversation_id')
+    .where('reason', 'is', null)
+    .where('conversation_id', '=', anyOf(due.map(({ alert }) => alert.tag).filter(isId)))
+    .execute();
+  const [changed, settled] = partition(due, ({ alert }) =>
+    jobs.some((job) => job.conversation_id === alert.tag),
+  );
+  const ids = changed.map(({ alert }) => alert.id);
+  if (ids.length > 0)
+    await deviceAlerts.reschedule(db, sql`id = ${anyOf(ids)}`, now(), { is_claimed: false });
+  return settled;
 }
+
+/** The row as it is to be stored, or null to delete it. */
+function rowAfter(
+  { alert, after }: Attempt,
+  failure: Failure | undefined,
+  now: Date,
+): DeviceAlertRecord | null {
+  const done = { ...alert, ...NOTHING_DUE };
+  if (!failure) return after && { ...done, ...after };
+  if (failure.outcome === 'unreachable') return { ...alert, is_claimed: false, due_at: now };
+  const retryAt = failure.outcome === 'failed' && nextRetryAt(now, RETRY_DELAYS_MS, alert.tries + 1);
+  if (retryAt) return { ...alert, is_claimed: false, due_at: retryAt, tries: alert.tries + 1 };
+  return after && failure.outcome !== 'dead' ? done : null;
+}
+
+const overflowsTray = (attempt: Attempt): boolean =>
+  attempt.push?.body.kind === 'alert' &&
+  attempt.alert.platform === 'android' &&
+  heldAtLeast(attempt) > TRAY_SIZE;

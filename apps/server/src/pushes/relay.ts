@@ -1,17 +1,16 @@
-import {
-  ALERT_CHANNELS,
-  type AlertText,
-  type PushBody,
-  type PushRegistration,
-  SECOND,
-} from '@sales-chat/core';
+import { ALERT_CHANNELS, type AlertText, type PushBody, SECOND } from '@sales-chat/core';
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
+import { forgetDevice } from '../auth/sessions.ts';
+import type { Context } from '../context.ts';
+import type { DeviceAlertRecord } from '../database/schema.ts';
 import type { Settings } from '../settings/settings.ts';
 
 /** Speaks to a self-hosted gorush relay, in the shapes that expo-notifications reads on the phone. */
 
 export const RELAY_TIMEOUT_MS = 8 * SECOND;
-const NOTIFICATIONS_PER_REQUEST = 100;
+/** gorush's default limit for one request. */
+export const PUSHES_AT_ONCE = 100;
 
 /** APNs reasons and FCM's wording for a token that will never work again. */
 const DEAD_TOKEN =
@@ -25,24 +24,32 @@ const LIKELY_CAUSES: [error: RegExp, cause: string][] = [
 ];
 
 export interface Push {
-  device: PushRegistration;
-  /** Its place in the tray, where it replaces what came before. */
+  id: string;
+  phone: Pick<DeviceAlertRecord, 'token_sealed' | 'platform'>;
+  /** In the tray it replaces whatever has the same tag. */
   tag: string;
   body: PushBody;
   /** Null for a push that shows nothing. */
   text: AlertText | null;
   quiet: boolean;
-  badge: number;
+  badge?: number;
 }
+
+type AddressedPush = Push & { token: string };
 
 /**
  * `unreachable` is the relay's failure and `failed` that of Apple's or Google's service: both may pass.
  * `refused` and `dead` will not.
  */
-export interface Delivery {
-  outcome: 'sent' | 'unreachable' | 'failed' | 'refused' | 'dead';
-  cause: string | null;
+export interface Failure {
+  outcome: 'unreachable' | 'failed' | 'refused' | 'dead';
+  cause: string;
 }
+
+const UNREADABLE_TOKEN: Failure = {
+  outcome: 'dead',
+  cause: 'A phone’s push token was sealed with another SECRET_KEY. It gets no pushes until its app is opened',
+};
 
 const relayResponse = z
   .object({
@@ -88,23 +95,38 @@ function forIos({ tag, body, text, quiet, badge }: Push, settings: Settings): ob
   };
 }
 
-/** Gives what became of each push, in their order. Never rejects. */
-export async function sendThroughRelay(settings: Settings, pushes: Push[]): Promise<Delivery[]> {
-  const signal = AbortSignal.timeout(RELAY_TIMEOUT_MS);
-  const requests: Promise<Delivery[]>[] = [];
-  for (let start = 0; start < pushes.length; start += NOTIFICATIONS_PER_REQUEST) {
-    requests.push(post(settings, pushes.slice(start, start + NOTIFICATIONS_PER_REQUEST), signal));
+/** Gives the failures, by the id of their push. A token that has turned out dead is forgotten. */
+export async function sendThroughRelay(context: Context, pushes: Push[]): Promise<Map<string, Failure>> {
+  const open = memoize((sealed: string) => context.vault.open(sealed));
+  const failures = new Map<string, Failure>();
+  const addressed: AddressedPush[] = [];
+  for (const push of pushes) {
+    const token = open(push.phone.token_sealed);
+    if (token) addressed.push({ ...push, token });
+    else failures.set(push.id, UNREADABLE_TOKEN);
   }
-  return (await Promise.all(requests)).flat();
+  if (addressed.length === 0) return failures;
+
+  for (const [push, failure] of await post(
+    context.settings,
+    addressed,
+    AbortSignal.timeout(RELAY_TIMEOUT_MS),
+  )) {
+    failures.set(push.id, failure);
+    if (failure.outcome === 'dead') await forgetDevice(context, push.token);
+  }
+  return failures;
 }
 
-async function post(settings: Settings, pushes: Push[], signal: AbortSignal): Promise<Delivery[]> {
-  const all = (outcome: Delivery['outcome'], cause: string): Delivery[] =>
-    pushes.map(() => ({ outcome, cause }));
-  const notifications = pushes.map((push, index) => ({
-    notif_id: String(index),
-    tokens: [push.device.token],
-    ...(push.device.platform === 'android' ? forAndroid(push) : forIos(push, settings)),
+type Failed = [AddressedPush, Failure];
+
+async function post(settings: Settings, pushes: AddressedPush[], signal: AbortSignal): Promise<Failed[]> {
+  const all = (outcome: Failure['outcome'], cause: string): Failed[] =>
+    pushes.map((push) => [push, { outcome, cause }]);
+  const notifications = pushes.map((push) => ({
+    notif_id: push.id,
+    tokens: [push.token],
+    ...(push.phone.platform === 'android' ? forAndroid(push) : forIos(push, settings)),
   }));
   const response = await fetch(`${settings.pushRelayUrl}/api/push`, {
     method: 'POST',
@@ -131,17 +153,15 @@ async function post(settings: Settings, pushes: Push[], signal: AbortSignal): Pr
   // gorush leaves out, with no error, the pushes of a platform that is not enabled.
   if (answer.counts === 0) return all('refused', 'The push relay has this platform switched off');
 
-  return pushes.map(({ device }, index) => {
+  return pushes.flatMap((push): Failed[] => {
     // The relay masks tokens by default, so the id is the surer match.
     const entry = answer.logs?.find(({ notif_id, token }) =>
-      notif_id ? notif_id === String(index) : token === device.token,
+      notif_id ? notif_id === push.id : token === push.token,
     );
-    if (!entry?.error) return { outcome: 'sent', cause: null };
-    const error = entry.error.replaceAll(device.token, '…');
+    if (!entry?.error) return [];
+    const error = entry.error.replaceAll(push.token, '…');
     const likely = LIKELY_CAUSES.find(([pattern]) => pattern.test(error))?.[1];
-    return {
-      outcome: DEAD_TOKEN.test(error) ? 'dead' : 'failed',
-      cause: likely ? `${error}. ${likely}` : error,
-    };
+    const outcome = DEAD_TOKEN.test(error) ? 'dead' : 'failed';
+    return [[push, { outcome, cause: likely ? `${error}. ${likely}` : error }]];
   });
 }

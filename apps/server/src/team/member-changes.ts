@@ -1,6 +1,6 @@
 import type { Member, MemberChange } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { recheckTrays } from '../alerts/tray-checks.ts';
+import { recheckTrays } from '../alerts/push-jobs.ts';
 import type { Actor } from '../auth/identity.ts';
 import { memberRenamed } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
@@ -64,7 +64,8 @@ export async function changeMember(
   await announceMember(context, member);
   if (change.displayName !== undefined && member.status === 'active')
     context.publish([memberRenamed(head.companyId, userId)]);
-  if (change.status === 'deactivated') await recheckTrays(context, head.companyId, userId);
+  if (change.status === 'deactivated')
+    await recheckTrays(context, { company_id: head.companyId, user_id: userId });
   return member;
 }
 

@@ -44,8 +44,8 @@ async function handOverHeadsAlerts(changes: ChangeSet, member: MemberRecord, roo
 
   if (role !== 'head') {
     notices.push(...ids.map((conversationId) => emit(rooms, 'alert:cleared', { conversationId })));
-    const clears = ids.map((id) => ({ ...job, conversation_id: id, reason: 'passed_on' }) as const);
-    return queuePushes(changes, [...clears, { ...job, reason: 'recheck' }]);
+    const clears = ids.map((id) => ({ ...job, conversation_id: id }));
+    return queuePushes(changes, [...clears, job]);
   }
   if (away) return;
   if (ids.length > MAX_ALERTS_AT_ONCE) {

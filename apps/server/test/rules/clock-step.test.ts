@@ -76,16 +76,22 @@ describe.each(DATABASES)('when the clock steps back, on %s', (kind) => {
   it('pushes go out past the lease of a process that died before the step', async () => {
     const { db } = world.server;
     const phone = await world.phoneOf(world.company.head);
-    const lease = { holder: crypto.randomUUID(), ends_at: plus(new Date(), HOUR) };
+    const client = await world.company.client('Zoë');
+    await world.pushesSent();
+    stopClock();
+    const leaseEnd = plus(world.server.clock.now(), HOUR);
     await db
-      .insertInto('push_lease')
-      .values({ id: true, ...lease })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(lease))
+      .updateTable('device_alerts')
+      .set({ is_claimed: true, due_at: leaseEnd })
+      .where('tag', '=', client.id)
       .execute();
+    await client.write('Hello?');
 
-    await world.company.client('Zoë');
+    world.server.passTime(-MINUTE);
+    await expect.poll(async () => (await rowsOf('device_alerts'))[0].due_at < leaseEnd).toBe(true);
+    world.server.passTime(MINUTE);
 
-    await expect.poll(() => world.relay.kindsTo(phone)).toEqual(['alert']);
+    await expect.poll(() => world.relay.kindsTo(phone)).toEqual(['alert', 'alert']);
   });
 
   it('a push that Apple failed is tried again', async () => {

@@ -1,5 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@sales-chat/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import * as dueAlerts from '../../src/pushes/due-alerts.ts';
+import { PUSHES_AT_ONCE } from '../../src/pushes/relay.ts';
 import { webhooksFrom } from '../support/webhook-bodies.ts';
 import { DATABASES, useWorld } from '../support/suite.ts';
 
@@ -23,15 +25,35 @@ describe.each(DATABASES)('the push queue, on %s', (kind) => {
         deliver(messenger, webhooksFrom(messenger, `Client ${n}`).text('Hi')),
       ),
     );
-    const sentBefore = sent().length;
     await other.client('Zoë');
+    const sentBefore = world.relay.notifications.length;
     await expect.poll(() => world.relay.kindsTo(othersPhone)).toEqual(['alert']);
 
-    expect(sent().length - sentBefore).toBeLessThanOrEqual(160);
+    // It is in the round after the one that was under way.
+    const position = world.relay.notifications.indexOf(world.relay.to(othersPhone)[0]);
+    expect(position - sentBefore).toBeLessThan(2 * PUSHES_AT_ONCE);
     world.relay.perSecond = Infinity;
     await world.pushesSent();
     expect(sent()).toHaveLength(500);
     expect(new Set(sent().map(({ tokens, data }) => tokens[0] + data.body.conversationId)).size).toBe(500);
+  });
+
+  it('sends one clear for a reply that is accepted in the middle of a round', async () => {
+    const { head } = world.company;
+    const phone = await world.phoneOf(head);
+    const client = await world.company.client('Zoë');
+    await world.pushesSent();
+    const { readDueAlerts } = dueAlerts;
+    const reading = vi.spyOn(dueAlerts, 'readDueAlerts').mockImplementationOnce(async (...args) => {
+      await head.reply(client.id, 'Yes');
+      return readDueAlerts(...args);
+    });
+    onTestFinished(() => reading.mockRestore());
+
+    await client.write('Hello?');
+    await world.pushesSent();
+
+    expect(world.relay.kindsTo(phone)).toEqual(['alert', 'clear']);
   });
 
   it('tries again only the push that Apple failed', async () => {
@@ -67,7 +89,7 @@ describe.each(DATABASES)('the push queue, on %s', (kind) => {
       world.server.passTime(wait);
     }
 
-    await expect.poll(place).toMatchObject({ queued_at: null, is_shown: false });
+    await expect.poll(place).toMatchObject({ due_at: null, shown_reason: null });
     expect(logged()).toContain('could not be read');
   });
 

@@ -25,6 +25,11 @@ describe('who is alerted, and when', () => {
     await world.pushesSent();
     expect(phones.map(heard)).toEqual(expected);
   }
+  /** For a clock that stands still. */
+  async function endBurst() {
+    await expect.poll(() => world.server.db.selectFrom('push_jobs').select('id').execute()).toEqual([]);
+    world.server.passTime(SECOND);
+  }
   function manyWrite(count: number) {
     const { deliver, messenger } = world.company;
     const at = world.server.clock.now();
@@ -123,7 +128,7 @@ describe('who is alerted, and when', () => {
 
   it('case 37: 40 weekend clients bring one summary at opening and one at each step', async () => {
     const { head } = world.company;
-    world.server.shortenWaits({ burstGapMs: SECOND / 2 });
+    world.server.shortenWaits({ burstGapMs: SECOND });
     world.server.clock.set(monday(9) - 37 * HOUR);
     await head.patch('/company', { hours: WEEKDAYS });
     await manyWrite(40);
@@ -134,6 +139,8 @@ describe('who is alerted, and when', () => {
 
     for (const [step, wait] of [37 * HOUR, 15 * MINUTE, 45 * MINUTE].entries()) {
       world.server.passTime(wait);
+      await expect.poll(() => socket.payloads('alert:raised')).toHaveLength(40 * step);
+      await endBurst();
       await expectHeard([phone], [Array(step + 1).fill('summary of 40')]);
     }
 
@@ -195,10 +202,11 @@ describe('who is alerted, and when', () => {
     await manyWrite(4);
     const rows = await head.allRows();
     const phone = await world.phoneOf(ana, 'android');
-    world.server.shortenWaits({ burstGapMs: HOUR });
+    world.server.clock.set(Date.now());
+    world.server.shortenWaits({ burstGapMs: SECOND });
 
     for (const { id } of rows) await head.assign(id, ana);
-    world.server.shortenWaits({ burstGapMs: 20 });
+    await endBurst();
     await expectHeard([phone], [['summary of 4']]);
     const summaryClears = () =>
       world.relay.to(phone).filter(({ data }) => data.body.conversationId === 'summary');

@@ -1,3 +1,4 @@
+import { NIL } from 'uuid';
 import { expect, it, onTestFinished } from 'vitest';
 import { hashToken, Vault } from '../../src/common/vault.ts';
 import { startRelay } from '../support/relay.ts';
@@ -47,4 +48,31 @@ it('the upgrade from 0.1 sends what was queued and nothing else, and its alerts 
       { data: { body: { kind: 'clear', conversationId: CLEAR_QUEUED } } },
       { message: 'No reply needed', data: { body: { kind: 'clear', conversationId: IN_TRAY } } },
     ]);
+});
+
+it('the upgrade from 0.2 sends the queued jobs, alerts and retries, and knows what the tray shows', async () => {
+  const relay = await startRelay();
+  onTestFinished(relay.close);
+  const digest = (words: string) => hashToken(IN_TRAY + words).slice(0, 12);
+  const dataOfSecondRelease = `
+    update contacts set name = 'Zoë';
+    delete from push_jobs where reason = 'message';
+    update device_alerts set queued_at = now(), reason = 'message', is_shown = false, tries = 2, retry_at = now()
+      where tag = '${ALERT_QUEUED}';
+    update device_alerts set shown_reason = 'message', title_digest = '${digest('Zoë')}', body_digest = '${digest('Hello')}'
+      where tag = '${IN_TRAY}';
+    insert into push_jobs (id, company_id, conversation_id, reason, user_id) values
+      ('${id(7)}', '${SHOP}', '${NIL}', 'summary', '${SHOP}'), ('${id(8)}', '${SHOP}', '${NIL}', 'recheck', '${SHOP}'),
+      ('${id(9)}', '${SHOP}', '${IN_TRAY}', 'reword', null)`;
+  const env = { SECRET_KEY, PUSH_RELAY_URL: relay.url };
+
+  const server = await startTestServer({ oldData: OLD_DATA, dataOfSecondRelease, env });
+  onTestFinished(server.close);
+  await expect.poll(() => relay.kindsTo('iphone').sort()).toEqual(['alert', 'clear', 'summary']);
+  expect(relay.to('iphone').find(({ message }) => message === 'Hello').collapse_id).toBe(ALERT_QUEUED);
+  await (await server.signIn('head@shop.example')).dismiss(IN_TRAY);
+
+  await expect
+    .poll(() => relay.to('iphone').slice(3))
+    .toMatchObject([{ message: 'No reply needed', collapse_id: IN_TRAY }]);
 });

@@ -16,7 +16,7 @@ describe('pushes', () => {
     ];
 
     const { id } = await world.company.client('Zoë', { text: 'A table?' });
-    await world.pushesSent();
+    const newIphone = await world.phoneOf(await world.server.signIn(head.email));
     await head.dismiss(id);
     await world.pushesSent();
     await head.undo(id);
@@ -32,7 +32,8 @@ describe('pushes', () => {
       collapse_id: id,
       badge: 1,
     });
-    expect(ios[1]).toMatchObject({
+    const [silentClear] = world.relay.to(newIphone);
+    expect(silentClear).toMatchObject({
       content_available: true,
       push_type: 'background',
       priority: 'normal',
@@ -51,7 +52,7 @@ describe('pushes', () => {
     });
     expect(onAndroid[1].data).toEqual({ body: body('clear') });
     expect(onAndroid[2].data.message).toBe('Espera respuesta: A table?');
-    for (const silentToTheSystem of [ios[1], ...onAndroid]) {
+    for (const silentToTheSystem of [silentClear, ...onAndroid]) {
       expect(
         Object.keys(silentToTheSystem).filter((key) => ['title', 'message', 'sound'].includes(key)),
       ).toEqual([]);
@@ -69,7 +70,7 @@ describe('pushes', () => {
       await world.phoneOf(await world.server.signIn(ana.email), 'android'),
     ];
 
-    await world.replyOnceQuiet(ana, id);
+    await ana.reply(id, 'Yes');
     await world.pushesSent();
 
     expect(phones.map(world.relay.kindsTo)).toEqual([['clear'], ['clear']]);

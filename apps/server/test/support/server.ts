@@ -45,6 +45,8 @@ export interface TestServerOptions {
   lan?: boolean;
   /** SQL that fills a database of release 0.1, which the server then upgrades. */
   oldData?: string;
+  /** SQL that is run on the way, once the database is as release 0.2 had it. */
+  dataOfSecondRelease?: string;
 }
 
 /** The real server in this process. A test file shares one, and gives each test a company of its own. */
@@ -68,6 +70,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     await inLongTransaction(database.pool, 'read write', async (client) => {
       await migrateWithin(client, () => undefined, '0001-initial');
       await client.query(oldData);
+      if (!options.dataOfSecondRelease) return;
+      await migrateWithin(client, () => undefined, '0002-follow-through');
+      await client.query(options.dataOfSecondRelease);
     });
   }
   const server = await startServer({ settings, log, webDir, database, now: clock.now });

@@ -9,6 +9,9 @@ import { startTestServer, type TestServer } from './server.ts';
 
 export { DATABASES } from './databases.ts';
 
+/** A burst would never end on a clock that stands still. */
+const NO_BURST_GAP = { burstGapMs: 0 };
+
 /** One server and push relay for the enclosing suite, and a new company for each of its tests. */
 export function useWorld(database: DatabaseKind = 'any', env: Record<string, string> = {}) {
   const world = {
@@ -38,22 +41,12 @@ export function useWorld(database: DatabaseKind = 'any', env: Record<string, str
       return token;
     },
 
-    /** Waits until the queue has nothing left but retries that are still to come. */
+    /** Waits until the company has nothing queued but retries that are still to come. */
     async pushesSent() {
       const queued = sql`select id from push_jobs
-        union all select id from device_alerts where queued_at is not null and retry_at is null`;
+        union all select id from device_alerts
+          where company_id = ${world.company.id} and due_at is not null and (tries = 0 or is_claimed)`;
       await expect.poll(async () => (await queued.execute(world.server.db)).rows).toEqual([]);
-    },
-
-    /** A queue that runs just as the channel accepts a reply may send its clear twice. This lets it run first. */
-    async replyOnceQuiet(person: Person, conversationId: string) {
-      const { standIn, messenger } = world.company;
-      await standIn.script(messenger, ['hold']);
-      const reply = person.reply(conversationId, 'Yes');
-      await standIn.untilHeld(messenger);
-      await world.pushesSent();
-      await standIn.release(messenger);
-      return reply;
     },
 
     /** A socket that closes with the test. `drain` waits until it has all that was sent to it so far. */
@@ -77,13 +70,14 @@ export function useWorld(database: DatabaseKind = 'any', env: Record<string, str
       database,
       env: { PUSH_RELAY_URL: world.relay.url, ...env },
     });
+    world.server.shortenWaits(NO_BURST_GAP);
   });
   beforeEach(async () => {
-    world.server.shortenWaits({ burstGapMs: 20 });
     world.company = await world.server.newCompany();
   });
   afterEach(() => {
     world.server.reset();
+    world.server.shortenWaits(NO_BURST_GAP);
     world.relay.reset();
   });
   afterAll(async () => {

@@ -6,11 +6,11 @@ import { timestamp } from './fields.ts';
 export type AlertReason =
   'message' | 'follow_up' | 'waiting' | 'reminder' | 'overdue' | 'window' | 'undelivered';
 
-/** A tray has one place for each client, named by the conversation's id, and these two. */
+/** A tray holds one alert for each tag. A client's tag is the conversation's id. */
 export const SUMMARY_TAG = 'summary';
 export const TEST_TAG = 'test';
 
-/** A push's `data.body`. A clear removes what is in its place, unless that has a higher `version`. */
+/** A push's `data.body`. A clear removes the alert with its tag, unless that has a higher `version`. */
 export type PushBody = { version: number } & (
   | { kind: 'alert' | 'undelivered'; conversationId: string; reason: AlertReason }
   | { kind: 'clear'; conversationId: string }

@@ -1,6 +1,7 @@
 import type { User } from '../api/accounts.ts';
 import type { AlertReason } from '../api/alerts.ts';
 import type { ConversationRow } from '../api/conversations.ts';
+import { SECOND } from '../limits.ts';
 import { type Audience, holdersOf, isAmong, type Viewer } from './holding.ts';
 import { localMinute } from './local-time.ts';
 import { isOpen, type Schedule } from './working-time.ts';
@@ -16,6 +17,9 @@ export type AlertState = Pick<
 export const TRAY_SIZE = 15;
 /** More alerts than this, falling due together, become one summary. */
 export const MAX_ALERTS_AT_ONCE = 3;
+/** Reminders and handovers that come closer together than this are one burst. */
+export const BURST_GAP_MS = SECOND;
+const LONGEST_BURST_IN_GAPS = 8;
 
 export const NO_ONE: Audience = { userId: null, heads: false };
 const NIGHT = { fromMinute: 21 * 60, toMinute: 8 * 60 };
@@ -50,15 +54,21 @@ export function isAlerted(
   return isAmong(alertedFor(reason, row), viewer) && (!viewer.away || reachesAway(reason));
 }
 
-const isReminder = (reason: AlertReason | 'summary'): boolean =>
-  reason === 'reminder' || reason === 'overdue' || reason === 'window' || reason === 'summary';
+const isReminder = (reason: AlertReason | 'summary' | null): boolean =>
+  reason === 'reminder' || reason === 'overdue' || reason === 'window';
 
 /** Reminders and handovers give way to a summary when many come together. */
-export const joinsSummary = (reason: AlertReason): boolean => reason === 'waiting' || isReminder(reason);
+export const joinsSummary = (reason: AlertReason | 'summary' | null): boolean =>
+  reason === 'waiting' || isReminder(reason);
+
+/** A burst is over once it has paused. One that never pauses is cut off, so that its summary is still prompt. */
+export const burstEndsAt = (beganAt: number, lastAlertAt: number, gapMs = BURST_GAP_MS): number =>
+  Math.min(lastAlertAt + gapMs, beganAt + LONGEST_BURST_IN_GAPS * gapMs);
 
 /** Whether an alert comes with no sound or vibration. */
 export function isQuiet(schedule: Schedule, reason: AlertReason | 'summary', time: number): boolean {
   if (schedule.hours) return !isOpen(schedule, time);
   const minute = localMinute(schedule.timeZone, time);
-  return isReminder(reason) && (minute >= NIGHT.fromMinute || minute < NIGHT.toMinute);
+  const isNight = minute >= NIGHT.fromMinute || minute < NIGHT.toMinute;
+  return isNight && (reason === 'summary' || isReminder(reason));
 }

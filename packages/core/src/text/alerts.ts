@@ -38,6 +38,18 @@ export function describeAlert(row: ConversationRow, reason: AlertReason, languag
   return { title: row.contact.name, body: body || LEADS.waiting[language] };
 }
 
+/**
+ * What an alert that is already in a tray should say, now that the client's name or message may have changed.
+ * Null leaves it alone: while our own reply is the row's preview, the client's words are not known.
+ */
+export function rewordedAlert(
+  row: ConversationRow,
+  reason: AlertReason,
+  language: Language,
+): AlertText | null {
+  return row.lastPreviewDirection === 'in' ? describeAlert(row, reason, language) : null;
+}
+
 function roughly(milliseconds: number): string {
   if (milliseconds >= 2 * DAY) return `${Math.floor(milliseconds / DAY)} d`;
   if (milliseconds >= HOUR) return `${Math.floor(milliseconds / HOUR)} h`;
@@ -65,7 +77,7 @@ export function describeSummary(count: number, longestMs: number, language: Lang
   return SUMMARIES[language](count, roughly(longestMs));
 }
 
-/** What takes an alert's place on an iPhone. None names the client. */
+/** What replaces an ended alert on an iPhone. None names the client. */
 export const ALERT_ENDINGS = {
   answered: { en: 'Answered', es: 'Respondido' },
   dismissed: { en: 'No reply needed', es: 'No requiere respuesta' },

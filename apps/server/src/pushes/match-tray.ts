@@ -1,5 +1,6 @@
 import {
   type ConversationRow,
+  describeAlert,
   type HeldAlerts,
   holdsAlert,
   keepsAlert,
@@ -16,7 +17,7 @@ import { toRow } from '../conversations/serializers.ts';
 import { countSeenBy, readWaitingCounts } from '../conversations/waiting-counts.ts';
 import { insertAll } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
-import { type NewDeviceAlert, placeOn, readDevices } from './devices.ts';
+import { digestOf, newDeviceAlert, readPhones } from './device-alerts.ts';
 
 /** Tells an app what its tray should hold. */
 export async function matchTray(context: Context, identity: Identity, inTray: string[]): Promise<HeldAlerts> {
@@ -31,29 +32,31 @@ export async function matchTray(context: Context, identity: Identity, inTray: st
       ...countSeenBy(await readWaitingCounts(tx, actor.companyId), actor),
     };
   });
-  if (context.settings.pushRelayUrl) await noteShown(context, identity.sessionId, kept, held);
+  if (context.settings.pushRelayUrl) await noteShown(context, identity, kept, held);
   return { ...held, staleIds: inTray.filter((id) => !kept.some((row) => row.id === id)), serverTime };
 }
 
-/** The app fills its tray by itself, and clears go only to phones that are known to show the alert. */
+/** The app fills its tray by itself, so the server notes what it will then have to clear or reword. */
 async function noteShown(
-  { db }: Context,
-  sessionId: string,
+  { db, now }: Context,
+  { sessionId, user }: Identity,
   kept: ConversationRow[],
   { items, count }: Pick<HeldAlerts, 'items' | 'count'>,
 ): Promise<void> {
-  const [device] = await readDevices(db, 's.id', [sessionId]);
-  if (!device) return;
+  const [phone] = await readPhones(db, 's.id', [sessionId]);
+  if (!phone) return;
   const restored = items.filter(({ id }) => !kept.some((row) => row.id === id));
   const shown = [...kept, ...restored.slice(0, Math.max(0, TRAY_SIZE - kept.length))];
-  // A new place is queued for a check, since its wait may have ended after it was read.
-  const place = (tag: string, isWaiting: boolean): NewDeviceAlert => ({
-    ...placeOn(device, tag),
-    is_shown: true,
-    shown_reason: isWaiting ? null : 'undelivered',
+  // A new row is due at once, since its wait may have ended after it was read.
+  const due_at = now();
+  const alerts = shown.map((row) => {
+    const shown_reason = row.state === 'unanswered' ? 'waiting' : 'undelivered';
+    const shown_digest = digestOf(row.id, describeAlert(row, shown_reason, user.language));
+    return newDeviceAlert(phone, row.id, { due_at, shown_reason, shown_digest });
   });
-  const places = shown.map(({ id, state }) => place(id, state === 'unanswered'));
-  if (count > TRAY_SIZE) places.push(place(SUMMARY_TAG, true));
-  const onConflict = sql`on conflict (tag, token_hash) do update set is_shown = true where not device_alerts.is_shown`;
-  await insertAll('device_alerts', places, onConflict)?.execute(db);
+  if (count > TRAY_SIZE) alerts.push(newDeviceAlert(phone, SUMMARY_TAG, { due_at, shown_reason: 'summary' }));
+  const onConflict = sql`on conflict (tag, token_hash) do update
+    set shown_reason = excluded.shown_reason, shown_digest = excluded.shown_digest
+    where device_alerts.shown_reason is null`;
+  await insertAll('device_alerts', alerts, onConflict)?.execute(db);
 }
