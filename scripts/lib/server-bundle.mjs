@@ -9,7 +9,8 @@ const require = createBundleRequire(import.meta.url);
 const __dirname = import.meta.dirname;`;
 
 /**
- * Bundles the server into `outDir`/main.js. Packages with binaries stay outside, as the root's dependencies.
+ * Bundles the server into `outDir`/main.js, with the stand-in's page beside it.
+ * Packages with binaries stay outside, as the root's dependencies.
  * @param {string} outDir
  * @returns {Promise<void>}
  */
@@ -27,4 +28,5 @@ export async function bundleServer(outDir) {
     banner: { js: COMMON_JS_NAMES },
     logLevel: 'warning',
   });
+  fs.cpSync(path.join(root, 'packages/stand-in/src/page'), path.join(outDir, 'page'), { recursive: true });
 }

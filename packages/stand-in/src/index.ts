@@ -1,15 +1,15 @@
+import { fileURLToPath } from 'node:url';
+import staticFiles from '@fastify/static';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { controlApi } from './control-api.ts';
 import { messengerApi } from './messenger-api.ts';
 import { badRequest, Refused } from './outcomes.ts';
-import { pageMarkup } from './page/markup.ts';
-import { PAGE_SCRIPT } from './page/script.ts';
-import { PAGE_STYLES } from './page/styles.ts';
 import { Simulation, type StandInOptions } from './simulation.ts';
 import { socialDmApi } from './social-dm-api.ts';
 
-export type { StandInOptions };
+/** The server's build copies this folder to beside its bundle. */
+const PAGE_FOLDER = fileURLToPath(new URL('page', import.meta.url));
 
 function asRefusal(error: FastifyError): Refused {
   if (error instanceof Refused) return error;
@@ -34,11 +34,9 @@ export async function standIn(app: FastifyInstance, options: StandInOptions): Pr
     return reply.code(status).send({ error: { ...wire, type: 'OAuthException' } });
   });
 
-  await app.register(messengerApi, { simulation, prefix: '/messenger' });
-  await app.register(socialDmApi, { simulation, prefix: '/social_dm' });
-  await app.register(controlApi, { simulation });
-
-  app.get('/', (_request, reply) => reply.type('text/html; charset=utf-8').send(pageMarkup(app.prefix)));
-  app.get('/page.js', (_request, reply) => reply.type('text/javascript; charset=utf-8').send(PAGE_SCRIPT));
-  app.get('/page.css', (_request, reply) => reply.type('text/css; charset=utf-8').send(PAGE_STYLES));
+  await app.register(async (scope) => messengerApi(scope, simulation), { prefix: '/messenger' });
+  await app.register(async (scope) => socialDmApi(scope, simulation), { prefix: '/social_dm' });
+  controlApi(app, simulation);
+  await app.register(staticFiles, { root: PAGE_FOLDER, decorateReply: false });
+  app.get('', (_request, reply) => reply.redirect(`${app.prefix}/`));
 }

@@ -1,65 +1,72 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { ChannelType } from '@sales-chat/core';
-import { BoundedMap } from './bounded-map.ts';
-import type { CallKind, Outcome } from './outcomes.ts';
+import { type ChannelType, SECOND } from '@sales-chat/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import type { StoredFile } from './files.ts';
+import { type CallKind, type Outcome, refusal, refused, Refused } from './outcomes.ts';
 import { SAMPLE_TEMPLATES, type WireTemplate } from './templates.ts';
-import { type AccountKey, type Client, type Envelope, signedRequest } from './webhooks.ts';
+import { type AccountKey, type Client, type Envelope, newMessageId, signedRequest } from './webhooks.ts';
 
 export interface StandInOptions {
+  prefix: string;
   appSecret: (type: ChannelType) => string;
   now: () => Date;
   serverUrl: () => string;
   listAccounts: () => Promise<(AccountKey & { displayName: string })[]>;
 }
 
-export interface AccountState {
+interface AccountState {
   /** What the next calls of each kind will meet. After these they are accepted. */
   scripts: Partial<Record<CallKind, Outcome[]>>;
   /** The calls now held, each as the function that lets it go on. */
-  held: Set<(outcome: Outcome) => void>;
+  held: ((outcome: Outcome) => void)[];
   /** Whether a send is followed by its statuses or its echo. */
   autoEvents: boolean;
   templates: WireTemplate[];
 }
 
 /** A message as the client's own phone would show it. */
-export interface ChatMessage extends AccountKey {
-  id: string;
-  client: Client;
+export interface ChatMessage extends Envelope {
   from: 'client' | 'business';
   text: string;
-  photoId: string | null;
+  photoId?: string;
   document?: { id: string; name: string };
-  template?: string;
   tag?: string;
-  callId: string | null;
-  failed: boolean;
-  at: number;
-}
-
-export interface StoredFile {
-  mime: string;
-  bytes: Buffer;
+  callId?: string;
+  failed?: boolean;
 }
 
 const MAX_ENTRIES = 10_000;
 const MAX_FILE_BYTES = 128 * 1024 * 1024;
+const WEBHOOK_DELAY_MS = 150;
 
-const fingerprint = (credential: string): string => createHash('sha256').update(credential).digest('hex');
+export const chatKey = ({ type, accountRef, client }: Omit<Envelope, 'id' | 'at'>): string =>
+  `${type}/${accountRef}/${client.userId}`;
 
-const chatKey = ({ type, accountRef }: AccountKey, { userId }: Client): string =>
-  `${type}/${accountRef}/${userId}`;
+/** Any token will do. What stands before its first colon is the id of the account that it belongs to. */
+export function accountOfToken(type: ChannelType, token: string | undefined): AccountKey {
+  if (!token) throw new Refused(401, { code: 190, message: 'An access token is required.' });
+  return { type, accountRef: decodeURIComponent(token.replace(/:.*/, '')) };
+}
 
-/** All that the stand-in knows. It is in memory only, and bounded. */
+export function callerOf(type: ChannelType, request: FastifyRequest): AccountKey {
+  return accountOfToken(type, /^Bearer (\S+)$/.exec(request.headers.authorization ?? '')?.[1]);
+}
+
+/** What both simulated channels know and do. It is in memory only, and bounded. */
 export class Simulation {
-  readonly messages = new BoundedMap<ChatMessage>(MAX_ENTRIES);
-  readonly files = new BoundedMap<StoredFile>(MAX_FILE_BYTES, ({ bytes }) => bytes.length + 1024);
-  private readonly accounts = new BoundedMap<AccountState>(MAX_ENTRIES);
-  private readonly clients = new BoundedMap<Client>(MAX_ENTRIES);
-  private readonly lastHeard = new BoundedMap<number>(MAX_ENTRIES);
-  private readonly credentialOwners = new BoundedMap<string>(MAX_ENTRIES);
+  readonly messages = new LRUCache<string, ChatMessage>({ max: MAX_ENTRIES });
+  /** By phone number and by user id. */
+  readonly clients = new LRUCache<string, Client>({ max: MAX_ENTRIES });
+  /** By `chatKey`. */
+  readonly clientLastWroteAt = new LRUCache<string, number>({ max: MAX_ENTRIES });
+  readonly files = new LRUCache<string, StoredFile>({ maxSize: MAX_FILE_BYTES });
+  private readonly accounts = new LRUCache<string, AccountState>({
+    max: MAX_ENTRIES,
+    memoMethod: () => ({ scripts: {}, held: [], autoEvents: true, templates: SAMPLE_TEMPLATES }),
+  });
   private readonly running = new AbortController();
 
   constructor(readonly options: StandInOptions) {
@@ -67,48 +74,50 @@ export class Simulation {
   }
 
   account({ type, accountRef }: AccountKey): AccountState {
-    const key = `${type}/${accountRef}`;
-    return (
-      this.accounts.get(key) ??
-      this.accounts.set(key, { scripts: {}, held: new Set(), autoEvents: true, templates: SAMPLE_TEMPLATES })
-    );
+    return this.accounts.memo(`${type}/${accountRef}`);
   }
 
   now(): number {
     return this.options.now().getTime();
   }
 
-  hearFrom(envelope: Envelope): void {
-    const key = chatKey(envelope, envelope.client);
-    this.lastHeard.set(key, Math.max(this.lastHeard.get(key) ?? 0, envelope.at));
-  }
-
-  /** None for a client who has not written through the stand-in since it started, as it cannot know. */
-  silenceOf(account: AccountKey, client: Client): number {
-    return this.now() - (this.lastHeard.get(chatKey(account, client)) ?? this.now());
-  }
-
   rememberClient(client: Client): Client {
-    if (client.phone) this.clients.set(client.phone, client);
-    return this.clients.set(client.userId, client);
+    for (const address of [client.userId, client.phone]) if (address) this.clients.set(address, client);
+    return client;
   }
 
-  clientAt(phoneOrUserId: string): Client | undefined {
-    return this.clients.get(phoneOrUserId);
+  /** `origin` is the server's address as whoever opens the file knows it. */
+  keepFile(file: StoredFile, origin = this.options.serverUrl()): { id: string; mime: string; url: string } {
+    const id = randomUUID();
+    this.files.set(id, file, { size: file.bytes.length + 1024 });
+    return { id, mime: file.mime, url: `${origin}${this.options.prefix}/files/${id}` };
   }
 
-  rememberCredential(type: ChannelType, credential: string, accountRef: string): void {
-    this.credentialOwners.set(`${type}/${fingerprint(credential)}`, accountRef);
+  /** Plays the next outcome scripted for this kind of call. Returns only if the call is to take effect. */
+  async playOutcome(key: AccountKey, kind: CallKind, reply: FastifyReply): Promise<Outcome> {
+    const { scripts, held } = this.account(key);
+    let outcome = scripts[kind]?.shift() ?? 'accept';
+    if (outcome === 'hold') outcome = await new Promise<Outcome>((release) => held.push(release));
+    if (outcome === 'delay') await this.pause(10 * SECOND);
+    if (outcome === 'drop' || outcome === 'deliver_and_drop') reply.raw.destroy();
+    const cause = outcome === 'drop' ? 'unknown_error' : refusal.safeParse(outcome).data;
+    if (cause) throw refused(key.type, cause);
+    return outcome;
   }
 
-  /** For the calls whose address does not name the account. */
-  ownerOf(type: ChannelType, credential: string): AccountKey {
-    return { type, accountRef: this.credentialOwners.get(`${type}/${fingerprint(credential)}`) ?? '' };
-  }
-
-  keepFile(file: StoredFile, id: string = randomUUID()): string {
-    this.files.set(id, file);
-    return id;
+  /** Hands a reply to its client, unless they last wrote over `windowMs` ago or the script refuses it. */
+  async deliver(
+    sent: Omit<ChatMessage, 'id' | 'at' | 'from'>,
+    windowMs: number,
+    reply: FastifyReply,
+  ): Promise<{ message: ChatMessage; outcome: Outcome }> {
+    // For a client who has not written here since the start, the window counts as open.
+    const wroteAt = this.clientLastWroteAt.get(chatKey(sent)) ?? this.now();
+    if (this.now() - wroteAt >= windowMs) throw refused(sent.type, 'window_closed');
+    const outcome = await this.playOutcome(sent, 'send', reply);
+    const message: ChatMessage = { ...sent, id: newMessageId(sent.type), at: this.now(), from: 'business' };
+    this.messages.set(message.id, message);
+    return { message, outcome };
   }
 
   /** Gives the status with which the server answered. */
@@ -121,9 +130,12 @@ export class Simulation {
     return response.status;
   }
 
-  /** Ends early when the server stops. */
-  async pause(milliseconds: number): Promise<void> {
-    await sleep(milliseconds, undefined, { signal: this.running.signal }).catch(() => undefined);
+  /** Posts the statuses or the echo that follow a reply. */
+  postAfter(message: ChatMessage, webhooks: object[]): void {
+    if (!this.account(message).autoEvents) return;
+    this.later(WEBHOOK_DELAY_MS, async () => {
+      for (const webhook of webhooks) if (!message.failed) await this.post(message.type, webhook);
+    });
   }
 
   /** For webhooks that nobody waits for. They are lost if the server stops first. */
@@ -136,5 +148,10 @@ export class Simulation {
   stop(): void {
     this.running.abort();
     for (const { held } of this.accounts.values()) for (const release of held) release('drop');
+  }
+
+  /** Ends early when the server stops. */
+  private async pause(milliseconds: number): Promise<void> {
+    await sleep(milliseconds, undefined, { signal: this.running.signal }).catch(() => undefined);
   }
 }

@@ -1,6 +1,6 @@
 /** Message templates, in the form in which the vendor lists them and with the checks that it makes on a send. */
 import { z } from 'zod';
-import { Refused } from './outcomes.ts';
+import { badRequest } from './outcomes.ts';
 
 export const wireTemplate = z.looseObject({
   name: z.string(),
@@ -68,19 +68,15 @@ export const SAMPLE_TEMPLATES = wireTemplate.array().parse([
 
 const UNSENDABLE: Record<string, number> = { PAUSED: 132015, DISABLED: 132016 };
 
-function refuse(code: number, message: string): never {
-  throw new Refused(400, { code, message });
-}
-
 function filled(text: string, given: z.infer<typeof parameter>[]): string {
   const slots = /\{\{(\w+)\}\}/g;
-  if (new Set(text.match(slots)).size !== given.length) refuse(132000, 'The number of parameters is wrong.');
+  if (new Set(text.match(slots)).size !== given.length) throw badRequest('Wrong parameter count.', 132000);
   return text.replace(slots, (_, name: string) => {
     const value = /^\d+$/.test(name)
       ? given.filter(({ parameter_name }) => !parameter_name)[Number(name) - 1]
       : given.find(({ parameter_name }) => parameter_name === name);
-    if (!value) refuse(132012, 'A parameter does not match the template.');
-    if (/^$|[\n\t]| {5}/.test(value.text)) refuse(132018, 'A parameter is empty or has forbidden spacing.');
+    if (!value) throw badRequest('A parameter does not match the template.', 132012);
+    if (/^$|[\n\t]| {5}/.test(value.text)) throw badRequest('A parameter is empty or badly spaced.', 132018);
     return value.text;
   });
 }
@@ -91,12 +87,14 @@ export function renderTemplate(templates: WireTemplate[], sent: z.infer<typeof t
     ({ name, language }) => name === sent.name && language === sent.language.code,
   );
   if (template?.status !== 'APPROVED') {
-    refuse(UNSENDABLE[template?.status ?? ''] ?? 132001, 'The template cannot be sent in this language.');
+    const code = UNSENDABLE[template?.status ?? ''] ?? 132001;
+    throw badRequest('The template cannot be sent in this language.', code);
   }
   const texts = template.components.flatMap(({ type, text }) => {
     const given = sent.components.find((component) => component.type.toUpperCase() === type);
     const shown = text && filled(text, given?.parameters ?? []);
-    if (shown && [...shown].length > (type === 'BODY' ? 1024 : 60)) refuse(132005, 'The text is too long.');
+    const maxLength = type === 'BODY' ? 1024 : 60;
+    if (shown && [...shown].length > maxLength) throw badRequest('The text is too long.', 132005);
     return shown ?? [];
   });
   return texts.join('\n\n');

@@ -11,7 +11,7 @@ export interface AccountKey {
 export interface Client {
   name: string;
   userId: string;
-  phone: string | null;
+  phone?: string;
 }
 
 /** One message between an account and a client. `at` is in epoch milliseconds. */
@@ -21,17 +21,18 @@ export interface Envelope extends AccountKey {
   at: number;
 }
 
-interface Media {
+type Author = 'client' | 'business';
+
+export interface Media {
+  type: 'image' | 'audio' | 'file';
   id: string;
   mime: string;
   url: string;
 }
 
-export interface MessageContent {
+interface MessageContent {
   text: string;
-  photo?: Media;
-  voice?: Media;
-  document?: Media;
+  file?: Media;
   /** The id of the message that it quotes. */
   quotes?: string;
 }
@@ -39,15 +40,13 @@ export interface MessageContent {
 /** The business account that holds a number's templates and subscription. */
 export const businessOf = (accountRef: string): string => `2${accountRef}`;
 
-export type WireStatus = 'sent' | 'delivered' | 'read' | 'failed';
-
 /** The same ids for a name, after a restart too. No country has the calling code 999. */
 export function clientNamed(type: ChannelType, name: string): Client {
   const hash = createHash('sha256').update(name.normalize().toLowerCase()).digest();
   const digits = hash.readBigUInt64BE().toString().padStart(20, '0');
   return type === 'messenger'
     ? { name, userId: `ZZ.${digits}`, phone: `999${digits.slice(-10)}` }
-    : { name, userId: `8${digits.slice(-16)}`, phone: null };
+    : { name, userId: `8${digits.slice(-16)}` };
 }
 
 export function newMessageId(type: ChannelType): string {
@@ -56,38 +55,38 @@ export function newMessageId(type: ChannelType): string {
 
 const seconds = (at: number): string => String(Math.floor(at / 1000));
 
-function messengerChange({ accountRef, client }: Envelope, field: string, items: object): object {
-  const value = {
+export function businessChange(accountRef: string, field: string, value: object): object {
+  const entry = { id: businessOf(accountRef), changes: [{ field, value }] };
+  return { object: 'whatsapp_business_account', entry: [entry] };
+}
+
+export function messengerChange({ accountRef, client }: Envelope, field: string, items: object): object {
+  return businessChange(accountRef, field, {
     messaging_product: 'whatsapp',
     metadata: { display_phone_number: '9990000000000', phone_number_id: accountRef },
-    contacts: [{ profile: { name: client.name }, wa_id: client.phone ?? undefined, user_id: client.userId }],
+    contacts: [{ profile: { name: client.name }, wa_id: client.phone, user_id: client.userId }],
     ...items,
-  };
-  return businessChange(accountRef, field, value);
+  });
 }
 
-function businessChange(accountRef: string, field: string, value: object): object {
-  return {
-    object: 'whatsapp_business_account',
-    entry: [{ id: businessOf(accountRef), changes: [{ field, value }] }],
-  };
-}
-
-export function templateNotice(accountRef: string): object {
-  return businessChange(accountRef, 'message_template_status_update', { event: 'APPROVED' });
-}
-
-export function messengerMessage(
-  envelope: Envelope,
-  type: string,
-  content: unknown,
-  quotes?: string,
-): object {
+export function messengerMessage(envelope: Envelope, type: string, content: object, quotes?: string): object {
   const { client, id, at } = envelope;
-  const sender = { from: client.phone ?? undefined, from_user_id: client.userId };
+  const sender = { from: client.phone, from_user_id: client.userId };
   const context = quotes && { id: quotes };
   const messages = [{ ...sender, id, timestamp: seconds(at), context, type, [type]: content }];
   return messengerChange(envelope, 'messages', { messages });
+}
+
+export function messengerStatus(
+  envelope: Envelope & { callId?: string },
+  status: 'sent' | 'delivered' | 'read' | 'failed',
+  error?: WireError,
+): object {
+  const { client, id, at, callId } = envelope;
+  const recipient = { recipient_id: client.phone, recipient_user_id: client.userId };
+  const errors = error && [{ ...error, title: error.message }];
+  const item = { ...recipient, id, status, timestamp: seconds(at), biz_opaque_callback_data: callId, errors };
+  return messengerChange(envelope, 'messages', { statuses: [item] });
 }
 
 /** A call that rings, and ends with nobody having taken it. */
@@ -99,68 +98,32 @@ export function missedCallWebhooks(envelope: Envelope): object[] {
   );
 }
 
-export function socialDmEvent(envelope: Envelope, payload: object, isOwn = false): object {
+export function socialDmEvent(envelope: Envelope, payload: object, from: Author = 'client'): object {
   const { accountRef, client, at } = envelope;
-  const [sender, recipient] = isOwn ? [accountRef, client.userId] : [client.userId, accountRef];
+  const [sender, recipient] = from === 'client' ? [client.userId, accountRef] : [accountRef, client.userId];
   const event = { sender: { id: sender }, recipient: { id: recipient }, timestamp: at, ...payload };
   return { object: 'instagram', entry: [{ id: accountRef, time: at, messaging: [event] }] };
 }
 
-function socialDmContent({ text, photo, voice, document, quotes }: MessageContent): object {
-  const attachments = Object.entries({ image: photo, audio: voice, file: document }).flatMap(
-    ([type, media]) => (media ? { type, payload: { url: media.url } } : []),
-  );
-  return {
+export function socialDmMessage(envelope: Envelope, content: MessageContent, from: Author): object {
+  const { text, file, quotes } = content;
+  const message = {
+    mid: envelope.id,
+    is_echo: from === 'business' || undefined,
     text: text || undefined,
-    attachments: attachments.length > 0 ? attachments : undefined,
+    attachments: file && [{ type: file.type, payload: { url: file.url } }],
     reply_to: quotes && { mid: quotes },
   };
+  return socialDmEvent(envelope, { message }, from);
 }
 
+/** A client's message, on either channel. */
 export function messageWebhook(envelope: Envelope, content: MessageContent): object {
-  if (envelope.type === 'social_dm') {
-    return socialDmEvent(envelope, { message: { mid: envelope.id, ...socialDmContent(content) } });
-  }
-  const { text, photo, voice, quotes } = content;
-  const media = ({ id, mime }: Media): object => ({ id, mime_type: mime });
-  if (voice) return messengerMessage(envelope, 'audio', { ...media(voice), voice: true }, quotes);
-  return photo
-    ? messengerMessage(envelope, 'image', { ...media(photo), caption: text || undefined }, quotes)
-    : messengerMessage(envelope, 'text', { body: text }, quotes);
-}
-
-export function echoWebhook(envelope: Envelope, content: MessageContent): object {
-  const { type, client, id, at } = envelope;
-  if (type === 'social_dm') {
-    return socialDmEvent(
-      envelope,
-      { message: { mid: id, is_echo: true, ...socialDmContent(content) } },
-      true,
-    );
-  }
-  const recipient = { to: client.phone ?? undefined, to_user_id: client.userId };
-  const echo = { ...recipient, id, timestamp: seconds(at), type: 'text', text: { body: content.text } };
-  return messengerChange(envelope, 'smb_message_echoes', { message_echoes: [echo] });
-}
-
-/** social_dm reports only that a message was read. */
-export function statusWebhook(
-  envelope: Envelope,
-  status: WireStatus,
-  details: { callId?: string | null; error?: WireError } = {},
-): object {
-  const { type, client, id, at } = envelope;
-  if (type === 'social_dm') return socialDmEvent(envelope, { read: { mid: id } });
-  const item = {
-    id,
-    status,
-    timestamp: seconds(at),
-    recipient_id: client.phone ?? undefined,
-    recipient_user_id: client.userId,
-    biz_opaque_callback_data: details.callId ?? undefined,
-    errors: details.error && [{ ...details.error, title: details.error.message }],
-  };
-  return messengerChange(envelope, 'messages', { statuses: [item] });
+  if (envelope.type === 'social_dm') return socialDmMessage(envelope, content, 'client');
+  const { text, file, quotes } = content;
+  if (!file) return messengerMessage(envelope, 'text', { body: text }, quotes);
+  const details = file.type === 'audio' ? { voice: true } : { caption: text || undefined };
+  return messengerMessage(envelope, file.type, { id: file.id, mime_type: file.mime, ...details }, quotes);
 }
 
 /** Like the channels, writes and signs whatever is not ASCII in its escaped form. */

@@ -28,7 +28,7 @@ describe('connecting', () => {
       'GET /v25.0/me?fields=user_id,username',
       'POST /v25.0/1001/subscribed_apps?subscribed_fields=messages,messaging_postbacks,messaging_seen,message_reactions,messaging_referral,standby,message_edit',
     ]);
-    expect(api.requests[0]?.headers).not.toHaveProperty('x-account-hint');
+    expect(api.requests[0]?.headers.authorization).toBe('Bearer secret-credential');
   });
 
   test.each(['standby', 'message_edit'])(

@@ -2,15 +2,16 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { ChannelType } from '@sales-chat/core';
+import { standIn } from '@sales-chat/stand-in';
+import { Simulation, type StandInOptions } from '@sales-chat/stand-in/simulation';
 import Fastify from 'fastify';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import type { OutgoingCall } from '../../src/adapters/shared/adapter.ts';
 import type { ChannelEvent } from '../../src/adapters/shared/events.ts';
-import { createAdapter } from '../../src/adapters/registry.ts';
+import { ChannelRegistry, createAdapter } from '../../src/adapters/registry.ts';
 import { hasValidSignature } from '../../src/adapters/shared/signature.ts';
-import { standIn } from '@sales-chat/stand-in';
-import { BoundedMap } from '@sales-chat/stand-in/bounded-map';
+import type { Settings } from '../../src/settings/settings.ts';
 import { fakeApi } from '../support/fake-api.ts';
 import { standInClient, webhooksFrom } from '../support/stand-in.ts';
 import { tempDir } from '../support/temp-dir.ts';
@@ -143,7 +144,7 @@ test('social_dm gives names and new credentials, and fetches photos from its own
   await control.write(account, 'Zoë', 'Hi');
   expect(await adapter.lookUpProfile!(account, recipient.userId, signal)).toMatchObject({ name: 'Zoë' });
   expect(await adapter.renewCredential!(account, signal)).toMatchObject({
-    credential: expect.stringMatching(/^renewed-/),
+    credential: expect.stringMatching(/^shop:renewed-/),
   });
 
   const other = await fakeApi((response) => response.end(png));
@@ -153,8 +154,26 @@ test('social_dm gives names and new credentials, and fetches photos from its own
   expect(other.requests).toEqual([]);
 });
 
-test('its memory is bounded: the oldest entries go first', () => {
-  const recent = new BoundedMap<string>(5, (text) => text.length);
-  for (const text of ['aa', 'bb', 'aa', 'ccc']) recent.set(text, text);
-  expect(recent.values()).toEqual(['aa', 'ccc']);
+test('its memory is bounded: the oldest files go first', () => {
+  const simulation = new Simulation({ serverUrl: () => '' } as StandInOptions);
+  const file = { mime: 'video/mp4', bytes: Buffer.alloc(50_000_000) };
+  const ids = [file, file, file].map((each) => simulation.keepFile(each).id);
+  expect(ids.map((id) => simulation.files.has(id))).toEqual([false, true, true]);
+});
+
+test('social_dm knows the account of each token, so one token can connect two accounts', async () => {
+  const { adapter } = await start('social_dm');
+  const settings = { mode: 'local', channels: {} } as Settings;
+  for (const accountRef of ['oak', 'ash: ñ/1']) {
+    const account = new ChannelRegistry(settings, () => '').account('social_dm', accountRef, 'x');
+    expect(await adapter.connect(account, signal)).toMatchObject({ displayName: `@stand_in_${accountRef}` });
+  }
+});
+
+test('its page is served with its files, also from the address with no slash', async () => {
+  const { url } = await start('messenger');
+  const page = await fetch(`${url}/stand-in`);
+  const files = Array.from((await page.text()).matchAll(/"(page\.\w+)"/g), ([, name]) => name!);
+  expect(files).toEqual(['page.css', 'page.js']);
+  for (const name of files) expect((await fetch(new URL(name, page.url))).status).toBe(200);
 });

@@ -9,7 +9,6 @@ export { postWebhook, signedRequest, webhooksFrom } from './webhook-bodies.ts';
 interface TestFile {
   mime: string;
   bytes: Buffer;
-  id?: string;
 }
 
 const encoded = ({ bytes, ...file }: TestFile) => ({ ...file, base64: bytes.toString('base64') });
@@ -27,9 +26,9 @@ export function standInClient(serverUrl: string) {
     return (await response.json()) as T;
   }
   const key = ({ type, accountRef }: AccountKey) => ({ type, accountRef });
-  const state = (account: AccountKey) =>
-    call<{ held: number; scripts: Partial<Record<CallKind, Outcome[]>> }>(
-      `state?${new URLSearchParams(key(account))}`,
+  const state = (account: AccountKey, name?: string) =>
+    call<{ held: number; scripts: Partial<Record<CallKind, Outcome[]>>; messages: ChatMessage[] }>(
+      `state?${new URLSearchParams({ ...key(account), ...(name && { name }) })}`,
     );
 
   /** Waits until that many calls are being held. */
@@ -58,9 +57,7 @@ export function standInClient(serverUrl: string) {
 
     /** The replies that reached one client, or any client of the account, oldest first. */
     async received(account: AccountKey, name?: string): Promise<ChatMessage[]> {
-      const query = new URLSearchParams({ ...key(account), ...(name && { name }) });
-      const { items } = await call<{ items: ChatMessage[] }>(`messages?${query}`);
-      return items.filter(({ from }) => from === 'business');
+      return (await state(account, name)).messages.filter(({ from }) => from === 'business');
     },
 
     /** Sets the outcomes of the account's next calls, in place of any still to come. */

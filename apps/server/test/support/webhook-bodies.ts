@@ -4,14 +4,15 @@ import {
   type AccountKey,
   type Client,
   clientNamed,
-  echoWebhook,
   messageWebhook,
+  type Media,
+  messengerChange,
   messengerMessage,
+  messengerStatus,
   newMessageId,
   signedRequest,
   socialDmEvent,
-  statusWebhook,
-  type WireStatus,
+  socialDmMessage,
 } from '@sales-chat/stand-in/webhooks';
 
 export { signedRequest };
@@ -20,6 +21,8 @@ interface Stamp {
   id?: string;
   at?: Date | number;
 }
+
+type WireStatus = Parameters<typeof messengerStatus>[1];
 
 interface WireEntry {
   changes?: { value: { messages: object[] } }[];
@@ -49,8 +52,18 @@ export function webhooksFrom({ type, accountRef }: AccountKey, who: string | Cli
     return body;
   }
 
+  function echo(text: string, stamp?: Stamp, file?: Media) {
+    const sent = envelope(stamp);
+    if (type === 'social_dm') return socialDmMessage(sent, { text, file }, 'business');
+    const timestamp = String(Math.floor(sent.at / 1000));
+    const item = { to: client.phone, to_user_id: client.userId, id: sent.id, timestamp };
+    const message_echoes = [{ ...item, type: 'text', text: { body: text } }];
+    return messengerChange(sent, 'smb_message_echoes', { message_echoes });
+  }
+
   return {
     client,
+    echo,
     quote: (id: string, text: string) =>
       textWith(text, type === 'messenger' ? { context: { id } } : { reply_to: { mid: id } }),
     aboutProduct: (id: string, text: string) =>
@@ -68,17 +81,14 @@ export function webhooksFrom({ type, accountRef }: AccountKey, who: string | Cli
     /** Only messenger says that a message was forwarded. */
     forward: (text: string) => textWith(text, { context: { forwarded: true } }),
     photoEcho: (stamp?: Stamp) =>
-      echoWebhook(envelope(stamp), {
-        text: '',
-        photo: { id: '1', mime: 'image/png', url: 'https://cdn.example.invalid/1' },
-      }),
+      echo('', stamp, { type: 'image', id: '1', mime: 'image/png', url: 'https://cdn.example.invalid/1' }),
     text: (text: string, stamp?: Stamp) => messageWebhook(envelope(stamp), { text }),
-    echo: (text: string, stamp?: Stamp) => echoWebhook(envelope(stamp), { text }),
 
     /** On social_dm every status is a read receipt. */
     status(id: string, status: WireStatus, extra: { callId?: string | null; cause?: Refusal } = {}) {
+      if (type === 'social_dm') return socialDmEvent(envelope({ id }), { read: { mid: id } });
       const error = status === 'failed' ? refused(type, extra.cause ?? 'permanent').wire : undefined;
-      return statusWebhook(envelope({ id }), status, { callId: extra.callId, error });
+      return messengerStatus({ ...envelope({ id }), callId: extra.callId ?? undefined }, status, error);
     },
 
     reaction: (targetId: string, emoji: string | null, stamp?: Stamp) =>
