@@ -57,12 +57,12 @@ export function parkUpdate(
   ]);
 }
 
-/** True if any was waiting. */
+/** Applies the updates that were waiting for these messages. */
 export async function applyParkedUpdates(
   context: Context,
   targets: (readonly [channelId: string, externalId: string])[],
-): Promise<boolean> {
-  if (targets.length === 0) return false;
+): Promise<void> {
+  if (targets.length === 0) return;
   const { rows } = await sql<Parked>`
     select parked.* from ${channelRefs(targets)} cross join lateral (
       select * from parked_news where channel_id = wanted.channel_id and target_id = wanted.ref offset 0
@@ -71,7 +71,6 @@ export async function applyParkedUpdates(
     if (await apply(context, channel_id, update))
       await context.db.deleteFrom('parked_news').where('id', '=', id).execute();
   }
-  return rows.length > 0;
 }
 
 /** For a process that died between recording a send and looking for its updates. */

@@ -24,21 +24,19 @@ function parseRows<T>(json: string): T {
   ) as T;
 }
 
-/**
- * A reply with its calls, under its conversation's lock. It counts as an answer only while all of it is out.
- */
+/** A reply with its calls, under its conversation's lock. It is an answer only while all of its parts are out. */
 export class TrackedReply {
   /** When the attempt under way was asked for. */
   private readonly queuedAt: Date | null;
   /** A reply that the channel has never taken whole has no answer on record. */
   private mayHaveAnswer: boolean;
 
-  private constructor(
+  constructor(
     readonly changes: ChangeSet,
     readonly conversation: LockedConversation,
     readonly message: MessageRecord,
-    readonly calls: SendCallRecord[],
-    public outboxEntry: OutboxRecord | undefined,
+    readonly calls: SendCallRecord[] = [],
+    public outboxEntry?: OutboxRecord,
   ) {
     this.queuedAt = outboxEntry?.queued_at ?? null;
     this.mayHaveAnswer = wasAccepted(this.partsTotal, calls);
@@ -94,10 +92,10 @@ export class TrackedReply {
 
     if (acceptedAt && !hasGoneOut(was)) {
       message.failed_version = null;
-      await this.takeEffect(acceptedAt);
+      await this.countAsAnswer(acceptedAt);
       await clearNotDelivered(changes.tx, conversation, message.attempt_version ?? 0);
     }
-    if (!acceptedAt && hasGoneOut(was)) await this.withdraw();
+    if (!acceptedAt && hasGoneOut(was)) await this.withdrawAnswer();
     if (status === 'failed' && was !== 'failed') {
       message.failed_version = conversation.bumpVersion();
       conversation.record.not_delivered = true;
@@ -109,7 +107,7 @@ export class TrackedReply {
     }
   }
 
-  private async takeEffect(acceptedAt: Date): Promise<void> {
+  private async countAsAnswer(acceptedAt: Date): Promise<void> {
     const { changes, conversation, message } = this;
     const { id, sent_by: author_id, sent_by_name: author_name, seen_seq } = message;
     if (author_id === null || author_name === null || seen_seq === null) throw new Error(`${id} is no reply`);
@@ -117,8 +115,7 @@ export class TrackedReply {
     const earlier = this.mayHaveAnswer ? await readAnswer(changes.tx, id) : undefined;
     this.mayHaveAnswer = true;
     if (earlier?.at.getTime() === acceptedAt.getTime() && earlier.seen_seq === seen_seq) {
-      // Reported failed and then delivered: it takes its old place, as if the reports had come the other way
-      // round.
+      // Reported failed and then delivered: the same answer counts again, as if the reports had come in order.
       return (await this.historyAround(earlier)).apply({ ...earlier, ended_at: null }, { isNew: false });
     }
     const facts = {
@@ -146,7 +143,7 @@ export class TrackedReply {
     if (author?.role === 'head') conversation.assign(author, message.id);
   }
 
-  private async withdraw(): Promise<void> {
+  private async withdrawAnswer(): Promise<void> {
     const answer = await readAnswer(this.changes.tx, this.message.id);
     if (!answer) throw new Error(`${this.message.id} went out but has no answer`);
     const recent = await this.historyAround(answer);

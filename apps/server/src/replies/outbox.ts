@@ -1,42 +1,38 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@sales-chat/core';
+import { pick, retry } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { CallResult, OutgoingCall } from '../adapters/shared/adapter.ts';
 import { type ChannelAccess, openChannel } from '../channels/access.ts';
 import { recordCallResult } from '../channels/health.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
-import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
+import { changeConversations } from '../conversations/change-set.ts';
 import type { MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
 import { applyParkedUpdates } from '../delivery/message-updates.ts';
 import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
-import type { ReplyRef } from '../delivery/tracked-reply.ts';
+import { type ReplyRef, TrackedReply } from '../delivery/tracked-reply.ts';
 import { eraseLateReply } from '../erasure/erase.ts';
 import { mediaFile, mediaIdOf, signedMediaPath } from '../media/locations.ts';
 import { ChannelLimiter } from '../work/channel-limiter.ts';
 import type { Loop, Stoppable } from '../work/loop.ts';
 import { inTurn } from '../work/turns.ts';
 import {
-  beginSending,
-  type Caller,
+  addToQueue,
+  advance,
   finishCall,
-  type FinishedCall,
   outboxEntries,
+  resumeIfDue,
   type StartedCall,
 } from './send-step.ts';
 
 const SENDS_PER_CHANNEL = 50;
-const RECORDING_TRIES = 120;
+const RECORDING_RETRIES = 120;
 const OUTCOME_POLL_MS = 100;
 
-type QueuedReply = Pick<OutboxRecord, 'message_id' | 'conversation_id' | 'channel_id'>;
-
-/**
- * Sends stored replies: each conversation's in the order written, and different conversations' side by side.
- */
+/** Sends stored replies: each conversation's in the order written, and different conversations' side by side. */
 export class Outbox implements Stoppable {
-  private readonly limiter: ChannelLimiter<MessageRecord | undefined>;
-  private readonly storing = new Set<Promise<unknown>>();
+  private readonly limiter: ChannelLimiter;
   private loop: Loop | null = null;
   private stopping = false;
 
@@ -46,62 +42,64 @@ export class Outbox implements Stoppable {
 
   start(): void {
     this.loop = outboxEntries.start(this.context, async () => {
-      for (const reply of await this.findDue()) this.send(reply);
+      for (const entry of await this.findDue()) {
+        this.limiter.run(entry.message_id, entry.channel_id, async () =>
+          this.makeCalls(await this.changeReply(entry, resumeIfDue)),
+        );
+      }
     });
   }
 
-  /** Has a reply stored, and gives it back when it has settled or its author has waited long enough. */
-  async submit(store: (caller: Caller) => Promise<MessageRecord>): Promise<MessageRecord> {
-    const storing = store({
-      hasRoom: (channelId) => !this.stopping && this.limiter.hasRoom(channelId),
-      // The call is on record by now, so it is made even if the room has gone meanwhile.
-      call: (started) =>
-        this.limiter.start(started.message.id, started.call.channel_id, () => this.makeCalls(started)),
-    });
-    this.storing.add(storing);
-    return this.outcomeOf(await storing.finally(() => this.storing.delete(storing)));
+  async stop(): Promise<void> {
+    this.stopping = true;
+    await this.loop?.stop();
+    await this.limiter.finished();
   }
 
-  /** It is read as the owner: an author who loses the conversation meanwhile must still hear that it left. */
-  private async outcomeOf(stored: MessageRecord): Promise<MessageRecord> {
+  /** The one way in, for a new reply or a retry. Call it in the transaction that stores the reply. */
+  async enqueue(reply: TrackedReply): Promise<void> {
+    const { id, channel_id } = reply.message;
+    const mayCall = !this.stopping && this.limiter.hasRoom(channel_id) && !this.limiter.underWay(id);
+    addToQueue(reply);
+    const started = await advance(reply, { mayCall });
+    // A call that is on record is made even if the channel has filled up meanwhile.
+    if (started)
+      reply.changes.afterCommit.push(() => this.limiter.start(id, channel_id, () => this.makeCalls(started)));
+  }
+
+  /**
+   * Gives the reply when it has settled, or its author has waited long enough. It is read as the owner: an
+   * author who loses the conversation meanwhile must still hear that it left.
+   */
+  async outcomeOf(stored: MessageRecord): Promise<MessageRecord> {
     const deadline = performance.now() + this.context.timings.replyWaitMs;
     const query = this.context.db.selectFrom('messages').selectAll().where('id', '=', stored.id);
     let current = stored;
-    if (current.status === 'pending' && !this.stopping) this.send({ ...stored, message_id: stored.id });
     while (current.status === 'pending' && performance.now() < deadline) {
       const underWay = this.limiter.underWay(stored.id);
       if (this.stopping && !underWay) break;
       // Another process may be the one that sends it.
-      const outcome = await Promise.race([sleep(OUTCOME_POLL_MS), ...(underWay ? [underWay] : [])]);
+      await Promise.race([sleep(OUTCOME_POLL_MS), ...(underWay ? [underWay] : [])]);
       // It is gone if its client has been erased meanwhile.
-      current = outcome ?? (await query.executeTakeFirstOrThrow(() => new Refusal('forbidden')));
+      current = await query.executeTakeFirstOrThrow(() => new Refusal('forbidden'));
     }
     return current;
   }
 
-  private send(reply: QueuedReply): void {
-    this.limiter.run(reply.message_id, reply.channel_id, async () =>
-      this.makeCalls(await this.change(reply, (changes) => beginSending(changes, reply))),
-    );
-  }
-
-  /** Gives the reply as the last call left it, unless it is known to have changed since. */
-  private async makeCalls(first: StartedCall | null): Promise<MessageRecord | undefined> {
+  /** Makes a reply's calls one after another, with no transaction open while the channel answers. */
+  private async makeCalls(started: StartedCall | null): Promise<void> {
     const { context } = this;
-    let reply: MessageRecord | undefined;
-    for (let started = first; started;) {
+    while (started) {
       const { call } = started;
-      const { observation, access } = await callChannel(context, started);
+      const access = await openChannel(context, call.channel_id);
+      const observation = await callChannel(context, access, started);
       const mayBeOvertaken = !access.failure && access.adapter.reportsDelivery && isFileBeforeWords(started);
       if (observation.outcome === 'sent' && mayBeOvertaken) await this.awaitDelivery(call);
-      const finished = await this.record(call, observation);
+      started = await this.recordAnswer(call, observation);
       await recordCallResult(context, access, observation.failure ?? null);
-      const { externalId } = observation;
-      const wasUpdated = externalId && (await applyParkedUpdates(context, [[call.channel_id, externalId]]));
-      reply = wasUpdated ? undefined : finished?.message;
-      started = finished?.next ?? null;
+      if (observation.externalId)
+        await applyParkedUpdates(context, [[call.channel_id, observation.externalId]]);
     }
-    return reply;
   }
 
   /** It gives up soon, as a phone that is switched off reports nothing. */
@@ -120,36 +118,31 @@ export class Outbox implements Stoppable {
     }
   }
 
-  async stop(): Promise<void> {
-    this.stopping = true;
-    await this.loop?.stop();
-    await Promise.allSettled(this.storing);
-    await this.limiter.finished();
-  }
-
   /** The channel's answer exists only in memory, so it is worth outlasting a database restart for. */
-  private async record(call: SendCallRecord, observation: Observation): Promise<FinishedCall | null> {
-    for (let tries = 1; ; tries++) {
-      try {
-        return await this.change(call, (changes) => finishCall(changes, call, observation));
-      } catch (error) {
-        // The client has been erased meanwhile.
-        if (error instanceof Refusal) {
-          if (observation.externalId)
-            await eraseLateReply(this.context, call.channel_id, observation.externalId);
-          return null;
-        }
-        if (tries === RECORDING_TRIES) throw error;
-        await sleep(SECOND);
-      }
+  private async recordAnswer(call: SendCallRecord, observation: Observation): Promise<StartedCall | null> {
+    const isErased = (error: unknown): boolean => error instanceof Refusal;
+    try {
+      return await retry(() => this.changeReply(call, (reply) => finishCall(reply, call.id, observation)), {
+        retries: RECORDING_RETRIES,
+        delay: SECOND,
+        shouldRetry: (error) => !isErased(error),
+      });
+    } catch (error) {
+      if (!isErased(error)) throw error;
+      if (observation.externalId) await eraseLateReply(this.context, call.channel_id, observation.externalId);
+      return null;
     }
   }
 
-  private change<T>({ conversation_id }: ReplyRef, work: (changes: ChangeSet) => Promise<T>): Promise<T> {
-    return inTurn(conversation_id, () => changeConversations(this.context, 'server', work));
+  private changeReply<T>(ref: ReplyRef, work: (reply: TrackedReply) => Promise<T>): Promise<T> {
+    return inTurn(ref.conversation_id, () =>
+      changeConversations(this.context, 'server', async (changes) =>
+        work(await TrackedReply.load(changes, ref)),
+      ),
+    );
   }
 
-  private findDue(): Promise<QueuedReply[]> {
+  private findDue(): Promise<OutboxRecord[]> {
     const { context, limiter } = this;
     const canStart = sql`message_id <> all (${limiter.busyIds}) and channel_id <> all (${limiter.fullChannelIds})
       and not exists (select from outbox ahead
@@ -188,12 +181,11 @@ function toOutgoingCall(
   };
 }
 
-/** Makes one call, outside any transaction. */
 async function callChannel(
   context: Context,
+  access: ChannelAccess,
   started: StartedCall,
-): Promise<{ observation: Observation; access: ChannelAccess }> {
-  const access = await openChannel(context, started.call.channel_id);
+): Promise<Observation> {
   const result: CallResult = access.failure
     ? { accepted: false, ...access.failure }
     : await access.adapter.send(
@@ -203,11 +195,7 @@ async function callChannel(
       );
 
   const at = context.now();
-  if (result.accepted) return { access, observation: { outcome: 'sent', at, externalId: result.externalId } };
-  const { code, cause, reason, retryAfterMs } = result;
-  const failure = { code, cause, reason, retryAfterMs };
-  return {
-    access,
-    observation: { outcome: result.code === 'unconfirmed' ? 'unconfirmed' : 'refused', at, failure },
-  };
+  if (result.accepted) return { outcome: 'sent', at, externalId: result.externalId };
+  const failure = pick(result, ['code', 'cause', 'reason', 'retryAfterMs']);
+  return { outcome: result.code === 'unconfirmed' ? 'unconfirmed' : 'refused', at, failure };
 }

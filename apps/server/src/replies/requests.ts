@@ -1,4 +1,4 @@
-import { type Attachment, type ContentKind, type NewReply, type RetryRequest } from '@sales-chat/core';
+import type { Attachment, ContentKind, NewReply, RetryRequest } from '@sales-chat/core';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
@@ -6,8 +6,9 @@ import { changeConversations, isRepeatedAction } from '../conversations/change-s
 import type { Database } from '../database/connect.ts';
 import { isId } from '../database/queries.ts';
 import type { ConversationRecord, MessageRecord } from '../database/schema.ts';
+import { TrackedReply } from '../delivery/tracked-reply.ts';
 import { attachUploads } from '../media/uploads.ts';
-import { type Caller, enqueue, enqueueStarted, isBehindAnother } from './send-step.ts';
+import type { Outbox } from './outbox.ts';
 import type { FilledTemplate } from './templates.ts';
 
 export function findRepeated(
@@ -26,17 +27,16 @@ export function findRepeated(
 /** Stores a reply and queues it. The same `clientId` again gives the same message, and queues nothing. */
 export function storeReply(
   context: Context,
+  outbox: Outbox,
   actor: Actor,
   conversationId: string,
   reply: Omit<NewReply, 'template'> & Partial<FilledTemplate>,
-  caller: Caller,
 ): Promise<MessageRecord> {
   return changeConversations(context, actor, async (changes) => {
     const conversation = await changes.lock(conversationId);
     const { record } = conversation;
     const repeated = await findRepeated(changes.tx, record.id, reply.clientId);
     if (repeated) return repeated;
-    const isBehind = await isBehindAnother(changes, record.id);
 
     const attachments = await attachUploads(changes.tx, record, reply.attachments);
     const message = conversation.append({
@@ -54,8 +54,7 @@ export function storeReply(
       attempt: 1,
       attempt_version: versionSeen(record, reply.seenVersion),
     });
-    if (isBehind || !caller.hasRoom(message.channel_id)) enqueue(changes, message);
-    else enqueueStarted(changes, conversation, message, caller);
+    await outbox.enqueue(new TrackedReply(changes, conversation, message));
     return message;
   });
 }
@@ -73,6 +72,7 @@ function versionSeen({ version }: ConversationRecord, claimed: number | null | u
 /** One more attempt for a failed reply. It sends only the parts that did not go out. */
 export function storeRetry(
   context: Context,
+  outbox: Outbox,
   actor: Actor,
   target: { id: string; messageId: string },
   { clientId, seenSeq, seenVersion }: RetryRequest,
@@ -107,7 +107,8 @@ export function storeRetry(
         conversation.seenSeqOf({ seenSeq: seenSeq ?? 0, seenVersion }),
       ),
     });
-    enqueue(changes, message);
+    const ref = { conversation_id: record.id, message_id: message.id };
+    await outbox.enqueue(await TrackedReply.load(changes, ref));
     return message;
   });
 }

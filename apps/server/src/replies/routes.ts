@@ -9,7 +9,7 @@ import { asMember } from '../database/row-security.ts';
 import { type Api, idParams } from '../http/api.ts';
 import type { Outbox } from './outbox.ts';
 import { findRepeated, storeReply, storeRetry } from './requests.ts';
-import { fillChoice, TemplateCache, toTemplate } from './templates.ts';
+import { fillChoice, type FilledTemplate, templateLister, toTemplate } from './templates.ts';
 
 const description =
   'Gives the message as `sent` or `failed`. After 8 s it gives `pending`, and the outcome follows by socket.';
@@ -25,7 +25,7 @@ async function channelIdOf(context: Context, actor: Actor, id: string): Promise<
 }
 
 export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
-  const templates = new TemplateCache(context);
+  const listTemplates = templateLister(context);
 
   api.get(
     '/conversations/:id/templates',
@@ -38,7 +38,7 @@ export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
       },
     },
     async ({ identity, params }) => {
-      const approved = await templates.list(await channelIdOf(context, memberOf(identity), params.id));
+      const approved = await listTemplates(await channelIdOf(context, memberOf(identity), params.id));
       return { items: approved.map(toTemplate) };
     },
   );
@@ -56,16 +56,16 @@ export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
     },
     async ({ identity, params: { id }, body: { template: choice, ...reply } }) => {
       const actor = memberOf(identity);
-      const stored = await outbox.submit(async (caller) => {
-        if (!choice) return storeReply(context, actor, id, reply, caller);
+      let filled: FilledTemplate | undefined;
+      if (choice) {
         const channelId = await channelIdOf(context, actor, id);
         // A repeat gets the same message, even if its template has gone since.
         const repeated = await findRepeated(context.db, id, reply.clientId);
-        if (repeated) return repeated;
-        const filled = fillChoice(await templates.list(channelId), choice);
-        return storeReply(context, actor, id, { ...reply, ...filled }, caller);
-      });
-      return toMessage(stored);
+        if (repeated) return toMessage(await outbox.outcomeOf(repeated));
+        filled = fillChoice(await listTemplates(channelId), choice);
+      }
+      const stored = await storeReply(context, outbox, actor, id, { ...reply, ...filled });
+      return toMessage(await outbox.outcomeOf(stored));
     },
   );
 
@@ -80,7 +80,9 @@ export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
         response: { 200: message },
       },
     },
-    async ({ identity, params, body }) =>
-      toMessage(await outbox.submit(() => storeRetry(context, memberOf(identity), params, body ?? {}))),
+    async ({ identity, params, body }) => {
+      const stored = await storeRetry(context, outbox, memberOf(identity), params, body ?? {});
+      return toMessage(await outbox.outcomeOf(stored));
+    },
   );
 }

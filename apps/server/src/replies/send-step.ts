@@ -1,14 +1,12 @@
 import { MINUTE, replyWindowAt, SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import type { ReplyPart } from '../adapters/shared/adapter.ts';
 import { laterOf, plus, toIso } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
-import type { LockedConversation } from '../conversations/locked-conversation.ts';
 import { insertAll, runTogether, updateAll } from '../database/queries.ts';
 import type { ContactRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
 import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
-import { type ReplyRef, TrackedReply } from '../delivery/tracked-reply.ts';
+import { TrackedReply } from '../delivery/tracked-reply.ts';
 import { DueWork, nextRetryAt } from '../work/due-work.ts';
 
 /** After this, whoever was making the call is taken to have died. */
@@ -37,57 +35,63 @@ export interface StartedCall {
   asHumanAgent: boolean;
 }
 
-export interface FinishedCall {
-  message: MessageRecord;
-  next: StartedCall | null;
-}
-
-/** Whoever makes the calls. */
-export interface Caller {
-  hasRoom(channelId: string): boolean;
-  call(started: StartedCall): void;
-}
-
-export function enqueue(changes: ChangeSet, message: MessageRecord, callId: string | null = null): void {
-  const { id: message_id, company_id, channel_id, conversation_id, version: position } = message;
-  const due_at = callId ? plus(changes.now, CALL_LEASE_MS) : changes.now;
-  const entry = { message_id, company_id, channel_id, conversation_id, position, due_at };
-  changes.statements.push(insertAll('outbox', [{ ...entry, call_id: callId, queued_at: changes.now }]));
-}
-
-/** A reply that nothing holds up has its first call recorded with it, which saves a transaction. */
-export function enqueueStarted(
-  changes: ChangeSet,
-  conversation: LockedConversation,
-  message: MessageRecord,
-  caller: Caller,
-): void {
-  const reply = { changes, conversation, message, calls: [] };
-  message.parts = partsOf(reply);
-  const started = startCall(reply, 0);
-  enqueue(changes, message, started.call.id);
-  changes.afterCommit.push(() => caller.call(started));
-}
-
-/** Starts sending a reply if it is due and first in its conversation. A call is on record before it is made. */
-export async function beginSending(changes: ChangeSet, ref: ReplyRef): Promise<StartedCall | null> {
-  const reply = await TrackedReply.load(changes, ref);
-  const entry = reply.outboxEntry;
-  if (
-    !entry ||
-    entry.due_at > changes.now ||
-    (await isBehindAnother(changes, entry.conversation_id, entry.position))
-  )
-    return null;
-  await splitIntoParts(reply);
-  if (entry.call_id) await markCallUnconfirmed(reply, entry.call_id);
-  return proceed(reply, entry);
+/** Gives a reply the last place in its conversation's queue. `advance` stores that. */
+export function addToQueue(reply: TrackedReply): void {
+  const { id: message_id, company_id, channel_id, conversation_id, version: position } = reply.message;
+  const { now } = reply.changes;
+  const entry = { message_id, company_id, channel_id, conversation_id, position };
+  reply.outboxEntry = { ...entry, call_id: null, due_at: now, queued_at: now };
 }
 
 /**
- * For restored data: its queued replies may have gone out since the backup, in calls that it has no record
- * of.
+ * Takes a queued reply one step on, while no call of it is under way: off the outbox, into a wait, or to its
+ * next call. That call is put on record here, and must be made only after the commit.
  */
+export async function advance(reply: TrackedReply, { mayCall = true } = {}): Promise<StartedCall | null> {
+  const { changes, message, outboxEntry: entry } = reply;
+  if (!entry) throw new Error(`Reply ${message.id} is not queued`);
+  await splitIntoParts(reply);
+  const { missing } = reply.sendStatus;
+  const tries = missing?.calls.filter(({ attempt }) => attempt === message.attempt) ?? [];
+  const retryAt = retryTimeAfter(changes, tries);
+
+  let started: StartedCall | null = null;
+  if (!missing || (tries.length > 0 && !retryAt)) {
+    changes.statements.push(sql`delete from outbox where message_id = ${message.id}`);
+    reply.outboxEntry = undefined;
+  } else if (retryAt && entry.call_id) {
+    saveEntry(changes, { ...entry, call_id: null, due_at: retryAt });
+  } else if (mayCall && !(await isBehindAnother(changes, entry))) {
+    started = recordCall(reply, missing.partIndex);
+    saveEntry(changes, { ...entry, call_id: started.call.id, due_at: plus(changes.now, CALL_LEASE_MS) });
+  } else {
+    saveEntry(changes, entry);
+  }
+  await reply.settle();
+  return started;
+}
+
+/** For a reply whose turn has come, or whose wait or lease has run out. */
+export async function resumeIfDue(reply: TrackedReply): Promise<StartedCall | null> {
+  const entry = reply.outboxEntry;
+  if (!entry || entry.due_at > reply.changes.now) return null;
+  if (entry.call_id) await markCallUnconfirmed(reply, entry.call_id);
+  return advance(reply);
+}
+
+/** Records the channel's answer. If the call's lease ran out meanwhile, the reply has moved on without it. */
+export async function finishCall(
+  reply: TrackedReply,
+  callId: string,
+  observation: Observation,
+): Promise<StartedCall | null> {
+  await reply.observe(callId, observation);
+  if (reply.outboxEntry?.call_id === callId) return advance(reply);
+  await reply.settle();
+  return null;
+}
+
+/** For a restored backup, whose queued replies may have gone out since, in calls that it has no record of. */
 export const MARK_QUEUED_REPLIES_UNCONFIRMED = `update outbox set call_id = coalesce(call_id, gen_random_uuid()), due_at = 'epoch'`;
 
 async function markCallUnconfirmed(reply: TrackedReply, id: string): Promise<void> {
@@ -101,40 +105,9 @@ async function markCallUnconfirmed(reply: TrackedReply, id: string): Promise<voi
   await reply.observe(id, { outcome: 'unconfirmed', at: reply.changes.now, failure });
 }
 
-export async function finishCall(
-  changes: ChangeSet,
-  call: SendCallRecord,
-  observation: Observation,
-): Promise<FinishedCall> {
-  const reply = await TrackedReply.load(changes, call);
-  const { message, outboxEntry } = reply;
-  await reply.observe(call.id, observation);
-  if (outboxEntry?.call_id === call.id) return { message, next: await proceed(reply, outboxEntry) };
-  await reply.settle();
-  return { message, next: null };
-}
-
-/** Takes the entry off the outbox, puts it off for a retry, or records the next call and gives it. */
-async function proceed(reply: TrackedReply, entry: OutboxRecord): Promise<StartedCall | null> {
-  const { changes, message } = reply;
-  const { missing } = reply.sendStatus;
-  const tries = missing?.calls.filter(({ attempt }) => attempt === message.attempt) ?? [];
-  const retryAt = retryTimeAfter(changes, tries);
-  const thisEntry = { message_id: message.id };
-
-  let started: StartedCall | null = null;
-  if (!missing || (tries.length > 0 && !retryAt)) {
-    changes.statements.push(sql`delete from outbox where message_id = ${message.id}`);
-    reply.outboxEntry = undefined;
-  } else if (retryAt && entry.call_id) {
-    await outboxEntries.reschedule(changes.tx, thisEntry, retryAt, { call_id: null });
-  } else {
-    started = startCall(reply, missing.partIndex);
-    const leaseEnd = plus(changes.now, CALL_LEASE_MS);
-    await outboxEntries.reschedule(changes.tx, thisEntry, leaseEnd, { call_id: started.call.id });
-  }
-  await reply.settle();
-  return started;
+function saveEntry({ statements }: ChangeSet, entry: OutboxRecord): void {
+  const update = sql`on conflict (message_id) do update set call_id = excluded.call_id, due_at = excluded.due_at`;
+  statements.push(insertAll('outbox', [entry], update));
 }
 
 function retryTimeAfter({ now, context }: ChangeSet, tries: SendCallRecord[]): Date | null {
@@ -147,22 +120,18 @@ function retryTimeAfter({ now, context }: ChangeSet, tries: SendCallRecord[]): D
   return usual && retryAfterMs <= LONGEST_RETRY_WAIT_MS ? laterOf(usual, plus(now, retryAfterMs)) : null;
 }
 
-type Reply = Pick<TrackedReply, 'changes' | 'conversation' | 'message' | 'calls'>;
-
-function partsOf({ changes, conversation, message }: Reply): ReplyPart[] | null {
-  if (message.template) return [{ text: message.text, photoIndex: null }];
-  const adapter = changes.context.channels.get(conversation.record.channel_type)?.adapter;
-  return adapter?.splitReply(message.text, message.attachments.length) ?? null;
-}
-
-async function splitIntoParts(reply: Reply): Promise<void> {
-  const { changes, message } = reply;
+async function splitIntoParts({ changes, conversation, message }: TrackedReply): Promise<void> {
   if (message.parts) return;
-  message.parts = partsOf(reply);
-  await runTogether(changes.tx, updateAll('messages', [{ id: message.id, parts: message.parts }]));
+  const adapter = changes.context.channels.get(conversation.record.channel_type)?.adapter;
+  message.parts = message.template
+    ? [{ text: message.text, photoIndex: null }]
+    : (adapter?.splitReply(message.text, message.attachments.length) ?? null);
+  // A new message is yet to be written, with its parts.
+  if (!conversation.addedMessages.includes(message))
+    await runTogether(changes.tx, updateAll('messages', [{ id: message.id, parts: message.parts }]));
 }
 
-function startCall(reply: Reply, partIndex: number): StartedCall {
+function recordCall(reply: TrackedReply, partIndex: number): StartedCall {
   const { changes, conversation, message } = reply;
   const call = newCall(reply, partIndex);
   changes.statements.push(insertAll('send_calls', [call]));
@@ -171,7 +140,7 @@ function startCall(reply: Reply, partIndex: number): StartedCall {
   return { call, message, contact: conversation.contact, asHumanAgent: window === 'human_agent' };
 }
 
-function newCall({ changes, message, calls }: Reply, partIndex: number): SendCallRecord {
+function newCall({ changes, message, calls }: TrackedReply, partIndex: number): SendCallRecord {
   return {
     id: newId(),
     company_id: message.company_id,
@@ -189,13 +158,9 @@ function newCall({ changes, message, calls }: Reply, partIndex: number): SendCal
   };
 }
 
-/** With no `position`, for a reply that is yet to be queued. */
-export async function isBehindAnother(
-  { tx }: ChangeSet,
-  conversationId: string,
-  position = Infinity,
-): Promise<boolean> {
-  const { rows } = await sql<{ first: number | null }>`
-    select min(position) as first from outbox where conversation_id = ${conversationId}`.execute(tx);
-  return (rows[0]?.first ?? Infinity) < position;
+async function isBehindAnother({ tx }: ChangeSet, entry: OutboxRecord): Promise<boolean> {
+  const { rows } = await sql`
+    select from outbox where conversation_id = ${entry.conversation_id} and position < ${entry.position}
+    limit 1`.execute(tx);
+  return rows.length > 0;
 }

@@ -7,6 +7,7 @@ import {
   type Template,
   type TemplateChoice,
 } from '@sales-chat/core';
+import { LRUCache } from 'lru-cache';
 import { ChannelError, type ChannelTemplate, type SentTemplate } from '../adapters/shared/adapter.ts';
 import { openChannel } from '../channels/access.ts';
 import { toRefusal } from '../channels/connections.ts';
@@ -16,43 +17,36 @@ import type { Context } from '../context.ts';
 const CACHE_LIFE_MS = MINUTE;
 const LIST_TIMEOUT_MS = 8 * SECOND;
 
-interface Listing {
-  /** What it was listed with. A change to any of that, made by any process, outdates it. */
-  source: string;
-  listedAt: number;
-  templates: Promise<ChannelTemplate[]>;
-}
+/** Gives a channel's approved templates, as the vendor listed them within the last minute. */
+export function templateLister(context: Context): (channelId: string) => Promise<ChannelTemplate[]> {
+  const perf = { now: (): number => +context.now() };
+  const cache = new LRUCache<string, ChannelTemplate[]>({
+    max: 1000,
+    ttl: CACHE_LIFE_MS,
+    ttlResolution: 0,
+    perf,
+  });
 
-/** Each channel's approved templates, as the vendor listed them within the last minute. */
-export class TemplateCache {
-  private readonly listings = new Map<string, Listing>();
-
-  constructor(private readonly context: Context) {}
-
-  async list(channelId: string): Promise<ChannelTemplate[]> {
-    const access = await openChannel(this.context, channelId);
+  return async (channelId) => {
+    const access = await openChannel(context, channelId);
     const { channel } = access;
     if (channel.type !== 'messenger') return [];
     if (access.failure) throw new Refusal('templates_refused');
     const businessRef = channel.business_ref ?? channel.parent_ref;
     if (!businessRef) throw new Refusal('no_business_account');
 
-    const source = [businessRef, channel.credential_sealed, channel.templates_stamp].join(' ');
-    const now = this.context.now().getTime();
-    let listing = this.listings.get(channelId);
-    if (listing?.source !== source || Math.abs(now - listing.listedAt) >= CACHE_LIFE_MS) {
-      const signal = AbortSignal.timeout(LIST_TIMEOUT_MS);
-      const templates = access.adapter.business?.listTemplates(access.account, businessRef, signal);
-      listing = { source, listedAt: now, templates: templates ?? Promise.resolve([]) };
-      this.listings.set(channelId, listing);
-    }
-    try {
-      return await listing.templates;
-    } catch (error) {
-      this.listings.delete(channelId);
-      throw error instanceof ChannelError ? toRefusal(error.failure, 'templates_refused') : error;
-    }
-  }
+    // A change to any of these, made by any process, outdates the list.
+    const key = [channelId, businessRef, channel.credential_sealed, channel.templates_stamp].join(' ');
+    const cached = cache.get(key);
+    if (cached) return cached;
+    const templates = await access.adapter.business
+      ?.listTemplates(access.account, businessRef, AbortSignal.timeout(LIST_TIMEOUT_MS))
+      .catch((error: unknown) => {
+        throw error instanceof ChannelError ? toRefusal(error.failure, 'templates_refused') : error;
+      });
+    cache.set(key, templates);
+    return templates ?? [];
+  };
 }
 
 export function toTemplate({ name, language, category, sections }: ChannelTemplate): Template {
