@@ -3,7 +3,7 @@ import { deleteExpiredCodes } from './account/sign-in-codes.ts';
 import { startDaySummaries } from './alerts/day-summaries.ts';
 import { endUnusedSessions } from './auth/sessions.ts';
 import { deleteEndedThrottles } from './auth/throttle.ts';
-import { startChannelChecks } from './channels/checks.ts';
+import { startChannelChecks } from './channels/health.ts';
 import type { Context } from './context.ts';
 import { deleteOldTaps } from './conversations/handled-taps.ts';
 import { startCountAnnouncer } from './conversations/waiting-counts.ts';

@@ -17,8 +17,7 @@ import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import type { ChannelRecord } from '../database/schema.ts';
 import { accessTo } from './access.ts';
-import { CHECK_EVERY_MS, checkSignal } from './checks.ts';
-import { HEALTHY, inError, mendedAt } from './health.ts';
+import { CHECK_EVERY_MS, checkSignal, HEALTHY, inError, mendedAt } from './health.ts';
 import { announceChannels, SHOWN_COLUMNS, toChannel } from './serializers.ts';
 
 export const DISCONNECTED = {
@@ -75,7 +74,7 @@ export async function connectChannel(
     .catch(refuse);
 
   const isSame = !!before?.credential_sealed && context.vault.open(before.credential_sealed) === credential;
-  // This check passed before the refusal too, so only a send can show that the same token now works.
+  // A token that a send found dead may still pass this check, so only a send that succeeds clears its error.
   const untested = isSame && before.status === 'error' && before.failure_found_by !== 'check';
   const connected = {
     display_name: found.displayName,

@@ -1,19 +1,22 @@
+import path from 'node:path';
+import fastifyStatic from '@fastify/static';
 import swagger from '@fastify/swagger';
 import { isErrorCode, SECOND } from '@sales-chat/core';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyError,
+  type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
   LogController,
 } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { Refusal } from '../common/errors.ts';
 import type { Settings } from '../settings/settings.ts';
 import type { Api } from './api.ts';
 import { isRefusedLocally } from './local-guard.ts';
-import { addSecurityHeaders } from './security-headers.ts';
 
 /** Room for the longest reply with every character escaped. */
 const MAX_JSON_BYTES = 128 * 1024;
@@ -80,4 +83,61 @@ function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   }
   void reply.code(refusal.statusCode).type('application/json').send(refusal.toResponse());
+}
+
+const SELF = "'self'";
+const NONE = "'none'";
+
+export function addSecurityHeaders(app: FastifyInstance, settings: Settings): void {
+  const isHttps = settings.publicUrl?.startsWith('https:') ?? false;
+  // Fastify's own plugin for helmet builds these headers anew for every request.
+  const setHeaders = helmet({
+    contentSecurityPolicy: {
+      // The defaults upgrade every request to HTTPS, which local mode does not have.
+      useDefaults: false,
+      directives: {
+        defaultSrc: [SELF],
+        scriptSrc: [SELF],
+        // React Native for Web writes its styles into the page.
+        styleSrc: [SELF, "'unsafe-inline'"],
+        // Clients' social_dm photos and voice notes stay at the channel's own address.
+        imgSrc: [SELF, 'blob:', 'data:', 'https:'],
+        mediaSrc: [SELF, 'https:'],
+        fontSrc: [SELF, 'data:'],
+        connectSrc: [SELF, 'blob:', 'data:'],
+        objectSrc: [NONE],
+        baseUri: [NONE],
+        formAction: [SELF],
+        frameAncestors: [NONE],
+      },
+    },
+    strictTransportSecurity: isHttps && { includeSubDomains: false },
+    // Browsers ignore these two on a plain-HTTP LAN address, and report an error.
+    crossOriginOpenerPolicy: settings.mode !== 'lan',
+    originAgentCluster: settings.mode !== 'lan',
+    // Under "no-referrer", a page's own forms send "Origin: null", which local mode refuses.
+    referrerPolicy: { policy: 'same-origin' },
+    xFrameOptions: { action: 'deny' },
+  });
+  app.addHook('onRequest', (request, reply, next) => setHeaders(request.raw, reply.raw, () => next()));
+}
+
+const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
+
+/**
+ * Serves the app's web export. A file named by its content is kept for good, and any other is checked each
+ * time.
+ */
+export async function webApp(app: FastifyInstance, { dir }: { dir: string }): Promise<void> {
+  await app.register(fastifyStatic, {
+    root: path.resolve(dir),
+    preCompressed: true,
+    decorateReply: false,
+    cacheControl: false,
+    setHeaders(response, file) {
+      const isHashed = CONTENT_HASH.test(path.basename(file));
+      response.setHeader('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      response.setHeader('Vary', 'Accept-Encoding');
+    },
+  });
 }

@@ -6,7 +6,7 @@ import type { MessageRecord } from '../database/schema.ts';
 import { DELETED, parkUpdate } from '../delivery/message-updates.ts';
 import { quoteOf, refreshQuotesOf } from '../delivery/quotes.ts';
 import { latestVersionOf, readMessage } from '../delivery/stored-messages.ts';
-import type { FetchRequests } from '../media/fetch-requests.ts';
+import type { FetchRequests } from '../media/fetcher.ts';
 import { inChannel } from './contact-keys.ts';
 import { editsOf, recordEdit } from './edits.ts';
 import { copyOf, type StoredCopy } from './known.ts';

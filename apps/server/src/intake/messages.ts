@@ -1,7 +1,7 @@
 import type { MessageEvent } from '../adapters/shared/events.ts';
 import { cappedAt } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
-import { FetchRequests } from '../media/fetch-requests.ts';
+import { FetchRequests } from '../media/fetcher.ts';
 import type { ClientEvent } from './contact-keys.ts';
 import { ContactMatcher } from './contact-matcher.ts';
 import { EarlyEchoes } from './early-echoes.ts';

@@ -1,6 +1,6 @@
 import { channelType } from '@sales-chat/core';
 import { z } from 'zod';
-import { hasValidSignature } from '../adapters/shared/signature.ts';
+import { hasValidSignature } from '../adapters/shared/api.ts';
 import { Refusal } from '../common/errors.ts';
 import { sameSecret } from '../common/vault.ts';
 import type { Context } from '../context.ts';

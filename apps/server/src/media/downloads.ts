@@ -8,8 +8,7 @@ import { changeConversations, type ChangeSet } from '../conversations/change-set
 import type { FetchJobRecord } from '../database/schema.ts';
 import { inTurn } from '../work/turns.ts';
 import { describeDownload } from './file-types.ts';
-import { keepAsMedia, removeMediaFiles, withPartialFile } from './files.ts';
-import { mediaIdOf } from './locations.ts';
+import { keepAsMedia, mediaIdOf, removeMediaFiles, withPartialFile } from './files.ts';
 
 /** The largest file that a channel passes on. */
 const MAX_DOWNLOAD_BYTES = 100 * 1024 * 1024;

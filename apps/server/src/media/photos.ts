@@ -1,6 +1,10 @@
+import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { promisify } from 'node:util';
+import { MINUTE } from '@sales-chat/core';
+import pLimit from 'p-limit';
 import type { Metadata } from 'sharp';
-import { Refusal } from '../common/errors.ts';
-import { encodePhoto } from './photo-encoder.ts';
+import { hasErrorCode, Refusal } from '../common/errors.ts';
 
 const MAX_PIXELS = 100_000_000;
 /** A decoder holds whole rows, so a very wide picture takes much memory whatever its height. */
@@ -10,8 +14,10 @@ const MAX_HEIGHT = 65_500;
 const MAX_DECODED_BYTES = 160_000_000;
 /** The smaller of the two channels' limits, so that one stored file serves both. */
 const MAX_SENT_BYTES = 5_000_000;
-const LONGEST_SIDES = [4096, 2560, 1600, 1024];
+const LONGEST_SIDES = [4096, 2560, 1600, 1024] as const;
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'gif']);
+
+type Format = 'png' | 'jpeg';
 
 function notAPhoto(): never {
   throw new Refusal('not_a_photo');
@@ -42,23 +48,52 @@ export async function preparePhoto(file: string): Promise<{ bytes: Buffer; mime:
   const image = await sharp(file, { limitInputPixels: false }).metadata().catch(notAPhoto);
   const { format, width, height } = image;
   if (!FORMATS.has(format)) notAPhoto();
-  if (
-    width * height > MAX_PIXELS ||
-    width > MAX_WIDTH ||
-    height > MAX_HEIGHT ||
-    decodedBytes(image) > MAX_DECODED_BYTES
-  )
-    throw new Refusal('photo_too_many_pixels');
+  const isTooLarge = width * height > MAX_PIXELS || width > MAX_WIDTH || height > MAX_HEIGHT;
+  if (isTooLarge || decodedBytes(image) > MAX_DECODED_BYTES) throw new Refusal('photo_too_many_pixels');
 
   // A PNG is usually a screenshot, which JPEG would blur. If it is too large as PNG, it becomes a JPEG.
-  const attempts = LONGEST_SIDES.flatMap((side, index) => [
-    ...(format === 'png' && index === 0 ? [{ side, as: 'png' as const }] : []),
-    { side, as: 'jpeg' as const },
-  ]);
-  for (const { side, as } of attempts) {
-    const longestSide = longestSideFor(image, side);
-    const bytes = await encodePhoto(file, { format: as, longestSide, maxBytes: MAX_SENT_BYTES });
+  const attempts = LONGEST_SIDES.map((side): [Format, number] => ['jpeg', side]);
+  if (format === 'png') attempts.unshift(['png', LONGEST_SIDES[0]]);
+  for (const [as, side] of attempts) {
+    const bytes = await encodePhoto(file, as, longestSideFor(image, side));
     if (bytes) return { bytes, mime: `image/${as}` };
   }
   throw new Refusal('photo_too_large');
+}
+
+/** An exit code that Node does not use itself. */
+const UNREADABLE = 65;
+
+/**
+ * Each photo is re-encoded in a process of its own. In a process that lives on, the allocator keeps what each
+ * large photo took, and a dozen add up to a gigabyte. It is a string, so that it survives bundling.
+ */
+const PROGRAM = `
+const [sharpPath, file, format, side] = process.argv.slice(1);
+const sharp = require(sharpPath);
+sharp.cache(false);
+sharp(file, { failOn: 'error', autoOrient: true })
+  .resize(Number(side), Number(side), { fit: 'inside', withoutEnlargement: true })
+  .flatten({ background: 'white' })
+  .toColourspace('srgb')
+  .toFormat(format, format === 'jpeg' ? { quality: 85 } : {})
+  .toBuffer()
+  .then(
+    (bytes) => process.stdout.write(bytes.length > ${MAX_SENT_BYTES} ? '' : bytes),
+    () => process.exit(${UNREADABLE}),
+  );`;
+
+const oneAtATime = pLimit(1);
+
+/** Upright, on white, and with no metadata. Null if it is too large to send. */
+async function encodePhoto(file: string, format: Format, longestSide: number): Promise<Buffer | null> {
+  const sharpPath = createRequire(import.meta.url).resolve('sharp');
+  const args = ['-e', PROGRAM, sharpPath, file, format, `${longestSide}`];
+  const options = { encoding: 'buffer', maxBuffer: MAX_SENT_BYTES, timeout: MINUTE } as const;
+  try {
+    const { stdout } = await oneAtATime(() => promisify(execFile)(process.execPath, args, options));
+    return stdout.length > 0 ? stdout : null;
+  } catch (error) {
+    throw hasErrorCode(error, `${UNREADABLE}`) ? new Refusal('not_a_photo') : error;
+  }
 }

@@ -1,6 +1,7 @@
 import multipart, { type MultipartFile } from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import { attachment, MAX_PHOTO_BYTES, mediaLink } from '@sales-chat/core';
+import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { authenticate } from '../auth/guard.ts';
 import { type Identity, memberOf } from '../auth/identity.ts';
@@ -12,7 +13,7 @@ import { asMember } from '../database/row-security.ts';
 import type { MediaRecord } from '../database/schema.ts';
 import { type Api, idParams } from '../http/api.ts';
 import { PDF, UNKNOWN_TYPE } from './file-types.ts';
-import { isValidLink, mediaFolder, signedMediaPath } from './locations.ts';
+import { isValidLink, mediaFolder, signedMediaPath } from './files.ts';
 import { storeUpload } from './uploads.ts';
 
 /** Types that a browser shows without running anything. Any other is sent as a download. */
@@ -115,10 +116,12 @@ export function mediaRoutes(api: Api, context: Context): void {
           : await findVisibleMedia(context, await authenticate(context, request), id);
 
         const isInert = INERT_TYPE.test(media.mime);
-        const name = encodeURIComponent(media.name ?? media.id).replace(/['()*]/g, '_');
+        const name = (media.name ?? media.id).replace(/[/\\]/g, '_');
+        // Left to itself, the library would send accented letters as bare Latin-1 bytes.
+        const options = { type: isInert ? 'inline' : 'attachment', fallback: name.replace(/[^ -~]/g, '_') };
         return reply
           .type(isInert || media.mime === PDF ? media.mime : UNKNOWN_TYPE)
-          .header('content-disposition', `${isInert ? 'inline' : 'attachment'}; filename*=UTF-8''${name}`)
+          .header('content-disposition', contentDisposition(name, options))
           .header('content-security-policy', NO_SCRIPT_POLICY)
           .header('cache-control', 'private, no-cache')
           .sendFile(media.id, mediaFolder(context.settings));

@@ -12,8 +12,14 @@ import { anyOf } from '../database/queries.ts';
 import { asMember, asOwner } from '../database/row-security.ts';
 import type { ConversationRecord, MediaRecord } from '../database/schema.ts';
 import { detectType, PDF } from './file-types.ts';
-import { keepAsMedia, removeMediaFiles, removeOldPartialFiles, withPartialFile } from './files.ts';
-import { mediaIdOf, mediaPath } from './locations.ts';
+import {
+  keepAsMedia,
+  mediaIdOf,
+  mediaPath,
+  removeMediaFiles,
+  removeOldPartialFiles,
+  withPartialFile,
+} from './files.ts';
 import { preparePhoto } from './photos.ts';
 
 const UNSENT_UPLOAD_LIFE_MS = 30 * DAY;

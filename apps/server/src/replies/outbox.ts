@@ -13,7 +13,7 @@ import { applyParkedUpdates } from '../delivery/message-updates.ts';
 import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
 import { type ReplyRef, TrackedReply } from '../delivery/tracked-reply.ts';
 import { eraseLateReply } from '../erasure/erase.ts';
-import { mediaFile, mediaIdOf, signedMediaPath } from '../media/locations.ts';
+import { mediaFile, mediaIdOf, signedMediaPath } from '../media/files.ts';
 import { ChannelLimiter } from '../work/channel-limiter.ts';
 import type { Loop, Stoppable } from '../work/loop.ts';
 import { inTurn } from '../work/turns.ts';

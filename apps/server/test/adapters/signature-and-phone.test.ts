@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { phoneKey } from '../../src/adapters/shared/phone.ts';
-import { hasValidSignature, signWebhook } from '../../src/adapters/shared/signature.ts';
+import { hasValidSignature, signWebhook } from '../../src/adapters/shared/api.ts';
 
 describe('signatures', () => {
   const body = Buffer.from('what do ya want for nothing?');

@@ -10,7 +10,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import type { OutgoingCall } from '../../src/adapters/shared/adapter.ts';
 import type { ChannelEvent } from '../../src/adapters/shared/events.ts';
 import { ChannelRegistry, createAdapter } from '../../src/adapters/registry.ts';
-import { hasValidSignature } from '../../src/adapters/shared/signature.ts';
+import { hasValidSignature } from '../../src/adapters/shared/api.ts';
 import type { Settings } from '../../src/settings/settings.ts';
 import { fakeApi } from '../support/fake-api.ts';
 import { standInClient, webhooksFrom } from '../support/stand-in.ts';

@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@sales-chat/core';
 import { expect, test } from 'vitest';
-import { CHECK_EVERY_MS, checkDueChannels } from '../../src/channels/checks.ts';
+import { CHECK_EVERY_MS, checkDueChannels } from '../../src/channels/health.ts';
 import { businessOf } from '@sales-chat/stand-in/webhooks';
 import { useWorld } from '../support/suite.ts';
 import { statusOf } from './helpers.ts';

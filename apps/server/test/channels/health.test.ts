@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { type Channel, HOUR } from '@sales-chat/core';
 import { describe, expect, test } from 'vitest';
-import { CHECK_EVERY_MS, checkDueChannels } from '../../src/channels/checks.ts';
+import { CHECK_EVERY_MS, checkDueChannels } from '../../src/channels/health.ts';
 import { fakeApi, json } from '../support/fake-api.ts';
 import { startTestServer } from '../support/server.ts';
 import { webhooksFrom } from '../support/stand-in.ts';

@@ -1,7 +1,7 @@
 import type { Channel, ConversationRow, Message } from '@sales-chat/core';
 import sharp from 'sharp';
 import { expect } from 'vitest';
-import { signWebhook } from '../../src/adapters/shared/signature.ts';
+import { signWebhook } from '../../src/adapters/shared/api.ts';
 import { APP_SECRET, type Company } from '../support/company.ts';
 import { SAMPLE_ACCOUNTS, type sample } from '../support/samples.ts';
 import type { TestServer } from '../support/server.ts';

@@ -3,9 +3,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { crc32 } from 'node:zlib';
 import { MAX_PHOTO_BYTES } from '@sales-chat/core';
+import { parse as parseDisposition } from 'content-disposition';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { signedMediaPath } from '../../src/media/locations.ts';
+import { signedMediaPath } from '../../src/media/files.ts';
 import { useWorld } from '../support/suite.ts';
 import { channelOf, picture } from './helpers.ts';
 
@@ -164,9 +165,9 @@ describe('a PDF', () => {
       server.url + signedMediaPath(server.context, path.basename(upload.url), name),
     );
     expect(response.headers.get('content-type')).toBe('application/pdf');
-    expect(response.headers.get('content-disposition')).toBe(
-      `attachment; filename*=UTF-8''${encodeURIComponent(name)}`,
-    );
+    const disposition = response.headers.get('content-disposition')!;
+    expect(disposition).toMatch(/^[ -~]+$/);
+    expect(parseDisposition(disposition)).toEqual({ type: 'attachment', parameters: { filename: name } });
     expect(Buffer.from(await response.arrayBuffer())).toEqual(pdf);
   });
 

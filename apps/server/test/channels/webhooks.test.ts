@@ -1,7 +1,7 @@
 import { HOUR } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { signWebhook } from '../../src/adapters/shared/signature.ts';
+import { signWebhook } from '../../src/adapters/shared/api.ts';
 import { APP_SECRET } from '../support/company.ts';
 import { sample } from '../support/samples.ts';
 import { webhooksFrom } from '../support/stand-in.ts';

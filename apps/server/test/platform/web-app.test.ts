@@ -3,8 +3,7 @@ import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import Fastify from 'fastify';
 import { expect, it } from 'vitest';
-import { addSecurityHeaders } from '../../src/http/security-headers.ts';
-import { webApp } from '../../src/http/web-app.ts';
+import { addSecurityHeaders, webApp } from '../../src/http/app.ts';
 import { readSettings } from '../../src/settings/settings.ts';
 import { tempDir } from '../support/temp-dir.ts';
 

@@ -1,4 +1,3 @@
-import { channelApi } from '../shared/api.ts';
 import { type CallFailure, type ErrorClasses, readFailure } from '../shared/failures.ts';
 import type { Fields } from '../shared/lenient-json.ts';
 
@@ -24,8 +23,6 @@ export const MESSENGER_ERRORS: ErrorClasses = [
   { code: 'refused', cause: 'wrong_business_account', errors: ['100/2388339'] },
   { code: 'refused', errors: [100, 130497, 131008, 131009, 131021, 131051, 131052, 131053, 131062] },
 ];
-
-export const messengerApi = channelApi(MESSENGER_ERRORS);
 
 /** A failed status is final, so it is never classed as busy or unconfirmed. */
 export function readStatusFailure(error: Fields): CallFailure {

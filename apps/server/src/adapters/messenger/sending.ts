@@ -1,19 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import { type CallResult, type ChannelAccount, ChannelError, type OutgoingCall } from '../shared/adapter.ts';
-import { notAccepted, objectUrl, UNREACHABLE } from '../shared/api.ts';
+import { type CallResult, ChannelError, type OutgoingCall } from '../shared/adapter.ts';
+import { type ChannelApi, notAccepted, UNREACHABLE } from '../shared/api.ts';
 import { type Fields, idOf, itemsOf } from '../shared/lenient-json.ts';
 import { phoneKey } from '../shared/phone.ts';
-import { messengerApi as api } from './errors.ts';
 import { templateContent } from './templates.ts';
 
 const PRODUCT = 'whatsapp';
 
-async function contentOf(
-  baseUrl: string,
-  account: ChannelAccount,
-  { text, file, template }: OutgoingCall,
-  signal: AbortSignal,
-): Promise<Fields> {
+async function contentOf(api: ChannelApi, { text, file, template }: OutgoingCall): Promise<Fields> {
   if (template) return { type: 'template', template: templateContent(template) };
   if (!file) return { type: 'text', text: { body: text } };
 
@@ -23,8 +17,7 @@ async function contentOf(
   body.set('messaging_product', PRODUCT);
   body.set('type', file.mime);
   body.set('file', new Blob([await readFile(file.path)], { type: file.mime }), filename);
-  const url = objectUrl(baseUrl, account.accountRef, '/media');
-  const id = idOf((await api.ask(url, { account, signal, method: 'POST', body })).id);
+  const id = idOf((await api.ask(api.account.accountRef, '/media', { method: 'POST', body })).id);
   if (!id) throw new ChannelError(UNREACHABLE);
   const media = { id, ...(text && { caption: text }) };
   return isPhoto ? { type: 'image', image: media } : { type: 'document', document: { ...media, filename } };
@@ -38,29 +31,19 @@ function otherSpelling(digits: string): string | undefined {
   );
 }
 
-export async function sendToMessenger(
-  baseUrl: string,
-  account: ChannelAccount,
-  call: OutgoingCall,
-  signal: AbortSignal,
-): Promise<CallResult> {
+export async function send(api: ChannelApi, call: OutgoingCall): Promise<CallResult> {
   let content: Fields;
   try {
-    content = await contentOf(baseUrl, account, call, signal);
+    content = await contentOf(api, call);
   } catch (error) {
     return notAccepted(error, { code: 'refused', cause: 'file_unreadable', reason: null });
   }
-  const sendTo = (address: Fields): Promise<CallResult> => {
-    const body = {
-      messaging_product: PRODUCT,
-      recipient_type: 'individual',
-      ...address,
-      ...content,
-      biz_opaque_callback_data: call.callId,
-    };
-    const url = objectUrl(baseUrl, account.accountRef, '/messages');
-    return api.deliver(url, { account, signal, body }, (sent) => itemsOf(sent.messages)[0]?.id);
-  };
+  const message = { messaging_product: PRODUCT, ...content, biz_opaque_callback_data: call.callId };
+  const sendTo = (address: Fields): Promise<CallResult> =>
+    api.deliver(
+      { ...message, recipient_type: 'individual', ...address },
+      (sent) => itemsOf(sent.messages)[0]?.id,
+    );
 
   const { phone, userId } = call.recipient;
   if (!phone) return sendTo({ recipient: userId });

@@ -1,9 +1,7 @@
-import type { ChannelAccount, ChannelTemplate, SentTemplate, TemplateSection } from '../shared/adapter.ts';
-import { objectUrl } from '../shared/api.ts';
+import type { ChannelTemplate, SentTemplate, TemplateSection } from '../shared/adapter.ts';
+import type { ChannelApi } from '../shared/api.ts';
 import { type Fields, fieldsOf, itemsOf, textOf } from '../shared/lenient-json.ts';
-import { messengerApi as api } from './errors.ts';
 
-/** Small enough for a page of the longest templates to stay within the size of answer that we read. */
 const PAGE_SIZE = 25;
 /** The vendor allows a business 6,000 templates. */
 const MAX_PAGES = 6000 / PAGE_SIZE;
@@ -62,17 +60,11 @@ function readTemplate(item: Fields): ChannelTemplate | null {
   return sections.length > 0 ? { name, language, category, sections } : null;
 }
 
-export async function listTemplates(
-  baseUrl: string,
-  account: ChannelAccount,
-  businessRef: string,
-  signal: AbortSignal,
-): Promise<ChannelTemplate[]> {
+export async function listTemplates(api: ChannelApi, businessRef: string): Promise<ChannelTemplate[]> {
   const templates: ChannelTemplate[] = [];
   const query = new URLSearchParams({ fields: FIELDS, status: 'APPROVED', limit: String(PAGE_SIZE) });
   for (let pages = 0; pages < MAX_PAGES; pages++) {
-    const url = objectUrl(baseUrl, businessRef, `/message_templates?${query}`);
-    const page = await api.ask(url, { account, signal });
+    const page = await api.ask(businessRef, `/message_templates?${query}`);
     templates.push(...itemsOf(page.data).flatMap((item) => readTemplate(item) ?? []));
     // `next` is never opened, as the token would go wherever it points.
     const { next, cursors } = fieldsOf(page.paging);

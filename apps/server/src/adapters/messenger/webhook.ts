@@ -1,10 +1,162 @@
-import type { ParsedWebhook } from '../shared/events.ts';
-import { Batch, type ParsedItem } from '../shared/batch.ts';
-import { type Fields, fieldsOf, idOf, itemsOf, textOf, timeOf } from '../shared/lenient-json.ts';
-import { readAccountNotice } from './account-notices.ts';
+import { Batch, type ClientIdentity, type ParsedItem, type ParsedWebhook } from '../shared/events.ts';
+import type { AccountNews } from '../shared/failures.ts';
+import {
+  emojiOf,
+  type Fields,
+  fieldsOf,
+  hashedId,
+  idOf,
+  itemsOf,
+  joinLines,
+  labelOf,
+  numberOf,
+  textOf,
+  timeOf,
+} from '../shared/lenient-json.ts';
+import { phoneKey } from '../shared/phone.ts';
+import { readContent, typeOf } from './content.ts';
 import { readStatusFailure } from './errors.ts';
-import { clientFinder, identityOf } from './identity.ts';
-import { readCall, readMessage } from './messages.ts';
+
+/** An address that is no phone number is taken for a user id, as it still tells one client from another. */
+function identityOf(address: unknown, userId: unknown): ClientIdentity | null {
+  const given = idOf(address);
+  const digits = given?.replace(/[\s+()-]/g, '') ?? '';
+  const phone = /^\d{5,20}$/.test(digits) ? digits : null;
+  const id = idOf(userId) ?? (phone ? null : given);
+  return phone || id ? { userId: id, phone, name: null, username: null } : null;
+}
+
+type FindClient = (address: unknown, userId: unknown) => ClientIdentity | null;
+
+/** Completes the ids that a message carries from the `contacts[]` beside it. */
+function clientFinder(contacts: unknown): FindClient {
+  const listed = itemsOf(contacts).flatMap((contact): ClientIdentity[] => {
+    const identity = identityOf(contact.wa_id, contact.user_id);
+    const { name, username } = fieldsOf(contact.profile);
+    return identity ? [{ ...identity, name: labelOf(name), username: labelOf(username) }] : [];
+  });
+  const byUserId = new Map(listed.map((client) => [client.userId, client]));
+  const byPhone = new Map(listed.map((client) => [client.phone && phoneKey(client.phone), client]));
+
+  return (address, userId) => {
+    const named = identityOf(address, userId);
+    if (!named) return listed.length === 1 ? (listed[0] ?? null) : null;
+    const match =
+      (named.userId && byUserId.get(named.userId)) || (named.phone && byPhone.get(phoneKey(named.phone)));
+    return match
+      ? { ...match, userId: named.userId ?? match.userId, phone: named.phone ?? match.phone }
+      : named;
+  };
+}
+
+/** Reads an item of `messages[]`, or with `direction` "echo" one of `message_echoes[]`. */
+function readMessage(
+  item: Fields,
+  direction: 'message' | 'echo',
+  accountRef: string,
+  findClient: FindClient,
+): ParsedItem {
+  const type = typeOf(item);
+  const payload = fieldsOf(item[type]);
+  const base = { accountRef, at: timeOf(item.timestamp) };
+
+  switch (type) {
+    case 'request_welcome':
+      return null;
+    case 'reaction': {
+      const targetId = idOf(payload.message_id);
+      if (!targetId || direction === 'echo') return null;
+      return { ...base, type: 'reaction', targetId, emoji: emojiOf(payload.emoji) };
+    }
+    case 'revoke': {
+      const targetId = idOf(payload.original_message_id);
+      return targetId ? { ...base, type: 'deletion', targetId } : null;
+    }
+    case 'system': {
+      // `from_user_id` may already be the new id.
+      const senderId = item.from_user_id === payload.user_id ? null : item.from_user_id;
+      const previous = identityOf(item.from, idOf(payload.previous_user_id) ?? senderId);
+      const current = identityOf(payload.wa_id ?? payload.new_wa_id, payload.user_id);
+      return previous && current
+        ? { ...base, type: 'identity', externalId: idOf(item.id), previous, current }
+        : null;
+    }
+  }
+
+  const client =
+    direction === 'echo' ? findClient(item.to, item.to_user_id) : findClient(item.from, item.from_user_id);
+  if (!client) return direction === 'echo' ? null : 'unusable';
+  return {
+    ...base,
+    type: direction,
+    client,
+    externalId: idOf(item.id) ?? hashedId([client.userId ?? client.phone, item]),
+    corrects: type === 'edit' ? idOf(payload.original_message_id) : null,
+    content: {
+      ...readContent(type === 'edit' ? fieldsOf(payload.message) : item),
+      ...(idOf(item.group_id) && { fromGroup: true }),
+    },
+  };
+}
+
+/** Reads an item of `calls[]`. Only a call's end says whether it was taken: it then has a start and a length. */
+function readCall(item: Fields, accountRef: string, findClient: FindClient): ParsedItem {
+  const wasTaken = Boolean(numberOf(item.start_time) || numberOf(item.duration));
+  const isOurs = textOf(item.direction).toUpperCase() === 'BUSINESS_INITIATED';
+  if (textOf(item.event).toLowerCase() !== 'terminate' || wasTaken || isOurs) return null;
+  const client = findClient(item.from, item.from_user_id);
+  if (!client) return 'unusable';
+  return {
+    type: 'message',
+    accountRef,
+    at: timeOf(item.timestamp),
+    client,
+    externalId: idOf(item.id) ?? hashedId(item),
+    corrects: null,
+    content: { kind: 'missed_call', text: '', attachments: [] },
+  };
+}
+
+const TEMPLATE_FIELDS = [
+  'message_template_status_update',
+  'message_template_components_update',
+  'template_category_update',
+];
+
+const restricted = (reason: string | null): AccountNews => ({
+  kind: 'failure',
+  failure: { code: 'account_blocked', cause: 'account_restricted', reason },
+});
+
+/** What a webhook's change says of the business account itself, if anything. */
+function readAccountNotice(field: string, value: Fields): AccountNews | null {
+  // Such a notice may spell the language differently from the list, so it is only a cue to list again.
+  if (TEMPLATE_FIELDS.includes(field)) return { kind: 'templates' };
+  if (field !== 'account_update') return null;
+
+  switch (textOf(value.event)) {
+    case 'PARTNER_REMOVED':
+    case 'PARTNER_APP_UNINSTALLED':
+    case 'ACCOUNT_OFFBOARDED':
+    case 'ACCOUNT_DELETED':
+      return { kind: 'failure', failure: { code: 'access_lost', cause: 'access_removed', reason: null } };
+    case 'ACCOUNT_RECONNECTED':
+      return { kind: 'restored' };
+    case 'DISABLED_UPDATE': {
+      const state = textOf(fieldsOf(value.ban_info).waba_ban_state);
+      if (state === 'REINSTATE') return { kind: 'restored' };
+      return state === 'SCHEDULE_FOR_DISABLE' ? null : restricted(null);
+    }
+    case 'ACCOUNT_RESTRICTION': {
+      const types = itemsOf(value.restriction_info).map(({ restriction_type }) => textOf(restriction_type));
+      // Others are about calls, or about adding numbers.
+      const stopsReplies = types.length === 0 || types.some((type) => type.includes('MESSAGING'));
+      return stopsReplies ? restricted(labelOf(joinLines(types, ', '))) : null;
+    }
+    default:
+      return null;
+  }
+}
 
 function readStatus(item: Fields, accountRef: string): ParsedItem {
   const callId = idOf(item.biz_opaque_callback_data);

@@ -1,4 +1,5 @@
 /** The HTTP conventions that both channels share. */
+import { createHmac, timingSafeEqual } from 'node:crypto';
 import { type CallResult, type ChannelAccount, ChannelError } from './adapter.ts';
 import {
   type CallFailure,
@@ -10,95 +11,77 @@ import {
 } from './failures.ts';
 import { type Fields, fieldsOf, idOf, isFields, isTrue } from './lenient-json.ts';
 
-export interface ApiRequest {
-  account: ChannelAccount;
-  signal: AbortSignal;
-  method?: 'POST';
-  body?: FormData | Fields;
-  headers?: Record<string, string>;
-}
-
-const MAX_RESPONSE_BYTES = 256 * 1024;
 export const UNREACHABLE: CallFailure = { code: 'channel_busy', reason: null };
 const UNKNOWN_OUTCOME: CallFailure = { code: 'unconfirmed', reason: null };
-
-async function readJson(response: Response): Promise<unknown> {
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  try {
-    for await (const chunk of response.body ?? []) {
-      size += chunk.length;
-      if (size > MAX_RESPONSE_BYTES) return null;
-      chunks.push(chunk);
-    }
-    return JSON.parse(Buffer.concat(chunks).toString());
-  } catch {
-    return null;
-  }
-}
-
-async function call(url: string, request: ApiRequest, classes: ErrorClasses): Promise<Fields> {
-  const { account, signal, method, body } = request;
-  if (signal.aborted) throw new ChannelError(UNREACHABLE);
-  const isJson = body !== undefined && !(body instanceof FormData);
-  const response = await fetch(url, {
-    method,
-    signal,
-    redirect: 'manual',
-    body: isJson ? JSON.stringify(body) : body,
-    headers: {
-      ...request.headers,
-      ...(isJson && { 'content-type': 'application/json' }),
-      authorization: `Bearer ${account.credential}`,
-    },
-  }).catch((error: unknown) => {
-    throw new ChannelError(neverConnected(error) ? UNREACHABLE : UNKNOWN_OUTCOME);
-  });
-
-  const answer = await readJson(response);
-  const { error } = fieldsOf(answer);
-  if (response.ok && isFields(answer) && !isFields(error)) return answer;
-  const failure = readFailure(fieldsOf(error), classes, classOfStatus(response.status), account.credential);
-  const retryAfterMs = retryAfterOf(response.headers);
-  const reason = failure.reason ?? `HTTP ${response.status}`;
-  throw new ChannelError({ ...failure, reason, ...(retryAfterMs && { retryAfterMs }) });
-}
-
-export interface ChannelApi {
-  /** A call that is harmless to repeat, so an unknown outcome is thrown as `channel_busy`. */
-  ask(url: string, request: ApiRequest): Promise<Fields>;
-  /** The call that reaches the client. It never throws. */
-  deliver(url: string, request: ApiRequest, messageId: (answer: Fields) => unknown): Promise<CallResult>;
-}
 
 export function notAccepted(error: unknown, otherwise: CallFailure): CallResult {
   return { accepted: false, ...(error instanceof ChannelError ? error.failure : otherwise) };
 }
 
-export function channelApi(classes: ErrorClasses): ChannelApi {
-  return {
-    ask: (url, request) =>
-      call(url, request, classes).catch((error: unknown) => {
-        if (!(error instanceof ChannelError) || error.failure.code !== 'unconfirmed') throw error;
-        throw new ChannelError({ ...error.failure, code: 'channel_busy' });
-      }),
+/** One account's calls to its channel. Each names an object by its `id`, and `rest` is what follows that. */
+export class ChannelApi {
+  constructor(
+    readonly baseUrl: string,
+    private readonly errors: ErrorClasses,
+    readonly account: ChannelAccount,
+    readonly signal: AbortSignal,
+  ) {}
 
-    async deliver(url, request, messageId) {
-      try {
-        const externalId = idOf(messageId(await call(url, { ...request, method: 'POST' }, classes)));
-        return externalId ? { accepted: true, externalId } : { accepted: false, ...UNKNOWN_OUTCOME };
-      } catch (error) {
-        return notAccepted(error, UNKNOWN_OUTCOME);
-      }
-    },
-  };
+  /** A call that is harmless to repeat, so an unknown outcome is thrown as `channel_busy`. */
+  ask(id: string, rest = '', request?: RequestInit): Promise<Fields> {
+    return this.call(id, rest, request).catch((error: unknown) => {
+      if (!(error instanceof ChannelError) || error.failure.code !== 'unconfirmed') throw error;
+      throw new ChannelError({ ...error.failure, code: 'channel_busy' });
+    });
+  }
+
+  async subscribe(id: string, query = ''): Promise<void> {
+    const { success } = await this.ask(id, `/subscribed_apps${query}`, { method: 'POST' });
+    if (!isTrue(success)) throw new ChannelError({ code: 'refused', cause: 'not_subscribed', reason: null });
+  }
+
+  /** The call that reaches the client. It never throws. */
+  async deliver(message: Fields, messageId: (answer: Fields) => unknown): Promise<CallResult> {
+    const headers = { 'content-type': 'application/json' };
+    const request = { method: 'POST', headers, body: JSON.stringify(message) };
+    try {
+      const externalId = idOf(messageId(await this.call(this.account.accountRef, '/messages', request)));
+      return externalId ? { accepted: true, externalId } : { accepted: false, ...UNKNOWN_OUTCOME };
+    } catch (error) {
+      return notAccepted(error, UNKNOWN_OUTCOME);
+    }
+  }
+
+  private async call(id: string, rest: string, request?: RequestInit): Promise<Fields> {
+    const { baseUrl, errors, account, signal } = this;
+    if (signal.aborted) throw new ChannelError(UNREACHABLE);
+    const response = await fetch(`${baseUrl}/${encodeURIComponent(id)}${rest}`, {
+      ...request,
+      signal,
+      redirect: 'manual',
+      headers: { ...request?.headers, authorization: `Bearer ${account.credential}` },
+    }).catch((error: unknown) => {
+      throw new ChannelError(neverConnected(error) ? UNREACHABLE : UNKNOWN_OUTCOME);
+    });
+
+    const answer: unknown = await response.json().catch(() => null);
+    const { error } = fieldsOf(answer);
+    if (response.ok && isFields(answer) && !isFields(error)) return answer;
+    const failure = readFailure(fieldsOf(error), errors, classOfStatus(response.status), account.credential);
+    const retryAfterMs = retryAfterOf(response.headers);
+    const reason = failure.reason ?? `HTTP ${response.status}`;
+    throw new ChannelError({ ...failure, reason, ...(retryAfterMs && { retryAfterMs }) });
+  }
 }
 
-export async function subscribe(api: ChannelApi, url: string, request: ApiRequest): Promise<void> {
-  const { success } = await api.ask(url, { ...request, method: 'POST' });
-  if (!isTrue(success)) throw new ChannelError({ code: 'refused', cause: 'not_subscribed', reason: null });
+/** The value of the X-Hub-Signature-256 header. */
+export function signWebhook(rawBody: Buffer | string, secret: string): string {
+  return `sha256=${createHmac('sha256', secret).update(rawBody).digest('hex')}`;
 }
 
-export function objectUrl(baseUrl: string, id: string, edge = ''): string {
-  return `${baseUrl}/${encodeURIComponent(id)}${edge}`;
+export function hasValidSignature(rawBody: Buffer, header: string | undefined, secret: string): boolean {
+  if (!header || !secret) return false;
+  const given = Buffer.from(header.trim().toLowerCase());
+  const expected = Buffer.from(signWebhook(rawBody, secret));
+  return given.length === expected.length && timingSafeEqual(given, expected);
 }

@@ -1,5 +1,4 @@
-import type { MessageEvent, ParsedWebhook } from '../shared/events.ts';
-import { Batch, type ParsedItem } from '../shared/batch.ts';
+import { Batch, type MessageEvent, type ParsedItem, type ParsedWebhook } from '../shared/events.ts';
 import {
   emojiOf,
   type Fields,
