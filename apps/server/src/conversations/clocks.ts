@@ -5,7 +5,6 @@ import {
   clockAfterChange,
   clockAfterUndo,
   dueStep,
-  MINUTE,
   nextStepAt,
 } from '@sales-chat/core';
 import { toDate, toEpoch } from '../common/time.ts';
@@ -13,9 +12,6 @@ import type { ConversationRecord } from '../database/schema.ts';
 import type { LockedConversation } from './locked-conversation.ts';
 
 /** Applies core's rules for chasing a wait to locked conversations. */
-
-/** A clock that starts further ahead than this shows that the system's clock has stepped back. */
-export const CLOCK_TOLERANCE_MS = MINUTE;
 
 function chasedWait({ clock, record }: LockedConversation): ChasedWait | null {
   return (
@@ -34,7 +30,6 @@ export function settleClock(conversation: LockedConversation, now: Date): void {
   if (record.assigned_to !== before.assigned_to) record.assigned_at = now;
   if (!conversation.clockIsSettled)
     conversation.clock = clockAfterChange(conversation.clock, waitOf(before), waitOf(record), +now);
-  if ((toEpoch(record.clock_started_at) ?? 0) > +now + CLOCK_TOLERANCE_MS) record.clock_started_at = now;
 
   const wait = chasedWait(conversation);
   const dueAt = Math.min(

@@ -7,7 +7,7 @@ import type { MemberRecord, Schema } from '../database/schema.ts';
 import { emit, viewerRooms } from '../notices.ts';
 import { DueWork } from '../work/due-work.ts';
 import type { Stoppable } from '../work/loop.ts';
-import { BATCH_SIZE, changeInBatches } from './batches.ts';
+import { BATCH_SIZE, changeInBatches } from './background-changes.ts';
 import type { ChangeSet } from './change-set.ts';
 import { inboxSelection, readWaitingIds } from './inbox.ts';
 

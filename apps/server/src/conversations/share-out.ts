@@ -4,7 +4,7 @@ import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import { asMember } from '../database/row-security.ts';
-import { changeInBatches } from './batches.ts';
+import { changeInBatches } from './background-changes.ts';
 import { readWaitingIds } from './inbox.ts';
 import type { Assignee } from './locked-conversation.ts';
 import { Rotation } from './rotation.ts';

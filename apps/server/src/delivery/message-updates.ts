@@ -5,13 +5,13 @@ import type { MessageUpdate } from '../adapters/shared/events.ts';
 import { receiveAccountNews } from '../channels/health.ts';
 import { cappedAt, plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
-import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
+import { changeInQueue } from '../conversations/background-changes.ts';
+import type { ChangeSet } from '../conversations/change-set.ts';
 import { channelRefs, insertAll, runTogether, type Statement } from '../database/queries.ts';
 import type { ChannelRecord, MessageRecord, Schema, SendCallRecord } from '../database/schema.ts';
 import type { OfChannel } from '../database/tables/columns.ts';
 import { wasErased } from '../erasure/erase.ts';
 import { discardAttachments } from '../media/files.ts';
-import { inTurn } from '../work/turns.ts';
 import { completeQuote, refreshQuotesOf } from './quotes.ts';
 import type { Observation } from './send-status.ts';
 import { readMessage } from './stored-messages.ts';
@@ -85,18 +85,10 @@ async function applyUpdatesOfRecordedCalls(context: Context): Promise<void> {
   );
 }
 
-function changeInTurn<T>(
-  context: Context,
-  conversationId: string,
-  work: (changes: ChangeSet) => Promise<T>,
-): Promise<T> {
-  return inTurn(conversationId, () => changeConversations(context, 'server', work));
-}
-
 /** False if its message is not known. */
 async function apply(context: Context, channelId: string, update: Parked['news']): Promise<boolean> {
   if (update.type === 'quote')
-    return changeInTurn(context, update.conversationId, (changes) => completeQuote(changes, update));
+    return changeInQueue(context, update.conversationId, (changes) => completeQuote(changes, update));
   const callId = update.type === 'status' ? update.callId : null;
   const call = await findCall(context.db, channelId, { callId, externalId: update.targetId });
   if (!call || update.type !== 'status') return updateMessage(context, channelId, update, call?.message_id);
@@ -111,7 +103,7 @@ function applyStatus(context: Context, call: SendCallRecord, update: StatusUpdat
     externalId: update.targetId,
   };
   if (update.status === 'failed') observation.failure = update.failure;
-  return changeInTurn(context, call.conversation_id, async (changes) => {
+  return changeInQueue(context, call.conversation_id, async (changes) => {
     // Its client may have been erased meanwhile.
     if ((await changes.lockAll([call.conversation_id])).length === 0) return;
     const reply = await TrackedReply.load(changes, call);
@@ -144,7 +136,7 @@ async function updateMessage(
     .execute();
 
   for (const target of targets) {
-    await changeInTurn(context, target.conversation_id, async (changes) => {
+    await changeInQueue(context, target.conversation_id, async (changes) => {
       const [conversation] = await changes.lockAll([target.conversation_id]);
       if (!conversation) return;
       const message = await readMessage(changes, conversation, target.id);

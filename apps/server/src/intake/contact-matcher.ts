@@ -1,103 +1,86 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import type { ClientIdentity, IdentityChange } from '../adapters/shared/events.ts';
+import type { ClientIdentity, IdentityChange, MessageEvent } from '../adapters/shared/events.ts';
+import { phoneKey } from '../adapters/shared/phone.ts';
 import { cappedAt } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import { emptyConversation, type LockedConversation } from '../conversations/locked-conversation.ts';
 import { toSettings } from '../conversations/queries.ts';
-import { anyOf, channelRefs, insertAll, updateAll } from '../database/queries.ts';
+import { insertAll, updateAll } from '../database/queries.ts';
 import type { ContactKeyRecord, ContactRecord } from '../database/schema.ts';
-import {
-  type ClientEvent,
-  inChannel,
-  isNumberKey,
-  keysNamedBy,
-  keysOf,
-  noticeKey,
-  numberKey,
-  userIdKey,
-} from './contact-keys.ts';
-import type { Routed, RoutedChannel } from './routing.ts';
+import type { RoutedChannel } from './routing.ts';
 
-/**
- * Matches one batch's clients to contacts. One person is one contact, whichever of their ids an event
- * carries.
- */
+export type ClientEvent = MessageEvent | IdentityChange;
+
+// A channel's clients are looked up by these keys.
+const userIdKey = (userId: string): string => `id:${userId}`;
+const numberKey = (phone: string): string => `phone:${phoneKey(phone)}`;
+/** Marks a change of id or number as done, and lets Erase find the notice's own id. */
+const noticeKey = (externalId: string): string => `notice:${externalId}`;
+const isNumberKey = (key: string): boolean => key.startsWith('phone:');
+
+/** The channel's id comes first, as it is surer than a number, which can pass to someone else. */
+export function keysOf({ userId, phone }: ClientIdentity): string[] {
+  return [userId && userIdKey(userId), phone && numberKey(phone)].filter((key) => typeof key === 'string');
+}
+
+export function keysNamedBy(event: ClientEvent): string[] {
+  if (event.type !== 'identity') return keysOf(event.client);
+  const { previous, current, externalId } = event;
+  return [...keysOf(previous), ...keysOf(current), ...(externalId ? [noticeKey(externalId)] : [])];
+}
+
+/** Matches one batch's clients to contacts. One person is one contact, whichever of their ids an event carries. */
 export class ContactMatcher {
   private readonly newContacts = new Set<ContactRecord>();
   private readonly changedContacts = new Set<ContactRecord>();
   private readonly newKeys = new Set<ContactKeyRecord>();
   private readonly changedKeys = new Set<ContactKeyRecord>();
+  private readonly keys = new Map<string, ContactKeyRecord>();
+  private readonly conversations = new Map<string, LockedConversation>();
+  private readonly idsLockedByOthers = new Set<string | undefined>();
 
   private constructor(
-    private readonly changes: ChangeSet,
-    private readonly keys: Map<string, ContactKeyRecord>,
-    private readonly conversations: Map<string, LockedConversation>,
-    private readonly skippedIds: Set<string>,
+    readonly changes: ChangeSet,
+    readonly channel: RoutedChannel,
   ) {}
 
-  /**
-   * Locks the conversation of every client that the events name, in id order, or each that is free.
-   */
-  static async open(
+  /** Locks the conversations of the clients that the events name. It passes over those that others have locked. */
+  static async lock(
     changes: ChangeSet,
-    events: Routed<ClientEvent>[],
-    waits: boolean,
+    channel: RoutedChannel,
+    events: ClientEvent[],
   ): Promise<ContactMatcher> {
-    const wanted = events.flatMap(({ channel, event }) =>
-      keysNamedBy(event).map((key) => [channel.id, key] as const),
-    );
-    const known = sql`${channelRefs(wanted)} cross join lateral (
-      select * from contact_keys where channel_id = wanted.channel_id and key = wanted.ref limit 1) k`;
-    const named = await sql<{ contact_id: string }>`select distinct contact_id from ${known}`.execute(
-      changes.tx,
-    );
-    const namedIds = named.rows.map(({ contact_id }) => contact_id);
-    const held = await (waits
-      ? changes.lockAll(namedIds)
-      : changes.lockFree(sql`where id = ${anyOf(namedIds)}`));
-    const conversations = new Map(held.map((locked) => [locked.record.id, locked]));
-    const { rows } = await sql<ContactKeyRecord & { conversation_id: string | null }>`
-      select k.*, (select id from conversations where id = k.contact_id) as conversation_id from ${known}`.execute(
-      changes.tx,
-    );
-    const keys = rows.map(({ conversation_id, ...key }) => key);
-    const skippedIds = new Set(
-      rows.flatMap(({ conversation_id: id }) => (id && !conversations.has(id) ? id : [])),
-    );
-    const ids = [...new Set(keys.map(({ contact_id }) => contact_id))];
+    // One look-up for each key. With `= any`, PostgreSQL may read all of the channel's keys.
+    const named = sql`unnest(${events.flatMap(keysNamedBy)}::text[]) wanted cross join lateral (
+      select * from contact_keys where channel_id = ${channel.id} and key = wanted limit 1) k`;
+    const matcher = new ContactMatcher(changes, channel);
+    for (const conversation of await changes.lockFree(
+      sql`where id = any (array(select contact_id from ${named}))`,
+    ))
+      matcher.conversations.set(conversation.record.id, conversation);
 
-    // Contacts with no conversation yet: a change of number came before their first message.
-    const idsWithoutMessages = ids.filter((id) => !conversations.has(id) && !skippedIds.has(id));
-    if (idsWithoutMessages.length > 0) {
-      const contacts = await changes.tx
-        .selectFrom('contacts')
-        .selectAll()
-        .where('id', '=', anyOf(idsWithoutMessages))
-        .execute();
-      for (const contact of contacts) {
-        const channel = events.find(({ channel }) => channel.id === contact.channel_id)?.channel;
-        if (channel) conversations.set(contact.id, startConversation(changes, contact, channel));
-      }
+    const { rows } = await sql<ContactKeyRecord & { has_conversation: true | null }>`
+      select k.*, (select true from conversations where id = k.contact_id) as has_conversation
+      from ${named}`.execute(changes.tx);
+    for (const { has_conversation, ...key } of rows) {
+      matcher.keys.set(key.key, key);
+      if (matcher.conversations.has(key.contact_id)) continue;
+      if (has_conversation) matcher.idsLockedByOthers.add(key.contact_id);
+      else await matcher.readContactWithoutMessages(key.contact_id);
     }
-    return new ContactMatcher(
-      changes,
-      new Map(keys.map((key) => [inChannel(key.channel_id, key.key), key])),
-      conversations,
-      skippedIds,
-    );
+    return matcher;
   }
 
   /** The id of a conversation that this event needs, and that another transaction holds. */
-  lockedByOthers({ channel, event }: Routed<ClientEvent>): string | undefined {
-    if (this.skippedIds.size === 0) return undefined;
-    const contactIds = keysNamedBy(event).map((key) => this.keys.get(inChannel(channel.id, key))?.contact_id);
-    return contactIds.find((id) => id && this.skippedIds.has(id));
+  lockedByOthers(event: ClientEvent): string | undefined {
+    const contactIds = keysNamedBy(event).map((key) => this.keys.get(key)?.contact_id);
+    return contactIds.find((id) => this.idsLockedByOthers.has(id));
   }
 
-  find(channel: RoutedChannel, client: ClientIdentity, at: Date): LockedConversation | undefined {
+  find(client: ClientIdentity, at: Date): LockedConversation | undefined {
     for (const key of keysOf(client)) {
-      const stored = this.keys.get(inChannel(channel.id, key));
+      const stored = this.keys.get(key);
       const conversation = stored && this.conversations.get(stored.contact_id);
       if (!conversation) continue;
       if (!isNumberKey(key) || !client.userId) return conversation;
@@ -109,31 +92,30 @@ export class ContactMatcher {
   }
 
   /** Finds or makes the client's conversation, and stores the details that the event gives. */
-  identify(channel: RoutedChannel, client: ClientIdentity, at: Date): LockedConversation {
-    const conversation = this.find(channel, client, at) ?? this.addContact(channel, at);
+  identify(client: ClientIdentity, at: Date): LockedConversation {
+    const conversation = this.find(client, at) ?? this.addContact(at);
     this.updateContact(conversation, client, at);
     return conversation;
   }
 
-  changeIdentity({ channel, event }: Routed<IdentityChange>): void {
-    const { previous, current, externalId } = event;
-    if (externalId && this.keys.has(inChannel(channel.id, noticeKey(externalId)))) return;
-    const at = cappedAt(this.changes.now, event.at);
-    const conversation = this.find(channel, previous, at) ?? this.identify(channel, current, at);
+  changeIdentity({ previous, current, externalId, at: channelTime }: IdentityChange): void {
+    if (externalId && this.keys.has(noticeKey(externalId))) return;
+    const at = cappedAt(this.changes.now, channelTime);
+    const conversation = this.find(previous, at) ?? this.identify(current, at);
     if (externalId) this.assignKey(noticeKey(externalId), conversation.contact, at, null);
     // A delayed notice may name a number that has passed to someone else since.
-    const successor = this.find(channel, current, at) ?? conversation;
+    const successor = this.find(current, at) ?? conversation;
     if (successor !== conversation && conversation.contact.identified_at > at) return;
 
     for (const key of keysOf(previous).filter((key) => !keysOf(current).includes(key))) {
-      const holderId = this.keys.get(inChannel(channel.id, key))?.contact_id ?? conversation.contact.id;
+      const holderId = this.keys.get(key)?.contact_id ?? conversation.contact.id;
       if (holderId === conversation.contact.id) this.assignKey(key, conversation.contact, at, at);
     }
     this.updateContact(conversation, current, at);
 
     // With no new number given, replies go by the user id: the old number may be someone else's by now.
     const { contact } = conversation;
-    if (contact.phone && this.keys.get(inChannel(channel.id, numberKey(contact.phone)))?.retired_at) {
+    if (contact.phone && this.keys.get(numberKey(contact.phone))?.retired_at) {
       this.changeContact(conversation, { phone: null });
     }
   }
@@ -163,8 +145,7 @@ export class ContactMatcher {
     const isCurrent = at >= contact.identified_at;
     for (const key of keysOf(client)) {
       if (isNumberKey(key)) this.claimNumber(key, contact, client, at);
-      else if (isCurrent || !this.keys.has(inChannel(contact.channel_id, key)))
-        this.assignKey(key, contact, at, null);
+      else if (isCurrent || !this.keys.has(key)) this.assignKey(key, contact, at, null);
     }
 
     const userId = client.userId && this.holds(contact, userIdKey(client.userId)) ? client.userId : null;
@@ -195,7 +176,7 @@ export class ContactMatcher {
 
   /** A number belongs to whoever used it last. Its earlier owner is then answered by their user id. */
   private claimNumber(key: string, contact: ContactRecord, client: ClientIdentity, at: Date): void {
-    const stored = this.keys.get(inChannel(contact.channel_id, key));
+    const stored = this.keys.get(key);
     if (stored && at < (stored.claimed_at ?? contact.identified_at)) return;
     const earlier =
       stored?.contact_id === contact.id ? undefined : stored && this.conversations.get(stored.contact_id);
@@ -206,17 +187,17 @@ export class ContactMatcher {
     }
   }
 
-  private holds({ id, channel_id }: ContactRecord, key: string): boolean {
-    const stored = this.keys.get(inChannel(channel_id, key));
+  private holds({ id }: ContactRecord, key: string): boolean {
+    const stored = this.keys.get(key);
     return stored?.contact_id === id && !stored.retired_at;
   }
 
   private assignKey(key: string, contact: ContactRecord, at: Date, retiredAt: Date | null): void {
     const { id: contact_id, channel_id, company_id } = contact;
-    const stored = this.keys.get(inChannel(channel_id, key));
+    const stored = this.keys.get(key);
     if (!stored) {
       const added = { channel_id, company_id, key, contact_id, retired_at: retiredAt, claimed_at: at };
-      this.keys.set(inChannel(channel_id, key), added);
+      this.keys.set(key, added);
       this.newKeys.add(added);
       return;
     }
@@ -226,12 +207,27 @@ export class ContactMatcher {
     if (!this.newKeys.has(stored)) this.changedKeys.add(stored);
   }
 
-  private addContact(channel: RoutedChannel, at: Date): LockedConversation {
+  private addContact(at: Date): LockedConversation {
     const unknown = { channel_user_id: null, phone: null, name: null, username: null, avatar_url: null };
-    const owner = { id: newId(), company_id: channel.company_id, channel_id: channel.id };
+    const owner = { id: newId(), company_id: this.channel.company_id, channel_id: this.channel.id };
     const contact: ContactRecord = { ...owner, ...unknown, identified_at: at, looked_up_at: null };
-    const conversation = startConversation(this.changes, contact, channel);
     this.newContacts.add(contact);
+    return this.startConversation(contact);
+  }
+
+  /** A contact has no conversation yet if a change of number came before their first message. */
+  private async readContactWithoutMessages(id: string): Promise<void> {
+    const contact = await this.changes.tx
+      .selectFrom('contacts')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (contact) this.startConversation(contact);
+  }
+
+  private startConversation(contact: ContactRecord): LockedConversation {
+    const conversation = emptyConversation(contact, this.channel.type, toSettings(this.channel.company));
+    this.changes.hold(conversation);
     this.conversations.set(contact.id, conversation);
     return conversation;
   }
@@ -240,14 +236,4 @@ export class ContactMatcher {
 /** Different user ids are different people, whatever number they share. */
 function areOthers({ userId }: ClientIdentity, { channel_user_id }: ContactRecord): boolean {
   return userId !== null && channel_user_id !== null && userId !== channel_user_id;
-}
-
-function startConversation(
-  changes: ChangeSet,
-  contact: ContactRecord,
-  channel: RoutedChannel,
-): LockedConversation {
-  const conversation = emptyConversation(contact, channel.type, toSettings(channel.company));
-  changes.hold(conversation);
-  return conversation;
 }

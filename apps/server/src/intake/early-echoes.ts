@@ -2,61 +2,56 @@ import { sql } from 'kysely';
 import type { MessageEvent } from '../adapters/shared/events.ts';
 import { cappedAt } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
-import { channelRefs, insertAll } from '../database/queries.ts';
-import type { ChannelRecord, EarlyEchoRecord } from '../database/schema.ts';
-import { inChannel, keysOf } from './contact-keys.ts';
-import type { KeptEcho } from './known.ts';
+import { anyOf, insertAll } from '../database/queries.ts';
+import type { ChannelRecord } from '../database/schema.ts';
+import { keysOf } from './contact-matcher.ts';
 
-const idOf = ({ channel_id, event }: KeptEcho): string => inChannel(channel_id, event.externalId);
+/** An echo is found by its client's contact keys, which are unique only within their channel. */
+export const echoKeys = (channel: ChannelRecord, contactKeys: string[]): string[] =>
+  contactKeys.map((key) => `${channel.id} ${key}`);
 
 /** What staff sent from the vendor's app to someone who has not written yet. It starts no conversation. */
 export class EarlyEchoes {
-  private readonly waiting: Map<string, KeptEcho>;
-  private readonly added = new Map<string, EarlyEchoRecord>();
-  private readonly taken: KeptEcho[] = [];
+  private readonly waiting: Map<string, MessageEvent>;
 
   constructor(
     private readonly changes: ChangeSet,
-    stored: KeptEcho[],
+    private readonly channel: ChannelRecord,
+    private readonly stored: MessageEvent[],
   ) {
-    this.waiting = new Map(stored.map((echo) => [idOf(echo), echo]));
+    this.waiting = new Map(stored.map((echo) => [echo.externalId, echo]));
   }
 
-  keep({ id: channel_id, company_id }: ChannelRecord, given: MessageEvent): void {
-    const { now } = this.changes;
-    const event = { ...given, at: cappedAt(now, given.at).getTime() };
-    const client_keys = keysOf(event.client).map((key) => inChannel(channel_id, key));
-    const echo = {
-      channel_id,
-      company_id,
-      external_id: event.externalId,
-      client_keys,
-      event,
-      received_at: now,
-    };
-    if (this.waiting.has(idOf(echo))) return;
-    this.waiting.set(idOf(echo), echo);
-    this.added.set(idOf(echo), echo);
+  keep(echo: MessageEvent): void {
+    if (this.waiting.has(echo.externalId)) return;
+    this.waiting.set(echo.externalId, { ...echo, at: cappedAt(this.changes.now, echo.at).getTime() });
   }
 
-  /** They are kept no longer. */
-  take(channelId: string, isWanted: (event: MessageEvent) => boolean): MessageEvent[] {
-    const echoes = [...this.waiting.values()].filter(
-      (echo) => echo.channel_id === channelId && isWanted(echo.event),
-    );
-    for (const echo of echoes) {
-      this.waiting.delete(idOf(echo));
-      if (!this.added.delete(idOf(echo))) this.taken.push(echo);
-    }
-    return echoes.map(({ event }) => event);
+  /** Removes the wanted echoes, and gives them. */
+  take(isWanted: (echo: MessageEvent) => boolean): MessageEvent[] {
+    const echoes = [...this.waiting.values()].filter(isWanted);
+    for (const { externalId } of echoes) this.waiting.delete(externalId);
+    return echoes;
   }
 
   save(): void {
-    const { statements } = this.changes;
-    statements.push(insertAll('early_echoes', [...this.added.values()], sql`on conflict do nothing`));
-    if (this.taken.length === 0) return;
-    const taken = channelRefs(this.taken.map(({ channel_id, event }) => [channel_id, event.externalId]));
-    statements.push(sql`delete from early_echoes echo using ${taken}
-      where echo.channel_id = wanted.channel_id and echo.external_id = wanted.ref`);
+    const { changes, channel, stored, waiting } = this;
+    const added = [...waiting.values()]
+      .filter((echo) => !stored.includes(echo))
+      .map((event) => ({
+        channel_id: channel.id,
+        company_id: channel.company_id,
+        external_id: event.externalId,
+        client_keys: echoKeys(channel, keysOf(event.client)),
+        event,
+        received_at: changes.now,
+      }));
+    changes.statements.push(insertAll('early_echoes', added, sql`on conflict do nothing`));
+
+    const takenIds = stored.map(({ externalId }) => externalId).filter((id) => !waiting.has(id));
+    if (takenIds.length === 0) return;
+    changes.statements.push(
+      sql`delete from early_echoes where channel_id = ${channel.id} and external_id = ${anyOf(takenIds)}`,
+    );
   }
 }

@@ -1,118 +1,107 @@
 import type { ChannelType } from '@sales-chat/core';
-import type { ParsedWebhook } from '../adapters/shared/events.ts';
+import { chunk } from 'es-toolkit';
+import pLimit from 'p-limit';
+import type { ChannelEvent, ParsedWebhook } from '../adapters/shared/events.ts';
 import { receiveAccountNews } from '../channels/health.ts';
 import type { Context } from '../context.ts';
+import { changeInQueue } from '../conversations/background-changes.ts';
 import { changeConversations } from '../conversations/change-set.ts';
-import { isLockTimeout, refusedData } from '../database/errors.ts';
+import { refusedData } from '../database/errors.ts';
 import { applyParkedUpdates, receiveUpdate } from '../delivery/message-updates.ts';
-import { inTurn } from '../work/turns.ts';
 import { Batcher } from './batcher.ts';
-import type { ClientEvent } from './contact-keys.ts';
-import { type Patience, storeClientEvents } from './messages.ts';
-import { type Routed, Router, type Webhook } from './routing.ts';
+import { storeClientEvents } from './client-events.ts';
+import type { ClientEvent } from './contact-matcher.ts';
+import { type AccountEvents, type RoutedChannel, Router, splitByAccount } from './routing.ts';
 
 const WEBHOOKS_PER_BATCH = 200;
 const EVENTS_PER_TRANSACTION = 500;
 
-/** All companies share the batch, so it waits for nobody. What it cannot lock is stored beside it. */
-const IN_THE_BATCH: Patience = { waitsForConversations: false, lockTimeout: '1s' };
-const ONE_COMPANY: Patience = { waitsForConversations: false, lockTimeout: null };
-const ONE_CONVERSATION: Patience = { waitsForConversations: true, lockTimeout: null };
+interface StoredBatch {
+  /** Undefined if the account is not connected. */
+  channel: RoutedChannel | undefined;
+  /** The events that are not stored yet, each with the locked conversation that it needs, if that is why. */
+  leftOut: Map<ChannelEvent, string | null>;
+}
 
-/** For each event, the end of storing it. Each resolves, to the errors if there were any. */
-type Endings = Map<Routed, Promise<unknown[]>>;
-
-const errorsOf = (work: Promise<unknown>): Promise<unknown[]> =>
-  work.then(
-    () => [],
-    (error: unknown) => [error],
-  );
-
-const namesClient = (routed: Routed): routed is Routed<ClientEvent> =>
-  ['message', 'echo', 'identity'].includes(routed.event.type);
+const isClientEvent = (event: ChannelEvent): event is ClientEvent =>
+  ['message', 'echo', 'identity'].includes(event.type);
 
 /**
- * Takes in webhooks. `receive` resolves only once all of one is committed, and rejects if any of it was not.
+ * Stores webhooks. Each channel has batches of its own, so no company holds up another. A batch leaves out what
+ * it cannot store at once, and each of those events is then stored alone, so no client holds up or fails another.
  */
 export class Intake {
-  private readonly batcher = new Batcher<Webhook>(WEBHOOKS_PER_BATCH, (webhooks) =>
-    this.storeBatch(webhooks),
-  );
+  private readonly batcher = new Batcher(WEBHOOKS_PER_BATCH, this.storeBatch.bind(this));
   private readonly router: Router;
 
   constructor(private readonly context: Context) {
     this.router = new Router(context);
   }
 
+  /** Resolves once all of the webhook is committed. If any of it fails, the rest is still stored. */
   receive(type: ChannelType, webhook: ParsedWebhook): Promise<void> {
-    return this.batcher.add({ ...webhook, type });
+    return finishAll(splitByAccount(type, webhook).map((part) => this.receiveForAccount(part)));
   }
 
-  private async storeBatch(webhooks: Webhook[]): Promise<(() => Promise<void>)[]> {
-    const routedByWebhook = await this.router.route(webhooks);
-    const clientEvents = routedByWebhook.flat().filter(namesClient);
-    const endings: Endings = new Map();
-    for (let start = 0; start < clientEvents.length; start += EVENTS_PER_TRANSACTION) {
-      await this.store(clientEvents.slice(start, start + EVENTS_PER_TRANSACTION), IN_THE_BATCH, endings);
-    }
-
-    // Updates are applied outside the batch, so as not to delay it. One whose message is not in yet is parked.
-    return routedByWebhook.map((routed) => async () => {
-      const errors: unknown[] = [];
-      for (const item of routed)
-        if (!namesClient(item)) errors.push(...(await errorsOf(this.applyOtherEvent(item))));
-      for (const item of routed) errors.push(...((await endings.get(item)) ?? []));
-      if (errors.length > 0) throw errors[0];
-    });
-  }
-
-  /** If the database refuses a value, the events are halved until the one that has it is alone. */
-  private async store(events: Routed<ClientEvent>[], patience: Patience, endings: Endings): Promise<void> {
-    const { context } = this;
-    try {
-      const { messageIds, leftOut } = await changeConversations(context, 'server', (changes) =>
-        storeClientEvents(changes, events, patience),
-      );
-      const parkedUpdatesApplied = errorsOf(applyParkedUpdates(context, messageIds));
-      for (const event of events) endings.set(event, parkedUpdatesApplied);
-      for (const [id, waiting] of leftOut) this.storeAside(id, waiting, ONE_CONVERSATION, endings);
-    } catch (error) {
-      if (isLockTimeout(error) && patience === IN_THE_BATCH) {
-        for (const id of new Set(events.map(({ channel }) => channel.company_id))) {
-          const own = events.filter(({ channel }) => channel.company_id === id);
-          this.storeAside(id, own, ONE_COMPANY, endings);
+  private async receiveForAccount(part: AccountEvents): Promise<void> {
+    const { channel, leftOut } = await this.batcher.add(part.key, part);
+    const inOrder = pLimit(1);
+    await finishAll(
+      part.events.map(async (event) => {
+        if (event.type === 'account_notice') {
+          return inOrder(async () => {
+            for (const named of channel ? [channel] : await this.router.channelsOfParent(part))
+              await receiveAccountNews(this.context, named, event.news, event.at);
+          });
         }
-        return;
+        if (!channel) return;
+        if (!isClientEvent(event)) return inOrder(() => receiveUpdate(this.context, channel, event));
+        const lockedId = leftOut.get(event);
+        // A conversation's own queue keeps the order, so the rest of the webhook need not wait for its lock.
+        if (lockedId) return this.storeAlone(channel, event, lockedId);
+        if (leftOut.has(event)) return inOrder(() => this.storeAlone(channel, event));
+      }),
+    );
+  }
+
+  private async storeBatch(parts: [AccountEvents, ...AccountEvents[]]): Promise<StoredBatch> {
+    const channel = await this.router.route(parts);
+    const leftOut: StoredBatch['leftOut'] = new Map();
+    if (!channel) return { channel, leftOut };
+
+    const clientEvents = parts.flatMap(({ events }) => events).filter(isClientEvent);
+    for (const events of chunk(clientEvents, EVENTS_PER_TRANSACTION)) {
+      try {
+        const { messageIds, locked } = await changeConversations(this.context, 'server', (changes) =>
+          storeClientEvents(changes, channel, events),
+        );
+        for (const [event, lockedId] of locked) leftOut.set(event, lockedId);
+        await applyParkedUpdates(this.context, messageIds);
+      } catch (error) {
+        if (!refusedData(error)) throw error;
+        // The database does not say which event had the value that it refused.
+        for (const event of events) leftOut.set(event, null);
       }
-      if (!refusedData(error)) throw error;
-      if (events.length === 1) return events.forEach((event) => endings.set(event, Promise.resolve([error])));
-      await this.store(events.slice(0, events.length >> 1), patience, endings);
-      await this.store(events.slice(events.length >> 1), patience, endings);
     }
+    return { channel, leftOut };
   }
 
-  /** `id` is the conversation's or the company's. */
-  private storeAside(id: string, events: Routed<ClientEvent>[], patience: Patience, endings: Endings): void {
-    const own: Endings = new Map();
-    const stored = errorsOf(inTurn(id, () => this.store(events, patience, own)));
-    void stored.then(([error]) => {
-      if (!isLockTimeout(error)) return;
-      const locked = patience === ONE_COMPANY ? { companyId: id } : { conversationId: id };
-      this.context.log.warn(
-        locked,
-        'Another transaction keeps a lock, so the channel must send a webhook again',
-      );
-    });
-    for (const event of events)
-      endings.set(
-        event,
-        stored.then((errors) => own.get(event) ?? errors),
-      );
+  /** With `lockedId`, it first waits for that conversation's lock. */
+  private async storeAlone(channel: RoutedChannel, event: ClientEvent, lockedId?: string): Promise<void> {
+    const { context } = this;
+    const { messageIds, locked } = await (lockedId
+      ? changeInQueue(context, lockedId, async (changes) => {
+          await changes.lockAll([lockedId]);
+          return storeClientEvents(changes, channel, [event]);
+        })
+      : changeConversations(context, 'server', (changes) => storeClientEvents(changes, channel, [event])));
+    if (locked.has(event)) await this.storeAlone(channel, event, locked.get(event));
+    else await applyParkedUpdates(context, messageIds);
   }
+}
 
-  private async applyOtherEvent({ channel, event }: Routed): Promise<void> {
-    if (event.type === 'account_notice')
-      await receiveAccountNews(this.context, channel, event.news, event.at);
-    else if ('targetId' in event) await receiveUpdate(this.context, channel, event);
-  }
+/** Like `Promise.all`, but it lets the others end before it reports a failure. */
+async function finishAll(tasks: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(tasks);
+  await Promise.all(tasks);
 }

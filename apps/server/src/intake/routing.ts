@@ -1,91 +1,84 @@
 import { type ChannelType, HOUR } from '@sales-chat/core';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { ChannelEvent, ParsedWebhook } from '../adapters/shared/events.ts';
 import { recordLastEvent } from '../channels/health.ts';
 import type { Context } from '../context.ts';
 import { type CompanyJson, companyJson } from '../conversations/queries.ts';
-import { anyOf } from '../database/queries.ts';
 import type { ChannelRecord } from '../database/schema.ts';
 
-export interface Webhook extends ParsedWebhook {
+/** What one webhook says about one account. */
+export interface AccountEvents {
+  /** The same for every webhook of that account. */
+  key: string;
   type: ChannelType;
+  accountRef: string;
+  /** Undefined for a parent business account, which only notices name. */
+  account: ParsedWebhook['accounts'][number] | undefined;
+  events: ChannelEvent[];
 }
 
 export interface RoutedChannel extends ChannelRecord {
   company: CompanyJson;
 }
 
-export interface Routed<Event extends ChannelEvent = ChannelEvent> {
-  channel: RoutedChannel;
-  event: Event;
+export function splitByAccount(type: ChannelType, { accounts, events }: ParsedWebhook): AccountEvents[] {
+  const refs = new Set([...accounts, ...events].map(({ accountRef }) => accountRef));
+  return [...refs].map((ref) => ({
+    key: `${type} ${ref}`,
+    type,
+    accountRef: ref,
+    account: accounts.find(({ accountRef }) => accountRef === ref),
+    events: events.filter(({ accountRef }) => accountRef === ref),
+  }));
 }
 
-const REPORT_EVERY_MS = HOUR;
-const MOST_REMEMBERED = 10_000;
-
+/** Finds the connected channels that webhooks are for. */
 export class Router {
-  private readonly reportedAt = new Map<string, number>();
+  private readonly reportedAt = new LRUCache<string, number>({ max: 10_000 });
 
   constructor(private readonly context: Context) {}
 
-  /** Pairs each webhook's events with their connected channels. Those of any other account are dropped. */
-  async route(webhooks: Webhook[]): Promise<Routed[][]> {
+  /** `parts` are all of one account. Its channel records that it was heard from. */
+  async route(parts: [AccountEvents, ...AccountEvents[]]): Promise<RoutedChannel | undefined> {
     const { context } = this;
-    const refs = new Set(
-      webhooks.flatMap(({ accounts, events }) => [...accounts, ...events].map((named) => named.accountRef)),
-    );
-    const hasNotice = webhooks.some(({ events }) => events.some(({ type }) => type === 'account_notice'));
-    const { rows: connected } = await sql<RoutedChannel>`
+    const [{ type, accountRef, account }] = parts;
+    const { rows } = await sql<RoutedChannel>`
       select *, ${companyJson('channels.company_id')} as company from channels
-      where type = ${anyOf(context.channels.types)} and status <> 'disconnected'
-        ${hasNotice ? sql`` : sql`and account_ref = ${anyOf([...refs])}`}`.execute(context.db);
-    const byAccount = new Map(
-      connected.map((channel) => [`${channel.type} ${channel.account_ref}`, channel]),
-    );
-
-    const heard = new Set<ChannelRecord>();
-    for (const { type, accounts } of webhooks) {
-      for (const { accountRef, parentRef } of accounts) {
-        const channel = byAccount.get(`${type} ${accountRef}`);
-        if (channel) heard.add(channel);
-        else this.reportUnknown(type, accountRef);
-        if (channel && parentRef && parentRef !== channel.parent_ref)
-          await rememberParent(context, channel, parentRef);
-      }
+      where type = ${type} and account_ref = ${accountRef} and status <> 'disconnected'`.execute(context.db);
+    const [channel] = rows;
+    if (!channel) {
+      if (account) this.reportUnknown(parts[0]);
+      return undefined;
     }
-    await recordLastEvent(context, [...heard]);
+    const parentRef = parts.findLast((part) => part.account?.parentRef)?.account?.parentRef;
+    if (parentRef && parentRef !== channel.parent_ref) await rememberParent(context, channel, parentRef);
+    await recordLastEvent(context, [channel]);
+    return channel;
+  }
 
-    return webhooks.map(({ type, events }) =>
-      events.flatMap((event) => {
-        const own = byAccount.get(`${type} ${event.accountRef}`);
-        if (own) return [{ channel: own, event }];
-        if (event.type !== 'account_notice') return [];
-        const children = connected.filter(
-          (channel) => channel.type === type && channel.parent_ref === event.accountRef,
-        );
-        return children.map((channel) => ({ channel, event }));
-      }),
-    );
+  channelsOfParent({ type, accountRef }: AccountEvents): Promise<ChannelRecord[]> {
+    return this.context.db
+      .selectFrom('channels')
+      .selectAll()
+      .where('type', '=', type)
+      .where('parent_ref', '=', accountRef)
+      .where('status', '<>', 'disconnected')
+      .execute();
   }
 
   /** A mistyped account id looks like this, and so does a client who writes to a disconnected channel. */
-  private reportUnknown(type: ChannelType, accountRef: string): void {
-    const now = this.context.now().getTime();
-    const key = `${type} ${accountRef}`;
-    if (now - (this.reportedAt.get(key) ?? 0) < REPORT_EVERY_MS) return;
-    if (this.reportedAt.size >= MOST_REMEMBERED) this.reportedAt.clear();
-    this.reportedAt.set(key, now);
-    this.context.log.warn(
-      { type, accountRef },
-      'Webhooks for an account that is not connected are being dropped',
-    );
+  private reportUnknown({ key, type, accountRef }: AccountEvents): void {
+    const { log, now } = this.context;
+    if (+now() - (this.reportedAt.get(key) ?? 0) < HOUR) return;
+    this.reportedAt.set(key, +now());
+    log.warn({ type, accountRef }, 'Webhooks for an account that is not connected are being dropped');
   }
 }
 
 /** A notice about the account names only the parent business account, which Connect does not ask for. */
-async function rememberParent({ db }: Context, channel: ChannelRecord, parentRef: string): Promise<void> {
-  channel.parent_ref = parentRef;
+async function rememberParent({ db }: Context, { id }: ChannelRecord, parentRef: string): Promise<void> {
   // If the row is locked, the next webhook does it.
   await sql`update channels set parent_ref = ${parentRef}
-    where id = (select id from channels where id = ${channel.id} for no key update skip locked)`.execute(db);
+    where id = (select id from channels where id = ${id} for no key update skip locked)`.execute(db);
 }

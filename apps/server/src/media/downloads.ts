@@ -4,9 +4,9 @@ import type { Attachment } from '@sales-chat/core';
 import type { Download } from '../adapters/shared/events.ts';
 import type { OpenChannel } from '../channels/access.ts';
 import type { Context } from '../context.ts';
-import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
+import { changeInQueue } from '../conversations/background-changes.ts';
+import type { ChangeSet } from '../conversations/change-set.ts';
 import type { FetchJobRecord } from '../database/schema.ts';
-import { inTurn } from '../work/turns.ts';
 import { describeDownload } from './file-types.ts';
 import { keepAsMedia, mediaIdOf, removeMediaFiles, withPartialFile } from './files.ts';
 
@@ -56,8 +56,8 @@ export async function finishDownload(
   job: FetchJobRecord,
   file: StoredFile | null,
 ): Promise<void> {
-  const isStillWanted = await inTurn(job.conversation_id, () =>
-    changeConversations(context, 'server', (changes) => showOutcome(changes, job, file)),
+  const isStillWanted = await changeInQueue(context, job.conversation_id, (changes) =>
+    showOutcome(changes, job, file),
   );
   if (!isStillWanted) await removeMediaFiles(context, [job.id]);
 }

@@ -1,10 +1,9 @@
 import { SECOND } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
-import { BATCH_SIZE, changeInBatches } from '../conversations/batches.ts';
+import { BATCH_SIZE, changeInBatches } from '../conversations/background-changes.ts';
 import { changeConversations } from '../conversations/change-set.ts';
-import { CLOCK_TOLERANCE_MS, fireDueStep } from '../conversations/clocks.ts';
+import { fireDueStep } from '../conversations/clocks.ts';
 import { fireDueFollowUp } from '../conversations/follow-ups.ts';
 import { startReviews } from '../conversations/reviews.ts';
 import { DueWork } from '../work/due-work.ts';
@@ -17,17 +16,14 @@ const dueConversations = new DueWork({
   dueColumn: 'due_at',
   pollMs: SECOND,
   leaseMs: 0,
+  afterClockStep: restartClocksAheadOf,
 });
 
 /** Fires reminders, overdue alerts, window warnings and follow-ups as they fall due. */
 export function startReminders(context: Context): Stoppable {
-  // Infinity asks for a check: at the start, as the clock may have stepped back while the server was down.
-  let lastRoundAt = Infinity;
   const firing = dueConversations.start(context, async () => {
-    const now = context.now();
-    const clocksAreSound = +now >= lastRoundAt || (await restartClocksAheadOf(context, now));
-    lastRoundAt = clocksAreSound ? +now : Infinity;
-    return (await dueConversations.findDue(context.db, now, 1)).length > 0 && fireBatch(context);
+    const due = await dueConversations.findDue(context.db, context.now(), 1);
+    return due.length > 0 && fireBatch(context);
   });
   const reviewing = startReviews(context);
   return { stop: async () => void (await Promise.all([firing.stop(), reviewing.stop()])) };
@@ -47,22 +43,17 @@ function fireBatch(context: Context): Promise<boolean> {
   });
 }
 
-/**
- * After the system's clock has stepped back, a wait's clock may start in the future. Locking its conversation
- * brings that to now. False if some were locked by others.
- */
-async function restartClocksAheadOf(context: Context, now: Date): Promise<boolean> {
+/** A wait's clock that starts in the future starts now. One that is locked is left for the next check. */
+async function restartClocksAheadOf(context: Context, latest: Date): Promise<void> {
   const ahead = await context.db
     .selectFrom('conversations')
     .select('id')
-    .where('due_at', '>', now)
-    .where('clock_started_at', '>', plus(now, CLOCK_TOLERANCE_MS))
+    .where('due_at', '>', latest)
+    .where('clock_started_at', '>', latest)
     .execute();
-  const { skipped } = await changeInBatches(
-    context,
-    'server',
-    ahead.map(({ id }) => id),
-    () => null,
-  );
-  return skipped.length === 0;
+  const ids = ahead.map(({ id }) => id);
+  await changeInBatches(context, 'server', ids, (batch, { now }) => {
+    for (const { record } of batch)
+      if (record.clock_started_at && record.clock_started_at > latest) record.clock_started_at = now;
+  });
 }

@@ -7,7 +7,7 @@ import { type ChannelAccess, openChannel } from '../channels/access.ts';
 import { recordCallResult } from '../channels/health.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
-import { changeConversations } from '../conversations/change-set.ts';
+import { changeInQueue } from '../conversations/background-changes.ts';
 import type { MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
 import { applyParkedUpdates } from '../delivery/message-updates.ts';
 import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
@@ -16,7 +16,6 @@ import { eraseLateReply } from '../erasure/erase.ts';
 import { mediaFile, mediaIdOf, signedMediaPath } from '../media/files.ts';
 import { ChannelLimiter } from '../work/channel-limiter.ts';
 import type { Loop, Stoppable } from '../work/loop.ts';
-import { inTurn } from '../work/turns.ts';
 import {
   addToQueue,
   advance,
@@ -135,10 +134,8 @@ export class Outbox implements Stoppable {
   }
 
   private changeReply<T>(ref: ReplyRef, work: (reply: TrackedReply) => Promise<T>): Promise<T> {
-    return inTurn(ref.conversation_id, () =>
-      changeConversations(this.context, 'server', async (changes) =>
-        work(await TrackedReply.load(changes, ref)),
-      ),
+    return changeInQueue(this.context, ref.conversation_id, async (changes) =>
+      work(await TrackedReply.load(changes, ref)),
     );
   }
 

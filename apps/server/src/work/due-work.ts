@@ -35,6 +35,8 @@ interface DueWorkOptions<Table extends keyof Schema> {
   longestWaitMs?: number | Sql;
   /** Rows that must not be taken from their holder early. After a step back they get one new lease instead. */
   isLeased?: Sql;
+  /** Mends rows that are due at a chosen time. What started after `latest` did so before the clock stepped back. */
+  afterClockStep?: (context: Context, latest: Date) => Promise<void>;
 }
 
 /** Work that is stored in a table with a due time, so that it outlasts a restart and any process can do it. */
@@ -57,7 +59,7 @@ export class DueWork<Table extends keyof Schema> {
       if (lastRoundAt - +now > CLOCK_TOLERANCE_MS) await this.endBackOffs(context.db, now);
       // Also at the start and at intervals, as the step may have been another process's.
       if (+now < lastRoundAt || performance.now() - checkedAt >= CLOCK_CHECK_EVERY_MS) {
-        await this.recoverFromClockStep(context.db, now);
+        await this.recoverFromClockStep(context, now);
         checkedAt = performance.now();
       }
       lastRoundAt = +now;
@@ -109,12 +111,16 @@ export class DueWork<Table extends keyof Schema> {
     if (isLeased) await this.reschedule(db, sql`not (${isLeased}) and ${this.dueAt} > ${now}`, now);
   }
 
-  private async recoverFromClockStep(db: Database, now: Date): Promise<void> {
-    const { longestWaitMs, leaseMs, isLeased = sql`false` } = this.options;
+  private async recoverFromClockStep(context: Context, now: Date): Promise<void> {
+    const { longestWaitMs, leaseMs, isLeased = sql`false`, afterClockStep } = this.options;
+    const latest = plus(now, CLOCK_TOLERANCE_MS);
+    await afterClockStep?.(context, latest);
     if (longestWaitMs === undefined) return;
     const dueAt = sql`case when ${isLeased} then ${plus(now, leaseMs)}::timestamptz else ${now}::timestamptz end`;
-    const latest = sql`${plus(now, CLOCK_TOLERANCE_MS)}::timestamptz + ${longestWaitMs}::float8 * interval '1 ms'`;
-    await sql`${this.update(dueAt, {})} where ${this.matches(sql`${this.dueAt} > ${latest}`)}`.execute(db);
+    const latestDueAt = sql`${latest}::timestamptz + ${longestWaitMs}::float8 * interval '1 ms'`;
+    await sql`${this.update(dueAt, {})} where ${this.matches(sql`${this.dueAt} > ${latestDueAt}`)}`.execute(
+      context.db,
+    );
   }
 
   private isDue(now: Date): Sql {

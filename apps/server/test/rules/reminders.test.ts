@@ -41,6 +41,16 @@ describe('chasing a wait', () => {
     expect(await client.alertsBy(plus(at('10:00'), 5 * DAY))).toEqual([]);
   });
 
+  it('a clock starts again when the system clock steps back past its start', async () => {
+    const client = await anasClient();
+    await go('10:01');
+    await go('08:00');
+    const stored = world.server.db.selectFrom('conversations').select('due_at').where('id', '=', client.id);
+    await expect.poll(() => stored.execute()).toEqual([{ due_at: at('08:15') }]);
+
+    expect(await client.alertsBy('08:15')).toEqual(['reminder']);
+  });
+
   it.each(['reply', 'dismiss'])('case 34: after a %s at 10:14 nothing follows', async (action) => {
     const client = await anasClient();
     await go('10:14');

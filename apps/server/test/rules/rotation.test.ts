@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { BATCH_SIZE } from '../../src/conversations/batches.ts';
+import { BATCH_SIZE } from '../../src/conversations/background-changes.ts';
 import { hasPostgres } from '../support/postgres.ts';
 import { useWorld } from '../support/suite.ts';
 import { webhooksFrom } from '../support/webhook-bodies.ts';
