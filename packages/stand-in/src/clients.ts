@@ -1,8 +1,7 @@
 /** What a client can do, and a dozen clients who do it. */
 import { HOUR, MINUTE } from '@sales-chat/core';
-import type { StoredFile } from './files.ts';
 import { badRequest } from './outcomes.ts';
-import { chatKey, type ChatMessage, type Simulation } from './simulation.ts';
+import { chatKey, type ChatMessage, type Simulation, type StoredFile } from './simulation.ts';
 import {
   type AccountKey,
   clientNamed,

@@ -3,7 +3,6 @@ import { channelType, MAX_PHOTO_BYTES, MINUTE, singleLine } from '@sales-chat/co
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { writeAsClient, writeAsCrowd } from './clients.ts';
-import { serveFile } from './files.ts';
 import { reportFailure } from './messenger-api.ts';
 import { badRequest, callKind, outcome, refusal } from './outcomes.ts';
 import type { Simulation } from './simulation.ts';
@@ -103,6 +102,6 @@ export function controlApi(app: FastifyInstance, simulation: Simulation): void {
   });
 
   app.get<{ Params: { id: string } }>('/files/:id', (request, reply) =>
-    serveFile(reply, simulation.files.get(request.params.id)),
+    simulation.serveFile(request.params.id, reply),
   );
 }

@@ -3,15 +3,13 @@ import multipart from '@fastify/multipart';
 import { countCharacters, DAY, SECOND } from '@sales-chat/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { acceptedPdf, acceptedPhoto, serveFile } from './files.ts';
 import { badRequest, type Refusal, refused } from './outcomes.ts';
-import { callerOf, type ChatMessage, type Simulation } from './simulation.ts';
+import { acceptedFile, callerOf, type ChatMessage, type Simulation } from './simulation.ts';
 import { renderTemplate, templateSend } from './templates.ts';
 import { type AccountKey, businessOf, messengerStatus } from './webhooks.ts';
 
 type ById = { Params: { id: string } };
 
-const MAX_PHOTO_MEGABYTES = 5;
 const MAX_DOCUMENT_BYTES = 100_000_000;
 
 const words = (max: number): z.ZodString =>
@@ -107,9 +105,7 @@ export function messengerApi(app: FastifyInstance, simulation: Simulation): void
   app.post('/v25.0/:id/media', async (request) => {
     callerOf('messenger', request);
     const { file, type } = uploadRequest.parse(request.body);
-    const kept =
-      type === 'application/pdf' ? acceptedPdf(file) : await acceptedPhoto(file, MAX_PHOTO_MEGABYTES);
-    return { id: simulation.keepFile(kept).id };
+    return { id: simulation.keepFile(await acceptedFile('messenger', file, type === 'application/pdf')).id };
   });
 
   app.post<ById>('/v25.0/:id/subscribed_apps', async (request, reply) => {
@@ -150,6 +146,6 @@ export function messengerApi(app: FastifyInstance, simulation: Simulation): void
 
   app.get<ById>('/downloads/:id', (request, reply) => {
     callerOf('messenger', request);
-    return serveFile(reply, simulation.files.get(request.params.id));
+    return simulation.serveFile(request.params.id, reply);
   });
 }

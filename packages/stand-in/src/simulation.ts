@@ -4,8 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { type ChannelType, SECOND } from '@sales-chat/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import type { StoredFile } from './files.ts';
-import { type CallKind, type Outcome, refusal, refused, Refused } from './outcomes.ts';
+import { badRequest, type CallKind, type Outcome, refusal, refused, Refused } from './outcomes.ts';
 import { SAMPLE_TEMPLATES, type WireTemplate } from './templates.ts';
 import { type AccountKey, type Client, type Envelope, newMessageId, signedRequest } from './webhooks.ts';
 
@@ -38,8 +37,14 @@ export interface ChatMessage extends Envelope {
   failed?: boolean;
 }
 
+export interface StoredFile {
+  mime: string;
+  bytes: Buffer;
+}
+
 const MAX_ENTRIES = 10_000;
 const MAX_FILE_BYTES = 128 * 1024 * 1024;
+const MAX_PHOTO_MEGABYTES = { messenger: 5, social_dm: 8 };
 const WEBHOOK_DELAY_MS = 150;
 
 export const chatKey = ({ type, accountRef, client }: Omit<Envelope, 'id' | 'at'>): string =>
@@ -53,6 +58,29 @@ export function accountOfToken(type: ChannelType, token: string | undefined): Ac
 
 export function callerOf(type: ChannelType, request: FastifyRequest): AccountKey {
   return accountOfToken(type, /^Bearer (\S+)$/.exec(request.headers.authorization ?? '')?.[1]);
+}
+
+/** Both channels judge a file from the business by its content. */
+export async function acceptedFile(
+  type: ChannelType,
+  bytes: Buffer,
+  isDocument: boolean,
+): Promise<StoredFile> {
+  if (isDocument) {
+    if (bytes.subarray(0, 1024).includes('%PDF-')) return { mime: 'application/pdf', bytes };
+    throw badRequest('The document must be a PDF.');
+  }
+  const limit = MAX_PHOTO_MEGABYTES[type];
+  if (bytes.length > limit * 1_000_000) throw badRequest(`The photo is over ${limit} MB.`);
+  const { default: sharp } = await import('sharp');
+  try {
+    const { format, depth, space } = await sharp(bytes).metadata();
+    const isEightBitColour = depth === 'uchar' && space === 'srgb';
+    if (isEightBitColour && ['jpeg', 'png'].includes(format)) return { mime: `image/${format}`, bytes };
+  } catch {
+    // It is no image at all.
+  }
+  throw badRequest('The photo must be an 8-bit RGB JPEG or PNG.');
 }
 
 /** What both simulated channels know and do. It is in memory only, and bounded. */
@@ -91,6 +119,14 @@ export class Simulation {
     const id = randomUUID();
     this.files.set(id, file, { size: file.bytes.length + 1024 });
     return { id, mime: file.mime, url: `${origin}${this.options.prefix}/files/${id}` };
+  }
+
+  /** A client may send any file, but only a picture or a recording is served as what it claims to be. */
+  serveFile(id: string, reply: FastifyReply): FastifyReply {
+    const file = this.files.get(id);
+    if (!file) return reply.code(404).send();
+    const isInert = /^(image\/(jpeg|png|webp|gif)|audio\/\w+)$/.test(file.mime);
+    return reply.type(isInert ? file.mime : 'application/octet-stream').send(file.bytes);
   }
 
   /** Plays the next outcome scripted for this kind of call. Returns only if the call is to take effect. */

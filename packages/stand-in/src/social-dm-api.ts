@@ -2,14 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { DAY, SECOND } from '@sales-chat/core';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { acceptedPdf, acceptedPhoto } from './files.ts';
 import { badRequest } from './outcomes.ts';
-import { accountOfToken, callerOf, type Simulation } from './simulation.ts';
+import { acceptedFile, accountOfToken, callerOf, type Simulation } from './simulation.ts';
 import { type Media, socialDmMessage } from './webhooks.ts';
 
 type ById = { Params: { id: string } };
-
-const MAX_PHOTO_MEGABYTES = 8;
 
 const words = z.string().refine((text) => text.trim() && Buffer.byteLength(text) <= 1000, '1 to 1000 bytes');
 const attachment = z.object({ type: z.enum(['image', 'file']), payload: z.object({ url: z.url() }) });
@@ -31,7 +28,7 @@ export function socialDmApi(app: FastifyInstance, simulation: Simulation): void 
     const response = await fetch(url, { redirect: 'error' });
     const bytes = Buffer.from(await response.arrayBuffer());
     if (!response.ok) throw badRequest(`The file could not be fetched: HTTP ${response.status}.`);
-    const file = type === 'file' ? acceptedPdf(bytes) : await acceptedPhoto(bytes, MAX_PHOTO_MEGABYTES);
+    const file = await acceptedFile('social_dm', bytes, type === 'file');
     return { type, ...simulation.keepFile(file), name: decodeURIComponent(url.pathname.replace(/.*\//, '')) };
   }
 

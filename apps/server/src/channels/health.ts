@@ -16,6 +16,13 @@ import { announceChannels, SHOWN_COLUMNS } from './serializers.ts';
 type Health = Pick<ChannelRecord, 'status' | 'failure' | 'failure_found_by'>;
 type CredentialInUse = Pick<ChannelRecord, 'id' | 'credential_sealed'>;
 
+/** A credential can be renewed only once it is a day old. */
+export const CHECK_EVERY_MS = DAY + HOUR;
+export const checkSignal = (): AbortSignal => AbortSignal.timeout(12 * SECOND);
+
+/** The most that a 60-day credential has left at its first renewal. */
+const LONGEST_LIFE_LEFT_MS = 60 * DAY - CHECK_EVERY_MS;
+
 export const HEALTHY: Health = { status: 'active', failure: null, failure_found_by: null };
 
 export function inError({ code, cause, reason }: CallFailure, foundBy: Health['failure_found_by']): Health {
@@ -121,13 +128,6 @@ export async function recordLastEvent(
     .execute();
   announceChannels(context, changed);
 }
-
-/** A credential can be renewed only once it is a day old. */
-export const CHECK_EVERY_MS = DAY + HOUR;
-export const checkSignal = (): AbortSignal => AbortSignal.timeout(12 * SECOND);
-
-/** The most that a 60-day credential has left at its first renewal. */
-const LONGEST_LIFE_LEFT_MS = 60 * DAY - CHECK_EVERY_MS;
 
 const channelChecks = new DueWork({
   name: 'Checking channels',

@@ -20,6 +20,9 @@ import { isRefusedLocally } from './local-guard.ts';
 
 /** Room for the longest reply with every character escaped. */
 const MAX_JSON_BYTES = 128 * 1024;
+const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
+const SELF = "'self'";
+const NONE = "'none'";
 
 /** The HTTP server with its guards, and as yet no routes. */
 export async function createApp({ settings, log }: { settings: Settings; log: Logger }): Promise<Api> {
@@ -85,9 +88,6 @@ function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply
   void reply.code(refusal.statusCode).type('application/json').send(refusal.toResponse());
 }
 
-const SELF = "'self'";
-const NONE = "'none'";
-
 export function addSecurityHeaders(app: FastifyInstance, settings: Settings): void {
   const isHttps = settings.publicUrl?.startsWith('https:') ?? false;
   // Fastify's own plugin for helmet builds these headers anew for every request.
@@ -121,8 +121,6 @@ export function addSecurityHeaders(app: FastifyInstance, settings: Settings): vo
   });
   app.addHook('onRequest', (request, reply, next) => setHeaders(request.raw, reply.raw, () => next()));
 }
-
-const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
 /**
  * Serves the app's web export. A file named by its content is kept for good, and any other is checked each

@@ -17,6 +17,9 @@ const MAX_SENT_BYTES = 5_000_000;
 const LONGEST_SIDES = [4096, 2560, 1600, 1024] as const;
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'gif']);
 
+/** An exit code that Node does not use itself. */
+const UNREADABLE = 65;
+
 type Format = 'png' | 'jpeg';
 
 function notAPhoto(): never {
@@ -60,9 +63,6 @@ export async function preparePhoto(file: string): Promise<{ bytes: Buffer; mime:
   }
   throw new Refusal('photo_too_large');
 }
-
-/** An exit code that Node does not use itself. */
-const UNREADABLE = 65;
 
 /**
  * Each photo is re-encoded in a process of its own. In a process that lives on, the allocator keeps what each

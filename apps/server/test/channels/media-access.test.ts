@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { MINUTE } from '@sales-chat/core';
+import { clientNamed, messengerMessage } from '@sales-chat/stand-in/webhooks';
 import { expect, test } from 'vitest';
 import type { Person } from '../support/client.ts';
 import { useWorld } from '../support/suite.ts';
@@ -66,6 +67,23 @@ test.each(['text/html', 'image/svg+xml', 'application/pdf'])(
     });
   },
 );
+
+test('a slash in a client’s file name cuts nothing off', async () => {
+  const { company, server } = world;
+  const { id } = await company.standIn.addFile({ mime: 'text/plain', bytes: Buffer.from('text') });
+  const envelope = {
+    ...company.messenger,
+    client: clientNamed('messenger', 'Ana'),
+    id: 'm1',
+    at: Date.now(),
+  };
+  const document = { id, filename: 'Invoice 1/2.txt' };
+  await company.deliver(company.messenger, messengerMessage(envelope, 'document', document));
+  const { url } = (await lastMessage(company, (await rowsOf(company))[0]!.id)).attachments[0]!;
+  await expect.poll(() => statusFor(company.head, url)).toBe(200);
+  const { headers } = await fetch(server.url + (await company.head.get(`${url}/link`)).url);
+  expect(headers.get('content-disposition')).toBe('attachment; filename="Invoice 1_2.txt"');
+});
 
 test('a player can ask for part of a video', async () => {
   const { link } = await fileFromClient('video/mp4', Buffer.from('0123456789'));

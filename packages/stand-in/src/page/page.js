@@ -1,3 +1,4 @@
+// People's text is only ever set as text, never as HTML.
 /** @import { ChatMessage } from '../simulation.ts' */
 /** @import { AccountKey } from '../webhooks.ts' */
 
@@ -28,7 +29,10 @@ async function api(path, body) {
 /** @type {Map<string, string>} */
 const drawn = new Map();
 
-/** Drawing again would close an open list, and move the chat. @type {(id: string, data: unknown) => boolean} */
+/**
+ * Only what changed is drawn again, as drawing closes an open list and moves the chat.
+ * @type {(id: string, data: unknown) => boolean}
+ */
 function hasChanged(id, data) {
   const before = drawn.get(id);
   drawn.set(id, JSON.stringify(data));
@@ -40,7 +44,7 @@ function drawChoices(id, choices, chosen) {
   part(id).replaceChildren(...choices.map(({ text, id }) => new Option(text, id, false, id === chosen)));
 }
 
-/** People's text is only ever set as text. @type {(message: ChatMessage) => HTMLElement} */
+/** @type {(message: ChatMessage) => HTMLElement} */
 function bubble({ from, text, photoId, document: file, failed }) {
   /** @type {(tag: string, properties: object) => HTMLElement} */
   const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
@@ -83,18 +87,23 @@ async function refresh() {
   drawChoices('quotes', [{ id: '', text: 'Nothing' }, ...quotable], field('quotes').value);
 }
 
-/** Disables the control while its task runs, so that a double click writes once.
- * @type {(id: string, event: string, task: () => Promise<unknown>) => void} */
+/** @type {(id: string, task: () => Promise<unknown>) => Promise<void>} */
+async function showErrorIn(id, task) {
+  try {
+    await task();
+    part(id).textContent = '';
+  } catch (error) {
+    part(id).textContent = /** @type {Error} */ (error).message;
+  }
+}
+
+/** @type {(id: string, event: 'click' | 'change', task: () => Promise<unknown>) => void} */
 function onAction(id, event, task) {
   part(id).addEventListener(event, async () => {
     latestTurn++;
-    field(id).disabled = true;
-    part('problem').textContent = await task()
-      .then(refresh)
-      .then(
-        () => '',
-        ({ message }) => message,
-      );
+    // So that a double click writes once.
+    field(id).disabled = event === 'click';
+    await showErrorIn('problem', () => task().then(refresh));
     field(id).disabled = false;
   });
 }
@@ -147,9 +156,6 @@ field('name').value = sessionStorage.getItem('name') ?? '';
 for (const id of ['name', 'account']) part(id).oninput = () => sessionStorage.setItem(id, field(id).value);
 
 for (;;) {
-  part('offline').textContent = await refresh().then(
-    () => '',
-    ({ message }) => message,
-  );
+  await showErrorIn('offline', refresh);
   await new Promise((resolve) => setTimeout(resolve, 500));
 }
