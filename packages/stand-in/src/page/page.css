@@ -21,7 +21,7 @@ section {
 }
 h1,
 p {
-  margin: 0;
+  margin: 0 0 8px;
 }
 input,
 select,
@@ -32,6 +32,7 @@ button {
   padding: 10px;
   border: 1px solid gray;
   border-radius: 10px;
+  background: var(--card);
   font: inherit;
 }
 label,
