@@ -1,7 +1,9 @@
+import { MINUTE } from '@sales-chat/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { alertsApi } from '@/services/api/alerts';
 import { sessionApi } from '@/services/api/session';
 import { alertsFeature } from '@/stores/alerts/feature';
+import { matchTrayToServer } from '@/stores/alerts/matching';
 import { setInboxFilters } from '@/stores/inbox/inbox';
 import { useQueue } from '@/stores/conversation/queue';
 import { setMe } from '@/stores/session/profile';
@@ -38,6 +40,67 @@ test('with no relay the app raises the alert, and clears it when the server says
 
   socket.emit('alert:cleared', { conversationId: client.id });
   await waitFor(() => expect(push.tray.size).toBe(0));
+});
+
+test('an alert that sounds while the tray is being matched is not replaced by a silent one', async () => {
+  const ann = await world.company.hire('Ann');
+  await world.company.client('Waited longer', { assignee: ann });
+  const { id } = await world.company.client('Carla', { text: 'Any news?', assignee: ann });
+  const { push, socket } = await launchAs(ann);
+  await waitFor(() => expect(push.tray.size).toBe(2));
+  const { present } = push.gateway;
+  jest.spyOn(push.gateway, 'present').mockImplementationOnce((alert) => {
+    socket.emit('alert:raised', { conversationId: id, reason: 'message' });
+    return present(alert);
+  });
+  push.tray.clear();
+
+  await act(matchTrayToServer);
+
+  expect(push.tray.get(id)).toMatchObject({ body: 'Any news?', silent: false });
+});
+
+test('a client who writes once the Inbox is on screen sounds, even before the socket is up', async () => {
+  const ann = await world.company.hire('Ann');
+  const waiting = await world.company.client('Dora', { assignee: ann });
+  const carla = await world.company.client('Carla', { assignee: ann, at: Date.now() - MINUTE });
+  await ann.reply(carla.id, 'Hi');
+  let written: Promise<unknown> | undefined;
+  world.intercept = async (call, pass) => {
+    if (call.endsWith('/me/alerts')) await (written ??= carla.write('One more thing'));
+    return pass();
+  };
+
+  const { push } = await launchAs(ann);
+
+  await waitFor(() => expect(push.tray.size).toBe(2));
+  expect(push.tray.get(carla.id)).toMatchObject({ body: 'One more thing', silent: false });
+  expect(push.tray.get(waiting.id)).toMatchObject({ silent: true });
+  expect(push.sounded).toEqual([carla.id]);
+});
+
+test('a name and a deletion that follow an alert at once both reword it, quietly', async () => {
+  const { ann, client, push, socket, raise } = await managerWithAlert();
+  const row = await ann.row(client.id);
+  const renamed = { ...row, version: row.version + 1, contact: { ...row.contact, name: 'Carla Ruiz' } };
+
+  raise();
+  socket.emit('conversation:updated', renamed);
+  socket.emit('conversation:updated', {
+    ...renamed,
+    version: row.version + 2,
+    lastPreviewKind: 'deleted',
+    lastPreview: '',
+  });
+
+  await waitFor(() =>
+    expect(push.tray.get(client.id)).toMatchObject({
+      title: 'Carla Ruiz',
+      body: 'Message deleted',
+      silent: true,
+    }),
+  );
+  expect(push.sounded).toEqual([client.id]);
 });
 
 test('with a relay the app sends its token at each resync, and raises its own alerts only once that fails', async () => {

@@ -1,6 +1,11 @@
 import { bestEffort } from '@/utils/errors';
-import { readAlertData, toAlertData } from './alertData';
-import type { AlertPermission, LocalAlert, PushGateway } from './gateway';
+import {
+  type AlertPermission,
+  type LocalAlert,
+  type PushGateway,
+  readAlertData,
+  toAlertData,
+} from './gateway';
 import { canHaveServiceWorker, serviceWorker } from './serviceWorker';
 
 /** Alerts go through the service worker, because `new Notification()` throws in a phone's browser. */
@@ -8,7 +13,7 @@ import { canHaveServiceWorker, serviceWorker } from './serviceWorker';
 /** As last read: reading it blocks the page until the browser's own process answers. */
 let isAllowed: boolean | undefined;
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
-const never = (): (() => void) => () => undefined;
+const noListening = (): (() => void) => () => undefined;
 
 // On an iPhone, only a page that was added to the Home Screen has notifications.
 function permission(): AlertPermission {
@@ -49,11 +54,11 @@ export const deviceGateway: PushGateway = {
     return null;
   },
   unregister: async () => undefined,
-  onTokenChange: never,
-  onReceive: never,
+  onTokenChange: noListening,
+  onReceive: noListening,
 
   onOpen(listener) {
-    if (!canHaveServiceWorker()) return never();
+    if (!canHaveServiceWorker()) return noListening();
     const report = ({ data }: MessageEvent): void => {
       const alert = readAlertData(data);
       if (alert) listener(alert);

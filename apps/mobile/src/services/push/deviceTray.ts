@@ -3,8 +3,7 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import * as z from 'zod/mini';
 import { parseStored } from '@/services/storage/recordStore';
-import { readAlertData, toAlertData } from './alertData';
-import type { LocalAlert, ShownAlert, Tray } from './gateway';
+import { type LocalAlert, readAlertData, type ShownAlert, toAlertData, type Tray } from './gateway';
 import { takePush } from './tray';
 
 export function toShownAlert({ request, date }: Notifications.Notification): ShownAlert | undefined {

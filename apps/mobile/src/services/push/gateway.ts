@@ -1,12 +1,13 @@
 import type { AlertText, PushBody, PushRegistration } from '@sales-chat/core';
+import * as z from 'zod/mini';
 
 export type AlertPermission = 'granted' | 'denied' | 'undetermined';
 
 /** What the app puts in a notification, and finds there again. */
 export interface AlertData {
-  /** Its place in the tray: a conversation's id, or a word for one of the other kinds. */
+  /** A tray holds one alert for each tag: a conversation's id, or a word for one of the other kinds. */
   tag: string;
-  /** A `clear` is in the tray only on an iPhone, where it has taken an alert's place. */
+  /** A `clear` is in the tray only on an iPhone, where it has replaced an alert. */
   kind: PushBody['kind'] | 'unsent';
   /** What a tap opens. */
   conversationId?: string;
@@ -54,4 +55,29 @@ export interface PushGateway extends Tray {
   schedule: (alert: LocalAlert, seconds: number) => Promise<void>;
   unschedule: (tag: string) => Promise<void>;
   setBadge: (count: number) => Promise<void>;
+}
+
+const alertData = z.object({
+  kind: z.enum(['alert', 'undelivered', 'clear', 'summary', 'test', 'unsent']),
+  conversationId: z.optional(z.string()),
+  version: z.optional(z.number()),
+  isRestored: z.optional(z.boolean()),
+});
+
+/** Reads a push's `data.body`, or what the app stored with an alert of its own. */
+export function readAlertData(data: unknown): AlertData | undefined {
+  const found = alertData.safeParse(data).data;
+  if (!found) return undefined;
+  const tag = found.kind === 'unsent' ? found.kind : (found.conversationId ?? found.kind);
+  // Alerts that release 0.1 left in a tray have no version.
+  return { ...found, tag, version: found.version ?? 0 };
+}
+
+export function toAlertData({
+  kind,
+  conversationId,
+  version,
+  isRestored = false,
+}: LocalAlert): Record<string, unknown> {
+  return { kind, ...(conversationId && { conversationId }), version, isRestored };
 }

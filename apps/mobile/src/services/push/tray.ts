@@ -1,7 +1,7 @@
 import { SUMMARY_TAG, TRAY_SIZE } from '@sales-chat/core';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { getStrings } from '@/i18n';
 import { alertStrings } from '@/i18n/strings/alerts';
-import { nextLogicalTime } from '@/utils/logicalClock';
 import type { AlertData, LocalAlert, ReceivedPush, ShownAlert, Tray } from './gateway';
 
 /**
@@ -9,30 +9,32 @@ import type { AlertData, LocalAlert, ReceivedPush, ShownAlert, Tray } from './ga
  * so versions decide.
  */
 
-const CLEARS_REMEMBERED = 500;
+/** The version of each tag's latest clear, for an older alert that arrives after it. */
+const clears = new Map<string, number>();
 
-/** Each tag's latest clear and its logical time, for an alert that arrives after it. */
-const clears = new Map<string, { version: number; at: number }>();
-let lastStep: Promise<unknown> = Promise.resolve();
+/** A server that was restored from a backup counts versions again, so clears are kept only until a reconnect. */
+export const forgetClears = (): void => clears.clear();
 
-/** Each step reads the tray and then changes it, so they take turns. */
-function inTurn(step: () => Promise<unknown>): Promise<void> {
-  const done = lastStep.then(step);
-  lastStep = done.catch(() => undefined);
-  return done.then(() => undefined);
-}
+/** Changes run one at a time, so that none acts on a tray that another has changed since it was read. */
+const changeTray = limitAsync(
+  async (tray: Tray, change: (shown: ShownAlert[]) => Promise<unknown>): Promise<void> =>
+    void (await change(await tray.presented())),
+  1,
+);
 
 export const isClientsAlert = ({ kind }: AlertData): boolean => kind === 'alert' || kind === 'undelivered';
 
-const isOvertaken = ({ tag, version }: AlertData): boolean => version < (clears.get(tag)?.version ?? 0);
+const isOvertaken = ({ tag, version }: AlertData): boolean => version < (clears.get(tag) ?? 0);
 
-const hasNewer = (shown: ShownAlert[], tag: string, version: number): boolean =>
-  shown.some((alert) => alert.tag === tag && alert.version > version);
-
-export function showAlert(tray: Tray, alert: LocalAlert): Promise<void> {
-  return inTurn(async () => {
-    const shown = await tray.presented();
-    if (isOvertaken(alert) || hasNewer(shown, alert.tag, alert.version)) return;
+/** Shows `alert` if `isWanted` agrees, which is given what the tray has under the same tag at that moment. */
+export function showAlert(
+  tray: Tray,
+  alert: LocalAlert,
+  isWanted: (current: ShownAlert | undefined) => boolean = () => true,
+): Promise<void> {
+  return changeTray(tray, async (shown) => {
+    const current = shown.find(({ tag }) => tag === alert.tag);
+    if (isOvertaken(alert) || (current?.version ?? 0) > alert.version || !isWanted(current)) return;
     if (isClientsAlert(alert)) await trim(tray, shown, alert.tag);
     await tray.present(alert);
   });
@@ -40,24 +42,11 @@ export function showAlert(tray: Tray, alert: LocalAlert): Promise<void> {
 
 /** With no version, it clears whatever is there. */
 export function clearAlert(tray: Tray, tag: string, version?: number): Promise<void> {
-  return inTurn(async () => {
-    if (version === undefined) return tray.dismiss(tag);
-    const latest = Math.max(version, clears.get(tag)?.version ?? 0);
-    clears.delete(tag);
-    clears.set(tag, { version: latest, at: nextLogicalTime() });
-    const [oldest] = clears.keys();
-    if (oldest && clears.size > CLEARS_REMEMBERED) clears.delete(oldest);
-    if (!hasNewer(await tray.presented(), tag, version)) await tray.dismiss(tag);
+  if (version !== undefined) clears.set(tag, Math.max(version, clears.get(tag) ?? 0));
+  return changeTray(tray, async (shown) => {
+    const hasNewer = shown.some((alert) => alert.tag === tag && alert.version > (version ?? Infinity));
+    if (!hasNewer) await tray.dismiss(tag);
   });
-}
-
-/**
- * Takes a row that was current at the logical time `knownAt`. If an earlier clear is of a higher version, the
- * server was restored from a backup, and that clear must not hold back the client's new alerts.
- */
-export function forgetUndoneClear({ id, version }: { id: string; version: number }, knownAt: number): void {
-  const clear = clears.get(id);
-  if (clear && clear.version > version && clear.at < knownAt) clears.delete(id);
 }
 
 export function takePush(tray: Tray, push: ReceivedPush): Promise<void> {
@@ -68,7 +57,7 @@ export function takePush(tray: Tray, push: ReceivedPush): Promise<void> {
 
 /** `newTag` is of an alert that the system may not list yet. */
 export function trimTray(tray: Tray, newTag?: string): Promise<void> {
-  return inTurn(async () => trim(tray, await tray.presented(), newTag));
+  return changeTray(tray, (shown) => trim(tray, shown, newTag));
 }
 
 /** Keeps the alerts that were raised last, and lets the summary stand for the rest. */
@@ -86,8 +75,6 @@ async function trim(tray: Tray, shown: ShownAlert[], newTag?: string): Promise<v
 }
 
 export function emptyTray(tray: Tray): Promise<void> {
-  return inTurn(async () => {
-    clears.clear();
-    await Promise.all((await tray.presented()).map(({ tag }) => tray.dismiss(tag)));
-  });
+  forgetClears();
+  return changeTray(tray, (shown) => Promise.all(shown.map(({ tag }) => tray.dismiss(tag))));
 }

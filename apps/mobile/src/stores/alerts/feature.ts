@@ -1,16 +1,14 @@
-import { joinsSummary } from '@sales-chat/core';
+import { type AlertReason, burstEndsAt, joinsSummary, MAX_ALERTS_AT_ONCE } from '@sales-chat/core';
 import { throttle } from 'es-toolkit/function/throttle';
 import type { PushGateway } from '@/services/push/gateway';
-import { clearAlert, emptyTray, forgetUndoneClear, takePush } from '@/services/push/tray';
+import { clearAlert, emptyTray, forgetClears, takePush } from '@/services/push/tray';
 import { knownRow, onAccessLost, useInbox } from '@/stores/inbox/inbox';
 import { perSession, useSession } from '@/stores/session/session';
 import type { Feature, Unsubscribe } from '@/stores/shared/feature';
 import { bestEffort } from '@/utils/errors';
-import { nextLogicalTime } from '@/utils/logicalClock';
-import { dropBurst, gatherAlert } from './bursts';
 import { enableAlerts, gateway, isRelayed, sendDeviceToken, useAlerts } from './device';
-import { matchTrayToServer, noteHeard, raiseSummary, refreshSummary } from './matching';
-import { forgetAlert, raiseAlert, restoreAlerts, rewordAlert } from './raising';
+import { matchTrayToServer, noteFirstInbox, noteRow, raiseSummary, refreshSummary } from './matching';
+import { forgetAlert, raiseAlert, restoreAlerts, rewordAlert, rowToRaise } from './raising';
 import { cancelUnsentNotice, scheduleUnsentNotice, watchUnsentReplies } from './unsentNotice';
 
 const SUMMARY_REFRESH_MS = 2000;
@@ -31,8 +29,30 @@ const refreshSummarySoon = throttle(() => void bestEffort(refreshSummary()), SUM
   edges: ['trailing'],
 });
 
-/** Conversations in which a client's message has changed. The row with its new words is the next event. */
-const revisedIds = perSession(() => new Set<string>());
+interface Burst {
+  alerts: Map<string, AlertReason>;
+  beganAt: number;
+  timer?: ReturnType<typeof setTimeout>;
+}
+
+const currentBurst = perSession<Burst>(() => ({ alerts: new Map(), beganAt: 0 }));
+
+/** Raises it when its burst ends, unless so many have come by then that one summary stands for them all. */
+function addToBurst(conversationId: string, reason: AlertReason): void {
+  const [burst, now] = [currentBurst(), performance.now()];
+  if (burst.alerts.size === 0) burst.beganAt = now;
+  burst.alerts.set(conversationId, reason);
+  clearTimeout(burst.timer);
+  burst.timer = setTimeout(endBurst, burstEndsAt(burst.beganAt, now) - now);
+}
+
+function endBurst(): void {
+  const { alerts } = currentBurst();
+  const due = [...alerts].filter(([id, reason]) => rowToRaise(id, reason));
+  alerts.clear();
+  if (due.length > MAX_ALERTS_AT_ONCE) void bestEffort(raiseSummary());
+  else void bestEffort(...due.map(([id, reason]) => raiseAlert(id, reason)));
+}
 
 function clearClient(conversationId: string, version?: number): void {
   forgetAlert(conversationId);
@@ -43,6 +63,7 @@ function clearClient(conversationId: string, version?: number): void {
 export const alertsFeature: Feature = {
   start: () => [
     onAccessLost(({ id }) => clearClient(id)),
+    useInbox.subscribe(({ data }) => noteFirstInbox(data)),
     useInbox.subscribe(({ data: { count } }, before) => {
       if (count && count !== before.data.count) void bestEffort(gateway().setBadge(count.value));
     }),
@@ -51,7 +72,7 @@ export const alertsFeature: Feature = {
       void bestEffort(me.user.notificationsOn ? matchTrayToServer() : emptyTray(gateway()));
     }),
     watchUnsentReplies(),
-    dropBurst,
+    () => clearTimeout(currentBurst().timer),
     refreshSummarySoon.cancel,
   ],
   // Where the relay reaches this device, it raises and rewords the alerts, so that none comes twice.
@@ -59,22 +80,21 @@ export const alertsFeature: Feature = {
     'alert:raised'({ conversationId, reason }) {
       refreshSummarySoon();
       if (isRelayed()) return;
-      if (joinsSummary(reason)) gatherAlert(conversationId, reason);
+      if (joinsSummary(reason)) addToBurst(conversationId, reason);
       else void bestEffort(raiseAlert(conversationId, reason));
     },
     'alert:summary': () => void (isRelayed() || bestEffort(raiseSummary())),
     'alert:cleared': ({ conversationId }) => clearClient(conversationId, knownRow(conversationId)?.version),
     'conversation:erased': ({ conversationId }) => clearClient(conversationId),
     'conversation:updated'(row) {
-      noteHeard(row);
-      forgetUndoneClear(row, nextLogicalTime());
-      const words = revisedIds().delete(row.id);
-      if (!isRelayed()) void bestEffort(rewordAlert(row.id, { words }));
+      // A new message brings an alert of its own.
+      if (!noteRow(row) && !isRelayed()) void bestEffort(rewordAlert(row.id));
     },
-    'message:updated': ({ conversationId, direction }) =>
-      direction === 'in' && revisedIds().add(conversationId),
   },
-  onResync: ({ role }) => role && void enableAlerts(),
+  onResync({ role }) {
+    forgetClears();
+    if (role) void enableAlerts();
+  },
   afterResync: matchTrayToServer,
   onBackground() {
     const { openId } = useInbox.getState();

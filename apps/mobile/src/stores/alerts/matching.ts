@@ -9,39 +9,53 @@ import {
 } from '@sales-chat/core';
 import { alertsApi } from '@/services/api/alerts';
 import type { ShownAlert } from '@/services/push/gateway';
-import { clearAlert, forgetUndoneClear, isClientsAlert, showAlert, trimTray } from '@/services/push/tray';
+import { clearAlert, isClientsAlert, showAlert, trimTray } from '@/services/push/tray';
 import { changeInbox, knownRow, useInbox } from '@/stores/inbox/inbox';
-import { withCount, withRows } from '@/stores/inbox/merge';
+import { EMPTY_INBOX, type InboxData, withCount, withRows } from '@/stores/inbox/merge';
 import { currentUser, perSession } from '@/stores/session/session';
+import { serverNow } from '@/stores/shared/clock';
 import { nextLogicalTime } from '@/utils/logicalClock';
 import { gateway, isRelayed } from './device';
-import { isQuietNow, presentRow, rewordAlert, rowsToRestore, rowToRaise } from './raising';
+import { isQuietNow, raiseAlert, restoreAlerts, rewordAlert, rowToRaise } from './raising';
 
 /** Pushes and socket events get lost, so the server is asked what the tray should hold. */
 
 const MAX_TRAY_IDS = 500;
 
-interface Heard {
-  /** For each held client, the time of the last of their messages that this app knows of. */
+/** What this app knows of the waiting clients, to tell whose messages it has missed. */
+interface KnownWaits {
+  /** For each held client, the time of their last message. */
   lastInbound: Map<string, string | null>;
-  /** Null until the first match, which sounds for nobody. */
-  last: HeldAlerts | null;
+  /** A client who is not in `lastInbound` is new if they wrote after this. Null until the Inbox has loaded. */
+  newAfter: string | null;
+  count: number;
   isSummaryOwed: boolean;
 }
 
-const heard = perSession<Heard>(() => ({ lastInbound: new Map(), last: null, isSummaryOwed: false }));
+const knownWaits = perSession<KnownWaits>(() => ({
+  lastInbound: new Map(),
+  newAfter: null,
+  count: Infinity,
+  isSummaryOwed: false,
+}));
 
-export function noteHeard(row: ConversationRow): void {
-  const user = currentUser();
-  if (user && holdsAlert(user, row)) heard().lastInbound.set(row.id, row.lastInboundAt);
-  else heard().lastInbound.delete(row.id);
+/** True if the client has written since their row was last noted. */
+export function noteRow(row: ConversationRow): boolean {
+  const [user, { lastInbound, newAfter }] = [currentUser(), knownWaits()];
+  const hasWritten = lastInbound.has(row.id)
+    ? lastInbound.get(row.id) !== row.lastInboundAt
+    : newAfter !== null && (row.lastInboundAt ?? '') >= newAfter;
+  if (user && holdsAlert(user, row)) lastInbound.set(row.id, row.lastInboundAt);
+  else lastInbound.delete(row.id);
+  return hasWritten;
 }
 
-function wasMissed({ id, lastInboundAt }: ConversationRow): boolean {
-  const { lastInbound, last } = heard();
-  if (!last || !rowToRaise(id, 'message')) return false;
-  if (lastInbound.has(id)) return lastInbound.get(id) !== lastInboundAt;
-  return last.count === last.items.length || (lastInboundAt ?? '') > last.serverTime;
+/** Whoever waits when the Inbox first loads is restored silently. From then on, every message sounds. */
+export function noteFirstInbox({ known, count, ignoreBefore }: InboxData): void {
+  if (knownWaits().newAfter !== null || ignoreBefore === EMPTY_INBOX.ignoreBefore) return;
+  const waiting = [...known.values()].flatMap(({ row }) => (row?.state === 'unanswered' ? row : []));
+  waiting.forEach(noteRow);
+  knownWaits().newAfter = waiting.length >= (count?.value ?? 0) ? '' : new Date(serverNow()).toISOString();
 }
 
 /** Asks the server, and takes out of the tray what no longer belongs there. */
@@ -53,7 +67,6 @@ async function dropStaleAlerts(): Promise<HeldAlerts> {
   changeInbox((data, viewer) =>
     withCount(withRows(data, viewer, held.items, requestedAt), held, requestedAt),
   );
-  for (const row of held.items) forgetUndoneClear(row, requestedAt);
 
   const isStale = ({ tag, kind, version }: ShownAlert): boolean => {
     const row = knownRow(tag);
@@ -66,32 +79,35 @@ async function dropStaleAlerts(): Promise<HeldAlerts> {
 }
 
 async function updateSummary(held: HeldAlerts): Promise<void> {
-  const [user, state, version] = [currentUser(), heard(), Date.parse(held.serverTime)];
-  const isOwed = state.isSummaryOwed;
-  state.isSummaryOwed = false;
-  state.last = held;
+  const [user, version] = [currentUser(), Date.parse(held.serverTime)];
+  const isOwed = knownWaits().isSummaryOwed;
+  knownWaits().isSummaryOwed = false;
+  knownWaits().count = held.count;
   const since = held.items[0]?.unansweredSince;
   if (!since || !user?.notificationsOn) return clearAlert(gateway(), SUMMARY_TAG, version);
 
-  const shown = (await gateway().presented()).find(({ kind }) => kind === 'summary');
   const text = describeSummary(held.count, version - Date.parse(since), user.language);
-  const isOutOfDate = shown ? shown.body !== text.body : held.count > TRAY_SIZE;
-  if (!isOwed && !isOutOfDate) return;
   const silent = !isOwed || isQuietNow('summary');
-  await showAlert(gateway(), { tag: SUMMARY_TAG, kind: 'summary', version, ...text, silent });
+  await showAlert(
+    gateway(),
+    { tag: SUMMARY_TAG, kind: 'summary', version, ...text, silent },
+    (current) => isOwed || (current ? current.body !== text.body : held.count > TRAY_SIZE),
+  );
 }
 
 /** With no relay, nothing else sounds for the messages that came while the connection was down. */
-async function raiseMissed(held: HeldAlerts): Promise<void> {
-  const { last } = heard();
-  const missed = held.items.filter(wasMissed).slice(-TRAY_SIZE);
+async function raiseMissed({ items, count, serverTime }: HeldAlerts): Promise<void> {
+  const known = knownWaits();
+  const written = items.flatMap(({ id }) => knownRow(id) ?? []).filter(noteRow);
   // Past the listed ones, only the count shows that more have written.
-  if (last && held.count > Math.max(last.count, held.items.length)) heard().isSummaryOwed = true;
-  for (const [index, { id }] of missed.entries()) {
-    const row = rowToRaise(id, 'message');
-    const reason = row?.waitingFor === 'follow_up' ? 'follow_up' : 'message';
-    if (row) await presentRow(row, reason, { silent: index >= MAX_ALERTS_AT_ONCE || isQuietNow(reason) });
-  }
+  const hasUnlisted = count > Math.max(known.count, items.length);
+  known.newAfter = count === items.length ? '' : serverTime;
+  if (isRelayed()) return;
+
+  known.isSummaryOwed ||= hasUnlisted;
+  const missed = written.filter(({ id }) => rowToRaise(id, 'message')).slice(-TRAY_SIZE);
+  for (const [index, { id, waitingFor }] of missed.entries())
+    await raiseAlert(id, waitingFor === 'follow_up' ? 'follow_up' : 'message', index >= MAX_ALERTS_AT_ONCE);
 }
 
 async function fillTray({ items }: HeldAlerts): Promise<void> {
@@ -99,17 +115,14 @@ async function fillTray({ items }: HeldAlerts): Promise<void> {
   const missing = items
     .map(({ id }) => id)
     .filter((id) => !inTray.includes(id) && id !== useInbox.getState().openId);
-  for (const row of rowsToRestore(missing).slice(0, Math.max(0, TRAY_SIZE - inTray.length))) {
-    await presentRow(row, 'waiting', { silent: true, isRestored: true });
-  }
+  await restoreAlerts(missing, { limit: Math.max(0, TRAY_SIZE - inTray.length), isRestored: true });
   await trimTray(gateway());
-  if (!isRelayed()) await Promise.all(inTray.map((id) => rewordAlert(id, { words: true })));
+  if (!isRelayed()) await Promise.all(inTray.map(rewordAlert));
 }
 
 export async function matchTrayToServer(): Promise<void> {
   const held = await dropStaleAlerts();
-  if (!isRelayed()) await raiseMissed(held);
-  held.items.forEach(noteHeard);
+  await raiseMissed(held);
   await fillTray(held);
   await updateSummary(held);
 }
@@ -117,13 +130,13 @@ export async function matchTrayToServer(): Promise<void> {
 /** Brings the count of a summary that is in the tray up to date, or takes it away. */
 export async function refreshSummary(): Promise<void> {
   const hasSummary = (await gateway().presented()).some(({ kind }) => kind === 'summary');
-  if (!hasSummary && !heard().isSummaryOwed) return;
+  if (!hasSummary && !knownWaits().isSummaryOwed) return;
   // The server takes a phone that asks to have filled its tray, and sends it clears for that.
   await (isRelayed() ? matchTrayToServer() : updateSummary(await dropStaleAlerts()));
 }
 
 /** If the server cannot be asked now, it sounds after the next reconnect. */
 export function raiseSummary(): Promise<void> {
-  heard().isSummaryOwed = true;
+  knownWaits().isSummaryOwed = true;
   return refreshSummary();
 }

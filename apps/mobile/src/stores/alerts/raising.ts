@@ -1,43 +1,47 @@
 import {
   type AlertReason,
+  type AlertText,
   type ConversationRow,
   describeAlert,
   holdsAlert,
   isAlerted,
   isQuiet,
+  rewordedAlert,
 } from '@sales-chat/core';
 import type { LocalAlert } from '@/services/push/gateway';
-import { showAlert } from '@/services/push/tray';
+import { isClientsAlert, showAlert } from '@/services/push/tray';
 import { knownRow } from '@/stores/inbox/inbox';
 import { isBeingAnswered, useQueue } from '@/stores/conversation/queue';
 import { currentUser, perSession, useSession } from '@/stores/session/session';
 import { serverNow } from '@/stores/shared/clock';
 import { gateway } from './device';
 
-/** Why each alert that this app has shown was raised, so that it can be worded again. */
-const shownReasons = perSession(() => new Map<string, AlertReason>());
+/** Each alert that this app has shown, so that it can be reworded. */
+const shownAlerts = perSession(() => new Map<string, AlertText & { reason: AlertReason }>());
+
+export const forgetAlert = (conversationId: string): void => void shownAlerts().delete(conversationId);
 
 export function isQuietNow(reason: AlertReason | 'summary'): boolean {
   const company = useSession.getState().me?.company;
   return company ? isQuiet(company, reason, serverNow()) : false;
 }
 
-export async function presentRow(
+/** With `only`, it is shown only if the tray then lacks this client's alert, or only if it still has it. */
+async function showRow(
   row: ConversationRow,
   reason: AlertReason,
-  how: Pick<LocalAlert, 'silent' | 'isRestored'>,
+  { only, ...how }: Pick<LocalAlert, 'silent' | 'isRestored'> & { only?: 'missing' | 'shown' },
 ): Promise<void> {
   const user = currentUser();
   if (!user?.notificationsOn) return;
-  shownReasons().set(row.id, reason);
-  await showAlert(gateway(), {
-    tag: row.id,
-    conversationId: row.id,
-    kind: row.state === 'unanswered' ? 'alert' : 'undelivered',
-    version: row.version,
-    ...describeAlert(row, reason, user.language),
-    ...how,
-  });
+  const text = describeAlert(row, reason, user.language);
+  if (only !== 'missing' || !shownAlerts().has(row.id)) shownAlerts().set(row.id, { ...text, reason });
+  const kind = row.state === 'unanswered' ? 'alert' : 'undelivered';
+  await showAlert(
+    gateway(),
+    { tag: row.id, conversationId: row.id, kind, version: row.version, ...text, ...how },
+    (current) => !only || only === (current && isClientsAlert(current) ? 'shown' : 'missing'),
+  );
 }
 
 /** The client's row, if this user is still to be alerted to it for this reason. */
@@ -46,40 +50,33 @@ export function rowToRaise(conversationId: string, reason: AlertReason): Convers
   return row && user && isAlerted(user, reason, row) ? row : undefined;
 }
 
-export async function raiseAlert(conversationId: string, reason: AlertReason): Promise<void> {
+export async function raiseAlert(conversationId: string, reason: AlertReason, silent = false): Promise<void> {
   const row = rowToRaise(conversationId, reason);
-  if (row) await presentRow(row, reason, { silent: isQuietNow(reason) });
+  if (row) await showRow(row, reason, { silent: silent || isQuietNow(reason) });
 }
 
-/** Quietly replaces an alert whose client has another name now or, with `words`, whose message has changed. */
-export async function rewordAlert(conversationId: string, { words }: { words: boolean }): Promise<void> {
-  const reason = shownReasons().get(conversationId);
-  if (!reason) return;
-  const shown = (await gateway().presented()).find(({ tag }) => tag === conversationId);
-  const [row, user] = [knownRow(conversationId), currentUser()];
-  if (!shown || !row || !user || !holdsAlert(user, row) || reason !== shownReasons().get(conversationId))
-    return;
-  const { title, body } = describeAlert(row, reason, user.language);
-  if (title !== shown.title || (words && body !== shown.body))
-    await presentRow(row, reason, { silent: true });
+/** Quietly replaces an alert whose client's name or message has changed. */
+export async function rewordAlert(conversationId: string): Promise<void> {
+  const [shown, row, user] = [shownAlerts().get(conversationId), knownRow(conversationId), currentUser()];
+  if (!shown || !row || !user || !holdsAlert(user, row)) return;
+  const text = rewordedAlert(row, shown.reason, user.language);
+  if (text && (text.title !== shown.title || text.body !== shown.body))
+    await showRow(row, shown.reason, { silent: true, only: 'shown' });
 }
 
-export const forgetAlert = (conversationId: string): void => void shownReasons().delete(conversationId);
-
-/** The rows of those of these clients who wait for this user, with no answer on its way from this phone. */
-export function rowsToRestore(conversationIds: string[]): ConversationRow[] {
+/**
+ * Silently puts back the alerts of those of these clients who wait for this user, with no answer on its way from
+ * this phone. It never replaces an alert, which may have sounded since the tray was last read.
+ */
+export async function restoreAlerts(
+  conversationIds: string[],
+  { limit = Infinity, isRestored = false } = {},
+): Promise<void> {
   const user = currentUser();
   const { actions } = useQueue.getState();
-  return conversationIds
+  const rows = conversationIds
     .flatMap((id) => knownRow(id) ?? [])
     .filter((row) => user && holdsAlert(user, row) && !isBeingAnswered(row.id, actions));
-}
-
-/** Silently puts back the alerts of those of these conversations that still wait for this user. */
-export async function restoreAlerts(conversationIds: string[]): Promise<void> {
-  const shown = await gateway().presented();
-  for (const row of rowsToRestore(conversationIds)) {
-    if (!shown.some(({ tag, kind }) => tag === row.id && kind !== 'clear'))
-      await presentRow(row, 'waiting', { silent: true });
-  }
+  for (const row of rows.slice(0, limit))
+    await showRow(row, 'waiting', { silent: true, isRestored, only: 'missing' });
 }

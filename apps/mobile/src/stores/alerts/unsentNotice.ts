@@ -1,3 +1,4 @@
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { AppState } from 'react-native';
 import { getStrings } from '@/i18n';
 import { alertStrings } from '@/i18n/strings/alerts';
@@ -34,17 +35,18 @@ export async function cancelUnsentNotice(): Promise<void> {
   await clearAlert(gateway(), TAG);
 }
 
+/** One at a time, so that a slow cancel cannot take away the next reply's notice. */
+const updateNotice = limitAsync(async (hasReplyLeft: boolean): Promise<void> => {
+  if (hasReplyLeft) await cancelUnsentNotice();
+  if (AppState.currentState === 'background') await scheduleUnsentNotice();
+}, 1);
+
 export function watchUnsentReplies(): Unsubscribe {
-  let lastChange = Promise.resolve();
   return useQueue.subscribe(({ actions }, { actions: before }) => {
     const was = firstUnsent(before);
     if (firstUnsent(actions)?.clientId === was?.clientId) return;
     // One that failed for good is still in the queue, and the notice is still true.
-    const hasLeft = was && !actions.some(({ clientId }) => clientId === was.clientId);
-    const change = async (): Promise<void> => {
-      if (hasLeft) await cancelUnsentNotice();
-      if (AppState.currentState === 'background') await scheduleUnsentNotice();
-    };
-    lastChange = bestEffort(lastChange.then(change));
+    const hasLeft = !!was && !actions.some(({ clientId }) => clientId === was.clientId);
+    void bestEffort(updateNotice(hasLeft));
   });
 }
