@@ -24,6 +24,9 @@ test('"I\'ll check and get back to you" comes back in red, with its note, until 
   expect(await phone.button(/^In 1 hour/).innerText()).not.toContain('After the reply window closes');
   expect(await phone.button(/^In 3 hours/).innerText()).toContain('After the reply window closes');
   await phone.field('Note (optional)').fill('Ask the workshop');
+  await phone.button('Close').click();
+  await phone.dialog('Remind me').waitFor({ state: 'detached' });
+  await phone.button('Remind me').click();
   await phone.button(/^In 1 hour/).click();
   await expect.poll(followUp).toMatchObject({ note: 'Ask the workshop' });
 
@@ -79,12 +82,16 @@ test('with hours set it offers the next opening, and any day and time can be cho
   await phone.button('Remind me').click();
   await phone.button(/^At the next opening.*10:30 AM/).waitFor();
   await phone.button('Choose a day and time').click();
-  await phone.button(/^Day/).click();
-  await phone.button('Next month').click();
-  await phone.page.getByRole('checkbox').filter({ hasText: /^15$/ }).click();
-  await phone.button(/^Time/).click();
-  await phone.radio('4:00 PM').click();
+  await phone.field('Day').fill('today');
+  await phone.field('Time').fill('0');
+  await phone.text('That time has passed.').waitFor();
+  await phone.field('Day').fill('soon');
+  await phone.button('Set follow-up').click();
+  await phone.text('Type a date such as').waitFor();
+  const later = new Date(Date.now() + 10 * DAY).toISOString();
+  await phone.field('Day').fill(later.slice(8, 10));
+  await phone.field('Time').fill('4');
   await phone.button('Set follow-up').click();
 
-  await expect.poll(followUp).toMatchObject({ dueAt: expect.stringMatching(/-15T16:00:00/) });
+  await expect.poll(followUp).toMatchObject({ dueAt: `${later.slice(0, 10)}T16:00:00.000Z` });
 });

@@ -25,7 +25,7 @@ test('after one visit, screens, sheets and scripts that were never used are ther
   }
   await phone.button(/^Company/).click();
   await phone.button(/^Time zone/).click();
-  await phone.field('City or region').waitFor();
+  await phone.field('City or country').waitFor();
   const greek = await phone.page.evaluate(() =>
     document.fonts.load('600 16px "Inter Variable"', 'Ω').then((faces) => faces.length),
   );

@@ -17,6 +17,8 @@ export const commonStrings = defineStrings({
     crashTitle: 'The app ran into a problem',
     crashHelp: 'Your unsent replies and drafts are safe on this device.',
     reload: 'Reload',
+    timeHint: 'Type a time such as 9, 9:30 or 6 pm.',
+    dateHint: 'Type a date such as Dec 25, 12/25 or Friday.',
     tabs: {
       Inbox: 'Inbox',
       Dashboard: 'Dashboard',
@@ -43,6 +45,8 @@ export const commonStrings = defineStrings({
     crashTitle: 'La aplicación tuvo un problema',
     crashHelp: 'Tus respuestas sin enviar y tus borradores siguen guardados en este dispositivo.',
     reload: 'Recargar',
+    timeHint: 'Escribe una hora como 9, 9:30 o 18.',
+    dateHint: 'Escribe una fecha como 25 dic, 25/12 o viernes.',
     tabs: { Inbox: 'Bandeja', Dashboard: 'Panel', Team: 'Equipo', Channels: 'Canales', Settings: 'Ajustes' },
     channelTypes: { messenger: 'Mensajería', social_dm: 'Red social' },
     roles: { manager: 'Comercial', head: 'Dirección de ventas' },

@@ -16,7 +16,7 @@ interface TimeWords {
   units: Record<Unit, [one: string, other: string]>;
 }
 
-const WORDS: Translated<TimeWords> = {
+export const TIME_WORDS: Translated<TimeWords> = {
   en: {
     clock: 'h:mm A',
     date: 'MMM D',
@@ -64,7 +64,7 @@ export function formatWait(seconds: number): string {
 
 /** In whole words, for a screen reader. */
 export function speakWait(seconds: number, language: Language): string {
-  const { units, underAMinute } = WORDS[language];
+  const { units, underAMinute } = TIME_WORDS[language];
   return (
     waitParts(seconds)
       .map(([amount, unit]) => plural(amount, ...units[unit]))
@@ -73,7 +73,18 @@ export function speakWait(seconds: number, language: Language): string {
 }
 
 export function formatClock(time: Time, language: Language): string {
-  return dayjs(time).format(WORDS[language].clock);
+  return dayjs(time).format(TIME_WORDS[language].clock);
+}
+
+/** Of a time such as "18:00". The date is any on which no clocks changed. */
+export function formatTimeOfDay(time: string, language: Language): string {
+  return formatClock(`2001-01-10T${time}`, language);
+}
+
+/** With the weekday and the year, so that a typed date can be checked at a glance. */
+export function formatFullDate(time: Time, language: Language): string {
+  const date = dayjs(time).locale(language).format(TIME_WORDS[language].dateWithYear);
+  return `${formatWeekday(time, language)}, ${date}`;
 }
 
 /** By the calendar, so that a day on which the clocks change counts as one. */
@@ -85,14 +96,14 @@ function dayNumber(time: Time): number {
 const daysAgo = (time: Time, now: number): number => dayNumber(now) - dayNumber(time);
 
 function formatDate(time: Time, now: number, language: Language): string {
-  const { date, dateWithYear } = WORDS[language];
+  const { date, dateWithYear } = TIME_WORDS[language];
   return dayjs(time)
     .locale(language)
     .format(dayjs(time).isSame(now, 'year') ? date : dateWithYear);
 }
 
 export function formatMonthDay(time: Time, language: Language): string {
-  return dayjs(time).locale(language).format(WORDS[language].date);
+  return dayjs(time).locale(language).format(TIME_WORDS[language].date);
 }
 
 export function formatWeekday(time: Time, language: Language): string {
@@ -107,7 +118,7 @@ export function formatLastMessageTime(time: Time, now: number, language: Languag
 }
 
 export function formatDay(time: Time, now: number, language: Language): string {
-  const { tomorrow, today, yesterday } = WORDS[language];
+  const { tomorrow, today, yesterday } = TIME_WORDS[language];
   const days = daysAgo(time, now);
   if (days < -1 && days >= -6) return formatWeekday(time, language);
   return [tomorrow, today, yesterday][days + 1] ?? formatDate(time, now, language);

@@ -1,4 +1,5 @@
 import { companyChange, isErrorCode, me, newCompany, timeZoneList } from '@sales-chat/core';
+import { rawTimeZones } from '@vvo/tzdb';
 import type { FastifySchemaValidationError } from 'fastify';
 import { readMe } from '../account/profile.ts';
 import { headOnly } from '../auth/guard.ts';
@@ -53,7 +54,15 @@ export function companyRoutes(api: Api, context: Context): void {
         response: { 200: timeZoneList },
       },
     },
-    () => ({ items: ['UTC', ...Intl.supportedValuesOf('timeZone').filter((name) => name !== 'UTC')] }),
+    () => ({
+      items: ['UTC', ...Intl.supportedValuesOf('timeZone').filter((name) => name !== 'UTC')],
+      places: rawTimeZones.map((zone) => ({
+        name: zone.name,
+        aliases: zone.group,
+        country: zone.countryName,
+        cities: zone.mainCities,
+      })),
+    }),
   );
 
   api.delete(

@@ -77,4 +77,12 @@ export function delaysAreInOrder({
   return remind === null || escalate === null || escalate > remind;
 }
 
-export const timeZoneList = z.object({ items: z.array(z.string()) });
+const timeZonePlace = z.object({
+  name: z.string(),
+  aliases: z.array(z.string()).describe('Every IANA name for the same clock in this country.'),
+  country: z.string(),
+  cities: z.array(z.string()).describe('The largest, in English.'),
+});
+export type TimeZonePlace = z.infer<typeof timeZonePlace>;
+
+export const timeZoneList = z.object({ items: z.array(z.string()), places: z.array(timeZonePlace) });

@@ -1,60 +1,106 @@
+import { MAX_CLOSED_DATES } from '@sales-chat/core';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconX from '@tabler/icons-react-native/IconX';
+import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DateField, FieldRow } from '@/components/forms/DateTimeFields';
 import { RowGroup } from '@/components/shared/Row';
+import { Sheet } from '@/components/shared/Sheet';
 import { Button, ErrorText, Pill } from '@/components/ui';
-import type { CompanyForm } from './useCompanyForm';
-import { describeProblem, useStrings } from '@/i18n';
+import { useLanguage, useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
+import { formatFullDate, formatMonthDay } from '@/i18n/time';
+import { parseDate } from '@/i18n/typedTime';
+import { serverNow } from '@/stores/shared/clock';
 import { space } from '@/theme';
-import { CalendarSheet, useDateWording } from './CalendarSheet';
 
-export function ClosedDates({ form: { values, change, problems } }: { form: CompanyForm }): ReactElement {
+interface ClosedDatesProps {
+  dates: string[];
+  onChange: (dates: string[]) => void;
+}
+
+export function ClosedDates({ dates, onChange }: ClosedDatesProps): ReactElement {
   const words = useStrings(companyStrings);
-  const wordDate = useDateWording();
+  const language = useLanguage();
   const [isAdding, setAdding] = useState(false);
-  const dates = values.closedDates;
-  const toggle = (date: string): void =>
-    change({
-      closedDates: dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date].sort(),
-    });
+
+  function finishAdding(withAdded: string[]): void {
+    onChange(withAdded);
+    setAdding(false);
+  }
 
   return (
     <>
-      <RowGroup title={words.closedDates} footer={words.closedDatesHelp}>
+      <RowGroup title={words.labels.closedDates} footer={words.closedDatesHelp}>
         {dates.length > 0 && (
           <View style={styles.dates}>
             {dates.map((date) => (
               <Pill
                 key={date}
                 role="button"
-                label={wordDate(date)}
-                aria-label={words.removeDate(wordDate(date))}
+                label={formatFullDate(date, language)}
+                aria-label={words.removeDate(formatFullDate(date, language))}
                 selected={false}
                 trailingIcon={IconX}
-                onPress={() => toggle(date)}
+                onPress={() => onChange(dates.filter((other) => other !== date))}
               />
             ))}
-            <ErrorText message={problems.closedDates && describeProblem(problems.closedDates)} />
           </View>
         )}
-        <Button
-          variant="text"
-          size="small"
-          icon={IconPlus}
-          label={words.addDates}
-          onPress={() => setAdding(true)}
-        />
+        <Button variant="text" icon={IconPlus} label={words.addDates} onPress={() => setAdding(true)} />
       </RowGroup>
-      {isAdding && (
-        <CalendarSheet
-          title={words.closedDates}
-          dates={dates}
-          onToggle={toggle}
-          onClose={() => setAdding(false)}
+      <Sheet visible={isAdding} title={words.addDates} onClose={() => setAdding(false)}>
+        <AddDatesForm dates={dates} onChange={finishAdding} />
+      </Sheet>
+    </>
+  );
+}
+
+function AddDatesForm({ dates, onChange }: ClosedDatesProps): ReactElement {
+  const words = useStrings(companyStrings);
+  const language = useLanguage();
+  const [today] = useState(serverNow);
+  const [typedFirst, setTypedFirst] = useState('');
+  const [typedLast, setTypedLast] = useState('');
+  const [wasTried, setTried] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const first = parseDate(typedFirst, language, today);
+  const last = parseDate(typedLast, language, first ?? today);
+  const hasLast = typedLast.trim() !== '';
+
+  function add(): void {
+    setTried(true);
+    if (!first || (hasLast && !last)) return setProblem(undefined);
+    const length = dayjs(last ?? first).diff(first, 'day') + 1;
+    const added = Array.from({ length }, (_, days) => dayjs(first).add(days, 'day').format('YYYY-MM-DD'));
+    const all = [...new Set([...dates, ...added])].sort();
+    if (length < 1) setProblem(words.datesOutOfOrder);
+    else if (all.length > MAX_CLOSED_DATES) setProblem(words.tooManyDates(MAX_CLOSED_DATES));
+    else onChange(all);
+  }
+
+  return (
+    <>
+      <FieldRow>
+        <DateField
+          label={words.firstDate}
+          placeholder={formatMonthDay('2027-12-25', language)}
+          value={typedFirst}
+          parsed={first}
+          isChecked={wasTried}
+          onChangeText={setTypedFirst}
         />
-      )}
+        <DateField
+          label={words.lastDate}
+          value={typedLast}
+          parsed={last}
+          isChecked={wasTried && hasLast}
+          onChangeText={setTypedLast}
+        />
+      </FieldRow>
+      <ErrorText message={problem} />
+      <Button size="large" label={words.add} onPress={add} />
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { timeZoneNamed } from '@sales-chat/core';
+import { timeZoneNamed, type TimeZonePlace } from '@sales-chat/core';
 import { useState, type ReactElement } from 'react';
 import { VERBATIM } from '@/components/forms/Form';
 import { TextField } from '@/components/forms/TextField';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
-import { ErrorView, Text } from '@/components/ui';
+import { ErrorView } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
 import { phoneTimeZone, useTimeZones } from '@/stores/session/profile';
@@ -14,19 +14,20 @@ const MOST_SHOWN = 8;
 
 export const zoneLabel = (zone: string): string => zone.replaceAll('_', ' ');
 
-/** The server lists some zones under a former name, so what was typed is also tried as a name of its own. */
-function findZones(typed: string, zones: string[]): string[] {
+/** A whole name wins over a part of one, so that "India" is not lost among the zones of Indiana. */
+function findZones(typed: string, places: TimeZonePlace[]): TimeZonePlace[] {
   const wanted = foldText(typed);
-  const listed = zones.filter((zone) => foldText(zone).includes(wanted));
-  if (listed.length > 0) return listed;
-  const city = typed
-    .trim()
-    .toLowerCase()
-    .replace(/\s+/g, '_')
-    .replace(/(^|[_/])[a-z]/g, (start) => start.toUpperCase());
-  const regions = new Set(zones.map((zone) => zone.slice(0, zone.indexOf('/') + 1)));
-  return [...new Set(['', ...regions].flatMap((region) => timeZoneNamed(region + city) ?? []))];
+  const namesOf = ({ aliases, country, cities }: TimeZonePlace): string[] =>
+    [...aliases, country, ...cities].map(foldText);
+  const whole = places.filter((place) => namesOf(place).includes(wanted));
+  return whole.length > 0
+    ? whole
+    : places.filter((place) => namesOf(place).some((name) => name.includes(wanted)));
 }
+
+/** An old phone may know a zone only by a former name, such as Europe/Kiev. */
+const nameKnownHere = ({ name, aliases }: TimeZonePlace): string =>
+  [name, ...aliases].find(timeZoneNamed) ?? name;
 
 interface TimeZoneSheetProps {
   value: string;
@@ -35,37 +36,46 @@ interface TimeZoneSheetProps {
 }
 
 export function TimeZoneSheet({ value, onPick, onClose }: TimeZoneSheetProps): ReactElement {
+  const { labels } = useStrings(companyStrings);
+  return (
+    <Sheet title={labels.timeZone} onClose={onClose}>
+      <ZoneSearch value={value} onPick={onPick} />
+    </Sheet>
+  );
+}
+
+function ZoneSearch({ value, onPick }: Omit<TimeZoneSheetProps, 'onClose'>): ReactElement {
   const words = useStrings(companyStrings);
-  const { data: zones, error, refetch } = useTimeZones();
+  const { data: places, error, refetch } = useTimeZones();
   const [typed, setTyped] = useState('');
   const [own] = useState(phoneTimeZone);
-  const found = typed.trim() ? findZones(typed, zones ?? []) : [...new Set([value, own, 'UTC'])];
+  const isSearching = typed.trim() !== '';
+  const found: TimeZonePlace[] = isSearching
+    ? findZones(typed, places ?? [])
+    : [...new Set([value, own, 'UTC'])].map((name) => ({ name, aliases: [], country: '', cities: [] }));
 
   return (
-    <Sheet title={words.timeZone} onClose={onClose}>
-      <TextField {...VERBATIM} inSheet label={words.findZone} value={typed} onChangeText={setTyped} />
-      {found.length > 0 && (
-        <RowGroup footer={found.length > MOST_SHOWN || !typed.trim() ? words.moreZones : undefined}>
-          {found.slice(0, MOST_SHOWN).map((zone) => (
-            <Row
-              key={zone}
-              label={zoneLabel(zone)}
-              sublabel={zone === own ? words.phoneZone : undefined}
-              selected={zone === value}
-              onPress={() => {
-                onPick(zone);
-                onClose();
-              }}
-            />
-          ))}
-        </RowGroup>
-      )}
-      {zones && found.length === 0 && (
-        <Text variant="help" color="secondary">
-          {words.noZone}
-        </Text>
-      )}
+    <>
+      <TextField
+        {...VERBATIM}
+        inSheet
+        label={words.findZone}
+        value={typed}
+        onChangeText={setTyped}
+        error={places && found.length === 0 ? words.noZone : undefined}
+      />
+      <RowGroup footer={found.length > MOST_SHOWN || !isSearching ? words.moreZones : undefined}>
+        {found.slice(0, MOST_SHOWN).map((place) => (
+          <Row
+            key={place.name}
+            label={zoneLabel(place.name)}
+            sublabel={place.name === own ? words.phoneZone : place.cities.join(', ')}
+            selected={place.name === value}
+            onPress={() => onPick(nameKnownHere(place))}
+          />
+        ))}
+      </RowGroup>
       {error && <ErrorView message={describeProblem(error)} onRetry={() => void refetch()} />}
-    </Sheet>
+    </>
   );
 }

@@ -4,22 +4,24 @@ import {
   type Company,
   type CompanyChange,
   type ErrorCode,
+  WEEKDAYS,
 } from '@sales-chat/core';
 import { useMutation } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 import { problemCode } from '@/i18n';
 import { phoneTimeZone, saveCompany } from '@/stores/session/profile';
 import { vibrate } from '@/utils/vibrate';
-import { OFFICE_HOURS, toDayGroups, toWeeklyHours, type DayGroup } from './dayGroups';
 
-/** The settings as they are edited: hours by groups of days, and delays as typed. */
-interface Values extends Pick<Company, 'name' | 'timeZone' | 'closedDates' | 'newClients'> {
-  hours: DayGroup[] | null;
-  remindAfterMinutes: string;
-  escalateAfterMinutes: string;
-}
+type Settings = Required<CompanyChange>;
+export type SettingName = keyof Settings;
+type Delay = 'remindAfterMinutes' | 'escalateAfterMinutes';
 
-type Problems = Partial<Record<keyof Values, ErrorCode>>;
+/** The settings as they are edited, with the delays as typed. */
+type Values = Omit<Settings, Delay> & Record<Delay, string>;
+type Problems = Partial<Record<SettingName, ErrorCode>>;
+
+export const OFFICE_SPAN = { from: '09:00', to: '18:00' };
 
 export interface CompanyForm {
   values: Values;
@@ -37,25 +39,21 @@ export interface CompanyForm {
 function toValues(company: Company): Values {
   return {
     ...company,
-    hours: company.hours && toDayGroups(company.hours),
     remindAfterMinutes: String(company.remindAfterMinutes ?? ''),
     escalateAfterMinutes: String(company.escalateAfterMinutes ?? ''),
   };
 }
 
+/** Empty means never. "1,440" is taken with its separator, and anything else but digits is NaN. */
 function toMinutes(typed: string): number | null {
   const text = typed.trim().replace(/^1[,. ](?=\d{3}$)/, '1');
-  return text === '' ? null : /^\d+$/.test(text) ? Number(text) : NaN;
+  if (text === '') return null;
+  return /^\d+$/.test(text) ? Number(text) : NaN;
 }
 
-function toSettings(values: Values): Required<CompanyChange> {
-  const { name, timeZone, closedDates, newClients } = values;
+function toSettings(values: Values): Settings {
   return {
-    name,
-    timeZone,
-    closedDates,
-    newClients,
-    hours: values.hours && toWeeklyHours(values.hours),
+    ...values,
     remindAfterMinutes: toMinutes(values.remindAfterMinutes),
     escalateAfterMinutes: toMinutes(values.escalateAfterMinutes),
   };
@@ -63,29 +61,30 @@ function toSettings(values: Values): Required<CompanyChange> {
 
 /** Only what differs is sent, so that another head's change to the rest stands. */
 function differences(wanted: CompanyChange, saved: CompanyChange): CompanyChange {
-  const differs = ([field, value]: [string, unknown]): boolean =>
-    Number.isNaN(value) || JSON.stringify(value) !== JSON.stringify(saved[field as keyof CompanyChange]);
-  return Object.fromEntries(Object.entries(wanted).filter(differs));
+  return Object.fromEntries(
+    Object.entries(wanted).filter(([name, value]) => !isEqual(value, saved[name as SettingName])),
+  );
 }
 
-function problemsOf(change: CompanyChange, wanted: Required<CompanyChange>): Problems {
+function problemsOf(change: CompanyChange, wanted: Settings): Problems {
   const issues = companyChange.safeParse(change).error?.issues ?? [];
   if (issues.length === 0 && !delaysAreInOrder(wanted))
     return { escalateAfterMinutes: 'delays_out_of_order' };
   return Object.fromEntries(issues.map((issue) => [issue.path[0], problemCode(issue) ?? 'bad_request']));
 }
 
-/** A company that is still on the default zone has never chosen one. */
+/** Monday to Friday. A company that is still on UTC has never chosen a zone, so it gets the phone's. */
 function firstHours({ timeZone }: Pick<Company, 'timeZone'>): Partial<Values> {
-  return { hours: OFFICE_HOURS, timeZone: timeZone === 'UTC' ? phoneTimeZone() : timeZone };
+  const hours = Object.fromEntries(WEEKDAYS.map((day, index) => [day, index < 5 ? [OFFICE_SPAN] : []]));
+  return { hours, timeZone: timeZone === 'UTC' ? phoneTimeZone() : timeZone };
 }
 
-/** Edits lie over the saved settings until a save has gone through. */
+/** Keeps only what was edited, so that the other fields follow another head's changes. */
 export function useCompanyForm(company: Company, { setHours = false }): CompanyForm {
   const [edits, setEdits] = useState<Partial<Values>>(() =>
     setHours && !company.hours ? firstHours(company) : {},
   );
-  const [shelvedHours, setShelvedHours] = useState<DayGroup[] | null>(null);
+  const [previousHours, setPreviousHours] = useState<Values['hours']>(null);
   const [wasTried, setTried] = useState(false);
   const { isPending, isSuccess, error, mutate } = useMutation({ mutationFn: saveCompany });
 
@@ -100,8 +99,8 @@ export function useCompanyForm(company: Company, { setHours = false }): CompanyF
     values,
     change,
     setAlwaysOpen(isAlwaysOpen) {
-      if (!isAlwaysOpen) return change(shelvedHours ? { hours: shelvedHours } : firstHours(values));
-      setShelvedHours(values.hours);
+      if (!isAlwaysOpen) return change(previousHours ? { hours: previousHours } : firstHours(values));
+      setPreviousHours(values.hours);
       change({ hours: null });
     },
     problems: wasTried ? problems : {},

@@ -1,15 +1,27 @@
-import { countCharacters, MAX_FOLLOW_UP_NOTE_CHARACTERS, type ConversationRow } from '@sales-chat/core';
+import {
+  countCharacters,
+  MAX_FOLLOW_UP_NOTE_CHARACTERS,
+  MINUTE,
+  replyWindowAt,
+  type ConversationRow,
+} from '@sales-chat/core';
+import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
-import { CalendarSheet } from '@/components/company/CalendarSheet';
-import { TimeSheet } from '@/components/company/TimeSheet';
+import { DateField, FieldRow, TimeField } from '@/components/forms/DateTimeFields';
 import { TextField } from '@/components/forms/TextField';
+import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
-import { describeProblem, useStrings } from '@/i18n';
+import { Button, ErrorText, IconLabel } from '@/components/ui';
+import { describeProblem, useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
-import { setFollowUp, tomorrowMorning } from '@/stores/conversation/followUps';
-import { serverNow } from '@/stores/shared/clock';
-import { ChosenTime, QuickTimes, type DayAndClock } from './FollowUpTimes';
+import { formatClock, formatDay, formatDayAndClock } from '@/i18n/time';
+import { parseDate, parseTime } from '@/i18n/typedTime';
+import { quickTimes, setFollowUp, tomorrowMorning } from '@/stores/conversation/followUps';
+import { useServerClock } from '@/stores/shared/clock';
+
+/** So that on a later day "7" is read as the morning, and "4" as the afternoon. */
+const BEFORE_WORK = '06:59';
 
 interface FollowUpSheetProps {
   visible: boolean;
@@ -19,74 +31,139 @@ interface FollowUpSheetProps {
   onClose: () => void;
 }
 
-function startingChoice(): DayAndClock {
-  const morning = dayjs(tomorrowMorning(serverNow()));
-  return { day: morning.format('YYYY-MM-DD'), clock: morning.format('HH:mm') };
+export function FollowUpSheet({ visible, row, currentNote, onClose }: FollowUpSheetProps): ReactElement {
+  const strings = useStrings(answerStrings);
+  // A copy of the typed note, so that it outlasts a closed sheet.
+  const [keptNote, keepNote] = useState<string>();
+
+  function remindAt(time: number, note: string): void {
+    onClose();
+    void setFollowUp(row.id, time, note).then((isSet) => isSet && keepNote(undefined));
+  }
+
+  return (
+    <Sheet visible={visible} title={strings.remindMe} onClose={onClose}>
+      <FollowUpForm
+        row={row}
+        initialNote={keptNote ?? currentNote}
+        onNoteChange={keepNote}
+        onSet={remindAt}
+      />
+    </Sheet>
+  );
 }
 
-/** A note that was typed outlasts a closed sheet. */
-export function FollowUpSheet(props: FollowUpSheetProps): ReactElement | null {
-  const { visible, row, currentNote, onClose } = props;
+interface FollowUpFormProps {
+  row: ConversationRow;
+  initialNote: string;
+  onNoteChange: (note: string) => void;
+  onSet: (time: number, note: string) => void;
+}
+
+function FollowUpForm({ row, initialNote, onNoteChange, onSet }: FollowUpFormProps): ReactElement {
   const strings = useStrings(answerStrings);
-  const [typedNote, setTypedNote] = useState<string>();
-  const [chosen, setChosen] = useState<DayAndClock | null>(null);
-  const [picking, setPicking] = useState<keyof DayAndClock | null>(null);
-  if (!visible) return null;
-  const note = typedNote ?? currentNote;
+  const language = useLanguage();
+  const now = useServerClock((time) => time - (time % MINUTE));
+  const [note, setNote] = useState(initialNote);
+  const [isChoosing, setChoosing] = useState(false);
   const isTooLong = countCharacters(note.trim()) > MAX_FOLLOW_UP_NOTE_CHARACTERS;
 
-  function close(): void {
-    setChosen(null);
-    onClose();
-  }
-
   function remindAt(time: number): void {
-    if (isTooLong) return;
-    close();
-    void setFollowUp(row.id, time, note).then((isSet) => isSet && setTypedNote(undefined));
+    if (!isTooLong) onSet(time, note);
   }
 
-  if (chosen && picking === 'day') {
-    const pickDay = (day: string): void => {
-      setChosen({ ...chosen, day });
-      setPicking(null);
-    };
-    return (
-      <CalendarSheet
-        title={strings.day}
-        startAt={chosen.day}
-        dates={[chosen.day]}
-        onToggle={pickDay}
-        onClose={() => setPicking(null)}
-      />
-    );
-  }
-  if (chosen && picking === 'clock') {
-    return (
-      <TimeSheet
-        title={strings.time}
-        value={chosen.clock}
-        onChange={(clock) => setChosen({ ...chosen, clock })}
-        onClose={() => setPicking(null)}
-      />
-    );
-  }
   return (
-    <Sheet title={strings.remindMe} onClose={close}>
+    <>
       <TextField
         inSheet
         label={strings.note}
         placeholder={strings.noteExample}
         value={note}
-        onChangeText={setTypedNote}
+        onChangeText={(text) => {
+          setNote(text);
+          onNoteChange(text);
+        }}
         submitBehavior="blurAndSubmit"
         error={isTooLong ? describeProblem('note_too_long') : undefined}
       />
-      {chosen ? (
-        <ChosenTime row={row} chosen={chosen} onPick={setPicking} onSet={remindAt} />
+      {isChoosing ? (
+        <TypedTime row={row} now={now} onSet={remindAt} />
       ) : (
-        <QuickTimes row={row} onSet={remindAt} onChooseOther={() => setChosen(startingChoice())} />
+        <RowGroup footer={strings.remindHelp}>
+          {quickTimes(now).map(([name, time]) => (
+            <Row
+              key={name}
+              label={strings.times[name]}
+              sublabel={formatDayAndClock(time, now, language)}
+              // No chevron, as the tap sets it and leads nowhere.
+              trailing={<></>}
+              onPress={() => remindAt(time)}
+            >
+              <PastWindowMark row={row} time={time} />
+            </Row>
+          ))}
+          <Row label={strings.chooseTime} onPress={() => setChoosing(true)} />
+        </RowGroup>
       )}
-    </Sheet>
+    </>
+  );
+}
+
+interface TypedTimeProps {
+  row: ConversationRow;
+  now: number;
+  onSet: (time: number) => void;
+}
+
+/** Any day and time, in the phone's own zone. */
+function TypedTime({ row, now, onSet }: TypedTimeProps): ReactElement {
+  const strings = useStrings(answerStrings);
+  const language = useLanguage();
+  const [typedDay, setTypedDay] = useState(() => formatDay(tomorrowMorning(now), now, language));
+  const [typedTime, setTypedTime] = useState(() => formatClock(tomorrowMorning(now), language));
+  const [wasTried, setTried] = useState(false);
+  const day = parseDate(typedDay, language, now);
+  const earliest = dayjs(now).isSame(day, 'day') ? dayjs(now).format('HH:mm') : BEFORE_WORK;
+  const timeOfDay = parseTime(typedTime, language, earliest);
+  const time = day && timeOfDay ? dayjs(`${day}T${timeOfDay}`).valueOf() : null;
+
+  let problem: string | undefined;
+  if (time && time <= now) problem = strings.timePassed;
+  if (time && dayjs(now).add(1, 'year').isBefore(time)) problem = describeProblem('invalid_due_time');
+
+  return (
+    <>
+      <FieldRow>
+        <DateField
+          label={strings.day}
+          value={typedDay}
+          parsed={day}
+          isChecked={wasTried}
+          onChangeText={setTypedDay}
+        />
+        <TimeField
+          label={strings.time}
+          value={typedTime}
+          parsed={timeOfDay}
+          isChecked={wasTried}
+          onChangeText={setTypedTime}
+        />
+      </FieldRow>
+      <ErrorText message={problem} />
+      {time !== null && !problem && <PastWindowMark row={row} time={time} />}
+      <Button
+        size="large"
+        label={strings.setFollowUp}
+        disabled={problem !== undefined}
+        onPress={() => (time ? onSet(time) : setTried(true))}
+      />
+    </>
+  );
+}
+
+function PastWindowMark({ row, time }: { row: ConversationRow; time: number }): ReactElement | null {
+  const { pastWindow } = useStrings(answerStrings);
+  return replyWindowAt(row, time) === 'open' ? null : (
+    <IconLabel glyph={IconAlertTriangle} text={pastWindow} />
   );
 }

@@ -7,6 +7,7 @@ import type {
   NewCompany,
   ProfileChange,
   SignedIn,
+  TimeZonePlace,
 } from '@sales-chat/core';
 import { request } from './client';
 
@@ -24,5 +25,5 @@ export const sessionApi = {
   updateCompany: (change: CompanyChange): Promise<Me> => request('PATCH', '/company', { body: change }),
   deleteCompany: (): Promise<Me> => request('DELETE', '/company'),
   listErasures: (): Promise<ErasureList> => request('GET', '/erasures'),
-  listTimeZones: (): Promise<{ items: string[] }> => request('GET', '/time-zones'),
+  listTimeZones: (): Promise<{ places: TimeZonePlace[] }> => request('GET', '/time-zones'),
 };

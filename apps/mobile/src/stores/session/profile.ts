@@ -8,6 +8,7 @@ import {
   type Membership,
   type ProfileChange,
   type Role,
+  type TimeZonePlace,
 } from '@sales-chat/core';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
@@ -132,10 +133,10 @@ export async function deleteCompany(): Promise<void> {
   setMe(await sessionApi.deleteCompany());
 }
 
-export function useTimeZones(): UseQueryResult<string[]> {
+export function useTimeZones(): UseQueryResult<TimeZonePlace[]> {
   return useQuery({
     queryKey: ['time-zones'],
-    queryFn: async () => (await sessionApi.listTimeZones()).items,
+    queryFn: async () => (await sessionApi.listTimeZones()).places,
   });
 }
 
