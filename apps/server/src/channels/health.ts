@@ -38,7 +38,7 @@ const stopsAccount = ({ code }: CallFailure): boolean => code === 'access_lost' 
  * Applies only while the credential is the same, so that a slow call cannot put a replaced one in error.
  * `newsAt` is the time of the webhook that says so, which may be a late or repeated one.
  */
-export async function setHealth(
+async function setHealth(
   context: Context,
   channel: CredentialInUse,
   health: Health,

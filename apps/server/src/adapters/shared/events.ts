@@ -61,7 +61,7 @@ export interface IdentityChange extends EventBase {
 }
 
 /** Where the channel names only the parent business account, `accountRef` is that parent's id. */
-export interface AccountNotice extends EventBase {
+interface AccountNotice extends EventBase {
   type: 'account_notice';
   news: AccountNews;
 }
