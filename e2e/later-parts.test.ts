@@ -40,8 +40,7 @@ test('an open page needs nothing more from a server that is upgraded under it', 
         .flatMap(({ initiatorType, name }) => (initiatorType === 'script' ? name : []))
         .join(),
     );
-  await expect.poll(loadedScripts).toContain('/signedInScreens-');
-  await expect.poll(loadedScripts).toContain('/library-');
+  await expect.poll(loadedScripts).toContain('/SignedInApp-');
   await phone.page.route(/\/_expo\//, (route) => route.fulfill({ status: 404 }));
 
   await phone.signIn(stage.company.head.email);
@@ -57,7 +56,7 @@ test('a part that fails to load is tried again, and one that an upgrade took awa
     async prepare(page) {
       page.on('domcontentloaded', () => pageLoads++);
       // Each try asks twice: for the file, and then whether the server still has it.
-      await page.route(/\/signedInScreens-/, (route) => {
+      await page.route(/\/SignedInApp-/, (route) => {
         const isTry = route.request().resourceType() === 'script' || route.request().method() === 'HEAD';
         const answer = isTry && answers.shift();
         if (!answer) return route.continue();

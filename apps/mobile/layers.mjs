@@ -18,9 +18,7 @@ export default [
   'stores/alerts', // What is in the tray, and the device's push token
   'stores/lifecycle', // Launch, sign-in, resync and sign-out, which drive every feature
   'routes', // Route names and parameters, and navigating from outside a screen
-  'hooks', // Hooks that several features use. A feature's own are beside its components
   'components/ui', // Primitives: text, buttons, pills, banners
-  'components/gestures', // A sheet's motion and a photo's zoom, which a browser loads later
   'components/forms', // Text fields, and their link to a form
   'components/shared', // Sheets, dialogs, row groups and other parts that several features use
   'components/onboarding', // The page that Sign-in and Create company share

@@ -1,5 +1,5 @@
 // Lets the app start with no network. For the page, the server is always asked first, so an old build is never
-// pinned. The page fills the cache (src/shell/keepForOffline.web.ts). API calls do not pass through here.
+// pinned. The page fills the cache (src/shell/keepForOffline.ts). API calls do not pass through here.
 const NAMED_BY_CONTENT = /^\/(_expo|assets)\//;
 
 const keptCopy = (request) => caches.match(request, { ignoreSearch: true, ignoreVary: true });

@@ -16,7 +16,6 @@ export type TabParams = {
 };
 
 export type RootStackParams = {
-  SignIn: undefined;
   CreateCompany: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** With `seq`, it opens at that message. */

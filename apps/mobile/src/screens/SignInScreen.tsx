@@ -6,7 +6,7 @@ import { FormField, FormFooter, useSchemaForm, VERBATIM } from '@/components/for
 import { TextField } from '@/components/forms/TextField';
 import { OnboardingPage } from '@/components/onboarding/OnboardingPage';
 import { Button, RequestError } from '@/components/ui';
-import { useBackKey } from '@/hooks/useBackKey';
+import { useBackKey } from '@/components/shared/useBackKey';
 import { commonStrings, describeProblem, useLanguage, useStrings } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
 import { requestSignInCode, signIn } from '@/stores/lifecycle/signIn';

@@ -3,16 +3,15 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { phoneLanguage, useLanguage, useLanguageStore } from '@/i18n';
-import { preloadSignedInScreens } from '@/navigation/useSignedInScreens';
+import { preloadSignedInApp } from '@/navigation/useSignedInApp';
 import { startApp } from '@/stores/lifecycle/startApp';
 import { useSession } from '@/stores/session/session';
+import { useFontsReady } from '@/theme/fonts';
 import { bestEffort } from '@/utils/errors';
 import { keepForOffline } from './keepForOffline';
 import { Root } from './Root';
-import { useInter } from './useInter';
-import { warmUp } from './warmUp';
 
-void bestEffort(SplashScreen.preventAutoHideAsync(), preloadSignedInScreens());
+void bestEffort(SplashScreen.preventAutoHideAsync(), preloadSignedInApp());
 
 function followUserLanguage(): () => void {
   return useSession.subscribe(({ me }) =>
@@ -24,7 +23,7 @@ function followUserLanguage(): () => void {
 
 /** Holds the splash screen until the fonts, the session and its cache are loaded. */
 function useLaunch(): boolean {
-  const hasFonts = useInter();
+  const hasFonts = useFontsReady();
   const isRestored = useSession(({ status }) => status !== 'loading');
   const isReady = isRestored && hasFonts;
   const language = useLanguage();
@@ -35,10 +34,9 @@ function useLaunch(): boolean {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
   useEffect(() => {
-    if (!isReady) return undefined;
+    if (!isReady) return;
     SplashScreen.hide();
-    void bestEffort(keepForOffline());
-    return warmUp();
+    if (Platform.OS === 'web') void bestEffort(keepForOffline());
   }, [isReady]);
 
   return isReady;

@@ -4,11 +4,13 @@ import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { KeyboardProvider } from '@/components/ui';
-import { Navigation } from '@/navigation/Navigation';
+import { KeyboardProvider, LoadingView } from '@/components/ui';
+import { useSignedInApp } from '@/navigation/useSignedInApp';
 import { CrashScreen } from '@/screens/CrashScreen';
+import { SignInScreen } from '@/screens/SignInScreen';
+import { useSession } from '@/stores/session/session';
 import { queryClient } from '@/stores/shared/queries';
 import { MAX_APP_WIDTH, ThemeContext, themedStyles, useSystemTheme, useTheme } from '@/theme';
 import { bestEffort, logUnexpected } from '@/utils/errors';
@@ -38,7 +40,7 @@ function Window(): ReactElement {
           <View style={styles.app}>
             <ErrorBoundary FallbackComponent={CrashScreen} onError={logUnexpected}>
               <QueryClientProvider client={queryClient}>
-                <Navigation />
+                <Screens />
                 <ToastHost />
               </QueryClientProvider>
             </ErrorBoundary>
@@ -47,6 +49,18 @@ function Window(): ReactElement {
       </SafeAreaProvider>
     </View>
   );
+}
+
+/** The session alone decides what is shown, so a 401 or a sign-out needs no redirect. */
+function Screens(): ReactElement {
+  const isSignedIn = useSession(({ me }) => me !== null);
+  const SignedInApp = useSignedInApp(isSignedIn);
+  useEffect(() => {
+    // Or the next person to sign in would start on the screen that the last one left.
+    if (!isSignedIn && Platform.OS === 'web') history.replaceState(null, '', '/');
+  }, [isSignedIn]);
+  if (!isSignedIn) return <SignInScreen />;
+  return SignedInApp ? <SignedInApp /> : <LoadingView />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -1,3 +1,8 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
 import type { TextStyle } from 'react-native';
 
 export type Weight = 'regular' | 'medium' | 'semibold' | 'bold';
@@ -10,3 +15,9 @@ export const fonts: Record<Weight, Font> = {
   semibold: { fontFamily: 'Inter_600SemiBold' },
   bold: { fontFamily: 'Inter_700Bold' },
 };
+
+/** Whether text can be drawn: the font has loaded, or has failed to. */
+export function useFontsReady(): boolean {
+  const [isLoaded, error] = useFonts({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold });
+  return isLoaded || error !== null;
+}

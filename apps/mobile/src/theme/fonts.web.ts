@@ -7,3 +7,6 @@ export const fonts = {
   semibold: { fontFamily, fontWeight: '600' },
   bold: { fontFamily, fontWeight: '700' },
 } as const;
+
+/** A browser fetches the font by itself, and draws in another until it is there. */
+export const useFontsReady = (): boolean => true;

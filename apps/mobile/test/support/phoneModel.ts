@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { defineTrayTask } from '@/services/push/deviceGateway';
 import { native } from './nativeNotifications';
 
 /** A notification as it is posted to gorush. */
@@ -13,6 +14,8 @@ const ANDROID_TRAY_CAP = 50;
  * `BackgroundEventTransformer.swift`, and Apple's and Android's documented limits.
  */
 export function phoneModel(platform: 'ios' | 'android') {
+  // As index.ts does at every launch.
+  defineTrayTask();
   Platform.OS = platform;
   let clock = 0;
   let running = 0;

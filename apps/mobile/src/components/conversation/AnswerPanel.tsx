@@ -1,7 +1,7 @@
 import { contentLabel, type ConversationRow } from '@sales-chat/core';
 import { memo, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Dialog, type DialogProps } from '@/components/shared/Dialog';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import { useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { markNoReplyNeeded, sendDraft, takeCrossingReply } from '@/stores/conversation/answers';
@@ -25,7 +25,7 @@ export const AnswerPanel = memo(function AnswerPanel(props: AnswerPanelProps): R
   const { row, onShowUnseen, onAnswered } = props;
   const { dialog, askIfUnseen, askIfCrossed } = useAnswerQuestions(row, onShowUnseen);
 
-  const send = useStableCallback(() =>
+  const send = useLatestCallback(() =>
     askIfCrossed(() =>
       askIfUnseen('reply', (seenSeq) => {
         void sendDraft(row, seenSeq);

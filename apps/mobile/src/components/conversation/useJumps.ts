@@ -1,12 +1,12 @@
 import type { ConversationRow } from '@sales-chat/core';
 import { useEffect, useMemo, useState } from 'react';
-import { useStableCallback } from '@/hooks/useStableCallback';
+import useLatestCallback from 'use-latest-callback';
 import { describeProblem } from '@/i18n';
 import { fetchPage, historyOf } from '@/stores/conversation/histories';
 import { hasMessage } from '@/stores/conversation/historyMerge';
 import { notesOf, unseenSeqs } from '@/stores/conversation/seen';
-import { showToast } from '@/stores/shared/toast';
 import { endTarget, firstShownSeq, type ScrollTarget } from '@/stores/conversation/timeline';
+import { showToast } from '@/stores/shared/toast';
 import type { Scroller } from './Scroller';
 import type { DrawnItems } from './useDrawnItems';
 import type { FirstLoad } from './useOpenConversation';
@@ -28,13 +28,13 @@ interface JumpOptions {
 export function useJumps({ row, items, scroller, opening, firstLoad }: JumpOptions): Jumps {
   const unseen = (): number[] => unseenSeqs(row, historyOf(row.id), notesOf(row.id));
 
-  const goToUnseen = useStableCallback(() => {
+  const goToUnseen = useLatestCallback(() => {
     const seqs = new Set(unseen());
     const seq = firstShownSeq(historyOf(row.id), (seq) => seqs.has(seq));
     if (seq !== undefined) items.goTo({ kind: 'unseen', seq });
   });
 
-  const showUnseen = useStableCallback(() => {
+  const showUnseen = useLatestCallback(() => {
     const [seq] = unseen();
     if (seq === undefined || hasMessage(historyOf(row.id), seq)) return goToUnseen();
     fetchPage(row.id, { side: 'around', seq })
@@ -42,11 +42,11 @@ export function useJumps({ row, items, scroller, opening, firstLoad }: JumpOptio
       .finally(goToUnseen);
   });
 
-  const showEnd = useStableCallback(() => items.goTo(endTarget(historyOf(row.id))));
+  const showEnd = useLatestCallback(() => items.goTo(endTarget(historyOf(row.id))));
 
   // The list opened on what the phone had. If the server has more, it opens again, unless the reader has moved on.
   const [opened] = useState({ spot: items.spot, lastSeq: items.stretch.lastSeq });
-  const openAgain = useStableCallback(() => {
+  const openAgain = useLatestCallback(() => {
     if (scroller.hasReaderMoved || items.spot !== opened.spot || opened.spot.kind === 'found') return;
     const spot = opening();
     const isSame = spot.kind === opened.spot.kind && spot.seq === opened.spot.seq;

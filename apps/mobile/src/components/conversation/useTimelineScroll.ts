@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ConversationRow } from '@sales-chat/core';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { shallow } from 'zustand/shallow';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import type { History } from '@/stores/conversation/historyMerge';
 import { noteOnScreen, notesOf, unseenSeqs } from '@/stores/conversation/seen';
 import { indexOfMessage, type ScrollTarget, type TimelineItem } from '@/stores/conversation/timeline';
@@ -88,7 +88,7 @@ export function useTimelineScroll(row: ConversationRow, history: History, items:
   }
 
   const isWatched = useIsWatched();
-  const settle = useStableCallback(() => {
+  const settle = useLatestCallback(() => {
     if (scroller.viewHeight === 0) return;
     scroller.catchUp();
     const lacksWaitLine = reachedSpot.current !== spot && spot.kind === 'waiting' && waitLineSeq !== spot.seq;

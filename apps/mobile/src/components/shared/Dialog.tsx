@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, RequestError, Text } from '@/components/ui';
-import { useCoversList } from '@/hooks/useCoversList';
 import { commonStrings, useStrings } from '@/i18n';
+import { useCoversScreen } from '@/stores/shared/overlays';
 import { radius, space, themedStyles } from '@/theme';
 
 export interface DialogProps {
@@ -29,7 +29,7 @@ function OpenDialog(props: DialogProps): ReactElement {
   const { title, message, confirmLabel, other, destructive, busy, error, onConfirm, onCancel } = props;
   const styles = useStyles();
   const common = useStrings(commonStrings);
-  useCoversList();
+  useCoversScreen();
   return (
     <Modal
       transparent

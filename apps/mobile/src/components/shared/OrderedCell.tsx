@@ -1,2 +1,43 @@
-// A phone's screen reader follows the places of rows, so the list's own cell will do.
-export { View as OrderedCell } from 'react-native';
+import { useLayoutEffect, type ReactElement, type RefObject } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+
+const topOf = (cell: HTMLElement): number => parseFloat(cell.style.top);
+
+function putInOrder(list: HTMLElement): void {
+  const cells = ([...list.children] as HTMLElement[]).sort((a, b) => topOf(a) - topOf(b));
+  // An element that is moved loses the focus, and the tap that has begun on it.
+  const inUse = [':active', ':focus-within'].map((state) => cells.findIndex((cell) => cell.matches(state)));
+  const fixed = inUse.find((index) => index >= 0) ?? cells.length >> 1;
+  cells.slice(fixed + 1).reduce((previous, cell) => {
+    if (previous?.nextSibling !== cell) previous?.after(cell);
+    return cell;
+  }, cells[fixed]);
+  cells.slice(0, fixed).reduceRight((next, cell) => {
+    if (next?.previousSibling !== cell) next?.before(cell);
+    return cell;
+  }, cells[fixed]);
+}
+
+const unordered = new Set<HTMLElement>();
+
+/** Once for all the cells that a render has moved. */
+function putInOrderSoon(list: HTMLElement): void {
+  if (unordered.has(list)) return;
+  unordered.add(list);
+  queueMicrotask(() => {
+    unordered.delete(list);
+    putInOrder(list);
+  });
+}
+
+/** FlashList reuses its cells in any order, and a browser's Tab key and screen reader follow the document's. */
+function CellInDocumentOrder({ ref, ...rest }: ViewProps & { ref: RefObject<View | null> }): ReactElement {
+  useLayoutEffect(() => {
+    const list = (ref.current as unknown as HTMLElement | null)?.parentElement;
+    if (list) putInOrderSoon(list);
+  });
+  return <View {...rest} ref={ref} />;
+}
+
+/** A phone's screen reader follows the positions of rows, so there the list's own cell will do. */
+export const OrderedCell = Platform.OS === 'web' ? CellInDocumentOrder : View;

@@ -1,15 +1,29 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetModalProvider,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SheetFrame } from '@/components/gestures';
 import { IconButton, Text } from '@/components/ui';
-import { useBackKey } from '@/hooks/useBackKey';
-import { useCoversList } from '@/hooks/useCoversList';
 import { commonStrings, useStrings } from '@/i18n';
+import { useCoversScreen } from '@/stores/shared/overlays';
 import { hideToast } from '@/stores/shared/toast';
-import { space, themedStyles } from '@/theme';
+import { radius, space, themedStyles } from '@/theme';
+import { useBackKey } from './useBackKey';
 
 interface SheetProps {
   visible?: boolean;
@@ -30,7 +44,7 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
 
   useBackKey(onClose);
-  useCoversList();
+  useCoversScreen();
   // A tapped alert opens a conversation from anywhere, and the sheet must not stay on top of it.
   useEffect(() => {
     if (!isFocused) onClose();
@@ -68,8 +82,96 @@ function takeFocus(content: unknown): void {
   if (Platform.OS === 'web' && content instanceof HTMLElement) content.focus({ preventScroll: true });
 }
 
-const useStyles = themedStyles(() => ({
+const MOTION = { duration: 250 };
+
+/** Mounted once. Every sheet is drawn in it, over its children. */
+export function SheetProvider({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={[styles.root, styles.host]}>
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** The moving part of a sheet: it rises when mounted, and slides away when unmounted or dragged down. */
+function SheetFrame({ onClose, children }: PropsWithChildren<{ onClose: () => void }>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const modal = useRef<BottomSheetModal>(null);
+
+  useLayoutEffect(() => {
+    const sheet = modal.current;
+    sheet?.present();
+    // Unmounted alone, a sheet that has not begun to rise would stay behind, with nothing to close it.
+    return () => sheet?.dismiss();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top}
+      maxDynamicContentSize={(height - insets.top) * 0.92}
+      keyboardBlurBehavior="restore"
+      animationConfigs={MOTION}
+      containerComponent={Host}
+      backdropComponent={Backdrop}
+      backgroundComponent={null}
+      handleComponent={Handle}
+      style={styles.sheet}
+      // Once unmounted it slides away by itself, and must not then close a sheet that has opened since.
+      onDismiss={() => modal.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** Keeps VoiceOver off the screen underneath. On the web, public/index.html styles it by its id. */
+function Host({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <View testID="sheet-host" accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.host]}>
+      {children}
+    </View>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
+}
+
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.grip}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
   content: { gap: space.lg, paddingHorizontal: space.lg, outlineStyle: 'solid', outlineWidth: 0 },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },
   title: { flex: 1 },
+  root: { flex: 1 },
+  sheet: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl, backgroundColor: colors.page },
+  host: { pointerEvents: 'box-none' },
+  grip: { paddingTop: space.sm, paddingBottom: space.xs },
+  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colors.rule },
 }));

@@ -7,6 +7,8 @@ import { alertStrings } from '@/i18n/strings/alerts';
 import { deviceTray, scheduleAlert, toShownAlert, TRAY_TASK } from './deviceTray';
 import type { AlertPermission, PushGateway } from './gateway';
 
+export { defineTrayTask } from './deviceTray';
+
 /** Release 0.1's channel, which did not vibrate and cannot be made to. */
 const FORMER_CHANNEL = 'waiting-clients';
 

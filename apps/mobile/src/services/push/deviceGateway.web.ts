@@ -85,3 +85,6 @@ export const deviceGateway: PushGateway = {
   unschedule: async (tag) => clearTimeout(timers.get(tag)),
   setBadge: async (count) => navigator.setAppBadge?.(count),
 };
+
+/** No push reaches a browser, so it has no background task. */
+export function defineTrayTask(): void {}

@@ -40,11 +40,13 @@ export const deviceTray: Tray = {
 
 export const TRAY_TASK = 'clear-ended-alerts';
 
-// Defined as the bundle loads, because a push runs it with no screen mounted. Android runs it for every push.
-TaskManager.defineTask<Notifications.NotificationTaskPayload>(TRAY_TASK, async ({ data: payload }) => {
-  const json = payload && 'data' in payload ? payload.data.dataString : undefined;
-  const push = readAlertData(parseStored(z.unknown(), json ?? null));
-  if (!push) return Notifications.BackgroundNotificationTaskResult.NoData;
-  await takePush(deviceTray, { ...push, title: '', body: '', silent: true, isShown: true });
-  return Notifications.BackgroundNotificationTaskResult.NewData;
-});
+/** Android runs the task for every push. */
+export function defineTrayTask(): void {
+  TaskManager.defineTask<Notifications.NotificationTaskPayload>(TRAY_TASK, async ({ data: payload }) => {
+    const json = payload && 'data' in payload ? payload.data.dataString : undefined;
+    const push = readAlertData(parseStored(z.unknown(), json ?? null));
+    if (!push) return Notifications.BackgroundNotificationTaskResult.NoData;
+    await takePush(deviceTray, { ...push, title: '', body: '', silent: true, isShown: true });
+    return Notifications.BackgroundNotificationTaskResult.NewData;
+  });
+}

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { create } from 'zustand';
 
 export const useCovers = create(() => ({
@@ -7,10 +8,12 @@ export const useCovers = create(() => ({
   toastEdge: 0,
 }));
 
-/** Returns the function that takes the cover away. */
-export function addCover(): () => void {
-  useCovers.setState(({ count }) => ({ count: count + 1 }));
-  return () => useCovers.setState(({ count }) => ({ count: count - 1 }));
+/** While the caller is mounted, a message that arrives underneath it does not count as seen. */
+export function useCoversScreen(): void {
+  useLayoutEffect(() => {
+    useCovers.setState(({ count }) => ({ count: count + 1 }));
+    return () => useCovers.setState(({ count }) => ({ count: count - 1 }));
+  }, []);
 }
 
 /** A photo on a server, or one that is saved on the phone until it is sent. */

@@ -1,8 +1,0 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { Freeze } from 'react-freeze';
-
-/** In a browser a covered screen has no size. A list that measured itself then would draw every row and lose its place. */
-export function PausedWhenCovered({ children }: { children: ReactNode }): ReactElement {
-  return <Freeze freeze={!useIsFocused()}>{children}</Freeze>;
-}
