@@ -46,15 +46,18 @@ test('deep in a long list, Refresh keeps the place, the Tab key follows the scre
     page
       .getByTestId('inbox-row')
       .evaluateAll((rows) => rows.map((row) => Number(/\d+/.exec(row.ariaLabel!))));
-  // The list may keep a row that has scrolled far away, so the numbers can have gaps.
-  const isAscending = async () =>
-    (await numbers()).every((number, index, all) => !index || number > all[index - 1]);
+  const expectConsecutive = () =>
+    expect
+      .poll(async () =>
+        (await numbers()).filter((number, index, all) => index && number !== all[index - 1] + 1),
+      )
+      .toEqual([]);
   await phone.row('Client 3').hover();
   await expect
     .poll(async () => (await page.mouse.wheel(0, 900), Math.max(...(await numbers()))), { timeout: 60_000 })
     .toBeGreaterThan(245);
   await page.mouse.wheel(0, -300);
-  await expect.poll(isAscending).toBe(true);
+  await expectConsecutive();
 
   const middle = Math.max(...(await numbers())) - 10;
   await phone.row(`Client ${middle}`).hover();
@@ -70,6 +73,14 @@ test('deep in a long list, Refresh keeps the place, the Tab key follows the scre
 
   await phone.openTab('Inbox');
   await expect.poll(async () => (await phone.names())[0]).toBe('Client 1');
+
+  // Fewer rows are drawn at either end than in the middle, so a leap there leaves cells over.
+  await phone.row('Client 3').hover();
+  await page.mouse.wheel(0, 9000);
+  await expect.poll(async () => Math.max(...(await numbers()))).toBeGreaterThan(60);
+  await page.mouse.wheel(0, -20_000);
+  await phone.row('Client 1').waitFor();
+  await expectConsecutive();
 });
 
 test('the Tab key never reaches a screen that lies underneath', async () => {

@@ -3,10 +3,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ListEnd } from '@/components/shared/ListEnd';
-import { OrderedCell } from '@/components/shared/OrderedCell';
-import { NO_ANCHORING } from '@/components/shared/PagedList';
-import { usePullGesture } from './usePullGesture';
-import { useStableOrder } from './useStableOrder';
+import { LIST_PROPS } from '@/components/shared/listProps';
 import { commonStrings, useStrings } from '@/i18n';
 import { useInbox, useIsListWhole } from '@/stores/inbox/inbox';
 import { loadNextPage, noteLastRowShown } from '@/stores/inbox/loading';
@@ -14,6 +11,8 @@ import { listName } from '@/stores/inbox/merge';
 import { useTheme } from '@/theme';
 import { InboxEmpty } from './InboxEmpty';
 import { InboxRow } from './InboxRow';
+import { usePullGesture } from './usePullGesture';
+import { useStableOrder } from './useStableOrder';
 
 /** A list shorter than this may not fill the screen, and so never scrolls to ask for more. */
 const SCREENFUL = 20;
@@ -63,13 +62,11 @@ export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): 
         <FlashList
           key={name}
           ref={list}
+          {...LIST_PROPS}
           data={ids}
           keyExtractor={keyOf}
           renderItem={renderItem}
-          CellRendererComponent={OrderedCell}
-          keyboardShouldPersistTaps="handled"
           onScroll={() => noteLastRowShown(list.current?.computeVisibleIndices().endIndex ?? 0)}
-          maintainVisibleContentPosition={NO_ANCHORING}
           overrideProps={OVERRIDES}
           contentContainerStyle={ids.length === 0 ? styles.grow : undefined}
           ListEmptyComponent={InboxEmpty}

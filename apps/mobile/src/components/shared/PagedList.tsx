@@ -5,10 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorView, LoadingView } from '@/components/ui';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';
 import { ListEnd } from './ListEnd';
-import { OrderedCell } from './OrderedCell';
-
-// Anchoring would keep the old top row in place, and so hide a row that comes above it.
-export const NO_ANCHORING = { disabled: true };
+import { LIST_PROPS } from './listProps';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
@@ -31,13 +28,11 @@ export function PagedList<Item>({ query, keyOf, renderItem, empty }: PagedListPr
   const retry = (): void => void (hasNextPage ? fetchNextPage() : refetch());
   return (
     <FlashList
+      {...LIST_PROPS}
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      CellRendererComponent={OrderedCell}
-      maintainVisibleContentPosition={NO_ANCHORING}
       contentContainerStyle={{ paddingBottom: bottom }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReached={() => hasNextPage && !isFetchingNextPage && void fetchNextPage()}
       onEndReachedThreshold={1}

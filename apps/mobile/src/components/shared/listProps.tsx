@@ -5,7 +5,7 @@ const topOf = (cell: HTMLElement): number => parseFloat(cell.style.top);
 
 function putInOrder(list: HTMLElement): void {
   const cells = ([...list.children] as HTMLElement[]).sort((a, b) => topOf(a) - topOf(b));
-  // An element that is moved loses the focus, and the tap that has begun on it.
+  // An element that is moved loses the focus, and any tap that has begun on it, so the others move around it.
   const inUse = [':active', ':focus-within'].map((state) => cells.findIndex((cell) => cell.matches(state)));
   const fixed = inUse.find((index) => index >= 0) ?? cells.length >> 1;
   cells.slice(fixed + 1).reduce((previous, cell) => {
@@ -39,5 +39,11 @@ function CellInDocumentOrder({ ref, ...rest }: ViewProps & { ref: RefObject<View
   return <View {...rest} ref={ref} />;
 }
 
-/** A phone's screen reader follows the positions of rows, so there the list's own cell will do. */
-export const OrderedCell = Platform.OS === 'web' ? CellInDocumentOrder : View;
+/** What every FlashList is given. */
+export const LIST_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  // Anchoring would keep the old top row in place, and so hide a row that comes above it.
+  maintainVisibleContentPosition: { disabled: true },
+  // A cell kept for reuse stays in the page with a row from far away, where the Tab key would land on it.
+  ...Platform.select({ web: { CellRendererComponent: CellInDocumentOrder, maxItemsInRecyclePool: 0 } }),
+} as const;
