@@ -167,6 +167,11 @@ describe.each(['messenger', 'social_dm'] as const)('%s', (type) => {
     ['an answer cut short', 'unconfirmed', (response) => response.write('{', () => response.destroy())],
     ['an unreadable 502', 'unconfirmed', (response) => response.writeHead(502).end('<html>')],
     ['a 200 with no id', 'unconfirmed', (response) => json(response, 200, { messages: [] })],
+    [
+      'a huge answer',
+      'unconfirmed',
+      (response) => json(response, 200, { ...ACCEPTED, pad: 'x'.repeat(1e6) }),
+    ],
     ['a new code with a 500', 'unconfirmed', error(500, { code: 999 })],
     ['a transient code 1', 'unconfirmed', error(500, { code: 1, is_transient: true })],
     ['another transient error', 'channel_busy', error(400, { code: 999, is_transient: true })],

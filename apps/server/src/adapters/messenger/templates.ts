@@ -2,6 +2,7 @@ import type { ChannelTemplate, SentTemplate, TemplateSection } from '../shared/a
 import type { ChannelApi } from '../shared/api.ts';
 import { type Fields, fieldsOf, itemsOf, textOf } from '../shared/lenient-json.ts';
 
+/** Small enough for a page of the longest templates to stay within the size of answer that we read. */
 const PAGE_SIZE = 25;
 /** The vendor allows a business 6,000 templates. */
 const MAX_PAGES = 6000 / PAGE_SIZE;

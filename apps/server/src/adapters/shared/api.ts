@@ -11,11 +11,24 @@ import {
 } from './failures.ts';
 import { type Fields, fieldsOf, idOf, isFields, isTrue } from './lenient-json.ts';
 
+const MAX_ANSWER_BYTES = 256 * 1024;
 export const UNREACHABLE: CallFailure = { code: 'channel_busy', reason: null };
 const UNKNOWN_OUTCOME: CallFailure = { code: 'unconfirmed', reason: null };
 
 export function notAccepted(error: unknown, otherwise: CallFailure): CallResult {
   return { accepted: false, ...(error instanceof ChannelError ? error.failure : otherwise) };
+}
+
+/** Null if it is too large, so that no answer can fill the memory. */
+async function readJson(response: Response): Promise<unknown> {
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  for await (const chunk of response.body ?? []) {
+    size += chunk.length;
+    if (size > MAX_ANSWER_BYTES) return null;
+    chunks.push(chunk);
+  }
+  return JSON.parse(Buffer.concat(chunks).toString());
 }
 
 /** One account's calls to its channel. Each names an object by its `id`, and `rest` is what follows that. */
@@ -64,7 +77,7 @@ export class ChannelApi {
       throw new ChannelError(neverConnected(error) ? UNREACHABLE : UNKNOWN_OUTCOME);
     });
 
-    const answer: unknown = await response.json().catch(() => null);
+    const answer: unknown = await readJson(response).catch(() => null);
     const { error } = fieldsOf(answer);
     if (response.ok && isFields(answer) && !isFields(error)) return answer;
     const failure = readFailure(fieldsOf(error), errors, classOfStatus(response.status), account.credential);
