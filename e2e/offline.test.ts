@@ -1,4 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { backUp } from '../apps/server/src/backup/backup.ts';
+import { restore } from '../apps/server/src/backup/restore.ts';
 import { freePort } from '../apps/server/test/support/ports.ts';
 import { startTestServer } from '../apps/server/test/support/server.ts';
 import { tempDir } from '../apps/server/test/support/temp-dir.ts';
@@ -142,4 +144,41 @@ test('while the server restarts the app is offline and keeps a reply pending, th
   await phone.text(/^Offline/).waitFor({ state: 'hidden' });
   await client.write('Live again');
   await phone.text('Live again').waitFor();
+});
+
+test('after a restore an open app shows the restored data, and a tap from before it clears no new message', async () => {
+  const storage = { dataDir: tempDir(), databaseUrl: null, secretKey: null };
+  const job = { file: `${tempDir()}/backup.tar.gz`, replace: true, progress: () => undefined };
+  const options = { env: { DATA_DIR: storage.dataDir, PORT: String(await freePort()) }, webDir: WEB_DIR };
+  let server = await startTestServer(options);
+  onTestFinished(() => server.close());
+  const company = await server.newCompany();
+  const client = await company.client('Carla');
+  const phone = await stage.newPhone();
+  await phone.page.goto(server.url);
+  await phone.signIn(company.head.email);
+  await phone.button(/^Carla,/).click();
+  await backUp(storage, job);
+  await client.write('Thanks, that is all');
+  await phone.text('Thanks, that is all').waitFor();
+  await expect.poll(() => phone.page.evaluate(() => JSON.stringify(localStorage))).toMatch(/notes[^}]*2\\":/);
+  await phone.field('Message').fill('Half a thought');
+  await phone.context.setOffline(true);
+  await phone.text(/^Offline/).waitFor();
+  await phone.button('No reply needed').click();
+  await phone.text('“No reply needed” pending').waitFor();
+
+  await server.close();
+  await restore(storage, job);
+  server = await startTestServer(options);
+  await client.write('Cancel my order');
+  await phone.context.setOffline(false);
+
+  await phone.text('Cancel my order').waitFor();
+  await expect
+    .poll(() => phone.page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toContain('/outbox/');
+  expect(await company.head.row(client.id)).toMatchObject({ state: 'unanswered', lastSeq: 2 });
+  expect(await phone.text('Thanks, that is all').count()).toBe(0);
+  expect(await phone.field('Message').inputValue()).toBe('Half a thought');
 });

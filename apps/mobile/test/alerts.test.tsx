@@ -1,12 +1,11 @@
 import { MINUTE } from '@sales-chat/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { alertsApi } from '@/services/api/alerts';
-import { sessionApi } from '@/services/api/session';
 import { alertsFeature } from '@/stores/alerts/feature';
 import { matchTrayToServer } from '@/stores/alerts/matching';
 import { setInboxFilters } from '@/stores/inbox/inbox';
 import { useQueue } from '@/stores/conversation/queue';
-import { setMe } from '@/stores/session/profile';
+import { saveProfile } from '@/stores/session/profile';
 import { UnreachableError } from '@/utils/errors';
 import { cutNetwork, findRow, kill, launch, launchAs, open, press, send, world } from './support/app';
 import { scriptedGateway } from './support/scriptedGateway';
@@ -197,7 +196,7 @@ test('a reconnect makes the tray match the server, and with no relay what was mi
 test('the notification switch stops alerts, and nothing else', async () => {
   const { push, raise } = await managerWithAlert();
 
-  await act(async () => setMe(await sessionApi.updateMe({ notificationsOn: false })));
+  await act(() => saveProfile({ notificationsOn: false }));
   raise();
 
   await waitFor(() => expect(push.tray.size).toBe(0));

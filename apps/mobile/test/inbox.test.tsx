@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as notes from '@/components/inbox/InboxRow';
+import * as followUps from '@/stores/conversation/followUps';
 import { knownRow, useInbox } from '@/stores/inbox/inbox';
 import { cutNetwork, findRow, launchAs, press, world } from './support/app';
 
@@ -36,7 +36,7 @@ test('one event renders one row', async () => {
   await findRow('Emil');
   await clients[1].write('Still there?');
   const row = await head.row(clients[1].id);
-  const rowRenders = jest.spyOn(notes, 'useRowNotes');
+  const rowRenders = jest.spyOn(followUps, 'useFollowUp');
 
   socket.emit('conversation:updated', row);
 
@@ -116,7 +116,7 @@ test('a keystroke in the search field renders no row, and a word is searched for
   await findRow('Dora');
   const calls = [];
   world.intercept = (call, pass) => (calls.push(call), pass());
-  const rowRenders = jest.spyOn(notes, 'useRowNotes');
+  const rowRenders = jest.spyOn(followUps, 'useFollowUp');
 
   for (const typed of ['c', 'ca', 'car']) fireEvent.changeText(screen.getByLabelText('Search'), typed);
 

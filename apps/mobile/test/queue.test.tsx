@@ -3,8 +3,7 @@ import { DAY } from '@sales-chat/core';
 import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { knownRow } from '@/stores/inbox/inbox';
 import { signOut } from '@/stores/lifecycle/signIn';
-import { MAX_QUEUED_ACTIONS } from '@/stores/conversation/actions';
-import { enqueue, useQueue } from '@/stores/conversation/queue';
+import { enqueue, MAX_QUEUED_ACTIONS, useQueue } from '@/stores/conversation/queue';
 import {
   cutNetwork,
   findRow,

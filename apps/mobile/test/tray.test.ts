@@ -17,7 +17,7 @@ import { phoneModel } from './support/phoneModel';
 
 // The real server's pushes, through the real app and libraries, into a model of the phone.
 jest.mock('expo-modules-core', () => require('./support/nativeNotifications').withNativeModules());
-jest.mock('@/services/api/builtInServer', () => ({ builtInServer: () => process.env.SERVER_WITH_RELAY }));
+process.env.EXPO_PUBLIC_SERVER_URL = process.env.SERVER_WITH_RELAY;
 jest.mock('expo-file-system', () => ({ File: class {}, Directory: class {}, Paths: {} }));
 jest.spyOn(console, 'debug').mockImplementation();
 

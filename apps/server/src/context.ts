@@ -42,6 +42,8 @@ export interface Context {
   /** As the tables' owner, outside row-level security. Members' requests go through `asMember`. */
   db: Database;
   databaseRoles: DatabaseRoles;
+  /** Changes at each restore of a backup, for which every server is stopped. */
+  dataEpoch: string;
   vault: Vault;
   channels: ChannelRegistry;
   mailer: Mailer | null;

@@ -33,3 +33,8 @@ export function enterMode(db: Database, mode: Settings['mode']): Promise<void> {
     await tx.updateTable('installation').set({ has_been_live: true }).execute();
   });
 }
+
+/** Call it after `enterMode`, which makes the record. */
+export async function readDataEpoch(db: Database): Promise<string> {
+  return (await db.selectFrom('installation').select('data_epoch').executeTakeFirstOrThrow()).data_epoch;
+}

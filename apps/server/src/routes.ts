@@ -1,3 +1,4 @@
+import { DATA_EPOCH_HEADER } from '@sales-chat/core';
 import { accountRoutes, signInRoutes } from './account/routes.ts';
 import { STAND_IN_PREFIX } from './adapters/registry.ts';
 import { requireSignIn } from './auth/guard.ts';
@@ -35,6 +36,11 @@ export async function addRoutes(app: Api, context: Context, outbox: Outbox): Pro
     signedIn.addHook('onRequest', (_request, reply, next) => {
       void reply.header('cache-control', 'no-store');
       next();
+    });
+    // An app that knows the data from before a restore would claim to have seen other messages than it did.
+    signedIn.addHook('onRequest', async ({ headers }) => {
+      const epoch = headers[DATA_EPOCH_HEADER];
+      if (epoch && epoch !== context.dataEpoch) throw new Refusal('data_restored', context.dataEpoch);
     });
     accountRoutes(signedIn, context);
     companyRoutes(signedIn, context);

@@ -10,7 +10,7 @@ import { openServedDatabase } from './database/open.ts';
 import type { OpenDatabase } from './database/pool.ts';
 import { readDatabaseRoles } from './database/row-security.ts';
 import { createApp, webApp } from './http/app.ts';
-import { enterMode } from './installation.ts';
+import { enterMode, readDataEpoch } from './installation.ts';
 import { createMailer } from './mail/mailer.ts';
 import { Cluster } from './realtime/cluster.ts';
 import { Sockets } from './realtime/sockets.ts';
@@ -86,6 +86,7 @@ async function assemble(
     db,
     origin,
     databaseRoles: await readDatabaseRoles(db),
+    dataEpoch: await readDataEpoch(db),
     vault: new Vault(await loadSecretKey(settings)),
     channels: new ChannelRegistry(settings, origin),
     mailer: settings.mail && createMailer(settings.mail),

@@ -15,6 +15,11 @@ export const HUMAN_AGENT_WINDOW_MS = 7 * DAY;
 /** How long a reply request waits for the channel before it answers `pending`. */
 export const REPLY_WAIT_MS = 8000;
 
+/** Names the data epoch that a request was made in. */
+export const DATA_EPOCH_HEADER = 'x-data-epoch';
+/** The epoch of data that has never been restored from a backup. */
+export const FIRST_DATA_EPOCH = '0';
+
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export const MAX_SPANS_PER_DAY = 3;
 export const MAX_CLOSED_DATES = 100;

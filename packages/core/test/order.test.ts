@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { compareRows, inShownOrder } from '../src/index.ts';
+import { compareRows, inShownOrder, positionOf } from '../src/index.ts';
 
 const time = (clock) => `2027-01-04T${clock}:00.000Z`;
 
@@ -17,7 +17,12 @@ describe('order', () => {
       row('a', '10:00', '11:00'),
       row('longest', '09:00', '13:00'),
     ];
-    expect(rows.sort(compareRows).map(({ id }) => id)).toEqual(['longest', 'a', 'b', 'new', 'old']);
+    expect(
+      rows
+        .map(positionOf)
+        .sort(compareRows)
+        .map(({ id }) => id),
+    ).toEqual(['longest', 'a', 'b', 'new', 'old']);
   });
 
   describe('of a history', () => {

@@ -1,7 +1,11 @@
-/** For comparing names: without letter case, accents, spaces, dots, hyphens or underscores. */
-export function foldText(text: string): string {
+export function withoutCaseOrAccents(text: string): string {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f\s._-]/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+}
+
+/** For comparing names: also without spaces, dots, hyphens or underscores. */
+export function foldText(text: string): string {
+  return withoutCaseOrAccents(text).replace(/[\s._-]/g, '');
 }

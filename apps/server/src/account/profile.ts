@@ -63,6 +63,7 @@ export async function toMe(
     standInPath: context.channels.standInPathFor(request.ip),
     channelTypes: context.channels.types,
     standInTypes: context.channels.standInTypes,
+    dataEpoch: context.dataEpoch,
   };
   return { user, company, membership: company ? null : await readMembership(context, user.userId), server };
 }

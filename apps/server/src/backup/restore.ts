@@ -58,6 +58,8 @@ export async function restore(storage: StorageSettings, job: Job): Promise<Total
       const loaded = await load(client, { manifest, entries, stagingDir }, job);
       await migrateWithin(client, job.progress);
       await client.query(MARK_QUEUED_REPLIES_UNCONFIRMED);
+      // A new epoch makes every app drop what it knew of the data.
+      await client.query('update installation set data_epoch = gen_random_uuid()');
       if (isReplacing) unwantedFiles = await reapplyRevocations(client);
       await movePhotos(stagingDir, mediaDir);
       return loaded;

@@ -1,4 +1,4 @@
-import { type InboxPage, type InboxQuery, PAGE_SIZE, rowSortKey, WAITING_KEYS_END } from '@sales-chat/core';
+import { type InboxPage, type InboxQuery, PAGE_SIZE, positionOf, WAITING_KEYS_END } from '@sales-chat/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
@@ -52,7 +52,7 @@ export function readInbox(context: Context, actor: Actor, query: InboxQuery): Pr
     const last = found.length > PAGE_SIZE ? items.at(-1) : undefined;
     return {
       items,
-      nextCursor: last ? `${rowSortKey(last)}_${last.id}` : null,
+      nextCursor: last ? `${positionOf(last).key}_${last.id}` : null,
       ...countSeenBy(counts, actor),
       serverTime: context.now().toISOString(),
     };

@@ -28,5 +28,5 @@ export interface Schema
     SavedReplyTables,
     SearchTables,
     ErasureTables {
-  installation: { singleton: Generated<boolean>; has_been_live: boolean };
+  installation: { singleton: Generated<boolean>; has_been_live: boolean; data_epoch: Generated<string> };
 }

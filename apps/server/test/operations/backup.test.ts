@@ -37,6 +37,7 @@ describe.concurrent.each(DATABASES)('on %s', (database) => {
 
     const head = await signIn(site, 'head@example.com');
     expect(await readShop(head)).toMatchObject(contentOf(backup));
+    expect((await head.get('/me')).server.dataEpoch).toMatch(/^[\da-f-]{36}$/);
     const manager = await signIn(site, 'mia@example.com');
     expect((await manager.allRows()).map(({ contact }) => contact.name)).toEqual(['Cem', 'Ana']);
     expect(await manager.reply((await manager.rowOf('Cem')).id, 'Sorry for the wait')).toMatchObject({

@@ -1,4 +1,11 @@
-import { compareRows, conversationRow, historyPage, inboxPage, matchesFilters } from '@sales-chat/core';
+import {
+  compareRows,
+  conversationRow,
+  historyPage,
+  inboxPage,
+  matchesFilters,
+  positionOf,
+} from '@sales-chat/core';
 import { describe, expect, it, vi } from 'vitest';
 import { Connection } from '../../src/database/connection.ts';
 import { readInbox } from '../../src/conversations/inbox.ts';
@@ -45,7 +52,7 @@ describe('the Inbox and history', () => {
     const all = await allPages(head);
 
     expect(new Set(all.map(({ id }) => id)).size).toBe(130);
-    expect(all).toEqual(all.toSorted(compareRows));
+    expect(all.map(positionOf)).toEqual(all.map(positionOf).sort(compareRows));
     const ids = (rows) => rows.map(({ id }) => id);
     for (const filters of [
       { filter: 'unanswered' },

@@ -29,6 +29,11 @@ export const serverInfo = z.object({
   standInTypes: z
     .array(channelType)
     .describe('The types that talk to the stand-in, which takes any account and token.'),
+  dataEpoch: z
+    .string()
+    .describe(
+      'Changes at each restore of a backup. A request whose `X-Data-Epoch` header names another is refused with `data_restored`.',
+    ),
 });
 export type ServerInfo = z.infer<typeof serverInfo>;
 

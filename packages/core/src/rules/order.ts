@@ -10,14 +10,21 @@ export function sortKey(unansweredSince: number | null, lastMessageAt: number): 
   return unansweredSince === null ? -lastMessageAt : unansweredSince - WAITING_OFFSET;
 }
 
-type Sortable = Pick<ConversationRow, 'id' | 'unansweredSince' | 'lastMessageAt'>;
-
-export function rowSortKey({ unansweredSince, lastMessageAt }: Sortable): number {
-  return sortKey(unansweredSince === null ? null : Date.parse(unansweredSince), Date.parse(lastMessageAt));
+/** A row's place in the Inbox, worked out once so that sorting parses no dates. */
+export interface RowPosition {
+  key: number;
+  id: string;
 }
 
-export function compareRows(a: Sortable, b: Sortable): number {
-  return rowSortKey(a) - rowSortKey(b) || Number(a.id > b.id) - Number(a.id < b.id);
+export function positionOf(
+  row: Pick<ConversationRow, 'id' | 'unansweredSince' | 'lastMessageAt'>,
+): RowPosition {
+  const unansweredSince = row.unansweredSince === null ? null : Date.parse(row.unansweredSince);
+  return { key: sortKey(unansweredSince, Date.parse(row.lastMessageAt)), id: row.id };
+}
+
+export function compareRows(a: RowPosition, b: RowPosition): number {
+  return a.key - b.key || Number(a.id > b.id) - Number(a.id < b.id);
 }
 
 export function matchesFilters(row: ConversationRow, { filter, channel, manager }: InboxFilters): boolean {

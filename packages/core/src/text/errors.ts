@@ -45,6 +45,11 @@ const ERRORS = {
     es: 'Este servidor está en modo local y solo acepta solicitudes directas. Define PUBLIC_URL para publicarlo.',
   },
   not_found: { status: 404, en: 'Nothing was found there.', es: 'No se encontró nada.' },
+  data_restored: {
+    status: 409,
+    en: 'The server was restored from a backup. Try again.',
+    es: 'El servidor se restauró desde una copia de seguridad. Inténtalo de nuevo.',
+  },
   too_many_requests: {
     status: 429,
     en: 'Too many tries. Wait a little and try again.',

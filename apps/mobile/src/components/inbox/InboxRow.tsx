@@ -142,7 +142,7 @@ const trouble = (text: string, glyph: Glyph = IconAlertCircle): RowNote => ({
 const pending = (text: string): RowNote => ({ text, glyph: IconClock, color: 'secondary' });
 
 /** What a row says beside its wait, the most pressing first. Most rows have none or one. */
-export function useRowNotes(row: ConversationRow): RowNote[] {
+function useRowNotes(row: ConversationRow): RowNote[] {
   const { overdue } = useStrings(inboxStrings);
   return [
     row.overdue ? trouble(overdue, IconAlertTriangle) : undefined,

@@ -1,11 +1,11 @@
-import { errorResponse } from '@sales-chat/core';
+import { DATA_EPOCH_HEADER, errorResponse, FIRST_DATA_EPOCH } from '@sales-chat/core';
 import { createStore } from 'zustand';
 import { ApiError, UnreachableError } from '@/utils/errors';
 import { serverUrl } from './serverUrl';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
-export interface RequestOptions {
+interface RequestOptions {
   query?: Record<string, string | null | undefined>;
   body?: object;
   timeoutMs?: number;
@@ -19,9 +19,15 @@ interface ApiSession {
   token: string | null;
   /** Called when the server no longer accepts the token. */
   onRefused?: () => void;
+  /** The epoch of the server's data that this phone knows. Each request names it. */
+  dataEpoch?: string;
+  /** Called when the server refuses that epoch, as it has since been restored from a backup. */
+  onRestored?: (dataEpoch: string) => void;
 }
 
 export const apiSession = createStore<ApiSession>(() => ({ token: null }));
+
+export const dataEpoch = (): string => apiSession.getState().dataEpoch ?? FIRST_DATA_EPOCH;
 
 export function authorization(token: string | null = apiSession.getState().token): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
@@ -30,20 +36,18 @@ export function authorization(token: string | null = apiSession.getState().token
 export const conversationPath = (id: string): string => `/conversations/${encodeURIComponent(id)}`;
 
 export async function request<T>(method: string, path: string, options: RequestOptions = {}): Promise<T> {
-  const { token = apiSession.getState().token } = options;
-  const { status, text } = await exchange(method, path, { ...options, token });
-
-  if (options.token === undefined) {
-    const session = apiSession.getState();
-    // One person's slow answer must not land in the next person's session.
-    if (token !== session.token) throw new ApiError(401, { code: 'unauthorized', message: 'Signed out.' });
-    if (status === 401) session.onRefused?.();
-  }
+  const session: ApiSession = options.token === undefined ? apiSession.getState() : { token: options.token };
+  const { status, text } = await exchange(method, path, session, options);
+  // A slow answer must not land in the next session, which may be another person's.
+  if (options.token === undefined && session !== apiSession.getState())
+    throw new ApiError(401, { code: 'unauthorized', message: 'Signed out.' });
+  if (status === 401) session.onRefused?.();
 
   const body = parseJson(text);
   if (status < 300 && body !== undefined) return body as T;
-  const refusal = errorResponse.safeParse(body);
-  if (refusal.success) throw new ApiError(status, refusal.data.error);
+  const refusal = errorResponse.safeParse(body).data?.error;
+  if (refusal?.code === 'data_restored' && refusal.detail) session.onRestored?.(refusal.detail);
+  if (refusal) throw new ApiError(status, refusal);
   if (status === 413) throw new ApiError(status, { code: 'too_large', message: 'Too large.' });
   // A proxy or a Wi-Fi sign-in page answered in the server's place.
   throw new UnreachableError();
@@ -52,7 +56,8 @@ export async function request<T>(method: string, path: string, options: RequestO
 async function exchange(
   method: string,
   path: string,
-  { query = {}, body, token, server = serverUrl(), timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions,
+  session: ApiSession,
+  { query = {}, body, server = serverUrl(), timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions,
 ): Promise<{ status: number; text: string }> {
   const search = new URLSearchParams();
   for (const [name, value] of Object.entries(query)) if (value) search.set(name, value);
@@ -64,7 +69,11 @@ async function exchange(
   try {
     const response = await fetch(`${server}${path}${queryString && `?${queryString}`}`, {
       method,
-      headers: { ...authorization(token), ...(json && { 'Content-Type': 'application/json' }) },
+      headers: {
+        ...authorization(session.token),
+        ...(session.dataEpoch && { [DATA_EPOCH_HEADER]: session.dataEpoch }),
+        ...(json && { 'Content-Type': 'application/json' }),
+      },
       body: body instanceof FormData ? body : json,
       signal: controller.signal,
     });

@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { builtInServer } from './builtInServer';
 
 interface ServerState {
   /** The address that was given at Sign-in. One that is built in comes before it. */
@@ -9,6 +8,12 @@ interface ServerState {
 }
 
 export const useServer = create<ServerState>(() => ({ chosen: '', known: [] }));
+
+/** A browser uses the server that gave it the page. Empty in a phone's build that asks at Sign-in. */
+export function builtInServer(): string {
+  if (process.env.EXPO_OS === 'web') return window.location.origin;
+  return (process.env.EXPO_PUBLIC_SERVER_URL ?? '').trim().replace(/\/+$/, '');
+}
 
 /** Empty until a build with no address of its own is given one. */
 export function serverUrl(): string {

@@ -1,6 +1,5 @@
 import { Linking } from 'react-native';
-import { authorization } from '@/services/api/client';
-import { historyApi } from '@/services/api/history';
+import { authorization, request } from '@/services/api/client';
 import { serverUrl } from '@/services/api/serverUrl';
 import { bestEffort } from '@/utils/errors';
 
@@ -16,7 +15,8 @@ export function isOpenable(url: string): boolean {
 /** An address that needs no token, for a browser or a player. One on our server lasts 10 minutes. */
 export async function publicAddressOf(url: string): Promise<string> {
   if (!isOpenable(url)) throw new Error('Not a web address.');
-  return isOnOurServer(url) ? serverUrl() + (await historyApi.getMediaLink(url)).url : url;
+  if (!isOnOurServer(url)) return url;
+  return serverUrl() + (await request<{ url: string }>('GET', `${url}/link`)).url;
 }
 
 export async function openLink(url: string): Promise<void> {
@@ -28,7 +28,7 @@ export function imageSourceOf(url: string): { uri: string; headers?: Record<stri
   return isOnOurServer(url) ? { uri: serverUrl() + url, headers: authorization() } : { uri: url };
 }
 
-/** Text and web addresses in turn: every odd piece is an address. */
+/** Text and web addresses alternate: every odd piece is an address. */
 export function splitAtLinks(text: string): string[] {
   return text.split(WEB_ADDRESS);
 }

@@ -1,87 +1,115 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import { throttle, type ThrottledFunction } from 'es-toolkit/function/throttle';
+import type * as z from 'zod/mini';
+import { dataEpoch } from '@/services/api/client';
 import { serverSuffix } from '@/services/api/serverUrl';
+import { bestEffort } from '@/utils/errors';
+import manifest from '../../../package.json';
 
 /** One user's records of one kind, each under its own key, so that two windows never overwrite each other's. */
 export interface RecordStore<T> {
   /** Leaves out, and leaves alone, any record that is damaged. */
   readAll: (userId: string) => Promise<Map<string, T>>;
-  /** For records that are many and large: each comes as the function that parses it. */
-  readAllLazily: (userId: string) => Promise<Map<string, () => T | undefined>>;
   write: (userId: string, id: string, value: T) => Promise<void>;
   remove: (userId: string, id: string) => Promise<void>;
   clear: (userId: string) => Promise<void>;
 }
 
-/** A cache is written this long after a change, so that a burst of events costs one write. */
-export const CACHE_SAVE_DELAY_MS = 400;
-
 /** The id of the record in a store that holds only one. */
 export const SOLE_RECORD = 'current';
 
-/** One of the API's enums. Any text passes, as a newer server has values that this app lacks. */
-export function openEnum<T extends string>(): z.ZodMiniType<T> {
-  return z.custom<T>((value) => typeof value === 'string');
-}
+/** A hash of the API's cached shapes, for builds between two releases. A test fails until it is current. */
+export const CACHED_SHAPES = '1c143de0';
 
-export const nullableText = z.nullable(z.string());
-/** For fields that records from an earlier release lack. */
-export const textOrNull = z._default(nullableText, null);
-export const flagOrFalse = z._default(z.boolean(), false);
+/** Releases before 0.3 gave each cache a folder of its own. */
+const CACHE_FOLDERS = /^(cache|inbox|history|team|channels|saved-replies)\//;
+
+const SAVE_DELAY_MS = 400;
 
 const userPrefix = (userId: string): string => `sales-chat${serverSuffix()}/${userId}/`;
 
+/** Its name is the stamp: another build, or the same one after a restore of the server, looks elsewhere. */
+const cacheFolder = (): string => `cache/${manifest.version}-${CACHED_SHAPES}-${dataEpoch()}/`;
+
 async function keysUnder(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+async function removeKeys(keys: string[]): Promise<void> {
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
 export async function hasRecordsOf(userId: string): Promise<boolean> {
   return (await keysUnder(userPrefix(userId))).length > 0;
 }
 
-export function parseStored<T>(schema: z.ZodMiniType<T>, json: string | null): T | undefined {
+/** Gives undefined for what is damaged. With no schema, any JSON is trusted. */
+export function parseStored<T>(schema: z.ZodMiniType<T> | undefined, json: string | null): T | undefined {
   try {
-    return schema.parse(JSON.parse(json ?? ''));
+    const value: unknown = JSON.parse(json ?? '');
+    return schema ? schema.parse(value) : (value as T);
   } catch {
     return undefined;
   }
 }
 
-/**
- * `schema` describes what is on disk, so it is never the API's. When `T` gains a field, the type check
- * fails until the schema has it too: give it a default (`z._default`), as older records lack it.
- * Raise `version` only for a cache, since that abandons the earlier records.
- */
-export function defineRecordStore<T>(
-  name: string,
-  version: number,
-  schema: z.ZodMiniType<T>,
-): RecordStore<T> {
-  const allVersions = (userId: string): string => `${userPrefix(userId)}${name}/`;
-  const keyOf = (userId: string, id: string): string => `${allVersions(userId)}v${version}/${id}`;
-
-  async function readAllLazily(userId: string): Promise<Map<string, () => T | undefined>> {
-    const prefix = keyOf(userId, '');
-    const keys = await keysUnder(prefix);
-    const stored = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-    return new Map(stored.map(([key, json]) => [key.slice(prefix.length), () => parseStored(schema, json)]));
-  }
-
+function storeIn<T>(folder: () => string, schema?: z.ZodMiniType<T>): RecordStore<T> {
+  const keyOf = (userId: string, id: string): string => userPrefix(userId) + folder() + id;
   return {
-    readAllLazily,
     async readAll(userId) {
+      const prefix = keyOf(userId, '');
+      const keys = await keysUnder(prefix);
       const records = new Map<string, T>();
-      for (const [id, parse] of await readAllLazily(userId)) {
-        const record = parse();
-        if (record !== undefined) records.set(id, record);
+      for (const [key, json] of keys.length > 0 ? await AsyncStorage.multiGet(keys) : []) {
+        const record = parseStored(schema, json);
+        if (record !== undefined) records.set(key.slice(prefix.length), record);
       }
       return records;
     },
     write: (userId, id, value) => AsyncStorage.setItem(keyOf(userId, id), JSON.stringify(value)),
     remove: (userId, id) => AsyncStorage.removeItem(keyOf(userId, id)),
-    async clear(userId) {
-      const keys = await keysUnder(allVersions(userId));
-      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-    },
+    clear: async (userId) => removeKeys(await keysUnder(keyOf(userId, ''))),
   };
+}
+
+/**
+ * For what must outlive an upgrade. `schema` describes what is on disk, so it is never the API's. When `T`
+ * gains a field, give it a default in the schema (`z._default`), as older records lack it.
+ */
+export function defineRecordStore<T>(name: string, schema: z.ZodMiniType<T>): RecordStore<T> {
+  return storeIn(() => `${name}/v1/`, schema);
+}
+
+/** For what the server can give again. It needs no schema, as only the build that wrote it can find it. */
+export function defineCache<T>(name: string): RecordStore<T> {
+  return storeIn(() => `${cacheFolder()}${name}/`);
+}
+
+/** With `keepCurrent`, only the caches that have another stamp. */
+export async function deleteCaches(userId: string, { keepCurrent = false } = {}): Promise<void> {
+  const prefix = userPrefix(userId);
+  const caches = (await keysUnder(prefix)).filter((key) => CACHE_FOLDERS.test(key.slice(prefix.length)));
+  await removeKeys(keepCurrent ? caches.filter((key) => !key.startsWith(prefix + cacheFolder())) : caches);
+}
+
+/** Saves a moment after it is called, so that a burst of changes costs one write. */
+export function delayedSave<Args extends unknown[]>(
+  save: (...args: Args) => Promise<unknown>,
+): ThrottledFunction<(...args: Args) => void> {
+  return throttle((...args: Args) => void bestEffort(save(...args)), SAVE_DELAY_MS, { edges: ['trailing'] });
+}
+
+/** Writes or removes the record of each id whose value is no longer the one that was `saved`. */
+export function saveChanges<Value, T>(
+  store: RecordStore<T>,
+  userId: string,
+  { saved, current }: Record<'saved' | 'current', ReadonlyMap<string, Value>>,
+  toRecord: (value: Value, id: string) => T,
+): Promise<unknown> {
+  const removed = [...saved.keys()].filter((id) => !current.has(id));
+  const changed = [...current].filter(([id, value]) => value !== saved.get(id));
+  return Promise.all([
+    ...removed.map((id) => store.remove(userId, id)),
+    ...changed.map(([id, value]) => store.write(userId, id, toRecord(value, id))),
+  ]);
 }

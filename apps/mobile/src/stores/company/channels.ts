@@ -3,57 +3,33 @@ import {
   type Channel,
   type ChannelChange,
   type ChannelConnection,
-  type ChannelType,
   type ConnectedChannel,
-  type FailureCause,
-  type FailureCode,
 } from '@sales-chat/core';
-import * as z from 'zod/mini';
-import { channelsApi } from '@/services/api/channels';
-import { nullableText, openEnum } from '@/services/storage/recordStore';
+import { request } from '@/services/api/client';
 import { isHead } from '@/stores/session/session';
 import type { Feature } from '@/stores/shared/feature';
-import { defineStoredList } from '@/stores/shared/queries';
+import { defineCachedList } from '@/stores/shared/queries';
 
-export const channelsList = defineStoredList<Channel>({
-  name: 'channels',
-  fetchList: channelsApi.listChannels,
-  idOf: ({ id }) => id,
-  isAllowed: isHead,
-  storedItem: z.looseObject({
-    id: z.string(),
-    companyId: z.string(),
-    type: openEnum<ChannelType>(),
-    accountRef: z.string(),
-    displayName: z.string(),
-    status: openEnum<Channel['status']>(),
-    lastEventAt: nullableText,
-    errorMessage: nullableText,
-    failure: z._default(
-      z.nullable(
-        z.object({
-          code: openEnum<FailureCode>(),
-          cause: z.optional(openEnum<FailureCause>()),
-          reason: nullableText,
-        }),
-      ),
-      null,
-    ),
-    businessAccountRef: z._default(nullableText, null),
-    tokenExpiresAt: z._default(nullableText, null),
-  }),
-});
+/** The server asks the channel before it answers. */
+const CONNECT_TIMEOUT_MS = 30_000;
+
+export const channelsList = defineCachedList<Channel>('/channels', ({ id }) => id, isHead);
 
 export const useChannels = channelsList.useList;
 
 export async function connectChannel(connection: ChannelConnection): Promise<ConnectedChannel> {
-  const channel = await channelsApi.connectChannel(connection);
+  const channel = await request<ConnectedChannel>('POST', '/channels', {
+    body: connection,
+    timeoutMs: CONNECT_TIMEOUT_MS,
+  });
   channelsList.upsert(channel);
   return channel;
 }
 
 export async function setBusinessAccount(id: string, change: ChannelChange): Promise<void> {
-  channelsList.upsert(await channelsApi.changeChannel(id, change));
+  channelsList.upsert(
+    await request('PATCH', `/channels/${id}`, { body: change, timeoutMs: CONNECT_TIMEOUT_MS }),
+  );
 }
 
 /** The server renews a token daily, so one that is within a week of its end has long failed to renew. */
@@ -62,10 +38,10 @@ export function tokenEndsSoon({ status, tokenExpiresAt }: Channel, now: number):
 }
 
 export async function disconnectChannel(id: string): Promise<void> {
-  channelsList.upsert(await channelsApi.disconnectChannel(id));
+  channelsList.upsert(await request('DELETE', `/channels/${id}`));
 }
 
 export const channelsFeature: Feature = {
-  ...channelsList.feature,
   events: { 'channel:status': channelsList.upsert },
+  onResync: channelsList.refresh,
 };

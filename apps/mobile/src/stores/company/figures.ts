@@ -8,7 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { throttle, type ThrottledFunction } from 'es-toolkit/function/throttle';
-import { dashboardApi } from '@/services/api/dashboard';
+import { request } from '@/services/api/client';
 import { phoneTimeZone } from '@/stores/session/profile';
 import { serverNow, useServerClock } from '@/stores/shared/clock';
 import type { Feature } from '@/stores/shared/feature';
@@ -37,7 +37,9 @@ function withWaitStart<Line extends TotalFigures>(line: Line): Live<Line> {
 }
 
 async function fetchStats(range: StatsRange): Promise<LiveStats> {
-  const { items, total, days } = await dashboardApi.getStats(range, phoneTimeZone());
+  const { items, total, days } = await request<Stats>('GET', '/stats', {
+    query: { range, tz: phoneTimeZone() },
+  });
   items.sort((a, b) => (b.oldestWaitSeconds ?? -1) - (a.oldestWaitSeconds ?? -1));
   return { items: items.map(withWaitStart), total: withWaitStart(total), days };
 }
@@ -72,7 +74,9 @@ export function useDismissals(
   return useInfiniteQuery({
     queryKey: [...DISMISSALS.queryKey, range, manager, useToday()],
     queryFn: ({ pageParam: cursor }) =>
-      dashboardApi.listDismissals({ range, manager, cursor, tz: phoneTimeZone() }),
+      request<DismissalsPage>('GET', '/dismissals', {
+        query: { range, manager, cursor, tz: phoneTimeZone() },
+      }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     enabled: isShown,

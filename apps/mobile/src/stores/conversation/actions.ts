@@ -1,9 +1,6 @@
-import { DISMISSAL_REASONS } from '@sales-chat/core';
+import { DISMISSAL_REASONS, FIRST_DATA_EPOCH } from '@sales-chat/core';
 import * as z from 'zod/mini';
-import { defineRecordStore, nullableText } from '@/services/storage/recordStore';
-
-export const MAX_TRIES = 3;
-export const MAX_QUEUED_ACTIONS = 200;
+import { defineRecordStore } from '@/services/storage/recordStore';
 
 const savedFile = z.object({
   id: z.string(),
@@ -38,6 +35,8 @@ const queued = z.object({
   /** Rises with each action, whatever the phone's clock does. */
   order: z.number(),
   queuedAt: z.number(),
+  /** The server's data that `seenSeq` and `seenVersion` speak of. */
+  dataEpoch: z._default(z.string(), FIRST_DATA_EPOCH),
   tries: z.int(),
   /** Whether a request has left, so that the server may have it. */
   attempted: z.boolean(),
@@ -73,9 +72,9 @@ const actionInput = z.discriminatedUnion('kind', [
     dismissalId: z.string(),
     reason: z.nullable(z.enum(DISMISSAL_REASONS)),
   }),
-  z.object({ kind: z.literal('followUp'), dueAt: z.string(), note: nullableText }),
+  z.object({ kind: z.literal('followUp'), dueAt: z.string(), note: z.nullable(z.string()) }),
   // The id is null for a follow-up that was itself still on its way.
-  z.object({ kind: z.literal('followUpDone'), followUpId: nullableText }),
+  z.object({ kind: z.literal('followUpDone'), followUpId: z.nullable(z.string()) }),
 ]);
 
 export type ActionInput = z.infer<typeof actionInput>;
@@ -84,11 +83,7 @@ export type QueuedReply = Extract<QueuedAction, { kind: 'reply' }>;
 export type QueuedDismissal = Extract<QueuedAction, { kind: 'dismissal' }>;
 export type ActionFailure = NonNullable<QueuedAction['failure']>;
 
-/** Whether it puts words in front of the client. */
+/** Whether it sends the client a message. */
 export const reachesClient = ({ kind }: QueuedAction): boolean => kind === 'reply' || kind === 'retry';
 
-export const storedActions = defineRecordStore<QueuedAction>(
-  'outbox',
-  1,
-  z.intersection(queued, actionInput),
-);
+export const storedActions = defineRecordStore<QueuedAction>('outbox', z.intersection(queued, actionInput));

@@ -14,7 +14,7 @@ const storedDraft = z.extend(replyContent, {
 });
 export type Draft = z.infer<typeof storedDraft>;
 
-export const storedDrafts = defineRecordStore('drafts', 1, storedDraft);
+export const storedDrafts = defineRecordStore('drafts', storedDraft);
 
 export const EMPTY_DRAFT: Draft = { text: '', photos: [], documents: [] };
 

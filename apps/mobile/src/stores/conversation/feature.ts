@@ -1,20 +1,19 @@
 import { Image } from 'expo-image';
-import { historyApi } from '@/services/api/history';
+import { conversationPath, request } from '@/services/api/client';
 import { eraseRow, onAccessLost, useInbox } from '@/stores/inbox/inbox';
 import { useSession } from '@/stores/session/session';
 import type { Feature } from '@/stores/shared/feature';
 import { bestEffort } from '@/utils/errors';
 import { storedActions } from './actions';
-import { changeDraft, draftedIds, loadDrafts, resetDrafts, storedDrafts } from './drafts';
+import { loadDrafts, resetDrafts, storedDrafts } from './drafts';
 import {
   editHistories,
   historyOf,
-  loadCachedHistories,
+  loadHistories,
   receiveDismissal,
   receiveFollowUpMark,
   receiveMessage,
   saveHistoriesSoon,
-  storedHistories,
   useHistories,
 } from './histories';
 import { checkUnlistedDrafts, forgetUnsent, keepDraftAsUnsent } from './lostConversations';
@@ -33,32 +32,38 @@ function forgetHistory(id: string): void {
   if (useSeenNotes.getState().notes.has(id))
     void bestEffort(Image.clearMemoryCache(), Image.clearDiskCache());
   if (useHistories.getState().histories.has(id)) editHistories((histories) => histories.delete(id));
-  forgetSeenNotes([id]);
+  forgetSeenNotes(id);
   saveNow();
 }
 
 export async function eraseConversation(id: string): Promise<void> {
-  await historyApi.erase(id);
+  await request('DELETE', conversationPath(id));
   eraseRow(id);
   forgetHistory(id);
 }
 
 export const historyFeature: Feature = {
-  load: async (user) => void (await Promise.all([loadCachedHistories(user), loadSeenNotes(user)])),
-  start: () => [
-    useInbox.subscribe(({ data }, before) => {
-      if (data.known === before.data.known) return;
-      dropSpareHistories();
-      prefetchSoon();
-    }),
-    useHistories.subscribe(saveHistoriesSoon),
-    prefetchSoon.cancel,
-    saveHistoriesSoon.cancel,
-    saveSeenNotesSoon.cancel,
-  ],
+  load: ({ userId }) => loadSeenNotes(userId),
+  start({ userId }) {
+    // The first screen needs no history, so it does not wait for them.
+    const loading = setTimeout(() => void bestEffort(loadHistories(userId).then(dropSpareHistories)));
+    return [
+      () => clearTimeout(loading),
+      useInbox.subscribe(({ data }, before) => {
+        if (data.known === before.data.known) return;
+        dropSpareHistories();
+        prefetchSoon();
+      }),
+      useHistories.subscribe(() => saveHistoriesSoon(userId)),
+      useSeenNotes.subscribe(() => saveSeenNotesSoon(userId)),
+      prefetchSoon.cancel,
+      saveHistoriesSoon.cancel,
+      saveSeenNotesSoon.cancel,
+    ];
+  },
   events: {
-    'message:new': (message) => receiveMessage(message),
-    'message:updated': (message) => receiveMessage(message),
+    'message:new': receiveMessage,
+    'message:updated': receiveMessage,
     'dismissal:updated': receiveDismissal,
     'follow-up:marked': receiveFollowUpMark,
     'conversation:erased': ({ conversationId }) => forgetHistory(conversationId),
@@ -70,7 +75,7 @@ export const historyFeature: Feature = {
     useHistories.setState({ histories: new Map() });
     useSeenNotes.setState({ notes: new Map() });
   },
-  eraseCache: (userId) => Promise.all([storedHistories.clear(userId), storedSeenNotes.clear(userId)]),
+  onSignOut: storedSeenNotes.clear,
 };
 
 /** A request whose answers were all lost may still have got through. */
@@ -102,19 +107,15 @@ export const queueFeature: Feature = {
     if (isNewSignIn) await setAsideStoredReplies(userId);
     await Promise.all([loadQueue(userId), loadDrafts(userId)]);
   },
-  start() {
-    // While the cached rows are there, each draft notes its client's name, which release 0.1 did not store.
-    for (const id of draftedIds()) changeDraft(id);
-    return [
-      onAccessLost(({ id, contact }) => void keepDraftAsUnsent(id, contact.name)),
-      useHistories.subscribe(dropFailuresThatGotThrough),
-      useQueue.subscribe(() => {
-        dropFailuresThatGotThrough();
-        runQueue();
-      }),
-      cancelBackOffs,
-    ];
-  },
+  start: () => [
+    onAccessLost(({ id, contact }) => void keepDraftAsUnsent(id, contact.name)),
+    useHistories.subscribe(dropFailuresThatGotThrough),
+    useQueue.subscribe(() => {
+      dropFailuresThatGotThrough();
+      runQueue();
+    }),
+    cancelBackOffs,
+  ],
   events: { 'conversation:erased': ({ conversationId }) => void forgetUnsent(conversationId) },
   onResync: sendNow,
   afterResync: checkUnlistedDrafts,

@@ -1,28 +1,16 @@
 import {
   PAGE_SIZE,
-  type ContentKind,
   type Dismissal,
-  type DismissalReason,
-  type FailureCode,
   type FollowUpMark,
+  type HistoryPage,
   type Message,
-  type User,
 } from '@sales-chat/core';
-import { throttle } from 'es-toolkit/function/throttle';
-import * as z from 'zod/mini';
 import { create } from 'zustand';
-import { historyApi, type PageQuery } from '@/services/api/history';
-import {
-  CACHE_SAVE_DELAY_MS,
-  defineRecordStore,
-  flagOrFalse,
-  nullableText,
-  openEnum,
-  textOrNull,
-} from '@/services/storage/recordStore';
+import { conversationPath, request } from '@/services/api/client';
+import { defineCache, delayedSave, saveChanges } from '@/services/storage/recordStore';
 import { knownRow, removingRowIfForbidden } from '@/stores/inbox/inbox';
-import { currentUser, perSession } from '@/stores/session/session';
-import { bestEffort } from '@/utils/errors';
+import { perSession, watchSessionEnd } from '@/stores/session/session';
+import { nextLogicalTime } from '@/utils/logicalClock';
 import {
   EMPTY_HISTORY,
   newestPart,
@@ -33,8 +21,14 @@ import {
   type History,
 } from './historyMerge';
 
-export type { PageQuery };
+/** A page of history, by where it lies from a message. */
+export interface PageQuery {
+  side: 'before' | 'around' | 'after';
+  seq: number;
+}
 
+/** Room for a page of short messages. */
+const MAX_CACHED_CHARACTERS = 32_000;
 const MAX_MESSAGES_WHILE_CLOSED = 4 * PAGE_SIZE;
 
 /** By conversation, the one fetched longest ago first. */
@@ -62,8 +56,8 @@ function changeHistory(id: string, change: (history: History) => History): void 
   if (history) editHistories((histories) => histories.set(id, change(history)));
 }
 
-export function receiveMessage(message: Message, requestedAt?: number): void {
-  changeHistory(message.conversationId, (history) => withMessages(history, [message], requestedAt));
+export function receiveMessage(message: Message): void {
+  changeHistory(message.conversationId, (history) => withMessages(history, [message]));
 }
 
 export function receiveDismissal(dismissal: Dismissal): void {
@@ -74,34 +68,31 @@ export function receiveFollowUpMark(mark: FollowUpMark): void {
   changeHistory(mark.conversationId, (history) => withFollowUpMarks(history, [mark]));
 }
 
-/** Called before a request, so that events which arrive ahead of its answer are not lost. */
-function keepHistory(id: string): void {
+function requestPage(id: string, query?: Record<string, string>): Promise<HistoryPage> {
+  // The history is kept from now on, so that events which arrive ahead of the answer are not lost.
   editHistories((histories) => {
-    const history = historyOf(id);
     histories.delete(id);
-    histories.set(id, history);
+    histories.set(id, historyOf(id));
   });
+  return removingRowIfForbidden(id, () => request('GET', `${conversationPath(id)}/messages`, { query }));
 }
 
 export async function fetchNewestPage(id: string): Promise<void> {
-  keepHistory(id);
   const rowVersion = knownRow(id)?.version ?? 0;
-  await removingRowIfForbidden(id, async (requestedAt) => {
-    const page = await historyApi.getHistory(id);
-    changeHistory(id, (history) => ({
-      ...withHistoryPage(history, page, requestedAt),
-      rowVersion,
-      checkedAt: requestedAt,
-    }));
-  });
+  const checkedAt = nextLogicalTime();
+  const page = await requestPage(id);
+  changeHistory(id, (history) => ({ ...withHistoryPage(history, page, checkedAt), rowVersion, checkedAt }));
 }
 
-export async function fetchPage(id: string, place: PageQuery): Promise<void> {
-  keepHistory(id);
-  await removingRowIfForbidden(id, async (requestedAt) => {
-    const page = await historyApi.getHistory(id, place);
-    changeHistory(id, (history) => withHistoryPage(history, page, requestedAt));
-  });
+export async function fetchPage(id: string, { side, seq }: PageQuery): Promise<void> {
+  const requestedAt = nextLogicalTime();
+  const queries = {
+    before: { cursor: `${seq}` },
+    around: { around: `${seq}` },
+    after: { cursor: `after${seq}` },
+  };
+  const page = await requestPage(id, queries[side]);
+  changeHistory(id, (history) => withHistoryPage(history, page, requestedAt));
 }
 
 /** Lets go of the old pages of a conversation that nobody is reading. */
@@ -110,122 +101,28 @@ export function trimHistory(id: string): void {
     changeHistory(id, (history) => newestPart(history, MAX_MESSAGES_WHILE_CLOSED));
 }
 
-/** Room for a page of short messages. */
-const MAX_HISTORY_CHARACTERS = 32_000;
+const cachedHistories = defineCache<History>('history');
 
-const storedMessage: z.ZodMiniType<Message> = z.looseObject({
-  id: z.string(),
-  conversationId: z.string(),
-  seq: z.int(),
-  version: z.int(),
-  externalId: nullableText,
-  clientId: nullableText,
-  direction: openEnum<Message['direction']>(),
-  kind: openEnum<ContentKind>(),
-  text: z.string(),
-  attachments: z.array(z.looseObject({ url: z.string(), mime: z.string(), size: z.int() })),
-  quoted: z._default(z.nullable(z.looseObject({ id: nullableText, text: z.string() })), null),
-  product: textOrNull,
-  forwarded: flagOrFalse,
-  fromGroup: flagOrFalse,
-  sentAt: textOrNull,
-  template: textOrNull,
-  isCorrection: z.boolean(),
-  reaction: nullableText,
-  sentBy: nullableText,
-  sentByName: nullableText,
-  seenSeq: z.nullable(z.int()),
-  createdAt: z.string(),
-  status: openEnum<Message['status']>(),
-  error: nullableText,
-  failure: z.nullable(
-    z.looseObject({
-      code: openEnum<FailureCode>(),
-      reason: nullableText,
-      partsSent: z.int(),
-      partsTotal: z.int(),
-    }),
-  ),
-});
+const onDisk = perSession<{ saved: ReadonlyMap<string, History> }>(() => ({ saved: new Map() }));
 
-const storedDismissal: z.ZodMiniType<Dismissal> = z.looseObject({
-  id: z.string(),
-  conversationId: z.string(),
-  clientId: nullableText,
-  by: z.string(),
-  byName: z.string(),
-  at: z.string(),
-  seenSeq: z.int(),
-  reason: z._default(z.nullable(openEnum<DismissalReason>()), null),
-  undoneByName: textOrNull,
-  undoneAt: nullableText,
-});
+/** One that is only awaiting its first page is neither saved, nor preferred to the cache. */
+const fetchedHistories = (): [string, History][] =>
+  [...useHistories.getState().histories].filter(([, { fromSeq }]) => fromSeq !== null);
 
-const storedFollowUpMark: z.ZodMiniType<FollowUpMark> = z.looseObject({
-  id: z.string(),
-  conversationId: z.string(),
-  clientId: nullableText,
-  action: openEnum<FollowUpMark['action']>(),
-  dueAt: z.string(),
-  note: nullableText,
-  by: z.string(),
-  byName: z.string(),
-  at: z.string(),
-  afterSeq: z.int(),
-});
-
-const historyShape = {
-  messages: z.array(storedMessage),
-  dismissals: z.array(storedDismissal),
-  followUpMarks: z._default(z.array(storedFollowUpMark), []),
-  fromSeq: z.nullable(z.int()),
-  rowVersion: z.int(),
-};
-
-export const storedHistories = defineRecordStore<History>('history', 1, z.object(historyShape));
-
-/** What is on disk, so that only the histories that changed are written. */
-const cacheState = perSession<{ saved: ReadonlyMap<string, History> }>(() => ({ saved: new Map() }));
-
-/** Parsing them all would hold up the Inbox at launch, so each is parsed when it is first looked at. */
-function parsedOnUse(parse: () => History | undefined): History {
-  let parsed: History | undefined;
-  const history = {} as History;
-  for (const field of Object.keys(historyShape) as (keyof History)[])
-    Object.defineProperty(history, field, {
-      enumerable: true,
-      get: () => (parsed ??= parse() ?? EMPTY_HISTORY)[field],
-    });
-  return history;
+export async function loadHistories(userId: string): Promise<void> {
+  const hasSessionEnded = watchSessionEnd();
+  const cached = await cachedHistories.readAll(userId);
+  if (hasSessionEnded()) return;
+  onDisk().saved = cached;
+  useHistories.setState(({ histories }) => ({
+    histories: new Map([...histories, ...cached, ...fetchedHistories()]),
+  }));
 }
 
-export async function loadCachedHistories({ userId }: User): Promise<void> {
-  const stored = await storedHistories.readAllLazily(userId);
-  const histories = new Map([...stored].map(([id, parse]) => [id, parsedOnUse(parse)]));
-  cacheState().saved = histories;
-  useHistories.setState({ histories });
-}
-
-function saveHistories(userId: string): Promise<void>[] {
-  const { histories } = useHistories.getState();
-  const { saved } = cacheState();
-  const removals = [...saved.keys()]
-    .filter((id) => !histories.has(id))
-    .map((id) => storedHistories.remove(userId, id));
-  const writes = [...histories]
-    .filter(([id, history]) => history !== saved.get(id) && history.fromSeq !== null)
-    .map(([id, history]) =>
-      storedHistories.write(userId, id, newestPart(history, PAGE_SIZE, MAX_HISTORY_CHARACTERS)),
-    );
-  cacheState().saved = histories;
-  return [...removals, ...writes];
-}
-
-export const saveHistoriesSoon = throttle(
-  () => {
-    const user = currentUser();
-    if (user) void bestEffort(...saveHistories(user.userId));
-  },
-  CACHE_SAVE_DELAY_MS,
-  { edges: ['trailing'] },
-);
+export const saveHistoriesSoon = delayedSave((userId: string) => {
+  const [saved, current] = [onDisk().saved, new Map(fetchedHistories())];
+  onDisk().saved = current;
+  return saveChanges(cachedHistories, userId, { saved, current }, (history) =>
+    newestPart(history, PAGE_SIZE, MAX_CACHED_CHARACTERS),
+  );
+});

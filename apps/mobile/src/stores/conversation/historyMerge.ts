@@ -5,7 +5,7 @@ import {
   type HistoryPage,
   type Message,
 } from '@sales-chat/core';
-import { nextLogicalTime, NO_LOGICAL_TIME } from '@/utils/logicalClock';
+import { nextLogicalTime } from '@/utils/logicalClock';
 
 export interface History {
   /** By `seq`. There are gaps between pages that were fetched apart, and where an event was missed. */
@@ -30,19 +30,20 @@ export const EMPTY_HISTORY: History = {
 
 type Item = Message | Dismissal | FollowUpMark;
 
+/** In logical time. What came from the cache has none. */
 const receivedAt = new WeakMap<Item, number>();
-const receivedAtOf = (item: Item): number => receivedAt.get(item) ?? NO_LOGICAL_TIME;
+const receivedAtOf = (item: Item): number => receivedAt.get(item) ?? 0;
 
 function merge<T extends Item>(
   held: readonly T[],
   incoming: readonly T[],
-  requestedAt: number,
-  isNewer: (item: T, old: T) => boolean,
+  isOutOfDate: (item: T, old: T) => boolean,
 ): T[] {
   const byId = new Map(held.map((item) => [item.id, item]));
   for (const item of incoming) {
     const old = byId.get(item.id);
-    if (old && !isNewer(item, old) && receivedAtOf(old) >= requestedAt) continue;
+    if (old && isOutOfDate(item, old)) continue;
+    // Keeping the same object spares its bubble a render.
     const kept = old && JSON.stringify(old) === JSON.stringify(item) ? old : item;
     receivedAt.set(kept, nextLogicalTime());
     byId.set(item.id, kept);
@@ -52,52 +53,43 @@ function merge<T extends Item>(
 
 const byTime = (a: { at: string }, b: { at: string }): number => Date.parse(a.at) - Date.parse(b.at);
 
-export function withMessages(
-  history: History,
-  incoming: readonly Message[],
-  requestedAt: number = NO_LOGICAL_TIME,
-): History {
-  const messages = merge(history.messages, incoming, requestedAt, (item, old) => item.version > old.version)
+export function withMessages(history: History, incoming: readonly Message[]): History {
+  const messages = merge(history.messages, incoming, (item, old) => item.version < old.version)
     .filter(({ seq }) => seq >= (history.fromSeq ?? 0))
     .sort((a, b) => a.seq - b.seq);
   return { ...history, messages };
 }
 
+/** With no `requestedAt`, they came in an event. */
 export function withDismissals(
   history: History,
   incoming: readonly Dismissal[],
-  requestedAt: number = NO_LOGICAL_TIME,
+  requestedAt = Infinity,
 ): History {
-  // A dismissal has no version. Events come in order, and an Undo is final.
-  const isNewer = (item: Dismissal, old: Dismissal): boolean =>
-    old.undoneAt === item.undoneAt ? requestedAt === NO_LOGICAL_TIME : old.undoneAt === null;
-  const dismissals = merge(history.dismissals, incoming, requestedAt, isNewer)
+  // A dismissal has no version. An Undo is final, and a slow page is older than an event that overtook it.
+  const isOutOfDate = (item: Dismissal, old: Dismissal): boolean =>
+    old.undoneAt === item.undoneAt ? requestedAt < receivedAtOf(old) : old.undoneAt !== null;
+  const dismissals = merge(history.dismissals, incoming, isOutOfDate)
     .filter(({ seenSeq }) => seenSeq >= (history.fromSeq ?? 0))
     .sort(byTime);
   return { ...history, dismissals };
 }
 
 export function withFollowUpMarks(history: History, incoming: readonly FollowUpMark[]): History {
-  const followUpMarks = merge(history.followUpMarks, incoming, NO_LOGICAL_TIME, () => false).sort(byTime);
+  const followUpMarks = merge(history.followUpMarks, incoming, () => true).sort(byTime);
   return { ...history, followUpMarks };
 }
 
-/** A message that arrived before the request, and should be on the page but is not, was lost in a restore. */
 export function withHistoryPage(history: History, page: HistoryPage, requestedAt: number): History {
   const lowest = page.items.at(-1)?.seq;
   if (lowest === undefined) return { ...history, fromSeq: history.fromSeq ?? 1 };
-  const highest = page.newerCursor ? lowest + page.items.length - 1 : Infinity;
-  const ids = new Set(page.items.map(({ id }) => id));
-  const messages = history.messages.filter(
-    (held) => held.seq < lowest || held.seq > highest || receivedAtOf(held) > requestedAt || ids.has(held.id),
-  );
-  const widened = { ...history, messages, fromSeq: Math.min(lowest, history.fromSeq ?? lowest) };
-  const merged = withDismissals(withMessages(widened, page.items, requestedAt), page.dismissals, requestedAt);
+  const widened = { ...history, fromSeq: Math.min(lowest, history.fromSeq ?? lowest) };
+  const merged = withDismissals(withMessages(widened, page.items), page.dismissals, requestedAt);
   return withFollowUpMarks(merged, page.followUpMarks);
 }
 
 /** Whether it may have been changed or deleted while this phone was not listening. */
-export function isUnchecked({ checkedAt = NO_LOGICAL_TIME }: History, message: Message): boolean {
+export function isUnchecked({ checkedAt = 0 }: History, message: Message): boolean {
   return receivedAtOf(message) < checkedAt;
 }
 

@@ -5,20 +5,20 @@ import { changeDraft, draftedIds, draftOf, EMPTY_DRAFT, isBlank } from './drafts
 import { actionsOf, deleteFiles, enqueue, removeAction } from './queue';
 
 /** A resync and an event can both report the same loss. */
-const beingKept = perSession(() => new Set<string>());
+const beingQueued = perSession(() => new Set<string>());
 
 /** The conversation can no longer be opened, so its draft is listed among the unsent replies. */
 export async function keepDraftAsUnsent(id: string, knownName?: string): Promise<void> {
   const draft = draftOf(id);
-  if (isBlank(draft) || beingKept().has(id)) return;
+  if (isBlank(draft) || beingQueued().has(id)) return;
   const { text, photos, documents, contactName = '' } = draft;
   const conversation = { id, contact: { name: knownName ?? contactName } };
   const reply = { kind: 'reply', text, photos, documents, seenSeq: 0 } as const;
-  beingKept().add(id);
+  beingQueued().add(id);
   await bestEffort(
     enqueue(conversation, reply, { code: 'forbidden' }).then(() => changeDraft(id, EMPTY_DRAFT)),
   );
-  beingKept().delete(id);
+  beingQueued().delete(id);
   if (isErased(id)) await forgetUnsent(id);
 }
 
@@ -36,7 +36,7 @@ export async function checkUnlistedDrafts(): Promise<void> {
 export async function forgetUnsent(id: string): Promise<void> {
   const draft = draftOf(id);
   if (!isBlank(draft)) changeDraft(id, EMPTY_DRAFT);
-  // The last goes first, so that none is let through as those ahead of it go.
+  // Newest first, as removing an earlier action would let a later one be sent.
   const removals = actionsOf(id)
     .reverse()
     .map(({ clientId }) => removeAction(clientId));

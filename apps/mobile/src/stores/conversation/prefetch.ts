@@ -5,6 +5,7 @@ import { listedRows } from '@/stores/inbox/merge';
 import { perSession } from '@/stores/session/session';
 import { isOnline } from '@/stores/shared/connection';
 import { bestEffort } from '@/utils/errors';
+import { nextLogicalTime } from '@/utils/logicalClock';
 import { editHistories, fetchNewestPage, historyOf, useHistories } from './histories';
 import { isCompleteThrough } from './historyMerge';
 
@@ -12,12 +13,8 @@ const PARALLEL_FETCHES = 3;
 const PREFETCH_DELAY_MS = 200;
 const MAX_CACHED_HISTORIES = 70;
 
-/** `staleIds` are the histories that may have missed events. */
-const prefetchState = perSession(() => ({
-  isRunning: false,
-  hasReadCache: false,
-  staleIds: new Set<string>(),
-}));
+/** A history that was last fetched before the logical time `staleBefore` may have missed events. */
+const prefetchState = perSession(() => ({ isRunning: false, staleBefore: 0 }));
 
 function waitingOnFirstPage(): ConversationRow[] {
   return listedRows(useInbox.getState().data, {})
@@ -27,22 +24,12 @@ function waitingOnFirstPage(): ConversationRow[] {
 
 function isBehind({ id, version, lastSeq }: ConversationRow): boolean {
   const history = historyOf(id);
-  return (
-    !isCompleteThrough(history, lastSeq) ||
-    (prefetchState().staleIds.has(id) && history.rowVersion !== version)
-  );
+  const mayHaveMissedEvents = (history.checkedAt ?? 0) < prefetchState().staleBefore;
+  return !isCompleteThrough(history, lastSeq) || (mayHaveMissedEvents && history.rowVersion !== version);
 }
 
 export function markHistoriesStale(): void {
-  prefetchState().staleIds = new Set(useHistories.getState().histories.keys());
-}
-
-/** The first look at a cached history parses it. One at a time, that holds up no frame and no tap. */
-async function readCacheGently(): Promise<void> {
-  for (const history of useHistories.getState().histories.values()) {
-    await new Promise((done) => setTimeout(done));
-    void history.messages;
-  }
+  prefetchState().staleBefore = nextLogicalTime();
 }
 
 /** Keeps the waiting clients on the first page readable, and so answerable, with no network. */
@@ -50,8 +37,6 @@ export async function prefetchWaitingHistories(): Promise<void> {
   const state = prefetchState();
   if (state.isRunning) return;
   state.isRunning = true;
-  if (!state.hasReadCache) await readCacheGently();
-  state.hasReadCache = true;
   const tried = new Set<string>();
   const attempt = ({ id, version }: ConversationRow): string => `${id} ${version}`;
   const next = (): ConversationRow | undefined =>
@@ -63,7 +48,6 @@ export async function prefetchWaitingHistories(): Promise<void> {
     for (let row = next(); row; row = next()) {
       tried.add(attempt(row));
       await fetchNewestPage(row.id);
-      state.staleIds.delete(row.id);
     }
   };
   await bestEffort(...Array.from({ length: PARALLEL_FETCHES }, work));

@@ -1,13 +1,14 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { dataEpoch } from '@/services/api/client';
 import { deletePhoto } from '@/services/photos/photoFiles';
+import { deleteCaches } from '@/services/storage/recordStore';
 import { currentUser, perSession } from '@/stores/session/session';
 import { serverNow } from '@/stores/shared/clock';
 import { bestEffort } from '@/utils/errors';
 import { newId } from '@/utils/ids';
 import {
   filesOf,
-  MAX_QUEUED_ACTIONS,
   reachesClient,
   storedActions,
   type ActionFailure,
@@ -16,7 +17,8 @@ import {
   type QueuedReply,
   type ReplyContent,
 } from './actions';
-import { storedHistories } from './histories';
+
+export const MAX_QUEUED_ACTIONS = 200;
 
 /** What the user did that the server has not confirmed, in the order done. */
 export const useQueue = create<{ actions: readonly QueuedAction[] }>(() => ({ actions: [] }));
@@ -29,8 +31,14 @@ function setActions(actions: readonly QueuedAction[]): void {
   useQueue.setState({ actions: [...actions].sort((a, b) => a.order - b.order) });
 }
 
+/** After a restore the same `seq`s may be other messages, so an action from before it claims to have seen none. */
+function inCurrentEpoch(action: QueuedAction): QueuedAction {
+  if (action.dataEpoch === dataEpoch() || !('seenSeq' in action)) return action;
+  return { ...action, dataEpoch: dataEpoch(), seenSeq: 0, seenVersion: 0 };
+}
+
 export async function loadQueue(userId: string): Promise<void> {
-  setActions([...(await storedActions.readAll(userId)).values()]);
+  setActions([...(await storedActions.readAll(userId)).values()].map(inCurrentEpoch));
 }
 
 export function resetQueue(): void {
@@ -60,14 +68,15 @@ export async function enqueue(
     contactName: conversation.contact.name,
     order: state.lastOrder,
     queuedAt: serverNow(),
+    dataEpoch: dataEpoch(),
     tries: 0,
     attempted: false,
     failure,
   };
   const save = (): Promise<void> => storedActions.write(userId, action.clientId, action);
-  // On a full disk, the cached histories are deleted to make room.
-  await save().catch(() => storedHistories.clear(userId).then(save));
-  if (userId === currentUser()?.userId) setActions([...useQueue.getState().actions, action]);
+  // On a full disk, the caches are deleted to make room.
+  await save().catch(() => deleteCaches(userId).then(save));
+  if (state === queueState()) setActions([...useQueue.getState().actions, action]);
 }
 
 export async function changeAction(

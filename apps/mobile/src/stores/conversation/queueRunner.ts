@@ -1,20 +1,21 @@
 import { DAY, type Message } from '@sales-chat/core';
 import { describeProblem, getStrings } from '@/i18n';
 import { queueStrings } from '@/i18n/strings/queue';
-import { queueApi } from '@/services/api/queue';
+import { request } from '@/services/api/client';
 import { isErased, knownRow, useInbox } from '@/stores/inbox/inbox';
-import { perSession, useSession } from '@/stores/session/session';
+import { perSession, useSession, watchSessionEnd } from '@/stores/session/session';
 import { serverNow } from '@/stores/shared/clock';
 import { isOnline, useConnection } from '@/stores/shared/connection';
 import { showToast } from '@/stores/shared/toast';
-import { ApiError, bestEffort, hasStatus, isTemporary, logUnexpected } from '@/utils/errors';
+import { ApiError, bestEffort, isTemporary, logUnexpected } from '@/utils/errors';
 import { vibrate } from '@/utils/vibrate';
-import { MAX_TRIES, reachesClient, storedActions, type ActionFailure, type QueuedAction } from './actions';
+import { reachesClient, storedActions, type ActionFailure, type QueuedAction } from './actions';
 import { historyOf } from './histories';
 import { forgetUnsent } from './lostConversations';
 import { changeAction, isHeldBack, queuedAction, removeAction, useQueue } from './queue';
 import { AbandonedError, FileLostError, refetchAfterAction, sendAction } from './sendAction';
 
+const MAX_TRIES = 3;
 const RETRY_DELAY_MS = 1000;
 const OFFLINE_DELAY_MS = 10_000;
 
@@ -59,7 +60,7 @@ function backOff(conversationId: string, delayMs: number): void {
 }
 
 function isServerThere(): Promise<boolean> {
-  return queueApi.health().then(
+  return request('GET', '/health', { token: null }).then(
     () => true,
     () => false,
   );
@@ -70,16 +71,18 @@ function awaitServer({ conversationId }: QueuedAction): void {
 }
 
 async function attempt(action: QueuedAction): Promise<void> {
-  // A request sent into the void would end the user's chance to cancel, and gain nothing.
+  const hasSessionEnded = watchSessionEnd();
+  // Once a request has left, the user cannot cancel it. So a first try waits until the server can be reached.
   if (!action.attempted && !isOnline() && !(await isServerThere()) && !isOnline()) return awaitServer(action);
   try {
-    const message = await sendAction(action);
+    const message = await sendAction(action, hasSessionEnded);
     if (!message) await bestEffort(refetchAfterAction(action));
     await removeAction(action.clientId);
     if (message) await bestEffort(refetchAfterAction(action));
     reportConfirmed(action, message);
   } catch (error) {
-    if (error instanceof AbandonedError || hasStatus(error, 401)) return;
+    // A 401 or a restore ends the session. The action is still on disk for the next.
+    if (error instanceof AbandonedError || hasSessionEnded()) return;
     await (isTemporary(error) ? afterTemporaryFailure(action, error) : fail(action, error));
   }
 }
@@ -120,7 +123,7 @@ const MAX_REPLY_AGE_MS = DAY;
 const isWaitingToLeave = (action: QueuedAction): boolean => reachesClient(action) && !action.failure;
 
 /** Lists as unsent each reply that has waited too long, with the later ones that were meant to follow it. */
-export function setAsideOldReplies(busyConversations: ReadonlySet<string>): void {
+function setAsideOldReplies(busyConversations: ReadonlySet<string>): void {
   const waiting = useQueue.getState().actions.filter(isWaitingToLeave);
   const isOld = ({ queuedAt }: QueuedAction): boolean => serverNow() - queuedAt > MAX_REPLY_AGE_MS;
   const firstOld = waiting.find((action) => isOld(action) && !busyConversations.has(action.conversationId));
@@ -152,7 +155,7 @@ export function describeActionFailure(failure: ActionFailure): string {
 }
 
 /** The open conversation shows these outcomes in place. Elsewhere they would go unnoticed without a toast. */
-export function reportConfirmed(action: QueuedAction, message: Message | undefined): void {
+function reportConfirmed(action: QueuedAction, message: Message | undefined): void {
   if (message?.status === 'failed') vibrate('failed');
   const row = knownRow(action.conversationId);
   if (!row || row.id === useInbox.getState().openId) return;
@@ -167,7 +170,7 @@ export function reportConfirmed(action: QueuedAction, message: Message | undefin
   }
 }
 
-export function reportFailed(action: QueuedAction, failure: ActionFailure): void {
+function reportFailed(action: QueuedAction, failure: ActionFailure): void {
   // An Undo whose answer was lost is refused when it is tried again, having worked.
   const { dismissals } = historyOf(action.conversationId);
   if (action.kind === 'undo' && dismissals.some(({ id, undoneAt }) => id === action.dismissalId && undoneAt))

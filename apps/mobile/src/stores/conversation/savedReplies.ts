@@ -1,59 +1,43 @@
 import type { Contact, NewSavedReply, SavedReply } from '@sales-chat/core';
-import * as z from 'zod/mini';
-import { savedRepliesApi } from '@/services/api/savedReplies';
+import { request } from '@/services/api/client';
 import { knownRow } from '@/stores/inbox/inbox';
 import { currentUser, isHead } from '@/stores/session/session';
 import type { Feature } from '@/stores/shared/feature';
-import { defineStoredList, queryClient } from '@/stores/shared/queries';
+import { defineCachedList } from '@/stores/shared/queries';
+import { withoutCaseOrAccents } from '@/utils/foldText';
 import { changeDraft, draftOf } from './drafts';
 
-const LIST_NAME = 'saved-replies';
-
-const savedReplyList = defineStoredList<SavedReply>({
-  name: LIST_NAME,
-  fetchList: savedRepliesApi.list,
-  idOf: ({ id }) => id,
-  isAllowed: () => Boolean(currentUser()?.role),
-  storedItem: z.looseObject({ id: z.string(), title: z.string(), text: z.string(), by: z.string() }),
-});
+const savedReplyList = defineCachedList<SavedReply>(
+  '/saved-replies',
+  ({ id }) => id,
+  () => Boolean(currentUser()?.role),
+);
 
 export const useSavedReplies = savedReplyList.useList;
-
-export const heldSavedReplies = (): SavedReply[] => queryClient.getQueryData<SavedReply[]>([LIST_NAME]) ?? [];
 
 export const mayChange = ({ by }: SavedReply): boolean => isHead() || by === currentUser()?.userId;
 
 /** With no `id`, it adds one. */
 export async function saveReply(reply: NewSavedReply, id?: string): Promise<void> {
-  savedReplyList.upsert(await (id ? savedRepliesApi.change(id, reply) : savedRepliesApi.add(reply)));
+  const [method, path] = id ? ['PATCH', `/saved-replies/${id}`] : ['POST', '/saved-replies'];
+  savedReplyList.upsert(await request(method, path, { body: reply }));
 }
 
 export async function deleteSavedReply(id: string): Promise<void> {
-  await savedRepliesApi.remove(id);
+  await request('DELETE', `/saved-replies/${id}`);
   await savedReplyList.refresh();
 }
 
-const plain = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 /** Whatever the letter case and accents. Titles that begin with it come first, then other titles, then texts. */
 export function findSavedReplies(replies: SavedReply[], query: string): SavedReply[] {
-  const wanted = plain(query.trim());
+  const wanted = withoutCaseOrAccents(query.trim());
   const found = [
-    ...replies.filter(({ title }) => plain(title).startsWith(wanted)),
-    ...replies.filter(({ title }) => plain(title).includes(wanted)),
-    ...replies.filter(({ text }) => plain(text).includes(wanted)),
+    ...replies.filter(({ title }) => withoutCaseOrAccents(title).startsWith(wanted)),
+    ...replies.filter(({ title }) => withoutCaseOrAccents(title).includes(wanted)),
+    ...replies.filter(({ text }) => withoutCaseOrAccents(text).includes(wanted)),
   ];
   return [...new Set(found)];
 }
-
-export const savedRepliesFeature: Feature = {
-  ...savedReplyList.feature,
-  events: { 'saved-replies:changed': () => void savedReplyList.refresh() },
-};
 
 /** Null for a client known only by a number, a username or the server's "Client 1234". */
 export function nameToGreet({ name, username, externalId }: Contact): string | null {
@@ -91,7 +75,12 @@ export function insertSavedReply(conversationId: string, { text }: SavedReply): 
 /** Takes the best match for a slash, so that Enter does not send "/price" to a client. False if there is none. */
 export function completeSlash(conversationId: string): boolean {
   const query = slashQuery(draftOf(conversationId).text);
-  const [best] = query === null ? [] : findSavedReplies(heldSavedReplies(), query);
+  const [best] = query === null ? [] : findSavedReplies(savedReplyList.items(), query);
   if (best) insertSavedReply(conversationId, best);
   return best !== undefined;
 }
+
+export const savedRepliesFeature: Feature = {
+  events: { 'saved-replies:changed': savedReplyList.refresh },
+  onResync: savedReplyList.refresh,
+};

@@ -1,19 +1,18 @@
 import {
+  FIRST_DATA_EPOCH,
   inShownOrder,
   ownWords,
   PAGE_SIZE,
   type ConversationRow,
   type Message,
-  type User,
 } from '@sales-chat/core';
-import { throttle } from 'es-toolkit/function/throttle';
 import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { CACHE_SAVE_DELAY_MS, defineRecordStore } from '@/services/storage/recordStore';
+import { dataEpoch } from '@/services/api/client';
+import { defineRecordStore, delayedSave, saveChanges } from '@/services/storage/recordStore';
 import { knownRow } from '@/stores/inbox/inbox';
-import { currentUser, perSession } from '@/stores/session/session';
-import { bestEffort } from '@/utils/errors';
+import { perSession } from '@/stores/session/session';
 import { historyOf, useHistory } from './histories';
 import { newestHeldSeq, type History } from './historyMerge';
 
@@ -28,18 +27,22 @@ export const useSeenNotes = create<{ notes: ReadonlyMap<string, SeenNotes> }>(()
 
 export const storedSeenNotes = defineRecordStore(
   'seen',
-  1,
-  z.object({ readAt: z.number(), notes: z.record(z.string(), z.string()) }),
+  z.object({
+    readAt: z.number(),
+    /** The server's data that the `seq`s belong to. */
+    dataEpoch: z._default(z.string(), FIRST_DATA_EPOCH),
+    notes: z.record(z.string(), z.string()),
+  }),
 );
 
-const unsavedIds = perSession(() => new Set<string>());
+const onDisk = perSession<{ saved: ReadonlyMap<string, SeenNotes> }>(() => ({ saved: new Map() }));
 
-/** Changes when words replace a placeholder, and when a restored server gives the `seq` to another message. */
+/** Changes when words replace a placeholder, so that they count as unseen. */
 function fingerprint({ id, kind, text }: Message): string {
   return `${id.slice(-6)}:${ownWords(kind, text).length}`;
 }
 
-export function isNoted(notes: SeenNotes, message: Message): boolean {
+function isNoted(notes: SeenNotes, message: Message): boolean {
   const note = notes[message.seq];
   return message.kind === 'deleted' ? note !== undefined : note === fingerprint(message);
 }
@@ -58,24 +61,20 @@ export function noteOnScreen(conversationId: string, messages: readonly Message[
     ...before,
     ...Object.fromEntries(added.map((message) => [message.seq, fingerprint(message)])),
   });
-  useSeenNotes.setState({ notes });
-  unsavedIds().add(conversationId);
-  saveSeenNotesSoon();
-  forgetSeenNotes([...notes.keys()].slice(0, -MAX_CONVERSATIONS));
+  useSeenNotes.setState({ notes: new Map([...notes].slice(-MAX_CONVERSATIONS)) });
 }
 
-export function forgetSeenNotes(conversationIds: readonly string[]): void {
+export function forgetSeenNotes(conversationId: string): void {
   const notes = new Map(useSeenNotes.getState().notes);
-  const removed = conversationIds.filter((id) => notes.delete(id));
-  if (removed.length === 0) return;
-  useSeenNotes.setState({ notes });
-  for (const id of removed) unsavedIds().add(id);
-  saveSeenNotesSoon();
+  if (notes.delete(conversationId)) useSeenNotes.setState({ notes });
 }
 
-export async function loadSeenNotes({ userId }: User): Promise<void> {
+/** Notes from before a restore are left out, as their `seq`s may now be other messages. The next save removes them. */
+export async function loadSeenNotes(userId: string): Promise<void> {
   const records = [...(await storedSeenNotes.readAll(userId))].sort(([, a], [, b]) => a.readAt - b.readAt);
-  useSeenNotes.setState({ notes: new Map(records.map(([id, { notes }]) => [id, notes])) });
+  const current = records.filter(([, record]) => record.dataEpoch === dataEpoch());
+  onDisk().saved = new Map(records.map(([id, { notes }]) => [id, notes]));
+  useSeenNotes.setState({ notes: new Map(current.map(([id, { notes }]) => [id, notes])) });
 }
 
 /** The whole wait, and a page before it, which an Undo or a late failure can bring back. */
@@ -85,22 +84,15 @@ function worthKeeping(conversationId: string, notes: SeenNotes): SeenNotes {
   return Object.fromEntries(Object.entries(notes).filter(([seq]) => Number(seq) >= fromSeq));
 }
 
-export const saveSeenNotesSoon = throttle(
-  () => {
-    const user = currentUser();
-    if (!user) return;
-    const writes = [...unsavedIds()].map((id) => {
-      const notes = useSeenNotes.getState().notes.get(id);
-      return notes
-        ? storedSeenNotes.write(user.userId, id, { readAt: Date.now(), notes: worthKeeping(id, notes) })
-        : storedSeenNotes.remove(user.userId, id);
-    });
-    unsavedIds().clear();
-    void bestEffort(...writes);
-  },
-  CACHE_SAVE_DELAY_MS,
-  { edges: ['trailing'] },
-);
+export const saveSeenNotesSoon = delayedSave((userId: string) => {
+  const [saved, current] = [onDisk().saved, useSeenNotes.getState().notes];
+  onDisk().saved = current;
+  return saveChanges(storedSeenNotes, userId, { saved, current }, (notes, id) => ({
+    readAt: Date.now(),
+    dataEpoch: dataEpoch(),
+    notes: worthKeeping(id, notes),
+  }));
+});
 
 /** A follow-up that fell due waits as a client's message does. */
 export const canWait = ({ direction }: Message): boolean => direction !== 'out';
@@ -131,7 +123,7 @@ function lastKnownSeq(row: WaitOfRow, history: History): number {
   return Math.max(row.lastSeq, newestHeldSeq(history));
 }
 
-/** Rising. A `seq` whose message is not on the phone is taken for a client's, unless it was on screen before. */
+/** In ascending order. A `seq` whose message is not on the phone is taken for a client's, unless it was on screen before. */
 export function unseenSeqs(row: WaitOfRow, history: History, notes: SeenNotes): number[] {
   const fromSeq = firstWaitingSeq(row);
   const lastSeq = lastKnownSeq(row, history);

@@ -1,7 +1,6 @@
-import type { ConversationRow, Message } from '@sales-chat/core';
-import { queueApi } from '@/services/api/queue';
+import type { Attachment, DismissalRequest, Message, NewFollowUp, NewReply } from '@sales-chat/core';
+import { conversationPath, request } from '@/services/api/client';
 import { readPhoto } from '@/services/photos/photoFiles';
-import { fetchNewestPage, receiveMessage, useHistories } from './histories';
 import { fetchRow, removingRowIfForbidden, requestRow } from '@/stores/inbox/inbox';
 import {
   filesOf,
@@ -11,7 +10,10 @@ import {
   type QueuedReply,
   type SavedFile,
 } from './actions';
+import { fetchNewestPage, receiveMessage, useHistories } from './histories';
 import { changeAction, queuedAction } from './queue';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 export class FileLostError extends Error {}
 
@@ -32,53 +34,69 @@ async function upload({ id, name }: SavedFile, clientId: string): Promise<string
   const file = await readPhoto(id);
   if (!queuedAction(clientId)) throw new AbandonedError();
   if (!file) throw new FileLostError();
-  return (await queueApi.upload(file, name)).url;
+  const body = new FormData();
+  body.append('file', file);
+  // A document's name goes in the query, as a phone names the part after the file on its disk.
+  const options = { body, query: { name }, timeoutMs: UPLOAD_TIMEOUT_MS };
+  return (await request<Attachment>('POST', '/attachments', options)).url;
 }
 
-type RowAction = Exclude<QueuedAction, { kind: 'reply' | 'retry' | 'reason' }>;
-
-function changeRow(action: RowAction): Promise<ConversationRow> {
-  const { conversationId: id, clientId } = action;
+/** Resolves to the message, if the action sends one. */
+async function callServer(
+  action: QueuedAction,
+  attachments: { url: string }[],
+): Promise<Message | undefined> {
+  const { clientId } = action;
+  const path = conversationPath(action.conversationId);
   switch (action.kind) {
+    case 'reply': {
+      const { seenSeq, seenVersion, template } = action;
+      const text = template ? '' : action.text;
+      const body: NewReply = { clientId, seenSeq, seenVersion, attachments, text, template };
+      return request('POST', `${path}/messages`, { body });
+    }
+    case 'retry': {
+      const { messageId, seenSeq, seenVersion } = action;
+      return request('POST', `${path}/messages/${messageId}/retry`, {
+        body: { clientId, seenSeq, seenVersion },
+      });
+    }
     case 'dismissal': {
       const { fromSeq, seenSeq, seenVersion } = action;
-      return queueApi.dismiss(id, { clientId, fromSeq, seenSeq, seenVersion });
+      const body: DismissalRequest = { clientId, fromSeq, seenSeq, seenVersion };
+      await requestRow('POST', `${path}/dismiss`, { body });
+      return;
     }
     case 'undo':
-      return queueApi.undoDismissal(id, action.dismissalId);
-    case 'followUp':
-      return queueApi.setFollowUp(id, { clientId, dueAt: action.dueAt, note: action.note });
+      await requestRow('DELETE', `${path}/dismiss`, { query: { dismissalId: action.dismissalId } });
+      return;
+    case 'reason':
+      await request('PATCH', `/dismissals/${action.dismissalId}`, { body: { reason: action.reason } });
+      return;
+    case 'followUp': {
+      const body: NewFollowUp = { clientId, dueAt: action.dueAt, note: action.note };
+      await requestRow('PUT', `${path}/follow-up`, { body });
+      return;
+    }
     case 'followUpDone':
-      return queueApi.endFollowUp(id, action.followUpId);
+      await requestRow('DELETE', `${path}/follow-up`, { query: { followUpId: action.followUpId } });
+      return;
   }
 }
 
 /** Makes one try. Every request can be repeated without taking effect twice. */
-export async function sendAction(action: QueuedAction): Promise<Message | undefined> {
-  const { conversationId: id, clientId } = action;
+export async function sendAction(
+  action: QueuedAction,
+  hasSessionEnded: () => boolean,
+): Promise<Message | undefined> {
+  const { conversationId, clientId } = action;
   const attachments = action.kind === 'reply' ? await uploadFiles(action) : [];
   if (!action.attempted) await changeAction(clientId, { attempted: true });
-  if (!queuedAction(clientId)) throw new AbandonedError();
+  if (!queuedAction(clientId) || hasSessionEnded()) throw new AbandonedError();
 
-  return removingRowIfForbidden(id, async (requestedAt) => {
-    if (action.kind !== 'reply' && action.kind !== 'retry') {
-      await (action.kind === 'reason'
-        ? queueApi.giveReason(action.dismissalId, action.reason)
-        : requestRow(() => changeRow(action)));
-      return undefined;
-    }
-    const tap = { clientId, seenSeq: action.seenSeq, seenVersion: action.seenVersion };
-    const message = await (action.kind === 'retry'
-      ? queueApi.retryReply(id, action.messageId, tap)
-      : queueApi.sendReply(id, {
-          ...tap,
-          attachments,
-          text: action.template ? '' : action.text,
-          template: action.template,
-        }));
-    receiveMessage(message, requestedAt);
-    return message;
-  });
+  const message = await removingRowIfForbidden(conversationId, () => callServer(action, attachments));
+  if (message) receiveMessage(message);
+  return message;
 }
 
 /** Fetches what the action changed and its answer did not carry, as the socket may be down. */

@@ -1,16 +1,17 @@
 import { MINUTE, type ConversationRow, type Template } from '@sales-chat/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { queueApi } from '@/services/api/queue';
+import { conversationPath, request } from '@/services/api/client';
 import { nameToGreet } from './savedReplies';
 
 /** Templates change at the vendor, which sends the app no event. */
 const FRESH_MS = MINUTE;
 
-/** Of the row's channel, so that a morning of closed windows asks once. */
+/** Cached by channel, as all of a channel's conversations have the same templates. */
 export function useTemplates({ id, channelId }: ConversationRow): UseQueryResult<Template[]> {
   return useQuery({
     queryKey: ['templates', channelId],
-    queryFn: async () => (await queueApi.listTemplates(id)).items,
+    queryFn: async () =>
+      (await request<{ items: Template[] }>('GET', `${conversationPath(id)}/templates`)).items,
     staleTime: FRESH_MS,
   });
 }

@@ -1,11 +1,17 @@
-import type { ConversationRow, Dismissal, FollowUpMark, Message } from '@sales-chat/core';
+import {
+  MINUTE,
+  type ConversationRow,
+  type Dismissal,
+  type FollowUpMark,
+  type Message,
+} from '@sales-chat/core';
 import type { QueuedAction, QueuedDismissal, QueuedReply } from './actions';
 import { consecutiveAround, hasMessage, newestHeldSeq, type History } from './historyMerge';
 import { isHeldBack } from './queue';
 import { canWait, shownMessages } from './seen';
 
 /** Messages from one author this close together are drawn as one run. */
-const RUN_GAP_MS = 5 * 60_000;
+const RUN_GAP_MS = 5 * MINUTE;
 
 type Entry =
   | { type: 'message'; message: Message }
@@ -14,7 +20,7 @@ type Entry =
   | { type: 'queuedReply'; action: QueuedReply }
   | { type: 'queuedDismissal'; action: QueuedDismissal };
 
-interface Placing {
+interface EntryLayout {
   /** The same for a queued action and for what the server makes of it. */
   key: string;
   time: number;
@@ -22,7 +28,7 @@ interface Placing {
   endsRun: boolean;
 }
 
-export type TimelineItem = Entry & Placing;
+export type TimelineItem = Entry & EntryLayout;
 
 /** The queued actions that the history does not show yet. */
 export function unconfirmed(history: History, actions: readonly QueuedAction[]): QueuedAction[] {
@@ -30,7 +36,7 @@ export function unconfirmed(history: History, actions: readonly QueuedAction[]):
   return actions.filter(({ clientId }) => !confirmed.has(clientId));
 }
 
-/** What is drawn after a message, though it may have been made much later. */
+/** Dismissals and follow-up marks. Each is drawn after the message `afterSeq`, however much later it was made. */
 function marksOf(history: History, queued: readonly QueuedAction[]): { entry: Entry; afterSeq: number }[] {
   const stored = [
     ...history.dismissals.map((dismissal) => ({
@@ -107,23 +113,23 @@ export function buildSegment(
   userId: string,
 ): TimelineSegment {
   const messages = consecutiveAround(history, aroundSeq);
-  const placed = entriesOf(history, messages, actions).map((entry) => ({
+  const described = entriesOf(history, messages, actions).map((entry) => ({
     ...entry,
     ...describe(entry, userId),
   }));
-  type Placed = (typeof placed)[number];
-  const isOneRun = (a?: Placed, b?: Placed): boolean =>
+  type Described = (typeof described)[number];
+  const isOneRun = (a?: Described, b?: Described): boolean =>
     Boolean(a?.author && a.author === b?.author && Math.abs(b.time - a.time) < RUN_GAP_MS);
 
   let day: string | undefined;
-  const items = placed.map((item, index) => {
+  const items = described.map((item, index) => {
     const itsDay = new Date(item.time).toDateString();
     const startsDay = itsDay !== day;
     day = itsDay;
     return {
       ...item,
       startsDay,
-      endsRun: !isOneRun(item, placed[index + 1]),
+      endsRun: !isOneRun(item, described[index + 1]),
     };
   });
   return { items, firstSeq: messages[0]?.seq ?? 1, lastSeq: messages.at(-1)?.seq ?? 0 };
@@ -162,7 +168,7 @@ export function isEndOfWaitPending(
   return claims.some((seenSeq) => seenSeq >= lastClientSeq);
 }
 
-/** A place that the list goes to, at a message that is on the phone. */
+/** Where the timeline scrolls to: always a message that is on the phone. */
 export interface ScrollTarget {
   /** `found` is a message that a search or a list pointed to. */
   kind: 'end' | 'waiting' | 'unseen' | 'found';

@@ -1,8 +1,7 @@
-import type { ConversationRow, InboxFilters, User } from '@sales-chat/core';
+import type { ConversationRow, ErasureList, InboxFilters, User } from '@sales-chat/core';
 import { throttle } from 'es-toolkit/function/throttle';
 import { create } from 'zustand';
-import { inboxApi } from '@/services/api/inbox';
-import { sessionApi } from '@/services/api/session';
+import { conversationPath, request } from '@/services/api/client';
 import { currentUser, perSession } from '@/stores/session/session';
 import type { Unsubscribe } from '@/stores/shared/feature';
 import { hasStatus } from '@/utils/errors';
@@ -58,6 +57,7 @@ export function setInbox(change: Partial<Pick<InboxState, 'data' | 'filters' | '
   useInbox.setState(isSameOrder ? change : { ...change, ids });
 }
 
+/** `unshown` are the rows of a burst that are merged, but not yet in the store. */
 const burst = perSession(() => ({ changes: 0, unshown: new Map<string, KnownRow>() }));
 
 export function changeInbox(change: (data: InboxData, viewer: User) => InboxData = (data) => data): void {
@@ -89,11 +89,9 @@ function changeRow(row: KnownRow): void {
   endBurstSoon();
 }
 
-/** With no `requestedAt`, it came in an event. */
-export function receiveRow(row: ConversationRow, requestedAt?: number): void {
-  const user = currentUser();
-  if (requestedAt !== undefined) changeInbox((data, viewer) => withRows(data, viewer, [row], requestedAt));
-  else if (user) changeRow(mergeRow(heldRow(row.id), user, row));
+export function receiveRowEvent(row: ConversationRow): void {
+  const viewer = currentUser();
+  if (viewer) changeRow(mergeRow(heldRow(row.id), viewer, row, nextLogicalTime()));
 }
 
 export function removeRow(id: string, proof: RemovalProof): void {
@@ -104,11 +102,11 @@ export function eraseRow(id: string): void {
   removeRow(id, { version: ERASED_VERSION });
 }
 
-/** Makes a call that answers with a row, and takes that row in. */
-export async function requestRow(call: () => Promise<ConversationRow>): Promise<ConversationRow> {
+/** Makes a request that answers with a row, and merges that row. */
+export async function requestRow(...args: Parameters<typeof request>): Promise<ConversationRow> {
   const requestedAt = nextLogicalTime();
-  const row = await call();
-  receiveRow(row, requestedAt);
+  const row = await request<ConversationRow>(...args);
+  changeInbox((data, viewer) => withRows(data, viewer, [row], requestedAt));
   return row;
 }
 
@@ -117,35 +115,31 @@ export function setInboxFilters(filters: InboxFilters): void {
   setInbox({ filters, error: null });
 }
 
-/** The server refuses an erased conversation just as it does someone else's. */
-function wasErased(id: string): Promise<boolean> {
-  return sessionApi.listErasures().then(
-    ({ items }) => items.some(({ conversationId }) => conversationId === id),
-    () => false,
-  );
+export async function fetchErasures(): Promise<ErasureList['items']> {
+  return (await request<ErasureList>('GET', '/erasures')).items;
 }
 
 /** A 403 for a conversation means that it is no longer this user's to see. */
-export async function removingRowIfForbidden<T>(
-  id: string,
-  call: (requestedAt: number) => Promise<T>,
-): Promise<T> {
+export async function removingRowIfForbidden<T>(id: string, call: () => Promise<T>): Promise<T> {
   const requestedAt = nextLogicalTime();
   try {
-    return await call(requestedAt);
+    return await call();
   } catch (error) {
-    if (hasStatus(error, 403))
-      removeRow(id, (await wasErased(id)) ? { version: ERASED_VERSION } : { requestedAt });
+    if (!hasStatus(error, 403)) throw error;
+    // The server refuses an erased conversation just as it does someone else's.
+    const erasures = await fetchErasures().catch(() => []);
+    if (erasures.some(({ conversationId }) => conversationId === id)) eraseRow(id);
+    else removeRow(id, { requestedAt });
     throw error;
   }
 }
 
 export async function fetchRow(id: string): Promise<void> {
-  await removingRowIfForbidden(id, () => requestRow(() => inboxApi.getConversation(id)));
+  await removingRowIfForbidden(id, () => requestRow('GET', conversationPath(id)));
 }
 
 export function assignConversation(id: string, userId: string | null): Promise<ConversationRow> {
-  return requestRow(() => inboxApi.assign(id, userId));
+  return requestRow('POST', `${conversationPath(id)}/assign`, { body: { userId } });
 }
 
 /** Reports the last copy of each conversation that the user loses the right to see, unless it was erased. */

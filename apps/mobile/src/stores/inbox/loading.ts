@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type InboxFilters, type InboxPage, type InboxQuery } from '@sales-chat/core';
-import { inboxApi } from '@/services/api/inbox';
-import { currentUser, perSession } from '@/stores/session/session';
+import { request } from '@/services/api/client';
+import { currentUser, perSession, watchSessionEnd } from '@/stores/session/session';
 import { setClockOffset } from '@/stores/shared/clock';
 import { logUnexpected } from '@/utils/errors';
 import { nextLogicalTime } from '@/utils/logicalClock';
@@ -26,7 +26,7 @@ export function noteLastRowShown(index: number): void {
 
 async function fetchPage(query: InboxQuery): Promise<InboxPage> {
   const sentAt = Date.now();
-  const page = await inboxApi.listConversations(query);
+  const page = await request<InboxPage>('GET', '/conversations', { query });
   const roundTrip = Date.now() - sentAt;
   if (roundTrip < CLOCK_ROUND_TRIP_MS || !loadingState().isClockSet)
     setClockOffset(Date.parse(page.serverTime) - (sentAt + roundTrip / 2));
@@ -38,13 +38,13 @@ async function reportingFailure(
   work: () => Promise<void>,
   alsoOnFailure: { mayBeOld?: true } = {},
 ): Promise<void> {
-  const viewer = currentUser()?.userId;
+  const hasSessionEnded = watchSessionEnd();
   try {
     await work();
     if (useInbox.getState().error) setInbox({ error: null });
   } catch (error) {
     logUnexpected(error);
-    if (viewer === currentUser()?.userId) setInbox({ error, ...alsoOnFailure });
+    if (!hasSessionEnded()) setInbox({ error, ...alsoOnFailure });
   }
 }
 

@@ -1,22 +1,19 @@
 import {
+  compareRows,
   matchesFilters,
   maySee,
-  rowSortKey,
+  positionOf,
   type ConversationRow,
   type InboxFilters,
   type InboxPage,
+  type RowPosition,
   type User,
   type WaitingCount,
 } from '@sales-chat/core';
-import { nextLogicalTime, NO_LOGICAL_TIME, supersedes, type Versioned } from '@/utils/logicalClock';
+import { nextLogicalTime } from '@/utils/logicalClock';
 
-/** A place in the Inbox's order. */
-export interface SortPosition {
-  key: number;
-  id: string;
-}
-
-export interface KnownRow extends Versioned, SortPosition {
+export interface KnownRow extends RowPosition {
+  version: number;
   /** Null once the user may no longer see it, so that a slower, older copy cannot bring it back. */
   row: ConversationRow | null;
   /** The logical time at which this copy was last known to be current. */
@@ -26,16 +23,16 @@ export interface KnownRow extends Versioned, SortPosition {
 }
 
 /** How far one filter's list has been loaded with no row missing. */
-export interface LoadedRange {
+interface LoadedRange {
   /** The last row loaded, or null once the whole list is. */
-  edge: SortPosition | null;
+  edge: RowPosition | null;
   cursor: string | null;
 }
 
 export interface InboxData {
   known: ReadonlyMap<string, KnownRow>;
   ranges: Readonly<Record<string, LoadedRange>>;
-  count: (Versioned & { value: number }) | undefined;
+  count: { value: number; version: number; receivedAt: number } | undefined;
   /** Answers to requests made before this logical time are ignored. */
   ignoreBefore: number;
 }
@@ -46,53 +43,36 @@ export function listName({ filter, channel, manager }: InboxFilters): string {
   return [filter ?? 'all', channel, manager].join('/');
 }
 
-export function comparePositions(a: SortPosition, b: SortPosition): number {
-  return a.key - b.key || Number(a.id > b.id) - Number(a.id < b.id);
-}
-
-export function isUpTo(place: SortPosition, edge: SortPosition | null): boolean {
-  return edge === null || comparePositions(place, edge) <= 0;
+function isUpTo(position: RowPosition, edge: RowPosition | null): boolean {
+  return edge === null || compareRows(position, edge) <= 0;
 }
 
 type Viewer = Pick<User, 'userId' | 'role'>;
 
-const isTooOld = (data: InboxData, requestedAt: number): boolean =>
-  requestedAt !== NO_LOGICAL_TIME && requestedAt < data.ignoreBefore;
-
-/** What is known of a row once this copy has come. */
+/** What is known of a row once a copy has come that was current at the logical time `at`. */
 export function mergeRow(
   held: KnownRow | undefined,
   viewer: Viewer,
   row: ConversationRow,
-  requestedAt: number = NO_LOGICAL_TIME,
+  at: number,
 ): KnownRow {
-  const { id, version } = row;
-  const confirmsHeld = held?.row?.version === version;
-  const receivedAt = nextLogicalTime();
-  const isEvent = requestedAt === NO_LOGICAL_TIME;
-  const currentAt = Math.max(held?.currentAt ?? NO_LOGICAL_TIME, isEvent ? receivedAt : requestedAt);
-  if (held && !confirmsHeld && !supersedes(held, version, requestedAt))
-    return isEvent ? held : { ...held, currentAt };
+  const { version } = row;
+  const currentAt = Math.max(held?.currentAt ?? 0, at);
+  // A change of role gives or takes away a row with no new version.
+  const wasRemovedSince = held?.row === null && held.version === version && held.currentAt > at;
+  if (held && (held.version > version || wasRemovedSince)) return { ...held, currentAt };
   // Keeping the same object spares the row on screen a render.
-  const kept = confirmsHeld && JSON.stringify(held.row) === JSON.stringify(row) ? held.row : row;
-  return {
-    id,
-    version,
-    key: rowSortKey(row),
-    receivedAt,
-    currentAt,
-    row: maySee(viewer, row) ? kept : null,
-    outdated: false,
-  };
+  const kept = held?.version === version && JSON.stringify(held.row) === JSON.stringify(row) ? held.row : row;
+  return { ...positionOf(row), version, currentAt, row: maySee(viewer, row) ? kept : null, outdated: false };
 }
 
 export function withRows(
   data: InboxData,
   viewer: Viewer,
   rows: readonly ConversationRow[],
-  requestedAt: number = NO_LOGICAL_TIME,
+  requestedAt: number,
 ): InboxData {
-  if (isTooOld(data, requestedAt)) return data;
+  if (requestedAt < data.ignoreBefore) return data;
   const known = new Map(data.known);
   for (const row of rows) known.set(row.id, mergeRow(known.get(row.id), viewer, row, requestedAt));
   return { ...data, known };
@@ -106,19 +86,20 @@ export type RemovalProof = { version: number } | { requestedAt: number };
 
 /** What is known of a row once it is removed, unless the row is newer than the proof. */
 export function mergeRemoval(held: KnownRow | undefined, id: string, proof: RemovalProof): KnownRow {
-  if (held && ('version' in proof ? held.version > proof.version : held.receivedAt > proof.requestedAt))
+  if (held && ('version' in proof ? held.version > proof.version : held.currentAt > proof.requestedAt))
     return held;
   const version = 'version' in proof ? proof.version : (held?.version ?? 0);
-  const receivedAt = nextLogicalTime();
-  return { id, version, key: 0, receivedAt, currentAt: receivedAt, row: null, outdated: false };
+  return { id, version, key: 0, currentAt: nextLogicalTime(), row: null, outdated: false };
 }
 
-export function withCount(
-  data: InboxData,
-  count: WaitingCount,
-  requestedAt: number = NO_LOGICAL_TIME,
-): InboxData {
-  if (isTooOld(data, requestedAt) || !supersedes(data.count, count.countVersion, requestedAt)) return data;
+/**
+ * With no `requestedAt`, it came in an event. A count that was asked for after the held one came replaces it
+ * whatever its version, as a head's and a manager's versions cannot be compared.
+ */
+export function withCount(data: InboxData, count: WaitingCount, requestedAt?: number): InboxData {
+  const { count: held, ignoreBefore } = data;
+  if (requestedAt !== undefined && requestedAt < ignoreBefore) return data;
+  if (held && held.version >= count.countVersion && held.receivedAt > (requestedAt ?? 0)) return data;
   return {
     ...data,
     count: { value: count.unansweredCount, version: count.countVersion, receivedAt: nextLogicalTime() },
@@ -139,10 +120,10 @@ export function withPage(
   viewer: Viewer,
   { filters, after, page, requestedAt }: FetchedPage,
 ): InboxData {
-  if (isTooOld(data, requestedAt)) return data;
+  if (requestedAt < data.ignoreBefore) return data;
   const merged = withCount(withRows(data, viewer, page.items, requestedAt), page, requestedAt);
   const last = page.items.at(-1);
-  const edge = last && page.nextCursor !== null ? { key: rowSortKey(last), id: last.id } : null;
+  const edge = last && page.nextCursor !== null ? positionOf(last) : null;
 
   const known = new Map(merged.known);
   for (const held of merged.known.values()) {
@@ -166,7 +147,7 @@ export function withFreshStart(
   startedAt: number,
   keepId?: string | null,
 ): InboxData {
-  if (isTooOld(data, startedAt)) return data;
+  if (startedAt < data.ignoreBefore) return data;
   const merged = pages.reduce<InboxData>((sum, page) => withPage(sum, viewer, page), {
     ...data,
     ranges: {},
@@ -191,6 +172,6 @@ export function listedRows(data: InboxData, filters: InboxFilters): Conversation
   const edge = data.ranges[listName(filters)]?.edge ?? null;
   return [...data.known.values()]
     .filter((held) => held.row && !held.outdated && isUpTo(held, edge) && matchesFilters(held.row, filters))
-    .sort(comparePositions)
+    .sort(compareRows)
     .flatMap(({ row }) => row ?? []);
 }

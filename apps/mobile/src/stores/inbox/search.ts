@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { debounce } from 'es-toolkit/function/debounce';
 import { create } from 'zustand';
-import { inboxApi } from '@/services/api/inbox';
+import { request } from '@/services/api/client';
 import type { Feature } from '@/stores/shared/feature';
 import { queryClient } from '@/stores/shared/queries';
 import { nextLogicalTime } from '@/utils/logicalClock';
@@ -36,7 +36,7 @@ export function setSearchText(typed: string): void {
 /** The Inbox takes in the rows that were found, so that they stay live and open at once. */
 async function fetchResults(q: string, cursor: string | undefined): Promise<SearchPage> {
   const requestedAt = nextLogicalTime();
-  const page = await inboxApi.search({ q, cursor });
+  const page = await request<SearchPage>('GET', '/search', { query: { q, cursor } });
   const rows = page.items.map(({ conversation }) => conversation);
   changeInbox((data, viewer) => withRows(data, viewer, rows, requestedAt));
   const { known } = useInbox.getState().data;
@@ -69,17 +69,6 @@ function forget(conversationId: string, messageId?: string): void {
       },
   );
 }
-
-export const searchFeature: Feature = {
-  events: {
-    'conversation:removed': ({ conversationId }) => forget(conversationId),
-    'conversation:erased': ({ conversationId }) => forget(conversationId),
-    'message:updated': ({ conversationId, id, kind }) => kind === 'deleted' && forget(conversationId, id),
-  },
-  onResync: () => void queryClient.invalidateQueries(RESULTS),
-  onRoleChange: () => setSearchText(''),
-  reset: () => setSearchText(''),
-};
 
 export interface ExcerptPart {
   text: string;
@@ -117,3 +106,14 @@ export function excerptOf(text: string, search: string): ExcerptPart[] {
   }
   return [...(start > 0 ? [{ text: '…', isMatch: false }] : []), ...parts.slice(start, start + MAX_PARTS)];
 }
+
+export const searchFeature: Feature = {
+  events: {
+    'conversation:removed': ({ conversationId }) => forget(conversationId),
+    'conversation:erased': ({ conversationId }) => forget(conversationId),
+    'message:updated': ({ conversationId, id, kind }) => kind === 'deleted' && forget(conversationId, id),
+  },
+  onResync: () => void queryClient.invalidateQueries(RESULTS),
+  onRoleChange: () => setSearchText(''),
+  reset: () => setSearchText(''),
+};

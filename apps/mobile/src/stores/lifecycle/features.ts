@@ -8,9 +8,11 @@ import { inboxFeature } from '@/stores/inbox/feature';
 import { searchFeature } from '@/stores/inbox/search';
 import { profileFeature } from '@/stores/session/profile';
 import type { Feature } from '@/stores/shared/feature';
+import { queriesFeature } from '@/stores/shared/queries';
 
 /** Each step of a session, and each socket event, reaches these in this order. */
 export const FEATURES: readonly Feature[] = [
+  queriesFeature,
   profileFeature,
   teamFeature,
   channelsFeature,

@@ -1,6 +1,5 @@
 import { throttle } from 'es-toolkit/function/throttle';
-import { sessionApi } from '@/services/api/session';
-import { useInbox } from '@/stores/inbox/inbox';
+import { fetchErasures, useInbox } from '@/stores/inbox/inbox';
 import { refreshInbox } from '@/stores/inbox/loading';
 import { currentUser, perSession, useSession } from '@/stores/session/session';
 import { connect, disconnect, isOnline, useConnection } from '@/stores/shared/connection';
@@ -25,7 +24,7 @@ const replayedErasures = perSession(() => new Set<string>());
 async function replayErasures(): Promise<void> {
   const replayed = replayedErasures();
   try {
-    for (const payload of (await sessionApi.listErasures()).items) {
+    for (const payload of await fetchErasures()) {
       if (replayed.has(payload.conversationId)) continue;
       replayed.add(payload.conversationId);
       applyServerEvent(FEATURES, { name: 'conversation:erased', payload });

@@ -1,16 +1,14 @@
-import type { CodeRequested, Language, Me } from '@sales-chat/core';
+import type { CodeRequested, Language, Me, SignedIn } from '@sales-chat/core';
 import { Image } from 'expo-image';
-import { apiSession } from '@/services/api/client';
+import { apiSession, request } from '@/services/api/client';
 import { serverUrl } from '@/services/api/serverUrl';
-import { sessionApi } from '@/services/api/session';
-import { hasRecordsOf, SOLE_RECORD } from '@/services/storage/recordStore';
+import { deleteCaches, hasRecordsOf, SOLE_RECORD } from '@/services/storage/recordStore';
 import { endPushes } from '@/stores/alerts/device';
 import { forgetSession, readSession, revokeSignedOutTokens, saveSession } from '@/stores/session/credentials';
 import { storedProfile } from '@/stores/session/profile';
 import { loadServer } from '@/stores/session/server';
 import { currentUser, perSession, useSession } from '@/stores/session/session';
 import type { Unsubscribe } from '@/stores/shared/feature';
-import { queryClient } from '@/stores/shared/queries';
 import { hideToast } from '@/stores/shared/toast';
 import { bestEffort } from '@/utils/errors';
 import { FEATURES } from './features';
@@ -20,15 +18,33 @@ import { resync, startSync } from './resync';
 const sessionStops = perSession<Unsubscribe[]>(() => []);
 
 async function beginSession(token: string, me: Me): Promise<void> {
-  await Promise.all(FEATURES.map(({ load }) => load?.(me.user)));
   const expire = (): void => void endSession({ byChoice: false });
-  apiSession.setState({ token, onRefused: expire });
+  const onRestored = (dataEpoch: string): void => void restartAfterRestore(token, dataEpoch);
+  apiSession.setState({ token, onRefused: expire, dataEpoch: me.server.dataEpoch, onRestored });
+  await Promise.all(FEATURES.map(({ load }) => load?.(me.user)));
   useSession.setState({ status: 'signedIn', me });
   sessionStops().push(
     ...FEATURES.flatMap(({ start }) => start?.(me.user) ?? []),
     ...startSync(token, expire),
   );
   void resync();
+  void bestEffort(deleteCaches(me.user.userId, { keepCurrent: true }));
+}
+
+/**
+ * A restored backup takes versions back and gives old `seq`s to new messages, so nothing in memory can be
+ * trusted. The session begins again in the new epoch, in which the old caches and what was seen do not count.
+ */
+async function restartAfterRestore(token: string, dataEpoch: string): Promise<void> {
+  const before = useSession.getState().me;
+  if (!before) return;
+  const me = { ...before, server: { ...before.server, dataEpoch } };
+  unloadSession('loading');
+  await bestEffort(
+    storedProfile.write(me.user.userId, SOLE_RECORD, me),
+    ...FEATURES.map(({ onRestore }) => onRestore?.()),
+  );
+  await beginSession(token, me);
 }
 
 /** Needs no network: a phone that starts offline opens on its cache. */
@@ -40,7 +56,7 @@ export async function restoreSession(): Promise<void> {
     const me = (await storedProfile.readAll(userId)).get(SOLE_RECORD);
     if (me) return beginSession(token, me);
     // A profile that cannot be read is no reason to sign out: the server has it too.
-    if (await hasRecordsOf(userId)) return saveAndBeginSession(token, await sessionApi.getMe(token));
+    if (await hasRecordsOf(userId)) return saveAndBeginSession(token, await request('GET', '/me', { token }));
     // iOS keeps the keychain when the app is deleted, and a new install must not inherit the sign-in.
     await bestEffort(forgetSession(token, { revoke: true }));
   }
@@ -55,27 +71,23 @@ async function saveAndBeginSession(token: string, me: Me): Promise<void> {
 }
 
 export function requestSignInCode(email: string, language: Language): Promise<CodeRequested> {
-  return sessionApi.requestCode(email, language);
+  return request('POST', '/auth/code/request', { body: { email, language }, token: null });
 }
 
 export async function signIn(email: string, code: string, language: Language): Promise<void> {
-  const { token, ...me } = await sessionApi.verifyCode(email, code, language);
+  const body = { email, code, language };
+  const { token, ...me } = await request<SignedIn>('POST', '/auth/code/verify', { body, token: null });
   await saveAndBeginSession(token, me);
 }
 
 /** Forgets the session in memory only, as the end of the process does. */
 export function unloadSession(status: 'signedOut' | 'loading'): void {
   sessionStops().forEach((stop) => stop());
-  apiSession.setState({ token: null, onRefused: undefined });
+  apiSession.setState({ token: null }, true);
   useSession.setState({ status, me: null, scope: {} });
   FEATURES.forEach(({ reset }) => reset?.());
-  queryClient.clear();
   // It may name a client.
   hideToast();
-}
-
-export function eraseCaches(userId: string): Promise<void> {
-  return bestEffort(...FEATURES.map(({ eraseCache }) => eraseCache?.(userId)));
 }
 
 async function endSession({ byChoice }: { byChoice: boolean }): Promise<void> {
@@ -86,7 +98,7 @@ async function endSession({ byChoice }: { byChoice: boolean }): Promise<void> {
   const erasing = bestEffort(
     forgetSession(token, { revoke: byChoice }),
     storedProfile.clear(userId),
-    eraseCaches(userId),
+    deleteCaches(userId),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
     ...FEATURES.map(({ onSignOut }) => onSignOut?.(userId, { byChoice })),

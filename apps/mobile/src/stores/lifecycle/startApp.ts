@@ -3,6 +3,7 @@ import { socketTransport, type RealtimeTransport } from '@/services/api/socket';
 import { watchNetwork } from '@/services/device/network';
 import { deviceGateway } from '@/services/push/deviceGateway';
 import type { PushGateway } from '@/services/push/gateway';
+import { deleteCaches } from '@/services/storage/recordStore';
 import { watchPushes } from '@/stores/alerts/feature';
 import { revokeSignedOutTokens } from '@/stores/session/credentials';
 import { currentUser, useSession } from '@/stores/session/session';
@@ -11,7 +12,7 @@ import { isOnline, networkChanged, reconnect, useConnection } from '@/stores/sha
 import { bestEffort, logUnexpected } from '@/utils/errors';
 import { FEATURES } from './features';
 import { resync } from './resync';
-import { eraseCaches, restoreSession, unloadSession } from './signIn';
+import { restoreSession, unloadSession } from './signIn';
 
 const REVOKE_INTERVAL_MS = 30_000;
 
@@ -67,5 +68,5 @@ export async function prepareToReload(): Promise<void> {
   const user = currentUser();
   if (!user || !isOnline()) return;
   unloadSession('loading');
-  await eraseCaches(user.userId);
+  await bestEffort(deleteCaches(user.userId));
 }

@@ -1,7 +1,7 @@
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import * as z from 'zod/mini';
-import { createStore } from 'zustand';
+import { request } from '@/services/api/client';
 import { serverSuffix, serverUrl, useServer } from '@/services/api/serverUrl';
-import { sessionApi } from '@/services/api/session';
 import { parseStored } from '@/services/storage/recordStore';
 import { readSecret, writeSecret } from '@/services/storage/secrets';
 import { isTemporary } from '@/utils/errors';
@@ -15,27 +15,23 @@ const credentials = z.object({
   unrevoked: z.array(z.string()),
 });
 type Credentials = z.infer<typeof credentials>;
-export type SavedSession = NonNullable<Credentials['session']>;
-
-/** Each write reads first, so they run one after another. */
-const writes = createStore<{ last: Promise<unknown> }>(() => ({ last: Promise.resolve() }));
+type SavedSession = NonNullable<Credentials['session']>;
 
 async function read(name = secretName()): Promise<Credentials> {
   const json = await readSecret(name).catch(() => null);
   return parseStored(credentials, json) ?? { session: null, unrevoked: [] };
 }
 
-function update(change: (current: Credentials) => Partial<Credentials>, name = secretName()): Promise<void> {
-  const write = writes.getState().last.then(async () => {
+/** Each update reads and then writes, so only one runs at a time. */
+const update = limitAsync(
+  async (change: (current: Credentials) => Partial<Credentials>, name = secretName()) => {
     const current = await read(name);
     await writeSecret(name, JSON.stringify({ ...current, ...change(current) }));
-  });
-  writes.setState({ last: write.catch(() => undefined) });
-  return write;
-}
+  },
+  1,
+);
 
 export async function readSession(): Promise<SavedSession | null> {
-  await writes.getState().last;
   return (await read()).session;
 }
 
@@ -60,7 +56,7 @@ export async function revokeSignedOutTokens(): Promise<void> {
   if (!useServer.getState().known.includes(server)) return;
   for (const token of (await read(name)).unrevoked) {
     try {
-      await sessionApi.signOut(token, server);
+      await request('POST', '/auth/sign-out', { token, server });
     } catch (error) {
       if (isTemporary(error)) return;
     }

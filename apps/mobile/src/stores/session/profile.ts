@@ -1,4 +1,5 @@
 import {
+  FIRST_DATA_EPOCH,
   LANGUAGES,
   timeZoneNamed,
   type ChannelType,
@@ -15,23 +16,22 @@ import { getCalendars } from 'expo-localization';
 import * as z from 'zod/mini';
 import { getStrings, problemCode } from '@/i18n';
 import { onboardingStrings } from '@/i18n/strings/onboarding';
-import { sessionApi } from '@/services/api/session';
-import {
-  defineRecordStore,
-  flagOrFalse,
-  nullableText,
-  openEnum,
-  SOLE_RECORD,
-} from '@/services/storage/recordStore';
+import { request } from '@/services/api/client';
+import { defineRecordStore, SOLE_RECORD } from '@/services/storage/recordStore';
 import type { Feature } from '@/stores/shared/feature';
 import { showToast } from '@/stores/shared/toast';
 import { bestEffort } from '@/utils/errors';
 import { revokeSignedOutTokens } from './credentials';
 import { useSession } from './session';
 
+/** One of the API's enums. Any text passes, as a newer server has values that this app lacks. */
+function openEnum<T extends string>(): z.ZodMiniType<T> {
+  return z.custom<T>((value) => typeof value === 'string');
+}
+
+/** Part of the sign-in, and not a cache: without it the app could not open offline after an upgrade. */
 export const storedProfile = defineRecordStore<Me>(
   'me',
-  1,
   z.looseObject({
     user: z.looseObject({
       userId: z.string(),
@@ -39,7 +39,7 @@ export const storedProfile = defineRecordStore<Me>(
       displayName: z.string(),
       role: z.nullable(openEnum<Role>()),
       notificationsOn: z.boolean(),
-      away: flagOrFalse,
+      away: z._default(z.boolean(), false),
       language: z.catch(z.enum(LANGUAGES), 'en'),
     }),
     company: z.nullable(
@@ -64,9 +64,10 @@ export const storedProfile = defineRecordStore<Me>(
     ),
     server: z.looseObject({
       pushRelay: z.boolean(),
-      standInPath: nullableText,
+      standInPath: z.nullable(z.string()),
       channelTypes: z.array(openEnum<ChannelType>()),
       standInTypes: z._default(z.array(openEnum<ChannelType>()), []),
+      dataEpoch: z._default(z.string(), FIRST_DATA_EPOCH),
     }),
   }),
 );
@@ -81,7 +82,7 @@ export function setMe(me: Me): void {
 
 async function refreshMe(): Promise<void> {
   const before = useSession.getState().me;
-  const me = await sessionApi.getMe();
+  const me = await request<Me>('GET', '/me');
   // A change that came meanwhile is newer than this answer.
   if (useSession.getState().me === before) setMe(me);
   if (me.membership?.status === 'invited') await acceptInvitation();
@@ -89,18 +90,49 @@ async function refreshMe(): Promise<void> {
 
 /** As signing in does, so that someone invited afterwards need not sign in again. */
 export async function acceptInvitation(): Promise<void> {
-  const me = await sessionApi.join();
+  const me = await request<Me>('POST', '/me/join');
   setMe(me);
   if (me.company)
     showToast({ title: getStrings(onboardingStrings).joined(me.company.name), tone: 'success' });
 }
 
 export async function saveProfile(change: ProfileChange): Promise<void> {
-  setMe(await sessionApi.updateMe(change));
+  setMe(await request('PATCH', '/me', { body: change }));
 }
 
 export function useSaveProfile(): UseMutationResult<void, Error, ProfileChange> {
   return useMutation({ mutationFn: saveProfile });
+}
+
+export async function createCompany(name: string, timeZone = phoneTimeZone()): Promise<void> {
+  try {
+    setMe(await request('POST', '/companies', { body: { name, timeZone } }));
+  } catch (error) {
+    if (problemCode(error) === 'invitation_waiting') return acceptInvitation();
+    // A phone can know a zone that is newer than the server's list.
+    if (problemCode(error) === 'invalid_time_zone' && timeZone !== 'UTC') return createCompany(name, 'UTC');
+    throw error;
+  }
+}
+
+export async function saveCompany(change: CompanyChange): Promise<void> {
+  setMe(await request('PATCH', '/company', { body: change }));
+}
+
+export async function deleteCompany(): Promise<void> {
+  setMe(await request('DELETE', '/company'));
+}
+
+export function useTimeZones(): UseQueryResult<TimeZonePlace[]> {
+  return useQuery({
+    queryKey: ['time-zones'],
+    queryFn: async () => (await request<{ places: TimeZonePlace[] }>('GET', '/time-zones')).places,
+  });
+}
+
+/** UTC if the phone has no zone, or only an offset. */
+export function phoneTimeZone(): string {
+  return timeZoneNamed(getCalendars()[0].timeZone ?? '') ?? 'UTC';
 }
 
 export const profileFeature: Feature = {
@@ -113,34 +145,3 @@ export const profileFeature: Feature = {
   },
   onResync: () => void bestEffort(revokeSignedOutTokens(), refreshMe()),
 };
-
-export async function createCompany(name: string, timeZone = phoneTimeZone()): Promise<void> {
-  try {
-    setMe(await sessionApi.createCompany({ name, timeZone }));
-  } catch (error) {
-    if (problemCode(error) === 'invitation_waiting') return acceptInvitation();
-    // A phone can know a zone that is newer than the server's list.
-    if (problemCode(error) === 'invalid_time_zone' && timeZone !== 'UTC') return createCompany(name, 'UTC');
-    throw error;
-  }
-}
-
-export async function saveCompany(change: CompanyChange): Promise<void> {
-  setMe(await sessionApi.updateCompany(change));
-}
-
-export async function deleteCompany(): Promise<void> {
-  setMe(await sessionApi.deleteCompany());
-}
-
-export function useTimeZones(): UseQueryResult<TimeZonePlace[]> {
-  return useQuery({
-    queryKey: ['time-zones'],
-    queryFn: async () => (await sessionApi.listTimeZones()).places,
-  });
-}
-
-/** UTC if the phone has no zone, or only an offset. */
-export function phoneTimeZone(): string {
-  return timeZoneNamed(getCalendars()[0].timeZone ?? '') ?? 'UTC';
-}

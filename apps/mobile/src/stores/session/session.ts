@@ -1,7 +1,7 @@
 import type { Me, User } from '@sales-chat/core';
 import { create } from 'zustand';
 
-export interface SessionState {
+interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn';
   me: Me | null;
   /** Replaced when a session ends, and with it every `perSession` object. */
@@ -33,4 +33,10 @@ export function perSession<State extends object>(makeState: () => State): () => 
     states.set(scope, state);
     return state;
   };
+}
+
+/** For work that awaits. The function that it gives tells whether the present session has since ended. */
+export function watchSessionEnd(): () => boolean {
+  const { scope } = useSession.getState();
+  return () => scope !== useSession.getState().scope;
 }

@@ -24,8 +24,8 @@ export interface Feature {
   onBackground?: () => void;
   /** The session has ended: forget it in memory. */
   reset?: () => void;
-  /** Deletes from the phone what the server can give again: at sign-out, and after a crash. */
-  eraseCache?: (userId: string) => Promise<unknown>;
+  /** The server was restored from a backup. Runs after `reset`, and before the session begins again. */
+  onRestore?: () => Promise<unknown>;
   /** The user signed out (`byChoice`), or the server ended the sign-in. Runs after `reset`. */
   onSignOut?: (userId: string, how: { byChoice: boolean }) => Promise<unknown> | undefined;
 }

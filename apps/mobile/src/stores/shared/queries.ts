@@ -1,10 +1,15 @@
-import type { User } from '@sales-chat/core';
 import { MutationCache, QueryCache, QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import * as z from 'zod/mini';
-import { defineRecordStore, SOLE_RECORD } from '@/services/storage/recordStore';
-import { bestEffort, logUnexpected } from '@/utils/errors';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
+import { request } from '@/services/api/client';
+import { defineCache, delayedSave, SOLE_RECORD } from '@/services/storage/recordStore';
+import { logUnexpected } from '@/utils/errors';
 import { vibrate } from '@/utils/vibrate';
-import type { Feature, Unsubscribe } from './feature';
+import type { Feature } from './feature';
 
 /** For data that is only fetched. Socket events and resyncs say when it is stale, so no timer does. */
 export const queryClient = new QueryClient({
@@ -23,32 +28,58 @@ export const queryClient = new QueryClient({
   },
 });
 
-interface StoredListOptions<Item> {
-  /** Its query key, and its name on disk. */
-  name: string;
-  fetchList: () => Promise<{ items: Item[] }>;
-  idOf: (item: Item) => string;
-  storedItem: z.ZodMiniType<Item>;
-  /** Whether the signed-in user may fetch it. */
-  isAllowed: () => boolean;
-}
+/** Begins the key of each query whose last answer is kept on the phone. */
+const CACHED = 'cached';
 
-export interface StoredList<Item> {
+const cachedQueries = defineCache<PersistedClient>('queries');
+
+const saveQueriesSoon = delayedSave((userId: string, client: PersistedClient) =>
+  cachedQueries.write(userId, SOLE_RECORD, client),
+);
+
+// TanStack's own AsyncStorage persister cannot cancel a delayed write, which would then outlive a sign-out.
+const persisterOf = (userId: string): Persister => ({
+  persistClient: (client) => saveQueriesSoon(userId, client),
+  restoreClient: async () => (await cachedQueries.readAll(userId)).get(SOLE_RECORD),
+  removeClient: () => cachedQueries.clear(userId),
+});
+
+export const queriesFeature: Feature = {
+  load: ({ userId }) =>
+    persistQueryClientRestore({ queryClient, persister: persisterOf(userId), maxAge: Infinity }),
+  start: ({ userId }) => [
+    persistQueryClientSubscribe({
+      queryClient,
+      persister: persisterOf(userId),
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ queryKey, state }) => queryKey[0] === CACHED && state.data !== undefined,
+        shouldDehydrateMutation: () => false,
+      },
+    }),
+    saveQueriesSoon.cancel,
+  ],
+  onRoleChange: () => void queryClient.resetQueries({ queryKey: [CACHED] }),
+  onBackground: saveQueriesSoon.flush,
+  reset: () => queryClient.clear(),
+};
+
+interface CachedList<Item> {
   useList: () => UseQueryResult<Item[]>;
+  items: () => Item[];
   /** Never rejects: a failure is in the query's state. */
   refresh: () => Promise<void>;
   /** Takes an item from an event, or from the answer to a change. */
   upsert: (item: Item) => void;
-  /** Loads, saves, refreshes and erases it. Spread it into the feature that owns the list. */
-  feature: Feature;
 }
 
-/** A query whose last answer is kept on the phone, so that it is there after an offline launch. */
-export function defineStoredList<Item>(options: StoredListOptions<Item>): StoredList<Item> {
-  const { name, fetchList, idOf, storedItem, isAllowed } = options;
-  const stored = defineRecordStore<Item[]>(name, 1, z.array(storedItem));
-  const queryKey = [name];
-  const query = { queryKey, queryFn: async () => (await fetchList()).items };
+/** The API's list at `path`, which is there after an offline launch too. It is fetched only if `isAllowed`. */
+export function defineCachedList<Item>(
+  path: string,
+  idOf: (item: Item) => string,
+  isAllowed: () => boolean,
+): CachedList<Item> {
+  const queryKey = [CACHED, path];
+  const query = { queryKey, queryFn: async () => (await request<{ items: Item[] }>('GET', path)).items };
 
   async function refresh(): Promise<void> {
     // An answer already on its way may be older than whatever prompted this.
@@ -65,28 +96,10 @@ export function defineStoredList<Item>(options: StoredListOptions<Item>): Stored
     if (queryClient.isFetching({ queryKey })) void refresh();
   }
 
-  function saveChanges({ userId }: User): Unsubscribe {
-    let saved = queryClient.getQueryData<Item[]>(queryKey);
-    return queryClient.getQueryCache().subscribe(() => {
-      const items = queryClient.getQueryData<Item[]>(queryKey);
-      if (items === saved) return;
-      saved = items;
-      void bestEffort(items ? stored.write(userId, SOLE_RECORD, items) : stored.remove(userId, SOLE_RECORD));
-    });
-  }
-
   return {
     useList: () => useQuery({ ...query, enabled: isAllowed }),
+    items: () => queryClient.getQueryData<Item[]>(queryKey) ?? [],
     refresh,
     upsert,
-    feature: {
-      async load({ userId }) {
-        queryClient.setQueryData(queryKey, (await stored.readAll(userId)).get(SOLE_RECORD));
-      },
-      start: (user) => [saveChanges(user)],
-      onResync: () => void refresh(),
-      onRoleChange: () => void queryClient.resetQueries({ queryKey }),
-      eraseCache: stored.clear,
-    },
   };
 }

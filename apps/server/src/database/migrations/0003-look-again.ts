@@ -1,7 +1,12 @@
 import { type Migration, sql } from 'kysely';
 
-/** Puts the push queue on a due time. What was queued, and what each tray holds, is carried over. */
+/**
+ * Gives the data an epoch, and puts the push queue on a due time. What was queued, and what each tray holds, is
+ * carried over.
+ */
 const SCRIPT = `
+  alter table installation add data_epoch text not null default '0';
+
   drop table push_lease;
 
   alter table push_jobs

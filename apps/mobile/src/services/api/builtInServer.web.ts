@@ -1,3 +1,0 @@
-export function builtInServer(): string {
-  return window.location.origin;
-}
