@@ -1,7 +1,7 @@
 import { DATA_EPOCH_HEADER } from '@sales-chat/core';
 import { accountRoutes, signInRoutes } from './account/routes.ts';
 import { STAND_IN_PREFIX } from './adapters/registry.ts';
-import { requireSignIn } from './auth/guard.ts';
+import { requireSignIn } from './auth/sessions.ts';
 import { channelRoutes } from './channels/routes.ts';
 import { Refusal } from './common/errors.ts';
 import { companyRoutes } from './company/routes.ts';

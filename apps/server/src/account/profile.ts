@@ -2,7 +2,7 @@ import type { Me, Membership, ProfileChange } from '@sales-chat/core';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import { recheckTrays } from '../alerts/push-jobs.ts';
-import { type Identity, identityOfSession, memberOf, type Profile } from '../auth/identity.ts';
+import { findIdentities, type Identity, memberOf, type Profile } from '../auth/identity.ts';
 import { announceProfile, memberRenamed, teamChanged } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
@@ -74,7 +74,7 @@ export async function readMe(
   request: FastifyRequest,
   sessionId = request.identity.sessionId,
 ): Promise<Me> {
-  const identity = await identityOfSession(context.db, sessionId);
+  const [identity] = await findIdentities(context.db, 's.id', sessionId);
   if (!identity) throw new Refusal('unauthorized');
   return toMe(context, request, identity);
 }

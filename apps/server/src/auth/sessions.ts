@@ -1,12 +1,23 @@
+import rateLimit from '@fastify/rate-limit';
 import { DAY, MINUTE, type PushRegistration } from '@sales-chat/core';
+import type { FastifyRequest } from 'fastify';
 import { type Expression, sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { Refusal } from '../common/errors.ts';
 import { plus } from '../common/time.ts';
 import { hashToken, randomToken } from '../common/vault.ts';
 import type { Context } from '../context.ts';
 import { inTransaction } from '../database/connect.ts';
+import type { Api } from '../http/api.ts';
 import { sessionRoom } from '../notices.ts';
 import { findIdentities, type Identity } from './identity.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route that needs a token. */
+    identity: Identity;
+  }
+}
 
 const UNUSED_LIFE_MS = 90 * DAY;
 const RECORD_USE_EVERY_MS = 60 * MINUTE;
@@ -49,6 +60,31 @@ export async function resumeSession(
       .catch(() => undefined);
   }
   return identity;
+}
+
+export async function authenticate(context: Context, request: FastifyRequest): Promise<Identity> {
+  const token = /^Bearer\s+(\S+)\s*$/i.exec(request.headers.authorization ?? '')?.[1];
+  const identity = token && (await resumeSession(context, token));
+  if (!identity) throw new Refusal('unauthorized');
+  return identity;
+}
+
+/** Makes every route of this scope need a token, and counts its requests against the user's limit. */
+export async function requireSignIn(api: Api, context: Context): Promise<void> {
+  await api.register(rateLimit, { global: false });
+  api.decorateRequest('identity');
+  api.addHook('onRequest', async (request) => {
+    request.identity = await authenticate(context, request);
+  });
+  api.addHook(
+    'onRequest',
+    api.rateLimit({
+      max: context.settings.rateLimitPerMinute,
+      timeWindow: MINUTE,
+      keyGenerator: (request) => request.identity.user.userId,
+      errorResponseBuilder: () => new Refusal('too_many_requests'),
+    }),
+  );
 }
 
 /** Ends their pushes and sockets too. */

@@ -141,9 +141,10 @@ async function load(
       totals.rows += await insertBatch(client, table, saved.columns, await text(entry.content));
       progress('Rows', totals.rows, rowCountOf(manifest));
     } else {
-      const id = /^media\/([\w-]+)$/.exec(entry.name)?.[1];
-      if (!id) throw new Error(`the entry ${entry.name} is unknown`);
-      await fs.writeFile(path.join(stagingDir, id), entry.content, { mode: 0o600, flush: true });
+      if (!path.posix.normalize(entry.name).startsWith('media/'))
+        throw new Error(`the entry ${entry.name} is unknown`);
+      const file = path.join(stagingDir, path.basename(entry.name));
+      await fs.writeFile(file, entry.content, { mode: 0o600, flush: true });
       progress('Photos', ++totals.files);
     }
   }

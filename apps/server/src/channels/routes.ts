@@ -1,6 +1,5 @@
 import { channel, channelChange, channelConnection, channelList, connectedChannel } from '@sales-chat/core';
-import { headOnly } from '../auth/guard.ts';
-import { headOf } from '../auth/identity.ts';
+import { headOf, headOnly } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { type Api, idParams } from '../http/api.ts';
 import { connectChannel, disconnectChannel, listChannels, setBusinessAccount } from './connections.ts';

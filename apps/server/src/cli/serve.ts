@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
-import { destination, type Logger, pino } from 'pino';
+import { destination, pino } from 'pino';
 import { hasErrorCode, StartupError } from '../common/errors.ts';
-import { startServer } from '../server.ts';
+import { type RunningServer, startServer } from '../server.ts';
 import { lanAddresses } from '../settings/addresses.ts';
 import type { Environment } from '../settings/env-file.ts';
 import { readSettings, type Settings } from '../settings/settings.ts';
@@ -19,22 +19,16 @@ export async function serve(env: Environment, options: { lan?: boolean }): Promi
       throw explainListenFailure(error, settings);
     },
   );
-  const stopAsked = waitForSignal();
+  // The listeners stay: under npm, one Ctrl+C arrives twice, and the second must not cut a send off.
+  const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   console.log(banner(settings, server));
   await stopAsked;
   console.log('Stopping, once the sends under way are done.');
-  setTimeout(() => giveUp(log), STOP_LIMIT_MS);
+  setTimeout(() => {
+    log.error('Could not stop in time. Sends that were cut off are settled at the next start');
+    process.exit(1);
+  }, STOP_LIMIT_MS);
   await server.close();
-}
-
-/** The listeners stay: under npm, one Ctrl+C arrives twice, and the second must not cut a send off. */
-function waitForSignal(): Promise<unknown> {
-  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-}
-
-function giveUp(log: Logger): never {
-  log.error('Could not stop in time. Sends that were cut off are settled at the next start');
-  process.exit(1);
 }
 
 function explainListenFailure(error: unknown, { port, host }: Settings): unknown {
@@ -51,13 +45,7 @@ function explainListenFailure(error: unknown, { port, host }: Settings): unknown
   return error;
 }
 
-interface Addresses {
-  url: string;
-  port: number;
-  standInUrl: string | null;
-}
-
-function banner(settings: Settings, { url, port, standInUrl }: Addresses): string {
+function banner(settings: Settings, { url, port, standInUrl }: RunningServer): string {
   const onPhone = settings.mode === 'lan' ? lanAddresses().map((address) => `http://${address}:${port}`) : [];
   const rows = [
     ['App', settings.publicUrl ?? url],

@@ -2,8 +2,7 @@ import { companyChange, isErrorCode, me, newCompany, timeZoneList } from '@sales
 import { rawTimeZones } from '@vvo/tzdb';
 import type { FastifySchemaValidationError } from 'fastify';
 import { readMe } from '../account/profile.ts';
-import { headOnly } from '../auth/guard.ts';
-import { headOf } from '../auth/identity.ts';
+import { headOf, headOnly } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import type { Api } from '../http/api.ts';

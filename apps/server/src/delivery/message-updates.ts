@@ -8,14 +8,13 @@ import type { Context } from '../context.ts';
 import { changeInQueue } from '../conversations/background-changes.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import { channelRefs, insertAll, runTogether, type Statement } from '../database/queries.ts';
-import type { ChannelRecord, MessageRecord, Schema, SendCallRecord } from '../database/schema.ts';
+import type { ChannelRecord, MessageRecord, Schema } from '../database/schema.ts';
 import type { OfChannel } from '../database/tables/columns.ts';
 import { wasErased } from '../erasure/erase.ts';
 import { discardAttachments } from '../media/files.ts';
 import { completeQuote, refreshQuotesOf } from './quotes.ts';
-import type { Observation } from './send-status.ts';
 import { readMessage } from './stored-messages.ts';
-import { findCall, TrackedReply } from './tracked-reply.ts';
+import { findCall, type Observation, TrackedReply } from './tracked-reply.ts';
 
 /** As long as a channel goes on retrying the webhook of the message that an update is about. */
 const PARKED_UPDATE_LIFE_MS = 7 * DAY;
@@ -24,7 +23,6 @@ const EARLY_ECHO_LIFE_MS = 30 * DAY;
 export const DELETED = { kind: 'deleted' as const, text: '', attachments: [] };
 
 type Parked = Schema['parked_news'];
-type StatusUpdate = Extract<MessageUpdate, { type: 'status' }>;
 
 /** Applies a status, reaction or deletion. One that has come before its message is parked until that does. */
 export async function receiveUpdate(
@@ -33,7 +31,7 @@ export async function receiveUpdate(
   received: MessageUpdate,
 ): Promise<void> {
   const update = { ...received, at: cappedAt(context.now(), received.at).getTime() };
-  if (await apply(context, channel.id, update)) {
+  if (await applyUpdate(context, channel.id, update)) {
     const failure = update.type === 'status' && update.status === 'failed' ? update.failure : null;
     if (failure) await receiveAccountNews(context, channel, { kind: 'failure', failure }, received.at);
     return;
@@ -42,8 +40,8 @@ export async function receiveUpdate(
   if (await wasErased(context, channel.id, update.targetId)) return;
   const owner = { company_id: channel.company_id, channel_id: channel.id };
   await runTogether(context.db, parkUpdate(owner, update, context.now()));
-  // Its message may have been committed meanwhile. Intake looks for parked updates after its commit, so one
-  // of us finds the other.
+  // Its message may have been committed meanwhile. Intake looks for parked updates after its commit, so
+  // whichever comes second applies it.
   await applyParkedUpdates(context, [[channel.id, update.targetId]]);
 }
 
@@ -68,7 +66,7 @@ export async function applyParkedUpdates(
       select * from parked_news where channel_id = wanted.channel_id and target_id = wanted.ref offset 0
     ) parked order by parked.id`.execute(context.db);
   for (const { id, channel_id, news: update } of rows) {
-    if (await apply(context, channel_id, update))
+    if (await applyUpdate(context, channel_id, update))
       await context.db.deleteFrom('parked_news').where('id', '=', id).execute();
   }
 }
@@ -86,30 +84,27 @@ async function applyUpdatesOfRecordedCalls(context: Context): Promise<void> {
 }
 
 /** False if its message is not known. */
-async function apply(context: Context, channelId: string, update: Parked['news']): Promise<boolean> {
+async function applyUpdate(context: Context, channelId: string, update: Parked['news']): Promise<boolean> {
   if (update.type === 'quote')
     return changeInQueue(context, update.conversationId, (changes) => completeQuote(changes, update));
   const callId = update.type === 'status' ? update.callId : null;
   const call = await findCall(context.db, channelId, { callId, externalId: update.targetId });
   if (!call || update.type !== 'status') return updateMessage(context, channelId, update, call?.message_id);
-  await applyStatus(context, call, update);
-  return true;
-}
 
-function applyStatus(context: Context, call: SendCallRecord, update: StatusUpdate): Promise<void> {
   const observation: Observation = {
     outcome: update.status,
     at: cappedAt(context.now(), update.at),
     externalId: update.targetId,
   };
   if (update.status === 'failed') observation.failure = update.failure;
-  return changeInQueue(context, call.conversation_id, async (changes) => {
+  await changeInQueue(context, call.conversation_id, async (changes) => {
     // Its client may have been erased meanwhile.
     if ((await changes.lockAll([call.conversation_id])).length === 0) return;
     const reply = await TrackedReply.load(changes, call);
     await reply.observe(call.id, observation);
     await reply.settle();
   });
+  return true;
 }
 
 /**

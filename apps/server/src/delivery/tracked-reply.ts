@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { type Message, SECOND, type SendFailure } from '@sales-chat/core';
 import { sql } from 'kysely';
+import type { CallFailure } from '../adapters/shared/failures.ts';
 import { plus } from '../common/time.ts';
 import { clearNotDelivered, latestAnswer, readAnswer, RecentHistory } from '../conversations/answers.ts';
 import { lockActiveMember } from '../conversations/assignment.ts';
@@ -8,14 +10,96 @@ import type { LockedConversation } from '../conversations/locked-conversation.ts
 import type { Database } from '../database/connect.ts';
 import { isId, runTogether, updateAll } from '../database/queries.ts';
 import type { AnswerRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
-import { type Observation, observe, type SendStatus, sendStatusOf, wasAccepted } from './send-status.ts';
+
+export const CALL_TIMEOUT_MS = 20 * SECOND;
+
+type Outcome = SendCallRecord['outcome'];
+
+/** A call keeps its highest outcome, so that responses and statuses give the same result in any order. */
+const RANK: Record<Outcome, number> = {
+  sending: 0,
+  unconfirmed: 1,
+  refused: 2,
+  sent: 3,
+  failed: 4,
+  delivered: 5,
+};
+
+export interface Observation {
+  outcome: Exclude<Outcome, 'sending'>;
+  at: Date;
+  externalId?: string;
+  failure?: CallFailure;
+}
+
+function withObservation(
+  call: SendCallRecord,
+  { outcome, at, externalId, failure }: Observation,
+): SendCallRecord {
+  // Any status proves that the channel accepted the call, which it can only have done before the call timed
+  // out.
+  const started = call.started_at.getTime();
+  const acceptedAt = new Date(Math.min(Math.max(at.getTime(), started), started + CALL_TIMEOUT_MS));
+  return {
+    ...call,
+    ...(RANK[outcome] > RANK[call.outcome] && { outcome, failure: failure ?? null }),
+    external_id: externalId ?? call.external_id,
+    accepted_at: call.accepted_at ?? (RANK[outcome] >= RANK.sent ? acceptedAt : null),
+  };
+}
+
+/** What a reply's calls add up to. */
+interface SendStatus {
+  status: Message['status'];
+  failure: SendFailure | null;
+  externalId: string | null;
+  /** When the last of its parts was accepted. Null unless all went out. */
+  acceptedAt: Date | null;
+  /** The first part that has not gone out, with the calls made for it in any attempt. */
+  missing: { partIndex: number; calls: SendCallRecord[] } | null;
+}
+
+const hasGoneOut = (status: MessageRecord['status'] | Outcome): boolean =>
+  status === 'sent' || status === 'delivered';
+const wentOut = ({ outcome }: SendCallRecord): boolean => hasGoneOut(outcome);
+
+/** `calls` are in the order made. */
+function sendStatusOf(partsTotal: number, calls: SendCallRecord[], inOutbox: boolean): SendStatus {
+  const parts = Array.from({ length: partsTotal }, (_, index) =>
+    calls.filter((call) => call.part_index === index),
+  );
+  const sent = parts.flatMap((made) => made.find(wentOut) ?? []);
+  const externalId = (sent[0] ?? calls.at(-1))?.external_id ?? null;
+  const partIndex = parts.findIndex((made) => !made.some(wentOut));
+
+  if (partIndex === -1) {
+    const delivered = parts.every((made) => made.some(({ outcome }) => outcome === 'delivered'));
+    const acceptedAt = new Date(
+      Math.max(...sent.map((call) => (call.accepted_at ?? call.started_at).getTime())),
+    );
+    return { status: delivered ? 'delivered' : 'sent', failure: null, externalId, acceptedAt, missing: null };
+  }
+
+  const missing = { partIndex, calls: parts[partIndex] ?? [] };
+  if (inOutbox) return { status: 'pending', failure: null, externalId, acceptedAt: null, missing };
+  // A part has no call if sending stopped at the part before it, and that part was confirmed only later.
+  const { code, cause, reason }: CallFailure = missing.calls.at(-1)?.failure ?? {
+    code: 'interrupted',
+    reason: null,
+  };
+  const failure = { code, ...(cause && { cause }), reason, partsSent: sent.length, partsTotal };
+  return { status: 'failed', failure, externalId, acceptedAt: null, missing };
+}
+
+/** Whether the channel took every part at some time, whatever it reported since. */
+function wasAccepted(partsTotal: number, calls: SendCallRecord[]): boolean {
+  return new Set(calls.filter((call) => call.accepted_at).map((call) => call.part_index)).size === partsTotal;
+}
 
 export interface ReplyRef {
   conversation_id: string;
   message_id: string;
 }
-
-const hasGoneOut = (status: MessageRecord['status']): boolean => status === 'sent' || status === 'delivered';
 
 /** Rows that came as JSON, to save round trips. Their times are the columns that end in `_at`. */
 function parseRows<T>(json: string): T {
@@ -73,7 +157,7 @@ export class TrackedReply {
 
   async observe(callId: string, observation: Observation): Promise<void> {
     const call = this.calls.find(({ id }) => id === callId);
-    const observed = call && observe(call, observation);
+    const observed = call && withObservation(call, observation);
     if (!call || !observed || isDeepStrictEqual(call, observed)) return;
     const isAcceptance = !call.accepted_at && observed.accepted_at;
     await runTogether(this.changes.tx, updateAll('send_calls', [Object.assign(call, observed)]));

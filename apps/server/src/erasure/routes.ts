@@ -1,6 +1,5 @@
 import { erasureList } from '@sales-chat/core';
-import { headOnly } from '../auth/guard.ts';
-import { headOf, memberOf } from '../auth/identity.ts';
+import { headOf, headOnly, memberOf } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { asMember } from '../database/row-security.ts';
 import { type Api, done, DONE, idParams } from '../http/api.ts';

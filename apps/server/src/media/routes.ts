@@ -3,7 +3,7 @@ import staticFiles from '@fastify/static';
 import { attachment, MAX_PHOTO_BYTES, mediaLink } from '@sales-chat/core';
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
-import { authenticate } from '../auth/guard.ts';
+import { authenticate } from '../auth/sessions.ts';
 import { type Identity, memberOf } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';

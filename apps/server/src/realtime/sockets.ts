@@ -1,6 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
-import { type Identity, identityOfSession } from '../auth/identity.ts';
+import { findIdentities, type Identity } from '../auth/identity.ts';
 import { resumeSession } from '../auth/sessions.ts';
 import type { Context } from '../context.ts';
 import { isRefusedLocally } from '../http/local-guard.ts';
@@ -29,18 +29,7 @@ export class Sockets {
 
   /** Not part of the constructor, as the cluster's adapter must be set before any socket joins a room. */
   acceptConnections(): void {
-    this.io.use((socket, next) => {
-      this.identify(socket).then(
-        (identity) => {
-          socket.data = identity;
-          next(identity ? undefined : new Error('unauthorized'));
-        },
-        (error: unknown) => {
-          this.context.log.error({ err: error }, 'A socket could not be checked');
-          next(new Error('unavailable'));
-        },
-      );
-    });
+    this.io.use((socket, next) => void this.identify(socket).then(next));
     this.io.on('connection', (socket) => {
       joinWrites(socket);
       closeWhenFarBehind(socket);
@@ -79,14 +68,21 @@ export class Sockets {
     this.io.engine.close();
   }
 
-  private async identify(socket: Socket): Promise<Identity | null> {
+  /** Gives the error with which to refuse the socket, if there is one. */
+  private async identify(socket: Socket): Promise<Error | undefined> {
     const token: unknown = socket.handshake.auth.token;
-    return typeof token === 'string' ? resumeSession(this.context, token) : null;
+    try {
+      socket.data = typeof token === 'string' && (await resumeSession(this.context, token));
+      return socket.data ? undefined : new Error('unauthorized');
+    } catch (error) {
+      this.context.log.error({ err: error }, 'A socket could not be checked');
+      return new Error('unavailable');
+    }
   }
 
   private async recheck(socket: Socket): Promise<void> {
     try {
-      const identity = await identityOfSession(this.context.db, (socket.data as Identity).sessionId);
+      const [identity] = await findIdentities(this.context.db, 's.id', (socket.data as Identity).sessionId);
       if (!identity) socket.disconnect();
       else if (socket.connected) moveTo(socket, roomsOf(identity));
     } catch {

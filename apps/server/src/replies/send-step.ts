@@ -5,8 +5,7 @@ import { laterOf, plus, toIso } from '../common/time.ts';
 import type { ChangeSet } from '../conversations/change-set.ts';
 import { insertAll, runTogether, updateAll } from '../database/queries.ts';
 import type { ContactRecord, MessageRecord, OutboxRecord, SendCallRecord } from '../database/schema.ts';
-import { CALL_TIMEOUT_MS, type Observation } from '../delivery/send-status.ts';
-import { TrackedReply } from '../delivery/tracked-reply.ts';
+import { CALL_TIMEOUT_MS, type Observation, TrackedReply } from '../delivery/tracked-reply.ts';
 import { DueWork, nextRetryAt } from '../work/due-work.ts';
 
 /** After this, whoever was making the call is taken to have died. */

@@ -1,6 +1,5 @@
 import { dismissalsPage, dismissalsQuery, stats, statsQuery } from '@sales-chat/core';
-import { headOnly } from '../auth/guard.ts';
-import { headOf } from '../auth/identity.ts';
+import { headOf, headOnly } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { asMember } from '../database/row-security.ts';
 import type { Api } from '../http/api.ts';

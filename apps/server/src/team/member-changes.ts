@@ -1,19 +1,24 @@
-import type { Member, MemberChange } from '@sales-chat/core';
+import { holdsAlert, MAX_ALERTS_AT_ONCE, type Member, type MemberChange, PAGE_SIZE } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { recheckTrays } from '../alerts/push-jobs.ts';
+import { heldBy, longestWaitsOf, readWaitGroups } from '../alerts/held-waits.ts';
+import { queuePushes, recheckTrays } from '../alerts/push-jobs.ts';
 import type { Actor } from '../auth/identity.ts';
 import { memberRenamed } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import { changeConversations, type ChangeSet } from '../conversations/change-set.ts';
+import { selectConversations } from '../conversations/queries.ts';
 import { followAwayChange } from '../conversations/reviews.ts';
+import { toRow } from '../conversations/serializers.ts';
 import { isId } from '../database/queries.ts';
 import { asOwner } from '../database/row-security.ts';
 import type { MemberRecord } from '../database/schema.ts';
-import { userRoom } from '../notices.ts';
+import { emit, type Rooms, setRooms, userRoom } from '../notices.ts';
 import { countInvitation, expireInvitations, freshInvitation } from './invitations.ts';
 import { announceMember, readMember, refuseIfInAnotherCompany, renameMember } from './members.ts';
-import { followRoleChange } from './role-change.ts';
+
+/** After a change of role the app reloads. Events correct its Inbox until then, so the first rows are enough. */
+const ROWS_TO_ANNOUNCE = 200;
 
 const isActiveHead = ({ role, status }: MemberRecord): boolean => role === 'head' && status === 'active';
 
@@ -127,4 +132,51 @@ export function unassignDeactivatedMembers(context: Context): Promise<void> {
       for share`.execute(changes.tx);
     for (const member of rows) await unassignClientsOf(changes, member);
   });
+}
+
+/** A new head gains everyone's conversations and the heads' alerts. A former head loses them. */
+async function followRoleChange(changes: ChangeSet, member: MemberRecord): Promise<void> {
+  const { user_id: userId, company_id: companyId } = member;
+  const isHead = member.role === 'head';
+  const rooms: Rooms = [userRoom(userId)];
+  changes.notices.push(setRooms({ userId, role: member.role, away: member.away }, companyId));
+
+  const others = sql`where c.holder <> ${userId} order by c.sort_key, c.id limit ${sql.lit(ROWS_TO_ANNOUNCE)}`;
+  for (const row of (await selectConversations(changes.tx, others)).map(toRow)) {
+    const removal = { conversationId: row.id, version: row.version };
+    changes.notices.push(
+      isHead ? emit(rooms, 'conversation:updated', row) : emit(rooms, 'conversation:removed', removal),
+    );
+  }
+  await handOverHeadsAlerts(changes, member, rooms);
+}
+
+async function handOverHeadsAlerts(changes: ChangeSet, member: MemberRecord, rooms: Rooms): Promise<void> {
+  const { user_id: userId, company_id, role, away } = member;
+  const { tx, notices } = changes;
+  const job = { company_id, user_id: userId };
+  const asHead = { userId, role: 'head' } as const;
+  const groups = await readWaitGroups(tx, company_id);
+  const ofHeads = groups.filter((group) => group.assignedTo !== userId && holdsAlert(asHead, group));
+  const ids = (await selectConversations(tx, longestWaitsOf(ofHeads, PAGE_SIZE))).map(
+    ({ record }) => record.id,
+  );
+
+  if (role !== 'head') {
+    notices.push(...ids.map((conversationId) => emit(rooms, 'alert:cleared', { conversationId })));
+    const clears = ids.map((id) => ({ ...job, conversation_id: id }));
+    return queuePushes(changes, [...clears, job]);
+  }
+  if (away) return;
+  if (ids.length > MAX_ALERTS_AT_ONCE) {
+    notices.push(emit(rooms, 'alert:summary', { count: heldBy(asHead, groups).count }));
+    return queuePushes(changes, [{ ...job, reason: 'summary' }]);
+  }
+  notices.push(
+    ...ids.map((conversationId) => emit(rooms, 'alert:raised', { conversationId, reason: 'waiting' })),
+  );
+  queuePushes(
+    changes,
+    ids.map((id) => ({ ...job, conversation_id: id, reason: 'waiting' })),
+  );
 }

@@ -1,7 +1,6 @@
 import { invitation, member, memberChange, memberList } from '@sales-chat/core';
 import { z } from 'zod';
-import { headOnly } from '../auth/guard.ts';
-import { headOf } from '../auth/identity.ts';
+import { headOf, headOnly } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { asMember } from '../database/row-security.ts';
 import type { Api } from '../http/api.ts';

@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
 
 /** Work under way, capped per channel so that a hanging one cannot take every slot. */
-export class ChannelLimiter<Result = void> {
-  private readonly running = new Map<string, Promise<Result | undefined>>();
+export class ChannelLimiter {
+  private readonly running = new Map<string, Promise<void>>();
   private readonly load = new Map<string, number>();
 
   constructor(
@@ -19,8 +19,8 @@ export class ChannelLimiter<Result = void> {
     return [...this.load].filter(([, load]) => load >= this.perChannel).map(([channelId]) => channelId);
   }
 
-  /** Work that fails gives undefined. */
-  underWay(id: string): Promise<Result | undefined> | undefined {
+  /** Resolves when the work ends, also if it fails. */
+  underWay(id: string): Promise<void> | undefined {
     return this.running.get(id);
   }
 
@@ -29,23 +29,22 @@ export class ChannelLimiter<Result = void> {
   }
 
   /** Does nothing if that id is under way or its channel is full. */
-  run(id: string, channelId: string, work: () => Promise<Result>): void {
+  run(id: string, channelId: string, work: () => Promise<void>): void {
     if (!this.running.has(id) && this.hasRoom(channelId)) this.start(id, channelId, work);
   }
 
   /** For work that can no longer be put off, whatever the load. */
-  start(id: string, channelId: string, work: () => Promise<Result>): void {
+  start(id: string, channelId: string, work: () => Promise<void>): void {
     this.load.set(channelId, (this.load.get(channelId) ?? 0) + 1);
     const started = work()
       .then(
-        (result) => ({ result }),
+        () => true,
         (error: unknown) => this.log.error({ err: error, id }, 'Background work failed, and stays queued'),
       )
       .then((succeeded) => {
         this.running.delete(id);
         this.load.set(channelId, (this.load.get(channelId) ?? 1) - 1);
         if (succeeded) this.onFreed();
-        return succeeded?.result;
       });
     this.running.set(id, started);
   }
