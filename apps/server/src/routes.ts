@@ -17,7 +17,7 @@ import { alertRoutes } from './pushes/routes.ts';
 import type { Outbox } from './replies/outbox.ts';
 import { replyRoutes } from './replies/routes.ts';
 import { savedReplyRoutes } from './saved-replies/routes.ts';
-import { searchRoutes } from './search/routes.ts';
+import { searchRoutes } from './search/search.ts';
 import { statsRoutes } from './stats/routes.ts';
 import { teamRoutes } from './team/routes.ts';
 

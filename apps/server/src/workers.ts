@@ -5,7 +5,7 @@ import { endUnusedSessions } from './auth/sessions.ts';
 import { deleteEndedThrottles } from './auth/throttle.ts';
 import { startChannelChecks } from './channels/health.ts';
 import type { Context } from './context.ts';
-import { deleteOldTaps } from './conversations/handled-taps.ts';
+import { deleteOldTaps } from './conversations/repeated-actions.ts';
 import { startCountAnnouncer } from './conversations/waiting-counts.ts';
 import { cleanUpParkedUpdates } from './delivery/message-updates.ts';
 import { startFetcher } from './media/fetcher.ts';

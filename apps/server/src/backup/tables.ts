@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { pino } from 'pino';
-import { inLongTransaction } from '../database/migrate.ts';
+import { withoutTimeLimits } from '../database/migrate.ts';
 import { type DatabaseSource, openDatabase } from '../database/open.ts';
 
 export interface Table {
@@ -26,11 +26,11 @@ const PORTABLE_SESSION = `
 /** Opens the database for one transaction with no time limits. */
 export async function inPortableTransaction<T>(
   source: DatabaseSource,
-  mode: Parameters<typeof inLongTransaction>[1],
+  mode: Parameters<typeof withoutTimeLimits>[1],
   work: (client: pg.ClientBase) => Promise<T>,
 ): Promise<T> {
   const database = await openDatabase(source, pino({ level: 'fatal' }));
-  return inLongTransaction(database.pool, mode, async (client) => {
+  return withoutTimeLimits(database.pool, mode, async (client) => {
     await client.query(PORTABLE_SESSION);
     return work(client);
   }).finally(() => database.close());

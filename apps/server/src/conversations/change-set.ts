@@ -9,15 +9,13 @@ import { type Database, inTransaction } from '../database/connect.ts';
 import { lostRace } from '../database/errors.ts';
 import { anyOf, insertAll, isId, runTogether, type Statement, updateAll } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
-import type { Schema } from '../database/schema.ts';
-import type { Notice } from '../notices.ts';
-import { noticesOf } from './change-notices.ts';
+import type { MessageRecord, Schema } from '../database/schema.ts';
+import { emit, headsRoom, type Notice, userRoom, viewerRooms } from '../notices.ts';
 import { settleClock } from './clocks.ts';
-import { LockedConversation } from './locked-conversation.ts';
-import { findPreviewAgain } from './preview.ts';
+import { hasFailed, LockedConversation } from './locked-conversation.ts';
 import { readForChange } from './queries.ts';
 import { rotateNewClients } from './rotation.ts';
-import { toRow } from './serializers.ts';
+import { toFollowUpMark, toMessage, toRow } from './serializers.ts';
 import { lockWaitingCounts } from './waiting-counts.ts';
 
 const RACE_TRIES = 5;
@@ -121,7 +119,7 @@ export class ChangeSet {
     this.statements.push(...(await rotateNewClients(this.tx, held)));
     for (const conversation of held) {
       settleClock(conversation, this.now);
-      if (conversation.previewIsInDoubt) await findPreviewAgain(this.tx, conversation);
+      if (conversation.previewNeedsCheck) await findPreviewAgain(this.tx, conversation);
     }
 
     const changed = this.changed();
@@ -186,24 +184,41 @@ function toColumns({ record }: LockedConversation): Insertable<Schema['conversat
   return { ...record, sort_key: sortKey(toEpoch(record.unanswered_since), record.last_message_at.getTime()) };
 }
 
-/** Records an action, even one with no effect, so that a repeat of its request cannot act on later messages. */
-export async function isRepeatedAction(
-  { tx, now }: ChangeSet,
-  { record }: LockedConversation,
-  action: Schema['handled_taps']['action'],
-  clientId: string | null | undefined,
-): Promise<boolean> {
-  if (!clientId) return false;
-  const { numInsertedOrUpdatedRows } = await tx
-    .insertInto('handled_taps')
-    .values({
-      company_id: record.company_id,
-      conversation_id: record.id,
-      action,
-      client_id: clientId,
-      handled_at: now,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return !numInsertedOrUpdatedRows;
+/** The socket events of one conversation's committed changes, addressed to those who may see it now. */
+function noticesOf(conversation: LockedConversation): Notice[] {
+  const { before, record, addedMessages, changedMessages, changedDismissals, addedMarks } = conversation;
+  const viewers = viewerRooms(record.company_id, record.assigned_to);
+  const notices = [
+    ...addedMessages.map((message) => emit(viewers, 'message:new', toMessage(message))),
+    ...[...changedMessages.values()].map((message) => emit(viewers, 'message:updated', toMessage(message))),
+    ...changedDismissals.map((dismissal) => emit(viewers, 'dismissal:updated', dismissal)),
+    ...addedMarks.map((mark) => emit(viewers, 'follow-up:marked', toFollowUpMark(mark))),
+    emit(viewers, 'conversation:updated', toRow(conversation)),
+  ];
+  if (before.assigned_to && before.assigned_to !== record.assigned_to) {
+    const removal = { conversationId: record.id, version: record.version };
+    notices.push(
+      emit([userRoom(before.assigned_to)], 'conversation:removed', removal, [headsRoom(record.company_id)]),
+    );
+  }
+  return notices;
+}
+
+/**
+ * A failed reply must not pass for a sent one, so the preview is the last of the other messages: the newest
+ * that the client wrote after the last good reply, or else that reply.
+ */
+async function findPreviewAgain(tx: Database, conversation: LockedConversation): Promise<void> {
+  const { record, changedMessages } = conversation;
+  // These are not written yet, so the stored rows may say otherwise.
+  const revised = [...changedMessages.values()];
+  const seqs = (failed: boolean): number[] =>
+    revised.filter((m) => hasFailed(m) === failed).map(({ seq }) => seq);
+  const isShown = sql`conversation_id = ${record.id} and direction <> 'note' and seq <> all (${seqs(true)}::int[])
+    and (failed_version is null or seq = any (${seqs(false)}::int[]))`;
+  const { rows } = await sql<MessageRecord>`
+    select * from messages where ${isShown} and seq >= coalesce(
+      (select seq from messages where ${isShown} and direction = 'out' order by seq desc limit 1), 0)
+    order by direction = 'in' desc, created_at desc, seq desc limit 1`.execute(tx);
+  for (const shown of rows) conversation.preview(changedMessages.get(shown.id) ?? shown);
 }

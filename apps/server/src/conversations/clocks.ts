@@ -28,7 +28,7 @@ const waitOf = (record: ConversationRecord): Parameters<typeof clockAfterChange>
 export function settleClock(conversation: LockedConversation, now: Date): void {
   const { before, record, settings } = conversation;
   if (record.assigned_to !== before.assigned_to) record.assigned_at = now;
-  if (!conversation.clockIsSettled)
+  if (!conversation.clockWasSet)
     conversation.clock = clockAfterChange(conversation.clock, waitOf(before), waitOf(record), +now);
 
   const wait = chasedWait(conversation);
@@ -56,6 +56,6 @@ export function resumeClock(conversation: LockedConversation, stopped: Clock, no
   const { record } = conversation;
   if (record.state !== 'unanswered') return;
   conversation.clock = clockAfterUndo(stopped, conversation.clock, toEpoch(record.assigned_at));
-  conversation.clockIsSettled = true;
+  conversation.clockWasSet = true;
   fireDueStep(conversation, now);
 }

@@ -11,8 +11,9 @@ import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import { isId, updateAll } from '../database/queries.ts';
 import { clearNotDelivered, latestAnswer, readAnswer, RecentHistory } from './answers.ts';
-import { changeConversation, changeConversations, isRepeatedAction } from './change-set.ts';
+import { changeConversation, changeConversations } from './change-set.ts';
 import { resumeClock } from './clocks.ts';
+import { isRepeatedAction } from './repeated-actions.ts';
 import { toDismissal } from './serializers.ts';
 
 export function dismiss(

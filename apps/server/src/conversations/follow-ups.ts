@@ -10,8 +10,9 @@ import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
-import { changeConversation, isRepeatedAction } from './change-set.ts';
+import { changeConversation } from './change-set.ts';
 import type { LockedConversation } from './locked-conversation.ts';
+import { isRepeatedAction } from './repeated-actions.ts';
 
 /** A year, even with a leap day in it. */
 const FURTHEST_AHEAD_MS = 366 * DAY;

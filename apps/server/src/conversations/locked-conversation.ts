@@ -6,7 +6,6 @@ import {
   type CompanySettings,
   type Dismissal,
   effectiveSeenSeq,
-  type Message,
   singleLine,
   takesOverPreview,
   withUncovered,
@@ -67,9 +66,9 @@ export class LockedConversation implements FullConversation {
   readonly addedMarks: FollowUpMarkRecord[] = [];
   alertReason: AlertReason | null = null;
   /** A reply has failed, or gone out after all, so another message may be the preview now. */
-  previewIsInDoubt = false;
+  previewNeedsCheck = false;
   /** The clock was set outright, and does not follow from this transaction's other changes. */
-  clockIsSettled = false;
+  clockWasSet = false;
 
   constructor({ record, contact, assigneeName, settings, wasAway }: StoredConversation) {
     this.record = record;
@@ -155,8 +154,10 @@ export class LockedConversation implements FullConversation {
     }
     if (message.direction === 'note') return message;
 
-    const previewed = place(record.preview_seq, record.preview_direction, record.preview_at);
-    if (takesOverPreview(previewed, place(message.seq, message.direction, message.created_at)))
+    const { preview_seq, preview_direction, preview_at } = record;
+    const previewed = { seq: preview_seq, direction: preview_direction, createdAt: preview_at.toISOString() };
+    const { seq, direction, created_at } = message;
+    if (takesOverPreview(previewed, { seq, direction, createdAt: created_at.toISOString() }))
       this.preview(message);
     record.last_message_at = laterOf(record.last_message_at, message.created_at);
     if (message.direction === 'in' && +message.created_at > (toEpoch(record.last_inbound_at) ?? -Infinity)) {
@@ -170,7 +171,7 @@ export class LockedConversation implements FullConversation {
   revise(message: MessageRecord, change: Partial<MessageRecord>): void {
     const hadFailed = hasFailed(message);
     Object.assign(message, change, { version: this.bumpVersion() });
-    if (hadFailed || hasFailed(message)) this.previewIsInDoubt = true;
+    if (hadFailed || hasFailed(message)) this.previewNeedsCheck = true;
     this.changedMessages.set(message.id, message);
     if (message.seq === this.record.preview_seq) this.preview(message);
   }
@@ -209,14 +210,6 @@ export class LockedConversation implements FullConversation {
     record.preview_kind = kind;
     record.preview_text = Array.from(singleLine(text)).slice(0, PREVIEW_LENGTH).join('');
   }
-}
-
-function place(
-  seq: number,
-  direction: Message['direction'],
-  at: Date,
-): Parameters<typeof takesOverPreview>[0] {
-  return { seq, direction, createdAt: at.toISOString() };
 }
 
 const UNSET_MESSAGE_COLUMNS = {

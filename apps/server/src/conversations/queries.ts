@@ -1,4 +1,5 @@
 import type { CompanySettings } from '@sales-chat/core';
+import { omit, pick } from 'es-toolkit';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
 import { toCompany } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
@@ -29,7 +30,17 @@ export const companyJson = (idColumn: string): RawBuilder<CompanyJson> =>
 export const toSettings = (company: CompanyJson): CompanySettings =>
   toCompany({ ...company, created_at: new Date(company.created_at) });
 
-/** The columns that both tables have (`id`, `company_id` and `channel_id`) hold the same values in both. */
+/** A contact's other columns (`id`, `company_id` and `channel_id`) hold the same values as its conversation's. */
+const CONTACT_DETAILS = [
+  'channel_user_id',
+  'phone',
+  'name',
+  'username',
+  'avatar_url',
+  'identified_at',
+  'looked_up_at',
+] as const;
+
 type Joined = Selectable<Schema['conversations']> &
   ContactRecord & { assignee_name: string | null; is_away: boolean | null; company: unknown };
 
@@ -39,10 +50,9 @@ async function selectJoined(
   company: RawBuilder<unknown> = sql`null`,
 ): Promise<Joined[]> {
   const { rows } = await sql<Joined>`
-    select c.*, k.channel_user_id, k.phone, k.name, k.username, k.avatar_url, k.identified_at, k.looked_up_at,
-      ${company} as company, assignee.*
+    select c.*, k.*, ${company} as company, assignee.*
     from (select * from conversations c ${selection}) c
-    cross join lateral (select * from contacts where id = c.id limit 1) k
+    cross join lateral (select ${sql.raw(CONTACT_DETAILS.join(', '))} from contacts where id = c.id limit 1) k
     left join lateral (
       select (select display_name from users where id = m.user_id) as assignee_name, m.away as is_away
       from members m where m.company_id = c.company_id and m.user_id = c.assigned_to limit 1
@@ -51,7 +61,7 @@ async function selectJoined(
   return rows;
 }
 
-/** For reading only: the one row serves as both records, as taking 50 of them apart is a tenth of a page's time. */
+/** Only for reading. The joined row stands in for both records, as splitting it would slow a page by a tenth. */
 function toFull(row: Joined): FullConversation {
   row.assignee_away = row.is_away ?? false;
   return { record: row, contact: row, assigneeName: row.assignee_name };
@@ -59,27 +69,10 @@ function toFull(row: Joined): FullConversation {
 
 /** Each record has its own table's columns alone, so that it can be written back. */
 function toStored(row: Joined): StoredConversation {
-  const {
-    channel_user_id,
-    phone,
-    name,
-    username,
-    avatar_url,
-    identified_at,
-    looked_up_at,
-    assignee_name,
-    is_away,
-    company,
-    holder,
-    sort_key,
-    ...record
-  } = row;
-  const { id, company_id, channel_id } = record;
-  const details = { channel_user_id, phone, name, username, avatar_url, identified_at, looked_up_at };
-  record.assignee_away = is_away ?? false;
+  const { assignee_name, is_away, company, holder, sort_key, ...columns } = row;
   return {
-    record,
-    contact: { id, company_id, channel_id, ...details },
+    record: { ...omit(columns, CONTACT_DETAILS), assignee_away: is_away ?? false },
+    contact: pick(columns, ['id', 'company_id', 'channel_id', ...CONTACT_DETAILS]),
     assigneeName: assignee_name,
     settings: toSettings(company as CompanyJson),
     wasAway: row.assignee_away,

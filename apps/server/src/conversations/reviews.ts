@@ -1,4 +1,5 @@
 import { SECOND } from '@sales-chat/core';
+import { groupBy } from 'es-toolkit';
 import { v7 as newId } from 'uuid';
 import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
@@ -50,29 +51,19 @@ export async function followAwayChange(
 export function startReviews(context: Context): Stoppable {
   return reviews.start(context, async () => {
     const claimed = await reviews.claim(context.db, context.now());
-    for (const companyId of new Set(claimed.map(({ company_id }) => company_id)))
-      await review(
-        context,
-        companyId,
-        claimed.filter(({ company_id }) => company_id === companyId),
-      );
+    for (const [companyId, asked] of Object.entries(groupBy(claimed, ({ company_id }) => company_id)))
+      await review(context, companyId, asked);
   });
 }
 
 async function review(context: Context, companyId: string, asked: Schema['wait_reviews'][]): Promise<void> {
   const { db } = context;
-  const { skipped } = await changeInBatches(
-    context,
-    'server',
-    await readWaitingIds(db, companyId),
-    () => null,
-  );
+  const waitingIds = await readWaitingIds(db, companyId);
+  const { skipped } = await changeInBatches(context, 'server', waitingIds, () => null);
+  const nextPassAt = plus(context.now(), SECOND_PASS_AFTER_MS);
   for (const { id, is_second_pass } of asked) {
     if (is_second_pass && skipped.length === 0)
       await db.deleteFrom('wait_reviews').where('id', '=', id).execute();
-    else
-      await reviews.reschedule(db, { id }, plus(context.now(), SECOND_PASS_AFTER_MS), {
-        is_second_pass: true,
-      });
+    else await reviews.reschedule(db, { id }, nextPassAt, { is_second_pass: true });
   }
 }

@@ -18,14 +18,13 @@ import { headOf, headOnly, memberOf } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
 import { asMember } from '../database/row-security.ts';
 import { type Api, idParams } from '../http/api.ts';
-import { assign } from './assignment.ts';
+import { assign, shareOut } from './assignment.ts';
 import { dismiss, setDismissalReason, undoDismissal } from './dismissals.ts';
 import { endFollowUp, setFollowUp } from './follow-ups.ts';
 import { readHistory } from './history.ts';
 import { readInbox } from './inbox.ts';
 import { readConversation } from './queries.ts';
 import { toRow } from './serializers.ts';
-import { shareOut } from './share-out.ts';
 
 const givesRow = { params: idParams, response: { 200: conversationRow } };
 

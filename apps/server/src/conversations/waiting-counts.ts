@@ -50,34 +50,24 @@ export function countSeenBy(
 
 /** Tells open apps their unanswered count. Changes that come during one read share the next. */
 export function startCountAnnouncer(context: Context): Stoppable {
-  const changed = new Map<string, Set<string>>();
-
-  const loop = startLoop(
-    { name: 'Announcing counts', everyMs: SECOND, pauseMs: 100, log: context.log },
-    async () => {
-      for (const [companyId, assignees] of [...changed]) {
-        changed.delete(companyId);
-        const counts = await readWaitingCounts(context.db, companyId).catch((error: unknown) => {
-          remember(companyId, [...assignees]);
-          throw error;
-        });
-        const heads = headsRoom(companyId);
-        context.publish([
-          emit([heads], 'inbox:count', countFor(counts, null)),
-          ...[...assignees].map((id) => emit([userRoom(id)], 'inbox:count', countFor(counts, id), [heads])),
-        ]);
-      }
-    },
-  );
-
-  function remember(companyId: string, assignees: (string | null)[]): void {
-    const userIds = changed.get(companyId) ?? new Set();
-    for (const userId of assignees) if (userId) userIds.add(userId);
-    changed.set(companyId, userIds);
-  }
-
+  // For each company, the assignees whose counts have changed.
+  const changed = new Map<string, Set<string | null>>();
+  const options = { name: 'Announcing counts', everyMs: SECOND, pauseMs: 100, log: context.log };
+  const loop = startLoop(options, async () => {
+    for (const [companyId, assignees] of [...changed]) {
+      const counts = await readWaitingCounts(context.db, companyId);
+      const heads = headsRoom(companyId);
+      const userIds = [...assignees].filter((id) => id !== null);
+      context.publish([
+        emit([heads], 'inbox:count', countFor(counts, null)),
+        ...userIds.map((id) => emit([userRoom(id)], 'inbox:count', countFor(counts, id), [heads])),
+      ]);
+      // A change during the read has put a new set in its place, which stays for the next round.
+      if (changed.get(companyId) === assignees) changed.delete(companyId);
+    }
+  });
   context.signals.on('countsChanged', (companyId, assignees) => {
-    remember(companyId, assignees);
+    changed.set(companyId, new Set([...(changed.get(companyId) ?? []), ...assignees]));
     loop.wake();
   });
   return loop;

@@ -1,7 +1,7 @@
 import { type Migration, Migrator } from 'kysely';
 import type pg from 'pg';
 import { hasErrorCode, StartupError } from '../common/errors.ts';
-import { databaseOn } from './connect.ts';
+import { databaseOn, inTransaction } from './connect.ts';
 import { initial } from './migrations/0001-initial.ts';
 import { followThrough } from './migrations/0002-follow-through.ts';
 import { lookAgain } from './migrations/0003-look-again.ts';
@@ -18,25 +18,18 @@ export const MIGRATIONS: Record<string, (report: ReportStep) => Migration> = {
 /** Any number that nothing else locks on. */
 const MIGRATION_LOCK = 7_270_001;
 
-/** One transaction with no time limits, for upkeep. It commits only if `work` succeeds. */
-export async function inLongTransaction<T>(
+/** A transaction for migrations and backups, which may take long. It gives pg's client, for scripts and cursors. */
+export async function withoutTimeLimits<T>(
   pool: pg.Pool,
   mode: 'isolation level repeatable read, read only' | 'read write',
   work: (client: pg.ClientBase) => Promise<T>,
 ): Promise<T> {
   const client = await pool.connect();
-  try {
-    await client.query(`begin ${mode}; set local statement_timeout = 0; set local lock_timeout = 0;
+  return inTransaction(databaseOn(client), async () => {
+    await client.query(`set transaction ${mode}; set local statement_timeout = 0; set local lock_timeout = 0;
       set local idle_in_transaction_session_timeout = 0`);
-    const result = await work(client);
-    await client.query('commit');
-    return result;
-  } catch (error) {
-    await client.query('rollback').catch(() => undefined);
-    throw error;
-  } finally {
-    client.release();
-  }
+    return work(client);
+  }).finally(() => client.release());
 }
 
 /** Migrates inside the caller's transaction, so that a failure later in it leaves no trace. */
@@ -60,7 +53,7 @@ export async function migrateWithin(
 /** Processes that start together take turns. */
 export async function migrate(pool: pg.Pool, report: ReportStep): Promise<void> {
   try {
-    await inLongTransaction(pool, 'read write', async (client) => {
+    await withoutTimeLimits(pool, 'read write', async (client) => {
       await client.query(`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
       await migrateWithin(client, report);
     });

@@ -1,8 +1,12 @@
-import type { Logger } from 'pino';
+import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { type Logger, pino } from 'pino';
+import { databaseFolder, nullIfMissing, prepareDataDir, syncToDisk } from '../common/disk.ts';
 import { StartupError } from '../common/errors.ts';
 import type { StorageSettings } from '../settings/settings.ts';
-import { rememberKind, requireServedKind } from './data-folder.ts';
-import { createPool, endPool, type OpenDatabase, STATEMENT_LIMIT_MS } from './pool.ts';
+import { createPool, endPool, type OpenDatabase, STATEMENT_LIMIT_MS } from './connect.ts';
+import { appliedMigrations } from './migrate.ts';
 
 const OLDEST_SUPPORTED_MAJOR = 15;
 
@@ -19,17 +23,13 @@ export const sourceOf = ({ databaseUrl, dataDir }: StorageSettings): DatabaseSou
 
 /** Opens the database that the settings name, unless the data folder is served from the other kind. */
 export async function openServedDatabase(storage: StorageSettings, log: Logger): Promise<OpenDatabase> {
-  // Opening the embedded database makes one, so it is checked first.
-  if (!storage.databaseUrl) await requireServedKind(storage);
+  await requireServedKind(storage);
   const database = await openDatabase(sourceOf(storage), log);
-  try {
-    if (storage.databaseUrl) await requireServedKind(storage, database.pool);
-    await rememberKind(storage);
-    return database;
-  } catch (error) {
+  await rememberKind(storage).catch(async (error: unknown) => {
     await database.close();
     throw error;
-  }
+  });
+  return database;
 }
 
 async function openPostgres(url: string, log: Logger): Promise<OpenDatabase> {
@@ -70,4 +70,49 @@ async function openPostgres(url: string, log: Logger): Promise<OpenDatabase> {
 /** A host with several addresses fails with one error for each, and no message of its own. */
 function reasonOf(error: unknown): string {
   return error instanceof AggregateError ? error.errors.map(reasonOf).join(', ') : (error as Error).message;
+}
+
+/** The data folder remembers which kind it is served from, so that a lost setting never opens the other. */
+type DatabaseKind = 'embedded' | 'postgres';
+
+type Storage = Pick<StorageSettings, 'dataDir' | 'databaseUrl'>;
+
+const kindFile = (dataDir: string): string => path.join(dataDir, 'database-kind');
+const wantedKind = ({ databaseUrl }: Storage): DatabaseKind => (databaseUrl ? 'postgres' : 'embedded');
+
+const MOVING = 'run "sales-chat backup" as it was set up, then "sales-chat restore" with the new setting';
+const REFUSALS: Record<DatabaseKind, string> = {
+  postgres: `is served from PostgreSQL, and DATABASE_URL is not set. Set it, or use another DATA_DIR. To move the data, ${MOVING}.`,
+  embedded: `is served from the embedded database, and DATABASE_URL is set. Unset it, or use another DATA_DIR. To move the data, ${MOVING}.`,
+};
+
+/** Null for a new folder. */
+export async function servedKind({ dataDir, databaseUrl }: Storage): Promise<DatabaseKind | null> {
+  const stored = await fs.readFile(kindFile(dataDir), 'utf8').catch(nullIfMissing);
+  if (stored !== null) return stored.trim() === 'postgres' ? 'postgres' : 'embedded';
+  // Release 0.1 left no record, so its folders are judged by where the data is.
+  if (databaseUrl && (await holdsData(databaseUrl))) return 'postgres';
+  if (existsSync(databaseFolder(dataDir))) return 'embedded';
+  return !databaseUrl && existsSync(path.join(dataDir, 'media')) ? 'postgres' : null;
+}
+
+async function holdsData(url: string): Promise<boolean> {
+  const { pool, close } = await openPostgres(url, pino({ level: 'silent' }));
+  return (await appliedMigrations(pool).finally(close)).length > 0;
+}
+
+/** Call it before opening the database, as opening the embedded one creates it. */
+export async function requireServedKind(storage: Storage): Promise<void> {
+  const served = await servedKind(storage);
+  if (served && served !== wantedKind(storage))
+    throw new StartupError(`${storage.dataDir} ${REFUSALS[served]}`);
+}
+
+export async function rememberKind(storage: Storage): Promise<void> {
+  const file = kindFile(storage.dataDir);
+  const draft = `${file}.${process.pid}`;
+  await prepareDataDir(storage.dataDir);
+  await fs.writeFile(draft, `${wantedKind(storage)}\n`, { flush: true });
+  await fs.rename(draft, file);
+  await syncToDisk(storage.dataDir);
 }

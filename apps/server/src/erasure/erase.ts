@@ -8,9 +8,8 @@ import type { Vault } from '../common/vault.ts';
 import type { Context } from '../context.ts';
 import { changeConversations } from '../conversations/change-set.ts';
 import type { Database } from '../database/connect.ts';
-import { tablesOwnedBy } from '../database/owned-tables.ts';
 import { anyOf, insertAll, runTogether } from '../database/queries.ts';
-import { asOwner } from '../database/row-security.ts';
+import { asOwner, tablesOwnedBy } from '../database/row-security.ts';
 import { removeMediaFiles } from '../media/files.ts';
 import { companyRoom, emit } from '../notices.ts';
 

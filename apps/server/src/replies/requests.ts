@@ -2,7 +2,8 @@ import type { Attachment, ContentKind, NewReply, RetryRequest } from '@sales-cha
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
-import { changeConversations, isRepeatedAction } from '../conversations/change-set.ts';
+import { changeConversations } from '../conversations/change-set.ts';
+import { isRepeatedAction } from '../conversations/repeated-actions.ts';
 import type { Database } from '../database/connect.ts';
 import { isId } from '../database/queries.ts';
 import type { ConversationRecord, MessageRecord } from '../database/schema.ts';

@@ -1,11 +1,15 @@
-import type { SearchHit, SearchPage, SearchQuery } from '@sales-chat/core';
+import { type SearchHit, type SearchPage, searchPage, type SearchQuery, searchQuery } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { MAX } from 'uuid';
+import { memberOf } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
+import type { Context } from '../context.ts';
 import { readConversations } from '../conversations/queries.ts';
 import { toRow } from '../conversations/serializers.ts';
 import type { Database } from '../database/connect.ts';
 import { isId } from '../database/queries.ts';
+import { asMember } from '../database/row-security.ts';
+import type { Api } from '../http/api.ts';
 
 const HITS_PER_PAGE = 20;
 const MIN_DIGITS = 4;
@@ -67,7 +71,7 @@ async function readHits(tx: Database, positions: Position[]): Promise<SearchHit[
   });
 }
 
-export async function search(tx: Database, { q, cursor }: SearchQuery): Promise<SearchPage> {
+async function search(tx: Database, { q, cursor }: SearchQuery): Promise<SearchPage> {
   const after = cursor ? fromCursor(cursor) : FIRST_CLIENT;
   const found = after.seq === null ? await findClients(tx, q, after, HITS_PER_PAGE + 1) : [];
   const room = HITS_PER_PAGE + 1 - found.length;
@@ -76,4 +80,21 @@ export async function search(tx: Database, { q, cursor }: SearchQuery): Promise<
   const page = found.slice(0, HITS_PER_PAGE);
   const last = found.length > HITS_PER_PAGE ? page.at(-1) : undefined;
   return { items: page.length > 0 ? await readHits(tx, page) : [], nextCursor: last ? toCursor(last) : null };
+}
+
+export function searchRoutes(api: Api, context: Context): void {
+  api.get(
+    '/search',
+    {
+      schema: {
+        summary: 'Find clients, then messages: the newest first, 20 a page',
+        description:
+          'A name or username is found by the start of its words, a number by 4 or more of its digits, and a ' +
+          'message by all the words, the last as a prefix. Letter case and accents do not matter.',
+        querystring: searchQuery,
+        response: { 200: searchPage },
+      },
+    },
+    ({ identity, query }) => asMember(context, memberOf(identity), (tx) => search(tx, query)),
+  );
 }

@@ -5,6 +5,7 @@ import {
   WAITING_KEYS_END,
   wholeSecondsBetween,
 } from '@sales-chat/core';
+import { sum } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Actor } from '../auth/identity.ts';
 import type { Context } from '../context.ts';
@@ -12,8 +13,7 @@ import { NOBODY } from '../conversations/waiting-counts.ts';
 import type { Database } from '../database/connect.ts';
 import { asMember } from '../database/row-security.ts';
 import { countDismissals, type DismissalFigures } from './dismissals.ts';
-import type { Period } from './range.ts';
-import { countTimes, type DayOfReplies, median, readReplies } from './replies.ts';
+import { countTimes, type DayOfReplies, median, type Period, readReplies } from './replies.ts';
 
 interface Holder extends Pick<Figures, 'userId' | 'displayName' | 'unansweredNow'> {
   status: string;
@@ -39,8 +39,6 @@ async function readHolders(tx: Database): Promise<Holder[]> {
 }
 
 const NO_DISMISSALS: DismissalFigures = { dismissals: 0, neverAnswered: 0, neverAnsweredUnexplained: 0 };
-
-const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
 
 function waitFigures(
   holders: Holder[],
@@ -70,13 +68,13 @@ function plainFigures(replies: DayOfReplies[]): Pick<TotalFigures, 'replyStatCou
 
 /** Lists every active member, and any other while they have figures in the period. */
 export async function readStats(context: Context, head: Actor, period: Period): Promise<Stats> {
-  const [replies, [holders, dismissals]] = await Promise.all([
+  // On two connections, so that the two long reads run side by side.
+  const [replies, { holders, dismissals }] = await Promise.all([
     asMember(context, head, (tx) => readReplies(tx, period)),
-    asMember(
-      context,
-      head,
-      async (tx) => [await readHolders(tx), await countDismissals(tx, period.since)] as const,
-    ),
+    asMember(context, head, async (tx) => ({
+      holders: await readHolders(tx),
+      dismissals: await countDismissals(tx, period.since),
+    })),
   ]);
   const now = context.now();
 

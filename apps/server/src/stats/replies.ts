@@ -1,7 +1,12 @@
 import { sql } from 'kysely';
 import quickselect from 'quickselect';
 import type { Database } from '../database/connect.ts';
-import type { Period } from './range.ts';
+
+export interface Period {
+  since: Date;
+  /** Oldest first. Each ends where the next starts. */
+  days: { date: string; start: Date }[];
+}
 
 /** The seconds of some ReplyStats, as big-endian integers end to end. */
 export type Times = Buffer;
@@ -26,10 +31,10 @@ export async function readReplies(tx: Database, { days }: Period): Promise<DayOf
   const starts = days.map(({ start }) => start.toISOString());
   const times = (column: string): unknown => sql`coalesce(string_agg(int4send(${sql.ref(column)}), ''), '')`;
   const { rows } = await sql<DayOfReplies>`
-    select m.user_id as "authorId", day.place::int - 1 as day, replies.*
+    select m.user_id as "authorId", day.number::int - 1 as day, replies.*
     from members m
     cross join unnest(${starts}::timestamptz[], ${[...starts.slice(1), 'infinity']}::timestamptz[])
-      with ordinality day (starts, ends, place)
+      with ordinality day (starts, ends, number)
     cross join lateral (
       select count(*)::int as sent, ${times('wait_seconds')} as plain, ${times('working_seconds')} as working,
         ${times('client_working_seconds')} as "clientWorking"

@@ -1,9 +1,9 @@
+import { countBy } from 'es-toolkit';
 import type { Logger } from 'pino';
 
 /** Work under way, capped per channel so that a hanging one cannot take every slot. */
 export class ChannelLimiter {
-  private readonly running = new Map<string, Promise<void>>();
-  private readonly load = new Map<string, number>();
+  private readonly running = new Map<string, { channelId: string; ended: Promise<void> }>();
 
   constructor(
     private readonly perChannel: number,
@@ -16,16 +16,17 @@ export class ChannelLimiter {
   }
 
   get fullChannelIds(): string[] {
-    return [...this.load].filter(([, load]) => load >= this.perChannel).map(([channelId]) => channelId);
+    const loads = countBy([...this.running.values()], ({ channelId }) => channelId);
+    return Object.entries(loads).flatMap(([channelId, load]) => (load >= this.perChannel ? channelId : []));
   }
 
-  /** Resolves when the work ends, also if it fails. */
+  /** Resolves when that work ends, even if it fails. */
   underWay(id: string): Promise<void> | undefined {
-    return this.running.get(id);
+    return this.running.get(id)?.ended;
   }
 
   hasRoom(channelId: string): boolean {
-    return (this.load.get(channelId) ?? 0) < this.perChannel;
+    return !this.fullChannelIds.includes(channelId);
   }
 
   /** Does nothing if that id is under way or its channel is full. */
@@ -35,21 +36,15 @@ export class ChannelLimiter {
 
   /** For work that can no longer be put off, whatever the load. */
   start(id: string, channelId: string, work: () => Promise<void>): void {
-    this.load.set(channelId, (this.load.get(channelId) ?? 0) + 1);
-    const started = work()
-      .then(
-        () => true,
-        (error: unknown) => this.log.error({ err: error, id }, 'Background work failed, and stays queued'),
-      )
-      .then((succeeded) => {
-        this.running.delete(id);
-        this.load.set(channelId, (this.load.get(channelId) ?? 1) - 1);
-        if (succeeded) this.onFreed();
-      });
-    this.running.set(id, started);
+    const ended = work()
+      .finally(() => this.running.delete(id))
+      .then(this.onFreed, (err: unknown) =>
+        this.log.error({ err, id }, 'Background work failed, and stays queued'),
+      );
+    this.running.set(id, { channelId, ended });
   }
 
   async finished(): Promise<void> {
-    while (this.running.size > 0) await Promise.all(this.running.values());
+    while (this.running.size > 0) await Promise.all([...this.running.values()].map(({ ended }) => ended));
   }
 }

@@ -3,9 +3,9 @@ import os from 'node:os';
 import path from 'node:path';
 import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { maintain } from '../../src/database/pglite/maintenance.ts';
-import { openDatabase } from '../../src/database/open.ts';
 import { StartupError } from '../../src/common/errors.ts';
+import { maintain } from '../../src/database/embedded.ts';
+import { openDatabase } from '../../src/database/open.ts';
 import { tempDir } from '../support/temp-dir.ts';
 
 const log = pino({ level: 'silent' });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { periodOf } from '../../src/stats/range.ts';
+import { periodOf } from '../../src/stats/routes.ts';
 import { median } from '../../src/stats/replies.ts';
 import { DATABASES, useWorld } from '../support/suite.ts';
 import { at } from './times.ts';

@@ -1,7 +1,7 @@
 import { DAY } from '@sales-chat/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { plus } from '../../src/common/time.ts';
-import { deleteOldTaps } from '../../src/conversations/handled-taps.ts';
+import { deleteOldTaps } from '../../src/conversations/repeated-actions.ts';
 import { useWorld } from '../support/suite.ts';
 import { alertsOf, goTo } from './chasing.ts';
 import { at, iso } from './times.ts';

@@ -3,9 +3,9 @@ import path from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import type { Logger } from 'pino';
 import { root } from '../../../../scripts/lib/run.mjs';
+import { createPool, endPool, type OpenDatabase } from '../../src/database/connect.ts';
 import { serveEmbedded } from '../../src/database/embedded.ts';
 import { openDatabase } from '../../src/database/open.ts';
-import { createPool, endPool, type OpenDatabase } from '../../src/database/pool.ts';
 import { createPostgresDatabase, hasPostgres } from './postgres.ts';
 
 /** `any` is for tests that do not care, and takes the quickest. */

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { pino } from 'pino';
 import { DEFAULT_TIMINGS, type Timings } from '../../src/context.ts';
-import { inLongTransaction, migrateWithin } from '../../src/database/migrate.ts';
+import { withoutTimeLimits, migrateWithin } from '../../src/database/migrate.ts';
 import type { Schema } from '../../src/database/schema.ts';
 import { startServer } from '../../src/server.ts';
 import { readSettings } from '../../src/settings/settings.ts';
@@ -67,7 +67,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const clock = testClock();
   const database = await openTestDatabase(kind, settings.dataDir, log);
   if (oldData) {
-    await inLongTransaction(database.pool, 'read write', async (client) => {
+    await withoutTimeLimits(database.pool, 'read write', async (client) => {
       await migrateWithin(client, () => undefined, '0001-initial');
       await client.query(oldData);
       if (!options.dataOfSecondRelease) return;

@@ -58,4 +58,5 @@ export interface AccountTables {
   throttles: { key: string; hits: number; ends_at: Date };
   companies: WithDefaults<CompanyRecord, Exclude<keyof CompanyRecord, 'id' | 'name' | 'created_at'>>;
   members: WithDefaults<MemberRecord, 'away'>;
+  saved_replies: { id: string; company_id: string; title: string; text: string; author_id: string };
 }

@@ -12,8 +12,7 @@ import type {
   SendFailure,
 } from '@sales-chat/core';
 import type { ColumnType, GeneratedAlways } from 'kysely';
-import type { ReplyPart } from '../../adapters/shared/adapter.ts';
-import type { SentTemplate } from './channels.ts';
+import type { ReplyPart, SentTemplate } from '../../adapters/shared/adapter.ts';
 import type { OfChannel, OfCompany } from './columns.ts';
 
 export interface ConversationRecord extends OfChannel {
@@ -144,6 +143,27 @@ export interface FollowUpMarkRecord extends OfCompany {
   at: Date;
 }
 
+export interface MediaRecord extends OfCompany {
+  id: string;
+  conversation_ids: string[];
+  uploaded_by: string | null;
+  mime: string;
+  /** Null until the file is on disk. */
+  size: number | null;
+  name: string | null;
+  created_at: Date;
+}
+
+/** With a `message_id` it downloads the media of the same `id`. With none it looks up a profile. */
+export interface FetchJobRecord extends OfChannel {
+  id: string;
+  conversation_id: string;
+  message_id: string | null;
+  source_ref: string;
+  tries: number;
+  due_at: Date;
+}
+
 export interface ConversationTables {
   conversations: ConversationRecord & {
     holder: GeneratedAlways<string>;
@@ -165,4 +185,12 @@ export interface ConversationTables {
   rotation_turns: OfCompany & { user_id: string; turn: ColumnType<string, number, number> };
   /** Companies whose waits have yet to follow a change of settings, or of who is away. */
   wait_reviews: OfCompany & { id: string; is_second_pass: boolean; due_at: Date };
+  media: MediaRecord;
+  fetch_jobs: FetchJobRecord;
+  /** Kept by a trigger on `messages`, and read only by `find_messages`. */
+  message_words: OfCompany & { conversation_id: string; seq: number; created_at: Date; words: string };
+  /** For phones that were offline at the time, and for restoring an older backup. */
+  erased_conversations: OfCompany & { id: string; erased_at: Date };
+  /** Keyed hashes of the channel's ids, as the ids themselves can hold the client's number. */
+  erased_messages: { hash: string };
 }
