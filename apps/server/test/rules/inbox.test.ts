@@ -6,8 +6,8 @@ import {
   matchesFilters,
   positionOf,
 } from '@sales-chat/core';
+import pg from 'pg';
 import { describe, expect, it, vi } from 'vitest';
-import { Connection } from '../../src/database/connection.ts';
 import { readInbox } from '../../src/conversations/inbox.ts';
 import { useWorld } from '../support/suite.ts';
 import { webhooksFrom } from '../support/webhook-bodies.ts';
@@ -90,10 +90,10 @@ describe('the Inbox and history', () => {
       displayName: '',
     };
     async function cost() {
-      const sent = vi.spyOn(Connection.prototype, 'query');
+      const sent = vi.spyOn(pg.Client.prototype, 'query');
       const { items } = await readInbox(context, actor, {});
       // Background work goes on meanwhile, on other connections or before and after the transaction.
-      const texts = sent.mock.calls.map(([text]) => text);
+      const texts = sent.mock.calls.map(([query]) => query.text ?? query);
       const start = texts.findIndex((text) => text.includes(`set_config('role'`));
       const own = texts.filter(
         (_, at) => at >= start && sent.mock.contexts[at] === sent.mock.contexts[start],
