@@ -44,16 +44,13 @@ type Time = string | number;
 function waitParts(seconds: number): [amount: number, unit: Unit][] {
   const minutes = Math.floor(seconds / 60);
   const hours = Math.floor(minutes / 60);
-  const parts: [number, Unit][] =
-    hours >= 24
-      ? [
-          [Math.floor(hours / 24), 'd'],
-          [hours % 24, 'h'],
-        ]
-      : [
-          [hours, 'h'],
-          [minutes % 60, 'min'],
-        ];
+  const days = Math.floor(hours / 24);
+  const parts: [number, Unit][] = [
+    [days, 'd'],
+    [hours % 24, 'h'],
+    // A wait of days is not told to the minute.
+    [days > 0 ? 0 : minutes % 60, 'min'],
+  ];
   return parts.filter(([amount]) => amount > 0);
 }
 
@@ -110,7 +107,7 @@ export function formatWeekday(time: Time, language: Language): string {
   return dayjs(time).locale(language).format('ddd').replace('.', '');
 }
 
-/** Never a count of days, which beside the badge would read as a second wait. */
+/** Never a count such as "3 d", which could be taken for the wait in the badge beside it. */
 export function formatLastMessageTime(time: Time, now: number, language: Language): string {
   const days = daysAgo(time, now);
   if (days <= 0) return formatClock(time, language);
@@ -130,7 +127,7 @@ export function formatDayAndClock(time: Time, now: number, language: Language): 
   return daysAgo(time, now) === 0 ? clock : `${formatDay(time, now, language)}, ${clock}`;
 }
 
-/** Like a wait, but to the second under an hour, where teams differ by seconds. */
+/** Like a wait, but with the seconds when under an hour, so that quick teams can be compared. */
 export function formatReplyTime(exactSeconds: number): string {
   const seconds = Math.round(exactSeconds);
   if (seconds < 60) return `${seconds} s`;

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { statsRange, type Figures, type StatsRange, type TotalFigures } from '@sales-chat/core';
+import { statsRange, type StatsRange, type TotalFigures } from '@sales-chat/core';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +10,6 @@ import { PillChoice, Text } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { useFigures } from '@/stores/company/figures';
-import { setInboxFilters } from '@/stores/inbox/inbox';
-import { setSearchText } from '@/stores/inbox/search';
 import { useSession } from '@/stores/session/session';
 import { space } from '@/theme';
 
@@ -24,14 +22,6 @@ export function DashboardScreen(): ReactElement {
   const [range, setRange] = useState<StatsRange>('today');
   const { data, error, refetch } = useFigures(range, useIsFocused());
   const hasNoHours = useSession(({ me }) => me?.company?.hours === null);
-
-  function openInbox({ userId }: Figures): void {
-    setSearchText('');
-    setInboxFilters({ manager: userId ?? 'none' });
-    navigation.navigate('Tabs', { screen: 'Inbox' });
-  }
-
-  const openDismissals = (manager?: string): void => navigation.navigate('Dismissals', { range, manager });
 
   const ranges = (
     <View style={styles.ranges}>
@@ -53,7 +43,7 @@ export function DashboardScreen(): ReactElement {
               {words.nothingYet}
             </Text>
           )}
-          <TotalCard stats={stats} onOpenDismissals={() => openDismissals()} />
+          <TotalCard stats={stats} range={range} />
           {hasNoHours && (
             <RowGroup>
               <Row
@@ -65,12 +55,7 @@ export function DashboardScreen(): ReactElement {
             </RowGroup>
           )}
           {stats.items.map((line) => (
-            <MemberCard
-              key={line.userId ?? 'none'}
-              line={line}
-              onOpenInbox={() => openInbox(line)}
-              onOpenDismissals={() => openDismissals(line.userId ?? undefined)}
-            />
+            <MemberCard key={line.userId ?? 'none'} line={line} range={range} />
           ))}
           <Text variant="footnote" color="secondary" style={styles.aside}>
             {words.method}

@@ -24,7 +24,7 @@ const renderItem: ListRenderItem<ListedDismissal> = ({ item }) => <DismissalRow 
 export function DismissalsScreen({ route, navigation }: RootScreenProps<'Dismissals'>): ReactElement {
   const words = useStrings(dashboardStrings);
   const { manager } = route.params;
-  // On the web it comes from the address.
+  // On the web the range comes from the page's address, so it may be any text.
   const range = statsRange.options.find((option) => option === route.params.range) ?? 'today';
   const query = useDismissals(range, manager, useIsFocused());
   const member = useTeam().data?.find(({ userId }) => userId === manager);

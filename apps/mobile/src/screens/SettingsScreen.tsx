@@ -88,7 +88,7 @@ export function SettingsScreen(): ReactElement {
   );
 }
 
-/** The language is kept on the server, which words pushes and mail in it too. */
+/** The language is kept on the server, which also writes pushes and mail in it. */
 function LanguageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const words = useStrings(settingsStrings);
   const current = useLanguage();

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { Member } from '@sales-chat/core';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
@@ -7,11 +8,10 @@ import { TabPage } from '@/components/shared/TabPage';
 import { InviteSheet } from '@/components/team/InviteSheet';
 import { MemberRow } from '@/components/team/MemberRow';
 import { MemberSheet } from '@/components/team/MemberSheet';
-import { useCurrentTeam } from '@/components/team/useCurrentTeam';
 import { Button, EmptyView } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { teamStrings } from '@/i18n/strings/team';
-import { teamList } from '@/stores/company/team';
+import { keepWaitingCountsCurrent, teamList, useTeam } from '@/stores/company/team';
 
 const STATUS_ORDER: Member['status'][] = ['active', 'invited', 'deactivated'];
 
@@ -25,7 +25,8 @@ function byStatusThenName(a: Member, b: Member): number {
 export function TeamScreen(): ReactElement {
   const words = useStrings(teamStrings);
   const { tabs } = useStrings(commonStrings);
-  const { data: items, error } = useCurrentTeam();
+  const { data: items, error } = useTeam();
+  useFocusEffect(keepWaitingCountsCurrent);
   const [isInviting, setInviting] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
   const open = items?.find(({ userId }) => userId === openId);

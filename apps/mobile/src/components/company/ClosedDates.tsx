@@ -64,19 +64,19 @@ function AddDatesForm({ dates, onChange }: ClosedDatesProps): ReactElement {
   const [typedFirst, setTypedFirst] = useState('');
   const [typedLast, setTypedLast] = useState('');
   const [wasTried, setTried] = useState(false);
-  const [problem, setProblem] = useState<string>();
   const first = parseDate(typedFirst, language, today);
   const last = parseDate(typedLast, language, first ?? today);
   const hasLast = typedLast.trim() !== '';
+  const length = first ? dayjs(last ?? first).diff(first, 'day') + 1 : 0;
+  const added = Array.from({ length }, (_, days) => dayjs(first).add(days, 'day').format('YYYY-MM-DD'));
+  const all = [...new Set([...dates, ...added])].sort();
+
+  let problem: string | undefined;
+  if (first && last && last < first) problem = words.datesOutOfOrder;
+  if (all.length > MAX_CLOSED_DATES) problem = words.tooManyDates(MAX_CLOSED_DATES);
 
   function add(): void {
-    setTried(true);
-    if (!first || (hasLast && !last)) return setProblem(undefined);
-    const length = dayjs(last ?? first).diff(first, 'day') + 1;
-    const added = Array.from({ length }, (_, days) => dayjs(first).add(days, 'day').format('YYYY-MM-DD'));
-    const all = [...new Set([...dates, ...added])].sort();
-    if (length < 1) setProblem(words.datesOutOfOrder);
-    else if (all.length > MAX_CLOSED_DATES) setProblem(words.tooManyDates(MAX_CLOSED_DATES));
+    if (!first || (hasLast && !last) || problem) setTried(true);
     else onChange(all);
   }
 
@@ -99,7 +99,7 @@ function AddDatesForm({ dates, onChange }: ClosedDatesProps): ReactElement {
           onChangeText={setTypedLast}
         />
       </FieldRow>
-      <ErrorText message={problem} />
+      <ErrorText message={wasTried ? problem : undefined} />
       <Button size="large" label={words.add} onPress={add} />
     </>
   );

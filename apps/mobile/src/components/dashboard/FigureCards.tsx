@@ -1,4 +1,5 @@
-import type { Figures, TotalFigures } from '@sales-chat/core';
+import { useNavigation } from '@react-navigation/native';
+import type { Figures, StatsRange, TotalFigures } from '@sales-chat/core';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconUserQuestion from '@tabler/icons-react-native/IconUserQuestion';
 import type { ReactElement } from 'react';
@@ -8,18 +9,15 @@ import { commonStrings, useStrings } from '@/i18n';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import type { Live, LiveStats } from '@/stores/company/figures';
+import { setInboxFilters } from '@/stores/inbox/inbox';
+import { setSearchText } from '@/stores/inbox/search';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { DayChart } from './DayChart';
 import { FigureRow, useFigureWords } from './FigureRow';
 
 const AVATAR_SIZE = 24;
 
-interface TotalCardProps {
-  stats: LiveStats;
-  onOpenDismissals: () => void;
-}
-
-export function TotalCard({ stats, onOpenDismissals }: TotalCardProps): ReactElement {
+export function TotalCard({ stats, range }: { stats: LiveStats; range: StatsRange }): ReactElement {
   const styles = useStyles();
   const { wholeTeam } = useStrings(dashboardStrings);
   const { now, inRange, dismissals, speak } = useFigureWords(stats.total);
@@ -38,19 +36,14 @@ export function TotalCard({ stats, onOpenDismissals }: TotalCardProps): ReactEle
         <FigureRow figures={inRange} />
       </View>
       {stats.days.length > 1 && <DayChart days={stats.days} />}
-      <DismissalsLine name={wholeTeam} line={stats.total} onPress={onOpenDismissals} />
+      <DismissalsLine name={wholeTeam} line={stats.total} range={range} />
     </View>
   );
 }
 
-interface MemberCardProps {
-  line: Live<Figures>;
-  onOpenInbox: () => void;
-  onOpenDismissals: () => void;
-}
-
-/** A member's figures, or the clients who have nobody. */
-export function MemberCard({ line, onOpenInbox, onOpenDismissals }: MemberCardProps): ReactElement {
+/** A member's figures, or those of the unassigned clients. */
+export function MemberCard({ line, range }: { line: Live<Figures>; range: StatsRange }): ReactElement {
+  const navigation = useNavigation();
   const styles = useStyles();
   const words = useStrings(dashboardStrings);
   const { unassigned } = useStrings(commonStrings);
@@ -63,9 +56,15 @@ export function MemberCard({ line, onOpenInbox, onOpenDismissals }: MemberCardPr
     isMember ? [...now, ...inRange, dismissals] : now,
   );
 
+  function openInbox(): void {
+    setSearchText('');
+    setInboxFilters({ manager: line.userId ?? 'none' });
+    navigation.navigate('Tabs', { screen: 'Inbox' });
+  }
+
   return (
     <View style={styles.card}>
-      <Touchable aria-label={spoken} onPress={onOpenInbox} style={styles.body}>
+      <Touchable aria-label={spoken} onPress={openInbox} style={styles.body}>
         <View style={styles.heading}>
           <View style={styles.person}>
             {isMember ? (
@@ -89,7 +88,9 @@ export function MemberCard({ line, onOpenInbox, onOpenDismissals }: MemberCardPr
         </View>
         {isMember && <FigureRow figures={inRange} />}
       </Touchable>
-      {isMember && <DismissalsLine name={name} line={line} onPress={onOpenDismissals} />}
+      {isMember && (
+        <DismissalsLine name={name} line={line} range={range} manager={line.userId ?? undefined} />
+      )}
     </View>
   );
 }
@@ -98,11 +99,13 @@ interface DismissalsLineProps {
   /** Whose they are, for a screen reader. */
   name: string;
   line: TotalFigures;
-  onPress: () => void;
+  range: StatsRange;
+  manager?: string;
 }
 
 /** The foot of a card. It opens the list, if there is anything to list. */
-function DismissalsLine({ name, line, onPress }: DismissalsLineProps): ReactElement {
+function DismissalsLine({ name, line, range, manager }: DismissalsLineProps): ReactElement {
+  const navigation = useNavigation();
   const styles = useStyles();
   const words = useStrings(dashboardStrings);
   const count = `${words.dismissals}: ${line.dismissals}`;
@@ -117,7 +120,11 @@ function DismissalsLine({ name, line, onPress }: DismissalsLineProps): ReactElem
   const isAlarming = line.neverAnsweredUnexplained > 0;
   const spoken = [count, never, isAlarming && words.unexplainedCount(line.neverAnsweredUnexplained), name];
   return (
-    <Touchable aria-label={spoken.filter(Boolean).join('. ')} onPress={onPress} style={styles.dismissals}>
+    <Touchable
+      aria-label={spoken.filter(Boolean).join('. ')}
+      onPress={() => navigation.navigate('Dismissals', { range, manager })}
+      style={styles.dismissals}
+    >
       <View style={styles.dismissalCounts}>
         <Text variant="footnote">{count}</Text>
         {never && (

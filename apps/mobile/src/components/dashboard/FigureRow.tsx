@@ -47,7 +47,7 @@ interface FigureWords {
   now: [unanswered: Figure, oldestWait: Figure];
   inRange: Figure[];
   dismissals: Figure;
-  /** Some figures as a screen reader hears them. */
+  /** Joins a name and its figures into one label for a screen reader. */
   speak: (name: string, figures: Figure[]) => string;
 }
 

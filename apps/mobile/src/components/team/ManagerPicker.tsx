@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { Member } from '@sales-chat/core';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import type { ReactElement } from 'react';
@@ -6,10 +7,9 @@ import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { Avatar, ErrorView, Icon, LoadingView } from '@/components/ui';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';
-import { teamList, withAlikeNames } from '@/stores/company/team';
+import { keepWaitingCountsCurrent, teamList, useTeam, withAlikeNames } from '@/stores/company/team';
 import { vibrate } from '@/utils/vibrate';
 import { MemberBadges } from './MemberRow';
-import { useCurrentTeam } from './useCurrentTeam';
 
 const AVATAR_SIZE = 32;
 
@@ -25,7 +25,8 @@ interface ManagerPickerProps {
 export function ManagerPicker(props: ManagerPickerProps): ReactElement {
   const { title, nobodyLabel, selectedId, onPick, onClose } = props;
   const common = useStrings(commonStrings);
-  const { data: items, error } = useCurrentTeam();
+  const { data: items, error } = useTeam();
+  useFocusEffect(keepWaitingCountsCurrent);
   const members = items?.filter(({ status }) => status === 'active');
   const alike = withAlikeNames(members ?? []);
 

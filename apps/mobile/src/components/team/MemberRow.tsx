@@ -44,7 +44,7 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
   );
 }
 
-/** What a head weighs before giving someone a client. */
+/** How busy and how reachable someone is, which a head checks before giving them a client. */
 export function MemberBadges({ member }: { member: Member }): ReactElement | null {
   const words = useStrings(teamStrings);
   const { status, waitingCount, away, notificationsOn } = member;
