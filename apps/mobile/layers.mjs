@@ -3,7 +3,7 @@ export default [
   'types', // Declarations for imported images and icons
   'utils', // Small helpers that know nothing of the product: errors, ids, haptics
   'theme', // Colours, type, spacing and themed style sheets
-  'i18n', // The current language, shared words, and the wording of times and errors
+  'i18n', // The current language, shared words, the wording of times and errors, and reading typed times
   'i18n/strings', // Each feature's words, in both languages
   'services/api', // The HTTP client, the socket and the server's address
   'services/storage', // Records on disk, and the keychain
