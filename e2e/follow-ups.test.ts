@@ -42,7 +42,7 @@ test('"I\'ll check and get back to you" comes back in red, with its note, until 
   await expect.poll(() => phone.rowText('Carla')).toMatch(/(?=[^]*Follow up · )[^]*Ask the workshop/);
   await phone.open('Carla');
   await phone.page
-    .getByTestId('strip')
+    .getByTestId('wait-bar')
     .getByText(/^Follow up · /)
     .waitFor();
   await phone.send('Yes, Friday morning');

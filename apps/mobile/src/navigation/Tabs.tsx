@@ -16,7 +16,6 @@ import { DashboardScreen } from '@/screens/DashboardScreen';
 import { InboxScreen } from '@/screens/InboxScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TeamScreen } from '@/screens/TeamScreen';
-import { prefetchFigures } from '@/stores/company/figures';
 import { useUnansweredCount } from '@/stores/inbox/inbox';
 import { useIsHead } from '@/stores/session/session';
 import { space, themedStyles } from '@/theme';
@@ -36,11 +35,7 @@ export function Tabs({ isNewCompany }: { isNewCompany: boolean }): ReactElement 
       <Tab.Screen name="Inbox" component={InboxScreen} />
       {isHead && (
         <>
-          <Tab.Screen
-            name="Dashboard"
-            component={DashboardScreen}
-            listeners={{ tabPress: prefetchFigures }}
-          />
+          <Tab.Screen name="Dashboard" component={DashboardScreen} />
           <Tab.Screen name="Team" component={TeamScreen} />
           <Tab.Screen name="Channels" component={ChannelsScreen} />
         </>
@@ -50,13 +45,13 @@ export function Tabs({ isNewCompany }: { isNewCompany: boolean }): ReactElement 
   );
 }
 
-const UNDRAWN = Platform.select({ web: { contentVisibility: 'hidden' } as ViewStyle });
+const SKIP_PAINTING = Platform.select({ web: { contentVisibility: 'hidden' } as ViewStyle });
 
 /** In a browser the other tabs stay in the page, where they would be drawn and the Tab key would reach them. */
 function TabContent({ children }: PropsWithChildren): ReactElement {
   const inert = !useIsFocused();
   return (
-    <View {...Platform.select({ web: { inert } })} style={[StyleSheet.absoluteFill, inert && UNDRAWN]}>
+    <View {...Platform.select({ web: { inert } })} style={[StyleSheet.absoluteFill, inert && SKIP_PAINTING]}>
       {children}
     </View>
   );

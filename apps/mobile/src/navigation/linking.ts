@@ -9,8 +9,7 @@ const TABS: (keyof TabParams)[] = ['Dashboard', 'Team', 'Channels', 'Settings'];
 
 interface Page {
   name: keyof RootStackParams;
-  /** The tab that Back leads to. */
-  over: keyof TabParams;
+  backTab: keyof TabParams;
   /** Each name in the address, and the route's parameter that it fills. */
   fields?: Record<string, string>;
   /** A name in the address without which there is no such page. */
@@ -18,16 +17,19 @@ interface Page {
 }
 
 const PAGES: Page[] = [
-  { name: 'Conversation', over: 'Inbox', fields: { id: 'conversationId' }, needs: 'id' },
-  { name: 'Dismissals', over: 'Dashboard', fields: { range: 'range', manager: 'manager' } },
-  { name: 'Company', over: 'Settings' },
+  { name: 'Conversation', backTab: 'Inbox', fields: { id: 'conversationId' }, needs: 'id' },
+  { name: 'Dismissals', backTab: 'Dashboard', fields: { range: 'range', manager: 'manager' } },
+  { name: 'Company', backTab: 'Settings' },
 ];
 
 const getStateFromPath: Linking['getStateFromPath'] = (path) => {
   const query = new URLSearchParams(path.split('?')[1]);
   const isAsked = (name: string): boolean => name.toLowerCase() === query.get('screen');
   const page = PAGES.find(({ name, needs }) => isAsked(name) && (!needs || query.get(needs)));
-  const tabs = { name: 'Tabs', state: { routes: [{ name: page?.over ?? TABS.find(isAsked) ?? 'Inbox' }] } };
+  const tabs = {
+    name: 'Tabs',
+    state: { routes: [{ name: page?.backTab ?? TABS.find(isAsked) ?? 'Inbox' }] },
+  };
   if (!page) return { routes: [tabs] };
   const params: Params = {};
   for (const [field, param] of Object.entries(page.fields ?? {}))
@@ -48,7 +50,7 @@ const getPathFromState: Linking['getPathFromState'] = (state) => {
   return `/?${query}`;
 };
 
-/** A browser's Back and reload. The screen is in the query string, as paths such as /team belong to the API. */
+/** Makes a browser's Back and reload work. The screen is in the query string, as paths such as /team belong to the API. */
 export const linking: LinkingOptions<RootStackParams> = {
   enabled: Platform.OS === 'web',
   prefixes: [],

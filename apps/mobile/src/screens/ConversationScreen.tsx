@@ -1,4 +1,3 @@
-import type { ConversationRow } from '@sales-chat/core';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,7 @@ import { ConversationHeader } from '@/components/conversation/ConversationHeader
 import { MessageOverlay } from '@/components/conversation/MessageOverlay';
 import { Timeline } from '@/components/conversation/Timeline';
 import type { Jumps } from '@/components/conversation/useJumps';
-import { useOpenConversation, type FirstLoad } from '@/components/conversation/useOpenConversation';
+import { useOpenConversation } from '@/components/conversation/useOpenConversation';
 import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
 import { EmptyView, ErrorView, KeyboardAvoidingView, LoadingView, Screen } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
@@ -23,7 +22,7 @@ import { useIsOffline } from '@/stores/shared/connection';
 
 export function ConversationScreen({ route, navigation }: RootScreenProps<'Conversation'>): ReactElement {
   const { conversationId, seq } = route.params;
-  // A tapped alert can put another conversation on this screen, or a search another message, which opens afresh.
+  // A tapped alert or a search hit can change the route's parameters. The key then starts the screen afresh.
   return (
     <Conversation
       key={`${conversationId} ${seq}`}
@@ -41,41 +40,13 @@ interface ConversationProps {
 }
 
 function Conversation({ id, foundSeq, onBack }: ConversationProps): ReactElement {
-  const row = useRow(id);
-  const { firstLoad, error, reload } = useOpenConversation(id, foundSeq);
-  const placeholder = error ? (
-    <ErrorView message={describeProblem(error)} onRetry={reload} />
-  ) : (
-    <LoadingView />
-  );
-  return (
-    <Screen>
-      <ConversationHeader row={row} onBack={onBack} />
-      <ConnectionBanner />
-      {row ? (
-        <ConversationBody row={row} foundSeq={foundSeq} firstLoad={firstLoad} placeholder={placeholder} />
-      ) : (
-        placeholder
-      )}
-      <MessageOverlay />
-    </Screen>
-  );
-}
-
-interface ConversationBodyProps {
-  row: ConversationRow;
-  foundSeq: number | undefined;
-  firstLoad: FirstLoad;
-  /** Shown while there is no history. */
-  placeholder: ReactElement;
-}
-
-function ConversationBody({ row, foundSeq, firstLoad, placeholder }: ConversationBodyProps): ReactElement {
   const strings = useStrings(conversationStrings);
   const { bottom } = useSafeAreaInsets();
   const isOffline = useIsOffline();
-  const history = useHistory(row.id);
-  const actions = useActionsOf(row.id);
+  const row = useRow(id);
+  const history = useHistory(id);
+  const actions = useActionsOf(id);
+  const { firstLoad, error, reload } = useOpenConversation(id, foundSeq);
   const timeline = useRef<Jumps>(null);
   const showUnseen = useCallback(() => timeline.current?.showUnseen(), []);
   const showEnd = useCallback(() => timeline.current?.showEnd(), []);
@@ -87,27 +58,27 @@ function ConversationBody({ row, foundSeq, firstLoad, placeholder }: Conversatio
   const hasTimeline = (history.fromSeq !== null || actions.length > 0) && !awaitsOlderPage;
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
-      <View style={styles.fill}>
-        {hasTimeline ? (
-          <Timeline
-            ref={timeline}
-            row={row}
-            history={history}
-            actions={actions}
-            foundSeq={foundSeq}
-            firstLoad={firstLoad}
-          />
-        ) : isOffline ? (
-          <EmptyView icon={IconWifiOff} title={strings.historyOffline} help={strings.historyOfflineHelp} />
-        ) : (
-          placeholder
-        )}
-      </View>
-      <View style={{ paddingBottom: bottom }}>
-        <AnswerPanel row={row} onShowUnseen={showUnseen} onAnswered={showEnd} />
-      </View>
-    </KeyboardAvoidingView>
+    <Screen>
+      <ConversationHeader row={row} onBack={onBack} />
+      <ConnectionBanner />
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+        <View style={styles.fill}>
+          {row && hasTimeline ? (
+            <Timeline ref={timeline} row={row} foundSeq={foundSeq} firstLoad={firstLoad} />
+          ) : row && isOffline ? (
+            <EmptyView icon={IconWifiOff} title={strings.historyOffline} help={strings.historyOfflineHelp} />
+          ) : error ? (
+            <ErrorView message={describeProblem(error)} onRetry={reload} />
+          ) : (
+            <LoadingView />
+          )}
+        </View>
+        <View style={{ paddingBottom: bottom }}>
+          {row && <AnswerPanel row={row} onShowUnseen={showUnseen} onAnswered={showEnd} />}
+        </View>
+      </KeyboardAvoidingView>
+      <MessageOverlay />
+    </Screen>
   );
 }
 

@@ -54,13 +54,13 @@ function Window(): ReactElement {
 /** The session alone decides what is shown, so a 401 or a sign-out needs no redirect. */
 function Screens(): ReactElement {
   const isSignedIn = useSession(({ me }) => me !== null);
-  const SignedInApp = useSignedInApp(isSignedIn);
+  const signedInApp = useSignedInApp(isSignedIn);
   useEffect(() => {
     // Or the next person to sign in would start on the screen that the last one left.
     if (!isSignedIn && Platform.OS === 'web') history.replaceState(null, '', '/');
   }, [isSignedIn]);
   if (!isSignedIn) return <SignInScreen />;
-  return SignedInApp ? <SignedInApp /> : <LoadingView />;
+  return signedInApp ?? <LoadingView />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -28,9 +28,9 @@ export function ToastHost(): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets();
   if (!toast) return null;
   // At the foot of a conversation it would hide the newest message.
-  const place = isInConversation ? { top: top + BELOW_TOP } : { bottom: bottom + ABOVE_BOTTOM };
+  const position = isInConversation ? { top: top + BELOW_TOP } : { bottom: bottom + ABOVE_BOTTOM };
   return (
-    <KeyboardStickyView enabled={!isInConversation} style={[styles.host, place]}>
+    <KeyboardStickyView enabled={!isInConversation} style={[styles.host, position]}>
       <Toast toast={toast} />
     </KeyboardStickyView>
   );

@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
-import { create } from 'zustand';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
 export interface Theme {
@@ -11,14 +10,11 @@ export interface Theme {
 const light: Theme = { scheme: 'light', colors: lightColors };
 const dark: Theme = { scheme: 'dark', colors: darkColors };
 
-const systemTheme = (): Theme => (Appearance.getColorScheme() === 'dark' ? dark : light);
-
-// One listener for the whole app: on the web, `useColorScheme` subscribes anew at each render of each caller.
-export const useSystemTheme = create<Theme>(systemTheme);
-Appearance.addChangeListener(() => useSystemTheme.setState(systemTheme(), true));
+/** For the root alone, which puts it in the context. */
+export const useSystemTheme = (): Theme => (useColorScheme() === 'dark' ? dark : light);
 
 /** Every text and icon reads the theme, and a context costs them less than a subscription each. */
-export const ThemeContext = createContext(systemTheme());
+export const ThemeContext = createContext(light);
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

@@ -38,7 +38,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // Nothing is laid out here, so every message of a conversation lies in view. The browser tests scroll.
-jest.mock('@/components/conversation/boxOf', () => ({ boxOf: () => ({ top: 0, height: 800 }) }));
+jest.mock('@/components/conversation/measureView', () => ({ measureView: () => ({ top: 0, height: 800 }) }));
 
 // Answers and timers land between a test's steps, as they do on a phone, and the tests wait for what they show.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -20,7 +20,7 @@ interface AnswerPanelProps {
   onAnswered: () => void;
 }
 
-/** All that lies under a conversation's history. */
+/** Everything below the history: the wait bar, the reply window's notice and the composer. */
 export const AnswerPanel = memo(function AnswerPanel(props: AnswerPanelProps): ReactElement {
   const { row, onShowUnseen, onAnswered } = props;
   const { dialog, askIfUnseen, askIfCrossed } = useAnswerQuestions(row, onShowUnseen);
@@ -41,14 +41,14 @@ export const AnswerPanel = memo(function AnswerPanel(props: AnswerPanelProps): R
     });
   }
 
-  function chooseTemplate(open: (seenSeq: number) => void): void {
-    askIfUnseen('reply', open);
-  }
-
   return (
     <>
       <WaitBar row={row} onDismiss={dismiss} />
-      <ReplyWindowNotice row={row} onChooseTemplate={chooseTemplate} onSent={onAnswered} />
+      <ReplyWindowNotice
+        row={row}
+        onChooseTemplate={(open) => askIfUnseen('reply', open)}
+        onSent={onAnswered}
+      />
       <Composer conversationId={row.id} onSend={send} />
       {dialog}
     </>
@@ -63,7 +63,7 @@ interface AnswerQuestions {
   askIfCrossed: (send: () => void) => void;
 }
 
-/** What is asked before an answer that its author might regret. */
+/** The confirmations before an answer: about unseen messages, and about a colleague's reply. */
 function useAnswerQuestions(row: ConversationRow, onShowUnseen: () => void): AnswerQuestions {
   const strings = useStrings(answerStrings);
   const language = useLanguage();
@@ -78,7 +78,7 @@ function useAnswerQuestions(row: ConversationRow, onShowUnseen: () => void): Ans
     const { seenSeq, unseenCount, waitingCount, lastSeq } = seenNow(row);
     if (unseenCount === 0) return answer(seenSeq);
     const isOnPhone = historyOf(row.id).messages.some(({ seq }) => seq === seenSeq + 1);
-    // What cannot be shown is not asked about: the reply goes, and the client goes on waiting.
+    // Offline, a message that is not on the phone cannot be shown. The reply goes, and the client keeps waiting.
     if (kind === 'reply' && !isOnPhone && useConnection.getState().status === 'offline')
       return answer(seenSeq);
 

@@ -55,19 +55,19 @@ export function followLink(url: string): void {
 interface AttachmentLinkProps {
   attachment: Attachment;
   kind: ContentKind;
-  ink: ColorRole;
+  textColor: ColorRole;
   /** Under the name, in place of the kind. */
   note?: string;
 }
 
-export function AttachmentLink({ attachment, kind, ink, note }: AttachmentLinkProps): ReactElement {
+export function AttachmentLink({ attachment, kind, textColor, note }: AttachmentLinkProps): ReactElement {
   const strings = useStrings(conversationStrings);
   const { url, name, download } = attachment;
   const label = contentLabel(kind, useLanguage());
   const opens = !download && isOpenable(url);
   const whyNotOpenable =
     download === 'pending' ? strings.downloading : download ? strings.downloadFailed : strings.cannotOpen;
-  const color = opens && ink === 'body' ? 'accentText' : ink;
+  const color = opens && textColor === 'body' ? 'accentText' : textColor;
   const kindAndFormat = attachment.mime === 'application/pdf' ? 'PDF' : label;
   const detail = opens ? (note ?? (name && kindAndFormat)) : whyNotOpenable;
   const onLongPress = useLongPress();
@@ -85,7 +85,7 @@ export function AttachmentLink({ attachment, kind, ink, note }: AttachmentLinkPr
           {name || label}
         </Text>
         {detail ? (
-          <Text variant="caption" color={ink}>
+          <Text variant="caption" color={textColor}>
             {detail}
           </Text>
         ) : null}

@@ -14,10 +14,10 @@ import { useServerClock } from '@/stores/shared/clock';
 import { radius, space, themedStyles } from '@/theme';
 import { CopyOnLongPress } from './LongPress';
 
-export type BubbleLook = 'inbound' | 'outbound' | 'failed';
+type BubbleLook = 'inbound' | 'outbound' | 'failed';
 
 /** The colour of words on a bubble. */
-export const INK = { inbound: 'body', outbound: 'onFill', failed: 'body' } as const;
+export const TEXT_COLORS = { inbound: 'body', outbound: 'onFill', failed: 'body' } as const;
 
 interface BubbleProps {
   look: BubbleLook;
@@ -44,22 +44,6 @@ export function Bubble({ look, photos, footer, copyText, children }: BubbleProps
     </CopyOnLongPress>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  column: { gap: 2 },
-  left: { alignItems: 'flex-start' },
-  right: { alignItems: 'flex-end' },
-  bubble: {
-    maxWidth: '80%',
-    gap: 2,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.lg,
-  },
-  inbound: { backgroundColor: colors.control },
-  outbound: { backgroundColor: colors.accentFill },
-  failed: { backgroundColor: colors.dangerTint },
-}));
 
 const STATUS_GLYPHS = { pending: IconClock, sent: IconCheck, delivered: IconChecks, failed: IconAlertCircle };
 
@@ -116,6 +100,22 @@ export function NotSeenLabel(): ReactElement {
   const strings = useStrings(conversationStrings);
   return <IconLabel glyph={IconEyeOff} text={strings.notSeen} color="dangerText" variant="captionStrong" />;
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  column: { gap: 2 },
+  left: { alignItems: 'flex-start' },
+  right: { alignItems: 'flex-end' },
+  bubble: {
+    maxWidth: '80%',
+    gap: 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+  },
+  inbound: { backgroundColor: colors.control },
+  outbound: { backgroundColor: colors.accentFill },
+  failed: { backgroundColor: colors.dangerTint },
+}));
 
 const styles = StyleSheet.create({
   line: {

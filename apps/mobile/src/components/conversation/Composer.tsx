@@ -77,7 +77,7 @@ interface DraftFieldProps extends Pick<TextInputProps, 'onFocus' | 'onBlur'> {
   onEnter: () => void;
 }
 
-/** The only part that a keystroke draws again. */
+/** A component of its own, so that a keystroke renders only the field. */
 function DraftField({ conversationId, onEnter, ...focusProps }: DraftFieldProps): ReactElement {
   const strings = useStrings(composerStrings);
   const styles = useStyles();

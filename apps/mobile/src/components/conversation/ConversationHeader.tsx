@@ -2,7 +2,6 @@ import type { ConversationRow } from '@sales-chat/core';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { CopyOnLongPress } from './LongPress';
 import { ContactAvatar } from '@/components/shared/ChannelMark';
 import { IconButton, PushedHeader, Text } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
@@ -13,6 +12,7 @@ import { useIsHead } from '@/stores/session/session';
 import { showToast } from '@/stores/shared/toast';
 import { TOUCH_TARGET } from '@/theme';
 import { HeadActions } from './HeadActions';
+import { CopyOnLongPress } from './LongPress';
 
 const AVATAR_SIZE = 40;
 const BACK_AND_MARGINS = 60;

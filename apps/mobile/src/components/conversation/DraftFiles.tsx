@@ -2,7 +2,6 @@ import IconFileText from '@tabler/icons-react-native/IconFileText';
 import IconX from '@tabler/icons-react-native/IconX';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { UnsentPhoto } from './Photo';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { composerStrings } from '@/i18n/strings/composer';
@@ -11,6 +10,7 @@ import { mapFiles } from '@/stores/conversation/actions';
 import { changeDraft, draftOf, useDraft } from '@/stores/conversation/drafts';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { bestEffort } from '@/utils/errors';
+import { Photo } from './Photo';
 
 const PREVIEW_SIZE = 100;
 
@@ -32,7 +32,7 @@ export function DraftFiles({ conversationId }: { conversationId: string }): Reac
   }
 
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.strip}>
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
       {files.map(({ id, name }) => (
         <View key={id}>
           {name ? (
@@ -43,7 +43,7 @@ export function DraftFiles({ conversationId }: { conversationId: string }): Reac
               </Text>
             </View>
           ) : (
-            <UnsentPhoto id={id} size={PREVIEW_SIZE} />
+            <Photo photo={{ savedId: id }} size={PREVIEW_SIZE} />
           )}
           <Touchable
             aria-label={name ? strings.removeFile(name) : strings.removePhoto}
@@ -61,7 +61,7 @@ export function DraftFiles({ conversationId }: { conversationId: string }): Reac
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  strip: { gap: space.sm, padding: 6 },
+  list: { gap: space.sm, padding: 6 },
   document: {
     width: 140,
     minHeight: PREVIEW_SIZE,

@@ -16,7 +16,7 @@ interface DueFollowUpProps {
   isOverlooked: boolean;
 }
 
-/** Across the middle, as it is neither the client's nor sent to them. */
+/** It is centred, as it is neither from the client nor sent to them. */
 export const DueFollowUp = memo(function DueFollowUp({
   message,
   isOverlooked,

@@ -33,7 +33,7 @@ export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLine
     ? followUpNotSaved
     : [isPending && statuses.pending, note].filter(Boolean).join(' · ');
 
-  /** Done lies beside Next, and a slip of the thumb must not lose a promise. */
+  /** Offers Undo, as Done is beside Next and is easily tapped by mistake. */
   function end(): void {
     void endFollowUp(row);
     const setAgain = (): void => void setFollowUp(row.id, Date.parse(dueAt), note ?? '');

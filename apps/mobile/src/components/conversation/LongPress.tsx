@@ -5,7 +5,7 @@ import { vibrate } from '@/utils/vibrate';
 
 const LongPressContext = createContext<(() => void) | undefined>(undefined);
 
-/** For a photo or a link within `CopyOnLongPress`, which takes every touch that begins on it. */
+/** A photo or a link takes the touches that begin on it, so it must pass a long press on through this. */
 export function useLongPress(): (() => void) | undefined {
   return useContext(LongPressContext);
 }
@@ -15,7 +15,7 @@ interface CopyOnLongPressProps extends ViewProps {
   what?: 'text' | 'number';
 }
 
-/** It is no stop for the Tab key or a screen reader, which go on to what it holds. */
+/** Offers to copy `text` on a long press. The Tab key and screen readers skip it, and reach its children. */
 export function CopyOnLongPress({
   text,
   what = 'text',

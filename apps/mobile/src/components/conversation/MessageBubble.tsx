@@ -6,9 +6,9 @@ import { useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { useSession } from '@/stores/session/session';
 import { radius, themedStyles } from '@/theme';
-import { Bubble, BubbleFooter, INK, NotSeenLabel } from './Bubble';
+import { Bubble, BubbleFooter, NotSeenLabel, TEXT_COLORS } from './Bubble';
 import { contentOf, MessageContent } from './MessageContent';
-import { ServerPhoto } from './Photo';
+import { Photo } from './Photo';
 import { CancelQueued, RetryButton } from './RetryButton';
 
 interface MessageBubbleProps {
@@ -64,7 +64,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
     <Bubble
       look={look}
       photos={content.photos.map(({ url }) => (
-        <ServerPhoto key={url} url={url} isSticker={message.kind === 'sticker'} />
+        <Photo key={url} photo={{ url }} isSticker={message.kind === 'sticker'} />
       ))}
       footer={footer}
       copyText={copyText}
@@ -73,7 +73,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
         <MessageContent
           message={message}
           content={content}
-          ink={INK[look]}
+          textColor={TEXT_COLORS[look]}
           speaker={isInbound ? contactName : (author ?? strings.you)}
         />
       )}

@@ -55,31 +55,38 @@ export function contentOf(message: Message): Content {
 interface MessageContentProps {
   message: Message;
   content: Content;
-  ink: ColorRole;
+  textColor: ColorRole;
   speaker: string;
 }
 
-export function MessageContent({ message, content, ink, speaker }: MessageContentProps): ReactElement {
+export function MessageContent({ message, content, textColor, speaker }: MessageContentProps): ReactElement {
   const { kind } = message;
   const label = contentLabel(kind, useLanguage());
-  const quietInk = ink === 'body' ? 'secondary' : ink;
+  const quietColor = textColor === 'body' ? 'secondary' : textColor;
   return (
     <>
-      {hasContext(message) && <ContextLines message={message} ink={quietInk} />}
+      {hasContext(message) && <ContextLines message={message} textColor={quietColor} />}
       {content.needsLabel && (
         <IconLabel
           glyph={KIND_GLYPHS[knownKind(kind)]}
           text={label}
-          color={quietInk}
+          color={quietColor}
           variant={content.words ? 'captionStrong' : 'preview'}
         />
       )}
       {content.links.map((attachment, index) => {
         const Shown =
           (kind === 'voice' || kind === 'audio') && isReachable(attachment) ? VoiceNote : AttachmentLink;
-        return <Shown key={index} attachment={attachment} kind={kind === 'text' ? 'file' : kind} ink={ink} />;
+        return (
+          <Shown
+            key={index}
+            attachment={attachment}
+            kind={kind === 'text' ? 'file' : kind}
+            textColor={textColor}
+          />
+        );
       })}
-      {content.words ? <MessageText text={content.words} ink={ink} speaker={speaker} /> : null}
+      {content.words ? <MessageText text={content.words} textColor={textColor} speaker={speaker} /> : null}
     </>
   );
 }
@@ -89,7 +96,7 @@ function hasContext({ isCorrection, forwarded, fromGroup, template, product, quo
 }
 
 /** The lines above a message's words that say where it came from and what it is about. */
-function ContextLines({ message, ink }: { message: Message; ink: ColorRole }): ReactElement {
+function ContextLines({ message, textColor }: { message: Message; textColor: ColorRole }): ReactElement {
   const strings = useStrings(conversationStrings);
   const language = useLanguage();
   const { colors } = useTheme();
@@ -104,11 +111,13 @@ function ContextLines({ message, ink }: { message: Message; ink: ColorRole }): R
   return (
     <>
       {labels.map(({ glyph, text }) =>
-        text ? <IconLabel key={text} glyph={glyph} text={text} color={ink} variant="captionStrong" /> : null,
+        text ? (
+          <IconLabel key={text} glyph={glyph} text={text} color={textColor} variant="captionStrong" />
+        ) : null,
       )}
       {quoted && (
-        <View testID="quote" style={[styles.quote, { borderLeftColor: colors[ink] }]}>
-          <Text variant="footnote" color={ink} align="auto" numberOfLines={2}>
+        <View testID="quote" style={[styles.quote, { borderLeftColor: colors[textColor] }]}>
+          <Text variant="footnote" color={textColor} align="auto" numberOfLines={2}>
             {describeQuote(quoted.text, language)}
           </Text>
         </View>

@@ -5,8 +5,8 @@ import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { commonStrings, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { showToast } from '@/stores/shared/toast';
 import { closeOverlay, useOverlay } from '@/stores/shared/overlays';
+import { showToast } from '@/stores/shared/toast';
 import { PhotoViewer } from './PhotoViewer';
 
 /** The photo or the menu that was opened from the conversation, until it is closed or the conversation is. */

@@ -8,12 +8,12 @@ import { useLongPress } from './LongPress';
 
 interface MessageTextProps {
   text: string;
-  ink: ColorRole;
+  textColor: ColorRole;
   /** Said first by a screen reader, which cannot tell by the side that the bubble is on. */
   speaker: string;
 }
 
-export function MessageText({ text, ink, speaker }: MessageTextProps): ReactElement {
+export function MessageText({ text, textColor, speaker }: MessageTextProps): ReactElement {
   // A browser ignores a label on plain text.
   const label = Platform.OS === 'web' ? undefined : `${speaker}: ${text}`;
   const onLongPress = useLongPress();
@@ -21,7 +21,7 @@ export function MessageText({ text, ink, speaker }: MessageTextProps): ReactElem
   return (
     <Text
       selectable={Platform.OS === 'web' || !onLongPress}
-      color={ink}
+      color={textColor}
       align="auto"
       aria-label={label}
       style={styles.words}
@@ -33,7 +33,7 @@ export function MessageText({ text, ink, speaker }: MessageTextProps): ReactElem
           <Text
             key={index}
             role="link"
-            color={ink}
+            color={textColor}
             style={styles.link}
             onPress={() => followLink(piece)}
             onLongPress={onLongPress}

@@ -18,11 +18,12 @@ const STICKER_SIZE = 128;
 
 interface PhotoProps {
   photo: PhotoAddress;
-  size: number;
+  size?: number;
   isSticker?: boolean;
 }
 
-function Photo({ photo, size, isSticker }: PhotoProps): ReactElement {
+export function Photo(props: PhotoProps): ReactElement {
+  const { photo, isSticker, size = isSticker ? STICKER_SIZE : PHOTO_SIZE } = props;
   const strings = useStrings(conversationStrings);
   const styles = useStyles();
   const source = usePhotoSource(photo);
@@ -56,14 +57,6 @@ function Photo({ photo, size, isSticker }: PhotoProps): ReactElement {
       )}
     </Touchable>
   );
-}
-
-export function ServerPhoto({ url, isSticker }: { url: string; isSticker: boolean }): ReactElement {
-  return <Photo photo={{ url }} size={isSticker ? STICKER_SIZE : PHOTO_SIZE} isSticker={isSticker} />;
-}
-
-export function UnsentPhoto({ id, size = PHOTO_SIZE }: { id: string; size?: number }): ReactElement {
-  return <Photo photo={{ savedId: id }} size={size} />;
 }
 
 /** The same object for as long as the photo is the same, as a new one would make it load again. */

@@ -15,11 +15,11 @@ import { describeActionFailure } from '@/stores/conversation/queueRunner';
 import { useRow } from '@/stores/inbox/inbox';
 import { useServerClock } from '@/stores/shared/clock';
 import { bestEffort } from '@/utils/errors';
-import { Bubble, BubbleFooter, INK } from './Bubble';
+import { Bubble, BubbleFooter, TEXT_COLORS } from './Bubble';
 import { MessageText } from './MessageText';
-import { UnsentPhoto } from './Photo';
+import { Photo } from './Photo';
 
-/** A reply that the server has not got. Only the server's answer ever shows one as sent. */
+/** A reply that is still in the phone's queue. Only the server's answer ever shows one as sent. */
 export function QueuedReplyBubble({ reply }: { reply: QueuedReply }): ReactElement {
   const strings = useStrings(queueStrings);
   const { you } = useStrings(conversationStrings);
@@ -31,7 +31,7 @@ export function QueuedReplyBubble({ reply }: { reply: QueuedReply }): ReactEleme
       look={look}
       copyText={text}
       photos={photos.map(({ id }) => (
-        <UnsentPhoto key={id} id={id} />
+        <Photo key={id} photo={{ savedId: id }} />
       ))}
       footer={
         <>
@@ -56,9 +56,15 @@ export function QueuedReplyBubble({ reply }: { reply: QueuedReply }): ReactEleme
       {(text !== '' || documents.length > 0) && (
         <>
           {documents.map(({ id, name = '' }) => (
-            <IconLabel key={id} glyph={IconFileText} text={name} variant="previewStrong" color={INK[look]} />
+            <IconLabel
+              key={id}
+              glyph={IconFileText}
+              text={name}
+              variant="previewStrong"
+              color={TEXT_COLORS[look]}
+            />
           ))}
-          {text ? <MessageText text={text} ink={INK[look]} speaker={you} /> : null}
+          {text ? <MessageText text={text} textColor={TEXT_COLORS[look]} speaker={you} /> : null}
         </>
       )}
     </Bubble>
@@ -66,7 +72,12 @@ export function QueuedReplyBubble({ reply }: { reply: QueuedReply }): ReactEleme
 }
 
 /** The same reply would fail in the same way. */
-const HOPELESS = ['photo_lost', 'template_not_approved', 'template_value_missing', 'template_too_long'];
+const UNRETRYABLE_CODES = [
+  'photo_lost',
+  'template_not_approved',
+  'template_value_missing',
+  'template_too_long',
+];
 
 export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
   const strings = useStrings(conversationStrings);
@@ -81,7 +92,8 @@ export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
   const isWindowShut = useServerClock(
     (now) => row !== undefined && !reply.template && ['template', 'closed'].includes(replyWindowAt(row, now)),
   );
-  const canWork = !isWindowShut && !HOPELESS.includes(code) && (code !== 'forbidden' || row !== undefined);
+  const canWork =
+    !isWindowShut && !UNRETRYABLE_CODES.includes(code) && (code !== 'forbidden' || row !== undefined);
 
   return (
     <View style={styles.actions}>

@@ -23,12 +23,12 @@ import { TemplateSheet } from './TemplateSheet';
 
 interface ReplyWindowNoticeProps {
   row: ConversationRow;
-  /** Settles what a template would answer, before its sheet covers the history. */
+  /** Fixes which messages the template answers, before its sheet covers the history. */
   onChooseTemplate: (open: (seenSeq: number) => void) => void;
   onSent: () => void;
 }
 
-/** What the channel will still take, once that is less than any reply. */
+/** Says that the channel's reply window is closing or closed, and what can still be sent. */
 export function ReplyWindowNotice(props: ReplyWindowNoticeProps): ReactElement | null {
   const { row } = props;
   const strings = useStrings(replyWindowStrings);
@@ -83,7 +83,7 @@ function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProp
 
 interface NoticeProps {
   words: string;
-  /** A small line in place of a card, while the window keeps nobody from an answer. */
+  /** A small line in place of a card, for when no waiting client is affected. */
   isQuiet: boolean;
   children?: ReactNode;
 }

@@ -5,9 +5,9 @@ import { Dialog } from '@/components/shared/Dialog';
 import { Button } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { useRow } from '@/stores/inbox/inbox';
 import { retryMessage } from '@/stores/conversation/answers';
 import { removeAction, useQueue } from '@/stores/conversation/queue';
+import { useRow } from '@/stores/inbox/inbox';
 import { useServerClock } from '@/stores/shared/clock';
 
 export function RetryButton({ message }: { message: Message }): ReactElement | null {

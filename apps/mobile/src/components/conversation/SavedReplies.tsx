@@ -144,7 +144,7 @@ function Matches({ conversationId, query }: { conversationId: string; query: str
 
 interface SavedReplyRowProps {
   reply: SavedReply;
-  /** Of its text. */
+  /** How many lines of its text are shown. */
   lines: number;
   onPress: () => void;
   onEdit?: () => void;

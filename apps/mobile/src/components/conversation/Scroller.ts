@@ -1,5 +1,5 @@
 import { Platform, type NativeScrollEvent, type ScrollView, type View } from 'react-native';
-import { boxOf } from './boxOf';
+import { measureView } from './measureView';
 
 /** Within this distance of the end, the list follows new messages. */
 const FOLLOW_DISTANCE = 80;
@@ -12,12 +12,12 @@ export const ROUNDING = 1;
 const IS_WEB = Platform.OS === 'web';
 
 /** `outer` holds the lines above an item, such as its day, and `inner` only the item. */
-export interface ItemViews {
+interface ItemViews {
   outer: View | null;
   inner: View | null;
 }
 
-export interface ItemInView {
+interface ItemInView {
   index: number;
   isReadable: boolean;
 }
@@ -32,7 +32,7 @@ export class Scroller {
   private readonly items = new Map<string, ItemViews>();
   private knownOffset = 0;
   private anchor: { key: string; fromViewTop: number } | undefined;
-  /** How far the end would be had only the reader moved the list, and nothing changed its size. */
+  /** The distance to the end as the reader left it. If the real one is larger, the content has grown since. */
   private expectedGap = 0;
 
   /** Whether the reader is at the end, and wants to stay there. */
@@ -61,15 +61,15 @@ export class Scroller {
   }
 
   get viewHeight(): number {
-    return boxOf(this.frame).height;
+    return measureView(this.frame).height;
   }
 
   get maxOffset(): number {
-    return Math.max(0, boxOf(this.content).height - this.viewHeight);
+    return Math.max(0, measureView(this.content).height - this.viewHeight);
   }
 
   private get measuredOffset(): number {
-    return boxOf(this.frame).top - boxOf(this.content).top;
+    return measureView(this.frame).top - measureView(this.content).top;
   }
 
   get offset(): number {
@@ -78,17 +78,17 @@ export class Scroller {
   }
 
   topOf(key: string, part: keyof ItemViews): number {
-    return boxOf(this.items.get(key)?.[part] ?? null).top - boxOf(this.content).top;
+    return measureView(this.items.get(key)?.[part] ?? null).top - measureView(this.content).top;
   }
 
-  /** `keys` are those of the drawn items, in order. Nothing is readable above `coveredTo` in the window. */
+  /** `keys` are those of the rendered items, in order. Nothing is readable above `coveredTo` in the window. */
   inView(keys: readonly string[], coveredTo = 0): ItemInView[] {
-    const viewTop = boxOf(this.content).top + this.offset;
+    const viewTop = measureView(this.content).top + this.offset;
     const viewBottom = viewTop + this.viewHeight;
-    const readableTop = viewTop + Math.max(0, coveredTo - boxOf(this.frame).top);
+    const readableTop = viewTop + Math.max(0, coveredTo - measureView(this.frame).top);
     const found: ItemInView[] = [];
     for (const [index, key] of keys.entries()) {
-      const { top, height } = boxOf(this.items.get(key)?.inner ?? null);
+      const { top, height } = measureView(this.items.get(key)?.inner ?? null);
       if (top >= viewBottom) break;
       if (height === 0 || top + height <= viewTop) continue;
       const readable = Math.min(top + height, viewBottom) - Math.max(top, readableTop);
@@ -112,8 +112,8 @@ export class Scroller {
     return this.maxOffset - this.offset > this.expectedGap + ROUNDING;
   }
 
-  /** Call once the list is where it should be. `reachesEnd` is false while newer items are not drawn. */
-  rest(reachesEnd: boolean, wantsEnd: boolean): void {
+  /** Call once the list is where it should be. `reachesEnd` is false while newer items are not rendered. */
+  noteAtRest(reachesEnd: boolean, wantsEnd: boolean): void {
     this.expectedGap = this.maxOffset - this.offset;
     this.isFollowing = reachesEnd && (wantsEnd || this.expectedGap <= ROUNDING);
   }
@@ -121,14 +121,14 @@ export class Scroller {
   onScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
     if (IS_WEB) return this.catchUp();
     // An event from before the latest commit is about other content.
-    if (Math.abs(contentSize.height - boxOf(this.content).height) > ROUNDING) return;
-    const wasTold = this.isMoving;
+    if (Math.abs(contentSize.height - measureView(this.content).height) > ROUNDING) return;
+    const wasCommanded = this.isMoving;
     this.isMoving = false;
-    if (wasTold) this.knownOffset = contentOffset.y;
+    if (wasCommanded) this.knownOffset = contentOffset.y;
     else this.noteReaderAt(contentOffset.y);
   }
 
-  /** A browser may have scrolled since its last event, and a phone may have arrived in one that was ignored. */
+  /** Measures the position: a browser may have scrolled since its last event, and a phone's event may have been ignored. */
   catchUp(): void {
     if (IS_WEB) this.noteReaderAt(this.offset);
     else this.isMoving &&= Math.abs(this.measuredOffset - this.offset) > ROUNDING;
@@ -146,7 +146,7 @@ export class Scroller {
   }
 
   /** Notes where the first item in view is, just before a commit changes what lies above it. */
-  holdPlace(keys: readonly string[]): void {
+  saveAnchor(keys: readonly string[]): void {
     this.catchUp();
     const key = keys[this.inView(keys)[0]?.index ?? -1];
     this.anchor =
@@ -154,7 +154,7 @@ export class Scroller {
   }
 
   /** Puts that item back. A phone does so by itself (`maintainVisibleContentPosition`), without stopping a fling. */
-  restorePlace(): void {
+  restoreAnchor(): void {
     const { anchor } = this;
     if (anchor && this.items.has(anchor.key)) {
       const offset = this.topOf(anchor.key, 'inner') - anchor.fromViewTop;

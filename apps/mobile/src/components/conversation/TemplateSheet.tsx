@@ -98,7 +98,7 @@ function TemplateForm(props: TemplateFormProps): ReactElement {
   const { template, values, hasFollowUp, onChange, onSend, onChooseAnother } = props;
   const strings = useStrings(replyWindowStrings);
   const styles = useStyles();
-  // A template seldom answers the client's question, but a time already promised must not move unasked.
+  // A template seldom settles the client's question, so a reminder is ticked, unless it would replace one.
   const [remind, setRemind] = useState(!hasFollowUp);
   const [hasTried, setHasTried] = useState(false);
   const isMissing = (key: string): boolean => singleLine(values[key] ?? '') === '';

@@ -13,62 +13,62 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { ListEnd } from '@/components/shared/ListEnd';
 import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import type { QueuedAction } from '@/stores/conversation/actions';
-import { fetchPage, type PageQuery } from '@/stores/conversation/histories';
-import { isUnchecked, type History } from '@/stores/conversation/historyMerge';
+import { fetchPage, useHistory, type PageQuery } from '@/stores/conversation/histories';
+import { isUnchecked } from '@/stores/conversation/historyMerge';
+import { useActionsOf } from '@/stores/conversation/queue';
 import { overlookedMessages } from '@/stores/conversation/seen';
 import { openingTarget, type ScrollTarget, type TimelineItem } from '@/stores/conversation/timeline';
 import { useConnection, useIsOffline } from '@/stores/shared/connection';
 import { JumpButton } from './JumpButton';
 import type { Scroller } from './Scroller';
 import { DayLine, TimelineEntry, TimelineRow } from './TimelineRow';
-import { useDrawnItems } from './useDrawnItems';
 import { useJumps, type Jumps } from './useJumps';
 import type { FirstLoad } from './useOpenConversation';
+import { useRenderedItems } from './useRenderedItems';
 import { useTimelineScroll } from './useTimelineScroll';
 
-/** The first child is the list's top end, which is no place to keep. */
-const KEEP_PLACE = { minIndexForVisible: 1 };
+/** The first child holds the spinner for older messages, which comes and goes, so it must not be the anchor. */
+const KEEP_POSITION = { minIndexForVisible: 1 };
 
 interface TimelineProps {
   ref: Ref<Jumps>;
   row: ConversationRow;
-  history: History;
-  actions: QueuedAction[];
   foundSeq: number | undefined;
   firstLoad: FirstLoad;
 }
 
 /** A plain scroll view over the items near the reader. A recycling list guesses heights, and jumps when it is wrong. */
-export function Timeline({ ref, row, history, actions, foundSeq, firstLoad }: TimelineProps): ReactElement {
+export function Timeline({ ref, row, foundSeq, firstLoad }: TimelineProps): ReactElement {
   const strings = useStrings(conversationStrings);
   const isOffline = useIsOffline();
-  const opening = (): ScrollTarget => openingTarget(row, history, foundSeq);
-  const items = useDrawnItems(row.id, actions, opening);
-  const { stretch, drawn, spot } = items;
+  const history = useHistory(row.id);
+  const actions = useActionsOf(row.id);
+  const getOpeningTarget = (): ScrollTarget => openingTarget(row, history, foundSeq);
+  const items = useRenderedItems(row.id, actions, getOpeningTarget);
+  const { segment, rendered, target } = items;
   const { scroller, settle, waitLineSeq, isAtEnd, isUnseenAbove, overflows } = useTimelineScroll(
     row,
     history,
     items,
   );
   const { setFrame, setList } = scroller;
-  const jumps = useJumps({ row, items, scroller, opening, firstLoad });
+  const jumps = useJumps({ row, items, scroller, getOpeningTarget, firstLoad });
   useImperativeHandle(ref, () => jumps, [jumps]);
 
-  const unchecked = drawn.flatMap((item) =>
+  const unchecked = rendered.flatMap((item) =>
     item.type === 'message' && isUnchecked(history, item.message) ? item.message.seq : [],
   );
   usePaging(row.id, 'around', unchecked[0] ?? null);
-  const older = usePaging(row.id, 'before', items.wantsOlder ? stretch.firstSeq : null);
-  const newer = usePaging(row.id, 'after', items.wantsNewer ? stretch.lastSeq : null);
-  const lacksNewer = items.wantsNewer || (items.reachesEnd && isOffline && stretch.lastSeq < row.lastSeq);
+  const older = usePaging(row.id, 'before', items.wantsOlder ? segment.firstSeq : null);
+  const newer = usePaging(row.id, 'after', items.wantsNewer ? segment.lastSeq : null);
+  const lacksNewer = items.wantsNewer || (items.reachesEnd && isOffline && segment.lastSeq < row.lastSeq);
 
-  // An older page may show that this item does not start its day, and the line would then leave from within it.
-  const oldest = items.wantsOlder ? drawn[0] : undefined;
+  // The oldest item's day line is drawn above the rows. An older page may remove it, which must not resize a row.
+  const oldest = items.wantsOlder ? rendered[0] : undefined;
   const overlooked = useMemo(() => overlookedMessages(history, row), [history, row]);
   const rows = useMemo(
     () =>
-      drawn.map((item) => {
+      rendered.map((item) => {
         const seq = item.type === 'message' ? item.message.seq : null;
         return (
           <TimelineRow
@@ -77,24 +77,24 @@ export function Timeline({ ref, row, history, actions, foundSeq, firstLoad }: Ti
             scroller={scroller}
             hasDayLine={item.startsDay && item !== oldest}
             waitingSince={seq === waitLineSeq ? row.unansweredSince : null}
-            isFound={spot.kind === 'found' && seq === spot.seq}
+            isFound={target.kind === 'found' && seq === target.seq}
           >
             <TimelineEntry item={item} row={row} actions={actions} overlooked={overlooked} />
           </TimelineRow>
         );
       }),
-    [drawn, scroller, oldest, waitLineSeq, spot, row, actions, overlooked],
+    [rendered, scroller, oldest, waitLineSeq, target, row, actions, overlooked],
   );
 
   return (
     <View ref={setFrame} collapsable={false} onLayout={settle} style={styles.fill}>
-      <PlaceKeeper scroller={scroller} drawn={drawn}>
+      <ScrollAnchor scroller={scroller} rendered={rendered}>
         <ScrollView
           key={items.listKey}
           ref={setList}
           testID="timeline"
           contentContainerStyle={styles.content}
-          maintainVisibleContentPosition={overflows ? KEEP_PLACE : undefined}
+          maintainVisibleContentPosition={overflows ? KEEP_POSITION : undefined}
           keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={1}
@@ -115,7 +115,7 @@ export function Timeline({ ref, row, history, actions, foundSeq, firstLoad }: Ti
             <ListEnd offlineText={strings.newerOffline} error={newer.error} onRetry={newer.retry} />
           )}
         </ScrollView>
-      </PlaceKeeper>
+      </ScrollAnchor>
       <JumpButton
         row={row}
         isAtEnd={isAtEnd}
@@ -148,21 +148,21 @@ function usePaging(conversationId: string, side: PageQuery['side'], seq: number 
   return { error: hasFailed ? failure.error : null, retry: () => setFailure(undefined) };
 }
 
-interface PlaceKeeperProps {
+interface ScrollAnchorProps {
   scroller: Scroller;
-  drawn: TimelineItem[];
+  rendered: TimelineItem[];
   children: ReactNode;
 }
 
 /** Keeps what is in view still while items above it come and go. A class, as no hook runs just before a commit. */
-class PlaceKeeper extends Component<PlaceKeeperProps> {
-  override getSnapshotBeforeUpdate({ scroller, drawn }: PlaceKeeperProps): null {
-    scroller.holdPlace(drawn.map(({ key }) => key));
+class ScrollAnchor extends Component<ScrollAnchorProps> {
+  override getSnapshotBeforeUpdate({ scroller, rendered }: ScrollAnchorProps): null {
+    scroller.saveAnchor(rendered.map(({ key }) => key));
     return null;
   }
 
   override componentDidUpdate(): void {
-    this.props.scroller.restorePlace();
+    this.props.scroller.restoreAnchor();
   }
 
   override render(): ReactNode {

@@ -27,7 +27,7 @@ interface TimelineRowProps {
   children: ReactNode;
 }
 
-/** Its spacing is all below it, so that nothing within it moves when an older page lands. */
+/** An item with the lines above it. Its spacing is all below, so that nothing in it moves when an older page arrives. */
 export function TimelineRow(props: TimelineRowProps): ReactElement {
   const { item, scroller, hasDayLine, waitingSince, isFound, children } = props;
   const styles = useStyles();

@@ -20,24 +20,26 @@ function formatLength(seconds: number): string {
 interface VoiceNoteProps {
   attachment: Attachment;
   kind: ContentKind;
-  ink: ColorRole;
+  textColor: ColorRole;
 }
 
-export function VoiceNote({ attachment, kind, ink }: VoiceNoteProps): ReactElement {
+export function VoiceNote({ attachment, kind, textColor }: VoiceNoteProps): ReactElement {
   const strings = useStrings(conversationStrings);
   const label = contentLabel(kind, useLanguage());
   const { colors } = useTheme();
   const onLongPress = useLongPress();
   const { state, position, toggle, ...loaded } = usePlayback(attachment.url);
   if (state === 'unplayable')
-    return <AttachmentLink attachment={attachment} kind={kind} ink={ink} note={strings.cannotPlay} />;
+    return (
+      <AttachmentLink attachment={attachment} kind={kind} textColor={textColor} note={strings.cannotPlay} />
+    );
 
   const seconds = attachment.seconds ?? loaded.seconds;
   const times = [state !== 'ended' && formatLength(position), seconds > 0 && formatLength(seconds)];
   const time = times.filter(Boolean).join(' / ');
   const played = seconds > 0 ? Math.min(1, position / seconds) : 0;
   const isPlaying = state === 'playing';
-  const color = ink === 'body' ? 'accentText' : ink;
+  const color = textColor === 'body' ? 'accentText' : textColor;
   return (
     <Touchable
       aria-label={[isPlaying ? strings.pause : strings.play, label, seconds > 0 && formatLength(seconds)]
@@ -53,7 +55,7 @@ export function VoiceNote({ attachment, kind, ink }: VoiceNoteProps): ReactEleme
           <View style={{ flex: played, backgroundColor: colors[color] }} />
           <View style={[styles.rest, { flex: 1 - played, backgroundColor: colors[color] }]} />
         </View>
-        <Text variant="caption" color={ink}>
+        <Text variant="caption" color={textColor}>
           {time ? `${label} · ${time}` : label}
         </Text>
       </View>

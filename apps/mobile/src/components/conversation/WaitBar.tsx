@@ -57,7 +57,7 @@ export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: (
   );
 
   return (
-    <View testID="strip" style={styles.strip}>
+    <View testID="wait-bar" style={styles.bar}>
       {overlooked && needsAnswer && (
         <View style={styles.reason}>
           <ErrorText message={stillWaiting[overlooked.by](overlooked.seqs.length)} />
@@ -69,7 +69,7 @@ export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: (
         </FollowUpLine>
       )}
       {needsAnswer ? (
-        // The button is on the left: a screen's width from Send, and not where Next was a moment ago.
+        // The button is on the left, far from Send and from where Next was, so that it is not tapped by mistake.
         <View style={[styles.line, styles.badgeAbove]}>
           <Button
             variant="outline"
@@ -133,7 +133,7 @@ function openNextWait(conversationId: string): void {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  strip: {
+  bar: {
     gap: space.xs,
     paddingHorizontal: space.md,
     paddingTop: space.sm,

@@ -8,8 +8,8 @@ import { notesOf, unseenSeqs } from '@/stores/conversation/seen';
 import { endTarget, firstShownSeq, type ScrollTarget } from '@/stores/conversation/timeline';
 import { showToast } from '@/stores/shared/toast';
 import type { Scroller } from './Scroller';
-import type { DrawnItems } from './useDrawnItems';
 import type { FirstLoad } from './useOpenConversation';
+import type { RenderedItems } from './useRenderedItems';
 
 export interface Jumps {
   /** Goes to the first waiting message that was never on screen, however far away it is. */
@@ -19,13 +19,13 @@ export interface Jumps {
 
 interface JumpOptions {
   row: ConversationRow;
-  items: DrawnItems;
+  items: RenderedItems;
   scroller: Scroller;
-  opening: () => ScrollTarget;
+  getOpeningTarget: () => ScrollTarget;
   firstLoad: FirstLoad;
 }
 
-export function useJumps({ row, items, scroller, opening, firstLoad }: JumpOptions): Jumps {
+export function useJumps({ row, items, scroller, getOpeningTarget, firstLoad }: JumpOptions): Jumps {
   const unseen = (): number[] => unseenSeqs(row, historyOf(row.id), notesOf(row.id));
 
   const goToUnseen = useLatestCallback(() => {
@@ -45,12 +45,12 @@ export function useJumps({ row, items, scroller, opening, firstLoad }: JumpOptio
   const showEnd = useLatestCallback(() => items.goTo(endTarget(historyOf(row.id))));
 
   // The list opened on what the phone had. If the server has more, it opens again, unless the reader has moved on.
-  const [opened] = useState({ spot: items.spot, lastSeq: items.stretch.lastSeq });
+  const [opened] = useState({ target: items.target, lastSeq: items.segment.lastSeq });
   const openAgain = useLatestCallback(() => {
-    if (scroller.hasReaderMoved || items.spot !== opened.spot || opened.spot.kind === 'found') return;
-    const spot = opening();
-    const isSame = spot.kind === opened.spot.kind && spot.seq === opened.spot.seq;
-    if (!isSame || items.stretch.lastSeq !== opened.lastSeq) items.goTo(spot);
+    if (scroller.hasReaderMoved || items.target !== opened.target || opened.target.kind === 'found') return;
+    const target = getOpeningTarget();
+    const isSame = target.kind === opened.target.kind && target.seq === opened.target.seq;
+    if (!isSame || items.segment.lastSeq !== opened.lastSeq) items.goTo(target);
   });
   useEffect(() => {
     if (firstLoad === 'done') openAgain();

@@ -10,16 +10,14 @@ import {
   useHistories,
 } from '@/stores/conversation/histories';
 import { hasMessage, isCompleteThrough } from '@/stores/conversation/historyMerge';
+import { openingSeq } from '@/stores/conversation/timeline';
 import { fetchRow, knownRow, useInbox, useIsAccessLost, useRow } from '@/stores/inbox/inbox';
 import { useConnection } from '@/stores/shared/connection';
-import { openingSeq } from '@/stores/conversation/timeline';
 import { bestEffort } from '@/utils/errors';
 
-/** A message's event may come just after its row's, and needs no fetch then. */
+/** A row's event can come just before its message's, so a missing message is not fetched at once. */
 const GAP_WAIT_MS = 600;
 const GAP_RETRY_MS = 5000;
-/** A history that looks complete is drawn before it is checked. */
-const DRAWING_HEAD_START_MS = 200;
 
 export type FirstLoad = 'running' | 'done' | 'failed';
 
@@ -69,22 +67,18 @@ export function useOpenConversation(id: string, foundSeq?: number): OpenConversa
 
   useEffect(() => {
     useInbox.setState({ openId: id });
-    const isCached =
-      isCompleteThrough(historyOf(id), knownRow(id)?.lastSeq ?? Infinity) &&
-      missingOpeningSeq(id, foundSeq) === null;
-    const timer = setTimeout(load, isCached ? DRAWING_HEAD_START_MS : 0);
+    load();
     const stopListening = useConnection.subscribe(({ resyncCount }, before) => {
       if (resyncCount !== before.resyncCount) load();
     });
     return () => {
-      clearTimeout(timer);
       stopListening();
       if (useInbox.getState().openId === id) useInbox.setState({ openId: null });
       trimHistory(id);
       // The system removes an alert that is tapped, though the client may still be waiting.
       void bestEffort(restoreAlerts([id]));
     };
-  }, [id, foundSeq, load]);
+  }, [id, load]);
 
   useEffect(() => {
     if (!hasGap) return undefined;

@@ -7,10 +7,10 @@ import { ManagerPicker } from '@/components/team/ManagerPicker';
 import { Pill, PillRow, type PillRowItem } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
+import { useTeam } from '@/stores/company/team';
 import { setInboxFilters, useInbox } from '@/stores/inbox/inbox';
 import { listName } from '@/stores/inbox/merge';
 import { useIsHead } from '@/stores/session/session';
-import { useTeam } from '@/stores/company/team';
 
 export function FilterChips(): ReactElement {
   const strings = useStrings(inboxStrings);

@@ -24,8 +24,6 @@ import { useIsHead } from '@/stores/session/session';
 import { useServerClock } from '@/stores/shared/clock';
 import { space, type ColorRole } from '@/theme';
 
-const MIN_HEIGHT = 68;
-
 interface InboxRowProps {
   id: string;
   onOpen: (id: string) => void;
@@ -188,7 +186,7 @@ function useFollowUpNote(row: ConversationRow): RowNote | undefined {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: MIN_HEIGHT,
+    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -1,5 +1,5 @@
-import type { ListRenderItem } from '@shopify/flash-list';
 import type { SearchHit } from '@sales-chat/core';
+import type { ListRenderItem } from '@shopify/flash-list';
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import { useCallback, type ReactElement } from 'react';
 import { PagedList } from '@/components/shared/PagedList';

@@ -8,8 +8,8 @@ import { Avatar, Button, ErrorView, LoadingView, RequestError, Text } from '@/co
 import { describeProblem, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { navigationRef } from '@/routes';
-import { useInbox } from '@/stores/inbox/inbox';
 import { shareOut, useShareOutPlan } from '@/stores/company/team';
+import { useInbox } from '@/stores/inbox/inbox';
 import { showToast } from '@/stores/shared/toast';
 import { space } from '@/theme';
 import { hasStatus } from '@/utils/errors';

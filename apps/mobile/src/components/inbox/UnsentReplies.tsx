@@ -1,6 +1,7 @@
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { UnsentActions } from '@/components/conversation/QueuedReplyBubble';
 import { Sheet } from '@/components/shared/Sheet';
 import { Banner, Text } from '@/components/ui';
 import { useStrings } from '@/i18n';
@@ -9,7 +10,6 @@ import type { QueuedReply } from '@/stores/conversation/actions';
 import { useFailedReplies } from '@/stores/conversation/queue';
 import { describeActionFailure } from '@/stores/conversation/queueRunner';
 import { radius, space, themedStyles } from '@/theme';
-import { UnsentActions } from '@/components/conversation/QueuedReplyBubble';
 
 /** Keeps what the user typed within reach, even when its conversation has been taken from them. */
 export function UnsentReplies(): ReactElement | null {

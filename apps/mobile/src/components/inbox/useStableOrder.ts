@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { useInbox } from '@/stores/inbox/inbox';
 
@@ -12,42 +12,30 @@ const MAX_HOLD_MS = 10_000;
  * under it when it went down. The rows' contents stay live.
  */
 export function useStableOrder(): { ids: string[]; touchHandlers: ViewProps } {
-  const [ids, setIds] = useState(() => useInbox.getState().ids);
+  const [heldIds, setHeldIds] = useState<string[]>();
+  const ids = useInbox((state) => heldIds ?? state.ids);
+  const release = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const { follow, touchHandlers } = useMemo(() => {
-    const finger: { isDown: boolean; release?: ReturnType<typeof setTimeout> } = { isDown: false };
-    const catchUp = (): void => {
-      if (!finger.isDown) setIds(useInbox.getState().ids);
-    };
-    const releaseIn = (milliseconds: number): void => {
-      clearTimeout(finger.release);
-      finger.release = setTimeout(() => {
-        finger.isDown = false;
-        catchUp();
-      }, milliseconds);
-    };
-    const lift = (): void => releaseIn(RELEASE_DELAY_MS);
-    const press = (): void => {
-      finger.isDown = true;
-      releaseIn(MAX_HOLD_MS);
-    };
-    return {
-      follow: (): (() => void) => {
-        catchUp();
-        return useInbox.subscribe((state, before) => state.ids !== before.ids && catchUp());
-      },
-      touchHandlers: {
-        onTouchStart: press,
-        onTouchEnd: lift,
-        onTouchCancel: lift,
-        onPointerDown: press,
-        onPointerUp: lift,
-        onPointerCancel: lift,
-        onPointerLeave: lift,
-      },
-    };
-  }, []);
-  useEffect(() => follow(), [follow]);
+  function releaseIn(milliseconds: number): void {
+    clearTimeout(release.current);
+    release.current = setTimeout(() => setHeldIds(undefined), milliseconds);
+  }
+  function press(): void {
+    setHeldIds(ids);
+    releaseIn(MAX_HOLD_MS);
+  }
+  const lift = (): void => releaseIn(RELEASE_DELAY_MS);
 
-  return { ids, touchHandlers };
+  return {
+    ids,
+    touchHandlers: {
+      onTouchStart: press,
+      onTouchEnd: lift,
+      onTouchCancel: lift,
+      onPointerDown: press,
+      onPointerUp: lift,
+      onPointerCancel: lift,
+      onPointerLeave: lift,
+    },
+  };
 }

@@ -27,10 +27,6 @@ export function ChannelMark({ type, size = 18 }: { type: ChannelType; size?: num
   );
 }
 
-const styles = StyleSheet.create({
-  disc: { borderRadius: radius.full, alignItems: 'center', justifyContent: 'center' },
-});
-
 export function ContactAvatar({ row, size = 48 }: { row: ConversationRow; size?: number }): ReactElement {
   const styles = useStyles();
   return (
@@ -42,6 +38,10 @@ export function ContactAvatar({ row, size = 48 }: { row: ConversationRow; size?:
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: radius.full, alignItems: 'center', justifyContent: 'center' },
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   ring: {

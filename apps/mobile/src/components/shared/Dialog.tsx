@@ -7,7 +7,6 @@ import { useCoversScreen } from '@/stores/shared/overlays';
 import { radius, space, themedStyles } from '@/theme';
 
 export interface DialogProps {
-  visible?: boolean;
   title: string;
   message: string;
   confirmLabel: string;
@@ -21,11 +20,7 @@ export interface DialogProps {
 }
 
 /** The back button and the backdrop only ever cancel. */
-export function Dialog({ visible = true, ...rest }: DialogProps): ReactElement | null {
-  return visible ? <OpenDialog {...rest} /> : null;
-}
-
-function OpenDialog(props: DialogProps): ReactElement {
+export function Dialog(props: DialogProps): ReactElement {
   const { title, message, confirmLabel, other, destructive, busy, error, onConfirm, onCancel } = props;
   const styles = useStyles();
   const common = useStrings(commonStrings);

@@ -61,19 +61,6 @@ export function Row(props: RowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 50,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  tick: { width: 20 },
-  words: { flex: 1, gap: 1 },
-});
-
 interface RowGroupProps {
   title?: string;
   footer?: string;
@@ -102,6 +89,19 @@ export function RowGroup({ title, footer, children }: RowGroupProps): ReactEleme
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  tick: { width: 20 },
+  words: { flex: 1, gap: 1 },
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   section: { gap: space.sm },

@@ -7,14 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
-import {
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useLayoutEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,11 +18,12 @@ import { hideToast } from '@/stores/shared/toast';
 import { radius, space, themedStyles } from '@/theme';
 import { useBackKey } from './useBackKey';
 
-interface SheetProps {
+const MOTION = { duration: 250 };
+
+interface SheetProps extends PropsWithChildren {
   visible?: boolean;
   title: string;
   onClose: () => void;
-  children: ReactNode;
 }
 
 /** Open while mounted and `visible`. Its content scrolls, and stays above the keyboard. */
@@ -37,12 +31,21 @@ export function Sheet({ visible = true, ...rest }: SheetProps): ReactElement | n
   return visible ? <OpenSheet {...rest} /> : null;
 }
 
+/** It rises when mounted, and slides away when unmounted or dragged down. */
 function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const common = useStrings(commonStrings);
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const modal = useRef<BottomSheetModal>(null);
 
+  useLayoutEffect(() => {
+    const sheet = modal.current;
+    sheet?.present();
+    // Without this, a sheet that is unmounted before it begins to rise would stay open for good.
+    return () => sheet?.dismiss();
+  }, []);
   useBackKey(onClose);
   useCoversScreen();
   // A tapped alert opens a conversation from anywhere, and the sheet must not stay on top of it.
@@ -53,59 +56,6 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
     // An earlier toast would lie over the sheet's controls.
     hideToast();
     return () => Keyboard.dismiss();
-  }, []);
-
-  return (
-    <SheetFrame onClose={onClose}>
-      <View
-        ref={takeFocus}
-        tabIndex={-1}
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
-      >
-        <View style={styles.header}>
-          <Text role="heading" variant="heading" color="title" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          <IconButton glyph={IconX} label={common.close} color="secondary" onPress={onClose} />
-        </View>
-        {children}
-      </View>
-    </SheetFrame>
-  );
-}
-
-/** So that a browser's Tab key and screen reader go on from the sheet, not from the page under it. */
-function takeFocus(content: unknown): void {
-  if (Platform.OS === 'web' && content instanceof HTMLElement) content.focus({ preventScroll: true });
-}
-
-const MOTION = { duration: 250 };
-
-/** Mounted once. Every sheet is drawn in it, over its children. */
-export function SheetProvider({ children }: PropsWithChildren): ReactElement {
-  const styles = useStyles();
-  return (
-    <GestureHandlerRootView style={[styles.root, styles.host]}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-    </GestureHandlerRootView>
-  );
-}
-
-/** The moving part of a sheet: it rises when mounted, and slides away when unmounted or dragged down. */
-function SheetFrame({ onClose, children }: PropsWithChildren<{ onClose: () => void }>): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const modal = useRef<BottomSheetModal>(null);
-
-  useLayoutEffect(() => {
-    const sheet = modal.current;
-    sheet?.present();
-    // Unmounted alone, a sheet that has not begun to rise would stay behind, with nothing to close it.
-    return () => sheet?.dismiss();
   }, []);
 
   return (
@@ -127,8 +77,40 @@ function SheetFrame({ onClose, children }: PropsWithChildren<{ onClose: () => vo
       // Once unmounted it slides away by itself, and must not then close a sheet that has opened since.
       onDismiss={() => modal.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          ref={takeFocus}
+          tabIndex={-1}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" color="title" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton glyph={IconX} label={common.close} color="secondary" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** So that a browser's Tab key and screen reader go on from the sheet, not from the page under it. */
+function takeFocus(content: unknown): void {
+  if (Platform.OS === 'web' && content instanceof HTMLElement) content.focus({ preventScroll: true });
+}
+
+/** Mounted once. Every sheet is drawn in it, over its children. */
+export function SheetProvider({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={[styles.root, styles.host]}>
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+    </GestureHandlerRootView>
   );
 }
 

@@ -18,23 +18,11 @@ function putInOrder(list: HTMLElement): void {
   }, cells[fixed]);
 }
 
-const unordered = new Set<HTMLElement>();
-
-/** Once for all the cells that a render has moved. */
-function putInOrderSoon(list: HTMLElement): void {
-  if (unordered.has(list)) return;
-  unordered.add(list);
-  queueMicrotask(() => {
-    unordered.delete(list);
-    putInOrder(list);
-  });
-}
-
 /** FlashList reuses its cells in any order, and a browser's Tab key and screen reader follow the document's. */
 function CellInDocumentOrder({ ref, ...rest }: ViewProps & { ref: RefObject<View | null> }): ReactElement {
   useLayoutEffect(() => {
     const list = (ref.current as unknown as HTMLElement | null)?.parentElement;
-    if (list) putInOrderSoon(list);
+    if (list) putInOrder(list);
   });
   return <View {...rest} ref={ref} />;
 }

@@ -2,7 +2,6 @@ import type { DismissalsPage, Figures, Stats, StatsRange, TotalFigures } from '@
 import {
   useInfiniteQuery,
   useQuery,
-  type FetchQueryOptions,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -48,21 +47,14 @@ async function fetchStats(range: StatsRange): Promise<LiveStats> {
 const dayAt = (now: number): string => new Date(now).toDateString();
 const useToday = (): string => useServerClock(dayAt);
 
-const figuresQuery = (range: StatsRange, day: string): FetchQueryOptions<LiveStats> => ({
-  queryKey: [...FIGURES.queryKey, range, day],
-  queryFn: () => fetchStats(range),
-  staleTime: 0,
-});
-
 /** The range's figures, kept current while `isShown`. */
 export function useFigures(range: StatsRange, isShown: boolean): UseQueryResult<LiveStats> {
-  return useQuery({ ...figuresQuery(range, useToday()), enabled: isShown });
-}
-
-/** Asks at the first tap, so that the server works while the screen is being drawn. */
-export function prefetchFigures(): void {
-  if (queryClient.getQueryCache().findAll(FIGURES).length === 0)
-    void queryClient.prefetchQuery(figuresQuery('today', dayAt(serverNow())));
+  return useQuery({
+    queryKey: [...FIGURES.queryKey, range, useToday()],
+    queryFn: () => fetchStats(range),
+    staleTime: 0,
+    enabled: isShown,
+  });
 }
 
 /** The dismissals behind a figure: one member's, or everyone's. */

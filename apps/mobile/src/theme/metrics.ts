@@ -1,6 +1,0 @@
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
-export const radius = { xs: 6, sm: 8, md: 12, group: 14, lg: 16, xl: 20, full: 999 } as const;
-
-export const TOUCH_TARGET = 44;
-/** On a desktop window or a tablet, the app keeps a phone's proportions. */
-export const MAX_APP_WIDTH = 520;
