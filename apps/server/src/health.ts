@@ -11,7 +11,7 @@ import { type Api, done, DONE } from './http/api.ts';
 /** Anyone may ask, so a good result is reused for this long. */
 const FRESH_FOR_MS = SECOND;
 
-/** A new table needs new room on the disk. Changing a row in place would go on working on a full one. */
+/** Makes a table, which fails on a full disk. Updating a row could still succeed there. */
 function writeToDatabase({ db }: Context): Promise<void> {
   return inTransaction(db, async (tx) => {
     await sql`lock table conversations, messages in row exclusive mode`.execute(tx);

@@ -5,7 +5,7 @@ import { type DatabaseSource, openDatabase } from '../database/open.ts';
 
 export interface Table {
   name: string;
-  /** Without the generated ones. */
+  /** Generated columns are left out. */
   columns: { name: string; type: string }[];
 }
 

@@ -61,7 +61,7 @@ export async function createCompany(
 export async function deleteCompany(context: Context, { companyId, userId }: Actor): Promise<void> {
   await expireInvitations(context);
   const uploads = await inTransaction(context.db, async (tx) => {
-    // A new member needs the company's row, and a new client a channel's, so neither can slip in.
+    // These locks keep a new member or a new client from being added meanwhile.
     await tx.selectFrom('companies').select('id').where('id', '=', companyId).forUpdate().execute();
     await tx.selectFrom('channels').select('id').where('company_id', '=', companyId).forUpdate().execute();
     const team = await tx

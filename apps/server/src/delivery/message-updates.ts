@@ -166,7 +166,7 @@ async function changeFor(
   }
 }
 
-/** An update about an early echo lasts as long as that does, so that a deleted one is never shown. */
+/** An update about a parked echo is kept as long as the echo, so that a deleted message is never shown. */
 export async function cleanUpParkedUpdates(context: Context): Promise<void> {
   const { db, now } = context;
   await applyUpdatesOfRecordedCalls(context);

@@ -15,7 +15,7 @@ export function quoteOf(message: MessageRecord | undefined): Message['quoted'] {
   return { id: message.id, text: describeContent(message.kind, text, 'en') };
 }
 
-/** For a message whose words have gone, or have only now come. */
+/** Rewrites the quotes of a message that was deleted, or whose content arrived late. */
 export async function refreshQuotesOf(
   { tx }: ChangeSet,
   conversation: LockedConversation,

@@ -183,7 +183,7 @@ export class TrackedReply {
     if (status === 'failed' && was !== 'failed') {
       message.failed_version = conversation.bumpVersion();
       conversation.record.not_delivered = true;
-      // A prompt refusal reaches its author in the response. Anything else may find the app closed.
+      // A prompt refusal reaches its author in the response. Any other failure needs an alert.
       const isPrompt =
         this.queuedAt && changes.now < plus(this.queuedAt, changes.context.timings.replyWaitMs);
       const isRefusal = missing?.calls.at(-1)?.outcome === 'refused' && failure?.code !== 'channel_busy';
@@ -216,8 +216,8 @@ export class TrackedReply {
   }
 
   /**
-   * Assigns once the channel has accepted the reply, even if it has failed since: that report may arrive
-   * first.
+   * A head who replies to an unassigned client gets that client once the channel accepts the reply. A later
+   * failure does not undo this, as its report can arrive before the acceptance.
    */
   private async assignToReplyingHead(): Promise<void> {
     const { changes, conversation, message } = this;

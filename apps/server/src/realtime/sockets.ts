@@ -6,7 +6,7 @@ import type { Context } from '../context.ts';
 import { isRefusedLocally } from '../http/local-guard.ts';
 import { memberRooms, type Notice, sessionRoom, userRoom } from '../notices.ts';
 
-/** More than one commit sends to one phone, as when thousands of clients change hands. */
+/** Enough for the burst of events when thousands of clients change hands in one commit. */
 export const MAX_QUEUED_EVENTS = 20_000;
 
 type SocketContext = Pick<Context, 'db' | 'log' | 'now' | 'settings'>;
@@ -34,7 +34,7 @@ export class Sockets {
       joinWrites(socket);
       closeWhenFarBehind(socket);
       moveTo(socket, roomsOf(socket.data as Identity));
-      // A revocation between the handshake's check and the joins above found no socket to act on.
+      // A sign-out or role change during the handshake would have missed this socket, so check again.
       void this.recheck(socket);
     });
   }
@@ -55,7 +55,7 @@ export class Sockets {
     }
   }
 
-  /** For when notices may have been lost, revocations among them. */
+  /** After notices may have been lost: checks each socket's rights again, and has its app fetch again. */
   async resynchronise(): Promise<void> {
     for (const socket of [...this.io.sockets.sockets.values()]) {
       await this.recheck(socket);

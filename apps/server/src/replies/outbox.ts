@@ -100,7 +100,7 @@ export class Outbox implements Stoppable {
     }
   }
 
-  /** It gives up soon, as a phone that is switched off reports nothing. */
+  /** Waits for a file's delivery report, but not for long: a phone that is switched off sends none. */
   private async awaitDelivery({ id }: SendCallRecord): Promise<void> {
     const { db, timings } = this.context;
     const deadline = performance.now() + timings.fileDeliveryWaitMs;

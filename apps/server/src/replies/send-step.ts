@@ -34,7 +34,7 @@ export interface StartedCall {
   asHumanAgent: boolean;
 }
 
-/** Gives a reply the last place in its conversation's queue. `advance` stores that. */
+/** Puts a reply last in its conversation's queue. The entry is stored by `advance`. */
 export function addToQueue(reply: TrackedReply): void {
   const { id: message_id, company_id, channel_id, conversation_id, version: position } = reply.message;
   const { now } = reply.changes;
@@ -43,8 +43,8 @@ export function addToQueue(reply: TrackedReply): void {
 }
 
 /**
- * Takes a queued reply one step on, while no call of it is under way: off the outbox, into a wait, or to its
- * next call. That call is put on record here, and must be made only after the commit.
+ * Decides what comes next for a queued reply: it leaves the outbox, waits, or gets its next call. Every call is
+ * put on record here, and must be made only after the commit.
  */
 export async function advance(reply: TrackedReply, { mayCall = true } = {}): Promise<StartedCall | null> {
   const { changes, message, outboxEntry: entry } = reply;

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import type { ChannelType } from '@sales-chat/core';
 import { mapValues, uniqBy } from 'es-toolkit';
 import type { FastifyServerOptions } from 'fastify';
