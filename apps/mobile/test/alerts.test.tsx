@@ -1,6 +1,6 @@
 import { MINUTE } from '@sales-chat/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { alertsApi } from '@/services/api/alerts';
+import * as api from '@/services/api/client';
 import { alertsFeature } from '@/stores/alerts/feature';
 import { matchTrayToServer } from '@/stores/alerts/matching';
 import { setInboxFilters } from '@/stores/inbox/inbox';
@@ -102,11 +102,23 @@ test('a name and a deletion that follow an alert at once both reword it, quietly
   expect(push.sounded).toEqual([client.id]);
 });
 
+const realRequest = api.request;
+afterEach(() => jest.mocked(api.request).mockRestore?.());
+
+/** Sees each of the app's requests to `path`, and passes on those that the test does not answer. */
+function spyOnCall(path: string) {
+  const spy = jest.fn(realRequest);
+  jest.spyOn(api, 'request').mockImplementation((...args) => (args[1] === path ? spy : realRequest)(...args));
+  return spy;
+}
+
 test('with a relay the app sends its token at each resync, and raises its own alerts only once that fails', async () => {
   pretendServerHasRelay();
-  const putPushToken = jest.spyOn(alertsApi, 'putPushToken');
+  const putPushToken = spyOnCall('/me/push-token');
   const { client, push, socket, raise } = await managerWithAlert();
-  expect(putPushToken).toHaveBeenCalledWith({ token: 'scripted-device-token', platform: 'android' });
+  expect(putPushToken).toHaveBeenCalledWith('PUT', '/me/push-token', {
+    body: { token: 'scripted-device-token', platform: 'android' },
+  });
 
   raise();
   await press('Settings');
@@ -123,8 +135,7 @@ test('with a relay the app sends its token at each resync, and raises its own al
 test('a test alert says that it arrived, or where it stopped', async () => {
   pretendServerHasRelay();
   const { push } = await managerWithAlert();
-  jest
-    .spyOn(alertsApi, 'sendTestAlert')
+  spyOnCall('/me/test-alert')
     .mockResolvedValueOnce({ stoppedAt: 'relay', detail: 'The push relay answered 503' })
     .mockImplementationOnce(async () => {
       push.push({ tag: 'test', kind: 'test', version: 1 });
@@ -253,6 +264,7 @@ test('a clear from before a restore of the server holds back no alert after it',
   push.push({ tag: client.id, kind: 'clear', conversationId: client.id, version: 99 });
   await waitFor(() => expect(push.tray.size).toBe(0));
 
+  api.apiSession.setState({ dataEpoch: 'before the restore' });
   act(() => socket.setUp(true));
 
   await waitFor(() => expect(push.tray.has(client.id)).toBe(true));

@@ -17,7 +17,6 @@ import { phoneModel } from './support/phoneModel';
 
 // The real server's pushes, through the real app and libraries, into a model of the phone.
 jest.mock('expo-modules-core', () => require('./support/nativeNotifications').withNativeModules());
-process.env.EXPO_PUBLIC_SERVER_URL = process.env.SERVER_WITH_RELAY;
 jest.mock('expo-file-system', () => ({ File: class {}, Directory: class {}, Paths: {} }));
 jest.spyOn(console, 'debug').mockImplementation();
 
@@ -27,7 +26,7 @@ let stopApp: (() => void) | undefined;
 
 beforeAll(async () => {
   server = fork(require.resolve('./support/serveWithRelay.mts'), { execArgv: ['--import', 'tsx'] });
-  [process.env.SERVER_WITH_RELAY] = await once(server, 'message');
+  [process.env.EXPO_PUBLIC_SERVER_URL] = await once(server, 'message');
   native.permissions.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
 });
 afterAll(() => server.disconnect());
@@ -41,7 +40,7 @@ async function uninstall() {
 
 /** A head's phone, with the app open and its token on the server. No socket event reaches it. */
 async function headsPhone(platform: 'ios' | 'android') {
-  const company = await newCompany(process.env.SERVER_WITH_RELAY!);
+  const company = await newCompany(process.env.EXPO_PUBLIC_SERVER_URL!);
   const phone = phoneModel(platform);
   const token = `token-${company.id}`;
   native.tokens.getDevicePushTokenAsync.mockResolvedValue(token);

@@ -18,14 +18,14 @@ interface PickedFile {
   name?: string;
 }
 
-export interface PickedFiles {
+interface PickedFiles {
   files: PickedFile[];
   /** Why a file was left out, if one was. */
   refusal?: ErrorCode;
 }
 
 /** `limit` is how many more the reply can take. `onChosen` is called once the picker has closed. */
-export type Picker = (limit: number, onChosen: () => void) => Promise<PickedFiles>;
+type Picker = (limit: number, onChosen: () => void) => Promise<PickedFiles>;
 
 async function beginningOf(file: Blob): Promise<string> {
   return String.fromCharCode(...new Uint8Array(await file.arrayBuffer()).subarray(0, 12));

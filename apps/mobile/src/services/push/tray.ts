@@ -12,9 +12,6 @@ import type { AlertData, LocalAlert, ReceivedPush, ShownAlert, Tray } from './ga
 /** The version of each tag's latest clear, for an older alert that arrives after it. */
 const clears = new Map<string, number>();
 
-/** A server that was restored from a backup counts versions again, so clears are kept only until a reconnect. */
-export const forgetClears = (): void => clears.clear();
-
 /** Changes run one at a time, so that none acts on a tray that another has changed since it was read. */
 const changeTray = limitAsync(
   async (tray: Tray, change: (shown: ShownAlert[]) => Promise<unknown>): Promise<void> =>
@@ -75,6 +72,6 @@ async function trim(tray: Tray, shown: ShownAlert[], newTag?: string): Promise<v
 }
 
 export function emptyTray(tray: Tray): Promise<void> {
-  forgetClears();
+  clears.clear();
   return changeTray(tray, (shown) => Promise.all(shown.map(({ tag }) => tray.dismiss(tag))));
 }

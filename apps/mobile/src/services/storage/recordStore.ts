@@ -7,7 +7,7 @@ import { bestEffort } from '@/utils/errors';
 import manifest from '../../../package.json';
 
 /** One user's records of one kind, each under its own key, so that two windows never overwrite each other's. */
-export interface RecordStore<T> {
+interface RecordStore<T> {
   /** Leaves out, and leaves alone, any record that is damaged. */
   readAll: (userId: string) => Promise<Map<string, T>>;
   write: (userId: string, id: string, value: T) => Promise<void>;

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { alertsApi } from '@/services/api/alerts';
+import { request } from '@/services/api/client';
 import { deviceGateway } from '@/services/push/deviceGateway';
 import type { AlertData, AlertPermission, PushGateway } from '@/services/push/gateway';
 import { currentUser, useSession } from '@/stores/session/session';
@@ -53,7 +53,8 @@ export async function sendDeviceToken(token: string | null): Promise<void> {
   useAlerts.setState({ deviceToken: token });
   const { platform } = gateway();
   try {
-    if (token && platform && currentUser()) await alertsApi.putPushToken({ token, platform });
+    if (token && platform && currentUser())
+      await request('PUT', '/me/push-token', { body: { token, platform } });
     useAlerts.setState({ hasTokenFailed: false });
   } catch (error) {
     logUnexpected(error);

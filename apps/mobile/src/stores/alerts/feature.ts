@@ -1,7 +1,7 @@
 import { type AlertReason, burstEndsAt, joinsSummary, MAX_ALERTS_AT_ONCE } from '@sales-chat/core';
 import { throttle } from 'es-toolkit/function/throttle';
 import type { PushGateway } from '@/services/push/gateway';
-import { clearAlert, emptyTray, forgetClears, takePush } from '@/services/push/tray';
+import { clearAlert, emptyTray, takePush } from '@/services/push/tray';
 import { knownRow, onAccessLost, useInbox } from '@/stores/inbox/inbox';
 import { perSession, useSession } from '@/stores/session/session';
 import type { Feature, Unsubscribe } from '@/stores/shared/feature';
@@ -91,16 +91,14 @@ export const alertsFeature: Feature = {
       if (!noteRow(row) && !isRelayed()) void bestEffort(rewordAlert(row.id));
     },
   },
-  onResync({ role }) {
-    forgetClears();
-    if (role) void enableAlerts();
-  },
+  onResync: ({ role }) => role && void enableAlerts(),
   afterResync: matchTrayToServer,
   onBackground() {
     const { openId } = useInbox.getState();
     void bestEffort(scheduleUnsentNotice(), openId ? restoreAlerts([openId]) : undefined);
   },
   reset: () => useAlerts.setState({ tapped: null }),
+  onRestore: () => emptyTray(gateway()),
   onSignOut: () =>
     cancelUnsentNotice()
       .then(() => emptyTray(gateway()))

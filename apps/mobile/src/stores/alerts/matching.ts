@@ -7,7 +7,7 @@ import {
   SUMMARY_TAG,
   TRAY_SIZE,
 } from '@sales-chat/core';
-import { alertsApi } from '@/services/api/alerts';
+import { request } from '@/services/api/client';
 import type { ShownAlert } from '@/services/push/gateway';
 import { clearAlert, isClientsAlert, showAlert, trimTray } from '@/services/push/tray';
 import { changeInbox, knownRow, useInbox } from '@/stores/inbox/inbox';
@@ -63,7 +63,8 @@ async function dropStaleAlerts(): Promise<HeldAlerts> {
   const requestedAt = nextLogicalTime();
   const shown = await gateway().presented();
   const ids = shown.filter(isClientsAlert).map(({ tag }) => tag);
-  const held = await alertsApi.getHeldAlerts(ids.slice(0, MAX_TRAY_IDS));
+  const body = { conversationIds: ids.slice(0, MAX_TRAY_IDS) };
+  const held = await request<HeldAlerts>('POST', '/me/alerts', { body });
   changeInbox((data, viewer) =>
     withCount(withRows(data, viewer, held.items, requestedAt), held, requestedAt),
   );

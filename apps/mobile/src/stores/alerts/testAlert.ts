@@ -1,6 +1,6 @@
 import { TEST_ALERT, TEST_TAG, type TestAlertResult } from '@sales-chat/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { alertsApi } from '@/services/api/alerts';
+import { request, REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import { showAlert } from '@/services/push/tray';
 import { currentUser, useSession } from '@/stores/session/session';
 import { enableAlerts, gateway, useAlerts } from './device';
@@ -36,7 +36,9 @@ async function sendTestAlert(): Promise<TestOutcome> {
   const stopListening = gateway().onReceive(({ kind }) => kind === 'test' && finish('arrived'));
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    const { stoppedAt, detail } = await alertsApi.sendTestAlert();
+    const { stoppedAt, detail } = await request<TestAlertResult>('POST', '/me/test-alert', {
+      timeoutMs: 2 * REQUEST_TIMEOUT_MS,
+    });
     if (stoppedAt) return { end: stoppedAt, detail };
     timer = setTimeout(() => finish('not_arrived'), ARRIVAL_WAIT_MS);
     return { end: await arrival };

@@ -63,7 +63,7 @@ export function tomorrowMorning(now: number): number {
   return dayjs(now).add(1, 'day').hour(MORNING_HOUR).startOf('hour').valueOf();
 }
 
-export type QuickTime = 'inOneHour' | 'inThreeHours' | 'nextOpening' | 'tomorrow';
+type QuickTime = 'inOneHour' | 'inThreeHours' | 'nextOpening' | 'tomorrow';
 
 export function quickTimes(now: number): [QuickTime, number][] {
   const company = useSession.getState().me?.company;

@@ -101,7 +101,7 @@ export function trimHistory(id: string): void {
     changeHistory(id, (history) => newestPart(history, MAX_MESSAGES_WHILE_CLOSED));
 }
 
-const cachedHistories = defineCache<History>('history');
+export const cachedHistories = defineCache<History>('history');
 
 const onDisk = perSession<{ saved: ReadonlyMap<string, History> }>(() => ({ saved: new Map() }));
 

@@ -2,7 +2,6 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { dataEpoch } from '@/services/api/client';
 import { deletePhoto } from '@/services/photos/photoFiles';
-import { deleteCaches } from '@/services/storage/recordStore';
 import { currentUser, perSession } from '@/stores/session/session';
 import { serverNow } from '@/stores/shared/clock';
 import { bestEffort } from '@/utils/errors';
@@ -17,6 +16,7 @@ import {
   type QueuedReply,
   type ReplyContent,
 } from './actions';
+import { cachedHistories } from './histories';
 
 export const MAX_QUEUED_ACTIONS = 200;
 
@@ -74,8 +74,8 @@ export async function enqueue(
     failure,
   };
   const save = (): Promise<void> => storedActions.write(userId, action.clientId, action);
-  // On a full disk, the caches are deleted to make room.
-  await save().catch(() => deleteCaches(userId).then(save));
+  // On a full disk, the cached histories are deleted to make room.
+  await save().catch(() => cachedHistories.clear(userId).then(save));
   if (state === queueState()) setActions([...useQueue.getState().actions, action]);
 }
 

@@ -129,7 +129,7 @@ function setAsideOldReplies(busyConversations: ReadonlySet<string>): void {
   const firstOld = waiting.find((action) => isOld(action) && !busyConversations.has(action.conversationId));
   if (!firstOld) return;
 
-  // The last goes first: each change runs the queue again, which must not find a later reply free to leave.
+  // Newest first: each change runs the queue again, which must not find a later reply free to leave.
   const last =
     waiting.findLast(({ conversationId }) => conversationId === firstOld.conversationId) ?? firstOld;
   const failure = { code: isOld(last) ? 'too_old' : 'after_unsent' };

@@ -17,7 +17,7 @@ import { historyOf, useHistory } from './histories';
 import { newestHeldSeq, type History } from './historyMerge';
 
 /** The messages of one conversation that have been on this device's screen: a fingerprint of each, by `seq`. */
-export type SeenNotes = Readonly<Record<number, string>>;
+type SeenNotes = Readonly<Record<number, string>>;
 
 const NO_NOTES: SeenNotes = {};
 const MAX_CONVERSATIONS = 300;
@@ -101,7 +101,7 @@ export function shownMessages({ messages, dismissals }: History): Message[] {
   return inShownOrder(messages, new Set(dismissals.map(({ seenSeq }) => seenSeq)));
 }
 
-export interface Seen {
+interface Seen {
   /** What an answer made now may claim. It stops before the first waiting message that was never on screen. */
   seenSeq: number;
   /** The waiting messages that were never on screen, with any that are not on the phone. */

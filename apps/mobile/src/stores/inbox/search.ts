@@ -70,7 +70,7 @@ function forget(conversationId: string, messageId?: string): void {
   );
 }
 
-export interface ExcerptPart {
+interface ExcerptPart {
   text: string;
   isMatch: boolean;
 }

@@ -16,7 +16,7 @@ import { restoreSession, unloadSession } from './signIn';
 
 const REVOKE_INTERVAL_MS = 30_000;
 
-export interface AppServices {
+interface AppServices {
   transport: RealtimeTransport;
   push: PushGateway;
 }

@@ -73,7 +73,7 @@ export const storedProfile = defineRecordStore<Me>(
 );
 
 /** Takes the answer of any call that returns `Me`. */
-export function setMe(me: Me): void {
+function setMe(me: Me): void {
   const current = useSession.getState().me;
   if (current?.user.userId !== me.user.userId || JSON.stringify(current) === JSON.stringify(me)) return;
   useSession.setState({ me });
@@ -89,7 +89,7 @@ async function refreshMe(): Promise<void> {
 }
 
 /** As signing in does, so that someone invited afterwards need not sign in again. */
-export async function acceptInvitation(): Promise<void> {
+async function acceptInvitation(): Promise<void> {
   const me = await request<Me>('POST', '/me/join');
   setMe(me);
   if (me.company)

@@ -11,7 +11,7 @@ import { useSession } from './session';
 const SECRET_NAME = 'sales-chat.servers.v1';
 const storedServers = z.object({ chosen: z.string(), known: z.array(z.string()) });
 
-export type AddressProblem = 'malformed' | 'notHttps' | 'noAnswer' | 'notOurs';
+type AddressProblem = 'malformed' | 'notHttps' | 'noAnswer' | 'notOurs';
 type AddressResult = { url: string } | { problem: AddressProblem };
 
 const PRIVATE_IP = /^(10\.\d+|127\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
