@@ -15,7 +15,7 @@ import type { Context } from '../context.ts';
 import { readConversations, selectConversations } from '../conversations/queries.ts';
 import { toRow } from '../conversations/serializers.ts';
 import { countSeenBy, readWaitingCounts } from '../conversations/waiting-counts.ts';
-import { insertAll } from '../database/queries.ts';
+import { anyOf, insertAll } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import { digestOf, newDeviceAlert, readPhones } from './device-alerts.ts';
 
@@ -25,9 +25,16 @@ export async function matchTray(context: Context, identity: Identity, inTray: st
   const serverTime = context.now().toISOString();
   const { kept, ...held } = await asMember(context, actor, async (tx) => {
     const groups = (await readWaitGroups(tx, actor.companyId)).filter((group) => holdsAlert(actor, group));
+    const items = (await selectConversations(tx, longestWaitsOf(groups, PAGE_SIZE))).map(toRow);
+    const unlisted = await readConversations(
+      tx,
+      inTray.filter((id) => !items.some((row) => row.id === id)),
+    );
     return {
-      kept: (await readConversations(tx, inTray)).map(toRow).filter((row) => keepsAlert(actor, row)),
-      items: (await selectConversations(tx, longestWaitsOf(groups, PAGE_SIZE))).map(toRow),
+      items,
+      kept: [...items, ...unlisted.map(toRow)].filter(
+        (row) => inTray.includes(row.id) && keepsAlert(actor, row),
+      ),
       count: heldBy(actor, groups).count,
       ...countSeenBy(await readWaitingCounts(tx, actor.companyId), actor),
     };
@@ -47,9 +54,17 @@ async function noteShown(
   if (!phone) return;
   const restored = items.filter(({ id }) => !kept.some((row) => row.id === id));
   const shown = [...kept, ...restored.slice(0, Math.max(0, TRAY_SIZE - kept.length))];
+  const known = await db
+    .selectFrom('device_alerts')
+    .select('tag')
+    .where('tag', '=', anyOf(shown.map(({ id }) => id)))
+    .where('token_hash', '=', phone.token_hash)
+    .where('shown_reason', 'is not', null)
+    .execute();
+  const added = shown.filter(({ id }) => !known.some(({ tag }) => tag === id));
   // A new row is due at once, since its wait may have ended after it was read.
   const due_at = now();
-  const alerts = shown.map((row) => {
+  const alerts = added.map((row) => {
     const shown_reason = row.state === 'unanswered' ? 'waiting' : 'undelivered';
     const shown_digest = digestOf(row.id, describeAlert(row, shown_reason, user.language));
     return newDeviceAlert(phone, row.id, { due_at, shown_reason, shown_digest });
