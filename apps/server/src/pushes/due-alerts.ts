@@ -1,5 +1,5 @@
 import { holdersOf, isAmong, SUMMARY_TAG } from '@sales-chat/core';
-import { sumBy, uniq } from 'es-toolkit';
+import { sumBy, uniq, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { readWaitGroups } from '../alerts/held-waits.ts';
 import { toCompany } from '../auth/identity.ts';
@@ -11,9 +11,14 @@ import { anyOf, isId } from '../database/queries.ts';
 import type { DeviceAlertRecord } from '../database/schema.ts';
 import type { DueAlert } from './plan.ts';
 
-/** Reads the present state for these rows. Within a company, alerts come before clears. */
-export async function readDueAlerts(db: Database, ids: string[]): Promise<DueAlert[]> {
-  const { rows: alerts } = await sql<DeviceAlertRecord & Pick<DueAlert, 'person' | 'isSignedIn'>>`
+type Owner = Pick<DueAlert, 'person' | 'isSignedIn'>;
+
+const ownerKey = ({ company_id, user_id, token_hash }: DeviceAlertRecord): string =>
+  company_id + user_id + token_hash;
+
+/** Whose phones these are, by `ownerKey`. */
+async function readOwners(db: Database, alerts: DeviceAlertRecord[]): Promise<Map<string, Owner>> {
+  const { rows } = await sql<DeviceAlertRecord & Owner>`
     select d.*,
       exists (select from sessions where push_token_hash = d.token_hash and user_id = d.user_id) as "isSignedIn",
       json_build_object('userId', u.id, 'role', m.role, 'away', m.away is true,
@@ -21,7 +26,13 @@ export async function readDueAlerts(db: Database, ids: string[]): Promise<DueAle
     from device_alerts d
     join users u on u.id = d.user_id
     left join members m on m.company_id = d.company_id and m.user_id = d.user_id and m.status = 'active'
-    where d.id = ${anyOf(ids)} order by d.reason is null, d.id`.execute(db);
+    where d.id = ${anyOf(uniqBy(alerts, ownerKey).map(({ id }) => id))}`.execute(db);
+  return new Map(rows.map((row) => [ownerKey(row), { person: row.person, isSignedIn: row.isSignedIn }]));
+}
+
+/** Reads the present state for these rows. */
+export async function readDueAlerts(db: Database, alerts: DeviceAlertRecord[]): Promise<DueAlert[]> {
+  const owners = await readOwners(db, alerts);
   const conversations = await readConversations(db, uniq(alerts.map(({ tag }) => tag)).filter(isId));
   const rows = new Map(
     conversations.map((full) => [full.record.id, { ...toRow(full), reminded: full.record.reminded }]),
@@ -31,16 +42,19 @@ export async function readDueAlerts(db: Database, ids: string[]): Promise<DueAle
 
   const due: DueAlert[] = [];
   for (const record of companies) {
-    const own = alerts.filter((alert) => alert.company_id === record.id);
+    const own = alerts.flatMap((alert) => {
+      const owner = alert.company_id === record.id && owners.get(ownerKey(alert));
+      return owner ? { ...owner, alert, row: rows.get(alert.tag) } : [];
+    });
     const counts = await readWaitingCounts(db, record.id);
     // The waits are slow to read, and the counts mostly show that a summary in the tray can stay.
     const needsWaits = own.some(
-      ({ tag, reason, person }) => tag === SUMMARY_TAG && (reason || heldAtLeast({ person, counts }) === 0),
+      ({ alert: { tag, reason }, person }) =>
+        tag === SUMMARY_TAG && (reason || heldAtLeast({ person, counts }) === 0),
     );
     const waits = needsWaits ? await readWaitGroups(db, record.id) : null;
     const company = toCompany(record);
-    for (const { person, isSignedIn, ...alert } of own)
-      due.push({ alert, person, isSignedIn, row: rows.get(alert.tag), company, counts, waits });
+    due.push(...own.map((one) => ({ ...one, company, counts, waits })));
   }
   return due;
 }

@@ -1,5 +1,5 @@
 import { SUMMARY_TAG, TRAY_SIZE } from '@sales-chat/core';
-import { partition, uniq } from 'es-toolkit';
+import { partition, sortBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { countSeenBy } from '../conversations/waiting-counts.ts';
@@ -46,26 +46,24 @@ async function runRound(context: Context): Promise<boolean> {
 /** One round runs at a time among all processes, so that an alert cannot overtake the push that clears it. */
 async function isAnotherRoundSending(tx: Database, now: Date): Promise<boolean> {
   await sql`select pg_advisory_xact_lock(${sql.lit(CLAIMING_LOCK)})`.execute(tx);
-  const { rows } = await sql`select from device_alerts where is_claimed and due_at > ${now} limit 1`.execute(
-    tx,
-  );
-  return rows.length > 0;
+  const leased = sql`select from device_alerts where is_claimed and due_at > ${now} limit 1`;
+  return (await leased.execute(tx)).rows.length > 0;
 }
 
 /** Companies take turns, so that none waits behind another's backlog. Within one, alerts go before clears. */
-async function claimInTurns(tx: Database, now: Date): Promise<string[]> {
+async function claimInTurns(tx: Database, now: Date): Promise<DeviceAlertRecord[]> {
   const where = sql`id = any (array(
     select id from device_alerts where due_at <= ${now}
     order by row_number() over (partition by company_id order by reason is null, due_at)
     limit ${sql.lit(PUSHES_AT_ONCE)}))`;
   const claimed = await deviceAlerts.claim(tx, now, { where, set: { is_claimed: true } });
-  return claimed.map(({ id }) => id);
+  return sortBy(claimed, [({ reason }) => Number(reason === null), 'id']);
 }
 
 /** Stores each push's own result. Throws if the relay could not be reached, leaving those pushes due. */
-async function sendPushes(context: Context, ids: string[]): Promise<void> {
+async function sendPushes(context: Context, claimed: DeviceAlertRecord[]): Promise<void> {
   const { db, now } = context;
-  const due = await putOffChanged(context, await readDueAlerts(db, ids));
+  const [putOff, due] = await splitOffChanged(db, await readDueAlerts(db, claimed));
   const attempts = due.map((one) => ({ ...one, ...planPush(one, due, +now()) }));
   const pushes = attempts.flatMap(({ alert, person, counts, push }) => {
     const badge = person.role ? countSeenBy(counts, person).unansweredCount : 0;
@@ -73,8 +71,12 @@ async function sendPushes(context: Context, ids: string[]): Promise<void> {
   });
   const failures = await sendThroughRelay(context, pushes);
 
-  const rows = attempts.flatMap((attempt) => rowAfter(attempt, failures.get(attempt.alert.id), now()) ?? []);
-  const gone = attempts.map(({ alert }) => alert.id).filter((id) => !rows.some((row) => row.id === id));
+  const rows = [
+    ...attempts.flatMap((attempt) => rowAfter(attempt, failures.get(attempt.alert.id), now()) ?? []),
+    ...putOff.map(({ alert }) => dueAgain(alert, now())),
+  ];
+  // This includes the rows of a company that has been deleted, which would otherwise stay claimed.
+  const gone = claimed.map(({ id }) => id).filter((id) => !rows.some((row) => row.id === id));
   // A phone that trims a full tray adds a summary itself, which has to be cleared in the end.
   const summaries = attempts.filter(overflowsTray).map(({ alert }) => newDeviceAlert(alert, SUMMARY_TAG));
   await insertAll('device_alerts', summaries, sql`on conflict do nothing`)?.execute(db);
@@ -92,22 +94,20 @@ async function sendPushes(context: Context, ids: string[]): Promise<void> {
 
 /**
  * A change that came after the fan-out shows in what was read, but its job is still to come. Its rows wait for
- * that job, or their clears would be sent now and again then. Gives the other rows.
+ * that job, or their clears would be sent now and again then. Gives those rows, and the rest.
  */
-async function putOffChanged({ db, now }: Context, due: DueAlert[]): Promise<DueAlert[]> {
+async function splitOffChanged(db: Database, due: DueAlert[]): Promise<[DueAlert[], DueAlert[]]> {
   const jobs = await db
     .selectFrom('push_jobs')
     .select('conversation_id')
     .where('reason', 'is', null)
     .where('conversation_id', '=', anyOf(due.map(({ alert }) => alert.tag).filter(isId)))
     .execute();
-  const [changed, settled] = partition(due, ({ alert }) =>
-    jobs.some((job) => job.conversation_id === alert.tag),
-  );
-  const ids = changed.map(({ alert }) => alert.id);
-  if (ids.length > 0)
-    await deviceAlerts.reschedule(db, sql`id = ${anyOf(ids)}`, now(), { is_claimed: false });
-  return settled;
+  return partition(due, ({ alert }) => jobs.some((job) => job.conversation_id === alert.tag));
+}
+
+function dueAgain(alert: DeviceAlertRecord, due_at: Date): DeviceAlertRecord {
+  return { ...alert, is_claimed: false, due_at };
 }
 
 /** The row as it is to be stored, or null to delete it. */
@@ -118,9 +118,9 @@ function rowAfter(
 ): DeviceAlertRecord | null {
   const done = { ...alert, ...NOTHING_DUE };
   if (!failure) return after && { ...done, ...after };
-  if (failure.outcome === 'unreachable') return { ...alert, is_claimed: false, due_at: now };
+  if (failure.outcome === 'unreachable') return dueAgain(alert, now);
   const retryAt = failure.outcome === 'failed' && nextRetryAt(now, RETRY_DELAYS_MS, alert.tries + 1);
-  if (retryAt) return { ...alert, is_claimed: false, due_at: retryAt, tries: alert.tries + 1 };
+  if (retryAt) return { ...dueAgain(alert, retryAt), tries: alert.tries + 1 };
   return after && failure.outcome !== 'dead' ? done : null;
 }
 

@@ -1,6 +1,9 @@
+import { once } from 'node:events';
 import { HOUR, MINUTE, SECOND } from '@sales-chat/core';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { newDeviceAlert } from '../../src/pushes/device-alerts.ts';
 import * as dueAlerts from '../../src/pushes/due-alerts.ts';
+import { startPushQueue } from '../../src/pushes/push-queue.ts';
 import { PUSHES_AT_ONCE } from '../../src/pushes/relay.ts';
 import { webhooksFrom } from '../support/webhook-bodies.ts';
 import { DATABASES, useWorld } from '../support/suite.ts';
@@ -54,6 +57,44 @@ describe.each(DATABASES)('the push queue, on %s', (kind) => {
     await world.pushesSent();
 
     expect(world.relay.kindsTo(phone)).toEqual(['alert', 'clear']);
+  });
+
+  it('is not held up by a row whose company has been deleted', async () => {
+    const phone = await world.phoneOf(world.company.head);
+    const [company_id, user_id] = [crypto.randomUUID(), crypto.randomUUID()];
+    const owner = { company_id, user_id, token_hash: 'gone', token_sealed: 'gone', platform: 'ios' } as const;
+    const orphan = newDeviceAlert(owner, 'summary', { due_at: world.server.clock.now() });
+    await world.server.db.insertInto('device_alerts').values(orphan).execute();
+
+    await world.company.client('Zoë');
+    await world.pushesSent();
+
+    expect(world.relay.kindsTo(phone)).toEqual(['alert']);
+    const left = world.server.db.selectFrom('device_alerts').select('id').where('id', '=', orphan.id);
+    await expect.poll(() => left.execute()).toEqual([]);
+  });
+
+  it('leaves the queue to a process that is in the middle of a round', async () => {
+    onTestFinished(startPushQueue(world.server.context)!.stop);
+    const { head } = world.company;
+    const phone = await world.phoneOf(head, 'android');
+    const { readDueAlerts } = dueAlerts;
+    // The other process is woken by the dismissal, while this one still has the alert to send.
+    const reading = vi.spyOn(dueAlerts, 'readDueAlerts').mockImplementationOnce(async (db, claimed) => {
+      const due = await readDueAlerts(db, claimed);
+      const { signals } = world.server.context;
+      await head.dismiss(claimed[0].tag);
+      await once(signals, 'queued:device_alerts');
+      expect(await db.selectFrom('push_jobs').select('reason').execute()).toEqual([{ reason: null }]);
+      return due;
+    });
+    onTestFinished(() => reading.mockRestore());
+
+    await world.company.client('Zoë');
+    await world.pushesSent();
+
+    expect(world.relay.kindsTo(phone)).toEqual(['clear']);
+    await expect(reading.mock.results[0].value).resolves.toHaveLength(1);
   });
 
   it('tries again only the push that Apple failed', async () => {
