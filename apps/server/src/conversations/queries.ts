@@ -1,5 +1,4 @@
 import type { CompanySettings } from '@sales-chat/core';
-import { omit, pick } from 'es-toolkit';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
 import { toCompany } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
@@ -30,17 +29,7 @@ export const companyJson = (idColumn: string): RawBuilder<CompanyJson> =>
 export const toSettings = (company: CompanyJson): CompanySettings =>
   toCompany({ ...company, created_at: new Date(company.created_at) });
 
-/** A contact's other columns (`id`, `company_id` and `channel_id`) hold the same values as its conversation's. */
-const CONTACT_DETAILS = [
-  'channel_user_id',
-  'phone',
-  'name',
-  'username',
-  'avatar_url',
-  'identified_at',
-  'looked_up_at',
-] as const;
-
+/** The columns that both tables have (`id`, `company_id` and `channel_id`) hold the same values in both. */
 type Joined = Selectable<Schema['conversations']> &
   ContactRecord & { assignee_name: string | null; is_away: boolean | null; company: unknown };
 
@@ -50,9 +39,10 @@ async function selectJoined(
   company: RawBuilder<unknown> = sql`null`,
 ): Promise<Joined[]> {
   const { rows } = await sql<Joined>`
-    select c.*, k.*, ${company} as company, assignee.*
+    select c.*, k.channel_user_id, k.phone, k.name, k.username, k.avatar_url, k.identified_at, k.looked_up_at,
+      ${company} as company, assignee.*
     from (select * from conversations c ${selection}) c
-    cross join lateral (select ${sql.raw(CONTACT_DETAILS.join(', '))} from contacts where id = c.id limit 1) k
+    cross join lateral (select * from contacts where id = c.id limit 1) k
     left join lateral (
       select (select display_name from users where id = m.user_id) as assignee_name, m.away as is_away
       from members m where m.company_id = c.company_id and m.user_id = c.assigned_to limit 1
@@ -69,10 +59,27 @@ function toFull(row: Joined): FullConversation {
 
 /** Each record has its own table's columns alone, so that it can be written back. */
 function toStored(row: Joined): StoredConversation {
-  const { assignee_name, is_away, company, holder, sort_key, ...columns } = row;
+  const {
+    channel_user_id,
+    phone,
+    name,
+    username,
+    avatar_url,
+    identified_at,
+    looked_up_at,
+    assignee_name,
+    is_away,
+    company,
+    holder,
+    sort_key,
+    ...record
+  } = row;
+  const { id, company_id, channel_id } = record;
+  const details = { channel_user_id, phone, name, username, avatar_url, identified_at, looked_up_at };
+  record.assignee_away = is_away ?? false;
   return {
-    record: { ...omit(columns, CONTACT_DETAILS), assignee_away: is_away ?? false },
-    contact: pick(columns, ['id', 'company_id', 'channel_id', ...CONTACT_DETAILS]),
+    record,
+    contact: { id, company_id, channel_id, ...details },
     assigneeName: assignee_name,
     settings: toSettings(company as CompanyJson),
     wasAway: row.assignee_away,

@@ -18,9 +18,9 @@ export function asMember<T>(
   work: (tx: Database) => Promise<T>,
 ): Promise<T> {
   return inTransaction(db, async (tx) => {
-    await sql`select set_config('role', ${databaseRoles[actor.role]}, true),
-      set_config('app.company_id', ${actor.companyId}, true),
-      set_config('app.user_id', ${actor.userId}, true)`.execute(tx);
+    await sql`set local role ${sql.id(databaseRoles[actor.role])};
+      set local app.company_id = ${sql.lit(actor.companyId)};
+      set local app.user_id = ${sql.lit(actor.userId)}`.execute(tx);
     return work(tx);
   });
 }

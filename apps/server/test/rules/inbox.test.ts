@@ -94,7 +94,7 @@ describe('the Inbox and history', () => {
       const { items } = await readInbox(context, actor, {});
       // Background work goes on meanwhile, on other connections or before and after the transaction.
       const texts = sent.mock.calls.map(([query]) => query.text ?? query);
-      const start = texts.findIndex((text) => text.includes(`set_config('role'`));
+      const start = texts.findIndex((text) => text.includes('set local role'));
       const own = texts.filter(
         (_, at) => at >= start && sent.mock.contexts[at] === sent.mock.contexts[start],
       );
