@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// As React Native does at launch. Without it, use-latest-callback takes this for a server, and updates a commit late.
+Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' }, configurable: true });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
