@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@sales-chat/core';
 import { pick, retry } from 'es-toolkit';
@@ -19,6 +20,7 @@ import {
   addToQueue,
   advance,
   finishCall,
+  type FinishedCall,
   outboxEntries,
   resumeIfDue,
   type StartedCall,
@@ -31,6 +33,8 @@ const OUTCOME_POLL_MS = 100;
 /** Sends stored replies: each conversation's in the order written, and different conversations' side by side. */
 export class Outbox implements Stoppable {
   private readonly limiter: ChannelLimiter;
+  /** Emits a reply under its own id when a call's answer has been recorded. */
+  private readonly recorded = new EventEmitter<Record<string, [MessageRecord]>>();
   private loop: Loop | null = null;
   private stopping = false;
 
@@ -74,12 +78,14 @@ export class Outbox implements Stoppable {
     const query = this.context.db.selectFrom('messages').selectAll().where('id', '=', stored.id);
     let current = stored;
     while (current.status === 'pending' && performance.now() < deadline) {
-      const underWay = this.limiter.underWay(stored.id);
-      if (this.stopping && !underWay) break;
-      // Another process may be the one that sends it.
-      await Promise.race([sleep(OUTCOME_POLL_MS), ...(underWay ? [underWay] : [])]);
+      if (this.stopping && !this.limiter.underWay(stored.id)) break;
+      // Another process may be the one that sends it, so the database is asked too.
+      const signal = AbortSignal.timeout(OUTCOME_POLL_MS);
+      const [recorded] = (await once(this.recorded, stored.id, { signal }).catch(
+        () => [],
+      )) as MessageRecord[];
       // It is gone if its client has been erased meanwhile.
-      current = await query.executeTakeFirstOrThrow(() => new Refusal('forbidden'));
+      current = recorded ?? (await query.executeTakeFirstOrThrow(() => new Refusal('forbidden')));
     }
     return current;
   }
@@ -93,10 +99,12 @@ export class Outbox implements Stoppable {
       const observation = await callChannel(context, access, started);
       const mayBeOvertaken = !access.failure && access.adapter.reportsDelivery && isFileBeforeWords(started);
       if (observation.outcome === 'sent' && mayBeOvertaken) await this.awaitDelivery(call);
-      started = await this.recordAnswer(call, observation);
+      const finished = await this.recordAnswer(call, observation);
       await recordCallResult(context, access, observation.failure ?? null);
+      if (finished) this.recorded.emit(call.message_id, finished.message);
       if (observation.externalId)
         await applyParkedUpdates(context, [[call.channel_id, observation.externalId]]);
+      started = finished?.next ?? null;
     }
   }
 
@@ -117,7 +125,7 @@ export class Outbox implements Stoppable {
   }
 
   /** The channel's answer exists only in memory, so it is worth outlasting a database restart for. */
-  private async recordAnswer(call: SendCallRecord, observation: Observation): Promise<StartedCall | null> {
+  private async recordAnswer(call: SendCallRecord, observation: Observation): Promise<FinishedCall | null> {
     const isErased = (error: unknown): boolean => error instanceof Refusal;
     try {
       return await retry(() => this.changeReply(call, (reply) => finishCall(reply, call.id, observation)), {

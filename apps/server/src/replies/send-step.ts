@@ -34,6 +34,11 @@ export interface StartedCall {
   asHumanAgent: boolean;
 }
 
+export interface FinishedCall {
+  message: MessageRecord;
+  next: StartedCall | null;
+}
+
 /** Puts a reply last in its conversation's queue. The entry is stored by `advance`. */
 export function addToQueue(reply: TrackedReply): void {
   const { id: message_id, company_id, channel_id, conversation_id, version: position } = reply.message;
@@ -83,11 +88,12 @@ export async function finishCall(
   reply: TrackedReply,
   callId: string,
   observation: Observation,
-): Promise<StartedCall | null> {
+): Promise<FinishedCall> {
+  const { message } = reply;
   await reply.observe(callId, observation);
-  if (reply.outboxEntry?.call_id === callId) return advance(reply);
+  if (reply.outboxEntry?.call_id === callId) return { message, next: await advance(reply) };
   await reply.settle();
-  return null;
+  return { message, next: null };
 }
 
 /** For a restored backup, whose queued replies may have gone out since, in calls that it has no record of. */
