@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SUMMARY_TAG, TRAY_SIZE } from '@sales-chat/core';
 import { partition, sortBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -14,8 +15,9 @@ import { fanOutJobs } from './fan-out.ts';
 import { type DueAlert, type Plan, planPush } from './plan.ts';
 import { type Failure, PUSHES_AT_ONCE, sendThroughRelay } from './relay.ts';
 
+const PAUSE_MS = 100;
 /** A round takes a dozen queries whatever its size, so under a flood the next one is left to fill up. */
-const PAUSE_MS = 200;
+const FLOOD = { rows: 10, pauseMs: 400 };
 /** Any number that nothing else locks on. */
 const CLAIMING_LOCK = 7_270_003;
 
@@ -40,7 +42,9 @@ async function runRound(context: Context): Promise<boolean> {
     return false;
   }
   if (claimed.length > 0) await sendPushes(context, claimed);
-  return claimed.length === PUSHES_AT_ONCE;
+  if (claimed.length === PUSHES_AT_ONCE) return true;
+  if (claimed.length >= FLOOD.rows) await sleep(FLOOD.pauseMs);
+  return false;
 }
 
 /** One round runs at a time among all processes, so that an alert cannot overtake the push that clears it. */
