@@ -14,9 +14,9 @@ export const AWAY_ROOM = 'away';
 export const userRoom = (userId: string): string => `user:${userId}`;
 export const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
-type Standing = Pick<User, 'userId' | 'role' | 'away'>;
+type RoomMember = Pick<User, 'userId' | 'role' | 'away'>;
 
-export function memberRooms({ role, away }: Standing, companyId: string | undefined): string[] {
+export function memberRooms({ role, away }: RoomMember, companyId: string | undefined): string[] {
   if (!companyId) return [];
   return [
     companyRoom(companyId),
@@ -26,7 +26,7 @@ export function memberRooms({ role, away }: Standing, companyId: string | undefi
 }
 
 /** For when a person's company, role or Away has changed. */
-export function setRooms(user: Standing, companyId: string | undefined): Notice {
+export function setRooms(user: RoomMember, companyId: string | undefined): Notice {
   return { type: 'set-rooms', userId: user.userId, rooms: memberRooms(user, companyId) };
 }
 

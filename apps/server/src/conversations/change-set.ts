@@ -171,7 +171,7 @@ export class ChangeSet {
   }
 }
 
-/** A step that was only moved shows on no screen, so the row keeps its version. */
+/** A new time for the clock or its next step is stored too. No screen shows it, so the row keeps its version. */
 function needsWriting({ changed, before, record }: LockedConversation): boolean {
   return (
     changed ||

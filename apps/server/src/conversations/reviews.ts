@@ -17,7 +17,7 @@ import { inboxSelection, readWaitingIds } from './inbox.ts';
  * a change to either, a review locks each of the company's waits once, in the background.
  */
 
-/** A transaction that was under way at the change may have read the old values. By now it has ended. */
+/** A transaction that was under way at the change may have read the old values, so each review runs twice. */
 const SECOND_PASS_AFTER_MS = 20 * SECOND;
 const LEASE_MS = 30 * SECOND;
 

@@ -105,7 +105,7 @@ export class DueWork<Table extends keyof Schema> {
     await sql`${this.update(dueAt, set)} where ${this.matches(where)}`.execute(db);
   }
 
-  /** After a step that is shorter than the longest wait, due times alone do not show which are too late. */
+  /** A small step back leaves due times that look possible, so every row that is backing off is tried now. */
   private async endBackOffs(db: Database, now: Date): Promise<void> {
     const { isLeased } = this.options;
     if (isLeased) await this.reschedule(db, sql`not (${isLeased}) and ${this.dueAt} > ${now}`, now);
