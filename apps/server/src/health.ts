@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { Refusal } from './common/errors.ts';
 import type { Context } from './context.ts';
 import { inTransaction } from './database/connect.ts';
-import { type Api, done, DONE } from './http/api.ts';
+import { addRoute, type Api, done, DONE } from './http/api.ts';
 
 /** Anyone may ask, so a good result is reused for this long. */
 const FRESH_FOR_MS = SECOND;
@@ -38,14 +38,13 @@ export function healthRoute(app: Api, context: Context): void {
     }
   }
 
-  app.get(
-    '/health',
-    {
-      schema: { summary: 'Check that the server can store messages', security: [], response: { 200: done } },
-    },
-    async () => {
+  addRoute(app, 'GET', '/health', {
+    summary: 'Check that the server can store messages',
+    security: [],
+    response: done,
+    async handler() {
       await (check ??= tryWriting());
       return DONE;
     },
-  );
+  });
 }

@@ -26,11 +26,10 @@ export async function addRoutes(app: Api, context: Context, outbox: Outbox): Pro
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   signInRoutes(app, context);
   mediaRoutes(app, context);
-  await app.register(async (scope: Api) => webhookRoutes(scope, context));
-  if (context.channels.standInTypes.length > 0)
-    await app.register((scope: Api) => standInRoutes(scope, context));
+  await app.register(async (scope) => webhookRoutes(scope, context));
+  if (context.channels.standInTypes.length > 0) await app.register((scope) => standInRoutes(scope, context));
 
-  await app.register(async (signedIn: Api) => {
+  await app.register(async (signedIn) => {
     await requireSignIn(signedIn, context);
     // What a browser keeps of a response would outlast a sign-out or a reassignment.
     signedIn.addHook('onRequest', (_request, reply, next) => {
@@ -53,7 +52,7 @@ export async function addRoutes(app: Api, context: Context, outbox: Outbox): Pro
     statsRoutes(signedIn, context);
     channelRoutes(signedIn, context, resumeFetches);
     teamRoutes(signedIn, context);
-    await signedIn.register((scope: Api) => uploadRoutes(scope, context));
+    await signedIn.register((scope) => uploadRoutes(scope, context));
   });
 }
 

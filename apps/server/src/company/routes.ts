@@ -5,7 +5,7 @@ import { readMe } from '../account/profile.ts';
 import { headOf, headOnly } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
-import type { Api } from '../http/api.ts';
+import { addRoute, type Api } from '../http/api.ts';
 import { changeCompany, createCompany, deleteCompany } from './companies.ts';
 
 /** Settings come several to a request, so a refusal says which one it is about. */
@@ -18,42 +18,33 @@ function refuseNamingField([issue]: FastifySchemaValidationError[]): Refusal {
 }
 
 export function companyRoutes(api: Api, context: Context): void {
-  api.post(
-    '/companies',
-    { schema: { summary: 'Create a company and become its head', body: newCompany, response: { 200: me } } },
-    async (request) => {
+  addRoute(api, 'POST', '/companies', {
+    summary: 'Create a company and become its head',
+    body: newCompany,
+    response: me,
+    async handler(request) {
       await createCompany(context, request.identity.user, request.body);
       return readMe(context, request);
     },
-  );
+  });
 
-  api.patch(
-    '/company',
-    {
-      ...headOnly,
-      schemaErrorFormatter: refuseNamingField,
-      schema: {
-        summary: 'Change the company’s name or settings',
-        description: 'A bad value gets a 400 that names its field, and nothing changes.',
-        body: companyChange,
-        response: { 200: me },
-      },
-    },
-    async (request) => {
+  addRoute(api, 'PATCH', '/company', {
+    summary: 'Change the company’s name or settings',
+    description: 'A bad value gets a 400 that names its field, and nothing changes.',
+    ...headOnly,
+    schemaErrorFormatter: refuseNamingField,
+    body: companyChange,
+    response: me,
+    async handler(request) {
       await changeCompany(context, headOf(request.identity), request.body);
       return readMe(context, request);
     },
-  );
+  });
 
-  api.get(
-    '/time-zones',
-    {
-      schema: {
-        summary: 'List time zones, which a phone cannot do by itself',
-        response: { 200: timeZoneList },
-      },
-    },
-    () => ({
+  addRoute(api, 'GET', '/time-zones', {
+    summary: 'List time zones, which a phone cannot do by itself',
+    response: timeZoneList,
+    handler: () => ({
       items: ['UTC', ...Intl.supportedValuesOf('timeZone').filter((name) => name !== 'UTC')],
       places: rawTimeZones.map((zone) => ({
         name: zone.name,
@@ -62,21 +53,16 @@ export function companyRoutes(api: Api, context: Context): void {
         cities: zone.mainCities,
       })),
     }),
-  );
+  });
 
-  api.delete(
-    '/company',
-    {
-      ...headOnly,
-      schema: {
-        summary: 'Delete a company that was made by mistake',
-        description: '409 if it has a conversation, or anyone else is active or invited.',
-        response: { 200: me },
-      },
-    },
-    async (request) => {
+  addRoute(api, 'DELETE', '/company', {
+    summary: 'Delete a company that was made by mistake',
+    description: '409 if it has a conversation, or anyone else is active or invited.',
+    ...headOnly,
+    response: me,
+    async handler(request) {
       await deleteCompany(context, headOf(request.identity));
       return readMe(context, request);
     },
-  );
+  });
 }

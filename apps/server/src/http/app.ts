@@ -5,12 +5,11 @@ import { isErrorCode, SECOND } from '@sales-chat/core';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyError,
-  type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
   LogController,
 } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { Refusal } from '../common/errors.ts';
@@ -35,7 +34,7 @@ export async function createApp({ settings, log }: { settings: Settings; log: Lo
     // Long enough for a 10 MB photo on a slow phone.
     requestTimeout: 180 * SECOND,
     frameworkErrors: sendError,
-  }).withTypeProvider<ZodTypeProvider>();
+  });
 
   app.setValidatorCompiler(validatorCompiler);
   // The type check holds responses to their schemas. Doing so again on every Inbox page would double its time.
@@ -88,7 +87,7 @@ function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply
   void reply.code(refusal.statusCode).type('application/json').send(refusal.toResponse());
 }
 
-export function addSecurityHeaders(app: FastifyInstance, settings: Settings): void {
+export function addSecurityHeaders(app: Api, settings: Settings): void {
   const isHttps = settings.publicUrl?.startsWith('https:') ?? false;
   // Fastify's own plugin for helmet builds these headers anew for every request.
   const setHeaders = helmet({
@@ -126,7 +125,7 @@ export function addSecurityHeaders(app: FastifyInstance, settings: Settings): vo
  * Serves the app's web export. A file named by its content is kept for good, and any other is checked each
  * time.
  */
-export async function webApp(app: FastifyInstance, { dir }: { dir: string }): Promise<void> {
+export async function webApp(app: Api, { dir }: { dir: string }): Promise<void> {
   await app.register(fastifyStatic, {
     root: path.resolve(dir),
     preCompressed: true,

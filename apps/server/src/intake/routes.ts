@@ -4,7 +4,7 @@ import { hasValidSignature } from '../adapters/shared/api.ts';
 import { Refusal } from '../common/errors.ts';
 import { sameSecret } from '../common/vault.ts';
 import type { Context } from '../context.ts';
-import { type Api, done, DONE } from '../http/api.ts';
+import { addRoute, type Api, done, DONE } from '../http/api.ts';
 import { Intake } from './intake.ts';
 
 const MAX_WEBHOOK_BYTES = 5 * 1024 * 1024;
@@ -30,10 +30,11 @@ export function webhookRoutes(api: Api, context: Context): void {
   api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, parsed) => parsed(null, body));
 
   for (const type of channelType.options) {
-    api.get(
-      `/webhooks/${type}`,
-      { schema: { summary: 'Answer the channel’s handshake', security: [], querystring: handshake } },
-      ({ query, log }, reply) => {
+    addRoute(api, 'GET', `/webhooks/${type}`, {
+      summary: 'Answer the channel’s handshake',
+      security: [],
+      querystring: handshake,
+      handler({ query, log }, reply) {
         if (
           query['hub.mode'] !== 'subscribe' ||
           !sameSecret(query['hub.verify_token'] ?? '', context.channels.verifyToken)
@@ -43,20 +44,15 @@ export function webhookRoutes(api: Api, context: Context): void {
         }
         return reply.type('text/plain; charset=utf-8').send(query['hub.challenge'] ?? '');
       },
-    );
+    });
 
-    api.post(
-      `/webhooks/${type}`,
-      {
-        bodyLimit: MAX_WEBHOOK_BYTES,
-        schema: {
-          summary: 'Receive the channel’s events',
-          description: '200 once its messages are stored and visible. 401 for a bad `X-Hub-Signature-256`.',
-          security: [],
-          response: { 200: done },
-        },
-      },
-      async ({ body, headers, log }) => {
+    addRoute(api, 'POST', `/webhooks/${type}`, {
+      summary: 'Receive the channel’s events',
+      description: '200 once its messages are stored and visible. 401 for a bad `X-Hub-Signature-256`.',
+      bodyLimit: MAX_WEBHOOK_BYTES,
+      security: [],
+      response: done,
+      async handler({ body, headers, log }) {
         const raw = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
         const setUp = context.channels.get(type);
         if (!setUp || !hasValidSignature(raw, headers['x-hub-signature-256']?.toString(), setUp.appSecret)) {
@@ -68,6 +64,6 @@ export function webhookRoutes(api: Api, context: Context): void {
         await intake.receive(type, webhook);
         return DONE;
       },
-    );
+    });
   }
 }

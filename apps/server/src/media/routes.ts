@@ -11,7 +11,7 @@ import type { Database } from '../database/connect.ts';
 import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import type { MediaRecord } from '../database/schema.ts';
-import { type Api, idParams } from '../http/api.ts';
+import { addRoute, type Api, idParams } from '../http/api.ts';
 import { PDF, UNKNOWN_TYPE } from './file-types.ts';
 import { isValidLink, mediaFolder, signedMediaPath } from './files.ts';
 import { storeUpload } from './uploads.ts';
@@ -52,19 +52,14 @@ export async function uploadRoutes(api: Api, context: Context): Promise<void> {
     throwFileSizeLimit: false,
   });
 
-  api.post(
-    '/attachments',
-    {
-      schema: {
-        summary: 'Upload a photo or a PDF for a reply',
-        description: 'Multipart field `file`, up to 10 MB. 400 unless its content is a photo or a PDF.',
-        querystring: z.object({
-          name: z.string().optional().describe('A PDF’s file name, in place of the one in the form.'),
-        }),
-        response: { 200: attachment },
-      },
-    },
-    async (request) => {
+  addRoute(api, 'POST', '/attachments', {
+    summary: 'Upload a photo or a PDF for a reply',
+    description: 'Multipart field `file`, up to 10 MB. 400 unless its content is a photo or a PDF.',
+    querystring: z.object({
+      name: z.string().optional().describe('A PDF’s file name, in place of the one in the form.'),
+    }),
+    response: attachment,
+    async handler(request) {
       const actor = memberOf(request.identity);
       // The form's own framing is allowed for, so that only a file that cannot fit is refused unread.
       if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + 65_536)
@@ -73,21 +68,16 @@ export async function uploadRoutes(api: Api, context: Context): Promise<void> {
       const name = request.query.name ?? part.filename ?? '';
       return storeUpload(context, actor, { name, content: contentOf(part) });
     },
-  );
+  });
 
-  api.get(
-    '/media/:id/link',
-    {
-      schema: {
-        summary: 'Get a short-lived link to an attachment',
-        params: idParams,
-        response: { 200: mediaLink },
-      },
-    },
-    async ({ identity, params }) => ({
+  addRoute(api, 'GET', '/media/:id/link', {
+    summary: 'Get a short-lived link to an attachment',
+    params: idParams,
+    response: mediaLink,
+    handler: async ({ identity, params }) => ({
       url: signedMediaPath(context, (await findVisibleMedia(context, identity, params.id)).id),
     }),
-  );
+  });
 }
 
 export function mediaRoutes(api: Api, context: Context): void {
@@ -96,17 +86,12 @@ export function mediaRoutes(api: Api, context: Context): void {
 
   // A wildcard, as a long name would pass the router's limit for a parameter.
   for (const path of ['/media/:id', '/media/:id/file/*'])
-    api.get(
-      path,
-      {
-        schema: {
-          summary: 'Fetch an attachment, with the token or by a signed link',
-          hide: path.endsWith('*'),
-          params: idParams,
-          querystring: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
-        },
-      },
-      async (request, reply) => {
+    addRoute(api, 'GET', path, {
+      summary: 'Fetch an attachment, with the token or by a signed link',
+      hide: path.endsWith('*'),
+      params: idParams,
+      querystring: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+      async handler(request, reply) {
         const { id } = request.params;
         const { expires = '', signature } = request.query;
         if (signature !== undefined && !isValidLink(context, id, expires, signature))
@@ -126,5 +111,5 @@ export function mediaRoutes(api: Api, context: Context): void {
           .header('cache-control', 'private, no-cache')
           .sendFile(media.id, mediaFolder(context.settings));
       },
-    );
+    });
 }

@@ -10,37 +10,26 @@ import {
 import type { Identity } from '../auth/identity.ts';
 import { plus } from '../common/time.ts';
 import type { Context } from '../context.ts';
-import type { Api } from '../http/api.ts';
+import { addRoute, type Api } from '../http/api.ts';
 import { deviceAlerts, readPhones } from './device-alerts.ts';
 import { matchTray } from './match-tray.ts';
 import { sendThroughRelay } from './relay.ts';
 
 export function alertRoutes(api: Api, context: Context): void {
-  api.post(
-    '/me/alerts',
-    {
-      schema: {
-        summary: 'Compare a phone’s tray with the alerts that its user holds',
-        description:
-          'It changes no conversation. The phone is then sent the clears of the alerts that it shows.',
-        body: heldAlertsQuery,
-        response: { 200: heldAlerts },
-      },
-    },
-    ({ identity, body }) => matchTray(context, identity, body.conversationIds),
-  );
+  addRoute(api, 'POST', '/me/alerts', {
+    summary: 'Compare a phone’s tray with the alerts that its user holds',
+    description: 'It changes no conversation. The phone is then sent the clears of the alerts that it shows.',
+    body: heldAlertsQuery,
+    response: heldAlerts,
+    handler: ({ identity, body }) => matchTray(context, identity, body.conversationIds),
+  });
 
-  api.post(
-    '/me/test-alert',
-    {
-      schema: {
-        summary: 'Send this device a test alert',
-        description: 'It goes through the relay. The answer takes up to 8 seconds.',
-        response: { 200: testAlertResult },
-      },
-    },
-    ({ identity }) => sendTestAlert(context, identity),
-  );
+  addRoute(api, 'POST', '/me/test-alert', {
+    summary: 'Send this device a test alert',
+    description: 'It goes through the relay. The answer takes up to 8 seconds.',
+    response: testAlertResult,
+    handler: ({ identity }) => sendTestAlert(context, identity),
+  });
 }
 
 async function sendTestAlert(context: Context, { user, sessionId }: Identity): Promise<TestAlertResult> {

@@ -6,7 +6,7 @@ import type { Context } from '../context.ts';
 import { toMessage } from '../conversations/serializers.ts';
 import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
-import { type Api, idParams } from '../http/api.ts';
+import { addRoute, type Api, idParams } from '../http/api.ts';
 import type { Outbox } from './outbox.ts';
 import { findRepeated, storeReply, storeRetry } from './requests.ts';
 import { fillChoice, type FilledTemplate, templateLister, toTemplate } from './templates.ts';
@@ -27,34 +27,24 @@ async function channelIdOf(context: Context, actor: Actor, id: string): Promise<
 export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
   const listTemplates = templateLister(context);
 
-  api.get(
-    '/conversations/:id/templates',
-    {
-      schema: {
-        summary: 'List the templates that can be sent to this client',
-        description: 'Those that are approved and need only text values. social_dm has none.',
-        params: idParams,
-        response: { 200: templateList },
-      },
-    },
-    async ({ identity, params }) => {
+  addRoute(api, 'GET', '/conversations/:id/templates', {
+    summary: 'List the templates that can be sent to this client',
+    description: 'Those that are approved and need only text values. social_dm has none.',
+    params: idParams,
+    response: templateList,
+    async handler({ identity, params }) {
       const approved = await listTemplates(await channelIdOf(context, memberOf(identity), params.id));
       return { items: approved.map(toTemplate) };
     },
-  );
+  });
 
-  api.post(
-    '/conversations/:id/messages',
-    {
-      schema: {
-        summary: 'Send a reply',
-        description,
-        params: idParams,
-        body: newReply,
-        response: { 200: message },
-      },
-    },
-    async ({ identity, params: { id }, body: { template: choice, ...reply } }) => {
+  addRoute(api, 'POST', '/conversations/:id/messages', {
+    summary: 'Send a reply',
+    description,
+    params: idParams,
+    body: newReply,
+    response: message,
+    async handler({ identity, params: { id }, body: { template: choice, ...reply } }) {
       const actor = memberOf(identity);
       let filled: FilledTemplate | undefined;
       if (choice) {
@@ -67,22 +57,17 @@ export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
       const stored = await storeReply(context, outbox, actor, id, { ...reply, ...filled });
       return toMessage(await outbox.outcomeOf(stored));
     },
-  );
+  });
 
-  api.post(
-    '/conversations/:id/messages/:messageId/retry',
-    {
-      schema: {
-        summary: 'Send a failed reply again',
-        description,
-        params: idParams.extend({ messageId: z.string() }),
-        body: retryRequest.nullish(),
-        response: { 200: message },
-      },
-    },
-    async ({ identity, params, body }) => {
+  addRoute(api, 'POST', '/conversations/:id/messages/:messageId/retry', {
+    summary: 'Send a failed reply again',
+    description,
+    params: idParams.extend({ messageId: z.string() }),
+    body: retryRequest.nullish(),
+    response: message,
+    async handler({ identity, params, body }) {
       const stored = await storeRetry(context, outbox, memberOf(identity), params, body ?? {});
       return toMessage(await outbox.outcomeOf(stored));
     },
-  );
+  });
 }

@@ -15,7 +15,7 @@ import type { Context } from '../context.ts';
 import type { Database } from '../database/connect.ts';
 import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
-import { type Api, done, DONE, idParams } from '../http/api.ts';
+import { addRoute, type Api, done, DONE, idParams } from '../http/api.ts';
 import { companyRoom, emit } from '../notices.ts';
 
 const COLUMNS = ['id', 'title', 'text', 'author_id as by'] as const;
@@ -30,68 +30,53 @@ export function savedReplyRoutes(api: Api, context: Context): void {
     return result;
   }
 
-  api.get(
-    '/saved-replies',
-    { schema: { summary: 'List the company’s saved replies', response: { 200: savedReplyList } } },
-    async ({ identity }) => {
+  addRoute(api, 'GET', '/saved-replies', {
+    summary: 'List the company’s saved replies',
+    response: savedReplyList,
+    async handler({ identity }) {
       const replies = await asMember(context, memberOf(identity), (tx) =>
         tx.selectFrom('saved_replies').select(COLUMNS).orderBy('id').execute(),
       );
       // Sorted here, as the embedded database's collation would put "Ávila" after "Zamora".
       return { items: replies.sort((a, b) => a.title.localeCompare(b.title)) };
     },
-  );
+  });
 
-  api.post(
-    '/saved-replies',
-    {
-      schema: {
-        summary: 'Add a saved reply',
-        description: `409 if the company has ${MAX_SAVED_REPLIES} already.`,
-        body: newSavedReply,
-        response: { 200: savedReply },
-      },
-    },
-    ({ identity, body }) => change(identity, (tx, actor) => addSavedReply(tx, actor, body)),
-  );
+  addRoute(api, 'POST', '/saved-replies', {
+    summary: 'Add a saved reply',
+    description: `409 if the company has ${MAX_SAVED_REPLIES} already.`,
+    body: newSavedReply,
+    response: savedReply,
+    handler: ({ identity, body }) => change(identity, (tx, actor) => addSavedReply(tx, actor, body)),
+  });
 
-  api.patch(
-    '/saved-replies/:id',
-    {
-      schema: {
-        summary: 'Change a saved reply',
-        description: WHO_MAY,
-        params: idParams,
-        body: savedReplyChange,
-        response: { 200: savedReply },
-      },
-    },
-    ({ identity, params, body }) =>
+  addRoute(api, 'PATCH', '/saved-replies/:id', {
+    summary: 'Change a saved reply',
+    description: WHO_MAY,
+    params: idParams,
+    body: savedReplyChange,
+    response: savedReply,
+    handler: ({ identity, params, body }) =>
       change(identity, async (tx) => {
         const reply = await lockToChange(tx, params.id);
         const { title = reply.title, text = reply.text } = body;
         await tx.updateTable('saved_replies').set({ title, text }).where('id', '=', reply.id).execute();
         return { ...reply, title, text };
       }),
-  );
+  });
 
-  api.delete(
-    '/saved-replies/:id',
-    {
-      schema: {
-        summary: 'Delete a saved reply',
-        description: WHO_MAY,
-        params: idParams,
-        response: { 200: done },
-      },
-    },
-    ({ identity, params }) =>
+  addRoute(api, 'DELETE', '/saved-replies/:id', {
+    summary: 'Delete a saved reply',
+    description: WHO_MAY,
+    params: idParams,
+    response: done,
+    handler: ({ identity, params }) =>
       change(identity, async (tx) => {
         const { id } = await lockToChange(tx, params.id);
         await tx.deleteFrom('saved_replies').where('id', '=', id).execute();
         return DONE;
       }),
-  );
+  });
 }
 
 async function addSavedReply(tx: Database, actor: Actor, reply: NewSavedReply): Promise<SavedReply> {

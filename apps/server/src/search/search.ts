@@ -9,7 +9,7 @@ import { toRow } from '../conversations/serializers.ts';
 import type { Database } from '../database/connect.ts';
 import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
-import type { Api } from '../http/api.ts';
+import { addRoute, type Api } from '../http/api.ts';
 
 const HITS_PER_PAGE = 20;
 const MIN_DIGITS = 4;
@@ -83,18 +83,13 @@ async function search(tx: Database, { q, cursor }: SearchQuery): Promise<SearchP
 }
 
 export function searchRoutes(api: Api, context: Context): void {
-  api.get(
-    '/search',
-    {
-      schema: {
-        summary: 'Find clients, then messages: the newest first, 20 a page',
-        description:
-          'A name or username is found by the start of its words, a number by 4 or more of its digits, and a ' +
-          'message by all the words, the last as a prefix. Letter case and accents do not matter.',
-        querystring: searchQuery,
-        response: { 200: searchPage },
-      },
-    },
-    ({ identity, query }) => asMember(context, memberOf(identity), (tx) => search(tx, query)),
-  );
+  addRoute(api, 'GET', '/search', {
+    summary: 'Find clients, then messages: the newest first, 20 a page',
+    description:
+      'A name or username is found by the start of its words, a number by 4 or more of its digits, and a ' +
+      'message by all the words, the last as a prefix. Letter case and accents do not matter.',
+    querystring: searchQuery,
+    response: searchPage,
+    handler: ({ identity, query }) => asMember(context, memberOf(identity), (tx) => search(tx, query)),
+  });
 }

@@ -13,36 +13,30 @@ import { headOf, headOnly } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import { asMember } from '../database/row-security.ts';
-import type { Api } from '../http/api.ts';
+import { addRoute, type Api } from '../http/api.ts';
 import { listDismissals } from './dismissals.ts';
 import { readStats } from './figures.ts';
 import type { Period } from './replies.ts';
 
 export function statsRoutes(api: Api, context: Context): void {
-  api.get(
-    '/stats',
-    {
-      ...headOnly,
-      schema: { summary: 'Read the dashboard', querystring: statsQuery, response: { 200: stats } },
-    },
-    ({ identity, query }) => readStats(context, headOf(identity), periodOf(query, context.now())),
-  );
+  addRoute(api, 'GET', '/stats', {
+    summary: 'Read the dashboard',
+    ...headOnly,
+    querystring: statsQuery,
+    response: stats,
+    handler: ({ identity, query }) => readStats(context, headOf(identity), periodOf(query, context.now())),
+  });
 
-  api.get(
-    '/dismissals',
-    {
-      ...headOnly,
-      schema: {
-        summary: 'List the dismissals that the dashboard counts, newest first',
-        querystring: dismissalsQuery,
-        response: { 200: dismissalsPage },
-      },
-    },
-    ({ identity, query }) => {
+  addRoute(api, 'GET', '/dismissals', {
+    summary: 'List the dismissals that the dashboard counts, newest first',
+    ...headOnly,
+    querystring: dismissalsQuery,
+    response: dismissalsPage,
+    handler({ identity, query }) {
       const { since } = periodOf(query, context.now());
       return asMember(context, headOf(identity), (tx) => listDismissals(tx, since, query));
     },
-  );
+  });
 }
 
 const DAYS_BEFORE_TODAY: Record<StatsRange, number> = { today: 0, '7d': 6, '30d': 29 };
