@@ -31,13 +31,10 @@ export async function addRoutes(app: Api, context: Context, outbox: Outbox): Pro
 
   await app.register(async (signedIn) => {
     await requireSignIn(signedIn, context);
-    // What a browser keeps of a response would outlast a sign-out or a reassignment.
-    signedIn.addHook('onRequest', (_request, reply, next) => {
+    signedIn.addHook('onRequest', async ({ headers }, reply) => {
+      // What a browser keeps of a response would outlast a sign-out or a reassignment.
       void reply.header('cache-control', 'no-store');
-      next();
-    });
-    // An app that knows the data from before a restore would claim to have seen other messages than it did.
-    signedIn.addHook('onRequest', async ({ headers }) => {
+      // An app that knows the data from before a restore would claim to have seen other messages than it did.
       const epoch = headers[DATA_EPOCH_HEADER];
       if (epoch && epoch !== context.dataEpoch) throw new Refusal('data_restored', context.dataEpoch);
     });

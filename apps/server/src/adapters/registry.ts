@@ -28,21 +28,21 @@ export class ChannelRegistry {
     private readonly settings: Settings,
     private readonly origin: () => string,
   ) {
-    this.types = channelType.options.filter((type) => settings.channels[type] || settings.mode !== 'live');
-    this.standInTypes = this.types.filter((type) => !settings.channels[type]);
+    const hasUrl = (type: ChannelType): boolean => settings.channels[type].apiUrl !== null;
+    this.types = channelType.options.filter((type) => hasUrl(type) || settings.mode !== 'live');
+    this.standInTypes = this.types.filter((type) => !hasUrl(type));
     this.verifyToken = settings.webhookVerifyToken ?? randomToken();
   }
 
   get(type: ChannelType): ChannelSetUp | undefined {
     if (!this.types.includes(type)) return undefined;
-    const apiUrl = this.settings.channels[type]?.apiUrl;
+    const { apiUrl } = this.settings.channels[type];
     const adapter = createAdapter(type, apiUrl ?? `${this.origin()}${STAND_IN_PREFIX}/${type}/v25.0`);
     return { adapter, appSecret: this.appSecret(type), isStandIn: !apiUrl };
   }
 
   appSecret(type: ChannelType): string {
-    const { channels, standInSecrets } = this.settings;
-    return channels[type]?.appSecret ?? standInSecrets[type] ?? this.generatedSecret;
+    return this.settings.channels[type].appSecret ?? this.generatedSecret;
   }
 
   /** A vendor knows whose each token is. The stand-in takes any, so its tokens begin with the account's id. */

@@ -14,7 +14,7 @@ import { runTogether } from '../database/queries.ts';
 import { tablesOwnedBy } from '../database/row-security.ts';
 import { removeMediaFiles } from '../media/files.ts';
 import { expireInvitations } from '../team/invitations.ts';
-import { isInAnotherCompany } from '../team/members.ts';
+import { refuseIfInAnotherCompany } from '../team/members.ts';
 
 /** A change to one of these moves the reminders of clients who are waiting. */
 const CLOCK_SETTINGS = [
@@ -51,9 +51,7 @@ export async function createCompany(
       .insertInto('members')
       .values({ company_id: id, user_id: user.userId, role: 'head', status: 'active', joined_at: now() })
       .execute();
-  }).catch((error: unknown) => {
-    throw isInAnotherCompany(error) ? new Refusal('already_in_company') : error;
-  });
+  }).catch((error: unknown) => refuseIfInAnotherCompany(error, 'already_in_company'));
   await announceProfile(context, user.userId);
 }
 

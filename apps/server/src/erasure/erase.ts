@@ -40,12 +40,9 @@ export async function eraseClient(context: Context, head: Actor, conversationId:
     notices.push(emit([companyRoom(company_id)], 'conversation:erased', { conversationId: id }));
 
     return asOwner(tx, async () => {
-      const hashes = (await readExternalIds(tx, id)).map((externalId) => ({
-        hash: erasedMessageHash(context.vault, channel_id, externalId),
-      }));
       await runTogether(
         tx,
-        insertAll('erased_messages', hashes, sql`on conflict do nothing`),
+        recordErased(context.vault, channel_id, await readExternalIds(tx, id)),
         insertAll('erased_conversations', [{ id, company_id, erased_at: now }]),
       );
       return deleteClientData(tx, [id]);
@@ -68,6 +65,11 @@ export function readRecentErasures(tx: Database, now: Date): Promise<{ conversat
 export const erasedMessageHash = (vault: Vault, channelId: string, externalId: string): string =>
   vault.sign('erased message', channelId, externalId);
 
+function recordErased(vault: Vault, channelId: string, externalIds: string[]): ReturnType<typeof insertAll> {
+  const hashes = externalIds.map((id) => ({ hash: erasedMessageHash(vault, channelId, id) }));
+  return insertAll('erased_messages', hashes, sql`on conflict do nothing`);
+}
+
 export async function wasErased(
   { db, vault }: Context,
   channelId: string,
@@ -89,11 +91,7 @@ export async function eraseLateReply(
 ): Promise<void> {
   await runTogether(
     db,
-    insertAll(
-      'erased_messages',
-      [{ hash: erasedMessageHash(vault, channelId, externalId) }],
-      sql`on conflict do nothing`,
-    ),
+    recordErased(vault, channelId, [externalId]),
     sql`delete from early_echoes where channel_id = ${channelId} and external_id = ${externalId}`,
     sql`delete from parked_news where channel_id = ${channelId} and target_id = ${externalId}`,
   );

@@ -14,9 +14,8 @@ export interface Settings {
   host: string;
   dataDir: string;
   databaseUrl: string | null;
-  channels: Record<ChannelType, { apiUrl: string; appSecret: string } | null>;
-  /** A signing secret given without its channel's URL, for the stand-in to use in place of its own. */
-  standInSecrets: Record<ChannelType, string | null>;
+  /** A secret given without its channel's URL is for the stand-in to use in place of its own. */
+  channels: Record<ChannelType, { apiUrl: string | null; appSecret: string | null }>;
   webhookVerifyToken: string | null;
   pushRelayUrl: string | null;
   pushIosTopic: string;
@@ -61,12 +60,8 @@ export function readSettings(environment: Environment, { lan = false } = {}): Se
     trustProxy: isLive && (env.TRUST_PROXY ?? isProxyOnThisMachine),
     ...readStorageSettings(given),
     channels: {
-      messenger: toChannel(env.MESSENGER_API_URL, env.MESSENGER_APP_SECRET),
-      social_dm: toChannel(env.SOCIAL_DM_API_URL, env.SOCIAL_DM_APP_SECRET),
-    },
-    standInSecrets: {
-      messenger: env.MESSENGER_APP_SECRET ?? null,
-      social_dm: env.SOCIAL_DM_APP_SECRET ?? null,
+      messenger: { apiUrl: env.MESSENGER_API_URL ?? null, appSecret: env.MESSENGER_APP_SECRET ?? null },
+      social_dm: { apiUrl: env.SOCIAL_DM_API_URL ?? null, appSecret: env.SOCIAL_DM_APP_SECRET ?? null },
     },
     webhookVerifyToken: env.WEBHOOK_VERIFY_TOKEN ?? null,
     pushRelayUrl: env.PUSH_RELAY_URL ?? null,
@@ -108,10 +103,6 @@ function conflictsIn(env: Environment, lan: boolean): string[] {
       );
   }
   return conflicts;
-}
-
-function toChannel(apiUrl?: string, appSecret?: string): Settings['channels'][ChannelType] {
-  return apiUrl && appSecret ? { apiUrl, appSecret } : null;
 }
 
 /** Only the address that the nearest proxy appended counts: a client can write all those before it. */

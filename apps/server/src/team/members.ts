@@ -1,4 +1,4 @@
-import type { Member } from '@sales-chat/core';
+import type { ErrorCode, Member } from '@sales-chat/core';
 import { sql } from 'kysely';
 import { announceProfile, teamChanged } from '../auth/users.ts';
 import { Refusal } from '../common/errors.ts';
@@ -32,12 +32,8 @@ export async function readMember(tx: Database, userId: string): Promise<Member> 
 }
 
 /** A person is active or invited in one company at most, and the database is what makes sure of it. */
-export function isInAnotherCompany(error: unknown): boolean {
-  return violates(error, 'members_one_company');
-}
-
-export function refuseIfInAnotherCompany(error: unknown): never {
-  throw isInAnotherCompany(error) ? new Refusal('already_member') : error;
+export function refuseIfInAnotherCompany(error: unknown, code: ErrorCode = 'already_member'): never {
+  throw violates(error, 'members_one_company') ? new Refusal(code) : error;
 }
 
 /** A person has one name, so it is not this company's to change once they have gone to another. */

@@ -30,7 +30,7 @@ it('with nothing set, or set to blanks, runs in local mode on loopback', () => {
     host: '127.0.0.1',
     port: 3000,
     dataDir: path.join(os.homedir(), '.sales-chat'),
-    channels: { messenger: null, social_dm: null },
+    channels: { messenger: { apiUrl: null, appSecret: null }, social_dm: { apiUrl: null, appSecret: null } },
     mail: null,
     companyCreators: 'anyone',
     trustProxy: false,
@@ -69,7 +69,7 @@ it('reads values as people type them', () => {
     publicUrl: 'https://chat.example.com',
     channels: {
       messenger: { apiUrl: 'https://api.example.com/v26.0', appSecret: 'secret' },
-      social_dm: null,
+      social_dm: { apiUrl: null, appSecret: null },
     },
     companyCreators: ['ana@example.com', 'luz@example.com'],
     pushRelayUrl: null,
@@ -110,7 +110,9 @@ it("a channel's URL needs its secrets, and live mode unless it is on loopback", 
     'WEBHOOK_VERIFY_TOKEN',
   ]);
   expect(refusal({ ...CHANNEL, MESSENGER_API_URL: 'https://api.example.com' })).toContain('needs live mode');
-  expect(readSettings({ ...CHANNEL, MESSENGER_API_URL: 'http://[::1]:9' }).channels.messenger).not.toBeNull();
+  expect(
+    readSettings({ ...CHANNEL, MESSENGER_API_URL: 'http://[::1]:9' }).channels.messenger.apiUrl,
+  ).not.toBeNull();
 });
 
 describe("a client's address in live mode", () => {

@@ -26,4 +26,3 @@ export const newSavedReply = z.object({
 export type NewSavedReply = z.infer<typeof newSavedReply>;
 
 export const savedReplyChange = newSavedReply.partial();
-export type SavedReplyChange = z.infer<typeof savedReplyChange>;

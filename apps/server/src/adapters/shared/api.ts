@@ -1,5 +1,6 @@
 /** The HTTP conventions that both channels share. */
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
+import { sameSecret } from '../../common/vault.ts';
 import { type CallResult, type ChannelAccount, ChannelError } from './adapter.ts';
 import {
   type CallFailure,
@@ -94,7 +95,5 @@ export function signWebhook(rawBody: Buffer | string, secret: string): string {
 
 export function hasValidSignature(rawBody: Buffer, header: string | undefined, secret: string): boolean {
   if (!header || !secret) return false;
-  const given = Buffer.from(header.trim().toLowerCase());
-  const expected = Buffer.from(signWebhook(rawBody, secret));
-  return given.length === expected.length && timingSafeEqual(given, expected);
+  return sameSecret(header.trim().toLowerCase(), signWebhook(rawBody, secret));
 }
