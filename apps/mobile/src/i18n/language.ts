@@ -35,6 +35,13 @@ export function defineStrings<Table>(tables: { en: Table } & Translated<NoInfer<
   return tables;
 }
 
+/** The words of a confirmation. */
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}
+
 /** English and Spanish both have one form for 1 and another for the rest. */
 export function plural(count: number, one: string, other: string): string {
   return `${count} ${count === 1 ? one : other}`;

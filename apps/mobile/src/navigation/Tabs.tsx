@@ -18,7 +18,7 @@ import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TeamScreen } from '@/screens/TeamScreen';
 import { useUnansweredCount } from '@/stores/inbox/inbox';
 import { useIsHead } from '@/stores/session/session';
-import { space, themedStyles } from '@/theme';
+import { CENTRED, space, themedStyles } from '@/theme';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -112,13 +112,6 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', backgroundColor: colors.tabBar },
-  tab: {
-    flex: 1,
-    minHeight: 54,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingVertical: space.xs,
-  },
+  tab: { ...CENTRED, flex: 1, minHeight: 54, gap: 2, paddingVertical: space.xs },
   count: { position: 'absolute', top: 2, left: '50%', marginLeft: space.xs },
 }));

@@ -37,7 +37,7 @@ export function ChannelsScreen(): ReactElement {
   }, [isFocused]);
 
   const connect = items?.length !== 0 && (
-    <Button variant="text" size="small" icon={IconPlus} label={words.connect} onPress={startConnecting} />
+    <Button variant="inline" icon={IconPlus} label={words.connect} onPress={startConnecting} />
   );
   return (
     <>

@@ -9,8 +9,8 @@ import { Timeline } from '@/components/conversation/Timeline';
 import type { Jumps } from '@/components/conversation/useJumps';
 import { useOpenConversation } from '@/components/conversation/useOpenConversation';
 import { ConnectionBanner } from '@/components/shared/ConnectionBanner';
-import { EmptyView, ErrorView, KeyboardAvoidingView, LoadingView, Screen } from '@/components/ui';
-import { describeProblem, useStrings } from '@/i18n';
+import { EmptyView, KeyboardAvoidingView, LoadingOrError, Screen } from '@/components/ui';
+import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import type { RootScreenProps } from '@/routes';
 import { useHistory } from '@/stores/conversation/histories';
@@ -20,26 +20,14 @@ import { openingSeq } from '@/stores/conversation/timeline';
 import { useRow } from '@/stores/inbox/inbox';
 import { useIsOffline } from '@/stores/shared/connection';
 
-export function ConversationScreen({ route, navigation }: RootScreenProps<'Conversation'>): ReactElement {
-  const { conversationId, seq } = route.params;
+export function ConversationScreen(props: RootScreenProps<'Conversation'>): ReactElement {
+  const { conversationId, seq } = props.route.params;
   // A tapped alert or a search hit can change the route's parameters. The key then starts the screen afresh.
-  return (
-    <Conversation
-      key={`${conversationId} ${seq}`}
-      id={conversationId}
-      foundSeq={seq}
-      onBack={navigation.goBack}
-    />
-  );
+  return <Conversation key={`${conversationId} ${seq}`} {...props} />;
 }
 
-interface ConversationProps {
-  id: string;
-  foundSeq: number | undefined;
-  onBack: () => void;
-}
-
-function Conversation({ id, foundSeq, onBack }: ConversationProps): ReactElement {
+function Conversation({ route, navigation }: RootScreenProps<'Conversation'>): ReactElement {
+  const { conversationId: id, seq: foundSeq } = route.params;
   const strings = useStrings(conversationStrings);
   const { bottom } = useSafeAreaInsets();
   const isOffline = useIsOffline();
@@ -59,7 +47,7 @@ function Conversation({ id, foundSeq, onBack }: ConversationProps): ReactElement
 
   return (
     <Screen>
-      <ConversationHeader row={row} onBack={onBack} />
+      <ConversationHeader row={row} onBack={navigation.goBack} />
       <ConnectionBanner />
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
         <View style={styles.fill}>
@@ -67,10 +55,8 @@ function Conversation({ id, foundSeq, onBack }: ConversationProps): ReactElement
             <Timeline ref={timeline} row={row} foundSeq={foundSeq} firstLoad={firstLoad} />
           ) : row && isOffline ? (
             <EmptyView icon={IconWifiOff} title={strings.historyOffline} help={strings.historyOfflineHelp} />
-          ) : error ? (
-            <ErrorView message={describeProblem(error)} onRetry={reload} />
           ) : (
-            <LoadingView />
+            <LoadingOrError error={error} onRetry={reload} />
           )}
         </View>
         <View style={{ paddingBottom: bottom }}>

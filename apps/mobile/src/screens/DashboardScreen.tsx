@@ -57,7 +57,7 @@ export function DashboardScreen(): ReactElement {
           {stats.items.map((line) => (
             <MemberCard key={line.userId ?? 'none'} line={line} range={range} />
           ))}
-          <Text variant="footnote" color="secondary" style={styles.aside}>
+          <Text variant="footnote" style={styles.aside}>
             {words.method}
           </Text>
         </View>

@@ -11,12 +11,12 @@ import { Badge, EmptyView, PushedHeader, Screen, Text, Touchable } from '@/compo
 import { useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { dashboardStrings } from '@/i18n/strings/dashboard';
-import { formatDayAndClock, formatWait } from '@/i18n/time';
+import { formatWait } from '@/i18n/time';
 import type { RootScreenProps } from '@/routes';
 import { useDismissals } from '@/stores/company/figures';
-import { useServerClock } from '@/stores/shared/clock';
+import { useDayAndClock } from '@/stores/shared/clock';
 import { useTeam } from '@/stores/company/team';
-import { space } from '@/theme';
+import { ROW, space } from '@/theme';
 
 const keyOf = ({ id }: ListedDismissal): string => id;
 const renderItem: ListRenderItem<ListedDismissal> = ({ item }) => <DismissalRow item={item} />;
@@ -34,7 +34,11 @@ export function DismissalsScreen({ route, navigation }: RootScreenProps<'Dismiss
     <Screen>
       <PushedHeader
         title={words.dismissals}
-        subtitle={[whose, words.ranges[range]].filter(Boolean).join(' · ')}
+        subtitle={
+          <Text variant="caption" numberOfLines={2}>
+            {[whose, words.ranges[range]].filter(Boolean).join(' · ')}
+          </Text>
+        }
         onBack={navigation.goBack}
       />
       <ConnectionBanner />
@@ -56,7 +60,7 @@ function DismissalRow({ item }: { item: ListedDismissal }): ReactElement {
   const { reasons, noReason } = useStrings(answerStrings);
   const language = useLanguage();
   const { conversationId, seq, contactName, kind, text, reason, waitedSeconds, neverAnswered } = item;
-  const time = useServerClock((now) => formatDayAndClock(item.at, now, language));
+  const time = useDayAndClock(item.at);
   const name = contactName ?? words.erasedClient;
   const message = kind && describeContent(kind, text ?? '', language).replace(/\s+/g, ' ');
   const facts = [
@@ -83,9 +87,7 @@ function DismissalRow({ item }: { item: ListedDismissal }): ReactElement {
         >
           {name}
         </Text>
-        <Text variant="footnote" color="secondary">
-          {time}
-        </Text>
+        <Text variant="footnote">{time}</Text>
       </View>
       {message ? (
         <Text variant="preview" numberOfLines={3}>
@@ -94,7 +96,7 @@ function DismissalRow({ item }: { item: ListedDismissal }): ReactElement {
       ) : null}
       <View style={[styles.line, styles.wrap]}>
         {neverAnswered && <Badge tone={reason ? 'neutral' : 'danger'} label={words.neverAnswered} />}
-        <Text variant="footnote" color="secondary" style={styles.shrink}>
+        <Text variant="footnote" style={styles.shrink}>
           {facts.join(' · ')}
         </Text>
       </View>
@@ -104,7 +106,7 @@ function DismissalRow({ item }: { item: ListedDismissal }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: 10 },
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  line: { ...ROW, columnGap: space.sm, rowGap: 2 },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },

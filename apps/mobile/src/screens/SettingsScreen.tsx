@@ -5,6 +5,7 @@ import IconLanguage from '@tabler/icons-react-native/IconLanguage';
 import IconLogout from '@tabler/icons-react-native/IconLogout';
 import IconMoon from '@tabler/icons-react-native/IconMoon';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { AlertSettings, PermissionBanner } from '@/components/alerts/AlertSettings';
 import { NameSheet } from '@/components/settings/NameSheet';
@@ -17,11 +18,11 @@ import { Avatar, RequestError } from '@/components/ui';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { LANGUAGE_NAMES, settingsStrings } from '@/i18n/strings/settings';
 import { useAlerts } from '@/stores/alerts/device';
-import { countDrafts } from '@/stores/conversation/drafts';
+import { draftedIds } from '@/stores/conversation/drafts';
 import { useQueue } from '@/stores/conversation/queue';
 import { resync } from '@/stores/lifecycle/resync';
 import { signOut } from '@/stores/lifecycle/signIn';
-import { saveProfile, useSaveProfile } from '@/stores/session/profile';
+import { saveProfile } from '@/stores/session/profile';
 import { useSession } from '@/stores/session/session';
 
 export function SettingsScreen(): ReactElement {
@@ -92,7 +93,7 @@ export function SettingsScreen(): ReactElement {
 function LanguageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const words = useStrings(settingsStrings);
   const current = useLanguage();
-  const { isPending, error, mutate } = useSaveProfile();
+  const { isPending, error, mutate } = useMutation({ mutationFn: saveProfile });
   return (
     <Sheet title={words.language} onClose={onClose}>
       <RowGroup>
@@ -117,7 +118,7 @@ function SignOutRow(): ReactElement {
   const [warning, setWarning] = useState<string | null>(null);
 
   function warnOrSignOut(): void {
-    const drafts = countDrafts();
+    const drafts = draftedIds().length;
     const { actions } = useQueue.getState();
     const dismissals = actions.filter(({ kind }) => kind === 'dismissal').length;
     const replies = actions.filter(({ kind }) => kind === 'reply' || kind === 'retry').length;

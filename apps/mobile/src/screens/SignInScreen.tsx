@@ -109,7 +109,7 @@ function EmailStep({ initialEmail, onChangeServer, onCodeSent }: EmailStepProps)
         autoComplete="email"
       />
       {server ? (
-        <Button variant="text" size="small" label={words.changeServer(server)} onPress={onChangeServer} />
+        <Button variant="inline" label={words.changeServer(server)} onPress={onChangeServer} />
       ) : null}
     </OnboardingPage>
   );
@@ -157,13 +157,12 @@ function CodeStep({ email, delivery, onBack }: CodeStepProps): ReactElement {
       />
       <View style={styles.others}>
         <Button
-          variant="text"
-          size="small"
+          variant="inline"
           label={words.sendAgain}
           busy={resend.isPending}
           onPress={() => resend.mutate()}
         />
-        <Button variant="text" size="small" label={words.changeAddress} onPress={onBack} />
+        <Button variant="inline" label={words.changeAddress} onPress={onBack} />
       </View>
       <RequestError error={resend.error} />
     </OnboardingPage>

@@ -32,13 +32,7 @@ export function TeamScreen(): ReactElement {
   const open = items?.find(({ userId }) => userId === openId);
 
   const invite = (
-    <Button
-      variant="text"
-      size="small"
-      icon={IconPlus}
-      label={words.invite}
-      onPress={() => setInviting(true)}
-    />
+    <Button variant="inline" icon={IconPlus} label={words.invite} onPress={() => setInviting(true)} />
   );
   return (
     <>

@@ -8,7 +8,7 @@ import { Button, Icon, KeyboardStickyView, Text, Touchable } from '@/components/
 import { useInbox } from '@/stores/inbox/inbox';
 import { useCovers } from '@/stores/shared/overlays';
 import { hideToast, useToastStore, type ToastMessage } from '@/stores/shared/toast';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, ROW, space, themedStyles } from '@/theme';
 
 const SHOWN_MS = 5000;
 const ABOVE_BOTTOM = 90;
@@ -83,13 +83,12 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
   host: { position: 'absolute', left: space.lg, right: space.lg },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...ROW,
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.card,
   },
-  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
+  message: { ...ROW, flex: 1, gap: space.md, padding: space.lg },
   title: { flex: 1 },
 }));

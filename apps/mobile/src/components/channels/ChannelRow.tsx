@@ -5,9 +5,8 @@ import { Row } from '@/components/shared/Row';
 import { Text } from '@/components/ui';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { channelStrings } from '@/i18n/strings/channels';
-import { formatDayAndClock } from '@/i18n/time';
 import { tokenEndsSoon } from '@/stores/company/channels';
-import { useServerClock } from '@/stores/shared/clock';
+import { useDayAndClock, useServerClock } from '@/stores/shared/clock';
 import type { ColorRole } from '@/theme';
 
 const STATUS_INK: Record<Channel['status'], ColorRole> = {
@@ -19,24 +18,19 @@ const STATUS_INK: Record<Channel['status'], ColorRole> = {
 export function ChannelRow({ channel, onPress }: { channel: Channel; onPress: () => void }): ReactElement {
   const words = useStrings(channelStrings);
   const { channelTypes } = useStrings(commonStrings);
-  const language = useLanguage();
   const { type, status, lastEventAt } = channel;
   const warning = useChannelWarning(channel);
-  const lastEvent = useServerClock((now) =>
-    lastEventAt ? words.lastEvent(formatDayAndClock(lastEventAt, now, language)) : words.noEvents,
-  );
+  const lastEvent = useDayAndClock(lastEventAt);
 
   return (
     <Row label={channel.displayName} leading={<ChannelMark type={type} size={40} />} onPress={onPress}>
-      <Text variant="footnote" color="secondary">
+      <Text variant="footnote">
         {`${channelTypes[type]} · `}
         <Text variant="pill" color={STATUS_INK[status]}>
           {words.statuses[status]}
         </Text>
       </Text>
-      <Text variant="footnote" color="secondary">
-        {lastEvent}
-      </Text>
+      <Text variant="footnote">{lastEvent ? words.lastEvent(lastEvent) : words.noEvents}</Text>
       {warning !== undefined && (
         <Text variant="footnote" color="dangerText">
           {warning}
@@ -51,13 +45,12 @@ export function useChannelWarning(channel: Channel): string | undefined {
   const words = useStrings(channelStrings);
   const language = useLanguage();
   const { type, status, failure, errorMessage, businessAccountRef, tokenExpiresAt } = channel;
-  const expiry = useServerClock((now) =>
-    tokenExpiresAt && tokenEndsSoon(channel, now) ? formatDayAndClock(tokenExpiresAt, now, language) : null,
-  );
+  const expiry = useDayAndClock(tokenExpiresAt);
+  const endsSoon = useServerClock((now) => tokenEndsSoon(channel, now));
 
   if (status === 'error')
     return failure ? describeChannelFailure(failure, language) : (errorMessage ?? undefined);
-  if (expiry) return words.tokenEnds(expiry);
+  if (endsSoon) return words.tokenEnds(expiry);
   const lacksAccount = type === 'messenger' && status === 'active' && !businessAccountRef;
   return lacksAccount ? words.noBusinessAccount : undefined;
 }

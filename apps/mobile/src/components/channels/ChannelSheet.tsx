@@ -24,21 +24,14 @@ export function ChannelSheet({ channel, onClose }: ChannelSheetProps): ReactElem
   const words = useStrings(channelStrings);
   const { channelTypes } = useStrings(commonStrings);
   const { id, type, accountRef, displayName, status, businessAccountRef } = channel;
+  const question = words.disconnect(displayName);
   const warning = useChannelWarning(channel);
   const form = useConnectForm({ type, accountRef }, onClose);
   const [step, setStep] = useState<'business' | 'disconnect' | null>(null);
 
   if (step === 'business') return <BusinessAccountSheet channel={channel} onClose={onClose} />;
   if (step === 'disconnect') {
-    return (
-      <ConfirmAction
-        title={words.disconnectTitle(displayName)}
-        message={words.disconnectMessage}
-        confirmLabel={words.disconnect}
-        action={() => disconnectChannel(id)}
-        onClose={onClose}
-      />
-    );
+    return <ConfirmAction {...question} action={() => disconnectChannel(id)} onClose={onClose} />;
   }
   return (
     <Sheet title={displayName} onClose={onClose}>
@@ -61,7 +54,7 @@ export function ChannelSheet({ channel, onClose }: ChannelSheetProps): ReactElem
           <Row
             danger
             icon={IconPlugConnectedX}
-            label={words.disconnect}
+            label={question.confirmLabel}
             onPress={() => setStep('disconnect')}
           />
         </RowGroup>
@@ -87,7 +80,6 @@ function BusinessAccountSheet({ channel, onClose }: ChannelSheetProps): ReactEle
     <Sheet title={channel.displayName} onClose={onClose}>
       <FormField
         {...VERBATIM}
-        inSheet
         form={form}
         name="businessAccountRef"
         label={words.businessAccount}

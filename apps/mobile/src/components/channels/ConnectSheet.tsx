@@ -39,7 +39,6 @@ export function ConnectSheet({ visible, server, onClose }: ConnectSheetProps): R
           {standInTypes.includes(type.value) && <InfoBox message={words.localMode} />}
           <FormField
             {...VERBATIM}
-            inSheet
             form={form}
             name="accountRef"
             label={words.account}
@@ -81,7 +80,6 @@ export function CredentialField({ form }: { form: SchemaForm<ChannelConnection> 
   return (
     <FormField
       {...VERBATIM}
-      inSheet
       form={form}
       name="credential"
       label={words.credential}

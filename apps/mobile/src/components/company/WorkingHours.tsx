@@ -19,7 +19,7 @@ import { companyStrings } from '@/i18n/strings/company';
 import { formatTimeOfDay } from '@/i18n/time';
 import { parseTime } from '@/i18n/typedTime';
 import { space } from '@/theme';
-import { TimeZoneSheet, zoneLabel } from './TimeZoneSheet';
+import { TimeZoneSearch, zoneLabel } from './TimeZoneSearch';
 import { OFFICE_SPAN, type CompanyForm } from './useCompanyForm';
 
 type Weekday = (typeof WEEKDAYS)[number];
@@ -69,11 +69,9 @@ export function WorkingHours({ form }: { form: CompanyForm }): ReactElement {
           })}
       </RowGroup>
       {sheet === 'timeZone' && (
-        <TimeZoneSheet
-          value={timeZone}
-          onPick={(zone) => changeAndClose({ timeZone: zone })}
-          onClose={close}
-        />
+        <Sheet title={words.labels.timeZone} onClose={close}>
+          <TimeZoneSearch value={timeZone} onPick={(zone) => changeAndClose({ timeZone: zone })} />
+        </Sheet>
       )}
       {hours && sheet && sheet !== 'timeZone' && (
         <Sheet key={sheet} title={words.days[sheet]} onClose={close}>
@@ -136,7 +134,6 @@ function DayForm({ day, hours, onChange }: DayFormProps): ReactElement {
           {spans.length > 1 && (
             <IconButton
               glyph={IconX}
-              color="secondary"
               label={words.removeSpan}
               style={styles.remove}
               onPress={() => setTyped(typed.filter((_, position) => position !== index))}

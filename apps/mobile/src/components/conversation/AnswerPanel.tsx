@@ -6,6 +6,7 @@ import { useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { markNoReplyNeeded, sendDraft, takeCrossingReply } from '@/stores/conversation/answers';
 import { historyOf } from '@/stores/conversation/histories';
+import { hasMessage } from '@/stores/conversation/historyMerge';
 import { seenNow } from '@/stores/conversation/seen';
 import { useConnection } from '@/stores/shared/connection';
 import { Composer } from './Composer';
@@ -77,7 +78,7 @@ function useAnswerQuestions(row: ConversationRow, onShowUnseen: () => void): Ans
   const askIfUnseen: AnswerQuestions['askIfUnseen'] = (kind, answer) => {
     const { seenSeq, unseenCount, waitingCount, lastSeq } = seenNow(row);
     if (unseenCount === 0) return answer(seenSeq);
-    const isOnPhone = historyOf(row.id).messages.some(({ seq }) => seq === seenSeq + 1);
+    const isOnPhone = hasMessage(historyOf(row.id), seenSeq + 1);
     // Offline, a message that is not on the phone cannot be shown. The reply goes, and the client keeps waiting.
     if (kind === 'reply' && !isOnPhone && useConnection.getState().status === 'offline')
       return answer(seenSeq);

@@ -24,7 +24,7 @@ import { getStrings, useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { isOpenable, openLink } from '@/services/device/links';
 import { showToast } from '@/stores/shared/toast';
-import { space, TOUCH_TARGET, type ColorRole } from '@/theme';
+import { ROW, space, TOUCH_TARGET, type ColorRole } from '@/theme';
 import { useLongPress } from './LongPress';
 
 export const KIND_GLYPHS: Record<ContentKind, Glyph> = {
@@ -52,7 +52,7 @@ export function followLink(url: string): void {
   openLink(url).catch(() => showToast({ tone: 'error', title: getStrings(conversationStrings).cannotOpen }));
 }
 
-interface AttachmentLinkProps {
+export interface AttachmentLinkProps {
   attachment: Attachment;
   kind: ContentKind;
   textColor: ColorRole;
@@ -95,13 +95,7 @@ export function AttachmentLink({ attachment, kind, textColor, note }: Attachment
 }
 
 const styles = StyleSheet.create({
-  link: {
-    minHeight: TOUCH_TARGET,
-    marginVertical: -space.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-  },
+  link: { ...ROW, minHeight: TOUCH_TARGET, marginVertical: -space.xs, gap: space.sm },
   words: { flexShrink: 1 },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -5,13 +5,13 @@ import IconChecks from '@tabler/icons-react-native/IconChecks';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconLabel, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { formatClock, formatDayAndClock } from '@/i18n/time';
-import { useServerClock } from '@/stores/shared/clock';
-import { radius, space, themedStyles } from '@/theme';
+import { formatClock } from '@/i18n/time';
+import { useDayAndClock } from '@/stores/shared/clock';
+import { radius, ROW, space, themedStyles } from '@/theme';
 import { CopyOnLongPress } from './LongPress';
 
 type BubbleLook = 'inbound' | 'outbound' | 'failed';
@@ -58,12 +58,13 @@ interface BubbleFooterProps {
 }
 
 export function BubbleFooter({ time, sentAt, author, status, reason }: BubbleFooterProps): ReactElement {
+  const styles = useStyles();
   const strings = useStrings(conversationStrings);
   const clock = formatClock(time, useLanguage());
   return (
     <>
       <View style={styles.line}>
-        <Text variant="caption" color="secondary" align="right" style={styles.shrink}>
+        <Text variant="caption" align="right" style={styles.shrink}>
           {author ? `${author} · ${clock}` : clock}
         </Text>
         {status && (
@@ -87,11 +88,11 @@ export function BubbleFooter({ time, sentAt, author, status, reason }: BubbleFoo
 }
 
 function WentOut({ at }: { at: string }): ReactElement {
+  const styles = useStyles();
   const strings = useStrings(conversationStrings);
-  const language = useLanguage();
   return (
-    <Text variant="caption" color="secondary" align="right" style={styles.reason}>
-      {strings.wentOut(useServerClock((now) => formatDayAndClock(at, now, language)))}
+    <Text variant="caption" align="right" style={styles.reason}>
+      {strings.wentOut(useDayAndClock(at))}
     </Text>
   );
 }
@@ -115,17 +116,7 @@ const useStyles = themedStyles(({ colors }) => ({
   inbound: { backgroundColor: colors.control },
   outbound: { backgroundColor: colors.accentFill },
   failed: { backgroundColor: colors.dangerTint },
-}));
-
-const styles = StyleSheet.create({
-  line: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: space.xs,
-    paddingVertical: 2,
-  },
+  line: { ...ROW, maxWidth: '100%', gap: 6, paddingHorizontal: space.xs, paddingVertical: 2 },
   shrink: { flexShrink: 1 },
   reason: { maxWidth: '80%', paddingHorizontal: space.xs },
-});
+}));

@@ -81,7 +81,7 @@ export function ComposerTools({ conversationId, attaching }: ComposerToolsProps)
       {attaching.isBusy ? (
         <ActivityIndicator color={colors.accentText} style={styles.spinner} />
       ) : (
-        tools.map((tool) => <IconButton key={tool.label} color="secondary" {...tool} />)
+        tools.map((tool) => <IconButton key={tool.label} {...tool} />)
       )}
       <SavedRepliesSheet
         visible={isChoosingReply}

@@ -52,11 +52,11 @@ export function ConversationHeader({ row, onBack }: ConversationHeaderProps): Re
       title={name}
       subtitle={
         <CopyOnLongPress what="number" text={phone ?? undefined} hitSlop={TOUCH_TARGET / 3}>
-          <Text variant="caption" color="secondary" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1}>
             {details}
           </Text>
           {isHead && (
-            <Text variant="caption" color="secondary" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={1}>
               {assigneeName === null ? common.unassigned : describeHolder(assigneeName)}
             </Text>
           )}

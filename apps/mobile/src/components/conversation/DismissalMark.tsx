@@ -1,6 +1,6 @@
 import { DISMISSAL_REASONS, type Dismissal, type DismissalReason } from '@sales-chat/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { Button, Text } from '@/components/ui';
@@ -8,12 +8,12 @@ import { useLanguage, useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { formatClock, formatDayAndClock } from '@/i18n/time';
+import { formatClock } from '@/i18n/time';
 import type { QueuedDismissal } from '@/stores/conversation/actions';
-import { giveReason, retryAction, undoDismissal } from '@/stores/conversation/answers';
+import { queueOnce, retryAction, undoDismissal } from '@/stores/conversation/answers';
 import { removeAction, useQueue } from '@/stores/conversation/queue';
 import { useSession } from '@/stores/session/session';
-import { useServerClock } from '@/stores/shared/clock';
+import { useDayAndClock } from '@/stores/shared/clock';
 import { radius, space, themedStyles, type ColorRole } from '@/theme';
 import { CancelQueued } from './RetryButton';
 
@@ -26,14 +26,10 @@ interface DismissalMarkProps {
 export function DismissalMark({ dismissal, isLatestAnswer, isUndoing }: DismissalMarkProps): ReactElement {
   const strings = useStrings(conversationStrings);
   const { undoneBy } = useStrings(answerStrings);
-  const language = useLanguage();
   const { id, conversationId, byName, at, undoneAt, undoneByName } = dismissal;
+  const undoneWhen = useDayAndClock(undoneAt);
   // Release 0.1 did not record who undid one.
-  const undone = useServerClock((now) =>
-    undoneAt && undoneByName
-      ? undoneBy(undoneByName, formatDayAndClock(undoneAt, now, language))
-      : strings.undone,
-  );
+  const undone = undoneByName ? undoneBy(undoneByName, undoneWhen) : strings.undone;
   const note = undoneAt ? undone : isUndoing ? strings.undoPending : undefined;
   return (
     <Mark title={strings.markedBy(byName)} color={undoneAt ? 'secondary' : 'body'} time={at} note={note}>
@@ -41,8 +37,7 @@ export function DismissalMark({ dismissal, isLatestAnswer, isUndoing }: Dismissa
       {isUndoing && <CancelQueued of={id} />}
       {isLatestAnswer && !note && (
         <Button
-          variant="text"
-          size="small"
+          variant="inline"
           label={strings.undo}
           onPress={() => void undoDismissal(conversationId, id)}
         />
@@ -61,14 +56,11 @@ export function QueuedDismissalMark({ action }: { action: QueuedDismissal }): Re
       color={failure ? 'dangerText' : 'body'}
       time={queuedAt}
     >
-      {failure && (
-        <Button variant="text" size="small" label={strings.retry} onPress={() => void retryAction(action)} />
-      )}
+      {failure && <Button variant="inline" label={strings.retry} onPress={() => void retryAction(action)} />}
       {/* Once a request has left, only the server can take it back. */}
       {(failure || !attempted) && (
         <Button
-          variant="text"
-          size="small"
+          variant="inline"
           label={failure ? strings.discard : strings.undo}
           onPress={() => void removeAction(clientId)}
         />
@@ -94,7 +86,7 @@ function Mark({ title, color, time, note, children }: MarkProps): ReactElement {
         <Text variant="pill" color={color} align="center">
           {title}
         </Text>
-        <Text variant="caption" color="secondary" align="center">
+        <Text variant="caption" align="center">
           {note ? `${when} · ${note}` : when}
         </Text>
       </View>
@@ -105,6 +97,7 @@ function Mark({ title, color, time, note, children }: MarkProps): ReactElement {
 
 /** Why no reply was needed. Everyone reads it, and the dismissal's author can give or change it. */
 function DismissalReasonLine({ dismissal }: { dismissal: Dismissal }): ReactElement | null {
+  const styles = useStyles();
   const strings = useStrings(answerStrings);
   const [isChoosing, setIsChoosing] = useState(false);
   const { id, conversationId, by, undoneAt } = dismissal;
@@ -118,24 +111,20 @@ function DismissalReasonLine({ dismissal }: { dismissal: Dismissal }): ReactElem
 
   function choose(chosen: DismissalReason | null): void {
     setIsChoosing(false);
-    if (chosen !== reason) void giveReason(conversationId, id, chosen);
+    if (chosen !== reason)
+      void queueOnce(conversationId, { kind: 'reason', dismissalId: id, reason: chosen });
   }
 
   if (!isMine || undoneAt) {
     return words ? (
-      <Text variant="caption" align="center" style={styles.reason}>
+      <Text variant="caption" color="body" align="center" style={styles.reason}>
         {words}
       </Text>
     ) : null;
   }
   return (
     <>
-      <Button
-        variant="text"
-        size="small"
-        label={words ?? strings.addReason}
-        onPress={() => setIsChoosing(true)}
-      />
+      <Button variant="inline" label={words ?? strings.addReason} onPress={() => setIsChoosing(true)} />
       <Sheet visible={isChoosing} title={strings.reasonTitle} onClose={() => setIsChoosing(false)}>
         <RowGroup>
           {[...DISMISSAL_REASONS, ...(reason ? [null] : [])].map((option) => (
@@ -170,8 +159,5 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   words: { paddingHorizontal: space.md, paddingTop: space.sm },
-}));
-
-const styles = StyleSheet.create({
   reason: { paddingHorizontal: space.md, paddingTop: 2, paddingBottom: space.sm },
-});
+}));

@@ -38,7 +38,7 @@ export function DraftFiles({ conversationId }: { conversationId: string }): Reac
           {name ? (
             <View style={styles.document}>
               <Icon glyph={IconFileText} size={28} />
-              <Text variant="caption" numberOfLines={2}>
+              <Text variant="caption" color="body" numberOfLines={2}>
                 {name}
               </Text>
             </View>

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { IconLabel, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { formatClock, formatDayAndClock } from '@/i18n/time';
-import { useServerClock } from '@/stores/shared/clock';
+import { formatClock } from '@/i18n/time';
+import { useDayAndClock } from '@/stores/shared/clock';
 import { radius, space, themedStyles } from '@/theme';
 import { NotSeenLabel } from './Bubble';
 import { CopyOnLongPress } from './LongPress';
@@ -38,7 +38,7 @@ export const DueFollowUp = memo(function DueFollowUp({
           {note}
         </Text>
       ) : null}
-      <Text variant="caption" color="secondary" align="center">
+      <Text variant="caption" align="center">
         {strings.teamOnly}
       </Text>
       {isOverlooked && <NotSeenLabel />}
@@ -51,7 +51,7 @@ export function FollowUpMarkLine({ mark }: { mark: FollowUpMark }): ReactElement
   const styles = useStyles();
   const language = useLanguage();
   const { action, byName, note } = mark;
-  const due = useServerClock((now) => formatDayAndClock(mark.dueAt, now, language));
+  const due = useDayAndClock(mark.dueAt);
   const when = formatClock(mark.at, language);
   // A newer server may have actions that this app lacks.
   const describe = strings.followUpMarks[action] ?? strings.followUpMarks.replaced;
@@ -60,7 +60,7 @@ export function FollowUpMarkLine({ mark }: { mark: FollowUpMark }): ReactElement
       <Text variant="pill" align="center" style={styles.words}>
         {describe(byName, due)}
       </Text>
-      <Text variant="caption" color="secondary" align="center" style={styles.words}>
+      <Text variant="caption" align="center" style={styles.words}>
         {note ? `${when} · ${note}` : when}
       </Text>
     </View>

@@ -3,16 +3,15 @@ import IconBell from '@tabler/icons-react-native/IconBell';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Text, Touchable } from '@/components/ui';
-import { useLanguage, useStrings } from '@/i18n';
+import { useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { formatDayAndClock } from '@/i18n/time';
 import { retryAction } from '@/stores/conversation/answers';
 import { endFollowUp, setFollowUp, type ShownFollowUp } from '@/stores/conversation/followUps';
-import { useServerClock } from '@/stores/shared/clock';
+import { useDayAndClock } from '@/stores/shared/clock';
 import { showToast } from '@/stores/shared/toast';
-import { space, TOUCH_TARGET } from '@/theme';
+import { ROW, space, TOUCH_TARGET } from '@/theme';
 
 interface FollowUpLineProps {
   row: ConversationRow;
@@ -26,9 +25,8 @@ export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLine
   const strings = useStrings(answerStrings);
   const { retry, statuses, undo } = useStrings(conversationStrings);
   const { followUpSet, followUpNotSaved } = useStrings(inboxStrings);
-  const language = useLanguage();
   const { dueAt, note, isPending, failedAction } = followUp;
-  const when = useServerClock((now) => formatDayAndClock(dueAt, now, language));
+  const when = useDayAndClock(dueAt);
   const detail = failedAction
     ? followUpNotSaved
     : [isPending && statuses.pending, note].filter(Boolean).join(' · ');
@@ -65,9 +63,9 @@ export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLine
       </Touchable>
       <View style={styles.actions}>
         {failedAction && (
-          <Button variant="text" size="small" label={retry} onPress={() => void retryAction(failedAction)} />
+          <Button variant="inline" label={retry} onPress={() => void retryAction(failedAction)} />
         )}
-        <Button variant="text" size="small" label={strings.done} onPress={end} />
+        <Button variant="inline" label={strings.done} onPress={end} />
         {children}
       </View>
     </View>
@@ -75,13 +73,12 @@ export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLine
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  line: { ...ROW, flexWrap: 'wrap', justifyContent: 'flex-end' },
   followUp: {
+    ...ROW,
     flexGrow: 1,
     flexBasis: 110,
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.sm,
     paddingLeft: space.xs,
   },

@@ -75,7 +75,6 @@ function FollowUpForm({ row, initialNote, onNoteChange, onSet }: FollowUpFormPro
   return (
     <>
       <TextField
-        inSheet
         label={strings.note}
         placeholder={strings.noteExample}
         value={note}

@@ -43,12 +43,7 @@ export function HeadActions({ row }: { row: ConversationRow }): ReactElement {
         label={strings.reassign}
         onPress={() => open('picker')}
       />
-      <IconButton
-        glyph={IconDotsVertical}
-        color="secondary"
-        label={strings.more}
-        onPress={() => open('menu')}
-      />
+      <IconButton glyph={IconDotsVertical} label={strings.more} onPress={() => open('menu')} />
       {step === 'picker' && (
         <ManagerPicker
           title={strings.reassignTo}
@@ -67,9 +62,7 @@ export function HeadActions({ row }: { row: ConversationRow }): ReactElement {
       )}
       {step === 'erase' && (
         <ConfirmAction
-          title={strings.eraseTitle(row.contact.name)}
-          message={strings.eraseHelp}
-          confirmLabel={strings.erase}
+          {...strings.erase(row.contact.name)}
           action={() => eraseConversation(row.id)}
           onClose={close}
         />

@@ -8,7 +8,7 @@ import { conversationStrings } from '@/i18n/strings/conversation';
 import { useHistory } from '@/stores/conversation/histories';
 import { newestHeldSeq } from '@/stores/conversation/historyMerge';
 import { useSeen } from '@/stores/conversation/seen';
-import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
+import { radius, ROW, space, themedStyles, TOUCH_TARGET } from '@/theme';
 
 interface JumpButtonProps {
   row: ConversationRow;
@@ -50,12 +50,11 @@ export function JumpButton(props: JumpButtonProps): ReactElement | null {
 
 const useStyles = themedStyles(({ colors }) => ({
   button: {
+    ...ROW,
     position: 'absolute',
     right: space.md,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     borderRadius: radius.full,

@@ -40,7 +40,9 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
     <>
       {message.reaction ? (
         <View accessible role="img" aria-label={strings.reacted(message.reaction)} style={styles.reaction}>
-          <Text variant="footnote">{message.reaction}</Text>
+          <Text variant="footnote" color="body">
+            {message.reaction}
+          </Text>
         </View>
       ) : null}
       {isInbound ? (

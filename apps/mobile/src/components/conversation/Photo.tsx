@@ -9,7 +9,7 @@ import { imageSourceOf } from '@/services/device/links';
 import { showPhoto } from '@/services/photos/photoFiles';
 import { useConnection } from '@/stores/shared/connection';
 import { openOverlay, type PhotoAddress } from '@/stores/shared/overlays';
-import { radius, space, themedStyles } from '@/theme';
+import { CENTRED, radius, space, themedStyles } from '@/theme';
 import { useLongPress } from './LongPress';
 
 // Fixed, so that the list does not jump when a photo arrives.
@@ -41,7 +41,7 @@ export function Photo(props: PhotoProps): ReactElement {
       {hasFailed ? (
         <>
           <Icon glyph={IconPhotoOff} size={28} />
-          <Text variant="caption" color="secondary" align="center">
+          <Text variant="caption" align="center">
             {strings.photoUnavailable}
           </Text>
         </>
@@ -74,13 +74,6 @@ export function usePhotoSource(photo: PhotoAddress): ImageSource | undefined {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    padding: space.sm,
-    borderRadius: radius.lg,
-    overflow: 'hidden',
-  },
+  frame: { ...CENTRED, gap: space.xs, padding: space.sm, borderRadius: radius.lg, overflow: 'hidden' },
   filled: { backgroundColor: colors.control },
 }));

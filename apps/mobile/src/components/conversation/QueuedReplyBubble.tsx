@@ -44,8 +44,7 @@ export function QueuedReplyBubble({ reply }: { reply: QueuedReply }): ReactEleme
           {/* Once a request has left, the client may have it. */}
           {!failure && !attempted && (
             <Button
-              variant="text"
-              size="small"
+              variant="inline"
               label={strings.cancelSending}
               onPress={() => void cancelReply(clientId)}
             />
@@ -105,16 +104,14 @@ export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
       />
       {reply.text ? (
         <Button
-          variant="text"
-          size="small"
-          label={isCopied ? queueWords.copied : queueWords.copy}
+          variant="inline"
+          label={isCopied ? strings.copied : strings.copy.text}
           onPress={() => void bestEffort(setStringAsync(reply.text).then(setIsCopied))}
         />
       ) : null}
       {canWork && (
         <Button
-          variant="text"
-          size="small"
+          variant="inline"
           label={isSetAside(code) ? queueWords.sendNow : strings.retry}
           onPress={() => void retryAction(reply)}
         />

@@ -17,7 +17,7 @@ import { formatWait } from '@/i18n/time';
 import { callNumber } from '@/services/device/links';
 import { useTemplates } from '@/stores/conversation/templates';
 import { useServerClock } from '@/stores/shared/clock';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, ROW, space, themedStyles } from '@/theme';
 import { bestEffort } from '@/utils/errors';
 import { TemplateSheet } from './TemplateSheet';
 
@@ -105,9 +105,8 @@ function Notice({ words, isQuiet, children }: NoticeProps): ReactElement | null 
 
 const useStyles = themedStyles(({ colors }) => ({
   line: {
-    flexDirection: 'row',
+    ...ROW,
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: space.md,
     paddingTop: space.xs,

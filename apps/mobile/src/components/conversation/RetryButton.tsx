@@ -26,21 +26,12 @@ export function RetryButton({ message }: { message: Message }): ReactElement | n
   return (
     <>
       <Button
-        variant="text"
-        size="small"
+        variant="inline"
         icon={IconRefresh}
         label={strings.retry}
         onPress={mayHaveGoneOut ? () => setIsWarning(true) : retry}
       />
-      {isWarning && (
-        <Dialog
-          title={strings.resendTitle}
-          message={strings.resendHelp}
-          confirmLabel={strings.resend}
-          onConfirm={retry}
-          onCancel={() => setIsWarning(false)}
-        />
-      )}
+      {isWarning && <Dialog {...strings.resend} onConfirm={retry} onCancel={() => setIsWarning(false)} />}
     </>
   );
 }
@@ -56,7 +47,5 @@ export function CancelQueued({ of: id }: { of: string }): ReactElement | null {
     ),
   );
   if (!queued || queued.attempted) return null;
-  return (
-    <Button variant="text" size="small" label={cancel} onPress={() => void removeAction(queued.clientId)} />
-  );
+  return <Button variant="inline" label={cancel} onPress={() => void removeAction(queued.clientId)} />;
 }

@@ -6,8 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
 import { RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
-import { Button, ErrorView, IconButton, LoadingView, Text, Touchable } from '@/components/ui';
-import { describeProblem, useStrings } from '@/i18n';
+import { Button, IconButton, LoadingOrError, Text, Touchable } from '@/components/ui';
+import { useStrings } from '@/i18n';
 import { composerStrings } from '@/i18n/strings/composer';
 import { draftOf, useDraft } from '@/stores/conversation/drafts';
 import {
@@ -17,7 +17,7 @@ import {
   slashQuery,
   useSavedReplies,
 } from '@/stores/conversation/savedReplies';
-import { space } from '@/theme';
+import { ROW, space } from '@/theme';
 import { SavedReplyForm, type Editing } from './SavedReplyForm';
 
 /** A list this long gets a search field. */
@@ -74,21 +74,14 @@ function SavedReplyList({ onPick, onEdit, onAdd }: SavedReplyListProps): ReactEl
   const { data: replies, error, refetch } = useSavedReplies();
   const [query, setQuery] = useState('');
   const [showsAll, setShowsAll] = useState(false);
-  if (!replies)
-    return error ? <ErrorView message={describeProblem(error)} onRetry={refetch} /> : <LoadingView />;
+  if (!replies) return <LoadingOrError error={error} onRetry={refetch} />;
 
   const found = findSavedReplies(replies, query);
   const shown = showsAll ? found : found.slice(0, FIRST_ROWS);
   return (
     <>
       {(replies.length >= SEARCH_FROM || query !== '') && (
-        <TextField
-          inSheet
-          label={strings.findSaved}
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-        />
+        <TextField label={strings.findSaved} value={query} onChangeText={setQuery} autoCorrect={false} />
       )}
       {found.length === 0 ? (
         <Text variant="help" color="secondary">
@@ -158,24 +151,18 @@ function SavedReplyRow({ reply, lines, onPress, onEdit }: SavedReplyRowProps): R
         <Text variant="previewStrong" color="title" numberOfLines={1}>
           {reply.title}
         </Text>
-        <Text variant="footnote" color="secondary" numberOfLines={lines}>
+        <Text variant="footnote" numberOfLines={lines}>
           {reply.text.replace(/\s+/g, ' ')}
         </Text>
       </Touchable>
       {onEdit && (
-        <IconButton
-          glyph={IconPencil}
-          size={20}
-          label={strings.edit(reply.title)}
-          color="secondary"
-          onPress={onEdit}
-        />
+        <IconButton glyph={IconPencil} size={20} label={strings.edit(reply.title)} onPress={onEdit} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: ROW,
   words: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -44,9 +44,8 @@ export function SavedReplyForm({ editing, onChange, onDone }: SavedReplyFormProp
 
   return (
     <>
-      <FormField inSheet form={form} name="title" label={strings.savedTitle} />
+      <FormField form={form} name="title" label={strings.savedTitle} />
       <FormField
-        inSheet
         multiline
         form={form}
         name="text"

@@ -6,14 +6,14 @@ import { View } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
-import { Button, ErrorView, Icon, LoadingView, Text, Touchable } from '@/components/ui';
-import { describeProblem, useStrings } from '@/i18n';
+import { Button, Icon, LoadingOrError, Text, Touchable } from '@/components/ui';
+import { useStrings } from '@/i18n';
 import { replyWindowStrings } from '@/i18n/strings/replyWindow';
 import { sendTemplate } from '@/stores/conversation/answers';
 import { setFollowUp, tomorrowMorning, useFollowUp } from '@/stores/conversation/followUps';
 import { startingValues, useTemplates } from '@/stores/conversation/templates';
 import { serverNow } from '@/stores/shared/clock';
-import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
+import { radius, ROW, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { vibrate } from '@/utils/vibrate';
 
 interface TemplateSheetProps {
@@ -61,14 +61,13 @@ export function TemplateSheet({ row, seenSeq, onSent, onClose }: TemplateSheetPr
         />
       );
     }
-    if (!templates)
-      return error ? <ErrorView message={describeProblem(error)} onRetry={refetch} /> : <LoadingView />;
+    if (!templates) return <LoadingOrError error={error} onRetry={refetch} />;
     if (templates.length === 0) return <Text>{strings.noneApproved}</Text>;
     return (
       <RowGroup>
         {templates.map((template) => (
           <Row key={keyOf(template)} label={keyOf(template)} onPress={() => setChosenKey(keyOf(template))}>
-            <Text variant="footnote" color="secondary" numberOfLines={3}>
+            <Text variant="footnote" numberOfLines={3}>
               {fillTemplate(template.text, valuesOf(template)).replace(/\s+/g, ' ')}
             </Text>
           </Row>
@@ -117,7 +116,6 @@ function TemplateForm(props: TemplateFormProps): ReactElement {
       {template.parameters.map(({ key }) => (
         <TextField
           key={key}
-          inSheet
           label={strings.valueFor(`{{${key}}}`)}
           value={values[key]}
           onChangeText={(value) => onChange({ ...values, [key]: value })}
@@ -139,7 +137,7 @@ function TemplateForm(props: TemplateFormProps): ReactElement {
           />
           <Text style={styles.checkLabel}>{strings.remindTomorrow}</Text>
         </Touchable>
-        <Text variant="footnote" color="secondary">
+        <Text variant="footnote">
           {template.category === 'MARKETING' ? strings.marketingCharge : strings.charge}
         </Text>
         <Button size="large" label={strings.sendTemplate} onPress={send} />
@@ -152,6 +150,6 @@ function TemplateForm(props: TemplateFormProps): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
   preview: { padding: space.md, borderRadius: radius.lg, backgroundColor: colors.selected },
   footer: { gap: space.sm, marginTop: -space.sm },
-  check: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  check: { ...ROW, minHeight: TOUCH_TARGET, gap: space.sm },
   checkLabel: { flex: 1 },
 }));

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { formatDay, formatDayAndClock } from '@/i18n/time';
+import { formatDay } from '@/i18n/time';
 import type { QueuedAction } from '@/stores/conversation/actions';
 import type { Overlooked } from '@/stores/conversation/seen';
 import type { TimelineItem } from '@/stores/conversation/timeline';
-import { useServerClock } from '@/stores/shared/clock';
-import { space, themedStyles } from '@/theme';
+import { useDayAndClock, useServerClock } from '@/stores/shared/clock';
+import { ROW, space, themedStyles } from '@/theme';
 import { DismissalMark, QueuedDismissalMark } from './DismissalMark';
 import { DueFollowUp, FollowUpMarkLine } from './FollowUpEntries';
 import { MessageBubble } from './MessageBubble';
@@ -114,8 +114,7 @@ export function DayLine({ time }: { time: number }): ReactElement {
 function WaitLine({ since }: { since: string }): ReactElement {
   const strings = useStrings(conversationStrings);
   const styles = useStyles();
-  const language = useLanguage();
-  const when = useServerClock((now) => formatDayAndClock(since, now, language));
+  const when = useDayAndClock(since);
   return (
     <View style={styles.wait}>
       <View style={styles.rule} />
@@ -140,13 +139,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.selected,
   },
   day: { paddingVertical: space.sm },
-  wait: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
+  wait: { ...ROW, gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
   rule: { flex: 1, height: 1, backgroundColor: colors.dangerText },
   words: { flexShrink: 1 },
 }));

@@ -1,4 +1,4 @@
-import { contentLabel, type Attachment, type ContentKind } from '@sales-chat/core';
+import { contentLabel } from '@sales-chat/core';
 import IconPlayerPause from '@tabler/icons-react-native/IconPlayerPause';
 import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -8,8 +8,8 @@ import { describeProblem, useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { startPlayback, type Playback, type PlaybackStatus } from '@/services/device/audio';
 import { showToast } from '@/stores/shared/toast';
-import { space, TOUCH_TARGET, useTheme, type ColorRole } from '@/theme';
-import { AttachmentLink } from './AttachmentLink';
+import { ROW, space, TOUCH_TARGET, useTheme } from '@/theme';
+import { AttachmentLink, type AttachmentLinkProps } from './AttachmentLink';
 import { useLongPress } from './LongPress';
 
 function formatLength(seconds: number): string {
@@ -17,22 +17,14 @@ function formatLength(seconds: number): string {
   return `${Math.floor(whole / 60)}:${`${whole % 60}`.padStart(2, '0')}`;
 }
 
-interface VoiceNoteProps {
-  attachment: Attachment;
-  kind: ContentKind;
-  textColor: ColorRole;
-}
-
-export function VoiceNote({ attachment, kind, textColor }: VoiceNoteProps): ReactElement {
+export function VoiceNote(props: AttachmentLinkProps): ReactElement {
+  const { attachment, kind, textColor } = props;
   const strings = useStrings(conversationStrings);
   const label = contentLabel(kind, useLanguage());
   const { colors } = useTheme();
   const onLongPress = useLongPress();
   const { state, position, toggle, ...loaded } = usePlayback(attachment.url);
-  if (state === 'unplayable')
-    return (
-      <AttachmentLink attachment={attachment} kind={kind} textColor={textColor} note={strings.cannotPlay} />
-    );
+  if (state === 'unplayable') return <AttachmentLink {...props} note={strings.cannotPlay} />;
 
   const seconds = attachment.seconds ?? loaded.seconds;
   const times = [state !== 'ended' && formatLength(position), seconds > 0 && formatLength(seconds)];
@@ -111,14 +103,7 @@ function usePlayback(url: string): PlaybackStatus & { toggle: () => void } {
 }
 
 const styles = StyleSheet.create({
-  player: {
-    width: 220,
-    maxWidth: '100%',
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-  },
+  player: { ...ROW, width: 220, maxWidth: '100%', minHeight: TOUCH_TARGET, gap: space.sm },
   track: { flex: 1, gap: 6, paddingTop: 6 },
   bar: { height: 4, flexDirection: 'row', borderRadius: 2, overflow: 'hidden' },
   rest: { opacity: 0.3 },

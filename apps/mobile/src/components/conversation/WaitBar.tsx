@@ -19,7 +19,7 @@ import { isEndOfWaitPending } from '@/stores/conversation/timeline';
 import { knownRow, useInbox } from '@/stores/inbox/inbox';
 import { loadNextPage } from '@/stores/inbox/loading';
 import { listName } from '@/stores/inbox/merge';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, ROW, space, themedStyles } from '@/theme';
 import { FollowUpLine } from './FollowUpLine';
 import { FollowUpSheet } from './FollowUpSheet';
 
@@ -87,12 +87,7 @@ export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: (
             {badge}
             <View style={styles.afterAnswer}>
               {!followUp && (
-                <Button
-                  variant="text"
-                  size="small"
-                  label={strings.remindMe}
-                  onPress={() => setIsChoosingTime(true)}
-                />
+                <Button variant="inline" label={strings.remindMe} onPress={() => setIsChoosingTime(true)} />
               )}
               {next}
             </View>
@@ -147,13 +142,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.dangerTint,
   },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    rowGap: space.xs,
-  },
+  line: { ...ROW, flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.xs },
   badgeAbove: { flexWrap: 'wrap-reverse' },
   afterAnswer: { marginLeft: 'auto', flexDirection: 'row' },
   button: { borderRadius: radius.full, paddingHorizontal: 14 },

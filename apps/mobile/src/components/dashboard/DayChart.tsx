@@ -44,7 +44,7 @@ export function DayChart({ days }: { days: DayFigures[] }): ReactElement {
         value={measure}
         onChange={setMeasure}
       />
-      <Text aria-hidden variant="caption" color="secondary">
+      <Text aria-hidden variant="caption">
         {measure === 'repliesSent' ? highest : replyTime(highest)}
       </Text>
       <View style={styles.bars}>
@@ -59,7 +59,6 @@ export function DayChart({ days }: { days: DayFigures[] }): ReactElement {
           <Text
             key={date}
             variant="caption"
-            color="secondary"
             align="center"
             maxFontSizeMultiplier={1.3}
             style={isWeek && styles.weekday}

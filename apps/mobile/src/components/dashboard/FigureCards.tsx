@@ -11,7 +11,7 @@ import { inboxStrings } from '@/i18n/strings/inbox';
 import type { Live, LiveStats } from '@/stores/company/figures';
 import { setInboxFilters } from '@/stores/inbox/inbox';
 import { setSearchText } from '@/stores/inbox/search';
-import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
+import { radius, ROW, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { DayChart } from './DayChart';
 import { FigureRow, useFigureWords } from './FigureRow';
 
@@ -29,9 +29,7 @@ export function TotalCard({ stats, range }: { stats: LiveStats; range: StatsRang
         aria-label={speak(wholeTeam, [...now, ...inRange, dismissals])}
         style={[styles.body, styles.roomy]}
       >
-        <Text variant="name" color="title">
-          {wholeTeam}
-        </Text>
+        <Text variant="name">{wholeTeam}</Text>
         <FigureRow figures={now} isLarge />
         <FigureRow figures={inRange} />
       </View>
@@ -72,7 +70,7 @@ export function MemberCard({ line, range }: { line: Live<Figures>; range: StatsR
             ) : (
               <Icon glyph={IconUserQuestion} size={AVATAR_SIZE} />
             )}
-            <Text variant="name" color="title" numberOfLines={1} style={styles.name}>
+            <Text variant="name" numberOfLines={1} style={styles.name}>
               {name}
             </Text>
           </View>
@@ -81,9 +79,7 @@ export function MemberCard({ line, range }: { line: Live<Figures>; range: StatsR
           ) : line.unansweredNow > 0 ? (
             <Badge label={`${unanswered} · ${now[1].value}`} />
           ) : (
-            <Text variant="caption" color="secondary">
-              {unanswered}
-            </Text>
+            <Text variant="caption">{unanswered}</Text>
           )}
         </View>
         {isMember && <FigureRow figures={inRange} />}
@@ -111,7 +107,7 @@ function DismissalsLine({ name, line, range, manager }: DismissalsLineProps): Re
   const count = `${words.dismissals}: ${line.dismissals}`;
   if (line.dismissals === 0) {
     return (
-      <Text aria-hidden variant="caption" color="secondary" style={styles.noDismissals}>
+      <Text aria-hidden variant="caption" style={styles.noDismissals}>
         {count}
       </Text>
     );
@@ -126,7 +122,9 @@ function DismissalsLine({ name, line, range, manager }: DismissalsLineProps): Re
       style={styles.dismissals}
     >
       <View style={styles.dismissalCounts}>
-        <Text variant="footnote">{count}</Text>
+        <Text variant="footnote" color="body">
+          {count}
+        </Text>
         {never && (
           <Text variant="pill" color={isAlarming ? 'dangerText' : 'secondary'}>
             {never}
@@ -143,20 +141,18 @@ const useStyles = themedStyles(({ colors }) => ({
   body: { minHeight: TOUCH_TARGET, gap: 6, paddingHorizontal: space.md, paddingVertical: 10 },
   roomy: { gap: 10 },
   heading: {
-    flexDirection: 'row',
+    ...ROW,
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  person: { flexGrow: 1, flexBasis: 112, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  person: { ...ROW, flexGrow: 1, flexBasis: 112, gap: space.sm },
   name: { flexShrink: 1 },
   noDismissals: { paddingHorizontal: space.md, paddingBottom: 10 },
   dismissals: {
+    ...ROW,
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.sm,
     marginHorizontal: space.md,
     paddingVertical: space.xs,

@@ -34,9 +34,7 @@ export function FigureRow({ figures, isLarge }: { figures: Figure[]; isLarge?: b
           >
             {value?.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`) ?? '–'}
           </Text>
-          <Text variant="caption" color="secondary">
-            {label}
-          </Text>
+          <Text variant="caption">{label}</Text>
         </View>
       ))}
     </View>

@@ -12,12 +12,7 @@ interface ParsedFieldProps extends TextFieldProps {
   isChecked: boolean;
 }
 
-const TYPED_OVER = {
-  inSheet: true,
-  selectTextOnFocus: true,
-  autoCorrect: false,
-  autoComplete: 'off',
-} as const;
+const TYPED_OVER = { selectTextOnFocus: true, autoCorrect: false, autoComplete: 'off' } as const;
 
 export function DateField({ parsed, isChecked, ...field }: ParsedFieldProps): ReactElement {
   const { dateHint } = useStrings(commonStrings);

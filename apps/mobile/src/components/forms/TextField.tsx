@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { createContext, useContext, useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { ErrorText, Text } from '@/components/ui';
 import { radius, space, themedStyles, typography, useTheme } from '@/theme';
@@ -9,15 +9,16 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur
   label: string;
   help?: string;
   error?: string;
-  /** Lifts the sheet that holds it above the keyboard. */
-  inSheet?: boolean;
 }
 
-export function TextField({ label, help, error, inSheet, style, ...rest }: TextFieldProps): ReactElement {
+/** True inside a sheet, which a field must lift above the keyboard. */
+export const InSheetContext = createContext(false);
+
+export function TextField({ label, help, error, style, ...rest }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
-  const Input = inSheet ? SheetTextInput : TextInput;
+  const Input = useContext(InSheetContext) ? SheetTextInput : TextInput;
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="label" color="title">
@@ -35,11 +36,7 @@ export function TextField({ label, help, error, inSheet, style, ...rest }: TextF
         style={[styles.input, focused && styles.focused, error ? styles.invalid : null, style]}
       />
       <ErrorText message={error} />
-      {help ? (
-        <Text variant="footnote" color="secondary">
-          {help}
-        </Text>
-      ) : null}
+      {help ? <Text variant="footnote">{help}</Text> : null}
     </View>
   );
 }

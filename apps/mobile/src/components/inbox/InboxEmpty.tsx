@@ -5,8 +5,9 @@ import IconExternalLink from '@tabler/icons-react-native/IconExternalLink';
 import IconFilter from '@tabler/icons-react-native/IconFilter';
 import IconMessages from '@tabler/icons-react-native/IconMessages';
 import type { ReactElement } from 'react';
-import { Button, EmptyView, ErrorView, LoadingView } from '@/components/ui';
-import { describeProblem, useStrings } from '@/i18n';
+import { Button, EmptyView, LoadingOrError } from '@/components/ui';
+import { useStrings } from '@/i18n';
+import { channelStrings } from '@/i18n/strings/channels';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { openServerPage } from '@/services/device/links';
 import { useChannels } from '@/stores/company/channels';
@@ -22,30 +23,23 @@ export function InboxEmpty(): ReactElement {
   const isWhole = useIsListWhole();
 
   // An empty list is never claimed unless the server has said so.
-  if (!isWhole)
-    return error ? <ErrorView message={describeProblem(error)} onRetry={refreshInbox} /> : <LoadingView />;
+  if (!isWhole) return <LoadingOrError error={error} onRetry={refreshInbox} />;
   if (listName(filters) === listName({})) return <NoConversations />;
-  const showAll = <Button variant="text" label={strings.showAll} onPress={() => setInboxFilters({})} />;
-  if (filters.filter === 'follow_up') {
-    return (
-      <EmptyView icon={IconBell} title={strings.noFollowUps} help={strings.noFollowUpsHelp}>
-        {showAll}
-      </EmptyView>
-    );
-  }
-  return filters.filter === 'unanswered' ? (
-    <EmptyView icon={IconCircleCheck} title={strings.nobodyWaiting} help={strings.nobodyWaitingHelp}>
-      {showAll}
-    </EmptyView>
-  ) : (
-    <EmptyView icon={IconFilter} title={strings.noMatches}>
-      {showAll}
+  const byFilter = {
+    follow_up: { icon: IconBell, title: strings.noFollowUps, help: strings.noFollowUpsHelp },
+    unanswered: { icon: IconCircleCheck, title: strings.nobodyWaiting, help: strings.nobodyWaitingHelp },
+    all: { icon: IconFilter, title: strings.noMatches },
+  };
+  return (
+    <EmptyView {...byFilter[filters.filter ?? 'all']}>
+      <Button variant="text" label={strings.showAll} onPress={() => setInboxFilters({})} />
     </EmptyView>
   );
 }
 
 function NoConversations(): ReactElement {
   const strings = useStrings(inboxStrings);
+  const { connectTitle, writeAsClient } = useStrings(channelStrings);
   const navigation = useNavigation();
   const standInPath = useSession(({ me }) => me?.server.standInPath);
   const help = useIsHead() ? strings.emptyHelp : `${strings.emptyHelp} ${strings.headAssigns}`;
@@ -53,17 +47,14 @@ function NoConversations(): ReactElement {
   return (
     <EmptyView icon={IconMessages} title={strings.emptyTitle} help={help}>
       {needsChannel && (
-        <Button
-          label={strings.connectChannel}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Channels' })}
-        />
+        <Button label={connectTitle} onPress={() => navigation.navigate('Tabs', { screen: 'Channels' })} />
       )}
       {standInPath ? (
         <Button
           role="link"
           variant="text"
           icon={IconExternalLink}
-          label={strings.writeAsClient}
+          label={writeAsClient}
           onPress={() => openServerPage(standInPath)}
         />
       ) : null}

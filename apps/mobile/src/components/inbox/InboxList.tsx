@@ -4,11 +4,10 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ListEnd } from '@/components/shared/ListEnd';
 import { LIST_PROPS } from '@/components/shared/listProps';
-import { commonStrings, useStrings } from '@/i18n';
 import { useInbox, useIsListWhole } from '@/stores/inbox/inbox';
 import { loadNextPage, noteLastRowShown } from '@/stores/inbox/loading';
 import { listName } from '@/stores/inbox/merge';
-import { useTheme } from '@/theme';
+import { CENTRED, useTheme } from '@/theme';
 import { InboxEmpty } from './InboxEmpty';
 import { InboxRow } from './InboxRow';
 import { usePullGesture } from './usePullGesture';
@@ -83,15 +82,12 @@ export function InboxList({ isRefreshing, onRefresh, onOpen }: InboxListProps): 
 }
 
 function InboxFooter(): ReactElement | null {
-  const strings = useStrings(commonStrings);
   const error = useInbox((state) => state.error);
-  return useIsListWhole() ? null : (
-    <ListEnd offlineText={strings.moreOffline} error={error} onRetry={loadNextPage} />
-  );
+  return useIsListWhole() ? null : <ListEnd error={error} onRetry={loadNextPage} />;
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  pull: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  pull: { ...CENTRED, overflow: 'hidden' },
 });

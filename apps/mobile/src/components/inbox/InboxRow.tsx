@@ -14,15 +14,15 @@ import { useSpokenWait, WaitBadge } from '@/components/shared/WaitBadge';
 import { Badge, Icon, IconLabel, Text, Touchable, type Glyph } from '@/components/ui';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
-import { formatDayAndClock, formatLastMessageTime, formatWait } from '@/i18n/time';
+import { formatLastMessageTime, formatWait } from '@/i18n/time';
 import type { QueuedAction } from '@/stores/conversation/actions';
 import { useHasDraft } from '@/stores/conversation/drafts';
 import { useFollowUp } from '@/stores/conversation/followUps';
 import { useActionsOf } from '@/stores/conversation/queue';
 import { useRow } from '@/stores/inbox/inbox';
 import { useIsHead } from '@/stores/session/session';
-import { useServerClock } from '@/stores/shared/clock';
-import { space, type ColorRole } from '@/theme';
+import { useDayAndClock, useServerClock } from '@/stores/shared/clock';
+import { ROW, space, type ColorRole } from '@/theme';
 
 interface InboxRowProps {
   id: string;
@@ -83,12 +83,10 @@ export function RowContent({ row, found, onPress }: RowContentProps): ReactEleme
       <ContactAvatar row={row} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="name" color="title" numberOfLines={1} style={styles.fill}>
+          <Text variant="name" numberOfLines={1} style={styles.fill}>
             {row.contact.name}
           </Text>
-          <Text variant="footnote" color="secondary">
-            {time}
-          </Text>
+          <Text variant="footnote">{time}</Text>
         </View>
         <View style={styles.preview}>
           {previewGlyph && !found && <Icon glyph={previewGlyph} size={16} />}
@@ -177,26 +175,18 @@ function useWindowNote(row: ConversationRow): RowNote | undefined {
 
 function useFollowUpNote(row: ConversationRow): RowNote | undefined {
   const strings = useStrings(inboxStrings);
-  const language = useLanguage();
   const followUp = useFollowUp(row);
-  const due = useServerClock((now) => followUp && formatDayAndClock(followUp.dueAt, now, language));
+  const due = useDayAndClock(followUp?.dueAt);
   if (followUp?.failedAction) return trouble(strings.followUpNotSaved);
   return due ? { text: strings.followUpSet(due), glyph: IconBell, color: 'accentText' } : undefined;
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 68,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: 10,
-  },
+  row: { ...ROW, minHeight: 68, gap: space.md, paddingHorizontal: space.lg, paddingVertical: 10 },
   lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  preview: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  line: { ...ROW, gap: space.sm },
+  preview: { ...ROW, gap: space.xs },
+  marks: { ...ROW, flexWrap: 'wrap', columnGap: space.sm, rowGap: 2 },
   fill: { flex: 1 },
   // A name is cut to the room that the marks leave, rather than make the row taller.
   holder: { flexGrow: 1, flexShrink: 1, flexBasis: 52, minWidth: 0 },

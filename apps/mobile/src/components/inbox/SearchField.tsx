@@ -9,7 +9,7 @@ import { Icon, IconButton } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { setSearchText, useSearch } from '@/stores/inbox/search';
-import { radius, space, themedStyles, TOUCH_TARGET, typography, useTheme } from '@/theme';
+import { radius, ROW, space, themedStyles, TOUCH_TARGET, typography, useTheme } from '@/theme';
 
 function clear(): void {
   setSearchText('');
@@ -52,13 +52,12 @@ export function SearchField(): ReactElement {
 function ClearButton(): ReactElement {
   const strings = useStrings(inboxStrings);
   useBackKey(clear);
-  return <IconButton glyph={IconX} size={18} color="secondary" label={strings.clearSearch} onPress={clear} />;
+  return <IconButton glyph={IconX} size={18} label={strings.clearSearch} onPress={clear} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   field: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...ROW,
     gap: space.sm,
     marginHorizontal: space.lg,
     marginBottom: space.xs,

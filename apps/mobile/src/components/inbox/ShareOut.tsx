@@ -4,8 +4,8 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
-import { Avatar, Button, ErrorView, LoadingView, RequestError, Text } from '@/components/ui';
-import { describeProblem, useStrings } from '@/i18n';
+import { Avatar, Button, LoadingOrError, RequestError, Text } from '@/components/ui';
+import { useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { navigationRef } from '@/routes';
 import { shareOut, useShareOutPlan } from '@/stores/company/team';
@@ -60,8 +60,7 @@ function Plan({ from, onClose }: { from: string | null; onClose: () => void }): 
       </>
     );
   }
-  if (!plan)
-    return error ? <ErrorView message={describeProblem(error)} onRetry={refetch} /> : <LoadingView />;
+  if (!plan) return <LoadingOrError error={error} onRetry={refetch} />;
   if (plan.moved === 0) return <Text variant="help">{strings.nobodyWaiting}</Text>;
   return (
     <>

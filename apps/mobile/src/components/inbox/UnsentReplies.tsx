@@ -37,12 +37,10 @@ function UnsentBanner({ replies }: { replies: QueuedReply[] }): ReactElement {
             </Text>
             {reply.text ? <Text selectable>{reply.text}</Text> : null}
             {reply.photos.length > 0 && (
-              <Text variant="footnote" color="secondary">
-                {strings.photoCount(reply.photos.length)}
-              </Text>
+              <Text variant="footnote">{strings.photoCount(reply.photos.length)}</Text>
             )}
             {reply.documents.map(({ id, name }) => (
-              <Text key={id} variant="footnote" color="secondary">
+              <Text key={id} variant="footnote">
                 {name}
               </Text>
             ))}

@@ -25,7 +25,7 @@ export function OnboardingPage({ title, intro, footer, children }: OnboardingPag
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.welcome}>
             <Image source={mark} alt="" style={styles.mark} />
-            <Text role="heading" variant="hero" color="title" align="center">
+            <Text role="heading" variant="hero" align="center">
               {title}
             </Text>
             <Text variant="preview" color="secondary" align="center">

@@ -26,7 +26,6 @@ export function NameSheet({ help, displayName, save, ...sheet }: NameSheetProps)
   return (
     <Sheet {...sheet}>
       <FormField
-        inSheet
         form={form}
         name="displayName"
         label={words.displayName}

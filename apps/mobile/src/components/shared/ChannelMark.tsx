@@ -2,15 +2,16 @@ import type { ChannelType, ConversationRow } from '@sales-chat/core';
 import IconAt from '@tabler/icons-react-native/IconAt';
 import IconMessageCircle from '@tabler/icons-react-native/IconMessageCircle';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar, Icon, type Glyph } from '@/components/ui';
-import { radius, themedStyles } from '@/theme';
+import { CENTRED, radius, themedStyles } from '@/theme';
 import { channelFills } from '@/theme/colors';
 
 export const CHANNEL_GLYPHS: Record<ChannelType, Glyph> = { messenger: IconMessageCircle, social_dm: IconAt };
 
 /** Decorative: whatever shows it also names the channel in words. */
 export function ChannelMark({ type, size = 18 }: { type: ChannelType; size?: number }): ReactElement {
+  const styles = useStyles();
   return (
     <View
       style={[
@@ -39,10 +40,6 @@ export function ContactAvatar({ row, size = 48 }: { row: ConversationRow; size?:
   );
 }
 
-const styles = StyleSheet.create({
-  disc: { borderRadius: radius.full, alignItems: 'center', justifyContent: 'center' },
-});
-
 const useStyles = themedStyles(({ colors }) => ({
   ring: {
     position: 'absolute',
@@ -52,4 +49,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.page,
   },
+  disc: { ...CENTRED, borderRadius: radius.full },
 }));

@@ -2,14 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, RequestError, Text } from '@/components/ui';
-import { commonStrings, useStrings } from '@/i18n';
+import { commonStrings, useStrings, type Question } from '@/i18n';
 import { useCoversScreen } from '@/stores/shared/overlays';
-import { radius, space, themedStyles } from '@/theme';
+import { CENTRED, radius, space, themedStyles } from '@/theme';
 
-export interface DialogProps {
-  title: string;
-  message: string;
-  confirmLabel: string;
+export interface DialogProps extends Question {
   /** A second way on, between Cancel and the main one. */
   other?: { label: string; onPress: () => void };
   destructive?: boolean;
@@ -37,15 +34,15 @@ export function Dialog(props: DialogProps): ReactElement {
       <View style={styles.backdrop}>
         <View style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.words}>
-            <Text role="heading" variant="heading" color="title">
+            <Text role="heading" variant="heading">
               {title}
             </Text>
             <Text variant="preview">{message}</Text>
             <RequestError error={error ?? null} />
           </ScrollView>
           <View style={styles.actions}>
-            <Button variant="text" size="small" label={common.cancel} onPress={onCancel} />
-            {other && <Button variant="text" size="small" {...other} />}
+            <Button variant="inline" label={common.cancel} onPress={onCancel} />
+            {other && <Button variant="inline" {...other} />}
             <Button
               variant={destructive ? 'dangerText' : 'text'}
               size="small"
@@ -62,13 +59,7 @@ export function Dialog(props: DialogProps): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  backdrop: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.xl,
-    backgroundColor: colors.backdrop,
-  },
+  backdrop: { ...CENTRED, flex: 1, padding: space.xl, backgroundColor: colors.backdrop },
   dialog: {
     zIndex: 1,
     width: '100%',
@@ -81,10 +72,7 @@ const useStyles = themedStyles(({ colors }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: space.md },
 }));
 
-interface ConfirmActionProps {
-  title: string;
-  message: string;
-  confirmLabel: string;
+interface ConfirmActionProps extends Question {
   action: () => Promise<unknown>;
   onClose: () => void;
 }

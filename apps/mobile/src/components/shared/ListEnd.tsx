@@ -3,10 +3,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { commonStrings, describeProblem, useStrings } from '@/i18n';
 import { useIsOffline } from '@/stores/shared/connection';
-import { space, useTheme } from '@/theme';
+import { CENTRED, space, useTheme } from '@/theme';
 
 interface ListEndProps {
-  offlineText: string;
+  offlineText?: string;
   error: unknown;
   onRetry: () => void;
 }
@@ -19,8 +19,8 @@ export function ListEnd({ offlineText, error, onRetry }: ListEndProps): ReactEle
   return (
     <View style={styles.end}>
       {isOffline || error ? (
-        <Text variant="footnote" color="secondary" align="center">
-          {isOffline ? offlineText : describeProblem(error)}
+        <Text variant="footnote" align="center">
+          {isOffline ? (offlineText ?? common.moreOffline) : describeProblem(error)}
         </Text>
       ) : (
         <ActivityIndicator color={colors.accentText} aria-label={common.loading} />
@@ -31,5 +31,5 @@ export function ListEnd({ offlineText, error, onRetry }: ListEndProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  end: { minHeight: 56, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  end: { ...CENTRED, minHeight: 56, padding: space.lg },
 });

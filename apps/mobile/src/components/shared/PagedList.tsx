@@ -2,8 +2,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ErrorView, LoadingView } from '@/components/ui';
-import { commonStrings, describeProblem, useStrings } from '@/i18n';
+import { LoadingOrError } from '@/components/ui';
 import { ListEnd } from './ListEnd';
 import { LIST_PROPS } from './listProps';
 
@@ -17,14 +16,10 @@ interface PagedListProps<Item> {
 /** A list that is fetched a page at a time, with its loading, error and empty states. */
 export function PagedList<Item>({ query, keyOf, renderItem, empty }: PagedListProps<Item>): ReactElement {
   const { data, error, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = query;
-  const common = useStrings(commonStrings);
   const { bottom } = useSafeAreaInsets();
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
 
-  if (items.length === 0) {
-    if (error) return <ErrorView message={describeProblem(error)} onRetry={refetch} />;
-    return data ? empty : <LoadingView />;
-  }
+  if (items.length === 0) return data && !error ? empty : <LoadingOrError error={error} onRetry={refetch} />;
   const retry = (): void => void (hasNextPage ? fetchNextPage() : refetch());
   return (
     <FlashList
@@ -36,11 +31,7 @@ export function PagedList<Item>({ query, keyOf, renderItem, empty }: PagedListPr
       keyboardDismissMode="on-drag"
       onEndReached={() => hasNextPage && !isFetchingNextPage && void fetchNextPage()}
       onEndReachedThreshold={1}
-      ListFooterComponent={
-        hasNextPage || error ? (
-          <ListEnd offlineText={common.moreOffline} error={error} onRetry={retry} />
-        ) : null
-      }
+      ListFooterComponent={hasNextPage || error ? <ListEnd error={error} onRetry={retry} /> : null}
     />
   );
 }

@@ -1,11 +1,11 @@
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, Text, Touchable, type Glyph } from '@/components/ui';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, ROW, space, themedStyles } from '@/theme';
 
-interface RowProps {
+export interface RowProps {
   label: string;
   sublabel?: string;
   icon?: Glyph;
@@ -23,6 +23,7 @@ interface RowProps {
 }
 
 export function Row(props: RowProps): ReactElement {
+  const styles = useStyles();
   const { label, sublabel, icon, leading, trailing, children, danger, selected, disabled, onPress } = props;
   const isOption = selected !== undefined;
   const leadsOn = onPress && !isOption && !danger && !trailing;
@@ -33,11 +34,7 @@ export function Row(props: RowProps): ReactElement {
         <Text color={danger ? 'dangerText' : 'title'} numberOfLines={2}>
           {label}
         </Text>
-        {sublabel ? (
-          <Text variant="footnote" color="secondary">
-            {sublabel}
-          </Text>
-        ) : null}
+        {sublabel ? <Text variant="footnote">{sublabel}</Text> : null}
         {children}
       </View>
       {trailing}
@@ -78,30 +75,17 @@ export function RowGroup({ title, footer, children }: RowGroupProps): ReactEleme
       ) : null}
       <View style={styles.group}>
         <View style={styles.rows}>
-          {Children.map(children, (row) => row && <View style={styles.row}>{row}</View>)}
+          {Children.map(children, (row) => row && <View style={styles.ruled}>{row}</View>)}
         </View>
       </View>
       {footer ? (
-        <Text variant="footnote" color="secondary" style={styles.aside}>
+        <Text variant="footnote" style={styles.aside}>
           {footer}
         </Text>
       ) : null}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 50,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  tick: { width: 20 },
-  words: { flex: 1, gap: 1 },
-});
 
 const useStyles = themedStyles(({ colors }) => ({
   section: { gap: space.sm },
@@ -110,5 +94,8 @@ const useStyles = themedStyles(({ colors }) => ({
   group: { borderRadius: radius.group, overflow: 'hidden', backgroundColor: colors.card },
   // Every row has a rule above it, and the first one's is tucked out of sight.
   rows: { marginTop: -1 },
-  row: { borderTopWidth: 1, borderTopColor: colors.divider },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
+  row: { ...ROW, minHeight: 50, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  tick: { width: 20 },
+  words: { flex: 1, gap: 1 },
 }));

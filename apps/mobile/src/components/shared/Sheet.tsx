@@ -11,11 +11,12 @@ import { useEffect, useLayoutEffect, useRef, type PropsWithChildren, type ReactE
 import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InSheetContext } from '@/components/forms/TextField';
 import { IconButton, Text } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { useCoversScreen } from '@/stores/shared/overlays';
 import { hideToast } from '@/stores/shared/toast';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, ROW, space, themedStyles } from '@/theme';
 import { useBackKey } from './useBackKey';
 
 const MOTION = { duration: 250 };
@@ -87,12 +88,12 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
           style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="heading" color="title" numberOfLines={2} style={styles.title}>
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
-            <IconButton glyph={IconX} label={common.close} color="secondary" onPress={onClose} />
+            <IconButton glyph={IconX} label={common.close} onPress={onClose} />
           </View>
-          {children}
+          <InSheetContext value={true}>{children}</InSheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -149,7 +150,7 @@ function Handle(): ReactElement {
 
 const useStyles = themedStyles(({ colors }) => ({
   content: { gap: space.lg, paddingHorizontal: space.lg, outlineStyle: 'solid', outlineWidth: 0 },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },
+  header: { ...ROW, marginRight: -space.md, marginBottom: -space.sm },
   title: { flex: 1 },
   root: { flex: 1 },
   sheet: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl, backgroundColor: colors.page },

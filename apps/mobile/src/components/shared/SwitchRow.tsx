@@ -1,17 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
-import { RequestError, type Glyph } from '@/components/ui';
+import { RequestError } from '@/components/ui';
 import { useTheme } from '@/theme';
-import { Row } from './Row';
+import { Row, type RowProps } from './Row';
 
-interface SwitchRowProps {
-  label: string;
-  sublabel?: string;
-  icon?: Glyph;
+interface SwitchRowProps extends Pick<RowProps, 'label' | 'sublabel' | 'icon' | 'children'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  children?: ReactNode;
 }
 
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {

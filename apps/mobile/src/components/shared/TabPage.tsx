@@ -2,7 +2,7 @@ import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { Banner, ErrorView, LoadingView, OfflineBanner, Screen, TabHeader } from '@/components/ui';
+import { Banner, LoadingOrError, OfflineBanner, Screen, TabHeader } from '@/components/ui';
 import { describeProblem, useLanguage } from '@/i18n';
 import { useIsOffline } from '@/stores/shared/connection';
 import { space, useTheme } from '@/theme';
@@ -51,13 +51,7 @@ export function TabPage<Data>(props: TabPageProps<Data>): ReactElement {
           />
         }
       >
-        {data !== undefined ? (
-          children(data)
-        ) : error ? (
-          <ErrorView message={problem} onRetry={retry} />
-        ) : (
-          <LoadingView />
-        )}
+        {data !== undefined ? children(data) : <LoadingOrError error={error} onRetry={retry} />}
       </ScrollView>
     </Screen>
   );

@@ -27,7 +27,6 @@ export function InviteSheet({ visible, onClose }: { visible: boolean; onClose: (
     <Sheet visible={visible} title={words.inviteTitle} onClose={onClose}>
       <FormField
         {...VERBATIM}
-        inSheet
         form={form}
         name="email"
         label={words.email}
@@ -36,7 +35,6 @@ export function InviteSheet({ visible, onClose }: { visible: boolean; onClose: (
         autoComplete="off"
       />
       <FormField
-        inSheet
         form={form}
         name="displayName"
         label={words.name}

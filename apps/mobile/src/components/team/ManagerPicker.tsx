@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
-import { Avatar, ErrorView, Icon, LoadingView } from '@/components/ui';
-import { commonStrings, describeProblem, useStrings } from '@/i18n';
+import { Avatar, Icon, LoadingOrError } from '@/components/ui';
+import { commonStrings, useStrings } from '@/i18n';
 import { keepWaitingCountsCurrent, teamList, useTeam, withAlikeNames } from '@/stores/company/team';
 import { vibrate } from '@/utils/vibrate';
 import { MemberBadges } from './MemberRow';
@@ -63,10 +63,8 @@ export function ManagerPicker(props: ManagerPickerProps): ReactElement {
             </Row>
           ))}
         </RowGroup>
-      ) : error ? (
-        <ErrorView message={describeProblem(error)} onRetry={teamList.refresh} />
       ) : (
-        <LoadingView />
+        <LoadingOrError error={error} onRetry={teamList.refresh} />
       )}
     </Sheet>
   );

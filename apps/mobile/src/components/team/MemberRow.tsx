@@ -33,7 +33,7 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
   );
   return (
     <Row label={name} sublabel={roleAndStatus} leading={avatar} onPress={onPress}>
-      <Text variant="footnote" color="secondary" numberOfLines={1}>
+      <Text variant="footnote" numberOfLines={1}>
         {member.email}
       </Text>
       <MemberBadges member={member} />

@@ -11,10 +11,10 @@ import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { SavedSwitchRow } from '@/components/shared/SwitchRow';
 import { InfoBox, RequestError, Text } from '@/components/ui';
-import { useStrings } from '@/i18n';
-import { teamStrings, type Question } from '@/i18n/strings/team';
+import { useStrings, type Question } from '@/i18n';
+import { teamStrings } from '@/i18n/strings/team';
 import { showToast } from '@/stores/shared/toast';
-import { changeMember, resendInvitation, useChangeMember } from '@/stores/company/team';
+import { changeMember, resendInvitation } from '@/stores/company/team';
 import { useMemberWords } from './MemberRow';
 import { RoleChoice } from './RoleChoice';
 
@@ -22,7 +22,8 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   const { userId, email, status, invitationProblem: problem } = member;
   const words = useStrings(teamStrings);
   const { isSelf, name, roleAndStatus } = useMemberWords(member);
-  const { isPending, error, mutate } = useChangeMember(userId);
+  const update = (change: MemberChange): Promise<void> => changeMember(userId, change);
+  const { isPending, error, mutate } = useMutation({ mutationFn: update });
   const [question, setQuestion] = useState<(Question & { change: MemberChange }) | null>(null);
   const [isRenaming, setRenaming] = useState(false);
   const resend = useMutation({
@@ -40,7 +41,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
 
   if (question) {
     const { change, ...wording } = question;
-    return <ConfirmAction {...wording} action={() => changeMember(userId, change)} onClose={onClose} />;
+    return <ConfirmAction {...wording} action={() => update(change)} onClose={onClose} />;
   }
 
   if (isRenaming) {
@@ -50,7 +51,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
         title={words.rename}
         help={words.renameHelp}
         displayName={member.displayName}
-        save={({ displayName }) => changeMember(userId, { displayName })}
+        save={({ displayName }) => update({ displayName })}
         onClose={onClose}
       />
     );
@@ -76,13 +77,13 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
             label={words.takesNewClients}
             sublabel={words.takesNewClientsHelp}
             value={member.takesNewClients}
-            save={(takesNewClients) => changeMember(userId, { takesNewClients })}
+            save={(takesNewClients) => update({ takesNewClients })}
           />
           <SavedSwitchRow
             label={words.away}
             sublabel={words.awayHelp}
             value={member.away}
-            save={(away) => changeMember(userId, { away })}
+            save={(away) => update({ away })}
           />
         </RowGroup>
       )}

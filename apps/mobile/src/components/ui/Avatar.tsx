@@ -2,7 +2,7 @@ import IconUser from '@tabler/icons-react-native/IconUser';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius } from '@/theme';
+import { CENTRED, radius } from '@/theme';
 import { avatarFills } from '@/theme/colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -47,5 +47,5 @@ export function Avatar({ name, url, size = 48 }: AvatarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  disc: { borderRadius: radius.full, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  disc: { ...CENTRED, borderRadius: radius.full, overflow: 'hidden' },
 });

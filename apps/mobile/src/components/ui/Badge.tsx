@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { radius, useTheme, type ColorRole } from '@/theme';
+import { radius, ROW, useTheme, type ColorRole } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -34,11 +34,10 @@ export function Badge({ label, tone = 'danger', icon, wraps, style, ...rest }: B
 
 const styles = StyleSheet.create({
   badge: {
+    ...ROW,
     minHeight: 20,
     minWidth: 20,
     flexShrink: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
     paddingHorizontal: 6,

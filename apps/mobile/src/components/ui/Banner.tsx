@@ -3,7 +3,7 @@ import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings, useStrings } from '@/i18n';
-import { space, TOUCH_TARGET, useTheme, type ColorRole } from '@/theme';
+import { ROW, space, TOUCH_TARGET, useTheme, type ColorRole } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,14 +47,7 @@ export function Banner({ tone, icon, message, onPress }: BannerProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: 6,
-  },
+  strip: { ...ROW, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 6 },
   pressable: { minHeight: TOUCH_TARGET },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radius, space, TOUCH_TARGET, useTheme, type ColorRole } from '@/theme';
+import { radius, ROW, space, TOUCH_TARGET, useTheme, type ColorRole } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -17,6 +17,8 @@ const LOOKS = {
   danger: { fill: 'dangerFill', ink: 'onFill' },
   outline: { rim: 'rule', ink: 'body' },
   text: { ink: 'accentText' },
+  /** As `text`, but small: for an action beside the thing that it acts on. */
+  inline: { ink: 'accentText' },
   dangerText: { ink: 'dangerText' },
 } satisfies Record<string, Look>;
 
@@ -29,7 +31,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, variant = 'primary', size = 'medium', icon, busy, disabled, style, ...rest } = props;
+  const { label, variant = 'primary', size, icon, busy, disabled, style, ...rest } = props;
   const { colors } = useTheme();
   const { fill, rim, ink }: Look = LOOKS[variant];
   return (
@@ -40,7 +42,7 @@ export function Button(props: ButtonProps): ReactElement {
       {...rest}
       style={[
         styles.button,
-        styles[size],
+        styles[size ?? (variant === 'inline' ? 'small' : 'medium')],
         fill && { backgroundColor: colors[fill] },
         rim && { borderWidth: 1, borderColor: colors[rim] },
         disabled && styles.disabled,
@@ -57,10 +59,9 @@ export function Button(props: ButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
+    ...ROW,
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     borderRadius: radius.sm,

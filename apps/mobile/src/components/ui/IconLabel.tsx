@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { ROW, space } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Text, type TextProps } from './Text';
 
@@ -28,6 +28,6 @@ export function IconLabel({
 }
 
 const styles = StyleSheet.create({
-  note: { maxWidth: '100%', flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  note: { ...ROW, maxWidth: '100%', flexShrink: 1, gap: space.xs },
   text: { flexShrink: 1 },
 });

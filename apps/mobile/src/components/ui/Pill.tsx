@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
+import { radius, ROW, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { vibrate } from '@/utils/vibrate';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -45,8 +45,7 @@ export function Pill(props: PillProps): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...ROW,
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 10,

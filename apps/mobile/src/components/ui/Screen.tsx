@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings, useStrings } from '@/i18n';
-import { space, themedStyles } from '@/theme';
+import { ROW, space, themedStyles } from '@/theme';
 import { Text } from './Text';
 import { IconButton } from './Touchable';
 
@@ -19,8 +19,6 @@ export function Screen({ style, ...rest }: ViewProps): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({ page: { flex: 1, backgroundColor: colors.page } }));
-
 interface TabHeaderProps {
   title: string;
   /** Sits right after the title, as the unanswered count does. */
@@ -29,10 +27,11 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, accessory, actions }: TabHeaderProps): ReactElement {
+  const styles = useStyles();
   return (
-    <View style={tabHeaderStyles.header}>
-      <View style={tabHeaderStyles.lead}>
-        <Text role="heading" variant="title" color="title">
+    <View style={styles.tabHeader}>
+      <View style={styles.lead}>
+        <Text role="heading" variant="title">
           {title}
         </Text>
         {accessory}
@@ -41,18 +40,6 @@ export function TabHeader({ title, accessory, actions }: TabHeaderProps): ReactE
     </View>
   );
 }
-
-const tabHeaderStyles = StyleSheet.create({
-  header: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.lg,
-    paddingRight: space.xs,
-    paddingVertical: space.xs,
-  },
-  lead: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-});
 
 interface PushedHeaderProps {
   title: string;
@@ -64,33 +51,35 @@ interface PushedHeaderProps {
 }
 
 export function PushedHeader({ title, subtitle, leading, actions, onBack }: PushedHeaderProps): ReactElement {
-  const styles = usePushedHeaderStyles();
+  const styles = useStyles();
   const common = useStrings(commonStrings);
   return (
-    <View style={styles.header}>
-      <IconButton glyph={IconChevronLeft} label={common.back} onPress={onBack} />
+    <View style={styles.pushedHeader}>
+      <IconButton glyph={IconChevronLeft} color="title" label={common.back} onPress={onBack} />
       {leading}
       <View style={styles.titles}>
-        <Text role="heading" variant="headerTitle" color="title" numberOfLines={1}>
+        <Text role="heading" variant="headerTitle" numberOfLines={1}>
           {title}
         </Text>
-        {subtitle && typeof subtitle === 'string' ? (
-          <Text variant="caption" color="secondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        ) : (
-          subtitle || null
-        )}
+        {subtitle}
       </View>
       {actions}
     </View>
   );
 }
 
-const usePushedHeaderStyles = themedStyles(({ colors }) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  tabHeader: {
+    ...ROW,
+    minHeight: 52,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.xs,
+  },
+  lead: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: space.sm },
+  pushedHeader: {
+    ...ROW,
     padding: space.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.rule,

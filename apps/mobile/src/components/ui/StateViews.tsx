@@ -1,8 +1,8 @@
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { commonStrings, useStrings } from '@/i18n';
-import { space, useTheme } from '@/theme';
+import { commonStrings, describeProblem, useStrings } from '@/i18n';
+import { CENTRED, space, useTheme } from '@/theme';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -21,7 +21,7 @@ export function EmptyView({ icon, title, help, children }: EmptyViewProps): Reac
       <Icon glyph={icon} size={48} />
       {/* One run of text, so that it is read, found and copied as the sentences that it is. */}
       <Text variant="help" color="secondary" align="center" style={styles.words}>
-        <Text variant="heading" color="title" align="center" style={styles.title}>
+        <Text variant="heading" align="center" style={styles.title}>
           {title}
         </Text>
         {help ? `\n${help}` : null}
@@ -31,13 +31,18 @@ export function EmptyView({ icon, title, help, children }: EmptyViewProps): Reac
   );
 }
 
-export function ErrorView({ message, onRetry }: { message: string; onRetry: () => void }): ReactElement {
+interface ErrorViewProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorView({ error, onRetry }: ErrorViewProps): ReactElement {
   const common = useStrings(commonStrings);
   return (
     <View style={styles.centre}>
       <Icon glyph={IconAlertCircle} size={32} color="dangerText" />
       <Text role="alert" variant="help" align="center" style={styles.words}>
-        {message}
+        {describeProblem(error)}
       </Text>
       <Button variant="text" label={common.retry} onPress={onRetry} />
     </View>
@@ -54,8 +59,13 @@ export function LoadingView(): ReactElement {
   );
 }
 
+/** In the place of something that has not come yet. */
+export function LoadingOrError({ error, onRetry }: ErrorViewProps): ReactElement {
+  return error ? <ErrorView error={error} onRetry={onRetry} /> : <LoadingView />;
+}
+
 const styles = StyleSheet.create({
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xl },
+  centre: { ...CENTRED, flexGrow: 1, gap: space.md, padding: space.xl },
   words: { maxWidth: 300 },
   title: { lineHeight: 32 },
 });

@@ -26,9 +26,20 @@ const useInks = themedStyles(({ colors }) =>
   Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
 );
 
+/** Headings stand out and small print recedes, unless given a colour. */
+const USUAL_COLORS: Partial<Record<TextVariant, ColorRole>> = {
+  hero: 'title',
+  title: 'title',
+  heading: 'title',
+  headerTitle: 'title',
+  name: 'title',
+  footnote: 'secondary',
+  caption: 'secondary',
+};
+
 export function Text({
   variant = 'body',
-  color = 'body',
+  color = USUAL_COLORS[variant] ?? 'body',
   align = 'left',
   style,
   ...rest

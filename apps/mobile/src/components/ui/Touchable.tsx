@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TOUCH_TARGET, type ColorRole } from '@/theme';
+import { CENTRED, TOUCH_TARGET, type ColorRole } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -11,8 +11,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({ style, role = 'button', ...rest }: TouchableProps): ReactElement {
   return <Pressable {...rest} role={role} style={({ pressed }) => [style, pressed && styles.pressed]} />;
 }
-
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   glyph: Glyph;
@@ -25,17 +23,18 @@ export function IconButton({
   glyph,
   label,
   size = 22,
-  color = 'title',
+  color,
   style,
   ...rest
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} {...rest} style={[iconButtonStyles.target, style]}>
+    <Touchable aria-label={label} {...rest} style={[styles.target, style]}>
       <Icon glyph={glyph} size={size} color={color} />
     </Touchable>
   );
 }
 
-const iconButtonStyles = StyleSheet.create({
-  target: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  target: { ...CENTRED, width: TOUCH_TARGET, height: TOUCH_TARGET },
 });

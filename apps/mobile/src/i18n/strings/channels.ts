@@ -1,4 +1,4 @@
-import { defineStrings } from '@/i18n';
+import { defineStrings, type Question } from '@/i18n';
 
 export const channelStrings = defineStrings({
   en: {
@@ -49,10 +49,12 @@ export const channelStrings = defineStrings({
     businessAccountSaved: 'Subscribed to the business account',
     replace: 'Replace token',
     reconnect: 'Reconnect',
-    disconnect: 'Disconnect',
-    disconnectTitle: (name: string): string => `Disconnect ${name}?`,
-    disconnectMessage:
-      'New messages stop arriving and replies cannot be sent. Its conversations stay, and clients who are waiting keep waiting.',
+    disconnect: (name: string): Question => ({
+      title: `Disconnect ${name}?`,
+      message:
+        'New messages stop arriving and replies cannot be sent. Its conversations stay, and clients who are waiting keep waiting.',
+      confirmLabel: 'Disconnect',
+    }),
     channelDown: (names: string, count: number): string =>
       `${names} ${count === 1 ? 'has' : 'have'} a connection error. Open Channels to fix it.`,
   },
@@ -102,10 +104,12 @@ export const channelStrings = defineStrings({
     businessAccountSaved: 'Suscripción a la cuenta de empresa hecha',
     replace: 'Cambiar token',
     reconnect: 'Volver a conectar',
-    disconnect: 'Desconectar',
-    disconnectTitle: (name) => `¿Desconectar ${name}?`,
-    disconnectMessage:
-      'Dejarán de llegar mensajes y no se podrán enviar respuestas. Sus conversaciones se conservan y los clientes que esperan siguen esperando.',
+    disconnect: (name) => ({
+      title: `¿Desconectar ${name}?`,
+      message:
+        'Dejarán de llegar mensajes y no se podrán enviar respuestas. Sus conversaciones se conservan y los clientes que esperan siguen esperando.',
+      confirmLabel: 'Desconectar',
+    }),
     channelDown: (names, count) =>
       `${names} ${count === 1 ? 'tiene' : 'tienen'} un error de conexión. Abre Canales para resolverlo.`,
   },

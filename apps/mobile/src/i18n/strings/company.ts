@@ -1,5 +1,4 @@
-import { defineStrings } from '@/i18n';
-import type { Question } from './team';
+import { defineStrings, type Question } from '@/i18n';
 
 export const companyStrings = defineStrings({
   en: {

@@ -1,4 +1,4 @@
-import { defineStrings, plural } from '@/i18n';
+import { defineStrings, plural, type Question } from '@/i18n';
 
 export const conversationStrings = defineStrings({
   en: {
@@ -15,9 +15,11 @@ export const conversationStrings = defineStrings({
     reacted: (emoji: string): string => `Reacted with ${emoji}`,
     retry: 'Retry',
     discard: 'Discard',
-    resendTitle: 'Send it again?',
-    resendHelp: 'The first attempt may have gone through, so the client may get it twice.',
-    resend: 'Send again',
+    resend: {
+      title: 'Send it again?',
+      message: 'The first attempt may have gone through, so the client may get it twice.',
+      confirmLabel: 'Send again',
+    },
     markedBy: (name: string): string => `${name} marked “No reply needed”`,
     undone: 'Undone',
     undo: 'Undo',
@@ -59,12 +61,14 @@ export const conversationStrings = defineStrings({
     call: 'Call',
     cannotCall: (phone: string): string => `This device cannot make calls. The number is ${phone}.`,
     more: 'More actions',
-    erase: 'Erase',
     eraseClient: 'Erase this client',
     eraseWhen: 'For a client who asks to be forgotten',
-    eraseTitle: (name: string): string => `Erase ${name}?`,
-    eraseHelp:
-      'Their details, messages and files are removed from the server and from every phone. Past figures stay, with no name or words. This cannot be undone.',
+    erase: (name: string): Question => ({
+      title: `Erase ${name}?`,
+      message:
+        'Their details, messages and files are removed from the server and from every phone. Past figures stay, with no name or words. This cannot be undone.',
+      confirmLabel: 'Erase',
+    }),
     erased: 'Conversation erased',
   },
   es: {
@@ -81,9 +85,11 @@ export const conversationStrings = defineStrings({
     reacted: (emoji) => `Reaccionó con ${emoji}`,
     retry: 'Reintentar',
     discard: 'Descartar',
-    resendTitle: '¿Enviarla otra vez?',
-    resendHelp: 'Puede que el primer intento llegara, así que el cliente podría recibirla dos veces.',
-    resend: 'Enviar otra vez',
+    resend: {
+      title: '¿Enviarla otra vez?',
+      message: 'Puede que el primer intento llegara, así que el cliente podría recibirla dos veces.',
+      confirmLabel: 'Enviar otra vez',
+    },
     markedBy: (name) => `${name} marcó «No requiere respuesta»`,
     undone: 'Deshecho',
     undo: 'Deshacer',
@@ -125,12 +131,14 @@ export const conversationStrings = defineStrings({
     call: 'Llamar',
     cannotCall: (phone) => `Este dispositivo no puede hacer llamadas. El número es ${phone}.`,
     more: 'Más acciones',
-    erase: 'Borrar',
     eraseClient: 'Borrar este cliente',
     eraseWhen: 'Para un cliente que pide que se borren sus datos',
-    eraseTitle: (name) => `¿Borrar a ${name}?`,
-    eraseHelp:
-      'Sus datos, mensajes y archivos se eliminan del servidor y de todos los teléfonos. Las cifras pasadas se conservan, sin nombre ni texto. No se puede deshacer.',
+    erase: (name) => ({
+      title: `¿Borrar a ${name}?`,
+      message:
+        'Sus datos, mensajes y archivos se eliminan del servidor y de todos los teléfonos. Las cifras pasadas se conservan, sin nombre ni texto. No se puede deshacer.',
+      confirmLabel: 'Borrar',
+    }),
     erased: 'Conversación borrada',
   },
 });

@@ -2,8 +2,6 @@ import { defineStrings, plural } from '@/i18n';
 
 export const queueStrings = defineStrings({
   en: {
-    copy: 'Copy text',
-    copied: 'Copied',
     sendNow: 'Send now',
     cancelSending: 'Cancel sending',
     heldBack: 'Waits for the earlier reply. Retry or discard that one.',
@@ -38,8 +36,6 @@ export const queueStrings = defineStrings({
     photoCount: (count: number): string => plural(count, 'photo', 'photos'),
   },
   es: {
-    copy: 'Copiar texto',
-    copied: 'Copiado',
     sendNow: 'Enviar ahora',
     cancelSending: 'Cancelar envío',
     heldBack: 'Espera a la respuesta anterior. Reinténtala o descártala.',

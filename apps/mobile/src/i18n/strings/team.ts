@@ -1,10 +1,4 @@
-import { defineStrings } from '@/i18n';
-
-export interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-}
+import { defineStrings, type Question } from '@/i18n';
 
 export const teamStrings = defineStrings({
   en: {

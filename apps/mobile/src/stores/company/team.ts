@@ -1,5 +1,5 @@
 import type { Invitation, Member, MemberChange, ShareOutResult } from '@sales-chat/core';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { throttle } from 'es-toolkit/function/throttle';
 import { request } from '@/services/api/client';
 import { useInbox } from '@/stores/inbox/inbox';
@@ -38,10 +38,6 @@ export function keepWaitingCountsCurrent(): Unsubscribe {
     stopListening();
     refreshSoon.cancel();
   };
-}
-
-export function useChangeMember(userId: string): UseMutationResult<void, Error, MemberChange> {
-  return useMutation({ mutationFn: (change) => changeMember(userId, change) });
 }
 
 /** The ids of members whose names differ at most in letter case, accents, spaces or punctuation. */

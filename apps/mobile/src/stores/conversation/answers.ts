@@ -1,10 +1,4 @@
-import {
-  fillTemplate,
-  type ConversationRow,
-  type DismissalReason,
-  type Message,
-  type Template,
-} from '@sales-chat/core';
+import { fillTemplate, type ConversationRow, type Message, type Template } from '@sales-chat/core';
 import { getStrings } from '@/i18n';
 import { queueStrings } from '@/i18n/strings/queue';
 import { historyOf } from './histories';
@@ -99,14 +93,6 @@ export async function markNoReplyNeeded(row: ConversationRow, seenSeq: number): 
 
 export async function undoDismissal(conversationId: string, dismissalId: string): Promise<void> {
   if (await queueOnce(conversationId, { kind: 'undo', dismissalId })) vibrate('tap');
-}
-
-export async function giveReason(
-  conversationId: string,
-  dismissalId: string,
-  reason: DismissalReason | null,
-): Promise<void> {
-  await queueOnce(conversationId, { kind: 'reason', dismissalId, reason });
 }
 
 /** A retry is a new answer: it covers what its author has read since the first try. */

@@ -46,10 +46,6 @@ export function draftedIds(): string[] {
   return [...useDrafts.getState().drafts].flatMap(([id, draft]) => (isBlank(draft) ? [] : id));
 }
 
-export function countDrafts(): number {
-  return draftedIds().length;
-}
-
 export function isBlank(content: ReplyContent): boolean {
   return content.text.trim() === '' && filesOf(content).length === 0;
 }

@@ -11,7 +11,7 @@ import {
   type Role,
   type TimeZonePlace,
 } from '@sales-chat/core';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 import * as z from 'zod/mini';
 import { getStrings, problemCode } from '@/i18n';
@@ -98,10 +98,6 @@ async function acceptInvitation(): Promise<void> {
 
 export async function saveProfile(change: ProfileChange): Promise<void> {
   setMe(await request('PATCH', '/me', { body: change }));
-}
-
-export function useSaveProfile(): UseMutationResult<void, Error, ProfileChange> {
-  return useMutation({ mutationFn: saveProfile });
 }
 
 export async function createCompany(name: string, timeZone = phoneTimeZone()): Promise<void> {

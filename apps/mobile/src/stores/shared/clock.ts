@@ -1,4 +1,6 @@
 import { create } from 'zustand';
+import { useLanguage } from '@/i18n';
+import { formatDayAndClock } from '@/i18n/time';
 
 const TICK_MS = 1000;
 
@@ -20,6 +22,12 @@ export function setClockOffset(offset: number): void {
 /** Renders again only when `derive` gives something new, so have it return a string, number or boolean. */
 export function useServerClock<T>(derive: (now: number) => T): T {
   return useTicks(() => derive(Math.floor(serverNow() / TICK_MS) * TICK_MS));
+}
+
+/** Such as "Yesterday, 9:30", which changes at midnight. Empty with no time. */
+export function useDayAndClock(time: string | null | undefined): string {
+  const language = useLanguage();
+  return useServerClock((now) => (time ? formatDayAndClock(time, now, language) : ''));
 }
 
 /** Rounded down to a whole minute, so that a badge renders once a minute. */

@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { VERBATIM } from '@/components/forms/Form';
 import { TextField } from '@/components/forms/TextField';
 import { Row, RowGroup } from '@/components/shared/Row';
-import { Sheet } from '@/components/shared/Sheet';
 import { ErrorView } from '@/components/ui';
-import { describeProblem, useStrings } from '@/i18n';
+import { useStrings } from '@/i18n';
 import { companyStrings } from '@/i18n/strings/company';
 import { phoneTimeZone, useTimeZones } from '@/stores/session/profile';
 import { foldText } from '@/utils/foldText';
@@ -29,22 +28,12 @@ function findZones(typed: string, places: TimeZonePlace[]): TimeZonePlace[] {
 const nameKnownHere = ({ name, aliases }: TimeZonePlace): string =>
   [name, ...aliases].find(timeZoneNamed) ?? name;
 
-interface TimeZoneSheetProps {
+interface TimeZoneSearchProps {
   value: string;
   onPick: (zone: string) => void;
-  onClose: () => void;
 }
 
-export function TimeZoneSheet({ value, onPick, onClose }: TimeZoneSheetProps): ReactElement {
-  const { labels } = useStrings(companyStrings);
-  return (
-    <Sheet title={labels.timeZone} onClose={onClose}>
-      <ZoneSearch value={value} onPick={onPick} />
-    </Sheet>
-  );
-}
-
-function ZoneSearch({ value, onPick }: Omit<TimeZoneSheetProps, 'onClose'>): ReactElement {
+export function TimeZoneSearch({ value, onPick }: TimeZoneSearchProps): ReactElement {
   const words = useStrings(companyStrings);
   const { data: places, error, refetch } = useTimeZones();
   const [typed, setTyped] = useState('');
@@ -58,7 +47,6 @@ function ZoneSearch({ value, onPick }: Omit<TimeZoneSheetProps, 'onClose'>): Rea
     <>
       <TextField
         {...VERBATIM}
-        inSheet
         label={words.findZone}
         value={typed}
         onChangeText={setTyped}
@@ -75,7 +63,7 @@ function ZoneSearch({ value, onPick }: Omit<TimeZoneSheetProps, 'onClose'>): Rea
           />
         ))}
       </RowGroup>
-      {error && <ErrorView message={describeProblem(error)} onRetry={() => void refetch()} />}
+      {error && <ErrorView error={error} onRetry={() => void refetch()} />}
     </>
   );
 }
