@@ -1,4 +1,4 @@
-export type { ColorRole, Colors } from './colors';
+export type { ColorRole } from './colors';
 export { fonts } from './fonts';
 export * from './typography';
 export * from './useTheme';

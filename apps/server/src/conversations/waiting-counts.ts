@@ -33,7 +33,7 @@ export async function lockWaitingCounts(tx: Database, companyIds: string[]): Pro
 }
 
 /** One holder's count, or with null the whole company's. */
-export function countFor(counts: HolderCount[], holder: string | null): WaitingCount {
+function countFor(counts: HolderCount[], holder: string | null): WaitingCount {
   const own = counts.filter((count) => holder === null || count.holder === holder);
   return {
     unansweredCount: own.reduce((sum, { waiting }) => sum + waiting, 0),

@@ -4,7 +4,7 @@ import type { ChatMessage } from '@sales-chat/stand-in/simulation';
 import type { AccountKey, Client } from '@sales-chat/stand-in/webhooks';
 
 export type { AccountKey, ChatMessage, Outcome, Refusal };
-export { postWebhook, signedRequest, webhooksFrom } from './webhook-bodies.ts';
+export { postWebhook, webhooksFrom } from './webhook-bodies.ts';
 
 interface TestFile {
   mime: string;

@@ -43,7 +43,7 @@ const closedDates = z
   .overwrite((dates) => [...new Set(dates)].sort())
   .max(MAX_CLOSED_DATES, failsWith('invalid_closed_dates'));
 
-export const delayMinutes = z
+const delayMinutes = z
   .int(failsWith('invalid_delay'))
   .min(1, failsWith('invalid_delay'))
   .max(MAX_DELAY_MINUTES, failsWith('invalid_delay'))

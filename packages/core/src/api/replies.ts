@@ -4,7 +4,7 @@ import { clientId, failsWith, seenPosition, storableText } from './fields.ts';
 import { attachment } from './messages.ts';
 import { templateChoice } from './templates.ts';
 
-export const replyText = z
+const replyText = z
   .string()
   .overwrite((text) => storableText(text).trim())
   .refine((text) => countCharacters(text) <= MAX_REPLY_CHARACTERS, failsWith('reply_too_long'));

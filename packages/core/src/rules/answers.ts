@@ -53,7 +53,7 @@ export interface Verdict {
 }
 
 /** The state when no client message is waiting: the latest standing answer decides it. */
-export function settledBy(latest: Answer | undefined): AnswerState {
+function settledBy(latest: Answer | undefined): AnswerState {
   const reply = latest?.kind === 'reply' ? latest : undefined;
   const dismissal = latest?.kind === 'dismissal' ? latest : undefined;
   return {

@@ -67,7 +67,7 @@ function AddDatesForm({ dates, onChange }: ClosedDatesProps): ReactElement {
   const first = parseDate(typedFirst, language, today);
   const last = parseDate(typedLast, language, first ?? today);
   const hasLast = typedLast.trim() !== '';
-  const length = first ? dayjs(last ?? first).diff(first, 'day') + 1 : 0;
+  const length = first ? Math.min(dayjs(last ?? first).diff(first, 'day'), MAX_CLOSED_DATES) + 1 : 0;
   const added = Array.from({ length }, (_, days) => dayjs(first).add(days, 'day').format('YYYY-MM-DD'));
   const all = [...new Set([...dates, ...added])].sort();
 

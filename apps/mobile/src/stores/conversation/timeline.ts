@@ -31,7 +31,7 @@ interface EntryLayout {
 export type TimelineItem = Entry & EntryLayout;
 
 /** The queued actions that the history does not show yet. */
-export function unconfirmed(history: History, actions: readonly QueuedAction[]): QueuedAction[] {
+function unconfirmed(history: History, actions: readonly QueuedAction[]): QueuedAction[] {
   const confirmed = new Set([...history.messages, ...history.dismissals].map(({ clientId }) => clientId));
   return actions.filter(({ clientId }) => !confirmed.has(clientId));
 }

@@ -9,7 +9,7 @@ import { build } from '../../../../../scripts/lib/set-up.mjs';
 const FOLDER = path.join(root, 'test-output/command');
 
 /** The bundled command, as operators run it, with a stub for the web app. */
-export const COMMAND = path.join(FOLDER, 'server/main.js');
+const COMMAND = path.join(FOLDER, 'server/main.js');
 
 export function buildCommand() {
   build('build:server');
