@@ -11,7 +11,7 @@ import type { OutgoingCall } from '../../src/adapters/shared/adapter.ts';
 import type { ChannelEvent } from '../../src/adapters/shared/events.ts';
 import { ChannelRegistry, createAdapter } from '../../src/adapters/registry.ts';
 import { hasValidSignature } from '../../src/adapters/shared/api.ts';
-import type { Settings } from '../../src/settings/settings.ts';
+import { readSettings } from '../../src/settings/settings.ts';
 import { fakeApi } from '../support/fake-api.ts';
 import { standInClient, webhooksFrom } from '../support/stand-in.ts';
 import { tempDir } from '../support/temp-dir.ts';
@@ -163,7 +163,7 @@ test('its memory is bounded: the oldest files go first', () => {
 
 test('social_dm knows the account of each token, so one token can connect two accounts', async () => {
   const { adapter } = await start('social_dm');
-  const settings = { mode: 'local', channels: {} } as Settings;
+  const settings = readSettings({});
   for (const accountRef of ['oak', 'ash: ñ/1']) {
     const account = new ChannelRegistry(settings, () => '').account('social_dm', accountRef, 'x');
     expect(await adapter.connect(account, signal)).toMatchObject({ displayName: `@stand_in_${accountRef}` });
