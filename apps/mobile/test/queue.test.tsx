@@ -144,7 +144,7 @@ test('a reply over 24 hours old is listed as unsent with the one after it, and h
   await screen.findByText('It follows a reply that was not sent.');
   await send('New offer');
   await waitFor(async () => expect(await client.received()).toEqual(['New offer']));
-  fireEvent.press(screen.getAllByRole('button', { name: 'Send now' })[0]);
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Send now', disabled: false }))[0]);
   await waitFor(async () => expect(await client.received()).toEqual(['New offer', 'Old offer']));
 });
 

@@ -68,6 +68,7 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
       </Touchable>
       {action && (
         <Button
+          guarded
           variant="text"
           label={action.label}
           onPress={() => {

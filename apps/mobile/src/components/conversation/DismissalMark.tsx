@@ -37,6 +37,7 @@ export function DismissalMark({ dismissal, isLatestAnswer, isUndoing }: Dismissa
       {isUndoing && <CancelQueued of={id} />}
       {isLatestAnswer && !note && (
         <Button
+          guarded
           variant="inline"
           label={strings.undo}
           onPress={() => void undoDismissal(conversationId, id)}
@@ -60,6 +61,7 @@ export function QueuedDismissalMark({ action }: { action: QueuedDismissal }): Re
       {/* Once a request has left, only the server can take it back. */}
       {(failure || !attempted) && (
         <Button
+          guarded
           variant="inline"
           label={failure ? strings.discard : strings.undo}
           onPress={() => void removeAction(clientId)}

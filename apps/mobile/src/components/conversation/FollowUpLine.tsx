@@ -65,7 +65,7 @@ export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLine
         {failedAction && (
           <Button variant="inline" label={retry} onPress={() => void retryAction(failedAction)} />
         )}
-        <Button variant="inline" label={strings.done} onPress={end} />
+        <Button guarded variant="inline" label={strings.done} onPress={end} />
         {children}
       </View>
     </View>

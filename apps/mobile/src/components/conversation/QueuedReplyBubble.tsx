@@ -44,6 +44,7 @@ export function QueuedReplyBubble({ reply }: { reply: QueuedReply }): ReactEleme
           {/* Once a request has left, the client may have it. */}
           {!failure && !attempted && (
             <Button
+              guarded
               variant="inline"
               label={strings.cancelSending}
               onPress={() => void cancelReply(clientId)}
@@ -97,6 +98,7 @@ export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
   return (
     <View style={styles.actions}>
       <Button
+        guarded
         variant="dangerText"
         size="small"
         label={strings.discard}
@@ -111,6 +113,7 @@ export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
       ) : null}
       {canWork && (
         <Button
+          guarded
           variant="inline"
           label={isSetAside(code) ? queueWords.sendNow : strings.retry}
           onPress={() => void retryAction(reply)}

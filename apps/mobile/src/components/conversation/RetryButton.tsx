@@ -26,6 +26,7 @@ export function RetryButton({ message }: { message: Message }): ReactElement | n
   return (
     <>
       <Button
+        guarded
         variant="inline"
         icon={IconRefresh}
         label={strings.retry}
@@ -47,5 +48,7 @@ export function CancelQueued({ of: id }: { of: string }): ReactElement | null {
     ),
   );
   if (!queued || queued.attempted) return null;
-  return <Button variant="inline" label={cancel} onPress={() => void removeAction(queued.clientId)} />;
+  return (
+    <Button guarded variant="inline" label={cancel} onPress={() => void removeAction(queued.clientId)} />
+  );
 }

@@ -147,7 +147,7 @@ function SavedReplyRow({ reply, lines, onPress, onEdit }: SavedReplyRowProps): R
   const strings = useStrings(composerStrings);
   return (
     <View style={styles.row}>
-      <Touchable onPress={onPress} style={styles.words}>
+      <Touchable guarded onPress={onPress} style={styles.words}>
         <Text variant="previewStrong" color="title" numberOfLines={1}>
           {reply.title}
         </Text>

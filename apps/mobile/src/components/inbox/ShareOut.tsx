@@ -76,6 +76,7 @@ function Plan({ from, onClose }: { from: string | null; onClose: () => void }): 
       </RowGroup>
       <RequestError error={sharing.error} />
       <Button
+        guarded
         label={strings.shareOutCount(plan.moved)}
         busy={sharing.isPending}
         onPress={() => sharing.mutate()}

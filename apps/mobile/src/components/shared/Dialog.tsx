@@ -42,8 +42,9 @@ export function Dialog(props: DialogProps): ReactElement {
           </ScrollView>
           <View style={styles.actions}>
             <Button variant="inline" label={common.cancel} onPress={onCancel} />
-            {other && <Button variant="inline" {...other} />}
+            {other && <Button guarded variant="inline" {...other} />}
             <Button
+              guarded
               variant={destructive ? 'dangerText' : 'text'}
               size="small"
               label={confirmLabel}

@@ -19,6 +19,7 @@ export interface RowProps {
   /** Makes the row one option of several, with a tick when true. */
   selected?: boolean;
   disabled?: boolean;
+  guarded?: boolean;
   onPress?: () => void;
 }
 
@@ -50,6 +51,7 @@ export function Row(props: RowProps): ReactElement {
       role={isOption ? 'radio' : 'button'}
       aria-checked={selected}
       disabled={disabled}
+      guarded={props.guarded}
       onPress={onPress}
       style={styles.row}
     >

@@ -7,12 +7,19 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useEffect, useLayoutEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InSheetContext } from '@/components/forms/TextField';
-import { IconButton, Text } from '@/components/ui';
+import { IconButton, TakesTaps, Text } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { useCoversScreen } from '@/stores/shared/overlays';
 import { hideToast } from '@/stores/shared/toast';
@@ -40,6 +47,9 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
+  const isLeaving = useRef(false);
+  // Its content is still drawn while it slides away, and would take a second choice.
+  const takesTaps = useCallback(() => modal.current !== null && !isLeaving.current, []);
 
   useLayoutEffect(() => {
     const sheet = modal.current;
@@ -75,6 +85,8 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
       backgroundComponent={null}
       handleComponent={Handle}
       style={styles.sheet}
+      onAnimate={(_from, to) => (isLeaving.current = to < 0)}
+      onChange={(index) => (isLeaving.current = index < 0)}
       // Once unmounted it slides away by itself, and must not then close a sheet that has opened since.
       onDismiss={() => modal.current && onClose()}
     >
@@ -93,7 +105,9 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
             </Text>
             <IconButton glyph={IconX} label={common.close} onPress={onClose} />
           </View>
-          <InSheetContext value={true}>{children}</InSheetContext>
+          <InSheetContext value={true}>
+            <TakesTaps value={takesTaps}>{children}</TakesTaps>
+          </InSheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

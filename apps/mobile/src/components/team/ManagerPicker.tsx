@@ -41,6 +41,7 @@ export function ManagerPicker(props: ManagerPickerProps): ReactElement {
       {members ? (
         <RowGroup>
           <Row
+            guarded
             label={nobodyLabel}
             leading={
               <View style={styles.nobody}>
@@ -52,6 +53,7 @@ export function ManagerPicker(props: ManagerPickerProps): ReactElement {
           />
           {members.map((member) => (
             <Row
+              guarded
               key={member.userId}
               label={member.displayName}
               sublabel={common.roles[member.role] + (alike.has(member.userId) ? `\n${member.email}` : '')}
