@@ -95,3 +95,56 @@ test('with hours set it offers the next opening, and any day and time can be cho
 
   await expect.poll(followUp).toMatchObject({ dueAt: `${later.slice(0, 10)}T16:00:00.000Z` });
 });
+
+test('a second tap on a time sets it once, and an edit keeps its time', async () => {
+  const { ann, client, phone, followUp } = await openConversation();
+  await phone.send('I’ll check');
+  await phone.button('Remind me').click();
+
+  await phone.button(/^In 3 hours/).evaluate(async (choice: HTMLElement) => {
+    choice.click();
+    await new Promise((resolve) => setTimeout(resolve, 60));
+    choice.click();
+  });
+
+  await expect.poll(followUp).not.toBeNull();
+  const { dueAt } = await followUp();
+  await phone.dialog('Remind me').waitFor({ state: 'detached' });
+  await phone.button(/^Follow-up: /).click();
+  await phone.field('Note (optional)').fill('Oak');
+  await phone.button(/^Keep the time/).click();
+  await expect.poll(followUp).toMatchObject({ dueAt, note: 'Oak' });
+
+  await phone.dialog('Remind me').waitFor({ state: 'detached' });
+  await phone.button(/^Follow-up: /).click();
+  await phone.field('Note (optional)').fill('Pine');
+  await phone.button('Choose a day and time').click();
+  await phone.button('Set follow-up').click();
+  await expect.poll(followUp).toMatchObject({ dueAt, note: 'Pine' });
+  expect((await ann.history(client.id)).followUpMarks.map(({ note }) => note)).toEqual(['Pine', 'Oak', null]);
+});
+
+test('Done on a follow-up whose answer is slow leaves the one that a colleague set since', async () => {
+  const { client, phone, followUp } = await openConversation();
+  let noteDoneTapped = () => {};
+  const isDoneTapped = new Promise<void>((resolve) => (noteDoneTapped = resolve));
+  await phone.page.route('**/follow-up', async (route) => {
+    const response = await route.fetch();
+    await isDoneTapped;
+    await route.fulfill({ response });
+  });
+  await phone.send('I’ll check');
+  await phone.button('Remind me').click();
+  await phone.button(/^In 1 hour/).click();
+  await expect.poll(followUp).toMatchObject({ byName: 'Ann' });
+  const theirs = { dueAt: new Date(Date.now() + DAY), note: 'The head’s' };
+  await stage.company.head.put(`/conversations/${client.id}/follow-up`, theirs);
+
+  const ended = phone.page.waitForResponse((response) => response.request().method() === 'DELETE');
+  await phone.button('Done').click();
+  noteDoneTapped();
+  await ended;
+
+  await phone.button(/^Follow-up: .*The head’s$/).waitFor();
+  expect(await followUp()).toMatchObject({ note: 'The head’s' });
+});

@@ -8,6 +8,7 @@ test('rows say who is away, whose window closes, and what was promised', async (
   const { head, hire, client } = stage.company;
   const ana = await hire('Ana');
   await client('Closed', { at: minutesAgo(25 * 60) });
+  await client('Social', { at: minutesAgo(25 * 60), channel: stage.company.socialDm });
   await client('Closing', { at: minutesAgo(22 * 60), assignee: ana });
   await client('Open', { at: minutesAgo(20 * 60) });
   const [due, later] = [await client('Due', { at: minutesAgo(30) }), await client('Later')];
@@ -26,12 +27,13 @@ test('rows say who is away, whose window closes, and what was promised', async (
     .poll(() => phone.rowText('Closing'))
     .toMatch(/Window closes in (2 h|1 h 5\d min)\s+Ana · away/);
   expect(await phone.rowText('Closed')).toContain('Window closed');
+  expect(await phone.rowText('Social')).not.toContain('Window');
   expect(await phone.rowText('Open')).not.toContain('Window');
   expect(await phone.rowText('Due')).toMatch(/Send the quote\s+Follow up · <?1 min/);
   expect(await phone.rowText('Later')).toContain('Follow-up: Tomorrow');
 
   await phone.page.getByRole('checkbox', { name: 'Follow-ups' }).click();
-  await expect.poll(phone.names).toEqual(['Later']);
+  await expect.poll(phone.names).toEqual(['Due', 'Later']);
 });
 
 test('case 32: after "No reply needed", the row does not show a failed reply as sent', async () => {

@@ -94,6 +94,7 @@ test('social_dm says how long a reply can still go, and when none can', async ()
   await phone.send('Sorry for the delay');
   await expect.poll(recent.received).toEqual(['Sorry for the delay']);
 
-  await phone.button('Next').click();
+  await phone.back();
+  await phone.open('Dora');
   await phone.text('Over 7 days have passed.').waitFor();
 });

@@ -8,8 +8,10 @@ const written = (...times) => times.map((createdAt, index) => ({ seq: index + 1,
 
 /** The rules read literally, one message at a time. */
 function literally(messages, answers) {
-  const covers = (answer, { seq }) =>
-    answer.kind === 'reply' ? seq <= answer.seenSeq : answer.coveredSeqs.includes(seq);
+  const covers = (answer, { seq, followUp }) =>
+    answer.kind === 'reply'
+      ? seq <= answer.seenSeq && !(followUp && answer.keepFollowUps)
+      : answer.coveredSeqs.includes(seq);
   const firstCover = (message) => answers.find((answer) => covers(answer, message));
   const earliest = (some) => (some.length > 0 ? Math.min(...some.map(({ createdAt }) => createdAt)) : null);
   const uncovered = messages.filter((message) => !firstCover(message));
@@ -19,7 +21,7 @@ function literally(messages, answers) {
     unansweredSince: earliest(uncovered),
     waitingFromSeq: uncovered[0]?.seq ?? null,
     waitingFor: uncovered.some(({ followUp }) => !followUp) ? 'client' : uncovered[0] ? 'follow_up' : null,
-    dueNote: uncovered.findLast(({ followUp }) => followUp)?.followUp.note ?? null,
+    dueFollowUps: uncovered.flatMap(({ seq, followUp }) => (followUp ? { seq, note: followUp.note } : [])),
     stats: answers
       .filter(({ kind }) => kind === 'reply')
       .map((answer) => [
@@ -44,9 +46,12 @@ const histories = fc.record({
     .array(fc.record({ createdAt: fc.nat(100_000), followUp }), { minLength: 1, maxLength: 10 })
     .map((messages) => messages.map((message, index) => ({ ...message, seq: index + 1 }))),
   answers: fc
-    .array(fc.oneof(seq, fc.uniqueArray(seq)), { maxLength: 6 })
+    .array(fc.tuple(fc.oneof(seq, fc.uniqueArray(seq)), fc.boolean()), { maxLength: 6 })
     .map((covers) =>
-      covers.map((cover, n) => (Array.isArray(cover) ? dismissal : reply)(`a${n}`, cover, 200_000 + n)),
+      covers.map(([cover, keepFollowUps], n) => ({
+        ...(Array.isArray(cover) ? dismissal : reply)(`a${n}`, cover, 200_000 + n),
+        keepFollowUps,
+      })),
     ),
 });
 const seeded = { seed: 20270104, numRuns: 2000 };
@@ -55,9 +60,9 @@ describe('the answer rules', () => {
   it('agree with their literal reading on any history', () => {
     const property = fc.property(histories, ({ messages, answers }) => {
       const { answerState, replyStats } = judge(messages, answers);
-      const { state, unansweredSince, waitingFromSeq, waitingFor, dueNote } = answerState;
+      const { state, unansweredSince, waitingFromSeq, waitingFor, dueFollowUps } = answerState;
       const stats = replyStats.map(({ replyId, waitStartedAt }) => [replyId, waitStartedAt]);
-      expect({ state, unansweredSince, waitingFromSeq, waitingFor, dueNote, stats }).toEqual(
+      expect({ state, unansweredSince, waitingFromSeq, waitingFor, dueFollowUps, stats }).toEqual(
         literally(messages, answers),
       );
     });

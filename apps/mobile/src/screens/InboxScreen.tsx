@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -14,6 +14,7 @@ import { PausedWhenCovered } from '@/components/shared/PausedWhenCovered';
 import { Badge, Banner, IconButton, Screen, TabHeader } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { inboxStrings } from '@/i18n/strings/inbox';
+import { forgetOpenedWaits } from '@/stores/conversation/nextWait';
 import { useInbox, useIsListWhole, useUnansweredCount } from '@/stores/inbox/inbox';
 import { refreshInbox } from '@/stores/inbox/loading';
 import { useSearch } from '@/stores/inbox/search';
@@ -28,6 +29,7 @@ export function InboxScreen(): ReactElement {
   const isHead = useIsHead();
   const words = useSearch((state) => state.words);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  useFocusEffect(forgetOpenedWaits);
 
   const open = useCallback(
     (conversationId: string, seq?: number): void => {

@@ -67,8 +67,9 @@ export class RecentHistory {
     this.conversation.bumpVersion();
 
     const restate = statSetter(verdict, this.conversation.settings);
+    // An earlier reply's stat cannot change, and may run from a message that was not read.
     const restated = others
-      .filter(({ seen_seq }) => seen_seq >= this.fromSeq)
+      .filter(({ seen_seq, ordinal }) => seen_seq >= this.fromSeq && ordinal > answer.ordinal)
       .filter((other) => toEpoch(restate(other).wait_started_at) !== toEpoch(other.wait_started_at));
     await runTogether(
       this.tx,
@@ -78,9 +79,10 @@ export class RecentHistory {
   }
 }
 
-function toAnswer({ id, kind, author_id: by, at, seen_seq, covered_seqs }: AnswerRecord): Answer {
+function toAnswer(record: AnswerRecord): Answer {
+  const { id, kind, author_id: by, at, seen_seq, keep_follow_ups, covered_seqs } = record;
   return kind === 'reply'
-    ? { kind, id, by, at: at.getTime(), seenSeq: seen_seq }
+    ? { kind, id, by, at: at.getTime(), seenSeq: seen_seq, keepFollowUps: keep_follow_ups }
     : { kind, id, by, at: at.getTime(), coveredSeqs: covered_seqs ?? [] };
 }
 
@@ -103,7 +105,7 @@ function statSetter({ replyStats }: Verdict, schedule: Schedule): (answer: Answe
 
 type AnswerFacts = Pick<
   AnswerRecord,
-  'id' | 'kind' | 'author_id' | 'author_name' | 'client_id' | 'at' | 'seen_seq'
+  'id' | 'kind' | 'author_id' | 'author_name' | 'client_id' | 'at' | 'seen_seq' | 'keep_follow_ups'
 >;
 
 /** Builds the record of a new answer, ordered after all earlier ones. Only a dismissal has `covered`. */

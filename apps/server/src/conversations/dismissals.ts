@@ -29,7 +29,7 @@ export function dismiss(
     const seenSeq = conversation.seenSeqOf(request);
     const recent = await RecentHistory.open(changes.tx, conversation);
     const { uncovered } = recent;
-    const coveredSeqs = new Set(dismissalCoverage(uncovered, { fromSeq: request.fromSeq, seenSeq }));
+    const coveredSeqs = new Set(dismissalCoverage(uncovered, { ...request, seenSeq }));
     if (coveredSeqs.size > 0) {
       const author = {
         author_id: actor.userId,
@@ -42,6 +42,7 @@ export function dismiss(
         ...author,
         at: changes.now,
         seen_seq: seenSeq,
+        keep_follow_ups: request.keepFollowUps ?? false,
       } as const;
       const dismissal = latestAnswer(
         conversation,
@@ -54,7 +55,10 @@ export function dismiss(
 
     // If the wait starts earlier than its author saw, a reply has failed since: "Not delivered" must stay.
     const predatesFailure = (record.waiting_from_seq ?? Infinity) < (request.fromSeq ?? 0);
-    if (!predatesFailure) {
+    // Done on a follow-up says nothing about a client who still waits.
+    const isOnlyDone =
+      record.waiting_for === 'client' && before.due_follow_ups?.some(({ seq }) => seq === seenSeq);
+    if (!predatesFailure && !isOnlyDone) {
       await clearNotDelivered(
         changes.tx,
         conversation,

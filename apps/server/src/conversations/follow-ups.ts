@@ -2,6 +2,7 @@ import {
   type ConversationRow,
   DAY,
   type FollowUp,
+  type FollowUpEnding,
   type FollowUpMark,
   type NewFollowUp,
 } from '@sales-chat/core';
@@ -47,11 +48,22 @@ export function endFollowUp(
   context: Context,
   actor: Actor,
   id: string,
-  followUpId: string | null | undefined,
+  { followUpId, clientId }: FollowUpEnding,
 ): Promise<ConversationRow> {
-  return changeConversation(context, actor, id, (conversation, { now }) => {
+  return changeConversation(context, actor, id, async (conversation, { tx, now }) => {
     const followUp = conversation.record.follow_up;
     if (!followUp || (followUpId && followUpId.toLowerCase() !== followUp.id)) return;
+    if (clientId) {
+      // The latest mark is the one that set the present follow-up.
+      const mark = await tx
+        .selectFrom('follow_up_marks')
+        .select('client_id')
+        .where('conversation_id', '=', conversation.record.id)
+        .orderBy('ordinal', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+      if (mark?.client_id !== clientId) return;
+    }
     conversation.record.follow_up = null;
     addMark(conversation, followUp, { action: 'done', actor, at: now });
   });

@@ -26,7 +26,7 @@ export function inboxSelection(
   const conditions = [
     sql`true`,
     filter === 'unanswered' && sql`c.sort_key < ${sql.lit(WAITING_KEYS_END)}`,
-    filter === 'follow_up' && sql`c.follow_up is not null`,
+    filter === 'follow_up' && sql`(c.follow_up is not null or c.due_follow_ups is not null)`,
     channel && sql`c.channel_type = ${channel}`,
     manager && sql`c.holder = ${manager === 'none' ? NOBODY : manager}`,
     cursor && afterCursor(cursor),

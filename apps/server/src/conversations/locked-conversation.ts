@@ -100,7 +100,7 @@ export class LockedConversation implements FullConversation {
       unansweredSince: toEpoch(record.unanswered_since),
       waitingFromSeq: record.waiting_from_seq,
       waitingFor: record.waiting_for,
-      dueNote: record.due_note,
+      dueFollowUps: record.due_follow_ups ?? [],
       answeredBy: record.answered_by,
       answeredAt: toEpoch(record.answered_at),
       dismissedBy: record.dismissed_by,
@@ -113,7 +113,7 @@ export class LockedConversation implements FullConversation {
     const { record } = this;
     record.state = state.state;
     record.waiting_for = state.waitingFor;
-    record.due_note = state.dueNote;
+    record.due_follow_ups = state.dueFollowUps.length > 0 ? state.dueFollowUps : null;
     record.unanswered_since = toDate(state.unansweredSince);
     record.waiting_from_seq = state.waitingFromSeq;
     record.answered_by = state.answeredBy;
@@ -221,6 +221,7 @@ const UNSET_MESSAGE_COLUMNS = {
   sent_by_name: null,
   client_id: null,
   seen_seq: null,
+  keep_follow_ups: false,
   parts: null,
   attempt: null,
   attempt_version: null,
@@ -267,7 +268,7 @@ export function emptyConversation(
     rewritten: null,
     assignee_away: false,
     waiting_for: null,
-    due_note: null,
+    due_follow_ups: null,
     clock_started_at: null,
     reminded: false,
     overdue: false,

@@ -90,7 +90,10 @@ export function conversationRoutes(api: Api, context: Context): void {
     body: followUpEnding.nullish(),
     ...givesRow,
     handler: ({ identity, params, query, body }) =>
-      endFollowUp(context, memberOf(identity), params.id, query.followUpId ?? body?.followUpId),
+      endFollowUp(context, memberOf(identity), params.id, {
+        followUpId: query.followUpId ?? body?.followUpId,
+        clientId: query.clientId ?? body?.clientId,
+      }),
   });
 
   addRoute(api, 'POST', '/conversations/share-out', {

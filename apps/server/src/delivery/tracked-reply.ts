@@ -210,6 +210,7 @@ export class TrackedReply {
       client_id: null,
       at: acceptedAt,
       seen_seq,
+      keep_follow_ups: message.keep_follow_ups,
     } as const;
     const recent = await RecentHistory.open(changes.tx, conversation);
     await recent.apply(latestAnswer(conversation, facts), { isNew: !earlier });
@@ -241,6 +242,7 @@ export class TrackedReply {
       .select('seen_seq')
       .where('conversation_id', '=', answer.conversation_id)
       .where('kind', '=', 'reply')
+      .where('keep_follow_ups', '=', false)
       .where('ended_at', 'is', null)
       .where('ordinal', '<', answer.ordinal)
       .orderBy('seen_seq', 'desc')

@@ -52,6 +52,7 @@ export function storeReply(
       sent_by_name: actor.displayName,
       client_id: reply.clientId,
       seen_seq: conversation.seenSeqOf(reply),
+      keep_follow_ups: reply.keepFollowUps ?? false,
       attempt: 1,
       attempt_version: versionSeen(record, reply.seenVersion),
     });

@@ -1,4 +1,4 @@
-import { DAY } from '@sales-chat/core';
+import { DAY, describeAlert } from '@sales-chat/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { plus } from '../../src/common/time.ts';
 import { deleteOldTaps } from '../../src/conversations/repeated-actions.ts';
@@ -50,6 +50,7 @@ describe('follow-ups', () => {
       waitingFromSeq: 4,
       waitingFor: 'follow_up',
       dueNote: 'Ask about oak',
+      dueFollowUps: [{ seq: 4, note: 'Ask about oak' }],
       followUp: null,
       dismissedBy: null,
       lastSeq: 4,
@@ -161,7 +162,7 @@ describe('follow-ups', () => {
     expect(await ana.undo(client.id)).toMatchObject({ waitingFor: 'follow_up', dueNote: 'Ask about oak' });
   });
 
-  it('is listed by its filter, and stays through a deactivation', async () => {
+  it('is listed by its filter when set and when due, and stays through a deactivation', async () => {
     await world.company.client('Yan', { assignee: ana });
     await promise();
     const listed = async (person) => (await person.inbox('filter=follow_up')).items.map(({ id }) => id);
@@ -171,7 +172,79 @@ describe('follow-ups', () => {
     await go('11:00');
 
     expect(await head.row(client.id)).toMatchObject({ assignedTo: null, waitingFor: 'follow_up' });
+    expect(await listed(head)).toEqual([client.id]);
+    await head.dismiss(client.id);
     expect(await listed(head)).toEqual([]);
+  });
+
+  it('is listed when it is due with no note, while a client’s message waits', async () => {
+    await ana.put(path, { dueAt: iso('10:00') });
+
+    expect((await ana.inbox('filter=follow_up')).items).toMatchObject([
+      { waitingFor: 'client', dueNote: null, dueFollowUps: [{ seq: 2, note: null }] },
+    ]);
+  });
+
+  it('is ended by the clientId that set it, which leaves a colleague’s alone', async () => {
+    await promise({ clientId: 'first' });
+    const { followUp } = await head.put(path, { dueAt: iso('12:00'), clientId: 'second' });
+
+    expect((await ana.delete(`${path}?clientId=first`)).followUp).toEqual(followUp);
+    expect((await ana.delete(path, { clientId: 'never arrived' })).followUp).toEqual(followUp);
+    expect((await head.delete(`${path}?clientId=second`)).followUp).toBeNull();
+  });
+
+  describe('case 62: due between two of the client’s messages', () => {
+    const stillDue = { waitingFor: 'follow_up', dueNote: 'Ask about oak', unansweredSince: iso('11:00') };
+    beforeEach(async () => {
+      await promise();
+      await go('10:55');
+      await client.write('thanks', { at: at('10:55') });
+      await go('11:02');
+      await client.write('so much', { at: at('11:02') });
+    });
+
+    it('every alert shows the note', async () => {
+      const row = await ana.row(client.id);
+      const bodies = ['message', 'follow_up', 'waiting', 'reminder', 'overdue', 'window', 'undelivered'].map(
+        (reason) => describeAlert(row, reason, 'en').body,
+      );
+
+      for (const body of bodies) expect(body).toContain('Follow up: Ask about oak');
+      expect(bodies[3]).toBe('Still waiting: so much\nFollow up: Ask about oak');
+    });
+
+    it('a dismissal can keep it', async () => {
+      expect(await ana.dismiss(client.id, { keepFollowUps: true })).toMatchObject(stillDue);
+    });
+
+    it('a reply can keep it, and keeps its ReplyStat when a later one ends it', async () => {
+      await ana.reply(client.id, 'You are welcome', { keepFollowUps: true });
+      expect(await ana.row(client.id)).toMatchObject(stillDue);
+
+      await ana.reply(client.id, 'We have oak');
+
+      expect(await ana.row(client.id)).toMatchObject({ state: 'answered', dueFollowUps: [] });
+      expect(await world.replyStats(client.id)).toMatchObject([{ seconds: 0 }, { seconds: 420 }]);
+    });
+
+    it('Done ends it alone, and its alert no longer speaks of it', async () => {
+      const row = await ana.dismiss(client.id, { fromSeq: 4, seenSeq: 4 });
+
+      expect(row).toMatchObject({ waitingFor: 'client', unansweredSince: iso('10:55'), dueFollowUps: [] });
+      expect(describeAlert(row, 'follow_up', 'en').body).toBe('Waiting for a reply: so much');
+    });
+  });
+
+  it('Done on a due one leaves "Not delivered" for a client who still waits', async () => {
+    await promise({ dueAt: iso('10:00') });
+    await client.write('Any news?', { at: at('10:00') });
+    await world.company.standIn.script(world.company.messenger, ['permanent']);
+    await ana.reply(client.id, 'We have oak');
+
+    const row = await ana.dismiss(client.id, { fromSeq: 3, seenSeq: 3 });
+
+    expect(row).toMatchObject({ waitingFor: 'client', dueFollowUps: [], notDelivered: true });
   });
 
   it('refuses bad input and other managers, and changes nothing', async () => {

@@ -47,6 +47,7 @@ export class History {
       by: message.sentBy,
       at: now,
       seenSeq: reply.seenSeq,
+      keepFollowUps: reply.keepFollowUps,
       stands: true,
     };
     this.answers.push(reply.answer);

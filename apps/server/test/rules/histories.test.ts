@@ -20,8 +20,8 @@ const settingsChange = fc.record({
 });
 const step = fc.oneof(
   steps(5, ['write'], { secondsLate: fc.oneof(fc.constant(0), fc.nat(900)) }),
-  steps(4, ['reply'], { behind: fc.nat(3), refused: fc.nat(4).map((n) => n === 0) }),
-  steps(3, ['dismiss'], { behind: fc.nat(2), from: fc.option(pick, { freq: 2 }) }),
+  steps(4, ['reply'], { behind: fc.nat(3), keep: fc.boolean(), refused: fc.nat(4).map((n) => n === 0) }),
+  steps(3, ['dismiss'], { behind: fc.nat(2), keep: fc.boolean(), from: fc.option(pick, { freq: 2 }) }),
   steps(3, ['fail']),
   steps(2, ['undo']),
   steps(3, ['deliver', 'retry', 'duplicate', 'assign', 'echo']),
@@ -72,6 +72,7 @@ describe.each(DATABASES)('random histories on %s', (kind) => {
       const chosen = (list) => list[action.pick % list.length];
       const path = `/conversations/${client.id}`;
       const seenSeq = Math.max(0, history.lastSeq - action.behind);
+      const keepFollowUps = action.keep;
       const accepted = chosen(history.replies.filter(({ externalId }) => externalId));
       const windowIsOpen = now - history.lastInboundAt < REPLY_WINDOW_MS;
 
@@ -89,8 +90,8 @@ describe.each(DATABASES)('random histories on %s', (kind) => {
         history.assign(assignee?.userId ?? null, now);
       } else if (action.type === 'reply' && windowIsOpen) {
         if (action.refused) await standIn.script(messenger, ['permanent']);
-        const message = await head.reply(client.id, `Reply ${++history.lastSeq}`, { seenSeq });
-        const reply = { message, seenSeq, status: 'failed' };
+        const message = await head.reply(client.id, `Reply ${++history.lastSeq}`, { seenSeq, keepFollowUps });
+        const reply = { message, seenSeq, keepFollowUps, status: 'failed' };
         history.replies.push(reply);
         if (!action.refused) history.accept(reply, message, now);
       } else if (action.type === 'retry' && windowIsOpen) {
@@ -103,7 +104,11 @@ describe.each(DATABASES)('random histories on %s', (kind) => {
         await client.send(client.bodies.status(accepted.externalId, 'delivered'));
         [accepted.status, accepted.answer.stands] = ['delivered', true];
       } else if (action.type === 'dismiss') {
-        const tap = { seenSeq, fromSeq: action.from === null ? null : action.from % (history.lastSeq + 1) };
+        const tap = {
+          seenSeq,
+          keepFollowUps,
+          fromSeq: action.from === null ? null : action.from % (history.lastSeq + 1),
+        };
         const coveredSeqs = dismissalCoverage(history.verdict.uncovered, tap);
         const { dismissalId: id } = await head.dismiss(client.id, tap);
         const dismissal = {
@@ -158,6 +163,7 @@ describe.each(DATABASES)('random histories on %s', (kind) => {
           ...answerState,
           unansweredSince: iso(answerState.unansweredSince),
           answeredAt: iso(answerState.answeredAt),
+          dueNote: answerState.dueFollowUps.at(-1)?.note ?? null,
           lastSeq: history.lastSeq,
           lastInboundAt: iso(history.lastInboundAt),
           assignedTo: history.assignedTo,

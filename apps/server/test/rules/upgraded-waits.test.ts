@@ -45,3 +45,26 @@ it('a wait from release 0.1 starts its clock at the upgrade, and loses a failed 
     preview_direction: 'in',
   });
 });
+
+it('a follow-up that was due in release 0.2 stays due, and one that was dismissed does not return', async () => {
+  const dataOfSecondRelease = `
+    update conversations set last_seq = 5, due_note = 'Ask about oak';
+    insert into messages (id, company_id, channel_id, conversation_id, version, kind, attachments, direction,
+        created_at, status, seq, text)
+      select gen_random_uuid(), '${ID}', '${ID}', '${ID}', 1, 'follow_up', '[]', 'note', now(), 'delivered', due.*
+      from (values (3, ''), (4, 'Dismissed'), (5, 'Ask about oak')) due;
+    insert into answers (id, company_id, conversation_id, kind, ordinal, author_id, author_name, at, seen_seq, covered_seqs)
+      values (gen_random_uuid(), '${ID}', '${ID}', 'dismissal', 2, '${ID}', 'Ana', now(), 4, '{4}')`;
+
+  const server = await startTestServer({ oldData: OLD_DATA, dataOfSecondRelease, database: 'PGlite' });
+  onTestFinished(server.close);
+
+  expect(await server.db.selectFrom('conversations').select('due_follow_ups').execute()).toEqual([
+    {
+      due_follow_ups: [
+        { seq: 3, note: null },
+        { seq: 5, note: 'Ask about oak' },
+      ],
+    },
+  ]);
+});

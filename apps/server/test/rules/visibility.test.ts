@@ -127,10 +127,12 @@ describe.each(DATABASES)('row-level security on %s', (kind) => {
         select gen_random_uuid(), ${company.id}, ${company.messenger.id}, now() from generate_series(1, 6000) returning id
       )
       insert into conversations (id, company_id, channel_id, channel_type, assigned_to, version, sort_key, last_seq, last_message_at,
-        preview_seq, preview_at, preview_direction, preview_kind, preview_text, state, not_delivered, mended_version)
+        preview_seq, preview_at, preview_direction, preview_kind, preview_text, state, not_delivered, mended_version,
+        follow_up, due_follow_ups)
       select id, ${company.id}, ${company.messenger.id}, (array['messenger', 'social_dm'])[1 + n % 2],
         (array[null, ${ana.userId}, ${company.head.userId}]::uuid[])[1 + n % 3], 1, case when n % 5 = 0 then -1e15 - n else -n end,
-        1, now(), 1, now(), 'in', 'text', '', 'answered', false, 0
+        1, now(), 1, now(), 'in', 'text', '', 'answered', false, 0,
+        case when n % 14 = 1 then '{}'::jsonb end, case when n % 14 = 8 then '[]'::jsonb end
       from (select id, row_number() over () as n from copies) numbered`);
     await query(sql`analyze`);
 
@@ -142,6 +144,7 @@ describe.each(DATABASES)('row-level security on %s', (kind) => {
         { manager },
         { manager, channel: 'social_dm' },
         { manager, filter: 'unanswered' },
+        { manager, filter: 'follow_up' },
       ])) {
         for (const cursor of [undefined, `-1000000000004000_${id}`]) {
           const explain = sql`explain (analyze, format json) select * from conversations c ${inboxSelection({ ...filters, cursor }, 51)}`;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { channelType } from './channels.ts';
 import { failsWith, queryField, timestamp } from './fields.ts';
-import { followUp } from './follow-ups.ts';
+import { dueFollowUp, followUp } from './follow-ups.ts';
 import { contentKind } from './messages.ts';
 
 export const contact = z.object({
@@ -40,6 +40,7 @@ export const conversationRow = z.object({
     .nullable()
     .describe('follow_up while only follow-ups that fell due are uncovered.'),
   dueNote: z.string().nullable().describe('The note of the latest uncovered follow-up.'),
+  dueFollowUps: z.array(dueFollowUp).describe('Every uncovered follow-up, the oldest first.'),
   overdue: z.boolean(),
   followUp: followUp.nullable().describe('Set, and not yet due.'),
   answeredBy: z.string().nullable(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DISMISSAL_REASONS } from '../limits.ts';
 import { clientId, queryField, seenPosition, timestamp } from './fields.ts';
+import { keepFollowUps } from './follow-ups.ts';
 
 export const dismissalReason = z.enum(DISMISSAL_REASONS);
 export type DismissalReason = z.infer<typeof dismissalReason>;
@@ -24,6 +25,7 @@ export const dismissalRequest = z.object({
   fromSeq: seenPosition.describe('The row’s waitingFromSeq at the tap.'),
   seenSeq: seenPosition.describe('The newest message that the author had seen. Default: the last.'),
   seenVersion: seenPosition.describe('The row’s version at the tap. A later failure keeps "Not delivered".'),
+  keepFollowUps,
 });
 export type DismissalRequest = z.infer<typeof dismissalRequest>;
 

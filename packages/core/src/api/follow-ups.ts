@@ -11,6 +11,11 @@ export const followUp = z.object({
 });
 export type FollowUp = z.infer<typeof followUp>;
 
+export const dueFollowUp = z.object({ seq: z.int(), note: z.string().nullable() });
+export type DueFollowUp = z.infer<typeof dueFollowUp>;
+
+export const keepFollowUps = z.boolean().nullish().describe('Follow-ups that are due go on waiting.');
+
 export const followUpMark = z.object({
   id: z.string(),
   conversationId: z.string(),
@@ -36,4 +41,6 @@ export type NewFollowUp = z.infer<typeof newFollowUp>;
 
 export const followUpEnding = z.object({
   followUpId: queryField(z.string().nullable()).describe('Any other follow-up is then left alone.'),
+  clientId: queryField(clientId.nullable()).describe('The same, for the follow-up that it set.'),
 });
+export type FollowUpEnding = z.infer<typeof followUpEnding>;

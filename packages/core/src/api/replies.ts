@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { countCharacters, MAX_PHOTOS_PER_REPLY, MAX_REPLY_CHARACTERS } from '../limits.ts';
 import { clientId, failsWith, seenPosition, storableText } from './fields.ts';
+import { keepFollowUps } from './follow-ups.ts';
 import { attachment } from './messages.ts';
 import { templateChoice } from './templates.ts';
 
@@ -24,6 +25,7 @@ export const newReply = z
     seenVersion: seenPosition.describe(
       'The row’s version at the tap. A later failure keeps "Not delivered".',
     ),
+    keepFollowUps,
     template: templateChoice.nullish().describe('In place of text and attachments.'),
   })
   .refine((reply) => hasContent(reply) || !!reply.template, failsWith('empty_reply'))

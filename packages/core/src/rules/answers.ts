@@ -16,6 +16,8 @@ interface AnswerBase {
 export interface ReplyAnswer extends AnswerBase {
   kind: 'reply';
   seenSeq: number;
+  /** It covers only the client's messages. */
+  keepFollowUps?: boolean;
 }
 
 export interface DismissalAnswer extends AnswerBase {
@@ -31,7 +33,7 @@ export interface AnswerState {
   unansweredSince: number | null;
   waitingFromSeq: number | null;
   waitingFor: 'client' | 'follow_up' | null;
-  dueNote: string | null;
+  dueFollowUps: { seq: number; note: string | null }[];
   answeredBy: string | null;
   answeredAt: number | null;
   dismissedBy: string | null;
@@ -61,7 +63,7 @@ function settledBy(latest: Answer | undefined): AnswerState {
     unansweredSince: null,
     waitingFromSeq: null,
     waitingFor: null,
-    dueNote: null,
+    dueFollowUps: [],
     answeredBy: reply?.by ?? null,
     answeredAt: reply?.at ?? null,
     dismissedBy: dismissal?.by ?? null,
@@ -76,7 +78,9 @@ export function withUncovered(current: AnswerState, message: ClientMessage): Ans
     unansweredSince: Math.min(current.unansweredSince ?? Infinity, message.createdAt),
     waitingFromSeq: Math.min(current.waitingFromSeq ?? Infinity, message.seq),
     waitingFor: message.followUp ? (current.waitingFor ?? 'follow_up') : 'client',
-    dueNote: message.followUp ? message.followUp.note : current.dueNote,
+    dueFollowUps: current.dueFollowUps.concat(
+      message.followUp ? { seq: message.seq, ...message.followUp } : [],
+    ),
     answeredBy: null,
     answeredAt: null,
     dismissedBy: null,
@@ -92,12 +96,14 @@ export function judge(messages: readonly ClientMessage[], standing: readonly Ans
   const dismissedSeqs = new Set<number>();
   const replyStats: ReplyStat[] = [];
   let firstUnreplied = 0;
+  let followUpsRepliedTo = 0;
 
   for (const answer of standing) {
     if (answer.kind === 'dismissal') {
       for (const seq of answer.coveredSeqs) dismissedSeqs.add(seq);
       continue;
     }
+    if (!answer.keepFollowUps) followUpsRepliedTo = Math.max(followUpsRepliedTo, answer.seenSeq);
     let waitStartedAt = Infinity;
     for (let next; (next = messages[firstUnreplied]) && next.seq <= answer.seenSeq; firstUnreplied++) {
       if (next.followUp || dismissedSeqs.has(next.seq)) continue;
@@ -113,7 +119,9 @@ export function judge(messages: readonly ClientMessage[], standing: readonly Ans
     });
   }
 
-  const uncovered = messages.slice(firstUnreplied).filter(({ seq }) => !dismissedSeqs.has(seq));
+  const uncovered = messages
+    .filter(({ seq, followUp }, index) => (followUp ? seq > followUpsRepliedTo : index >= firstUnreplied))
+    .filter(({ seq }) => !dismissedSeqs.has(seq));
   const answerState = uncovered.reduce(withUncovered, settledBy(standing[standing.length - 1]));
   return { answerState, replyStats, uncovered };
 }
@@ -121,9 +129,12 @@ export function judge(messages: readonly ClientMessage[], standing: readonly Ans
 /** The messages that a "No reply needed" covers: those waiting now that its author saw waiting. */
 export function dismissalCoverage(
   uncovered: readonly ClientMessage[],
-  tap: { fromSeq?: number | null; seenSeq: number },
+  tap: { fromSeq?: number | null; seenSeq: number; keepFollowUps?: boolean | null },
 ): number[] {
-  return uncovered.map(({ seq }) => seq).filter((seq) => seq >= (tap.fromSeq ?? 0) && seq <= tap.seenSeq);
+  return uncovered
+    .filter(({ followUp }) => !(followUp && tap.keepFollowUps))
+    .map(({ seq }) => seq)
+    .filter((seq) => seq >= (tap.fromSeq ?? 0) && seq <= tap.seenSeq);
 }
 
 /** Nobody can have seen a message that was not yet stored. */

@@ -30,7 +30,7 @@ export function compareRows(a: RowPosition, b: RowPosition): number {
 export function matchesFilters(row: ConversationRow, { filter, channel, manager }: InboxFilters): boolean {
   return (
     (filter !== 'unanswered' || row.state === 'unanswered') &&
-    (filter !== 'follow_up' || row.followUp !== null) &&
+    (filter !== 'follow_up' || row.followUp !== null || row.dueFollowUps.length > 0) &&
     (!channel || row.channelType === channel) &&
     (!manager || (row.assignedTo ?? 'none') === manager)
   );

@@ -22,20 +22,31 @@ const LEADS: Record<AlertReason, Translated> = {
 };
 
 /** The row's preview may be our own reply, which must not be quoted as the client's words. */
-function wordsOf(row: ConversationRow, reason: AlertReason, language: Language): string {
-  if (reason === 'undelivered') return '';
-  if (reason === 'follow_up' || row.waitingFor === 'follow_up') return row.dueNote ?? '';
+function clientsWords(row: ConversationRow, language: Language): string {
   return row.lastPreviewDirection === 'in'
     ? describeContent(row.lastPreviewKind, row.lastPreview, language)
     : '';
 }
 
+/** The note of the last due follow-up that has one. */
+export function shownDueNote({ dueFollowUps }: Pick<ConversationRow, 'dueFollowUps'>): string {
+  return dueFollowUps.findLast(({ note }) => note)?.note ?? '';
+}
+
 export function describeAlert(row: ConversationRow, reason: AlertReason, language: Language): AlertText {
-  const isFollowUp = row.waitingFor === 'follow_up' && (reason === 'waiting' || reason === 'reminder');
+  const line = (lead: Translated, words: string): string =>
+    [lead[language], words].filter(Boolean).join(': ');
+  const note = shownDueNote(row);
+  const followUp = row.dueFollowUps.length > 0 ? line(LEADS.follow_up, note) : '';
   // A newer server may give a reason that an installed app lacks.
-  const lead = LEADS[isFollowUp ? 'follow_up' : reason] ?? LEADS.waiting;
-  const body = [lead[language], wordsOf(row, reason, language)].filter(Boolean).join(': ');
-  return { title: row.contact.name, body: body || LEADS.waiting[language] };
+  const lead = (reason !== 'follow_up' && LEADS[reason]) || LEADS.waiting;
+  const isOnlyFollowUp = row.waitingFor === 'follow_up' && reason !== 'undelivered';
+
+  let lines = [line(lead, reason === 'undelivered' ? '' : clientsWords(row, language)), followUp];
+  if (isOnlyFollowUp) lines = [reason === 'overdue' || reason === 'window' ? line(lead, note) : followUp];
+  // A collapsed alert shows only its first line.
+  else if (reason === 'follow_up') lines.reverse();
+  return { title: row.contact.name, body: lines.filter(Boolean).join('\n') || LEADS.waiting[language] };
 }
 
 /**

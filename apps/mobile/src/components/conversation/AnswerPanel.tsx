@@ -11,6 +11,7 @@ import { seenNow } from '@/stores/conversation/seen';
 import { useConnection } from '@/stores/shared/connection';
 import { Composer } from './Composer';
 import { ReplyWindowNotice } from './ReplyWindowNotice';
+import { useFollowUpQuestion } from './useFollowUpQuestion';
 import { WaitBar } from './WaitBar';
 
 interface AnswerPanelProps {
@@ -25,21 +26,28 @@ interface AnswerPanelProps {
 export const AnswerPanel = memo(function AnswerPanel(props: AnswerPanelProps): ReactElement {
   const { row, onShowUnseen, onAnswered } = props;
   const { dialog, askIfUnseen, askIfCrossed } = useAnswerQuestions(row, onShowUnseen);
+  const { dialog: dueDialog, askingIfDue } = useFollowUpQuestion(row.id);
 
   const send = useLatestCallback(() =>
     askIfCrossed(() =>
-      askIfUnseen('reply', (seenSeq) => {
-        void sendDraft(row, seenSeq);
-        onAnswered();
-      }),
+      askIfUnseen(
+        'reply',
+        askingIfDue((coverage) => {
+          void sendDraft(row, coverage);
+          onAnswered();
+        }),
+      ),
     ),
   );
 
   function dismiss(): void {
-    askIfUnseen('dismissal', (seenSeq) => {
-      void markNoReplyNeeded(row, seenSeq);
-      onAnswered();
-    });
+    askIfUnseen(
+      'dismissal',
+      askingIfDue((coverage) => {
+        void markNoReplyNeeded(row, coverage);
+        onAnswered();
+      }),
+    );
   }
 
   return (
@@ -47,11 +55,12 @@ export const AnswerPanel = memo(function AnswerPanel(props: AnswerPanelProps): R
       <WaitBar row={row} onDismiss={dismiss} />
       <ReplyWindowNotice
         row={row}
-        onChooseTemplate={(open) => askIfUnseen('reply', open)}
+        onChooseTemplate={(open) => askIfUnseen('reply', askingIfDue(open))}
         onSent={onAnswered}
       />
       <Composer conversationId={row.id} onSend={send} />
       {dialog}
+      {dueDialog}
     </>
   );
 });

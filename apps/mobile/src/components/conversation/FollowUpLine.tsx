@@ -1,6 +1,6 @@
-import type { ConversationRow } from '@sales-chat/core';
+import type { ConversationRow, DueFollowUp } from '@sales-chat/core';
 import IconBell from '@tabler/icons-react-native/IconBell';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Text, Touchable } from '@/components/ui';
 import { useStrings } from '@/i18n';
@@ -8,20 +8,24 @@ import { answerStrings } from '@/i18n/strings/answers';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { retryAction } from '@/stores/conversation/answers';
-import { endFollowUp, setFollowUp, type ShownFollowUp } from '@/stores/conversation/followUps';
+import {
+  endDueFollowUp,
+  endFollowUp,
+  setFollowUp,
+  type ShownFollowUp,
+} from '@/stores/conversation/followUps';
 import { useDayAndClock } from '@/stores/shared/clock';
 import { showToast } from '@/stores/shared/toast';
 import { ROW, space, TOUCH_TARGET } from '@/theme';
+import { FollowUpSheet } from './FollowUpSheet';
 
 interface FollowUpLineProps {
   row: ConversationRow;
   followUp: ShownFollowUp;
   onChange: () => void;
-  /** Drawn after Done. */
-  children: ReactNode;
 }
 
-export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLineProps): ReactElement {
+export function FollowUpLine({ row, followUp, onChange }: FollowUpLineProps): ReactElement {
   const strings = useStrings(answerStrings);
   const { retry, statuses, undo } = useStrings(conversationStrings);
   const { followUpSet, followUpNotSaved } = useStrings(inboxStrings);
@@ -31,7 +35,7 @@ export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLine
     ? followUpNotSaved
     : [isPending && statuses.pending, note].filter(Boolean).join(' · ');
 
-  /** Offers Undo, as Done is beside Next and is easily tapped by mistake. */
+  /** Offers Undo, as its mark in the history has none. */
   function end(): void {
     void endFollowUp(row);
     const setAgain = (): void => void setFollowUp(row.id, Date.parse(dueAt), note ?? '');
@@ -40,48 +44,85 @@ export function FollowUpLine({ row, followUp, onChange, children }: FollowUpLine
 
   return (
     <View style={styles.line}>
+      {/* The key guards it afresh when a colleague's follow-up takes this one's place. */}
+      <DoneButton key={dueAt + note} onPress={end} />
       <Touchable
         aria-label={[followUpSet(when), detail].filter(Boolean).join('. ')}
         onPress={onChange}
         style={styles.followUp}
       >
-        <Icon glyph={IconBell} size={18} color={failedAction ? 'dangerText' : 'secondary'} />
-        <View style={styles.words}>
-          <Text variant="pill" color="title">
-            {when}
-          </Text>
-          {detail ? (
-            <Text
-              variant="caption"
-              color={failedAction ? 'dangerText' : 'secondary'}
-              numberOfLines={failedAction ? 2 : 1}
-            >
-              {detail}
-            </Text>
-          ) : null}
-        </View>
+        <Words title={when} detail={detail} hasFailed={failedAction !== null} />
       </Touchable>
-      <View style={styles.actions}>
-        {failedAction && (
-          <Button variant="inline" label={retry} onPress={() => void retryAction(failedAction)} />
-        )}
-        <Button guarded variant="inline" label={strings.done} onPress={end} />
-        {children}
-      </View>
+      {failedAction && (
+        <Button variant="inline" label={retry} onPress={() => void retryAction(failedAction)} />
+      )}
     </View>
   );
 }
 
+interface DueFollowUpLineProps {
+  row: ConversationRow;
+  due: DueFollowUp;
+  /** False while another is set, which Later would replace. */
+  canPostpone: boolean;
+}
+
+export function DueFollowUpLine({ row, due, canPostpone }: DueFollowUpLineProps): ReactElement {
+  const { later } = useStrings(answerStrings);
+  const { followUp } = useStrings(inboxStrings);
+  const [isChoosingTime, setIsChoosingTime] = useState(false);
+  const end = (): void => void endDueFollowUp(row, due);
+  return (
+    <View testID="due-follow-up" style={styles.line}>
+      <DoneButton onPress={end} />
+      <View style={styles.followUp}>
+        <Words title={due.note ?? followUp} />
+      </View>
+      {canPostpone && <Button variant="inline" label={later} onPress={() => setIsChoosingTime(true)} />}
+      <FollowUpSheet
+        visible={isChoosingTime}
+        row={row}
+        current={due}
+        onSet={end}
+        onClose={() => setIsChoosingTime(false)}
+      />
+    </View>
+  );
+}
+
+function DoneButton({ onPress }: { onPress: () => void }): ReactElement {
+  return <Button guarded variant="inline" label={useStrings(answerStrings).done} onPress={onPress} />;
+}
+
+function Words({
+  title,
+  detail,
+  hasFailed,
+}: {
+  title: string;
+  detail?: string;
+  hasFailed?: boolean;
+}): ReactElement {
+  const color = hasFailed ? 'dangerText' : 'secondary';
+  return (
+    <>
+      <Icon glyph={IconBell} size={18} color={color} />
+      <View style={styles.words}>
+        <Text variant="pill" color="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color={color} numberOfLines={hasFailed ? 2 : 1}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  line: { ...ROW, flexWrap: 'wrap', justifyContent: 'flex-end' },
-  followUp: {
-    ...ROW,
-    flexGrow: 1,
-    flexBasis: 110,
-    minHeight: TOUCH_TARGET,
-    gap: space.sm,
-    paddingLeft: space.xs,
-  },
+  line: { ...ROW, width: '100%', flexWrap: 'wrap' },
+  followUp: { ...ROW, flexGrow: 1, flexBasis: 100, minHeight: TOUCH_TARGET, gap: space.sm },
   words: { flex: 1 },
-  actions: { flexDirection: 'row' },
 });

@@ -26,26 +26,31 @@ const BEFORE_WORK = '06:59';
 interface FollowUpSheetProps {
   visible: boolean;
   row: ConversationRow;
-  /** Of the follow-up that a new one would replace. */
-  currentNote: string;
+  /** The follow-up that is changed, or put off. */
+  current: { note: string | null; dueAt?: string } | null;
+  /** The new one is safely queued. */
+  onSet?: () => void;
   onClose: () => void;
 }
 
-export function FollowUpSheet({ visible, row, currentNote, onClose }: FollowUpSheetProps): ReactElement {
+export function FollowUpSheet({ visible, row, current, onSet, onClose }: FollowUpSheetProps): ReactElement {
   const strings = useStrings(answerStrings);
   // A copy of the typed note, so that it outlasts a closed sheet.
   const [keptNote, keepNote] = useState<string>();
 
-  function remindAt(time: number, note: string): void {
+  async function remindAt(time: number, note: string): Promise<void> {
     onClose();
-    void setFollowUp(row.id, time, note).then((isSet) => isSet && keepNote(undefined));
+    if (!(await setFollowUp(row.id, time, note))) return;
+    keepNote(undefined);
+    onSet?.();
   }
 
   return (
     <Sheet visible={visible} title={strings.remindMe} onClose={onClose}>
       <FollowUpForm
         row={row}
-        initialNote={keptNote ?? currentNote}
+        initialNote={keptNote ?? current?.note ?? ''}
+        currentTime={current?.dueAt ? Date.parse(current.dueAt) : undefined}
         onNoteChange={keepNote}
         onSet={remindAt}
       />
@@ -56,11 +61,13 @@ export function FollowUpSheet({ visible, row, currentNote, onClose }: FollowUpSh
 interface FollowUpFormProps {
   row: ConversationRow;
   initialNote: string;
+  currentTime: number | undefined;
   onNoteChange: (note: string) => void;
   onSet: (time: number, note: string) => void;
 }
 
-function FollowUpForm({ row, initialNote, onNoteChange, onSet }: FollowUpFormProps): ReactElement {
+function FollowUpForm(props: FollowUpFormProps): ReactElement {
+  const { row, initialNote, currentTime, onNoteChange, onSet } = props;
   const strings = useStrings(answerStrings);
   const language = useLanguage();
   const now = useServerClock((time) => time - (time % MINUTE));
@@ -86,10 +93,10 @@ function FollowUpForm({ row, initialNote, onNoteChange, onSet }: FollowUpFormPro
         error={isTooLong ? describeProblem('note_too_long') : undefined}
       />
       {isChoosing ? (
-        <TypedTime row={row} now={now} onSet={remindAt} />
+        <TypedTime row={row} now={now} initialTime={currentTime ?? tomorrowMorning(now)} onSet={remindAt} />
       ) : (
         <RowGroup footer={strings.remindHelp}>
-          {quickTimes(now).map(([name, time]) => (
+          {quickTimes(now, currentTime).map(([name, time]) => (
             <Row
               key={name}
               label={strings.times[name]}
@@ -111,15 +118,16 @@ function FollowUpForm({ row, initialNote, onNoteChange, onSet }: FollowUpFormPro
 interface TypedTimeProps {
   row: ConversationRow;
   now: number;
+  initialTime: number;
   onSet: (time: number) => void;
 }
 
 /** Any day and time, in the phone's own zone. */
-function TypedTime({ row, now, onSet }: TypedTimeProps): ReactElement {
+function TypedTime({ row, now, initialTime, onSet }: TypedTimeProps): ReactElement {
   const strings = useStrings(answerStrings);
   const language = useLanguage();
-  const [typedDay, setTypedDay] = useState(() => formatDay(tomorrowMorning(now), now, language));
-  const [typedTime, setTypedTime] = useState(() => formatClock(tomorrowMorning(now), language));
+  const [typedDay, setTypedDay] = useState(() => formatDay(initialTime, now, language));
+  const [typedTime, setTypedTime] = useState(() => formatClock(initialTime, language));
   const [wasTried, setTried] = useState(false);
   const day = parseDate(typedDay, language, now);
   const earliest = dayjs(now).isSame(day, 'day') ? dayjs(now).format('HH:mm') : BEFORE_WORK;

@@ -15,6 +15,7 @@ import { useStrings } from '@/i18n';
 import { replyWindowStrings } from '@/i18n/strings/replyWindow';
 import { formatWait } from '@/i18n/time';
 import { callNumber } from '@/services/device/links';
+import type { Coverage } from '@/stores/conversation/actions';
 import { useTemplates } from '@/stores/conversation/templates';
 import { useServerClock } from '@/stores/shared/clock';
 import { radius, ROW, space, themedStyles } from '@/theme';
@@ -24,7 +25,7 @@ import { TemplateSheet } from './TemplateSheet';
 interface ReplyWindowNoticeProps {
   row: ConversationRow;
   /** Fixes which messages the template answers, before its sheet covers the history. */
-  onChooseTemplate: (open: (seenSeq: number) => void) => void;
+  onChooseTemplate: (open: (coverage: Coverage) => void) => void;
   onSent: () => void;
 }
 
@@ -47,7 +48,7 @@ export function ReplyWindowNotice(props: ReplyWindowNoticeProps): ReactElement |
 function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProps): ReactElement {
   const strings = useStrings(replyWindowStrings);
   const { data, isError } = useTemplates(row);
-  const [seenSeq, setSeenSeq] = useState<number | null>(null);
+  const [coverage, setCoverage] = useState<Coverage | null>(null);
   const { phone } = row.contact;
   const hasNone = data?.length === 0;
   const isQuiet = !row.unansweredSince;
@@ -62,7 +63,7 @@ function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProp
             size="small"
             icon={isQuiet ? undefined : IconTemplate}
             label={strings.useTemplate}
-            onPress={() => onChooseTemplate(setSeenSeq)}
+            onPress={() => onChooseTemplate(setCoverage)}
           />
         )}
         {phone && (hasNone || (isError && !data)) ? (
@@ -76,7 +77,7 @@ function TemplateNotice({ row, onChooseTemplate, onSent }: ReplyWindowNoticeProp
           />
         ) : null}
       </Notice>
-      <TemplateSheet row={row} seenSeq={seenSeq} onSent={onSent} onClose={() => setSeenSeq(null)} />
+      <TemplateSheet row={row} coverage={coverage} onSent={onSent} onClose={() => setCoverage(null)} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/shared/Sheet';
 import { Button, Icon, LoadingOrError, Text, Touchable } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { replyWindowStrings } from '@/i18n/strings/replyWindow';
+import type { Coverage } from '@/stores/conversation/actions';
 import { sendTemplate } from '@/stores/conversation/answers';
 import { setFollowUp, tomorrowMorning, useFollowUp } from '@/stores/conversation/followUps';
 import { startingValues, useTemplates } from '@/stores/conversation/templates';
@@ -19,7 +20,7 @@ import { vibrate } from '@/utils/vibrate';
 interface TemplateSheetProps {
   row: ConversationRow;
   /** What the template will answer. The sheet is open while there is one. */
-  seenSeq: number | null;
+  coverage: Coverage | null;
   onSent: () => void;
   onClose: () => void;
 }
@@ -27,13 +28,13 @@ interface TemplateSheetProps {
 const keyOf = ({ name, language }: Template): string => `${name.replaceAll('_', ' ')} · ${language}`;
 
 /** Values that were typed outlast a closed sheet. */
-export function TemplateSheet({ row, seenSeq, onSent, onClose }: TemplateSheetProps): ReactElement | null {
+export function TemplateSheet({ row, coverage, onSent, onClose }: TemplateSheetProps): ReactElement | null {
   const strings = useStrings(replyWindowStrings);
   const { data: templates, error, refetch } = useTemplates(row);
   const followUp = useFollowUp(row);
   const [chosenKey, setChosenKey] = useState<string>();
   const [typed, setTyped] = useState<Record<string, Record<string, string>>>({});
-  if (seenSeq === null) return null;
+  if (coverage === null) return null;
 
   const valuesOf = (template: Template): Record<string, string> =>
     typed[keyOf(template)] ?? startingValues(template, row);
@@ -42,7 +43,7 @@ export function TemplateSheet({ row, seenSeq, onSent, onClose }: TemplateSheetPr
 
   const send = async (template: Template, remind: boolean): Promise<void> => {
     onClose();
-    if (!(await sendTemplate(row, template, valuesOf(template), seenSeq))) return;
+    if (!(await sendTemplate(row, template, valuesOf(template), coverage))) return;
     setChosenKey(undefined);
     onSent();
     if (remind) await setFollowUp(row.id, tomorrowMorning(serverNow()), followUp?.note ?? row.dueNote ?? '');
@@ -54,7 +55,7 @@ export function TemplateSheet({ row, seenSeq, onSent, onClose }: TemplateSheetPr
         <TemplateForm
           template={chosen}
           values={valuesOf(chosen)}
-          hasFollowUp={followUp !== null}
+          hasFollowUp={followUp !== null || coverage?.keepFollowUps === true}
           onChange={(values) => setTyped({ ...typed, [keyOf(chosen)]: values })}
           onSend={(remind) => void send(chosen, remind)}
           onChooseAnother={isOnly ? undefined : () => setChosenKey(undefined)}

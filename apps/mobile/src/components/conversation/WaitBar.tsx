@@ -1,29 +1,30 @@
-import { WAITING_KEYS_END, type ConversationRow } from '@sales-chat/core';
+import type { ConversationRow } from '@sales-chat/core';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { WaitBadge } from '@/components/shared/WaitBadge';
 import { Badge, Button, ErrorText } from '@/components/ui';
+import { HOLD_MS } from '@/components/ui/useTapGuard';
 import { useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { inboxStrings } from '@/i18n/strings/inbox';
 import { switchToConversation } from '@/routes';
-import type { QueuedAction } from '@/stores/conversation/actions';
-import { useFollowUp } from '@/stores/conversation/followUps';
+import { stillDue, useFollowUp } from '@/stores/conversation/followUps';
 import { useHistory } from '@/stores/conversation/histories';
-import { isBeingAnswered, useActionsOf, useQueue } from '@/stores/conversation/queue';
+import { useNextWait } from '@/stores/conversation/nextWait';
+import { useActionsOf } from '@/stores/conversation/queue';
 import { overlookedMessages } from '@/stores/conversation/seen';
 import { isEndOfWaitPending } from '@/stores/conversation/timeline';
-import { knownRow, useInbox } from '@/stores/inbox/inbox';
-import { loadNextPage } from '@/stores/inbox/loading';
-import { listName } from '@/stores/inbox/merge';
 import { radius, ROW, space, themedStyles } from '@/theme';
-import { FollowUpLine } from './FollowUpLine';
+import { DueFollowUpLine, FollowUpLine } from './FollowUpLine';
 import { FollowUpSheet } from './FollowUpSheet';
 
-/** Before an answer: the wait, and "No reply needed". After one: "Remind me" and Next. */
+/**
+ * The wait with "No reply needed", or after an answer "Remind me"; the follow-ups; and Next.
+ * What ends something keeps to the left, and Next to the right with Send, so that their second tap ends nothing.
+ */
 export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: () => void }): ReactElement {
   const strings = useStrings(answerStrings);
   const { stillWaiting } = useStrings(conversationStrings);
@@ -32,7 +33,8 @@ export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: (
   const history = useHistory(row.id);
   const actions = useActionsOf(row.id);
   const followUp = useFollowUp(row);
-  const hasNext = useHasNextWait(row.id);
+  const due = stillDue(row, actions).at(-1);
+  const nextId = useNextWait(row);
   const overlooked = useMemo(() => overlookedMessages(history, row), [history, row]);
   const [isChoosingTime, setIsChoosingTime] = useState(false);
 
@@ -45,15 +47,8 @@ export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: (
   ) : (
     row.notDelivered && <Badge icon={IconAlertCircle} label={inbox.notDelivered} />
   );
-  const next = hasNext && (
-    <Button
-      variant="secondary"
-      size="small"
-      icon={IconArrowRight}
-      label={strings.next}
-      onPress={() => openNextWait(row.id)}
-      style={[styles.button, styles.iconLast]}
-    />
+  const followUpLine = followUp && (
+    <FollowUpLine row={row} followUp={followUp} onChange={() => setIsChoosingTime(true)} />
   );
 
   return (
@@ -63,68 +58,64 @@ export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: (
           <ErrorText message={stillWaiting[overlooked.by](overlooked.seqs.length)} />
         </View>
       )}
-      {followUp && (
-        <FollowUpLine row={row} followUp={followUp} onChange={() => setIsChoosingTime(true)}>
-          {!isRed && next}
-        </FollowUpLine>
-      )}
-      {needsAnswer ? (
-        // The button is on the left, far from Send and from where Next was, so that it is not tapped by mistake.
-        <View style={[styles.line, styles.badgeAbove]}>
-          <Button
-            variant="outline"
-            size="small"
-            label={inbox.noReplyNeeded}
-            disabled={history.fromSeq === null}
-            onPress={onDismiss}
-            style={styles.button}
-          />
-          {badge}
-        </View>
-      ) : (
-        (isRed || !followUp) && (
-          <View style={styles.line}>
-            {badge}
-            <View style={styles.afterAnswer}>
-              {!followUp && (
-                <Button variant="inline" label={strings.remindMe} onPress={() => setIsChoosingTime(true)} />
-              )}
-              {next}
+      {isRed && followUpLine}
+      {due && <DueFollowUpLine key={due.seq} row={row} due={due} canPostpone={!followUp} />}
+      <View style={styles.line}>
+        <View style={[styles.wait, needsAnswer && styles.badgeAbove]}>
+          {needsAnswer && (
+            <View style={nextId ? styles.besideNext : styles.clearOfNext}>
+              <Button
+                variant="outline"
+                size="small"
+                label={inbox.noReplyNeeded}
+                disabled={history.fromSeq === null}
+                onPress={onDismiss}
+                style={styles.button}
+              />
             </View>
-          </View>
-        )
-      )}
+          )}
+          {isRed ? badge : followUpLine}
+          {!needsAnswer && !followUp && (
+            <Button
+              variant="inline"
+              label={strings.remindMe}
+              onPress={() => setIsChoosingTime(true)}
+              style={styles.remind}
+            />
+          )}
+        </View>
+        {nextId && <NextButton nextId={nextId} />}
+      </View>
       <FollowUpSheet
         visible={isChoosingTime}
         row={row}
-        currentNote={followUp?.note ?? ''}
+        current={followUp}
         onClose={() => setIsChoosingTime(false)}
       />
     </View>
   );
 }
 
-/** A client whose answer is on its way from this phone is passed over, or offline Next would go in circles. */
-function nextWait(currentId: string, ids: string[], actions: readonly QueuedAction[]): string | undefined {
-  const first = ids.find((id) => id !== currentId && !isBeingAnswered(id, actions));
-  return first && knownRow(first)?.state === 'unanswered' ? first : undefined;
-}
-
-function useHasNextWait(conversationId: string): boolean {
-  const actions = useQueue((state) => state.actions);
-  const hasNext = useInbox(({ ids }) => nextWait(conversationId, ids, actions) !== undefined);
-  const edge = useInbox(({ data, filters }) => data.ranges[listName(filters)]?.edge);
-  // Someone who goes from Next to Next never scrolls the Inbox, which is what loads its pages.
+function NextButton({ nextId }: { nextId: string }): ReactElement {
+  const strings = useStrings(answerStrings);
+  const styles = useStyles();
+  // A double tap must not skip a client. Unlike a guarded control, it can follow an answer at once.
+  const [isNew, setIsNew] = useState(true);
   useEffect(() => {
-    if (!hasNext && edge && edge.key < WAITING_KEYS_END) void loadNextPage();
-  }, [hasNext, edge]);
-  return hasNext;
-}
-
-/** Opens the longest other wait in the Inbox, under its filters. */
-function openNextWait(conversationId: string): void {
-  const next = nextWait(conversationId, useInbox.getState().ids, useQueue.getState().actions);
-  if (next) switchToConversation(next);
+    const timer = setTimeout(() => setIsNew(false), HOLD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Button
+      disabled={isNew}
+      variant="secondary"
+      size="small"
+      icon={IconArrowRight}
+      label={strings.next}
+      onPress={() => switchToConversation(nextId)}
+      style={[styles.button, styles.next]}
+    />
+  );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -142,9 +133,18 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.dangerTint,
   },
-  line: { ...ROW, flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'flex-end' },
+  wait: { ...ROW, flex: 1, flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.xs },
   badgeAbove: { flexWrap: 'wrap-reverse' },
-  afterAnswer: { marginLeft: 'auto', flexDirection: 'row' },
+  besideNext: { maxWidth: '100%' },
+  clearOfNext: { maxWidth: '60%' },
+  remind: { marginLeft: 'auto' },
   button: { borderRadius: radius.full, paddingHorizontal: 14 },
-  iconLast: { flexDirection: 'row-reverse' },
+  next: {
+    maxWidth: '40%',
+    opacity: 1,
+    flexDirection: 'row-reverse',
+    marginLeft: space.xs,
+    paddingHorizontal: space.md,
+  },
 }));

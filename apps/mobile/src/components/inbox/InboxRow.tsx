@@ -1,4 +1,10 @@
-import { describeContent, windowCountdown, type ConversationRow } from '@sales-chat/core';
+import {
+  describeContent,
+  replyWindowAt,
+  shownDueNote,
+  windowCountdown,
+  type ConversationRow,
+} from '@sales-chat/core';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
@@ -50,13 +56,14 @@ export function RowContent({ row, found, onPress }: RowContentProps): ReactEleme
   const isHead = useIsHead();
   const notes = useRowNotes(row);
   const time = useServerClock((now) => formatLastMessageTime(row.lastMessageAt, now, language));
-  const dueNote = row.waitingFor === 'follow_up' ? row.dueNote : null;
-  const preview = (
-    found?.text ??
-    dueNote ??
-    describeContent(row.lastPreviewKind, row.lastPreview, language)
-  ).replace(/\s+/g, ' ');
-  const previewGlyph = dueNote ? IconBell : row.lastPreviewDirection === 'out' && IconArrowBackUp;
+  const dueNote =
+    shownDueNote(row) || (row.dueFollowUps.length > 0 && row.waitingFor === 'client' && strings.followUp);
+  // With no message waiting, the note is what the row is about.
+  const hasPreview = found || !dueNote || row.waitingFor === 'client';
+  const preview = (found?.text ?? describeContent(row.lastPreviewKind, row.lastPreview, language)).replace(
+    /\s+/g,
+    ' ',
+  );
   const state =
     useSpokenWait(row.unansweredSince, row.waitingFor) ??
     (row.state === 'dismissed' ? strings.noReplyNeeded : strings.answered);
@@ -67,7 +74,8 @@ export function RowContent({ row, found, onPress }: RowContentProps): ReactEleme
     row.contact.name,
     state,
     ...notes.map(({ text }) => text),
-    preview,
+    hasPreview && preview,
+    dueNote,
     time,
     common.channelTypes[row.channelType],
     isHead && (holder === null ? common.unassigned : strings.assignedTo(holder)),
@@ -88,17 +96,27 @@ export function RowContent({ row, found, onPress }: RowContentProps): ReactEleme
           </Text>
           <Text variant="footnote">{time}</Text>
         </View>
-        <View style={styles.preview}>
-          {previewGlyph && !found && <Icon glyph={previewGlyph} size={16} />}
-          <Text
-            variant="preview"
-            color={row.unansweredSince ? 'body' : 'secondary'}
-            numberOfLines={found ? 2 : 1}
-            style={styles.fill}
-          >
-            {found?.marked ?? preview}
-          </Text>
-        </View>
+        {hasPreview && (
+          <View style={styles.preview}>
+            {row.lastPreviewDirection === 'out' && !found && <Icon glyph={IconArrowBackUp} size={16} />}
+            <Text
+              variant="preview"
+              color={row.unansweredSince ? 'body' : 'secondary'}
+              numberOfLines={found ? 2 : 1}
+              style={styles.fill}
+            >
+              {found?.marked ?? preview}
+            </Text>
+          </View>
+        )}
+        {dueNote && (
+          <View style={styles.preview}>
+            <Icon glyph={IconBell} size={16} />
+            <Text variant="preview" color="body" numberOfLines={1} style={styles.fill}>
+              {dueNote}
+            </Text>
+          </View>
+        )}
         {(isHead || row.state !== 'answered' || notes.length > 0) && (
           <View style={styles.marks}>
             {row.unansweredSince && <WaitBadge since={row.unansweredSince} waitingFor={row.waitingFor} />}
@@ -166,7 +184,9 @@ function useAnswerNote(row: ConversationRow): RowNote | undefined {
 
 function useWindowNote(row: ConversationRow): RowNote | undefined {
   const strings = useStrings(inboxStrings);
-  const minutesLeft = useServerClock((now) => windowCountdown(row, now));
+  const minutesLeft = useServerClock((now) =>
+    replyWindowAt(row, now) === 'human_agent' ? null : windowCountdown(row, now),
+  );
   if (minutesLeft === null) return undefined;
   return minutesLeft > 0
     ? trouble(strings.windowClosesIn(formatWait(minutesLeft * 60)), IconHourglassLow)

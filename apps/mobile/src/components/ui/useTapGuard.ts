@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import { useCovers } from '@/stores/shared/overlays';
 
 /** Longer than the gap in a double tap, and about as long as it takes to notice a change. */
-const HOLD_MS = 500;
+export const HOLD_MS = 500;
 
 /** One for each guarded control that is mounted. */
 const holds = new Set<() => void>();

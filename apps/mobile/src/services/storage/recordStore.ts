@@ -19,7 +19,7 @@ interface RecordStore<T> {
 export const SOLE_RECORD = 'current';
 
 /** A hash of the API's cached shapes, for builds between two releases. A test fails until it is current. */
-export const CACHED_SHAPES = '1c143de0';
+export const CACHED_SHAPES = 'c381e68f';
 
 /** Releases before 0.3 gave each cache a folder of its own. */
 const CACHE_FOLDERS = /^(cache|inbox|history|team|channels|saved-replies)\//;

@@ -53,12 +53,14 @@ const actionInput = z.discriminatedUnion('kind', [
     ),
     seenSeq: z.int(),
     seenVersion: z.optional(z.int()),
+    keepFollowUps: z.optional(z.boolean()),
   }),
   z.object({
     kind: z.literal('dismissal'),
     fromSeq: z.nullable(z.int()),
     seenSeq: z.int(),
     seenVersion: z.int(),
+    keepFollowUps: z.optional(z.boolean()),
   }),
   z.object({
     kind: z.literal('retry'),
@@ -73,14 +75,20 @@ const actionInput = z.discriminatedUnion('kind', [
     reason: z.nullable(z.enum(DISMISSAL_REASONS)),
   }),
   z.object({ kind: z.literal('followUp'), dueAt: z.string(), note: z.nullable(z.string()) }),
-  // The id is null for a follow-up that was itself still on its way.
-  z.object({ kind: z.literal('followUpDone'), followUpId: z.nullable(z.string()) }),
+  // A follow-up that was itself still on its way has no id yet, and is named by the `clientId` that sets it.
+  z.object({
+    kind: z.literal('followUpDone'),
+    followUpId: z.nullable(z.string()),
+    setBy: z.optional(z.string()),
+  }),
 ]);
 
 export type ActionInput = z.infer<typeof actionInput>;
 export type QueuedAction = z.infer<typeof queued> & ActionInput;
 export type QueuedReply = Extract<QueuedAction, { kind: 'reply' }>;
 export type QueuedDismissal = Extract<QueuedAction, { kind: 'dismissal' }>;
+/** What an answer ends. */
+export type Coverage = Pick<QueuedDismissal, 'seenSeq' | 'keepFollowUps'>;
 export type ActionFailure = NonNullable<QueuedAction['failure']>;
 
 /** Whether it sends the client a message. */

@@ -9,7 +9,7 @@ import { serverNow } from '@/stores/shared/clock';
 import { showToast } from '@/stores/shared/toast';
 import { logUnexpected } from '@/utils/errors';
 import { vibrate } from '@/utils/vibrate';
-import { mapFiles, type ActionInput, type QueuedAction, type SavedFile } from './actions';
+import { mapFiles, type ActionInput, type Coverage, type QueuedAction, type SavedFile } from './actions';
 import { changeDraft, draftOf, EMPTY_DRAFT, isBlank, returnToDraft } from './drafts';
 import { actionsOf, changeAction, enqueue, queuedAction, QueueFullError, removeAction } from './queue';
 
@@ -49,12 +49,12 @@ export function takeCrossingReply(conversationId: string): Message | undefined {
   return crossing;
 }
 
-export async function sendDraft(row: ConversationRow, seenSeq: number): Promise<void> {
+export async function sendDraft(row: ConversationRow, coverage: Coverage): Promise<void> {
   const draft = draftOf(row.id);
   if (isBlank(draft)) return;
   vibrate('tap');
   const { text, photos, documents } = draft;
-  const seen = { seenSeq, seenVersion: row.version };
+  const seen = { ...coverage, seenVersion: row.version };
   const saving = queue(row, { kind: 'reply', text: text.trim(), photos, documents, ...seen });
   changeDraft(row.id, EMPTY_DRAFT);
   if (!(await saving)) returnToDraft(row.id, draft);
@@ -64,7 +64,7 @@ export function sendTemplate(
   row: ConversationRow,
   { name, language, text }: Template,
   values: Record<string, string>,
-  seenSeq: number,
+  coverage: Coverage,
 ): Promise<boolean> {
   vibrate('tap');
   return queueOnce(row.id, {
@@ -72,15 +72,15 @@ export function sendTemplate(
     ...EMPTY_DRAFT,
     text: fillTemplate(text, values),
     template: { name, language, values },
-    seenSeq,
+    ...coverage,
     seenVersion: row.version,
   });
 }
 
-export async function markNoReplyNeeded(row: ConversationRow, seenSeq: number): Promise<void> {
+export async function markNoReplyNeeded(row: ConversationRow, coverage: Coverage): Promise<void> {
   const actionInput = {
     kind: 'dismissal',
-    seenSeq,
+    ...coverage,
     fromSeq: row.waitingFromSeq,
     seenVersion: row.version,
   } as const;
@@ -97,7 +97,10 @@ export async function undoDismissal(conversationId: string, dismissalId: string)
 
 /** A retry is a new answer: it covers what its author has read since the first try. */
 function seenAtRetry(conversationId: string): { seenSeq: number; seenVersion: number | undefined } {
-  return { seenSeq: seenSeqNow(conversationId), seenVersion: knownRow(conversationId)?.version };
+  const row = knownRow(conversationId);
+  // It asks no question, so it stops short of a follow-up that has fallen due since.
+  const dueSeq = row?.dueFollowUps[0]?.seq ?? Infinity;
+  return { seenSeq: Math.min(seenSeqNow(conversationId), dueSeq - 1), seenVersion: row?.version };
 }
 
 /** For a reply that the server has, and that the channel did not take. */

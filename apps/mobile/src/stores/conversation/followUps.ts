@@ -1,7 +1,7 @@
-import { HOUR, nextOpening, singleLine, type ConversationRow } from '@sales-chat/core';
+import { HOUR, nextOpening, singleLine, type ConversationRow, type DueFollowUp } from '@sales-chat/core';
 import dayjs from 'dayjs';
 import { useShallow } from 'zustand/react/shallow';
-import { useSession } from '@/stores/session/session';
+import { currentUser, useSession } from '@/stores/session/session';
 import { vibrate } from '@/utils/vibrate';
 import type { QueuedAction } from './actions';
 import { queueOnce } from './answers';
@@ -49,13 +49,33 @@ export async function setFollowUp(conversationId: string, time: number, note = '
   return true;
 }
 
+/** Ends the follow-up that is shown, and those of its author's that it was to replace. Never a colleague's newer one. */
 export async function endFollowUp({ id, followUp }: ConversationRow): Promise<void> {
   vibrate('done');
-  const queued = actionsOf(id);
-  const mayHaveArrived = queued.some(({ kind, attempted }) => kind === 'followUp' && attempted);
+  const queued = actionsOf(id).filter(({ kind }) => kind === 'followUp');
   await dropReplaced(queued);
-  if (mayHaveArrived) await queueOnce(id, { kind: 'followUpDone', followUpId: null });
-  else if (followUp) await queueOnce(id, { kind: 'followUpDone', followUpId: followUp.id });
+  for (const { clientId, attempted } of queued) {
+    if (attempted) await queueOnce(id, { kind: 'followUpDone', followUpId: null, setBy: clientId });
+  }
+  if (followUp && (queued.length === 0 || followUp.by === currentUser()?.userId))
+    await queueOnce(id, { kind: 'followUpDone', followUpId: followUp.id });
+}
+
+function endsEntry(action: QueuedAction, seq: number): boolean {
+  if (action.kind !== 'reply' && action.kind !== 'dismissal') return false;
+  const fromSeq = (action.kind === 'dismissal' && action.fromSeq) || 0;
+  return !action.failure && !action.keepFollowUps && fromSeq <= seq && seq <= action.seenSeq;
+}
+
+/** The row's due follow-ups, without those that a queued answer will end. */
+export function stillDue(row: ConversationRow, actions: readonly QueuedAction[]): DueFollowUp[] {
+  return row.dueFollowUps.filter(({ seq }) => !actions.some((action) => endsEntry(action, seq)));
+}
+
+/** "No reply needed" for that entry alone. */
+export async function endDueFollowUp({ id, version }: ConversationRow, { seq }: DueFollowUp): Promise<void> {
+  if (await queueOnce(id, { kind: 'dismissal', fromSeq: seq, seenSeq: seq, seenVersion: version }))
+    vibrate('done');
 }
 
 /** By the phone's clock face, as a company with no hours may never have set its zone. */
@@ -63,11 +83,13 @@ export function tomorrowMorning(now: number): number {
   return dayjs(now).add(1, 'day').hour(MORNING_HOUR).startOf('hour').valueOf();
 }
 
-type QuickTime = 'inOneHour' | 'inThreeHours' | 'nextOpening' | 'tomorrow';
+type QuickTime = 'sameTime' | 'inOneHour' | 'inThreeHours' | 'nextOpening' | 'tomorrow';
 
-export function quickTimes(now: number): [QuickTime, number][] {
+export function quickTimes(now: number, currentTime?: number): [QuickTime, number][] {
   const company = useSession.getState().me?.company;
+  const kept: [QuickTime, number][] = currentTime ? [['sameTime', currentTime]] : [];
   return [
+    ...kept,
     ['inOneHour', now + HOUR],
     ['inThreeHours', now + 3 * HOUR],
     company?.hours ? ['nextOpening', nextOpening(company, now)] : ['tomorrow', tomorrowMorning(now)],

@@ -189,7 +189,9 @@ export function overlookedMessages(
       waiting.filter(({ seq }) => seq > (reply.seenSeq ?? 0) && seq < reply.seq),
     );
   }
-  if (!dismissal) return null;
+  // Done on a follow-up leaves later messages waiting on purpose.
+  const isDone = history.messages.some(({ seq, kind }) => seq === dismissal?.seenSeq && kind === 'follow_up');
+  if (!dismissal || isDone) return null;
   return found(
     'dismissal',
     waiting.filter(({ seq, createdAt }) => seq > dismissal.seenSeq && Date.parse(createdAt) < dismissedAt),

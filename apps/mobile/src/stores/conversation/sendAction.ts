@@ -50,9 +50,9 @@ async function callServer(
   const path = conversationPath(action.conversationId);
   switch (action.kind) {
     case 'reply': {
-      const { seenSeq, seenVersion, template } = action;
+      const { seenSeq, seenVersion, keepFollowUps, template } = action;
       const text = template ? '' : action.text;
-      const body: NewReply = { clientId, seenSeq, seenVersion, attachments, text, template };
+      const body: NewReply = { clientId, seenSeq, seenVersion, keepFollowUps, attachments, text, template };
       return request('POST', `${path}/messages`, { body });
     }
     case 'retry': {
@@ -62,8 +62,8 @@ async function callServer(
       });
     }
     case 'dismissal': {
-      const { fromSeq, seenSeq, seenVersion } = action;
-      const body: DismissalRequest = { clientId, fromSeq, seenSeq, seenVersion };
+      const { fromSeq, seenSeq, seenVersion, keepFollowUps } = action;
+      const body: DismissalRequest = { clientId, fromSeq, seenSeq, seenVersion, keepFollowUps };
       await requestRow('POST', `${path}/dismiss`, { body });
       return;
     }
@@ -79,7 +79,9 @@ async function callServer(
       return;
     }
     case 'followUpDone':
-      await requestRow('DELETE', `${path}/follow-up`, { query: { followUpId: action.followUpId } });
+      await requestRow('DELETE', `${path}/follow-up`, {
+        query: { followUpId: action.followUpId, clientId: action.setBy },
+      });
       return;
   }
 }

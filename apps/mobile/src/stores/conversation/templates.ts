@@ -1,15 +1,23 @@
 import { MINUTE, type ConversationRow, type Template } from '@sales-chat/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { conversationPath, request } from '@/services/api/client';
+import { queryClient } from '@/stores/shared/queries';
 import { nameToGreet } from './savedReplies';
 
 /** Templates change at the vendor, which sends the app no event. */
 const FRESH_MS = MINUTE;
 
+const templatesKey = (channelId: string): string[] => ['templates', channelId];
+
+/** False while that is not known. */
+export const hasNoTemplates = (channelId: string): boolean =>
+  queryClient.getQueryData<Template[]>(templatesKey(channelId))?.length === 0;
+
 /** Cached by channel, as all of a channel's conversations have the same templates. */
-export function useTemplates({ id, channelId }: ConversationRow): UseQueryResult<Template[]> {
+export function useTemplates({ id, channelId }: ConversationRow, enabled = true): UseQueryResult<Template[]> {
   return useQuery({
-    queryKey: ['templates', channelId],
+    queryKey: templatesKey(channelId),
+    enabled,
     queryFn: async () =>
       (await request<{ items: Template[] }>('GET', `${conversationPath(id)}/templates`)).items,
     staleTime: FRESH_MS,

@@ -1,11 +1,26 @@
 import { type Migration, sql } from 'kysely';
 
 /**
- * Gives the data an epoch, and puts the push queue on a due time. What was queued, and what each tray holds, is
+ * Gives the data an epoch, lists each row's due follow-ups, and puts the push queue on a due time. What was queued, and what each tray holds, is
  * carried over.
  */
 const SCRIPT = `
   alter table installation add data_epoch text not null default '0';
+
+  alter table messages add keep_follow_ups boolean not null default false;
+  alter table answers add keep_follow_ups boolean not null default false;
+
+  drop index conversations_with_follow_up, conversations_with_follow_up_by_holder;
+  alter table conversations drop due_note, add due_follow_ups jsonb;
+  update conversations c set due_follow_ups = (
+    select jsonb_agg(jsonb_build_object('seq', seq, 'note', nullif(text, '')) order by seq) from messages
+    where conversation_id = c.id and seq >= c.waiting_from_seq and direction = 'note' and not exists (
+      select from answers where conversation_id = c.id and ended_at is null and seq = any (covered_seqs))
+  ) where state = 'unanswered';
+  create index conversations_with_follow_up on conversations (company_id, sort_key, id)
+    where follow_up is not null or due_follow_ups is not null;
+  create index conversations_with_follow_up_by_holder on conversations (company_id, holder, sort_key, id)
+    where follow_up is not null or due_follow_ups is not null;
 
   drop table push_lease;
 

@@ -54,7 +54,8 @@ export interface ConversationRecord extends OfChannel {
    */
   assignee_away: boolean;
   waiting_for: ConversationRow['waitingFor'];
-  due_note: string | null;
+  /** Null if there is none. */
+  due_follow_ups: AnswerState['dueFollowUps'] | null;
   /** Set exactly while the conversation waits. */
   clock_started_at: Date | null;
   reminded: boolean;
@@ -86,6 +87,7 @@ export interface MessageRecord extends OfChannel {
   sent_by_name: string | null;
   client_id: string | null;
   seen_seq: number | null;
+  keep_follow_ups: boolean;
   /** Fixed at the first call, so that a retry after an upgrade splits the same way. */
   parts: ReplyPart[] | null;
   attempt: number | null;
@@ -109,6 +111,8 @@ export interface AnswerRecord extends OfCompany {
   client_id: string | null;
   at: Date;
   seen_seq: number;
+  /** A reply that covers only the client's messages. */
+  keep_follow_ups: boolean;
   covered_seqs: number[] | null;
   /** When the reply failed or the dismissal was undone. Null while it stands. */
   ended_at: Date | null;
