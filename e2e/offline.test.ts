@@ -88,6 +88,25 @@ test('a draft whose client was reassigned while the phone was offline is listed 
   await expect.poll(phone.stored).not.toContain('/drafts/');
 });
 
+test('case 60: a reply whose answer was lost before a reassignment is shown as sent', async () => {
+  const ann = await stage.company.hire('Ann');
+  const client = await stage.company.client('Carla', { assignee: ann });
+  const phone = await chatOf(stage, ann);
+  await phone.open('Carla');
+  await phone.page.route('**/messages', async (route) => {
+    if (route.request().method() !== 'POST' || (await client.received()).length > 0) return route.continue();
+    await route.fetch();
+    await stage.company.head.assign(client.id, null);
+    await route.abort();
+  });
+
+  await phone.send('It is 100');
+
+  await phone.text('Your reply to Carla was sent.').waitFor();
+  expect(await phone.stored()).not.toContain('/outbox/');
+  expect(await client.received()).toEqual(['It is 100']);
+});
+
 test('a reply that fails three tries shows as failed with its text, and Retry sends it once', async () => {
   const { client, phone } = await phoneWithSavedHistory();
   let tries = 0;

@@ -46,6 +46,33 @@ const widthShown = (frame: ReturnType<Chat['button']>) => () =>
     .last()
     .evaluate((image: HTMLImageElement) => image.naturalWidth);
 
+test('Cancel sending can join 12 photos in a draft, which says so and goes once two are removed', async () => {
+  const { phone, photosAtChannel } = await openConversation();
+  const buffer = await picture().toBuffer();
+  async function pickSix() {
+    const [chooser] = await Promise.all([
+      phone.page.waitForEvent('filechooser'),
+      phone.button('Add photo').click(),
+    ]);
+    await chooser.setFiles(Array(6).fill({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
+    await expect.poll(() => phone.button('Remove photo').count()).toBe(6);
+  }
+  await phone.setOffline(true);
+  await pickSix();
+  await phone.button('Send').click();
+  await pickSix();
+
+  await phone.button('Cancel sending').click();
+
+  await phone.text('A message can have at most 10 photos.').waitFor();
+  expect(await phone.button('Send').isDisabled()).toBe(true);
+  await phone.button('Remove photo').first().click();
+  await phone.button('Remove photo').first().click();
+  await phone.button('Send').click();
+  await phone.setOffline(false);
+  await expect.poll(photosAtChannel).toHaveLength(10);
+});
+
 test('a picked photo is previewed, and reaches the channel upright and without its location', async () => {
   const { phone, photosAtChannel } = await openConversation();
   const sideways = picture()

@@ -23,7 +23,7 @@ test('a client who wrote 30 hours ago is answered by template in five taps from 
   await phone.open('Carla');
   await phone.button('Send a template').click();
   await phone.button(/^quote ready/).click();
-  await phone.field('Value for {{quote}}').fill('Q-17');
+  await phone.field('Quote').fill('Q-17');
   await phone.text(/About quote Q-17\s+Hello Carla, your quote is ready to see\./).waitFor();
   await phone.text('The channel charges for this message.').waitFor();
   expect(await phone.page.getByRole('checkbox', { name: 'Remind me tomorrow' }).isChecked()).toBe(true);
@@ -49,12 +49,91 @@ test('a template is not sent with a value missing, and needs no reminder if that
 
   await phone.button('Send template').click();
   await phone.text('Fill this in.').waitFor();
-  await phone.field('Value for {{1}}').fill('Ms Ruiz');
+  await phone.field('Value 1').fill('Ms Ruiz');
   await phone.page.getByRole('checkbox', { name: 'Remind me tomorrow' }).click();
   await phone.button('Send template').click();
 
   await expect.poll(client.received).toEqual([expect.stringContaining('Hello Ms Ruiz')]);
   await phone.button('Remind me').waitFor();
+  expect((await client.row()).followUp).toBeNull();
+});
+
+test('a value that is too long is refused in the sheet, whose fields are named in words', async () => {
+  const client = await clientWhoWrote('Carla', 30 * HOUR);
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.open('Carla');
+  await phone.button('Send a template').click();
+  await phone.button(/^order update/).click();
+  await phone.text(/Order \[Heading\]\s+Hello \[Value 1\]/).waitFor();
+  await phone.field('Heading').fill('7'.repeat(55));
+  await phone.field('Value 1').fill('Carla');
+  await phone.field('Value 2').fill('May');
+
+  await phone.button('Send template').click();
+
+  await phone.dialog('Send a template').getByText('Shorten the values').waitFor();
+  await phone.field('Heading').fill('A-7');
+  await phone.field('Value 2').press('Home');
+  await phone.page.keyboard.type('Monday 12 ');
+  await phone.button('Send template').click();
+  await expect.poll(client.received).toEqual([expect.stringMatching(/^Order A-7[^]*on Monday 12 May\./)]);
+});
+
+test('a template that the channel refuses sets no follow-up, and says so', async () => {
+  const client = await clientWhoWrote('Carla', 30 * HOUR);
+  await stage.company.standIn.script(stage.company.messenger, ['permanent']);
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.open('Carla');
+  await phone.button('Send a template').click();
+  await phone.button(/^follow up · en/).click();
+
+  await phone.button('Send template').click();
+
+  await phone.text('Follow-up not saved').waitFor();
+  expect(await client.row()).toMatchObject({ state: 'unanswered', followUp: null });
+});
+
+test('a template that the server refuses holds no other back, and its follow-up goes with it', async () => {
+  const { standIn, messenger } = stage.company;
+  const client = await clientWhoWrote('Carla', 30 * HOUR);
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.open('Carla');
+  await phone.button('Send a template').click();
+  await phone.button(/^follow up · en/).click();
+  await standIn.setTemplates(messenger, [
+    { name: 'new_season', components: [{ type: 'BODY', text: 'Hello {{1}}.' }] },
+    { name: 'quote_ready', components: [{ type: 'BODY', text: 'Quote {{quote}} for {{name}}.' }] },
+  ]);
+  await phone.button('Send template').click();
+  await phone.text('That template is not approved').waitFor();
+
+  await phone.button('Send a template').click();
+  await phone.button(/^quote ready/).click();
+  await phone.field('Quote').fill('Q-17');
+  await phone.button('Send template').click();
+
+  await expect.poll(client.received).toEqual(['Quote Q-17 for Carla.']);
+  await phone.button('Discard').click();
+  await phone.dialog('Discard this reply?').getByRole('button', { name: 'Discard' }).click();
+  await expect.poll(phone.stored).not.toContain('/outbox/');
+  expect((await client.row()).followUp).toBeNull();
+});
+
+test('case 59: the second person to send a template is asked, and Cancel sets no follow-up', async () => {
+  const client = await clientWhoWrote('Carla', 30 * HOUR);
+  const ana = await stage.company.hire('Ana', 'head');
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.open('Carla');
+  await phone.button('Send a template').click();
+  await phone.button(/^follow up · en/).click();
+  await ana.reply((await client.row()).id, '', { template: { name: 'follow_up', language: 'en' } });
+
+  await phone.button('Send template').click();
+
+  await phone.dialog('Ana just replied. Send anyway?').getByText('Sorry for the wait').waitFor();
+  await phone.button('Cancel').click();
+  await expect.poll(phone.stored).not.toContain('/outbox/');
+  expect(await client.received()).toHaveLength(1);
   expect((await client.row()).followUp).toBeNull();
 });
 

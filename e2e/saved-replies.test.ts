@@ -24,6 +24,21 @@ test('from one client’s Send to the next one’s, with a saved reply, takes fo
   expect(await phone.button('Next').count()).toBe(0);
 });
 
+test('Send fills in the saved reply that a slash matches, and sends one that matches none', async () => {
+  await stage.company.head.post('/saved-replies', PRICE);
+  const client = await stage.company.client('Carla');
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.open('Carla');
+  await phone.field('Message').fill('/price');
+  await phone.button(/^Price/).waitFor();
+
+  await phone.button('Send').click();
+
+  await expect.poll(() => phone.field('Message').inputValue()).toBe('Hello Carla, it is 90.');
+  await phone.send('/month');
+  await expect.poll(client.received).toEqual(['/month']);
+});
+
 test('a manager adds, edits and deletes their own, and finds anyone’s with a slash, offline too', async () => {
   const ann = await stage.company.hire('Ann');
   await stage.company.client('Carla', { assignee: ann });

@@ -82,7 +82,7 @@ try {
   await phone.button('Next').click();
   await phone.button('Send a template').click();
   await phone.button(/^quote ready/).click();
-  await phone.field('Value for {{quote}}').fill('Q-117');
+  await phone.field('Quote').fill('Q-117');
   await take(phone, 'template');
 } finally {
   await browser.close();

@@ -100,7 +100,7 @@ function watchForFaults(context: BrowserContext) {
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 /** Finds things as a screen reader does, which leaves out the tabs and screens that lie underneath. */
-function controlsOf(page: Page) {
+export function controlsOf(page: Page) {
   type Name = string | RegExp;
   const byRole = (role: Parameters<Page['getByRole']>[0]) => (name: Name) =>
     page.getByRole(role, { name, exact: true });

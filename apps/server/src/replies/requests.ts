@@ -1,28 +1,72 @@
-import type { Attachment, ContentKind, NewReply, RetryRequest } from '@sales-chat/core';
+import {
+  type Attachment,
+  type ContentKind,
+  crossingReply,
+  type NewReply,
+  type RetryRequest,
+} from '@sales-chat/core';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Actor } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
 import { changeConversations } from '../conversations/change-set.ts';
 import { isRepeatedAction } from '../conversations/repeated-actions.ts';
+import { toMessage } from '../conversations/serializers.ts';
 import type { Database } from '../database/connect.ts';
 import { isId } from '../database/queries.ts';
-import type { ConversationRecord, MessageRecord } from '../database/schema.ts';
+import type { ConversationRecord, MessageRecord, Schema } from '../database/schema.ts';
 import { TrackedReply } from '../delivery/tracked-reply.ts';
 import { attachUploads } from '../media/uploads.ts';
 import type { Outbox } from './outbox.ts';
 import type { FilledTemplate } from './templates.ts';
 
-export function findRepeated(
-  tx: Database,
-  conversationId: string,
-  clientId: string,
+/**
+ * The actor's own reply that this `clientId` has already stored, or retried if `messageId` is given. It is read
+ * as the owner, as they may have lost the client since. So it leaves out what the client did to it.
+ */
+export async function findOwnReply(
+  { db }: Context,
+  actor: Actor,
+  { id, messageId }: { id: string; messageId?: string },
+  clientId: string | null | undefined,
 ): Promise<MessageRecord | undefined> {
-  return tx
-    .selectFrom('messages')
-    .selectAll()
-    .where('conversation_id', '=', conversationId)
-    .where('client_id', '=', clientId)
-    .executeTakeFirst();
+  if (!clientId || !isId(id) || !isId(messageId ?? id)) return undefined;
+  const own = messagesOf(db, id)
+    .where('company_id', '=', actor.companyId)
+    .where('sent_by', '=', actor.userId);
+  const reply = await (
+    messageId
+      ? own.where('id', '=', messageId).where(sql<boolean>`exists (select from handled_taps
+        where conversation_id = ${id} and action = 'retry' and client_id = ${retryKey(messageId, clientId)})`)
+      : own.where('client_id', '=', clientId)
+  ).executeTakeFirst();
+  return reply && { ...reply, reaction: null };
+}
+
+const retryKey = (messageId: string, clientId: string): string => `${messageId.toLowerCase()} ${clientId}`;
+
+function messagesOf(
+  db: Database,
+  conversationId: string,
+): SelectQueryBuilder<Schema, 'messages', MessageRecord> {
+  return db.selectFrom('messages').selectAll().where('conversation_id', '=', conversationId);
+}
+
+/** Call it under the conversation's lock, so that of two replies at once the second sees the first. */
+async function refuseIfCrossed(
+  tx: Database,
+  { id, last_seq }: ConversationRecord,
+  actor: Actor,
+  afterSeq: number | null | undefined,
+): Promise<void> {
+  if (typeof afterSeq !== 'number' || afterSeq >= last_seq) return;
+  const since = await messagesOf(tx, id)
+    .where('seq', '>', afterSeq)
+    .where('direction', '=', 'out')
+    .orderBy('seq')
+    .execute();
+  const crossing = crossingReply(since.map(toMessage), actor.userId, afterSeq);
+  if (crossing) throw new Refusal('colleague_replied', crossing.sentByName ?? undefined);
 }
 
 /** Stores a reply and queues it. The same `clientId` again gives the same message, and queues nothing. */
@@ -36,8 +80,11 @@ export function storeReply(
   return changeConversations(context, actor, async (changes) => {
     const conversation = await changes.lock(conversationId);
     const { record } = conversation;
-    const repeated = await findRepeated(changes.tx, record.id, reply.clientId);
+    const repeated = await messagesOf(changes.tx, record.id)
+      .where('client_id', '=', reply.clientId)
+      .executeTakeFirst();
     if (repeated) return repeated;
+    await refuseIfCrossed(changes.tx, record, actor, reply.unlessRepliedAfter);
 
     const attachments = await attachUploads(changes.tx, record, reply.attachments);
     const message = conversation.append({
@@ -77,28 +124,24 @@ export function storeRetry(
   outbox: Outbox,
   actor: Actor,
   target: { id: string; messageId: string },
-  { clientId, seenSeq, seenVersion }: RetryRequest,
+  { clientId, seenSeq, seenVersion, unlessRepliedAfter }: RetryRequest,
 ): Promise<MessageRecord> {
   return changeConversations(context, actor, async (changes) => {
     const conversation = await changes.lock(target.id);
+    const { record } = conversation;
     const message =
       isId(target.messageId) &&
-      (await changes.tx
-        .selectFrom('messages')
-        .selectAll()
-        .where('id', '=', target.messageId)
-        .where('conversation_id', '=', conversation.record.id)
-        .executeTakeFirst());
+      (await messagesOf(changes.tx, record.id).where('id', '=', target.messageId).executeTakeFirst());
     if (!message || !message.sent_by) throw new Refusal('not_found');
 
     const replayed = await isRepeatedAction(
       changes,
       conversation,
       'retry',
-      clientId && `${message.id} ${clientId}`,
+      clientId && retryKey(message.id, clientId),
     );
     if (replayed || message.status !== 'failed') return message;
-    const { record } = conversation;
+    await refuseIfCrossed(changes.tx, record, actor, unlessRepliedAfter);
     conversation.revise(message, {
       status: 'pending',
       failure: null,

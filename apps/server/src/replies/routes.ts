@@ -1,4 +1,4 @@
-import { message, newReply, retryRequest, templateList } from '@sales-chat/core';
+import { message, type Message, newReply, retryRequest, templateList } from '@sales-chat/core';
 import { z } from 'zod';
 import { type Actor, memberOf } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
@@ -7,9 +7,10 @@ import { toMessage } from '../conversations/serializers.ts';
 import { isId } from '../database/queries.ts';
 import { asMember } from '../database/row-security.ts';
 import { addRoute, type Api, idParams } from '../http/api.ts';
+import type { MessageRecord } from '../database/schema.ts';
 import type { Outbox } from './outbox.ts';
-import { findRepeated, storeReply, storeRetry } from './requests.ts';
-import { fillChoice, type FilledTemplate, templateLister, toTemplate } from './templates.ts';
+import { findOwnReply, storeReply, storeRetry } from './requests.ts';
+import { fillChoice, templateLister, toTemplate } from './templates.ts';
 
 const description =
   'Gives the message as `sent` or `failed`. After 8 s it gives `pending`, and the outcome follows by socket.';
@@ -26,6 +27,19 @@ async function channelIdOf(context: Context, actor: Actor, id: string): Promise<
 
 export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
   const listTemplates = templateLister(context);
+
+  /** A repeat gets its first answer, whatever would refuse it now: a reassignment, or a template that has gone. */
+  async function answer(
+    store: () => Promise<MessageRecord>,
+    findFirst: () => Promise<MessageRecord | undefined>,
+  ): Promise<Message> {
+    const stored = await store().catch(async (error: unknown) => {
+      const first = error instanceof Refusal && (await findFirst());
+      if (!first) throw error;
+      return first;
+    });
+    return toMessage(await outbox.outcomeOf(stored));
+  }
 
   addRoute(api, 'GET', '/conversations/:id/templates', {
     summary: 'List the templates that can be sent to this client',
@@ -46,16 +60,12 @@ export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
     response: message,
     async handler({ identity, params: { id }, body: { template: choice, ...reply } }) {
       const actor = memberOf(identity);
-      let filled: FilledTemplate | undefined;
-      if (choice) {
-        const channelId = await channelIdOf(context, actor, id);
-        // A repeat gets the same message, even if its template has gone since.
-        const repeated = await findRepeated(context.db, id, reply.clientId);
-        if (repeated) return toMessage(await outbox.outcomeOf(repeated));
-        filled = fillChoice(await listTemplates(channelId), choice);
-      }
-      const stored = await storeReply(context, outbox, actor, id, { ...reply, ...filled });
-      return toMessage(await outbox.outcomeOf(stored));
+      const store = async (): Promise<MessageRecord> => {
+        const filled =
+          choice && fillChoice(await listTemplates(await channelIdOf(context, actor, id)), choice);
+        return storeReply(context, outbox, actor, id, { ...reply, ...filled });
+      };
+      return answer(store, () => findOwnReply(context, actor, { id }, reply.clientId));
     },
   });
 
@@ -66,8 +76,11 @@ export function replyRoutes(api: Api, context: Context, outbox: Outbox): void {
     body: retryRequest.nullish(),
     response: message,
     async handler({ identity, params, body }) {
-      const stored = await storeRetry(context, outbox, memberOf(identity), params, body ?? {});
-      return toMessage(await outbox.outcomeOf(stored));
+      const actor = memberOf(identity);
+      return answer(
+        () => storeRetry(context, outbox, actor, params, body ?? {}),
+        () => findOwnReply(context, actor, params, body?.clientId),
+      );
     },
   });
 }

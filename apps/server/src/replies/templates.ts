@@ -1,12 +1,13 @@
 import {
-  countCharacters,
   fillTemplate,
   MINUTE,
   SECOND,
-  singleLine,
   type Template,
   type TemplateChoice,
+  templateValue,
+  templateValueProblem,
 } from '@sales-chat/core';
+import { pick } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { ChannelError, type ChannelTemplate, type SentTemplate } from '../adapters/shared/adapter.ts';
 import { openChannel } from '../channels/access.ts';
@@ -52,7 +53,9 @@ export function templateLister(context: Context): (channelId: string) => Promise
 export function toTemplate({ name, language, category, sections }: ChannelTemplate): Template {
   const keys = new Set(sections.flatMap(({ parameters }) => parameters.map(({ key }) => key)));
   const text = sections.map((section) => section.text).join('\n\n');
-  return { name, language, category, text, parameters: Array.from(keys, (key) => ({ key })) };
+  const parameters = Array.from(keys, (key) => ({ key }));
+  const limits = sections.map((section) => pick(section, ['text', 'maxCharacters']));
+  return { name, language, category, text, parameters, sections: limits };
 }
 
 export interface FilledTemplate {
@@ -69,14 +72,13 @@ export function fillChoice(approved: ChannelTemplate[], choice: TemplateChoice):
 
   const sections = chosen.sections
     .filter(({ parameters }) => parameters.length > 0)
-    .map(({ type, text, maxCharacters, parameters }) => {
-      const filled = parameters.map(({ key, name }) => ({
-        name,
-        text: Object.hasOwn(values, key) ? singleLine(values[key] ?? '') : '',
-      }));
-      if (filled.some((value) => value.text === '')) throw new Refusal('template_value_missing');
-      if (countCharacters(fillTemplate(text, values)) > maxCharacters) throw new Refusal('template_too_long');
-      return { type, values: filled };
-    });
+    .map(({ type, parameters }) => ({
+      type,
+      values: parameters.map(({ key, name }) => {
+        const problem = templateValueProblem(chosen, values, key);
+        if (problem) throw new Refusal(problem);
+        return { name, text: templateValue(values, key) };
+      }),
+    }));
   return { text: fillTemplate(toTemplate(chosen).text, values), template: { name, language, sections } };
 }

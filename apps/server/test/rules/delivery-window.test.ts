@@ -113,6 +113,10 @@ describe('templates', () => {
         category: 'UTILITY',
         text: 'On {{header.1}}\n\nA {{2}} {{1}} {{2}}.',
         parameters: [{ key: 'header.1' }, { key: '1' }, { key: '2' }],
+        sections: [
+          { text: 'On {{header.1}}', maxCharacters: 60 },
+          { text: 'A {{2}} {{1}} {{2}}.', maxCharacters: 1024 },
+        ],
       },
     ]);
     await ana.send('last', { 'header.1': 'h', 1: 'one', 2: 'two' });

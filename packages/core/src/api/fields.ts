@@ -19,6 +19,12 @@ export function storableText(text: string): string {
 /** Pasting brings in spaces, line breaks and invisible marks. */
 export const withoutBlanks = (text: string): string => text.replace(/[\s\p{Cf}]/gu, '');
 
+/** Anything but spaces, controls, joiners, fillers and the blank Braille cell. */
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** Trimmed, and empty if its reader would see nothing. */
+export const visibleText = (text: string): string => (VISIBLE_CHARACTER.test(text) ? text.trim() : '');
+
 export function singleLine(text: string): string {
   return storableText(text)
     .replace(/[\s\p{Cc}]+/gu, ' ')

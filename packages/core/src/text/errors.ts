@@ -203,6 +203,11 @@ const ERRORS = {
     en: 'A template is sent alone, with no other text or file.',
     es: 'Una plantilla se envía sola, sin otro texto ni archivo.',
   },
+  colleague_replied: {
+    status: 409,
+    en: 'A colleague replied first:',
+    es: 'Otra persona del equipo respondió antes:',
+  },
   empty_reply: { en: 'Write a message or add a photo.', es: 'Escribe un mensaje o añade una foto.' },
   reply_too_long: {
     en: 'A message can have at most 4,096 characters.',

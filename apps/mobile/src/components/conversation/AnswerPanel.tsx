@@ -1,15 +1,16 @@
-import { contentLabel, type ConversationRow } from '@sales-chat/core';
+import type { ConversationRow } from '@sales-chat/core';
 import { memo, useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { Dialog, type DialogProps } from '@/components/shared/Dialog';
-import { useLanguage, useStrings } from '@/i18n';
+import { useStrings } from '@/i18n';
 import { answerStrings } from '@/i18n/strings/answers';
-import { markNoReplyNeeded, sendDraft, takeCrossingReply } from '@/stores/conversation/answers';
+import { markNoReplyNeeded, sendDraft } from '@/stores/conversation/answers';
 import { historyOf } from '@/stores/conversation/histories';
 import { hasMessage } from '@/stores/conversation/historyMerge';
 import { seenNow } from '@/stores/conversation/seen';
 import { useConnection } from '@/stores/shared/connection';
 import { Composer } from './Composer';
+import { CrossingQuestion } from './CrossingQuestion';
 import { ReplyWindowNotice } from './ReplyWindowNotice';
 import { useFollowUpQuestion } from './useFollowUpQuestion';
 import { WaitBar } from './WaitBar';
@@ -25,18 +26,16 @@ interface AnswerPanelProps {
 /** Everything below the history: the wait bar, the reply window's notice and the composer. */
 export const AnswerPanel = memo(function AnswerPanel(props: AnswerPanelProps): ReactElement {
   const { row, onShowUnseen, onAnswered } = props;
-  const { dialog, askIfUnseen, askIfCrossed } = useAnswerQuestions(row, onShowUnseen);
+  const { dialog, askIfUnseen } = useAnswerQuestions(row, onShowUnseen);
   const { dialog: dueDialog, askingIfDue } = useFollowUpQuestion(row.id);
 
   const send = useLatestCallback(() =>
-    askIfCrossed(() =>
-      askIfUnseen(
-        'reply',
-        askingIfDue((coverage) => {
-          void sendDraft(row, coverage);
-          onAnswered();
-        }),
-      ),
+    askIfUnseen(
+      'reply',
+      askingIfDue((coverage) => {
+        void sendDraft(row, coverage);
+        onAnswered();
+      }),
     ),
   );
 
@@ -61,6 +60,7 @@ export const AnswerPanel = memo(function AnswerPanel(props: AnswerPanelProps): R
       <Composer conversationId={row.id} onSend={send} />
       {dialog}
       {dueDialog}
+      <CrossingQuestion conversationId={row.id} />
     </>
   );
 });
@@ -69,14 +69,11 @@ interface AnswerQuestions {
   dialog: ReactElement | null;
   /** Calls `answer` with the `seenSeq` that it may claim: at once if every waiting message has been on screen. */
   askIfUnseen: (kind: 'reply' | 'dismissal', answer: (seenSeq: number) => void) => void;
-  /** Calls `send`: at once unless a colleague has replied since typing began. */
-  askIfCrossed: (send: () => void) => void;
 }
 
-/** The confirmations before an answer: about unseen messages, and about a colleague's reply. */
+/** The question about unseen messages, before an answer. */
 function useAnswerQuestions(row: ConversationRow, onShowUnseen: () => void): AnswerQuestions {
   const strings = useStrings(answerStrings);
-  const language = useLanguage();
   const [question, setQuestion] = useState<Omit<DialogProps, 'onCancel'> | null>(null);
 
   const closing = (step: () => void) => (): void => {
@@ -105,17 +102,6 @@ function useAnswerQuestions(row: ConversationRow, onShowUnseen: () => void): Ans
     });
   };
 
-  function askIfCrossed(send: () => void): void {
-    const crossing = takeCrossingReply(row.id);
-    if (!crossing) return send();
-    setQuestion({
-      title: strings.justReplied(crossing.sentByName),
-      message: crossing.text || contentLabel(crossing.kind, language),
-      confirmLabel: strings.sendAnyway,
-      onConfirm: closing(send),
-    });
-  }
-
   const dialog = question && <Dialog {...question} onCancel={() => setQuestion(null)} />;
-  return { dialog, askIfUnseen, askIfCrossed };
+  return { dialog, askIfUnseen };
 }

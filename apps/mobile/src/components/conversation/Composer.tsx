@@ -1,11 +1,12 @@
-import { countCharacters, MAX_REPLY_CHARACTERS } from '@sales-chat/core';
+import { countCharacters, MAX_PHOTOS_PER_REPLY, MAX_REPLY_CHARACTERS } from '@sales-chat/core';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import { memo, useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { ErrorText, IconButton, Text } from '@/components/ui';
 import { describeProblem, useStrings } from '@/i18n';
 import { composerStrings } from '@/i18n/strings/composer';
-import { changeDraft, useDraft, useHasDraft } from '@/stores/conversation/drafts';
+import { filesOf } from '@/stores/conversation/actions';
+import { changeDraft, draftOf, isBlank, useDraft, useHasDraft } from '@/stores/conversation/drafts';
 import { completeSlash } from '@/stores/conversation/savedReplies';
 import { radius, space, themedStyles, TOUCH_TARGET, typography, useTheme } from '@/theme';
 import { ComposerTools, useAttaching } from './ComposerTools';
@@ -31,10 +32,14 @@ export const Composer = memo(function Composer({ conversationId, onSend }: Compo
     text.length > COUNTER_FROM ? countCharacters(text.trim()) : 0,
   );
   const isTooLong = nearLimit > MAX_REPLY_CHARACTERS;
-  const canSend = useHasDraft(conversationId) && !isTooLong && !attaching.isBusy;
+  // Cancel sending joins a reply's files to the draft's.
+  const hasTooManyFiles = useDraft(conversationId, (draft) => filesOf(draft).length > MAX_PHOTOS_PER_REPLY);
+  const refusal = isTooLong ? 'reply_too_long' : hasTooManyFiles ? 'too_many_photos' : null;
+  const canSend = useHasDraft(conversationId) && !refusal && !attaching.isBusy;
 
   function send(): void {
-    if (!canSend) return;
+    // The draft is read afresh, as a second tap can come before the first has been drawn.
+    if (completeSlash(conversationId) || !canSend || isBlank(draftOf(conversationId))) return;
     attaching.clearProblem();
     onSend();
   }
@@ -42,7 +47,7 @@ export const Composer = memo(function Composer({ conversationId, onSend }: Compo
   return (
     <View style={styles.composer}>
       <SlashMatches conversationId={conversationId} />
-      <ErrorText message={isTooLong ? describeProblem('reply_too_long') : attaching.problem} />
+      <ErrorText message={refusal ? describeProblem(refusal) : attaching.problem} />
       {nearLimit > COUNTER_FROM && (
         <Text variant="caption" color={isTooLong ? 'dangerText' : 'secondary'} align="right">
           {`${nearLimit} / ${MAX_REPLY_CHARACTERS}`}
@@ -54,7 +59,7 @@ export const Composer = memo(function Composer({ conversationId, onSend }: Compo
           <ComposerTools conversationId={conversationId} attaching={attaching} />
           <DraftField
             conversationId={conversationId}
-            onEnter={() => completeSlash(conversationId) || send()}
+            onEnter={send}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
           />

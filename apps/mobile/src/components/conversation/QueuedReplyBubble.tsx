@@ -10,7 +10,7 @@ import { conversationStrings } from '@/i18n/strings/conversation';
 import { queueStrings } from '@/i18n/strings/queue';
 import type { QueuedReply } from '@/stores/conversation/actions';
 import { cancelReply, retryAction } from '@/stores/conversation/answers';
-import { isHeldBack, isSetAside, removeAction, useQueue } from '@/stores/conversation/queue';
+import { discardAction, isHeldBack, isSetAside, useQueue, type Unsent } from '@/stores/conversation/queue';
 import { describeActionFailure } from '@/stores/conversation/queueRunner';
 import { useRow } from '@/stores/inbox/inbox';
 import { useServerClock } from '@/stores/shared/clock';
@@ -40,7 +40,7 @@ export function QueuedReplyBubble({ reply }: { reply: QueuedReply }): ReactEleme
             status={failure ? 'failed' : 'pending'}
             reason={failure ? describeActionFailure(failure) : isHeld ? strings.heldBack : null}
           />
-          {failure && <UnsentActions reply={reply} />}
+          {failure && <UnsentActions action={reply} />}
           {/* Once a request has left, the client may have it. */}
           {!failure && !attempted && (
             <Button
@@ -71,29 +71,39 @@ export function QueuedReplyBubble({ reply }: { reply: QueuedReply }): ReactEleme
   );
 }
 
-/** The same reply would fail in the same way. */
+/** The same request would fail in the same way. */
 const UNRETRYABLE_CODES = [
   'photo_lost',
+  'too_many_photos',
+  'empty_reply',
+  'invalid_due_time',
   'template_not_approved',
   'template_value_missing',
   'template_too_long',
 ];
 
-export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
+export function UnsentActions({ action }: { action: Unsent }): ReactElement {
   const strings = useStrings(conversationStrings);
   const queueWords = useStrings(queueStrings);
   const [isCopied, setIsCopied] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const row = useRow(reply.conversationId);
+  const row = useRow(action.conversationId);
   const holdsOthers = useQueue(({ actions }) =>
-    actions.some((later) => !later.failure && isHeldBack(later, [reply])),
+    actions.some((later) => !later.failure && later.kind !== 'followUp' && isHeldBack(later, [action])),
   );
-  const code = reply.failure?.code ?? '';
+  const code = action.failure?.code ?? '';
+  const isReply = action.kind === 'reply';
+  const text = isReply ? action.text : action.note;
   const isWindowShut = useServerClock(
-    (now) => row !== undefined && !reply.template && ['template', 'closed'].includes(replyWindowAt(row, now)),
+    (now) =>
+      row !== undefined &&
+      isReply &&
+      !action.template &&
+      ['template', 'closed'].includes(replyWindowAt(row, now)),
   );
   const canWork =
     !isWindowShut && !UNRETRYABLE_CODES.includes(code) && (code !== 'forbidden' || row !== undefined);
+  const wasWithheld = isReply && (isSetAside(code) || code === 'colleague_replied');
 
   return (
     <View style={styles.actions}>
@@ -104,30 +114,30 @@ export function UnsentActions({ reply }: { reply: QueuedReply }): ReactElement {
         label={strings.discard}
         onPress={() => setIsDiscarding(true)}
       />
-      {reply.text ? (
+      {text ? (
         <Button
           variant="inline"
           label={isCopied ? strings.copied : strings.copy.text}
-          onPress={() => void bestEffort(setStringAsync(reply.text).then(setIsCopied))}
+          onPress={() => void bestEffort(setStringAsync(text).then(setIsCopied))}
         />
       ) : null}
       {canWork && (
         <Button
           guarded
           variant="inline"
-          label={isSetAside(code) ? queueWords.sendNow : strings.retry}
-          onPress={() => void retryAction(reply)}
+          label={wasWithheld ? queueWords.sendNow : strings.retry}
+          onPress={() => void retryAction(action)}
         />
       )}
       {isDiscarding && (
         <Dialog
           destructive
-          title={queueWords.discardTitle}
+          title={queueWords.discardTitle[action.kind]}
           message={
             holdsOthers ? `${queueWords.discardHelp} ${queueWords.discardReleases}` : queueWords.discardHelp
           }
           confirmLabel={strings.discard}
-          onConfirm={() => void removeAction(reply.clientId)}
+          onConfirm={() => void discardAction(action.clientId)}
           onCancel={() => setIsDiscarding(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import { fillTemplate, singleLine, type ConversationRow, type Template } from '@sales-chat/core';
+import { fillTemplate, templateValueProblem, type ConversationRow, type Template } from '@sales-chat/core';
 import IconSquare from '@tabler/icons-react-native/IconSquare';
 import IconSquareCheck from '@tabler/icons-react-native/IconSquareCheck';
 import { useState, type ReactElement } from 'react';
@@ -7,12 +7,12 @@ import { TextField } from '@/components/forms/TextField';
 import { Row, RowGroup } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { Button, Icon, LoadingOrError, Text, Touchable } from '@/components/ui';
-import { useStrings } from '@/i18n';
+import { describeProblem, useStrings } from '@/i18n';
 import { replyWindowStrings } from '@/i18n/strings/replyWindow';
 import type { Coverage } from '@/stores/conversation/actions';
 import { sendTemplate } from '@/stores/conversation/answers';
 import { setFollowUp, tomorrowMorning, useFollowUp } from '@/stores/conversation/followUps';
-import { startingValues, useTemplates } from '@/stores/conversation/templates';
+import { startingValues, useTemplates, valueLabel } from '@/stores/conversation/templates';
 import { serverNow } from '@/stores/shared/clock';
 import { radius, ROW, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { vibrate } from '@/utils/vibrate';
@@ -26,6 +26,9 @@ interface TemplateSheetProps {
 }
 
 const keyOf = ({ name, language }: Template): string => `${name.replaceAll('_', ' ')} · ${language}`;
+
+const preview = ({ text }: Template, values: Record<string, string>): string =>
+  fillTemplate(text, values, (key) => `[${valueLabel(key)}]`);
 
 /** Values that were typed outlast a closed sheet. */
 export function TemplateSheet({ row, coverage, onSent, onClose }: TemplateSheetProps): ReactElement | null {
@@ -41,23 +44,26 @@ export function TemplateSheet({ row, coverage, onSent, onClose }: TemplateSheetP
   const isOnly = templates?.length === 1;
   const chosen = templates?.find((template) => isOnly || keyOf(template) === chosenKey);
 
-  const send = async (template: Template, remind: boolean): Promise<void> => {
+  const send = async (template: Template, values: Record<string, string>, remind: boolean): Promise<void> => {
     onClose();
-    if (!(await sendTemplate(row, template, valuesOf(template), coverage))) return;
+    const reply = await sendTemplate(row, template, values, coverage);
+    if (!reply) return;
     setChosenKey(undefined);
     onSent();
-    if (remind) await setFollowUp(row.id, tomorrowMorning(serverNow()), followUp?.note ?? row.dueNote ?? '');
+    const note = followUp?.note ?? row.dueNote ?? '';
+    if (remind) await setFollowUp(row.id, tomorrowMorning(serverNow()), note, reply.clientId);
   };
 
   function content(): ReactElement {
     if (chosen) {
       return (
         <TemplateForm
+          key={keyOf(chosen)}
           template={chosen}
-          values={valuesOf(chosen)}
+          firstValues={valuesOf(chosen)}
           hasFollowUp={followUp !== null || coverage?.keepFollowUps === true}
           onChange={(values) => setTyped({ ...typed, [keyOf(chosen)]: values })}
-          onSend={(remind) => void send(chosen, remind)}
+          onSend={(values, remind) => void send(chosen, values, remind)}
           onChooseAnother={isOnly ? undefined : () => setChosenKey(undefined)}
         />
       );
@@ -69,7 +75,7 @@ export function TemplateSheet({ row, coverage, onSent, onClose }: TemplateSheetP
         {templates.map((template) => (
           <Row key={keyOf(template)} label={keyOf(template)} onPress={() => setChosenKey(keyOf(template))}>
             <Text variant="footnote" numberOfLines={3}>
-              {fillTemplate(template.text, valuesOf(template)).replace(/\s+/g, ' ')}
+              {preview(template, valuesOf(template)).replace(/\s+/g, ' ')}
             </Text>
           </Row>
         ))}
@@ -86,25 +92,38 @@ export function TemplateSheet({ row, coverage, onSent, onClose }: TemplateSheetP
 
 interface TemplateFormProps {
   template: Template;
-  values: Record<string, string>;
+  firstValues: Record<string, string>;
   hasFollowUp: boolean;
   onChange: (values: Record<string, string>) => void;
-  onSend: (remindTomorrow: boolean) => void;
+  onSend: (values: Record<string, string>, remindTomorrow: boolean) => void;
   onChooseAnother?: () => void;
 }
 
 /** A template's values, under the text that the client will read. */
 function TemplateForm(props: TemplateFormProps): ReactElement {
-  const { template, values, hasFollowUp, onChange, onSend, onChooseAnother } = props;
+  const { template, firstValues, hasFollowUp, onChange, onSend, onChooseAnother } = props;
   const strings = useStrings(replyWindowStrings);
   const styles = useStyles();
+  // Kept here, as props reach a sheet's content a render late, which would move the caret and drop keystrokes.
+  const [values, setValues] = useState(firstValues);
   // A template seldom settles the client's question, so a reminder is ticked, unless it would replace one.
   const [remind, setRemind] = useState(!hasFollowUp);
   const [hasTried, setHasTried] = useState(false);
-  const isMissing = (key: string): boolean => singleLine(values[key] ?? '') === '';
+
+  function change(key: string, value: string): void {
+    setValues({ ...values, [key]: value });
+    onChange({ ...values, [key]: value });
+  }
+
+  function errorOf(key: string): string | undefined {
+    const problem = templateValueProblem(template, values, key);
+    if (problem === 'template_too_long') return describeProblem(problem);
+    return problem && hasTried ? strings.valueMissing : undefined;
+  }
 
   function send(): void {
-    if (!template.parameters.some(({ key }) => isMissing(key))) return onSend(remind);
+    if (!template.parameters.some(({ key }) => templateValueProblem(template, values, key)))
+      return onSend(values, remind);
     setHasTried(true);
     vibrate('failed');
   }
@@ -112,16 +131,16 @@ function TemplateForm(props: TemplateFormProps): ReactElement {
   return (
     <>
       <View style={styles.preview}>
-        <Text align="auto">{fillTemplate(template.text, values)}</Text>
+        <Text align="auto">{preview(template, values)}</Text>
       </View>
       {template.parameters.map(({ key }) => (
         <TextField
           key={key}
-          label={strings.valueFor(`{{${key}}}`)}
+          label={valueLabel(key)}
           value={values[key]}
-          onChangeText={(value) => onChange({ ...values, [key]: value })}
+          onChangeText={(value) => change(key, value)}
           submitBehavior="blurAndSubmit"
-          error={hasTried && isMissing(key) ? strings.valueMissing : undefined}
+          error={errorOf(key)}
         />
       ))}
       <View style={styles.footer}>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { throttle, type ThrottledFunction } from 'es-toolkit/function/throttle';
+import { Platform } from 'react-native';
 import type * as z from 'zod/mini';
 import { dataEpoch } from '@/services/api/client';
 import { serverSuffix } from '@/services/api/serverUrl';
@@ -10,9 +11,12 @@ import manifest from '../../../package.json';
 interface RecordStore<T> {
   /** Leaves out, and leaves alone, any record that is damaged. */
   readAll: (userId: string) => Promise<Map<string, T>>;
+  read: (userId: string, id: string) => Promise<T | undefined>;
   write: (userId: string, id: string, value: T) => Promise<void>;
   remove: (userId: string, id: string) => Promise<void>;
   clear: (userId: string) => Promise<void>;
+  /** Reports each change that another tab of the browser makes. Gives the function that stops it. */
+  watch: (userId: string, onChange: () => void) => () => void;
 }
 
 /** The id of the record in a store that holds only one. */
@@ -66,9 +70,16 @@ function storeIn<T>(folder: () => string, schema?: z.ZodMiniType<T>): RecordStor
       }
       return records;
     },
+    read: async (userId, id) => parseStored(schema, await AsyncStorage.getItem(keyOf(userId, id))),
     write: (userId, id, value) => AsyncStorage.setItem(keyOf(userId, id), JSON.stringify(value)),
     remove: (userId, id) => AsyncStorage.removeItem(keyOf(userId, id)),
     clear: async (userId) => removeKeys(await keysUnder(keyOf(userId, ''))),
+    watch(userId, onChange) {
+      if (Platform.OS !== 'web') return () => undefined;
+      const listener = ({ key }: StorageEvent): unknown => key?.startsWith(keyOf(userId, '')) && onChange();
+      window.addEventListener('storage', listener);
+      return () => window.removeEventListener('storage', listener);
+    },
   };
 }
 

@@ -54,6 +54,8 @@ const actionInput = z.discriminatedUnion('kind', [
     seenSeq: z.int(),
     seenVersion: z.optional(z.int()),
     keepFollowUps: z.optional(z.boolean()),
+    /** Without it, `seenSeq` stands in. */
+    unlessRepliedAfter: z.optional(z.int()),
   }),
   z.object({
     kind: z.literal('dismissal'),
@@ -67,6 +69,7 @@ const actionInput = z.discriminatedUnion('kind', [
     messageId: z.string(),
     seenSeq: z.optional(z.int()),
     seenVersion: z.optional(z.int()),
+    unlessRepliedAfter: z.optional(z.int()),
   }),
   z.object({ kind: z.literal('undo'), dismissalId: z.string() }),
   z.object({
@@ -74,7 +77,13 @@ const actionInput = z.discriminatedUnion('kind', [
     dismissalId: z.string(),
     reason: z.nullable(z.enum(DISMISSAL_REASONS)),
   }),
-  z.object({ kind: z.literal('followUp'), dueAt: z.string(), note: z.nullable(z.string()) }),
+  z.object({
+    kind: z.literal('followUp'),
+    dueAt: z.string(),
+    note: z.nullable(z.string()),
+    /** The `clientId` of the template that it was set with. It is saved only once that has gone. */
+    replyId: z.optional(z.string()),
+  }),
   // A follow-up that was itself still on its way has no id yet, and is named by the `clientId` that sets it.
   z.object({
     kind: z.literal('followUpDone'),
@@ -87,6 +96,7 @@ export type ActionInput = z.infer<typeof actionInput>;
 export type QueuedAction = z.infer<typeof queued> & ActionInput;
 export type QueuedReply = Extract<QueuedAction, { kind: 'reply' }>;
 export type QueuedDismissal = Extract<QueuedAction, { kind: 'dismissal' }>;
+export type QueuedFollowUp = Extract<QueuedAction, { kind: 'followUp' }>;
 /** What an answer ends. */
 export type Coverage = Pick<QueuedDismissal, 'seenSeq' | 'keepFollowUps'>;
 export type ActionFailure = NonNullable<QueuedAction['failure']>;

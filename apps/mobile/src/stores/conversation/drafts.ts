@@ -1,3 +1,4 @@
+import { visibleText } from '@sales-chat/core';
 import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { defineRecordStore } from '@/services/storage/recordStore';
@@ -9,7 +10,7 @@ import { filesOf, replyContent, type ReplyContent } from './actions';
 const storedDraft = z.extend(replyContent, {
   /** To list it as unsent, should its conversation be taken away. */
   contactName: z.optional(z.string()),
-  /** The conversation's last `seq` when typing began. Send asks about a colleague's reply after it. */
+  /** The conversation's last `seq` when typing began. The server refuses it if a colleague has replied since. */
   begunAtSeq: z.optional(z.int()),
 });
 export type Draft = z.infer<typeof storedDraft>;
@@ -47,7 +48,7 @@ export function draftedIds(): string[] {
 }
 
 export function isBlank(content: ReplyContent): boolean {
-  return content.text.trim() === '' && filesOf(content).length === 0;
+  return visibleText(content.text) === '' && filesOf(content).length === 0;
 }
 
 export function changeDraft(conversationId: string, change: Partial<Draft> = {}): void {
@@ -70,9 +71,10 @@ export function changeDraft(conversationId: string, change: Partial<Draft> = {})
 }
 
 /** Puts a reply that did not leave ahead of whatever has been typed since. */
-export function returnToDraft(conversationId: string, reply: ReplyContent): void {
+export function returnToDraft(conversationId: string, reply: Draft): void {
   const since = draftOf(conversationId);
   changeDraft(conversationId, {
+    begunAtSeq: reply.begunAtSeq,
     text: [reply.text, since.text].filter(Boolean).join('\n'),
     photos: [...reply.photos, ...since.photos],
     documents: [...reply.documents, ...since.documents],

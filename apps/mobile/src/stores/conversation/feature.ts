@@ -107,7 +107,9 @@ export const queueFeature: Feature = {
     if (isNewSignIn) await setAsideStoredReplies(userId);
     await Promise.all([loadQueue(userId), loadDrafts(userId)]);
   },
-  start: () => [
+  start: ({ userId }) => [
+    storedActions.watch(userId, () => void bestEffort(loadQueue(userId))),
+    storedDrafts.watch(userId, () => void bestEffort(loadDrafts(userId))),
     onAccessLost(({ id, contact }) => void keepDraftAsUnsent(id, contact.name)),
     useHistories.subscribe(dropFailuresThatGotThrough),
     useQueue.subscribe(() => {

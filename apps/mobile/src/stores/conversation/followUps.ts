@@ -40,9 +40,14 @@ async function dropReplaced(replaced: QueuedAction[]): Promise<void> {
   }
 }
 
-export async function setFollowUp(conversationId: string, time: number, note = ''): Promise<boolean> {
+export async function setFollowUp(
+  conversationId: string,
+  time: number,
+  note = '',
+  replyId?: string,
+): Promise<boolean> {
   const earlier = new Set(actionsOf(conversationId).map(({ clientId }) => clientId));
-  const followUp = { dueAt: new Date(time).toISOString(), note: singleLine(note) || null };
+  const followUp = { dueAt: new Date(time).toISOString(), note: singleLine(note) || null, replyId };
   if (!(await queueOnce(conversationId, { kind: 'followUp', ...followUp }))) return false;
   vibrate('done');
   await dropReplaced(actionsOf(conversationId).filter(({ clientId }) => earlier.has(clientId)));

@@ -10,9 +10,18 @@ import { showToast } from '@/stores/shared/toast';
 import { ApiError, bestEffort, isTemporary, logUnexpected } from '@/utils/errors';
 import { vibrate } from '@/utils/vibrate';
 import { reachesClient, storedActions, type ActionFailure, type QueuedAction } from './actions';
+import { crossingToAskAbout, useCrossing } from './crossing';
 import { historyOf } from './histories';
 import { forgetUnsent } from './lostConversations';
-import { changeAction, isHeldBack, queuedAction, removeAction, useQueue } from './queue';
+import {
+  changeAction,
+  followUpOf,
+  isHeldBack,
+  justTapped,
+  queuedAction,
+  removeAction,
+  useQueue,
+} from './queue';
 import { AbandonedError, FileLostError, refetchAfterAction, sendAction } from './sendAction';
 
 const MAX_TRIES = 3;
@@ -30,7 +39,7 @@ export function runQueue(): void {
   const { sending, backOffs } = runnerState();
   setAsideOldReplies(sending);
   // A closed socket alone is no reason to hold a reply back.
-  if (!useConnection.getState().hasNetwork && !isOnline()) return;
+  if (!useConnection.getState().hasNetwork && !isOnline()) return justTapped().clear();
   const { actions } = useQueue.getState();
   for (const action of actions) {
     const { conversationId } = action;
@@ -67,6 +76,7 @@ function isServerThere(): Promise<boolean> {
 }
 
 function awaitServer({ conversationId }: QueuedAction): void {
+  justTapped().clear();
   backOff(conversationId, isOnline() ? RETRY_DELAY_MS : OFFLINE_DELAY_MS);
 }
 
@@ -77,6 +87,8 @@ async function attempt(action: QueuedAction): Promise<void> {
   try {
     const message = await sendAction(action, hasSessionEnded);
     if (!message) await bestEffort(refetchAfterAction(action));
+    const followUp = message?.status === 'failed' && followUpOf(action.clientId);
+    if (followUp) await changeAction(followUp.clientId, { failure: { code: 'after_unsent' } });
     await removeAction(action.clientId);
     if (message) await bestEffort(refetchAfterAction(action));
     reportConfirmed(action, message);
@@ -106,15 +118,17 @@ function failureOf(error: unknown): ActionFailure {
   return { code: 'unreachable' };
 }
 
-/** A failed reply stays in the queue, so that its text is not lost. A dismissal or follow-up stays if a retry could work. */
+/** A failed reply or follow-up stays in the queue, so that its words are not lost. A dismissal stays if a retry could work. */
 async function fail(action: QueuedAction, error: unknown): Promise<void> {
+  const failure = failureOf(error);
+  const crossing = failure.code === 'colleague_replied' && (await crossingToAskAbout(action));
   if (!queuedAction(action.clientId)) return;
   if (isErased(action.conversationId)) return forgetUnsent(action.conversationId);
-  const failure = failureOf(error);
   const { kind } = action;
-  const isKept = kind === 'reply' || ((kind === 'dismissal' || kind === 'followUp') && isTemporary(error));
+  const isKept = kind === 'reply' || kind === 'followUp' || (kind === 'dismissal' && isTemporary(error));
   await (isKept ? changeAction(action.clientId, { failure }) : removeAction(action.clientId));
-  reportFailed(action, failure);
+  if (crossing) useCrossing.setState({ crossing });
+  else reportFailed(action, failure);
 }
 
 /** What was true when a reply was written may no longer be, so after this long its author decides. */
@@ -158,14 +172,16 @@ export function describeActionFailure(failure: ActionFailure): string {
 function reportConfirmed(action: QueuedAction, message: Message | undefined): void {
   if (message?.status === 'failed') vibrate('failed');
   const row = knownRow(action.conversationId);
-  if (!row || row.id === useInbox.getState().openId) return;
+  if (row && row.id === useInbox.getState().openId) return;
 
   const strings = getStrings(queueStrings);
   const seenSeq =
     action.kind === 'dismissal' ? action.seenSeq : message?.status === 'pending' ? null : message?.seenSeq;
   if (message?.status === 'failed') {
     showToast({ tone: 'error', title: strings.replyNotDeliveredTo(action.contactName) });
-  } else if (typeof seenSeq === 'number' && (row.waitingFromSeq ?? 0) > seenSeq) {
+  } else if (message && !row) {
+    showToast({ title: strings.replySentTo(action.contactName) });
+  } else if (typeof seenSeq === 'number' && (row?.waitingFromSeq ?? 0) > seenSeq) {
     showToast({ title: strings.stillWaitingFor(action.contactName) });
   }
 }

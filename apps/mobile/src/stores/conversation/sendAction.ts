@@ -17,7 +17,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 
 export class FileLostError extends Error {}
 
-/** The user cancelled it, or signed out, while its files were on their way. */
+/** The user cancelled it or signed out, or another tab sent it, before this request could leave. */
 export class AbandonedError extends Error {}
 
 async function uploadFiles(reply: QueuedReply): Promise<{ url: string }[]> {
@@ -50,15 +50,15 @@ async function callServer(
   const path = conversationPath(action.conversationId);
   switch (action.kind) {
     case 'reply': {
-      const { seenSeq, seenVersion, keepFollowUps, template } = action;
-      const text = template ? '' : action.text;
-      const body: NewReply = { clientId, seenSeq, seenVersion, keepFollowUps, attachments, text, template };
+      const { seenSeq, seenVersion, keepFollowUps, unlessRepliedAfter = seenSeq, template } = action;
+      const seen = { seenSeq, seenVersion, keepFollowUps, unlessRepliedAfter };
+      const body: NewReply = { clientId, ...seen, attachments, text: template ? '' : action.text, template };
       return request('POST', `${path}/messages`, { body });
     }
     case 'retry': {
-      const { messageId, seenSeq, seenVersion } = action;
+      const { messageId, seenSeq, seenVersion, unlessRepliedAfter = seenSeq } = action;
       return request('POST', `${path}/messages/${messageId}/retry`, {
-        body: { clientId, seenSeq, seenVersion },
+        body: { clientId, seenSeq, seenVersion, unlessRepliedAfter },
       });
     }
     case 'dismissal': {
@@ -93,7 +93,8 @@ export async function sendAction(
 ): Promise<Message | undefined> {
   const { conversationId, clientId } = action;
   const attachments = action.kind === 'reply' ? await uploadFiles(action) : [];
-  if (!action.attempted) await changeAction(clientId, { attempted: true });
+  // On every try, as this also finds out whether the stored queue still holds it.
+  await changeAction(clientId, { attempted: true });
   if (!queuedAction(clientId) || hasSessionEnded()) throw new AbandonedError();
 
   const message = await removingRowIfForbidden(conversationId, () => callServer(action, attachments));

@@ -1,5 +1,7 @@
 import { MINUTE, type ConversationRow, type Template } from '@sales-chat/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getStrings } from '@/i18n';
+import { replyWindowStrings } from '@/i18n/strings/replyWindow';
 import { conversationPath, request } from '@/services/api/client';
 import { queryClient } from '@/stores/shared/queries';
 import { nameToGreet } from './savedReplies';
@@ -22,6 +24,14 @@ export function useTemplates({ id, channelId }: ConversationRow, enabled = true)
       (await request<{ items: Template[] }>('GET', `${conversationPath(id)}/templates`)).items,
     staleTime: FRESH_MS,
   });
+}
+
+/** A key is a position such as "2" or "header.1", or a name such as "order_number". A heading has one value. */
+export function valueLabel(key: string): string {
+  const strings = getStrings(replyWindowStrings);
+  if (key.startsWith('header.')) return strings.headingValue;
+  if (/^\d+$/.test(key)) return strings.numberedValue(key);
+  return key.charAt(0).toUpperCase() + key.slice(1).replaceAll('_', ' ');
 }
 
 const CLIENT_NAME_KEY = /(^|\.)((first|client|customer)_)?(name|nombre)$/;
