@@ -1,14 +1,12 @@
-import fs from 'node:fs';
 import type { Locator } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { messengerMessage, newMessageId } from '@sales-chat/stand-in/webhooks';
 import type { TestClient } from '../apps/server/test/support/company.ts';
 import { chatOf, MINUTE } from './support/chat.ts';
+import { VOICE, writeRaw } from './support/messages.ts';
 import { useStage } from './support/stage.ts';
 
 const stage = useStage();
 
-const VOICE = fs.readFileSync(new URL('../apps/server/test/fixtures/voice.ogg', import.meta.url));
 const WITH_CLIPBOARD = { permissions: ['notifications', 'clipboard-read', 'clipboard-write'] };
 
 const longPress = (target: Locator) => target.click({ delay: 700 });
@@ -20,18 +18,12 @@ async function sendFile(
   fields: object,
 ) {
   const { id } = await stage.company.standIn.addFile(file);
-  const envelope = {
-    ...client.channel,
-    client: client.bodies.client,
-    id: newMessageId('messenger'),
-    at: Date.now(),
-  };
-  await client.send(messengerMessage(envelope, type, { id, mime_type: file.mime, ...fields }));
+  await writeRaw(client, type, { id, mime_type: file.mime, ...fields });
 }
 
 test('a voice note plays in its bubble with its length, and one that cannot be played offers the file', async () => {
   const client = await stage.company.client('Carla');
-  await sendFile(client, 'audio', { mime: 'audio/ogg', bytes: VOICE }, { voice: true });
+  await sendFile(client, 'audio', VOICE, { voice: true });
   const phone = await chatOf(stage, stage.company.head);
   await phone.open('Carla');
 

@@ -129,6 +129,7 @@ test('cases 31 and 32: Retry answers what was read since the failure, and no row
   await client.write('hello??');
   await phone.open('Carla');
   await phone.bubble('hello??').waitFor();
+  await phone.read();
   await phone.setOffline(true);
   await phone.button('Retry').click();
   await phone.button('Cancel').click();

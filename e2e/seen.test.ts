@@ -32,6 +32,7 @@ test('case 29: a complaint above three photos is on screen at opening, and one t
   for (let count = 0; count < 3; count++) await sendPhoto();
   await standIn.write(messenger, 'Carla', 'thanks');
   const [{ id }] = (await head.inbox()).items;
+  await expect.poll(async () => JSON.stringify(await head.history(id))).not.toContain('"download"');
   const phone = await chatOf(stage, head, { viewport: { width: 390, height: 700 } });
 
   await phone.open('Carla');
@@ -39,12 +40,14 @@ test('case 29: a complaint above three photos is on screen at opening, and one t
   await phone.text(/^Waiting since \d+:\d\d/).waitFor();
   expect((await phone.textsInView())[0]).toBe('The table came broken');
   expect(await phone.textsInView()).not.toContain('thanks');
+  await phone.photosDrawn(1);
   await phone.dismiss();
   await phone.button('Show them').click();
   expect(await head.row(id)).toMatchObject({ state: 'unanswered', waitingFromSeq: 1 });
 
   await jumpButton(phone).waitFor({ state: 'hidden' });
   expect(await phone.textsInView()).toContain('thanks');
+  await phone.photosDrawn(3);
   await phone.dismiss();
   await expect.poll(() => head.row(id)).toMatchObject({ state: 'dismissed' });
 });
@@ -60,9 +63,11 @@ test('a wait opens at its first message however far back, and what was seen outl
   await phone.text('Waiting since').waitFor();
   expect((await phone.textsInView())[0]).toBe('Line 1.');
 
+  await phone.read();
   const atOpening = await unseenCount(phone);
   await jumpButton(phone).click();
   await expect.poll(async () => (await phone.textsInView())[0]).toBe(`Line ${111 - atOpening}.`);
+  await phone.read();
   const left = await unseenCount(phone);
   expect(left).toBeLessThan(atOpening - 10);
 
@@ -76,10 +81,12 @@ test('a wait opens at its first message however far back, and what was seen outl
 
   const readOn = async () => {
     await phone.scrollBy(400);
+    await phone.read();
     return phone.textsInView();
   };
   await expect.poll(readOn, { interval: 1 }).toContain('Line 110.');
   await phone.scrollBy(400);
+  await phone.read();
   await phone.send('All noted');
   await expect.poll(() => head.row(client.id)).toMatchObject({ state: 'answered' });
 });
@@ -96,6 +103,7 @@ test('a message in view is followed and seen, and one below or above the view is
   await expect.poll(() => phone.textsInView()).toContain('In plain view');
   expect(await phone.text('Waiting since').count()).toBe(0);
   expect(await jumpButton(phone).count()).toBe(0);
+  await phone.read();
 
   await phone.scrollBy(-400);
   await phone.button('Go to the latest').waitFor();

@@ -65,6 +65,17 @@ export async function chatOf(
       await field('Message').fill(text);
       await button('Send').click();
     },
+    /** Waits until what is in view has had its half second, which is when "No reply needed" takes a tap. */
+    read: () => button('No reply needed').click({ trial: true }),
+    /** Waits until that many photos have loaded. Until then they count as still arriving. */
+    photosDrawn: (count: number) =>
+      page.waitForFunction(
+        (count) =>
+          [...document.querySelectorAll<HTMLImageElement>('[data-testid="message"] img')].filter(
+            (one) => one.naturalWidth > 0,
+          ).length >= count,
+        count,
+      ),
     dismiss: () => button('No reply needed').click(),
 
     async setOffline(offline: boolean) {

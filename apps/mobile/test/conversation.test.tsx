@@ -43,6 +43,7 @@ test('words that replace a placeholder must be seen again, and a deletion need n
   const [first] = (await head.history(client.id)).items;
   socket.emit('message:updated', { ...first, version: 50, kind: 'unsupported', text: '' });
   await screen.findByText('A message that cannot be shown here');
+  await waitFor(() => expect(seenSeqNow(client.id)).toBe(1));
   await press('Back');
   world.intercept = () => Promise.reject(new Error('Lost'));
   expect(seenSeqNow(client.id)).toBe(1);

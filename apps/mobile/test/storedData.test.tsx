@@ -149,7 +149,7 @@ test('what was seen or answered in another data epoch claims nothing, and a repl
     'unanswered',
   ]);
   await findRow('Carla', 'Unanswered');
-  expect(seenNow(knownRow(carla.id))).toMatchObject({ seenSeq: 0, unseenCount: 1 });
+  expect(seenNow(knownRow(carla.id))).toMatchObject({ seenSeq: 0, unseen: [{ seq: 1 }] });
   expect(draftOf(carla.id).text).toBe('And in green');
 });
 

@@ -7,17 +7,19 @@ import { answerStrings } from '@/i18n/strings/answers';
 import { markNoReplyNeeded, sendDraft } from '@/stores/conversation/answers';
 import { historyOf } from '@/stores/conversation/histories';
 import { hasMessage } from '@/stores/conversation/historyMerge';
-import { seenNow } from '@/stores/conversation/seen';
+import { canWait, seenNow, type Seen } from '@/stores/conversation/seen';
+import { noteTypingBegan } from '@/stores/conversation/watching';
 import { useConnection } from '@/stores/shared/connection';
 import { Composer } from './Composer';
 import { CrossingQuestion } from './CrossingQuestion';
+import type { Dismiss } from './NoReplyButton';
 import { ReplyWindowNotice } from './ReplyWindowNotice';
 import { useFollowUpQuestion } from './useFollowUpQuestion';
 import { WaitBar } from './WaitBar';
 
 interface AnswerPanelProps {
   row: ConversationRow;
-  /** Scrolls to the first waiting message that has not been on screen. */
+  /** Scrolls to the first waiting message that has not been seen. */
   onShowUnseen: () => void;
   /** An answer has been given, and will appear at the end of the history. */
   onAnswered: () => void;
@@ -29,32 +31,41 @@ export const AnswerPanel = memo(function AnswerPanel(props: AnswerPanelProps): R
   const { dialog, askIfUnseen } = useAnswerQuestions(row, onShowUnseen);
   const { dialog: dueDialog, askingIfDue } = useFollowUpQuestion(row.id);
 
+  function showAnswer(seenSeq: number): void {
+    // Going to the end could carry away a message that the answer leaves waiting.
+    if (!historyOf(row.id).messages.some((message) => canWait(message) && message.seq > seenSeq))
+      onAnswered();
+  }
+
   const send = useLatestCallback(() =>
     askIfUnseen(
       'reply',
       askingIfDue((coverage) => {
         void sendDraft(row, coverage);
-        onAnswered();
+        showAnswer(coverage.seenSeq);
       }),
     ),
   );
 
-  function dismiss(): void {
+  const dismiss: Dismiss = (rowAtTouch, seen) =>
     askIfUnseen(
       'dismissal',
       askingIfDue((coverage) => {
-        void markNoReplyNeeded(row, coverage);
-        onAnswered();
+        void markNoReplyNeeded(rowAtTouch, coverage);
+        showAnswer(coverage.seenSeq);
       }),
+      seen,
     );
-  }
 
   return (
     <>
       <WaitBar row={row} onDismiss={dismiss} />
       <ReplyWindowNotice
         row={row}
-        onChooseTemplate={(open) => askIfUnseen('reply', askingIfDue(open))}
+        onChooseTemplate={(open) => {
+          noteTypingBegan(row.id);
+          askIfUnseen('reply', askingIfDue(open));
+        }}
         onSent={onAnswered}
       />
       <Composer conversationId={row.id} onSend={send} />
@@ -67,8 +78,8 @@ export const AnswerPanel = memo(function AnswerPanel(props: AnswerPanelProps): R
 
 interface AnswerQuestions {
   dialog: ReactElement | null;
-  /** Calls `answer` with the `seenSeq` that it may claim: at once if every waiting message has been on screen. */
-  askIfUnseen: (kind: 'reply' | 'dismissal', answer: (seenSeq: number) => void) => void;
+  /** Calls `answer` with the `seenSeq` that it may claim: at once unless there are unseen messages to ask about. */
+  askIfUnseen: (kind: 'reply' | 'dismissal', answer: (seenSeq: number) => void, seen?: Seen) => void;
 }
 
 /** The question about unseen messages, before an answer. */
@@ -81,18 +92,22 @@ function useAnswerQuestions(row: ConversationRow, onShowUnseen: () => void): Ans
     step();
   };
 
-  const askIfUnseen: AnswerQuestions['askIfUnseen'] = (kind, answer) => {
-    const { seenSeq, unseenCount, waitingCount, lastSeq } = seenNow(row);
-    if (unseenCount === 0) return answer(seenSeq);
+  const askIfUnseen: AnswerQuestions['askIfUnseen'] = (kind, answer, seen = seenNow(row, kind)) => {
+    const { seenSeq, unseen, waitingCount, lastSeq } = seen;
+    if (unseen.length === 0) return answer(seenSeq);
     const isOnPhone = hasMessage(historyOf(row.id), seenSeq + 1);
     // Offline, a message that is not on the phone cannot be shown. The reply goes, and the client keeps waiting.
     if (kind === 'reply' && !isOnPhone && useConnection.getState().status === 'offline')
       return answer(seenSeq);
 
+    const [title = '', ...others] = (['offScreen', 'unplayed', 'arriving'] as const).flatMap((reason) => {
+      const count = unseen.filter(({ why }) => why === reason).length;
+      return count > 0 ? strings.unseen[reason](count) : [];
+    });
     setQuestion({
-      title: strings.unseenTitle(unseenCount),
-      message: strings.unseenHelp,
-      confirmLabel: strings.showUnseen(unseenCount),
+      title,
+      message: [...others, strings.unseenHelp].join('. '),
+      confirmLabel: strings.showUnseen(unseen.length),
       onConfirm: closing(onShowUnseen),
       other: {
         label: (kind === 'reply' ? strings.answerAll : strings.clearAll)(waitingCount),

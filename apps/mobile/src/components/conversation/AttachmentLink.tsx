@@ -23,6 +23,7 @@ import { Icon, Text, Touchable, type Glyph } from '@/components/ui';
 import { getStrings, useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { isOpenable, openLink } from '@/services/device/links';
+import { noteFileOpened } from '@/stores/conversation/watching';
 import { showToast } from '@/stores/shared/toast';
 import { ROW, space, TOUCH_TARGET, type ColorRole } from '@/theme';
 import { useLongPress } from './LongPress';
@@ -49,7 +50,10 @@ export const KIND_GLYPHS: Record<ContentKind, Glyph> = {
 };
 
 export function followLink(url: string): void {
-  openLink(url).catch(() => showToast({ tone: 'error', title: getStrings(conversationStrings).cannotOpen }));
+  openLink(url).then(
+    () => noteFileOpened(url),
+    () => showToast({ tone: 'error', title: getStrings(conversationStrings).cannotOpen }),
+  );
 }
 
 export interface AttachmentLinkProps {

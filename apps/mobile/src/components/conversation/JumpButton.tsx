@@ -7,8 +7,11 @@ import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { useHistory } from '@/stores/conversation/histories';
 import { newestHeldSeq } from '@/stores/conversation/historyMerge';
-import { useSeen } from '@/stores/conversation/seen';
+import { offScreenSeqs, useSeen } from '@/stores/conversation/seen';
 import { radius, ROW, space, themedStyles, TOUCH_TARGET } from '@/theme';
+
+/** How far into the list the button reaches, from its top or bottom. */
+export const JUMP_BUTTON_REACH = space.md + TOUCH_TARGET;
 
 interface JumpButtonProps {
   row: ConversationRow;
@@ -23,9 +26,9 @@ export function JumpButton(props: JumpButtonProps): ReactElement | null {
   const { row, isAtEnd, isUnseenAbove, onShowUnseen, onShowEnd } = props;
   const strings = useStrings(conversationStrings);
   const styles = useStyles();
-  const { seenSeq, unseenCount } = useSeen(row);
+  const unseenCount = useSeen(row.id, () => offScreenSeqs(row).length);
   // A message that is still on its way will be drawn at the end, with no need to jump.
-  const isAllHeldSeen = seenSeq >= newestHeldSeq(useHistory(row.id));
+  const isAllHeldSeen = (offScreenSeqs(row)[0] ?? Infinity) > newestHeldSeq(useHistory(row.id));
   if (isAtEnd && isAllHeldSeen) return null;
 
   const hasUnseen = unseenCount > 0;

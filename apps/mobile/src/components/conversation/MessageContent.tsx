@@ -16,7 +16,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconLabel, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { isOpenable } from '@/services/device/links';
+import { isDrawnAsPhoto, isRecording } from '@/stores/conversation/sightings';
 import { space, useTheme, type ColorRole } from '@/theme';
 import { AttachmentLink, KIND_GLYPHS } from './AttachmentLink';
 import { MessageText } from './MessageText';
@@ -31,15 +31,11 @@ interface Content {
   needsBubble: boolean;
 }
 
-const isReachable = ({ url, download }: Attachment): boolean => !download && isOpenable(url);
-
 export function contentOf(message: Message): Content {
   const { kind, text, attachments } = message;
-  const isDrawn = (attachment: Attachment): boolean =>
-    kind !== 'file' && attachment.mime.startsWith('image/') && isReachable(attachment);
   const words = ownWords(kind, text);
-  const photos = attachments.filter(isDrawn);
-  const links = attachments.filter((attachment) => !isDrawn(attachment));
+  const photos = attachments.filter((file) => isDrawnAsPhoto(message, file));
+  const links = attachments.filter((file) => !photos.includes(file));
   const isPicture = photos.length > 0 && (kind === 'photo' || kind === 'sticker');
   const needsLabel = kind !== 'text' && !isPicture && links.length === 0;
   return {
@@ -75,8 +71,7 @@ export function MessageContent({ message, content, textColor, speaker }: Message
         />
       )}
       {content.links.map((attachment, index) => {
-        const Shown =
-          (kind === 'voice' || kind === 'audio') && isReachable(attachment) ? VoiceNote : AttachmentLink;
+        const Shown = isRecording(message, attachment) ? VoiceNote : AttachmentLink;
         return (
           <Shown
             key={index}

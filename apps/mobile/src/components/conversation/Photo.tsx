@@ -7,6 +7,7 @@ import { useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { imageSourceOf } from '@/services/device/links';
 import { showPhoto } from '@/services/photos/photoFiles';
+import { noteFileOpened } from '@/stores/conversation/watching';
 import { useConnection } from '@/stores/shared/connection';
 import { openOverlay, type PhotoAddress } from '@/stores/shared/overlays';
 import { CENTRED, radius, space, themedStyles } from '@/theme';
@@ -50,6 +51,7 @@ export function Photo(props: PhotoProps): ReactElement {
           <Image
             source={source}
             contentFit={isSticker ? 'contain' : 'cover'}
+            onLoad={() => 'url' in photo && noteFileOpened(photo.url)}
             onError={() => setFailedAtResync(useConnection.getState().resyncCount)}
             style={StyleSheet.absoluteFill}
           />

@@ -1,10 +1,9 @@
 import { Platform, type NativeScrollEvent, type ScrollView, type View } from 'react-native';
+import type { EdgesInView } from '@/stores/conversation/sightings';
 import { measureView } from './measureView';
 
 /** Within this distance of the end, the list follows new messages. */
 const FOLLOW_DISTANCE = 80;
-/** An item is readable once this much of it, or all of a smaller one, is in view. */
-const READABLE_HEIGHT = 44;
 /** Layouts are rounded to whole pixels. */
 export const ROUNDING = 1;
 
@@ -17,9 +16,8 @@ interface ItemViews {
   inner: View | null;
 }
 
-interface ItemInView {
+interface ItemInView extends EdgesInView {
   index: number;
-  isReadable: boolean;
 }
 
 /**
@@ -81,18 +79,26 @@ export class Scroller {
     return measureView(this.items.get(key)?.[part] ?? null).top - measureView(this.content).top;
   }
 
-  /** `keys` are those of the rendered items, in order. Nothing is readable above `coveredTo` in the window. */
-  inView(keys: readonly string[], coveredTo = 0): ItemInView[] {
+  bottomOf(key: string): number {
+    return this.topOf(key, 'inner') + measureView(this.items.get(key)?.inner ?? null).height;
+  }
+
+  get topInWindow(): number {
+    return measureView(this.frame).top;
+  }
+
+  /** `keys` are those of the rendered items, in order. `covered` is how much is hidden at each end of the view. */
+  inView(keys: readonly string[], covered = { top: 0, bottom: 0 }): ItemInView[] {
     const viewTop = measureView(this.content).top + this.offset;
     const viewBottom = viewTop + this.viewHeight;
-    const readableTop = viewTop + Math.max(0, coveredTo - measureView(this.frame).top);
+    const shows = (edge: number): boolean =>
+      edge >= viewTop + covered.top - ROUNDING && edge <= viewBottom - covered.bottom + ROUNDING;
     const found: ItemInView[] = [];
     for (const [index, key] of keys.entries()) {
       const { top, height } = measureView(this.items.get(key)?.inner ?? null);
       if (top >= viewBottom) break;
       if (height === 0 || top + height <= viewTop) continue;
-      const readable = Math.min(top + height, viewBottom) - Math.max(top, readableTop);
-      found.push({ index, isReadable: readable >= Math.min(height - ROUNDING, READABLE_HEIGHT) });
+      found.push({ index, showsTop: shows(top), showsBottom: shows(top + height) });
     }
     return found;
   }

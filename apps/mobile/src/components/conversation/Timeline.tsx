@@ -46,11 +46,7 @@ export function Timeline({ ref, row, foundSeq, firstLoad }: TimelineProps): Reac
   const getOpeningTarget = (): ScrollTarget => openingTarget(row, history, foundSeq);
   const items = useRenderedItems(row.id, actions, getOpeningTarget);
   const { segment, rendered, target } = items;
-  const { scroller, settle, waitLineSeq, isAtEnd, isUnseenAbove, overflows } = useTimelineScroll(
-    row,
-    history,
-    items,
-  );
+  const { scroller, settle, waitLineSeq, isAtEnd, isUnseenAbove, overflows } = useTimelineScroll(row, items);
   const { setFrame, setList } = scroller;
   const jumps = useJumps({ row, items, scroller, getOpeningTarget, firstLoad });
   useImperativeHandle(ref, () => jumps, [jumps]);

@@ -7,6 +7,7 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { describeProblem, useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
 import { startPlayback, type Playback, type PlaybackStatus } from '@/services/device/audio';
+import { noteFileOpened } from '@/stores/conversation/watching';
 import { showToast } from '@/stores/shared/toast';
 import { ROW, space, TOUCH_TARGET, useTheme } from '@/theme';
 import { AttachmentLink, type AttachmentLinkProps } from './AttachmentLink';
@@ -75,6 +76,7 @@ function usePlayback(url: string): PlaybackStatus & { toggle: () => void } {
   }, []);
 
   function onStatus(latest: PlaybackStatus): void {
+    if (latest.state === 'playing') noteFileOpened(url);
     const isOver = latest.state === 'ended' || latest.state === 'unplayable';
     setStatus(isOver ? { ...latest, position: 0 } : latest);
     if (!isOver) return;

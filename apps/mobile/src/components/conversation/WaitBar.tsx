@@ -20,12 +20,13 @@ import { isEndOfWaitPending } from '@/stores/conversation/timeline';
 import { radius, ROW, space, themedStyles } from '@/theme';
 import { DueFollowUpLine, FollowUpLine } from './FollowUpLine';
 import { FollowUpSheet } from './FollowUpSheet';
+import { NoReplyButton, type Dismiss } from './NoReplyButton';
 
 /**
  * The wait with "No reply needed", or after an answer "Remind me"; the follow-ups; and Next.
  * What ends something keeps to the left, and Next to the right with Send, so that their second tap ends nothing.
  */
-export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: () => void }): ReactElement {
+export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: Dismiss }): ReactElement {
   const strings = useStrings(answerStrings);
   const { stillWaiting } = useStrings(conversationStrings);
   const inbox = useStrings(inboxStrings);
@@ -64,14 +65,7 @@ export function WaitBar({ row, onDismiss }: { row: ConversationRow; onDismiss: (
         <View style={[styles.wait, needsAnswer && styles.badgeAbove]}>
           {needsAnswer && (
             <View style={nextId ? styles.besideNext : styles.clearOfNext}>
-              <Button
-                variant="outline"
-                size="small"
-                label={inbox.noReplyNeeded}
-                disabled={history.fromSeq === null}
-                onPress={onDismiss}
-                style={styles.button}
-              />
+              <NoReplyButton row={row} onDismiss={onDismiss} style={styles.button} />
             </View>
           )}
           {isRed ? badge : followUpLine}

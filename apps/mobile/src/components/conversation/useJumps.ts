@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import { describeProblem } from '@/i18n';
 import { fetchPage, historyOf } from '@/stores/conversation/histories';
 import { hasMessage } from '@/stores/conversation/historyMerge';
-import { notesOf, unseenSeqs } from '@/stores/conversation/seen';
+import { offScreenSeqs, unseenOf } from '@/stores/conversation/seen';
 import { endTarget, firstShownSeq, type ScrollTarget } from '@/stores/conversation/timeline';
 import { showToast } from '@/stores/shared/toast';
 import type { Scroller } from './Scroller';
@@ -12,7 +12,7 @@ import type { FirstLoad } from './useOpenConversation';
 import type { RenderedItems } from './useRenderedItems';
 
 export interface Jumps {
-  /** Goes to the first waiting message that was never on screen, however far away it is. */
+  /** Goes to the first waiting message that was never on screen, however far away, or else to one unplayed or arriving. */
   showUnseen: () => void;
   showEnd: () => void;
 }
@@ -26,7 +26,10 @@ interface JumpOptions {
 }
 
 export function useJumps({ row, items, scroller, getOpeningTarget, firstLoad }: JumpOptions): Jumps {
-  const unseen = (): number[] => unseenSeqs(row, historyOf(row.id), notesOf(row.id));
+  function unseen(): number[] {
+    const offScreen = offScreenSeqs(row);
+    return offScreen.length > 0 ? offScreen : unseenOf(row).map(({ seq }) => seq);
+  }
 
   const goToUnseen = useLatestCallback(() => {
     const seqs = new Set(unseen());

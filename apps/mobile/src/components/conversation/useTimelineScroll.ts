@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ConversationRow } from '@sales-chat/core';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
+import { useEffect, useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import type { History } from '@/stores/conversation/historyMerge';
-import { noteOnScreen, notesOf, unseenSeqs } from '@/stores/conversation/seen';
+import { mustStayInView, offScreenSeqs } from '@/stores/conversation/seen';
+import { isEdgeSeen } from '@/stores/conversation/sightings';
 import { indexOfMessage, type ScrollTarget, type TimelineItem } from '@/stores/conversation/timeline';
+import { sightingOf } from '@/stores/conversation/watching';
 import { useCovers } from '@/stores/shared/overlays';
+import { JUMP_BUTTON_REACH } from './JumpButton';
 import { ROUNDING, Scroller } from './Scroller';
 import type { RenderedItems } from './useRenderedItems';
+import { useWatch } from './useWatch';
 
 /** Items beyond the screen are rendered this much later, so that a conversation opens sooner. */
 const SPARE_ITEMS_DELAY_MS = 400;
@@ -31,12 +31,8 @@ interface TimelineScroll extends Position {
   settle: () => void;
 }
 
-/** Moves the list to its target, follows new messages, and notes which have been on screen. */
-export function useTimelineScroll(
-  row: ConversationRow,
-  history: History,
-  items: RenderedItems,
-): TimelineScroll {
+/** Moves the list to its target, follows new messages, and reports which are in view. */
+export function useTimelineScroll(row: ConversationRow, items: RenderedItems): TimelineScroll {
   const { segment, rendered, target, reachesEnd } = items;
   const [scroller] = useState(() => new Scroller());
   const [position, setPosition] = useState<Position>({
@@ -52,22 +48,28 @@ export function useTimelineScroll(
   const waitLineSeq = waitLine?.waitingFromSeq === row.waitingFromSeq ? waitLine.seq : undefined;
   const reachedTarget = useRef<ScrollTarget>(null);
   const rendersSpare = useRef(false);
-  const unseen = (): Set<number> => new Set(unseenSeqs(row, history, notesOf(row.id)));
 
   function offsetOfTarget(): number {
     const item = rendered[indexOfMessage(rendered, ({ seq }) => seq === target.seq)];
     if (target.kind === 'end' || !item) return scroller.maxOffset;
-    return scroller.topOf(item.key, 'outer') - (target.kind === 'found' ? SPACE_ABOVE_FOUND : 0);
+    const top = scroller.topOf(item.key, 'outer');
+    if (target.kind === 'found') return top - SPACE_ABOVE_FOUND;
+    if (target.kind === 'waiting' || !isTopSeen(item)) return top;
+    // A message that is taller than the view is shown a page at a time, down to its end.
+    const page = scroller.viewHeight - JUMP_BUTTON_REACH;
+    return Math.max(top, Math.min(scroller.offset + page, scroller.bottomOf(item.key) - page));
   }
 
-  /** Following must never carry a message past the top before anyone could read it. */
-  function wouldSkipUnseen(): boolean {
-    const seqs = unseen();
-    return rendered.some((item) => {
-      if (item.type !== 'message' || !seqs.has(item.message.seq)) return false;
-      const top = scroller.topOf(item.key, 'inner');
-      return top >= scroller.offset - ROUNDING && top < scroller.maxOffset - ROUNDING;
-    });
+  /** How far following may go. Asking for the end, as an answer does, lets go of the messages up to then. */
+  function followLimit(): number {
+    const held = rendered.find(
+      (item) =>
+        item.type === 'message' &&
+        (target.kind !== 'end' || item.message.seq > target.seq) &&
+        mustStayInView(row, item.message) &&
+        scroller.bottomOf(item.key) > scroller.offset,
+    );
+    return held ? Math.max(scroller.offset, scroller.topOf(held.key, 'inner')) : Infinity;
   }
 
   /** Returns whether the list should stay at the end from here on. */
@@ -78,41 +80,47 @@ export function useTimelineScroll(
       return target.kind === 'end';
     }
     if (!scroller.isFollowing || !scroller.isLeftBehind) return scroller.isFollowing;
-    if (!reachesEnd || wouldSkipUnseen()) return false;
-    scroller.scrollTo(scroller.maxOffset);
-    return true;
+    if (!reachesEnd) return false;
+    const limit = followLimit();
+    scroller.scrollTo(limit);
+    return limit >= scroller.maxOffset - ROUNDING;
   }
 
   function isUnseenAbove(firstInView: TimelineItem | undefined): boolean {
-    const seqs = unseen();
+    const seqs = new Set(offScreenSeqs(row));
     const [lowest = Infinity] = seqs;
+    if (lowest < segment.firstSeq) return true;
     const index = indexOfMessage(segment.items, ({ seq }) => seqs.has(seq));
-    return (
-      lowest < segment.firstSeq ||
-      (index >= 0 && index < segment.items.findIndex((item) => item === firstInView))
-    );
+    if (index < 0 || !firstInView) return false;
+    if (segment.items[index] !== firstInView) return index < segment.items.indexOf(firstInView);
+    return !isTopSeen(firstInView) && scroller.topOf(firstInView.key, 'inner') < scroller.offset - ROUNDING;
   }
 
-  const navigation = useNavigation();
-  const settle = useLatestCallback(() => {
-    if (scroller.viewHeight === 0) return;
+  /** A toast lies over the top of the view, and the jump button over the end that it points to. */
+  function covered(): { top: number; bottom: number } {
+    const underToast = useCovers.getState().toastEdge - scroller.topInWindow;
+    const hasMoreBelow = !reachesEnd || scroller.offset < scroller.maxOffset - ROUNDING;
+    return {
+      top: Math.max(underToast, position.isUnseenAbove ? JUMP_BUTTON_REACH : 0),
+      bottom: hasMoreBelow && !position.isUnseenAbove ? JUMP_BUTTON_REACH : 0,
+    };
+  }
+
+  const settle = useWatch(row.id, () => {
+    if (scroller.viewHeight === 0) return null;
     scroller.catchUp();
     const lacksWaitLine =
       reachedTarget.current !== target && target.kind === 'waiting' && waitLineSeq !== target.seq;
-    if (lacksWaitLine && offsetOfTarget() < scroller.maxOffset - ROUNDING) return setWaitLine(lineAtTarget);
+    if (lacksWaitLine && offsetOfTarget() < scroller.maxOffset - ROUNDING) {
+      setWaitLine(lineAtTarget);
+      return null;
+    }
     scroller.noteAtRest(reachesEnd, move());
 
     const inView = scroller.inView(
       rendered.map(({ key }) => key),
-      useCovers.getState().toastEdge,
+      covered(),
     );
-    if (navigation.isFocused() && isUncoveredInForeground() && !scroller.isMoving) {
-      const readable = inView.flatMap(({ index, isReadable }) => (isReadable && rendered[index]) || []);
-      noteOnScreen(
-        row.id,
-        readable.flatMap((item) => (item.type === 'message' ? item.message : [])),
-      );
-    }
     const [first, last] = [inView[0]?.index ?? 0, inView.at(-1)?.index ?? rendered.length - 1];
     if (rendersSpare.current || scroller.hasReaderMoved) items.renderAround(first, last);
     const now = {
@@ -121,10 +129,13 @@ export function useTimelineScroll(
       overflows: scroller.maxOffset > 0,
     };
     if (!shallow(position, now)) setPosition(now);
+    if (scroller.isMoving) return null;
+    return inView.flatMap(({ index, ...edges }) => {
+      const item = rendered[index];
+      return item?.type === 'message' ? { message: item.message, ...edges } : [];
+    });
   });
 
-  useLayoutEffect(settle);
-  useOnVisibilityChange(settle);
   useEffect(() => {
     const timer = setTimeout(() => {
       rendersSpare.current = true;
@@ -136,27 +147,7 @@ export function useTimelineScroll(
   return { ...position, scroller, waitLineSeq, settle };
 }
 
-function isUncoveredInForeground(): boolean {
-  const { currentState } = AppState;
-  return useCovers.getState().count === 0 && currentState !== 'background' && currentState !== 'inactive';
-}
-
-/** Calls `onChange` when the screen may have come into view: by navigation, a closed sheet or the app's return. */
-function useOnVisibilityChange(onChange: () => void): void {
-  const navigation = useNavigation();
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    // Not at once: a sheet may be closing only to open a dialog, and the list may be about to move.
-    const changeSoon = (): void => {
-      clearTimeout(timer);
-      timer = setTimeout(onChange);
-    };
-    const appState = AppState.addEventListener('change', changeSoon);
-    const stops = [useCovers.subscribe(changeSoon), navigation.addListener('focus', changeSoon)];
-    return () => {
-      clearTimeout(timer);
-      appState.remove();
-      stops.forEach((stop) => stop());
-    };
-  }, [navigation, onChange]);
+function isTopSeen(item: TimelineItem): boolean {
+  const sighting = item.type === 'message' ? sightingOf(item.message) : undefined;
+  return sighting !== undefined && isEdgeSeen(sighting.top);
 }

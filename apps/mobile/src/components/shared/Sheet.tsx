@@ -58,7 +58,7 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
     return () => sheet?.dismiss();
   }, []);
   useBackKey(onClose);
-  useCoversScreen();
+  useCoversScreen(MOTION.duration);
   // A tapped alert opens a conversation from anywhere, and the sheet must not stay on top of it.
   useEffect(() => {
     if (!isFocused) onClose();

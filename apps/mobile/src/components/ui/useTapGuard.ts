@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import { Platform, type PressableProps, type View } from 'react-native';
+import { AppState, Platform, type PressableProps, type View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useCovers } from '@/stores/shared/overlays';
 
@@ -10,8 +10,9 @@ export const HOLD_MS = 500;
 const holds = new Set<() => void>();
 const holdAll = (): void => holds.forEach((hold) => hold());
 
-// What a closing sheet or dialog uncovers has only just appeared.
+// What a closing sheet or dialog uncovers, or the app's return shows, has only just appeared.
 useCovers.subscribe(({ count }, before) => count < before.count && holdAll());
+AppState.addEventListener('change', holdAll);
 
 function placeOf(view: View | null): string {
   const box = view?.getBoundingClientRect?.();

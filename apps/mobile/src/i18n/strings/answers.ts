@@ -2,8 +2,13 @@ import { defineStrings, plural } from '@/i18n';
 
 export const answerStrings = defineStrings({
   en: {
-    unseenTitle: (count: number): string =>
-      `${plural(count, 'waiting message has', 'waiting messages have')} not been on screen`,
+    unseen: {
+      offScreen: (count: number): string =>
+        `${plural(count, 'waiting message has', 'waiting messages have')} not been on screen`,
+      unplayed: (count: number): string =>
+        `${plural(count, 'voice message has', 'voice messages have')} not been played`,
+      arriving: (count: number): string => `${plural(count, 'file is', 'files are')} still arriving`,
+    },
     unseenHelp: 'If you go on, the client no longer shows as waiting.',
     showUnseen: (count: number): string => (count === 1 ? 'Show it' : 'Show them'),
     clearAll: (count: number): string => (count === 1 ? 'Clear it' : `Clear all ${count}`),
@@ -48,8 +53,13 @@ export const answerStrings = defineStrings({
     undoneBy: (name: string, when: string): string => `Undone by ${name}, ${when}`,
   },
   es: {
-    unseenTitle: (count) =>
-      `${plural(count, 'mensaje en espera no ha', 'mensajes en espera no han')} estado en pantalla`,
+    unseen: {
+      offScreen: (count) =>
+        `${plural(count, 'mensaje en espera no ha', 'mensajes en espera no han')} estado en pantalla`,
+      unplayed: (count) =>
+        `${plural(count, 'mensaje de voz no se ha', 'mensajes de voz no se han')} escuchado`,
+      arriving: (count) => `${plural(count, 'archivo aún está', 'archivos aún están')} llegando`,
+    },
     unseenHelp: 'Si continúas, el cliente dejará de aparecer en espera.',
     showUnseen: (count) => (count === 1 ? 'Verlo' : 'Verlos'),
     clearAll: (count) => (count === 1 ? 'Marcarlo' : `Marcar los ${count}`),

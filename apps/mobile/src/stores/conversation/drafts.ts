@@ -6,6 +6,7 @@ import { knownRow } from '@/stores/inbox/inbox';
 import { currentUser } from '@/stores/session/session';
 import { bestEffort } from '@/utils/errors';
 import { filesOf, replyContent, type ReplyContent } from './actions';
+import { noteTypingBegan } from './watching';
 
 const storedDraft = z.extend(replyContent, {
   /** To list it as unsent, should its conversation be taken away. */
@@ -55,6 +56,7 @@ export function changeDraft(conversationId: string, change: Partial<Draft> = {})
   const userId = currentUser()?.userId;
   if (!userId) return;
   const before = draftOf(conversationId);
+  if (isBlank(before)) noteTypingBegan(conversationId);
   const row = knownRow(conversationId);
   const draft: Draft = {
     ...before,

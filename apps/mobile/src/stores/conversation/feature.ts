@@ -21,6 +21,7 @@ import { dropSpareHistories, markHistoriesStale, prefetchSoon, prefetchWaitingHi
 import { deleteFiles, loadQueue, removeAction, resetQueue, useQueue } from './queue';
 import { cancelBackOffs, runQueue, setAsideStoredReplies } from './queueRunner';
 import { forgetSeenNotes, loadSeenNotes, saveSeenNotesSoon, storedSeenNotes, useSeenNotes } from './seen';
+import { useWatching } from './watching';
 
 function saveNow(): void {
   saveHistoriesSoon.flush();
@@ -74,6 +75,7 @@ export const historyFeature: Feature = {
   reset() {
     useHistories.setState({ histories: new Map() });
     useSeenNotes.setState({ notes: new Map() });
+    useWatching.setState(useWatching.getInitialState());
   },
   onSignOut: storedSeenNotes.clear,
 };

@@ -1,26 +1,28 @@
 import {
   FIRST_DATA_EPOCH,
   inShownOrder,
-  ownWords,
   PAGE_SIZE,
   type ConversationRow,
   type Message,
 } from '@sales-chat/core';
 import * as z from 'zod/mini';
 import { create } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { dataEpoch } from '@/services/api/client';
 import { defineRecordStore, delayedSave, saveChanges } from '@/services/storage/recordStore';
 import { knownRow } from '@/stores/inbox/inbox';
 import { perSession } from '@/stores/session/session';
 import { historyOf, useHistory } from './histories';
 import { newestHeldSeq, type History } from './historyMerge';
+import { fingerprint, isEdgeSeen, isShownWhole, lackOf, NEW_WATCH, type Watch } from './sightings';
+import { sightingOf, useWatching, watching, type MessageInView } from './watching';
 
-/** The messages of one conversation that have been on this device's screen: a fingerprint of each, by `seq`. */
+/** The messages of one conversation that have been seen on this device: a fingerprint of each, by `seq`. */
 type SeenNotes = Readonly<Record<number, string>>;
 
 const NO_NOTES: SeenNotes = {};
 const MAX_CONVERSATIONS = 300;
+/** For this long after it comes on screen, the list does not carry a waiting message away. */
+const STAYS_IN_VIEW_MS = 3000;
 
 /** By conversation, the one read longest ago first. */
 export const useSeenNotes = create<{ notes: ReadonlyMap<string, SeenNotes> }>(() => ({ notes: new Map() }));
@@ -37,11 +39,6 @@ export const storedSeenNotes = defineRecordStore(
 
 const onDisk = perSession<{ saved: ReadonlyMap<string, SeenNotes> }>(() => ({ saved: new Map() }));
 
-/** Changes when words replace a placeholder, so that they count as unseen. */
-function fingerprint({ id, kind, text }: Message): string {
-  return `${id.slice(-6)}:${ownWords(kind, text).length}`;
-}
-
 function isNoted(notes: SeenNotes, message: Message): boolean {
   const note = notes[message.seq];
   return message.kind === 'deleted' ? note !== undefined : note === fingerprint(message);
@@ -51,15 +48,20 @@ export function notesOf(conversationId: string): SeenNotes {
   return useSeenNotes.getState().notes.get(conversationId) ?? NO_NOTES;
 }
 
-export function noteOnScreen(conversationId: string, messages: readonly Message[]): void {
+/** Notes those of these messages that have now been seen. */
+export function noteSeen(conversationId: string, inView: readonly MessageInView[]): void {
   const before = notesOf(conversationId);
-  const added = messages.filter((message) => !isNoted(before, message));
+  const added = inView.filter(({ message }) => {
+    const sighting = sightingOf(message);
+    if (!sighting || isNoted(before, message) || lackOf(message, watching().opened)) return false;
+    return isEdgeSeen(sighting.top) && isEdgeSeen(sighting.bottom);
+  });
   if (added.length === 0) return;
   const notes = new Map(useSeenNotes.getState().notes);
   notes.delete(conversationId);
   notes.set(conversationId, {
     ...before,
-    ...Object.fromEntries(added.map((message) => [message.seq, fingerprint(message)])),
+    ...Object.fromEntries(added.map(({ message }) => [message.seq, fingerprint(message)])),
   });
   useSeenNotes.setState({ notes: new Map([...notes].slice(-MAX_CONVERSATIONS)) });
 }
@@ -101,17 +103,6 @@ export function shownMessages({ messages, dismissals }: History): Message[] {
   return inShownOrder(messages, new Set(dismissals.map(({ seenSeq }) => seenSeq)));
 }
 
-interface Seen {
-  /** What an answer made now may claim. It stops before the first waiting message that was never on screen. */
-  seenSeq: number;
-  /** The waiting messages that were never on screen, with any that are not on the phone. */
-  unseenCount: number;
-  /** All the waiting messages, seen or not. */
-  waitingCount: number;
-  /** The newest `seq` known, which an answer to all of them claims. */
-  lastSeq: number;
-}
-
 type WaitOfRow = Pick<ConversationRow, 'id' | 'lastSeq' | 'waitingFromSeq'>;
 
 /** A message's event may come ahead of its row's, so all that is newer than the row may be waiting. */
@@ -123,32 +114,65 @@ function lastKnownSeq(row: WaitOfRow, history: History): number {
   return Math.max(row.lastSeq, newestHeldSeq(history));
 }
 
-/** In ascending order. A `seq` whose message is not on the phone is taken for a client's, unless it was on screen before. */
-export function unseenSeqs(row: WaitOfRow, history: History, notes: SeenNotes): number[] {
-  const fromSeq = firstWaitingSeq(row);
-  const lastSeq = lastKnownSeq(row, history);
+interface Unseen {
+  seq: number;
+  message: Message | undefined;
+  /** One that is `tooNew` is in view, and lacks only its half second. */
+  why: 'offScreen' | 'unplayed' | 'arriving' | 'tooNew';
+}
+
+function whyUnseen(message: Message | undefined, watch?: Watch): Unseen['why'] {
+  const sighting = message && sightingOf(message, watch);
+  if (!sighting || !isShownWhole(sighting)) return 'offScreen';
+  return lackOf(message, watching().opened) ?? 'tooNew';
+}
+
+/** In ascending order. A `seq` whose message is not on the phone is taken for a client's, unless it was seen before. */
+export function unseenOf(row: WaitOfRow, notes = notesOf(row.id)): Unseen[] {
+  const history = historyOf(row.id);
   const held = new Map(history.messages.map((message) => [message.seq, message]));
-  const unseen: number[] = [];
-  for (let seq = fromSeq; seq <= lastSeq; seq++) {
+  const unseen: Unseen[] = [];
+  for (let seq = firstWaitingSeq(row); seq <= lastKnownSeq(row, history); seq++) {
     const message = held.get(seq);
-    if (message ? canWait(message) && !isNoted(notes, message) : !(seq in notes)) unseen.push(seq);
+    if (message ? canWait(message) && !isNoted(notes, message) : !(seq in notes))
+      unseen.push({ seq, message, why: whyUnseen(message) });
   }
   return unseen;
 }
 
-function seenOf(row: WaitOfRow, history: History, notes: SeenNotes): Seen {
-  const unseen = unseenSeqs(row, history, notes);
-  const lastSeq = lastKnownSeq(row, history);
-  return {
-    seenSeq: unseen[0] === undefined ? lastSeq : unseen[0] - 1,
-    unseenCount: unseen.length,
-    waitingCount: unseenSeqs(row, history, {}).length,
-    lastSeq,
-  };
+export const offScreenSeqs = (row: WaitOfRow): number[] =>
+  unseenOf(row).flatMap(({ seq, why }) => (why === 'offScreen' ? seq : []));
+
+/** Renders again only when `select` gives something new about what has been seen of this conversation. */
+export function useSeen<T>(conversationId: string, select: () => T): T {
+  useHistory(conversationId);
+  useSeenNotes(() => notesOf(conversationId));
+  return useWatching(select);
 }
 
-export function seenNow(row: WaitOfRow): Seen {
-  return seenOf(row, historyOf(row.id), notesOf(row.id));
+export interface Seen {
+  /** What an answer may claim with no question. It stops before the first waiting message that is unseen. */
+  seenSeq: number;
+  /** What an answer to all of them claims. It stops before the first that is too new. */
+  lastSeq: number;
+  /** The unseen messages up to `lastSeq`, which are those to ask about. */
+  unseen: Unseen[];
+  /** All the waiting messages up to `lastSeq`, seen or not. */
+  waitingCount: number;
+}
+
+/** For a reply, what was in view when typing began needs no half second. */
+export function seenNow(row: WaitOfRow, answer?: 'reply' | 'dismissal'): Seen {
+  const whenTypingBegan = answer === 'reply' ? watching().whenTypingBegan : NEW_WATCH;
+  const all = unseenOf(row).filter(({ message }) => whyUnseen(message, whenTypingBegan) !== 'tooNew');
+  const tooNew = all.find(({ why }) => why === 'tooNew');
+  const lastSeq = tooNew ? tooNew.seq - 1 : lastKnownSeq(row, historyOf(row.id));
+  return {
+    seenSeq: all[0] ? all[0].seq - 1 : lastSeq,
+    lastSeq,
+    unseen: all.filter(({ seq }) => seq <= lastSeq),
+    waitingCount: unseenOf(row, NO_NOTES).filter(({ seq }) => seq <= lastSeq).length,
+  };
 }
 
 export function seenSeqNow(conversationId: string): number {
@@ -156,9 +180,11 @@ export function seenSeqNow(conversationId: string): number {
   return row ? seenNow(row).seenSeq : 0;
 }
 
-export function useSeen(row: WaitOfRow): Seen {
-  const history = useHistory(row.id);
-  return useSeenNotes(useShallow(() => seenOf(row, history, notesOf(row.id))));
+/** Whether the list must not, by itself, carry this message out of view. */
+export function mustStayInView(row: WaitOfRow, message: Message): boolean {
+  if (!canWait(message) || message.seq < firstWaitingSeq(row)) return false;
+  const onScreenMs = performance.now() - (sightingOf(message)?.firstAt ?? -Infinity);
+  return onScreenMs < STAYS_IN_VIEW_MS || !isNoted(notesOf(row.id), message);
 }
 
 export interface Overlooked {
