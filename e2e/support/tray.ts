@@ -12,10 +12,11 @@ export function refuseNotificationConstructor(page: Page) {
   });
 }
 
-/** The browser's own list of the page's notifications. */
+/** The browser's own list of the page's notifications, read under the app's lock. */
 export function readTray(page: Page) {
   return page.evaluate(async () => {
-    const shown = (await (await navigator.serviceWorker.getRegistration())?.getNotifications()) ?? [];
+    const registration = await navigator.serviceWorker.getRegistration();
+    const shown = (await navigator.locks.request('tray', () => registration?.getNotifications())) ?? [];
     return shown.map(({ title, body, silent }) => ({ title, body, silent }));
   });
 }
@@ -24,7 +25,7 @@ export function readTray(page: Page) {
 export async function tapAlert(page: Page, tag: string) {
   const context = page.context();
   const worker = context.serviceWorkers()[0] ?? (await context.waitForEvent('serviceworker'));
-  await worker.evaluate(`self.registration.getNotifications({ tag: ${JSON.stringify(tag)} }).then(([notification]) => {
+  await worker.evaluate(`navigator.locks.request('tray', () => self.registration.getNotifications({ tag: ${JSON.stringify(tag)} })).then(([notification]) => {
     const event = new NotificationEvent('notificationclick', { notification });
     // Only an event of the browser's own may be extended, or move the focus.
     event.waitUntil = (work) => work.catch(() => undefined);

@@ -27,7 +27,9 @@ self.addEventListener('fetch', (event) => {
 
 // The page shows, replaces and clears alerts through this worker's registration. Only a tap comes here.
 async function openAlert(alert) {
-  const [page] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  const pages = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  // The server has other pages too, such as the stand-in's or an opened file.
+  const page = pages.find(({ url }) => new URL(url).pathname === '/');
   if (!page) {
     const { conversationId } = alert;
     return self.clients.openWindow(

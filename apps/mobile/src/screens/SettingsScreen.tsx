@@ -17,7 +17,6 @@ import { TabPage } from '@/components/shared/TabPage';
 import { Avatar, RequestError } from '@/components/ui';
 import { commonStrings, useLanguage, useStrings } from '@/i18n';
 import { LANGUAGE_NAMES, settingsStrings } from '@/i18n/strings/settings';
-import { useAlerts } from '@/stores/alerts/device';
 import { draftedIds } from '@/stores/conversation/drafts';
 import { useQueue } from '@/stores/conversation/queue';
 import { resync } from '@/stores/lifecycle/resync';
@@ -30,12 +29,11 @@ export function SettingsScreen(): ReactElement {
   const { roles, tabs } = useStrings(commonStrings);
   const navigation = useNavigation();
   const me = useSession((session) => session.me ?? undefined);
-  const isDenied = useAlerts(({ permission }) => permission === 'denied');
   const [sheet, setSheet] = useState<'name' | 'language' | null>(null);
   const close = (): void => setSheet(null);
 
   return (
-    <TabPage title={tabs.Settings} banner={isDenied && <PermissionBanner />} data={me} reload={resync}>
+    <TabPage title={tabs.Settings} banner={<PermissionBanner />} data={me} reload={resync}>
       {({ user, company }) => (
         <>
           <RowGroup title={company?.name}>

@@ -66,8 +66,10 @@ function TestAlertRow(): ReactElement {
   );
 }
 
-export function PermissionBanner(): ReactElement {
+export function PermissionBanner(): ReactElement | null {
   const words = useStrings(alertStrings);
+  const isDenied = useAlerts(({ permission }) => permission === 'denied');
+  if (!isDenied) return null;
 
   function openSystemSettings(): void {
     if (Platform.OS !== 'web') return void Linking.openSettings();

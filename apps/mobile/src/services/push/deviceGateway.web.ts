@@ -25,8 +25,17 @@ function permission(): AlertPermission {
 
 const mayNotify = (): boolean => isAllowed ?? permission() === 'granted';
 
+/**
+ * Chromium loses track of a notification if any tab lists them while it is being shown. It could then be neither
+ * reworded nor cleared.
+ */
+async function withTray<T>(use: (registration: ServiceWorkerRegistration) => Promise<T>): Promise<T> {
+  const registration = await serviceWorker();
+  return navigator.locks.request('tray', () => use(registration));
+}
+
 async function notifications(tag?: string): Promise<Notification[]> {
-  return mayNotify() ? (await serviceWorker()).getNotifications({ tag }) : [];
+  return mayNotify() ? withTray((tray) => tray.getNotifications({ tag })) : [];
 }
 
 async function present(alert: LocalAlert): Promise<void> {
@@ -42,7 +51,7 @@ async function present(alert: LocalAlert): Promise<void> {
     requireInteraction: true,
     icon: '/icon-192.png',
   };
-  await (await serviceWorker()).showNotification(title, options);
+  await withTray((tray) => tray.showNotification(title, options));
 }
 
 /** A browser has no token for the relay, so the running app raises every alert itself. */

@@ -1,4 +1,4 @@
-import type { AlertText, PushBody, PushRegistration } from '@sales-chat/core';
+import type { AlertReason, AlertText, PushBody, PushRegistration } from '@sales-chat/core';
 import * as z from 'zod/mini';
 
 export type AlertPermission = 'granted' | 'denied' | 'undetermined';
@@ -12,6 +12,8 @@ export interface AlertData {
   /** What a tap opens. */
   conversationId?: string;
   version: number;
+  /** Lets a client's alert be reworded after the app has started again. */
+  reason?: AlertReason;
   /** For an alert that was only put back, which is the first to give way in a full tray. */
   isRestored?: boolean;
 }
@@ -61,6 +63,7 @@ const alertData = z.object({
   kind: z.enum(['alert', 'undelivered', 'clear', 'summary', 'test', 'unsent']),
   conversationId: z.optional(z.string()),
   version: z.optional(z.number()),
+  reason: z.optional(z.custom<AlertReason>()),
   isRestored: z.optional(z.boolean()),
 });
 
@@ -77,7 +80,8 @@ export function toAlertData({
   kind,
   conversationId,
   version,
+  reason,
   isRestored = false,
 }: LocalAlert): Record<string, unknown> {
-  return { kind, ...(conversationId && { conversationId }), version, isRestored };
+  return { kind, ...(conversationId && { conversationId }), ...(reason && { reason }), version, isRestored };
 }

@@ -16,7 +16,7 @@ import { currentUser, perSession } from '@/stores/session/session';
 import { serverNow } from '@/stores/shared/clock';
 import { nextLogicalTime } from '@/utils/logicalClock';
 import { gateway, isRelayed } from './device';
-import { isQuietNow, raiseAlert, restoreAlerts, rewordAlert, rowToRaise } from './raising';
+import { isQuietNow, raiseAlert, restoreAlerts, rewordFound, rowToRaise } from './raising';
 
 /** Pushes and socket events get lost, so the server is asked what the tray should hold. */
 
@@ -112,13 +112,13 @@ async function raiseMissed({ items, count, serverTime }: HeldAlerts): Promise<vo
 }
 
 async function fillTray({ items }: HeldAlerts): Promise<void> {
-  const inTray = (await gateway().presented()).filter(isClientsAlert).map(({ tag }) => tag);
+  const inTray = (await gateway().presented()).filter(isClientsAlert);
   const missing = items
     .map(({ id }) => id)
-    .filter((id) => !inTray.includes(id) && id !== useInbox.getState().openId);
+    .filter((id) => !inTray.some(({ tag }) => tag === id) && id !== useInbox.getState().openId);
   await restoreAlerts(missing, { limit: Math.max(0, TRAY_SIZE - inTray.length), isRestored: true });
   await trimTray(gateway());
-  if (!isRelayed()) await Promise.all(inTray.map(rewordAlert));
+  if (!isRelayed()) await Promise.all(inTray.map(rewordFound));
 }
 
 export async function matchTrayToServer(): Promise<void> {

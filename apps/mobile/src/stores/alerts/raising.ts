@@ -8,12 +8,14 @@ import {
   isQuiet,
   rewordedAlert,
 } from '@sales-chat/core';
-import type { LocalAlert } from '@/services/push/gateway';
+import { AppState } from 'react-native';
+import type { LocalAlert, ShownAlert } from '@/services/push/gateway';
 import { isClientsAlert, showAlert } from '@/services/push/tray';
-import { knownRow } from '@/stores/inbox/inbox';
+import { fetchRow, knownRow, useInbox } from '@/stores/inbox/inbox';
 import { isBeingAnswered, useQueue } from '@/stores/conversation/queue';
 import { currentUser, perSession, useSession } from '@/stores/session/session';
 import { serverNow } from '@/stores/shared/clock';
+import { bestEffort } from '@/utils/errors';
 import { gateway } from './device';
 
 /** Each alert that this app has shown, so that it can be reworded. */
@@ -39,7 +41,7 @@ async function showRow(
   const kind = row.state === 'unanswered' ? 'alert' : 'undelivered';
   await showAlert(
     gateway(),
-    { tag: row.id, conversationId: row.id, kind, version: row.version, ...text, ...how },
+    { tag: row.id, conversationId: row.id, kind, reason, version: row.version, ...text, ...how },
     (current) => !only || only === (current && isClientsAlert(current) ? 'shown' : 'missing'),
   );
 }
@@ -52,7 +54,8 @@ export function rowToRaise(conversationId: string, reason: AlertReason): Convers
 
 export async function raiseAlert(conversationId: string, reason: AlertReason, silent = false): Promise<void> {
   const row = rowToRaise(conversationId, reason);
-  if (row) await showRow(row, reason, { silent: silent || isQuietNow(reason) });
+  const isOnScreen = conversationId === useInbox.getState().openId && AppState.currentState === 'active';
+  if (row) await showRow(row, reason, { silent: silent || isOnScreen || isQuietNow(reason) });
 }
 
 /** Quietly replaces an alert whose client's name or message has changed. */
@@ -62,6 +65,13 @@ export async function rewordAlert(conversationId: string): Promise<void> {
   const text = rewordedAlert(row, shown.reason, user.language);
   if (text && (text.title !== shown.title || text.body !== shown.body))
     await showRow(row, shown.reason, { silent: true, only: 'shown' });
+}
+
+/** The same for one that was found in the tray, where it may have been since before a reload. */
+export async function rewordFound({ tag, title, body, reason = 'waiting' }: ShownAlert): Promise<void> {
+  if (!shownAlerts().has(tag)) shownAlerts().set(tag, { title, body, reason });
+  if (!knownRow(tag)) await bestEffort(fetchRow(tag));
+  await rewordAlert(tag);
 }
 
 /**

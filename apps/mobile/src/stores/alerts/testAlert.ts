@@ -3,6 +3,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { request, REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import { showAlert } from '@/services/push/tray';
 import { currentUser, useSession } from '@/stores/session/session';
+import { isOnline } from '@/stores/shared/connection';
+import { UnreachableError } from '@/utils/errors';
 import { enableAlerts, gateway, useAlerts } from './device';
 
 const ARRIVAL_WAIT_MS = 10_000;
@@ -20,6 +22,9 @@ async function sendTestAlert(): Promise<TestOutcome> {
   if (useAlerts.getState().permission !== 'granted') return { end: 'blocked' };
   if (!user?.notificationsOn) return { end: 'notifications_off' };
   if (!gateway().platform || !useSession.getState().me?.server.pushRelay) {
+    // Real alerts then come over the socket, which may not have noticed yet that the network is gone.
+    await request('GET', '/me');
+    if (!isOnline()) throw new UnreachableError();
     await showAlert(gateway(), {
       tag: TEST_TAG,
       kind: 'test',
