@@ -89,7 +89,11 @@ test('a head erases a client who is not waiting, and every open screen leaves an
   expect(await annsPhone.button('More actions').count()).toBe(0);
 
   await phone.button('More actions').click();
+  await phone.dialog('Carla').getByText('This client is waiting.').waitFor();
+  expect(await phone.button('Erase this client').isDisabled()).toBe(true);
+  await ann.dismiss(client.id);
   await phone.button('Erase this client').click();
+  await client.write('One more thing');
   await phone.button('Erase').click();
   await phone.dialog('Erase Carla?').getByText('This client is waiting.').waitFor();
   await ann.dismiss(client.id);

@@ -78,3 +78,49 @@ test('a manager adds, edits and deletes their own, and finds anyone’s with a s
   await phone.button(/^Price/).click();
   expect(await phone.field('Message').inputValue()).toBe('Good question.\nHello Carla, it is 90.');
 });
+
+test('one whose response was lost is stored once, with the words that were saved last', async () => {
+  const { head } = stage.company;
+  await stage.company.client('Carla');
+  const phone = await chatOf(stage, head);
+  await phone.open('Carla');
+  await phone.button('Saved replies').click();
+  await phone.button('New saved reply').click();
+  await phone.field('Title').fill('Hours');
+  await phone.field('Text').fill('We open at 9.');
+  await phone.page.route('**/saved-replies', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+
+  await phone.button('Save').click();
+  await phone
+    .dialog('New saved reply')
+    .getByText(/did not answer/)
+    .waitFor();
+  await phone.field('Text').fill('We open at 10.');
+  await phone.button('Save').click();
+
+  await phone.dialog('Saved replies').waitFor();
+  expect((await head.get('/saved-replies')).items).toMatchObject([{ text: 'We open at 10.' }]);
+});
+
+test('an open edit shows a head’s newer words before it replaces them, and keeps what was typed', async () => {
+  const ann = await stage.company.hire('Ann');
+  await stage.company.client('Carla', { assignee: ann });
+  const { id } = await ann.post('/saved-replies', PRICE);
+  const stored = async () => (await ann.get('/saved-replies')).items[0].text;
+  const phone = await chatOf(stage, ann);
+  await phone.open('Carla');
+  await phone.button('Saved replies').click();
+  await phone.button('Edit Price').click();
+  await phone.field('Text').fill('It is 90, with delivery.');
+  await stage.company.head.patch(`/saved-replies/${id}`, { text: 'It is 120 now.' });
+
+  await phone.button('Save').click();
+
+  await phone.text(/^Someone changed this reply.*It is 120 now/).waitFor();
+  expect(await stored()).toBe('It is 120 now.');
+  expect(await phone.field('Text').inputValue()).toBe('It is 90, with delivery.');
+  await phone.button('Save').click();
+  await expect.poll(stored).toBe('It is 90, with delivery.');
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { chatOf, type Chat } from './support/chat.ts';
+import { chatOf, minutesAgo, type Chat } from './support/chat.ts';
 import { useStage } from './support/stage.ts';
 
 const stage = useStage();
@@ -56,4 +56,19 @@ test('results and rows forget a client who is erased or passed on', async () => 
   await phone.button('Clear search').click();
   await phone.text('No conversations yet.').waitFor();
   await expect.poll(phone.stored).not.toMatch(/Carla|walnut/);
+});
+
+test('a found message has its own date, and Refresh searches again', async () => {
+  const writtenAt = minutesAgo(40 * 24 * 60);
+  const carla = await stage.company.client('Carla', { text: 'A walnut desk', at: writtenAt });
+  await carla.write('Any news?');
+  const phone = await chatOf(stage, stage.company.head);
+  await search(phone, 'walnut');
+  const month = new Date(writtenAt).toLocaleString('en-US', { month: 'short', timeZone: 'UTC' });
+  await expect.poll(() => phone.rowText('Carla')).toMatch(new RegExp(`${month}.*walnut`, 's'));
+
+  await stage.company.client('Dora', { text: 'A walnut bed' });
+  await phone.button('Refresh').click();
+
+  await expect.poll(phone.names).toEqual(['Dora', 'Carla']);
 });

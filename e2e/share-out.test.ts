@@ -46,3 +46,22 @@ test('under rotation it takes none, and with nobody to take them Share out says 
   await phone.button('Open Team').click();
   await phone.heading('Team').waitFor();
 });
+
+test('if its open preview no longer holds, nothing is dealt until the new one is confirmed', async () => {
+  const [ana, ben] = [await stage.company.hire('Ana'), await stage.company.hire('Ben')];
+  await crowdWrites(stage.company, 4);
+  const phone = await chatOf(stage, stage.company.head);
+  await phone.page.getByRole('checkbox', { name: 'Unassigned' }).click();
+  await phone.button('Share out').click();
+  await phone.button('Share out 4 clients').waitFor();
+  await ben.patch('/me', { away: true });
+
+  await phone.button('Share out 4 clients').click();
+
+  await phone.text('Nothing was shared out').waitFor();
+  expect(await phone.dialog('Share out').innerText()).toMatch(/Ana\s+4 clients/);
+  expect((await ana.inbox()).unansweredCount).toBe(0);
+  await phone.button('Share out 4 clients').click();
+  await phone.text('4 clients shared out').waitFor();
+  expect((await ana.inbox()).unansweredCount).toBe(4);
+});

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { PermissionBanner } from '@/components/alerts/AlertSettings';
 import { ChannelErrorBanner } from '@/components/channels/ChannelErrorBanner';
 import { FilterChips, ManagerFilter } from '@/components/inbox/Filters';
 import { InboxList } from '@/components/inbox/InboxList';
@@ -17,8 +18,8 @@ import { inboxStrings } from '@/i18n/strings/inbox';
 import { forgetOpenedWaits } from '@/stores/conversation/nextWait';
 import { useInbox, useIsListWhole, useUnansweredCount } from '@/stores/inbox/inbox';
 import { refreshInbox } from '@/stores/inbox/loading';
-import { useSearch } from '@/stores/inbox/search';
-import { useIsHead } from '@/stores/session/session';
+import { searchAgain, useSearch } from '@/stores/inbox/search';
+import { useIsHead, useSession } from '@/stores/session/session';
 import { reconnect, useConnection, useIsOffline } from '@/stores/shared/connection';
 import { showToast } from '@/stores/shared/toast';
 import { vibrate } from '@/utils/vibrate';
@@ -27,6 +28,7 @@ export function InboxScreen(): ReactElement {
   const strings = useStrings(inboxStrings);
   const navigation = useNavigation();
   const isHead = useIsHead();
+  const wantsAlerts = useSession(({ me }) => me?.user.notificationsOn);
   const words = useSearch((state) => state.words);
   const [isRefreshing, setIsRefreshing] = useState(false);
   useFocusEffect(forgetOpenedWaits);
@@ -43,7 +45,7 @@ export function InboxScreen(): ReactElement {
   const refresh = useCallback(async (): Promise<void> => {
     setIsRefreshing(true);
     if (useConnection.getState().status === 'offline') reconnect();
-    await refreshInbox();
+    await Promise.all([refreshInbox(), searchAgain()]);
     setIsRefreshing(false);
     const { error } = useInbox.getState();
     if (error) showToast({ tone: 'error', title: describeProblem(error) });
@@ -73,6 +75,7 @@ export function InboxScreen(): ReactElement {
       <OldListBanner onPress={refresh} />
       <ChannelErrorBanner />
       <UnsentReplies />
+      {wantsAlerts && <PermissionBanner />}
       {!words && <FilterChips />}
       {!words && <ShareOut />}
       <PausedWhenCovered>

@@ -68,7 +68,13 @@ export async function shareOut(
     if (rotation.isEmpty) throw new Refusal('nobody_in_rotation');
     return { ids, planned: ids.flatMap(() => rotation.next() ?? []) };
   });
-  return tally(request.dryRun ? planned : await deal(context, head, from, ids));
+  const plan = tally(planned);
+  if (request.shares && spell(request.shares) !== spell(plan.shares)) throw new Refusal('shares_changed');
+  return request.dryRun ? plan : tally(await deal(context, head, from, ids));
+}
+
+function spell(shares: { userId: string; count: number }[]): string {
+  return String(shares.map(({ userId, count }) => `${userId} ${count}`).sort());
 }
 
 /** Gives the new assignee of each conversation that moved. */

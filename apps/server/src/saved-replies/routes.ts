@@ -1,14 +1,15 @@
 import {
   MAX_SAVED_REPLIES,
-  newSavedReply,
   type NewSavedReply,
   savedReply,
   type SavedReply,
+  savedReplyAddition,
+  type SavedReplyAddition,
   savedReplyChange,
   savedReplyList,
 } from '@sales-chat/core';
 import { sql } from 'kysely';
-import { v7 as newId } from 'uuid';
+import { v5 as derivedId, v7 as newId } from 'uuid';
 import { type Actor, type Identity, memberOf } from '../auth/identity.ts';
 import { Refusal } from '../common/errors.ts';
 import type { Context } from '../context.ts';
@@ -45,7 +46,7 @@ export function savedReplyRoutes(api: Api, context: Context): void {
   addRoute(api, 'POST', '/saved-replies', {
     summary: 'Add a saved reply',
     description: `409 if the company has ${MAX_SAVED_REPLIES} already.`,
-    body: newSavedReply,
+    body: savedReplyAddition,
     response: savedReply,
     handler: ({ identity, body }) => change(identity, (tx, actor) => addSavedReply(tx, actor, body)),
   });
@@ -59,7 +60,10 @@ export function savedReplyRoutes(api: Api, context: Context): void {
     handler: ({ identity, params, body }) =>
       change(identity, async (tx) => {
         const reply = await lockToChange(tx, params.id);
-        const { title = reply.title, text = reply.text } = body;
+        const { title = reply.title, text = reply.text, was = reply } = body;
+        // If it already says this, the request is a repeat.
+        if (!saysSame(reply, was) && !saysSame(reply, { title, text }))
+          throw new Refusal('saved_reply_changed', `${reply.title}: ${reply.text}`);
         await tx.updateTable('saved_replies').set({ title, text }).where('id', '=', reply.id).execute();
         return { ...reply, title, text };
       }),
@@ -79,16 +83,21 @@ export function savedReplyRoutes(api: Api, context: Context): void {
   });
 }
 
-async function addSavedReply(tx: Database, actor: Actor, reply: NewSavedReply): Promise<SavedReply> {
+const saysSame = (a: NewSavedReply, b: NewSavedReply): boolean => a.title === b.title && a.text === b.text;
+
+async function addSavedReply(tx: Database, actor: Actor, addition: SavedReplyAddition): Promise<SavedReply> {
+  const { clientId, ...reply } = addition;
+  const id = clientId ? derivedId(`${actor.userId} ${clientId}`, actor.companyId) : newId();
   // So that two people cannot both add the last one.
   await sql`select pg_advisory_xact_lock('saved_replies'::regclass::oid::int, hashtext(${actor.companyId}))`.execute(
     tx,
   );
-  const held = await tx.selectFrom('saved_replies').select('id').execute();
+  const held = await tx.selectFrom('saved_replies').select('id').where('id', '!=', id).execute();
   if (held.length >= MAX_SAVED_REPLIES) throw new Refusal('too_many_saved_replies');
   return tx
     .insertInto('saved_replies')
-    .values({ id: newId(), company_id: actor.companyId, author_id: actor.userId, ...reply })
+    .values({ id, company_id: actor.companyId, author_id: actor.userId, ...reply })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(reply))
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
 }

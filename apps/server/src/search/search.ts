@@ -62,12 +62,14 @@ async function readHits(tx: Database, positions: Position[]): Promise<SearchHit[
       select conversation_id, id, seq, text from messages where conversation_id = hit.id and seq = hit.seq limit 1
     ) m`.execute(tx);
 
-  return positions.flatMap(({ id, seq }): SearchHit[] => {
+  return positions.flatMap(({ id, seq, at }): SearchHit[] => {
     const conversation = rows.find((row) => row.id === id);
     if (!conversation) return [];
     if (seq === null) return [{ conversation, message: null }];
     const found = messages.find((message) => message.conversation_id === id && message.seq === seq);
-    return found ? [{ conversation, message: { id: found.id, seq, text: found.text } }] : [];
+    return found
+      ? [{ conversation, message: { id: found.id, seq, text: found.text, at: at.toISOString() } }]
+      : [];
   });
 }
 

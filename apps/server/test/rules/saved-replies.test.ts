@@ -52,6 +52,23 @@ describe.each(DATABASES)('saved replies on %s', (kind) => {
     expect(await listOf(ana)).toEqual([]);
   });
 
+  test('a repeat adds nothing, and a change from words that are out of date is refused', async () => {
+    const { head, hire } = world.company;
+    const ana = await hire('Ana');
+    const addition = { ...PRICE, clientId: 'one' };
+    const [price, repeat] = await Promise.all([1, 2].map(() => ana.post('/saved-replies', addition)));
+    const heads = await head.post('/saved-replies', addition);
+    expect(repeat).toEqual(price);
+    expect((await listOf(ana)).map(({ id }) => id).sort()).toEqual([price.id, heads.id].sort());
+
+    const change = (person, text) =>
+      refusal(person.call('PATCH', `/saved-replies/${price.id}`, { text, was: PRICE }));
+    expect(await change(head, 'It is 120.')).toEqual([200, undefined]);
+    expect(await change(head, 'It is 120.')).toEqual([200, undefined]);
+    expect(await change(ana, 'It is 95.')).toEqual([409, 'saved_reply_changed']);
+    expect(await listOf(ana)).toContainEqual({ ...price, text: 'It is 120.' });
+  });
+
   test('the database itself keeps a manager to their own', async () => {
     const { company, server } = world;
     const ben = await company.hire('Ben');

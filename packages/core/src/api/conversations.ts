@@ -79,6 +79,10 @@ export const assignment = z.object({ userId: z.guid(failsWith('invalid_assignee'
 export const shareOutRequest = z.object({
   from: z.guid(failsWith('invalid_assignee')).nullable().describe('A user id, or null for unassigned.'),
   dryRun: z.boolean().optional(),
+  shares: z
+    .array(z.object({ userId: z.string(), count: z.int() }))
+    .optional()
+    .describe('As a dry run gave them. If they no longer hold, nothing is dealt and the answer is 409.'),
 });
 export type ShareOutRequest = z.infer<typeof shareOutRequest>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countCharacters, MAX_REPLY_CHARACTERS, MAX_SAVED_REPLY_TITLE_CHARACTERS } from '../limits.ts';
-import { failsWith, nameField, storableText } from './fields.ts';
+import { clientId, failsWith, nameField, storableText } from './fields.ts';
 
 export const savedReply = z.object({
   id: z.string(),
@@ -25,4 +25,14 @@ export const newSavedReply = z.object({
 });
 export type NewSavedReply = z.infer<typeof newSavedReply>;
 
-export const savedReplyChange = newSavedReply.partial();
+export const savedReplyAddition = newSavedReply.extend({
+  clientId: clientId.optional().describe('A repeat by the same author changes the one that it added.'),
+});
+export type SavedReplyAddition = z.infer<typeof savedReplyAddition>;
+
+export const savedReplyChange = newSavedReply.partial().extend({
+  was: savedReply
+    .pick({ title: true, text: true })
+    .optional()
+    .describe('What the editor began from. 409 if someone has changed it since.'),
+});

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_SEARCH_CHARACTERS, MIN_SEARCH_CHARACTERS } from '../limits.ts';
 import { conversationRow } from './conversations.ts';
-import { nameField, queryField } from './fields.ts';
+import { nameField, queryField, timestamp } from './fields.ts';
 
 export const searchQuery = z.object({
   q: nameField(MIN_SEARCH_CHARACTERS, MAX_SEARCH_CHARACTERS, 'invalid_search'),
@@ -12,7 +12,7 @@ export type SearchQuery = z.infer<typeof searchQuery>;
 export const searchHit = z.object({
   conversation: conversationRow,
   message: z
-    .object({ id: z.string(), seq: z.int(), text: z.string() })
+    .object({ id: z.string(), seq: z.int(), text: z.string(), at: timestamp })
     .nullable()
     .describe('Null where the client’s name or number was found.'),
 });

@@ -241,6 +241,11 @@ const ERRORS = {
     en: 'Nobody can take these clients. In Team, let someone who is not away take new clients.',
     es: 'Nadie puede recibir a estos clientes. En Equipo, permite que alguien que no esté ausente reciba clientes nuevos.',
   },
+  shares_changed: {
+    status: 409,
+    en: 'Nothing was shared out, as the clients or the team changed meanwhile. Check the new numbers.',
+    es: 'No se repartió nada, porque los clientes o el equipo han cambiado. Revisa las nuevas cifras.',
+  },
   still_waiting: {
     status: 409,
     en: 'This client is waiting. Reply or tap "No reply needed" first.',
@@ -284,6 +289,11 @@ const ERRORS = {
     status: 409,
     en: 'A company can keep 200 saved replies. Delete one first.',
     es: 'Una empresa puede tener 200 respuestas guardadas. Elimina una antes.',
+  },
+  saved_reply_changed: {
+    status: 409,
+    en: 'Someone changed this reply while you were editing. Save again to replace theirs, which says:',
+    es: 'Alguien cambió esta respuesta mientras la editabas. Guarda otra vez para reemplazar la suya, que dice:',
   },
   not_your_saved_reply: {
     status: 403,

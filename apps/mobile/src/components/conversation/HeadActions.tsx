@@ -22,6 +22,7 @@ export function HeadActions({ row }: { row: ConversationRow }): ReactElement {
   const strings = useStrings(conversationStrings);
   const common = useStrings(commonStrings);
   const [step, setStep] = useState<Step>();
+  const isWaiting = row.state === 'unanswered';
   const close = (): void => setStep(undefined);
 
   function open(next: Step): void {
@@ -55,8 +56,14 @@ export function HeadActions({ row }: { row: ConversationRow }): ReactElement {
       )}
       {step === 'menu' && (
         <Sheet title={row.contact.name} onClose={close}>
-          <RowGroup footer={strings.eraseWhen}>
-            <Row danger icon={IconTrash} label={strings.eraseClient} onPress={() => open('erase')} />
+          <RowGroup footer={isWaiting ? describeProblem('still_waiting') : strings.eraseWhen}>
+            <Row
+              danger
+              disabled={isWaiting}
+              icon={IconTrash}
+              label={strings.eraseClient}
+              onPress={() => open('erase')}
+            />
           </RowGroup>
         </Sheet>
       )}

@@ -16,9 +16,11 @@ import {
   mayChange,
   slashQuery,
   useSavedReplies,
+  type Editing,
 } from '@/stores/conversation/savedReplies';
 import { ROW, space } from '@/theme';
-import { SavedReplyForm, type Editing } from './SavedReplyForm';
+import { newId } from '@/utils/ids';
+import { SavedReplyForm } from './SavedReplyForm';
 
 /** A list this long gets a search field. */
 const SEARCH_FROM = 7;
@@ -39,7 +41,7 @@ export function SavedRepliesSheet({
 }: SavedRepliesSheetProps): ReactElement {
   const strings = useStrings(composerStrings);
   const [editing, setEditing] = useState<Editing | null>(null);
-  const title = !editing ? strings.savedReplies : editing.id ? strings.editSaved : strings.newSaved;
+  const title = !editing ? strings.savedReplies : editing.was ? strings.editSaved : strings.newSaved;
 
   function pick(reply: SavedReply): void {
     insertSavedReply(conversationId, reply);
@@ -49,7 +51,7 @@ export function SavedRepliesSheet({
   /** What is in the composer is most likely what is worth saving. */
   function add(): void {
     const { text } = draftOf(conversationId);
-    setEditing({ title: '', text: slashQuery(text) === null ? text : '' });
+    setEditing({ clientId: newId(), title: '', text: slashQuery(text) === null ? text : '' });
   }
 
   return (
@@ -57,7 +59,7 @@ export function SavedRepliesSheet({
       {editing ? (
         <SavedReplyForm editing={editing} onChange={setEditing} onDone={() => setEditing(null)} />
       ) : (
-        <SavedReplyList onPick={pick} onEdit={setEditing} onAdd={add} />
+        <SavedReplyList onPick={pick} onEdit={(was) => setEditing({ ...was, was })} onAdd={add} />
       )}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { newSavedReply, type NewSavedReply } from '@sales-chat/core';
+import { newSavedReply } from '@sales-chat/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +7,14 @@ import { ConfirmAction } from '@/components/shared/Dialog';
 import { Button } from '@/components/ui';
 import { commonStrings, useStrings } from '@/i18n';
 import { composerStrings } from '@/i18n/strings/composer';
-import { deleteSavedReply, saveReply } from '@/stores/conversation/savedReplies';
+import {
+  deleteSavedReply,
+  fetchSavedReply,
+  saveReply,
+  type Editing,
+} from '@/stores/conversation/savedReplies';
 import { space, typography } from '@/theme';
-
-/** A new one has no id. */
-export type Editing = NewSavedReply & { id?: string };
+import { hasStatus } from '@/utils/errors';
 
 interface SavedReplyFormProps {
   editing: Editing;
@@ -24,14 +27,19 @@ export function SavedReplyForm({ editing, onChange, onDone }: SavedReplyFormProp
   const strings = useStrings(composerStrings);
   const common = useStrings(commonStrings);
   const [isDeleting, setIsDeleting] = useState(false);
-  const { id } = editing;
+  const { clientId } = editing;
+  const [was, setWas] = useState(editing.was);
   const isSaved = useRef(false);
   const form = useSchemaForm({
     schema: newSavedReply,
     defaults: { title: editing.title, text: editing.text },
     fieldOf: { invalid_saved_reply_title: 'title', invalid_saved_reply_text: 'text' },
     async onSubmit(reply) {
-      await saveReply(reply, id);
+      await saveReply({ ...reply, was, clientId }).catch(async (error: unknown) => {
+        // The refusal shows the newer words, so the next Save may replace them.
+        if (was && hasStatus(error, 409)) setWas((await fetchSavedReply(was)) ?? was);
+        throw error;
+      });
       isSaved.current = true;
       onDone();
     },
@@ -39,8 +47,8 @@ export function SavedReplyForm({ editing, onChange, onDone }: SavedReplyFormProp
   const [title, text] = useWatch({ control: form.control, name: ['title', 'text'] });
   useEffect(() => {
     // A saved form empties itself, maybe before it is gone, and that must not open it again.
-    if (!isSaved.current) onChange({ id, title, text });
-  }, [id, title, text, onChange]);
+    if (!isSaved.current) onChange({ was, clientId, title, text });
+  }, [was, clientId, title, text, onChange]);
 
   return (
     <>
@@ -59,16 +67,16 @@ export function SavedReplyForm({ editing, onChange, onDone }: SavedReplyFormProp
       <FormFooter form={form} label={common.save} />
       <View style={styles.others}>
         <Button variant="text" label={common.cancel} onPress={onDone} />
-        {id ? (
+        {was ? (
           <Button variant="dangerText" label={strings.delete} onPress={() => setIsDeleting(true)} />
         ) : null}
       </View>
-      {isDeleting && id ? (
+      {isDeleting && was ? (
         <ConfirmAction
           title={strings.deleteTitle}
           message={strings.deleteHelp}
           confirmLabel={strings.delete}
-          action={() => deleteSavedReply(id).then(onDone)}
+          action={() => deleteSavedReply(was.id).then(onDone)}
           onClose={() => setIsDeleting(false)}
         />
       ) : null}

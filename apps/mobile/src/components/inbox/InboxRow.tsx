@@ -45,7 +45,7 @@ export const InboxRow = memo(function InboxRow({ id, onOpen }: InboxRowProps): R
 interface RowContentProps {
   row: ConversationRow;
   /** What a search found, in the preview's place. */
-  found?: { text: string; marked: ReactNode };
+  found?: { text: string; marked: ReactNode; at?: string };
   onPress: () => void;
 }
 
@@ -55,7 +55,7 @@ export function RowContent({ row, found, onPress }: RowContentProps): ReactEleme
   const language = useLanguage();
   const isHead = useIsHead();
   const notes = useRowNotes(row);
-  const time = useServerClock((now) => formatLastMessageTime(row.lastMessageAt, now, language));
+  const time = useServerClock((now) => formatLastMessageTime(found?.at ?? row.lastMessageAt, now, language));
   const dueNote =
     shownDueNote(row) || (row.dueFollowUps.length > 0 && row.waitingFor === 'client' && strings.followUp);
   // With no message waiting, the note is what the row is about.

@@ -55,7 +55,7 @@ function Hit({ hit, words, onOpen }: SearchResultsProps & { hit: SearchHit }): R
   return (
     <RowContent
       row={row}
-      found={text ? { text, marked } : undefined}
+      found={text ? { text, marked, at: message?.at } : undefined}
       onPress={() => onOpen(row.id, message?.seq)}
     />
   );

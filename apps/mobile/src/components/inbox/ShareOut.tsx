@@ -1,3 +1,4 @@
+import type { ShareOutResult } from '@sales-chat/core';
 import IconArrowsSplit from '@tabler/icons-react-native/IconArrowsSplit';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -45,7 +46,8 @@ function Plan({ from, onClose }: { from: string | null; onClose: () => void }): 
   const strings = useStrings(inboxStrings);
   const { data: plan, error, refetch } = useShareOutPlan(from);
   const sharing = useMutation({
-    mutationFn: () => shareOut(from),
+    mutationFn: (shown: ShareOutResult) => shareOut(from, shown),
+    onError: () => refetch(),
     onSuccess: ({ moved }) => {
       onClose();
       showToast({ tone: 'success', title: strings.sharedOut(moved) });
@@ -79,7 +81,7 @@ function Plan({ from, onClose }: { from: string | null; onClose: () => void }): 
         guarded
         label={strings.shareOutCount(plan.moved)}
         busy={sharing.isPending}
-        onPress={() => sharing.mutate()}
+        onPress={() => sharing.mutate(plan)}
       />
     </>
   );

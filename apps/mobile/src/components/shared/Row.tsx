@@ -53,7 +53,7 @@ export function Row(props: RowProps): ReactElement {
       disabled={disabled}
       guarded={props.guarded}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, disabled && styles.disabled]}
     >
       {content}
     </Touchable>
@@ -98,6 +98,7 @@ const useStyles = themedStyles(({ colors }) => ({
   rows: { marginTop: -1 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
   row: { ...ROW, minHeight: 50, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  disabled: { opacity: 0.5 },
   tick: { width: 20 },
   words: { flex: 1, gap: 1 },
 }));

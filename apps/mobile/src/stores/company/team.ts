@@ -61,8 +61,10 @@ export function useShareOutPlan(from: string | null): UseQueryResult<ShareOutRes
   });
 }
 
-export async function shareOut(from: string | null): Promise<ShareOutResult> {
-  const result = await request<ShareOutResult>('POST', '/conversations/share-out', { body: { from } });
+export async function shareOut(from: string | null, { shares }: ShareOutResult): Promise<ShareOutResult> {
+  const result = await request<ShareOutResult>('POST', '/conversations/share-out', {
+    body: { from, shares },
+  });
   void refreshInbox();
   return result;
 }

@@ -17,10 +17,18 @@ export const useSavedReplies = savedReplyList.useList;
 
 export const mayChange = ({ by }: SavedReply): boolean => isHead() || by === currentUser()?.userId;
 
-/** With no `id`, it adds one. */
-export async function saveReply(reply: NewSavedReply, id?: string): Promise<void> {
-  const [method, path] = id ? ['PATCH', `/saved-replies/${id}`] : ['POST', '/saved-replies'];
-  savedReplyList.upsert(await request(method, path, { body: reply }));
+/** What is typed in the form, and either the reply that it changes or the id that makes adding safe to repeat. */
+export type Editing = NewSavedReply & { was?: SavedReply; clientId?: string };
+
+export async function saveReply(editing: Editing): Promise<void> {
+  const { was } = editing;
+  const [method, path] = was ? ['PATCH', `/saved-replies/${was.id}`] : ['POST', '/saved-replies'];
+  savedReplyList.upsert(await request(method, path, { body: editing }));
+}
+
+export async function fetchSavedReply({ id }: SavedReply): Promise<SavedReply | undefined> {
+  await savedReplyList.refresh();
+  return savedReplyList.items().find((reply) => reply.id === id);
 }
 
 export async function deleteSavedReply(id: string): Promise<void> {

@@ -57,6 +57,8 @@ export function useSearchResults(words: string): UseInfiniteQueryResult<Results>
   });
 }
 
+export const searchAgain = (): Promise<void> => queryClient.invalidateQueries(RESULTS);
+
 function forget(conversationId: string, messageId?: string): void {
   const isKept: (hit: SearchPage['items'][number]) => boolean = ({ conversation, message }) =>
     conversation.id !== conversationId || (messageId !== undefined && message?.id !== messageId);
@@ -113,7 +115,7 @@ export const searchFeature: Feature = {
     'conversation:erased': ({ conversationId }) => forget(conversationId),
     'message:updated': ({ conversationId, id, kind }) => kind === 'deleted' && forget(conversationId, id),
   },
-  onResync: () => void queryClient.invalidateQueries(RESULTS),
+  onResync: () => void searchAgain(),
   onRoleChange: () => setSearchText(''),
   reset: () => setSearchText(''),
 };
