@@ -53,17 +53,10 @@ export function endFollowUp(
   return changeConversation(context, actor, id, async (conversation, { tx, now }) => {
     const followUp = conversation.record.follow_up;
     if (!followUp || (followUpId && followUpId.toLowerCase() !== followUp.id)) return;
-    if (clientId) {
-      // The latest mark is the one that set the present follow-up.
-      const mark = await tx
-        .selectFrom('follow_up_marks')
-        .select('client_id')
-        .where('conversation_id', '=', conversation.record.id)
-        .orderBy('ordinal', 'desc')
-        .limit(1)
-        .executeTakeFirst();
-      if (mark?.client_id !== clientId) return;
-    }
+    // The latest mark is the one that set the present follow-up.
+    const marks = tx.selectFrom('follow_up_marks').select('client_id').where('conversation_id', '=', id);
+    const latestMark = marks.orderBy('ordinal', 'desc').limit(1);
+    if (clientId && clientId !== (await latestMark.executeTakeFirst())?.client_id) return;
     conversation.record.follow_up = null;
     addMark(conversation, followUp, { action: 'done', actor, at: now });
   });

@@ -21,32 +21,32 @@ const LEADS: Record<AlertReason, Translated> = {
   undelivered: { en: 'The reply was not delivered.', es: 'La respuesta no se entregó.' },
 };
 
-/** The row's preview may be our own reply, which must not be quoted as the client's words. */
-function clientsWords(row: ConversationRow, language: Language): string {
-  return row.lastPreviewDirection === 'in'
-    ? describeContent(row.lastPreviewKind, row.lastPreview, language)
-    : '';
-}
-
 /** The note of the last due follow-up that has one. */
-export function shownDueNote({ dueFollowUps }: Pick<ConversationRow, 'dueFollowUps'>): string {
-  return dueFollowUps.findLast(({ note }) => note)?.note ?? '';
+export const shownDueNote = ({ dueFollowUps }: ConversationRow): string =>
+  dueFollowUps.findLast(({ note }) => note)?.note ?? '';
+
+function linesOf(row: ConversationRow, reason: AlertReason, language: Language): string[] {
+  const line = (lead: Translated, words: string): string =>
+    [lead[language], words].filter(Boolean).join(': ');
+  const followUp = row.dueFollowUps.length > 0 ? line(LEADS.follow_up, shownDueNote(row)) : '';
+  // A newer server may give a reason that an installed app lacks.
+  const lead = (reason !== 'follow_up' && LEADS[reason]) || LEADS.waiting;
+  if (reason === 'undelivered') return [lead[language], followUp];
+  if (row.waitingFor === 'follow_up')
+    return [reason === 'overdue' || reason === 'window' ? line(lead, shownDueNote(row)) : followUp];
+
+  // The row's preview may be our own reply, which must not be quoted as the client's words.
+  const isClients = row.lastPreviewDirection === 'in';
+  const message = line(
+    lead,
+    isClients ? describeContent(row.lastPreviewKind, row.lastPreview, language) : '',
+  );
+  return reason === 'follow_up' ? [followUp, message] : [message, followUp];
 }
 
 export function describeAlert(row: ConversationRow, reason: AlertReason, language: Language): AlertText {
-  const line = (lead: Translated, words: string): string =>
-    [lead[language], words].filter(Boolean).join(': ');
-  const note = shownDueNote(row);
-  const followUp = row.dueFollowUps.length > 0 ? line(LEADS.follow_up, note) : '';
-  // A newer server may give a reason that an installed app lacks.
-  const lead = (reason !== 'follow_up' && LEADS[reason]) || LEADS.waiting;
-  const isOnlyFollowUp = row.waitingFor === 'follow_up' && reason !== 'undelivered';
-
-  let lines = [line(lead, reason === 'undelivered' ? '' : clientsWords(row, language)), followUp];
-  if (isOnlyFollowUp) lines = [reason === 'overdue' || reason === 'window' ? line(lead, note) : followUp];
-  // A collapsed alert shows only its first line.
-  else if (reason === 'follow_up') lines.reverse();
-  return { title: row.contact.name, body: lines.filter(Boolean).join('\n') || LEADS.waiting[language] };
+  const body = linesOf(row, reason, language).filter(Boolean).join('\n');
+  return { title: row.contact.name, body: body || LEADS.waiting[language] };
 }
 
 /**

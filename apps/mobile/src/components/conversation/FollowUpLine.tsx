@@ -31,6 +31,7 @@ export function FollowUpLine({ row, followUp, onChange }: FollowUpLineProps): Re
   const { followUpSet, followUpNotSaved } = useStrings(inboxStrings);
   const { dueAt, note, isPending, failedAction } = followUp;
   const when = useDayAndClock(dueAt);
+  const color = failedAction ? 'dangerText' : 'secondary';
   const detail = failedAction
     ? followUpNotSaved
     : [isPending && statuses.pending, note].filter(Boolean).join(' · ');
@@ -45,13 +46,23 @@ export function FollowUpLine({ row, followUp, onChange }: FollowUpLineProps): Re
   return (
     <View style={styles.line}>
       {/* The key guards it afresh when a colleague's follow-up takes this one's place. */}
-      <DoneButton key={dueAt + note} onPress={end} />
+      <Button key={dueAt + note} guarded variant="inline" label={strings.done} onPress={end} />
       <Touchable
         aria-label={[followUpSet(when), detail].filter(Boolean).join('. ')}
         onPress={onChange}
         style={styles.followUp}
       >
-        <Words title={when} detail={detail} hasFailed={failedAction !== null} />
+        <Icon glyph={IconBell} size={18} color={color} />
+        <View style={styles.words}>
+          <Text variant="pill" color="title">
+            {when}
+          </Text>
+          {detail ? (
+            <Text variant="caption" color={color} numberOfLines={failedAction ? 2 : 1}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
       </Touchable>
       {failedAction && (
         <Button variant="inline" label={retry} onPress={() => void retryAction(failedAction)} />
@@ -68,15 +79,18 @@ interface DueFollowUpLineProps {
 }
 
 export function DueFollowUpLine({ row, due, canPostpone }: DueFollowUpLineProps): ReactElement {
-  const { later } = useStrings(answerStrings);
+  const { done, later } = useStrings(answerStrings);
   const { followUp } = useStrings(inboxStrings);
   const [isChoosingTime, setIsChoosingTime] = useState(false);
   const end = (): void => void endDueFollowUp(row, due);
   return (
-    <View testID="due-follow-up" style={styles.line}>
-      <DoneButton onPress={end} />
+    <View style={styles.line}>
+      <Button guarded variant="inline" label={done} onPress={end} />
       <View style={styles.followUp}>
-        <Words title={due.note ?? followUp} />
+        <Icon glyph={IconBell} size={18} />
+        <Text variant="pill" color="title" numberOfLines={2} style={styles.words}>
+          {due.note ?? followUp}
+        </Text>
       </View>
       {canPostpone && <Button variant="inline" label={later} onPress={() => setIsChoosingTime(true)} />}
       <FollowUpSheet
@@ -87,37 +101,6 @@ export function DueFollowUpLine({ row, due, canPostpone }: DueFollowUpLineProps)
         onClose={() => setIsChoosingTime(false)}
       />
     </View>
-  );
-}
-
-function DoneButton({ onPress }: { onPress: () => void }): ReactElement {
-  return <Button guarded variant="inline" label={useStrings(answerStrings).done} onPress={onPress} />;
-}
-
-function Words({
-  title,
-  detail,
-  hasFailed,
-}: {
-  title: string;
-  detail?: string;
-  hasFailed?: boolean;
-}): ReactElement {
-  const color = hasFailed ? 'dangerText' : 'secondary';
-  return (
-    <>
-      <Icon glyph={IconBell} size={18} color={color} />
-      <View style={styles.words}>
-        <Text variant="pill" color="title" numberOfLines={2}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="caption" color={color} numberOfLines={hasFailed ? 2 : 1}>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-    </>
   );
 }
 

@@ -60,10 +60,8 @@ export function RowContent({ row, found, onPress }: RowContentProps): ReactEleme
     shownDueNote(row) || (row.dueFollowUps.length > 0 && row.waitingFor === 'client' && strings.followUp);
   // With no message waiting, the note is what the row is about.
   const hasPreview = found || !dueNote || row.waitingFor === 'client';
-  const preview = (found?.text ?? describeContent(row.lastPreviewKind, row.lastPreview, language)).replace(
-    /\s+/g,
-    ' ',
-  );
+  const words = found?.text ?? describeContent(row.lastPreviewKind, row.lastPreview, language);
+  const preview = words.replace(/\s+/g, ' ');
   const state =
     useSpokenWait(row.unansweredSince, row.waitingFor) ??
     (row.state === 'dismissed' ? strings.noReplyNeeded : strings.answered);
