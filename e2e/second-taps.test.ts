@@ -75,7 +75,7 @@ test('a double tap on Cancel sending leaves the reply before it, whose button ke
   await expect.poll(carla.received).toEqual(['Keep this']);
 });
 
-test('a double tap on Share out deals once, and says how many', async () => {
+test('further taps on Share out deal nothing, and it says how many', async () => {
   await stage.company.hire('Ana');
   await crowdWrites(stage.company, 3);
   const phone = await chatOf(stage, stage.company.head, MOVING);
@@ -85,7 +85,11 @@ test('a double tap on Share out deals once, and says how many', async () => {
   let deals = 0;
   phone.page.on('request', (request) => (deals += Number(request.url().endsWith('/share-out'))));
 
-  await tapTwice(phone.button('Share out 3 clients'), 0);
+  await phone.button('Share out 3 clients').click({ trial: true });
+  // One of these taps lands after the answer, while the sheet slides away.
+  await phone.button('Share out 3 clients').evaluate(async (button: HTMLElement) => {
+    for (; button.isConnected; await new Promise(requestAnimationFrame)) button.click();
+  });
 
   await phone.text('3 clients shared out').waitFor();
   await phone.dialog('Share out').waitFor({ state: 'detached' });

@@ -64,7 +64,8 @@ export function SavedReplyForm({ editing, onChange, onDone }: SavedReplyFormProp
         onSubmitEditing={undefined}
         style={styles.text}
       />
-      <FormFooter form={form} label={common.save} />
+      {/* A second tap must not replace newer words that nobody has had time to read. */}
+      <FormFooter guarded form={form} label={common.save} />
       <View style={styles.others}>
         <Button variant="text" label={common.cancel} onPress={onDone} />
         {was ? (

@@ -107,17 +107,18 @@ export function FormField<Values extends FieldValues>({
 interface FormFooterProps<Values extends FieldValues> {
   form: SchemaForm<Values>;
   label: string;
+  guarded?: boolean;
 }
 
 /** The submit button, under any failure that belongs to no single field. */
 export function FormFooter<Values extends FieldValues>({
   form,
-  label,
+  ...button
 }: FormFooterProps<Values>): ReactElement {
   return (
     <View style={styles.footer}>
       <ErrorText message={form.error} />
-      <Button size="large" label={label} busy={form.busy} onPress={form.submit} />
+      <Button size="large" {...button} busy={form.busy} onPress={form.submit} />
     </View>
   );
 }
