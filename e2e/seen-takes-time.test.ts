@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { newMessageId } from '@sales-chat/stand-in/webhooks';
+import type { TestClient } from '../apps/server/test/support/company.ts';
 import { type Chat, chatOf } from './support/chat.ts';
 import { PHOTO, VOICE, writeLines, writePhoto, writeRaw } from './support/messages.ts';
 import { useStage } from './support/stage.ts';
@@ -34,29 +35,56 @@ async function openCarla({ answered = false } = {}) {
   return { client, phone, row: () => head.row(client.id) };
 }
 
+/** Gives the function that lets them through. */
+async function holdRequests(phone: Chat, address: RegExp) {
+  let letThrough = () => {};
+  const isLetThrough = new Promise<void>((resolve) => (letThrough = resolve));
+  await phone.context.route(address, (route) => isLetThrough.then(() => route.continue()));
+  return letThrough;
+}
+
 async function expectQuestion(phone: Chat, title: string | RegExp) {
   await phone.dismiss();
   await phone.dialog(title).waitFor();
 }
 
-test.each(['together', 'after a stall'])(
-  'case 54: a complaint, three photos and "thanks" arrive %s, and the complaint stays in view',
-  async (how) => {
-    const { client, phone, row } = await openCarla({ answered: true });
-    if (how === 'after a stall') await phone.setOffline(true);
-    await client.write('The table came broken');
-    for (let count = 0; count < 3; count++) await writePhoto(stage.company, 'Carla');
-    await client.write('thanks');
-    if (how === 'after a stall') await phone.setOffline(false);
+async function complain(client: TestClient) {
+  await client.write('The table came broken');
+  for (let count = 0; count < 3; count++) await writePhoto(stage.company, 'Carla');
+}
 
-    await expect.poll(() => phone.button('View photo').count()).toBe(3);
-    await phone.bubble('thanks').waitFor();
-    await jumpButton(phone).waitFor();
-    expect((await phone.inView()).find(({ top }) => top >= 0)?.text).toBe('The table came broken');
-    await expectQuestion(phone, /not been on screen$/);
-    expect(await row()).toMatchObject({ state: 'unanswered' });
-  },
-);
+async function expectComplaintInView(phone: Chat) {
+  await expect.poll(() => phone.button('View photo').count()).toBe(3);
+  await phone.bubble('thanks').waitFor();
+  await jumpButton(phone).waitFor();
+  expect((await phone.inView()).find(({ top }) => top >= 0)?.text).toBe('The table came broken');
+  await expectQuestion(phone, /not been on screen$/);
+}
+
+test('case 54: a complaint, three photos and "thanks" arrive together, and the complaint stays in view', async () => {
+  const { client, phone, row } = await openCarla({ answered: true });
+  await stopTime(phone);
+  await complain(client);
+  await client.write('thanks');
+  await phone.page.clock.resume();
+
+  await expectComplaintInView(phone);
+  expect(await row()).toMatchObject({ state: 'unanswered' });
+});
+
+test('case 54: after a stall the complaint comes into view, though "thanks" arrives ahead of it', async () => {
+  const { client, phone } = await openCarla({ answered: true });
+  await phone.setOffline(true);
+  await complain(client);
+  const letThrough = await holdRequests(phone, /\/messages$/);
+  await phone.setOffline(false);
+  await client.write('thanks');
+  await phone.button('5 new messages').waitFor();
+
+  letThrough();
+
+  await expectComplaintInView(phone);
+});
 
 test('a message that was seen is not carried away in its first 3 seconds, and is after them', async () => {
   const { client, phone } = await openCarla({ answered: true });
@@ -212,9 +240,7 @@ test('a photo is still arriving until the server has it and the phone has drawn 
   const { standIn, messenger } = stage.company;
   const { phone, row } = await openCarla();
   await standIn.script(messenger, ['hold'], 'download');
-  let letThrough = () => {};
-  const isLetThrough = new Promise<void>((resolve) => (letThrough = resolve));
-  await phone.context.route('**/media/*', (route) => isLetThrough.then(() => route.continue()));
+  const letThrough = await holdRequests(phone, /\/media\//);
   await writePhoto(stage.company, 'Carla');
   await phone.bubble('Photo').waitFor();
   await expectQuestion(phone, '1 file is still arriving');

@@ -115,7 +115,9 @@ export function useTimelineScroll(row: ConversationRow, items: RenderedItems): T
       setWaitLine(lineAtTarget);
       return null;
     }
-    scroller.noteAtRest(reachesEnd, move());
+    const wantsEnd = move();
+    // After a stall a message may come ahead of earlier ones. Following goes on once those have been fetched.
+    if (!(items.wantsNewer && position.isAtEnd)) scroller.noteAtRest(reachesEnd, wantsEnd);
 
     const inView = scroller.inView(
       rendered.map(({ key }) => key),
