@@ -102,6 +102,22 @@ test('Send asks once if a colleague replied after typing began', async () => {
   await expect.poll(client.received).toContain('Any time');
 });
 
+test('a second tap on Send does not wave away the question about a colleague’s reply', async () => {
+  const { client, phone } = await openConversation();
+  await phone.field('Message').fill('It is 90');
+  await stage.company.head.reply(client.id, 'It costs 95');
+
+  await phone.button('Send').evaluate(async (send: HTMLElement) => {
+    const { x, y } = send.getBoundingClientRect();
+    send.click();
+    while (!document.body.innerText.includes('just replied')) await new Promise(requestAnimationFrame);
+    (document.elementFromPoint(x + 20, y + 20) as HTMLElement).click();
+  });
+
+  await phone.button('Send anyway').click();
+  await expect.poll(client.received).toEqual(['It costs 95', 'It is 90']);
+});
+
 test('case 30: of two queued replies the channel refuses the first, and the row says "Not delivered"', async () => {
   const { ann, client, phone } = await openConversation();
   await phone.setOffline(true);

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Button, RequestError, Text } from '@/components/ui';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Button, RequestError, Text, Touchable } from '@/components/ui';
 import { commonStrings, useStrings, type Question } from '@/i18n';
 import { useCoversScreen } from '@/stores/shared/overlays';
 import { CENTRED, radius, space, themedStyles } from '@/theme';
@@ -53,7 +53,7 @@ export function Dialog(props: DialogProps): ReactElement {
             />
           </View>
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
+        <Touchable guarded aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
       </View>
     </Modal>
   );
