@@ -6,6 +6,7 @@ import type { TestClient } from '../apps/server/test/support/company.ts';
 import { useWorld } from '../apps/server/test/support/suite.ts';
 
 // The stores import these, which load only on a phone or in a browser.
+vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 vi.mock('expo-image', () => ({ Image: {} }));
 vi.mock('expo-crypto', () => ({}));
 vi.mock('expo-file-system', () => ({}));

@@ -22,10 +22,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable, type Glyph } from '@/components/ui';
 import { getStrings, useLanguage, useStrings } from '@/i18n';
 import { conversationStrings } from '@/i18n/strings/conversation';
-import { isOpenable, openLink } from '@/services/device/links';
+import { openLink } from '@/services/device/links';
 import { noteFileOpened } from '@/stores/conversation/watching';
 import { showToast } from '@/stores/shared/toast';
 import { ROW, space, TOUCH_TARGET, type ColorRole } from '@/theme';
+import { isOpenable } from '@/utils/addresses';
 import { useLongPress } from './LongPress';
 
 export const KIND_GLYPHS: Record<ContentKind, Glyph> = {

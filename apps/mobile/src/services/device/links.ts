@@ -1,16 +1,10 @@
 import { Linking } from 'react-native';
 import { authorization, request } from '@/services/api/client';
 import { serverUrl } from '@/services/api/serverUrl';
+import { isOnOurServer, isOpenable } from '@/utils/addresses';
 import { bestEffort } from '@/utils/errors';
 
 const WEB_ADDRESS = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]'])/i;
-
-const isOnOurServer = (url: string): boolean => url.startsWith('/');
-
-/** Clients write these addresses, so nothing but a web page is ever opened. */
-export function isOpenable(url: string): boolean {
-  return isOnOurServer(url) || /^https?:\/\//i.test(url);
-}
 
 /** An address that needs no token, for a browser or a player. One on our server lasts 10 minutes. */
 export async function publicAddressOf(url: string): Promise<string> {

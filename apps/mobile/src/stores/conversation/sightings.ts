@@ -1,12 +1,12 @@
 import { ownWords, type Attachment, type Message } from '@sales-chat/core';
-import { isOpenable } from '@/services/device/links';
+import { isOpenable } from '@/utils/addresses';
 
 /** How long each edge of a message must stay in view. */
 const SEEN_AFTER_MS = 500;
 /** A longer gap between two looks is a stall, during which nothing may have been drawn. */
 const LONGEST_GAP_MS = 100;
 
-export const isReachable = ({ url, download }: Attachment): boolean => !download && isOpenable(url);
+const isReachable = ({ url, download }: Attachment): boolean => !download && isOpenable(url);
 
 export const isDrawnAsPhoto = ({ kind }: Message, file: Attachment): boolean =>
   kind !== 'file' && file.mime.startsWith('image/') && isReachable(file);
