@@ -7,24 +7,24 @@ import { DAY, MINUTE } from '../limits.ts';
  */
 
 /** Real time during which the wall clock is `offset` ahead of UTC. */
-export interface Stretch {
+export interface OffsetPeriod {
   from: number;
   to: number;
   offset: number;
 }
 
 /** Asking the zone is slow, and every conversation of a company asks about the same few days. */
-const stretchesByZone = new Map<string, Map<number, Stretch[]>>();
+const periodsByZone = new Map<string, Map<number, OffsetPeriod[]>>();
 
-/** One UTC day as a single stretch, or as two if the clocks change on it. */
-export function stretchesOfUtcDay(timeZone: string, day: number): Stretch[] {
-  const known = stretchesByZone.get(timeZone) ?? new Map<number, Stretch[]>();
-  const stretches = known.get(day) ?? findStretches(IANAZone.create(timeZone), day * DAY);
-  stretchesByZone.set(timeZone, known.set(day, stretches));
-  return stretches;
+/** One UTC day as a single period, or as two if the clocks change on it. */
+export function offsetPeriodsOn(timeZone: string, day: number): OffsetPeriod[] {
+  const known = periodsByZone.get(timeZone) ?? new Map<number, OffsetPeriod[]>();
+  const periods = known.get(day) ?? findPeriods(IANAZone.create(timeZone), day * DAY);
+  periodsByZone.set(timeZone, known.set(day, periods));
+  return periods;
 }
 
-function findStretches(zone: IANAZone, from: number): Stretch[] {
+function findPeriods(zone: IANAZone, from: number): OffsetPeriod[] {
   const offsetAt = (time: number): number => Math.round(zone.offset(time) * MINUTE);
   const to = from + DAY;
   const [offset, nextOffset] = [offsetAt(from), offsetAt(to - 1)];
@@ -44,7 +44,7 @@ function findStretches(zone: IANAZone, from: number): Stretch[] {
 export const dayOf = (time: number): number => Math.floor(time / DAY);
 
 function wallClock(timeZone: string, time: number): number {
-  return time + (stretchesOfUtcDay(timeZone, dayOf(time)).find(({ to }) => time < to)?.offset ?? 0);
+  return time + (offsetPeriodsOn(timeZone, dayOf(time)).find(({ to }) => time < to)?.offset ?? 0);
 }
 
 export const localDay = (timeZone: string, time: number): number => dayOf(wallClock(timeZone, time));
@@ -57,7 +57,7 @@ export function localMinute(timeZone: string, time: number): number {
 export function momentOn(timeZone: string, day: number, minute = 0): number {
   const wanted = day * DAY + minute * MINUTE;
   for (let utcDay = dayOf(wanted) - 1; ; utcDay++) {
-    const reached = stretchesOfUtcDay(timeZone, utcDay).find(({ to, offset }) => to + offset > wanted);
+    const reached = offsetPeriodsOn(timeZone, utcDay).find(({ to, offset }) => to + offset > wanted);
     if (reached) return Math.max(reached.from, wanted - reached.offset);
   }
 }

@@ -1,6 +1,6 @@
 import type { CompanySettings } from '../api/company.ts';
 import { DAY, MINUTE, WEEKDAYS } from '../limits.ts';
-import { dateOfDay, dayOf, localDay, minuteOfClock, momentOn, stretchesOfUtcDay } from './local-time.ts';
+import { dateOfDay, dayOf, localDay, minuteOfClock, momentOn, offsetPeriodsOn } from './local-time.ts';
 
 /** Working time is real time during which the company's wall clock is inside its hours. */
 
@@ -33,7 +33,7 @@ function* workingPieces(schedule: Schedule, start: number, end = Infinity): Gene
   if (!schedule.hours) return yield* start < end ? [{ from: start, to: end }] : [];
   let counted = start;
   for (let utcDay = dayOf(start); utcDay * DAY < end; utcDay++) {
-    for (const { from, to, offset } of stretchesOfUtcDay(schedule.timeZone, utcDay)) {
+    for (const { from, to, offset } of offsetPeriodsOn(schedule.timeZone, utcDay)) {
       const pieces: Period[] = [];
       // A span of the day before may run past midnight.
       for (let day = dayOf(from + offset) - 1; day <= dayOf(to + offset); day++) {

@@ -13,14 +13,14 @@ interface IconProps {
 
 /** Decorative: the control or the text beside it carries the name. */
 export const Icon = memo(function Icon({
-  glyph: Drawing,
+  glyph: Svg,
   size = 20,
   color = 'secondary',
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Drawing size={size} color={colors[color]} strokeWidth={size > 28 ? 1.5 : 2} />
+      <Svg size={size} color={colors[color]} strokeWidth={size > 28 ? 1.5 : 2} />
     </View>
   );
 });

@@ -14,7 +14,7 @@ const holdAll = (): void => holds.forEach((hold) => hold());
 useCovers.subscribe(({ count }, before) => count < before.count && holdAll());
 AppState.addEventListener('change', holdAll);
 
-function placeOf(view: View | null): string {
+function positionOf(view: View | null): string {
   const box = view?.getBoundingClientRect?.();
   return `${box?.left.toFixed()} ${box?.top.toFixed()}`;
 }
@@ -25,7 +25,7 @@ export function useTapGuard(
   held = false,
 ): PressableProps & { ref: RefObject<View | null> } {
   const view = useRef<View>(null);
-  const place = useRef('');
+  const position = useRef('');
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const beganTooSoon = useRef(false);
   const [isNew, setIsNew] = useState(true);
@@ -35,7 +35,7 @@ export function useTapGuard(
     setIsNew(true);
     timer.current = setTimeout(() => {
       timer.current = undefined;
-      place.current = placeOf(view.current);
+      position.current = positionOf(view.current);
       setIsNew(false);
     }, HOLD_MS);
   });
@@ -47,9 +47,9 @@ export function useTapGuard(
 
   // Measured whenever its parent renders. Neither platform reports a move on screen by itself.
   useLayoutEffect(() => {
-    const before = place.current;
-    place.current = placeOf(view.current);
-    if (place.current !== before && !timer.current) hold();
+    const before = position.current;
+    position.current = positionOf(view.current);
+    if (position.current !== before && !timer.current) hold();
   }, [props, hold]);
 
   // react-native-web would also set `disabled` on the element, which takes its focus away.

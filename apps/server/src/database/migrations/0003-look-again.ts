@@ -1,8 +1,8 @@
 import { type Migration, sql } from 'kysely';
 
 /**
- * Gives the data an epoch, lists each row's due follow-ups, and puts the push queue on a due time. What was queued, and what each tray holds, is
- * carried over.
+ * Gives the data an epoch, lists each row's due follow-ups, and puts the push queue on a due time. What was
+ * queued, and what each tray holds, is carried over.
  */
 const SCRIPT = `
   alter table installation add data_epoch text not null default '0';
