@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { newMessageId } from '@sales-chat/stand-in/webhooks';
 import type { TestClient } from '../apps/server/test/support/company.ts';
@@ -9,7 +10,8 @@ const stage = useStage();
 
 const noReply = (phone: Chat) => phone.button('No reply needed');
 const jumpButton = (phone: Chat) => phone.button(/^\d+ new messages?$/);
-const headsPhone = () => chatOf(stage, stage.company.head, { prepare: (page) => page.clock.install() });
+const headsPhone = (prepare?: (page: Page) => Promise<unknown>) =>
+  chatOf(stage, stage.company.head, { prepare: (page) => page.clock.install().then(() => prepare?.(page)) });
 
 /** From here on only `runFor` lets the app's time pass, however slow the machine is. */
 async function stopTime({ page }: Chat) {
@@ -22,14 +24,14 @@ async function centreOfNoReply(phone: Chat): Promise<[number, number]> {
 }
 
 /** With `answered`, her history is longer than the screen and she is not waiting. */
-async function openCarla({ answered = false } = {}) {
+async function openCarla({ answered = false, prepare = undefined } = {}) {
   const { head } = stage.company;
   const client = await stage.company.client('Carla');
   if (answered) {
     await writeLines(client, 1, 20);
     await head.reply(client.id, 'So far so good');
   }
-  const phone = await headsPhone();
+  const phone = await headsPhone(prepare);
   await phone.open('Carla');
   if (!answered) await phone.read();
   return { client, phone, row: () => head.row(client.id) };
@@ -73,14 +75,20 @@ test('case 54: a complaint, three photos and "thanks" arrive together, and the c
 });
 
 test('case 54: after a stall the complaint comes into view, though "thanks" arrives ahead of it', async () => {
-  const { client, phone } = await openCarla({ answered: true });
-  await phone.setOffline(true);
-  await complain(client);
+  // Going offline would not do: Chromium may hold the socket's events back, and deliver them after all.
+  let isLosing = true;
+  const isLost = (frame: string) => isLosing && frame.includes('["message:') && !frame.includes('thanks');
+  const loseMessages = (page: Page) =>
+    page.routeWebSocket(/socket\.io/, (app) => {
+      app.connectToServer().onMessage((frame) => isLost(String(frame)) || app.send(frame));
+    });
+  const { client, phone } = await openCarla({ answered: true, prepare: loseMessages });
   const letThrough = await holdRequests(phone, /\/messages$/);
-  await phone.setOffline(false);
+  await complain(client);
   await client.write('thanks');
   await phone.button('5 new messages').waitFor();
 
+  isLosing = false;
   letThrough();
 
   await expectComplaintInView(phone);
