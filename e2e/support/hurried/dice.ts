@@ -18,3 +18,12 @@ export function diceOf(key: string) {
 }
 
 export type Dice = ReturnType<typeof diceOf>;
+
+/** Makes some choices much likelier for a whole run, so that rare ones meet each other in some runs. */
+export function withHabits<T>(choices: [weight: number, choice: T][], dice: Dice): (dice: Dice) => T {
+  const leaning = choices.map(([weight, choice]) => ({
+    weight: weight * dice.oneOf([0.3, 1, 1, 4]),
+    choice,
+  }));
+  return (dice) => dice.weighted(leaning, ({ weight }) => weight)!.choice;
+}

@@ -23,17 +23,18 @@ export async function playSeed(stage: Stage, seed: number): Promise<string> {
   const cast = diceOf(`${seed}`);
   const role = cast.chance(0.25) ? 'head' : 'manager';
   const viewport = cast.oneOf(SCREENS);
-  const shop = await openShop(await stage.server.newCompany(), role);
+  const shop = await openShop(await stage.server.newCompany(), role, cast);
   const phone = await stage.phoneOf(shop.user, {
     viewport,
     prepare: (page) => prepareForUser(page).then(() => addWitness(page, CLIENTS)),
   });
-  const user = await hurriedUser(phone, shop);
+  const howBusy = cast.oneOf([0.25, 0.4, 0.6]);
+  const user = await hurriedUser(phone, shop, cast);
 
   for (let step = 0; step < STEPS; step++) {
     // Dice for each step, so that a difference in timing does not change all that follows.
     const dice = diceOf(`${seed} step ${step}`);
-    if (dice.chance(0.35)) {
+    if (dice.chance(howBusy)) {
       const name = (dice.chance(0.85) && (await user.openClient())) || dice.oneOf(CLIENTS);
       await shop.somethingHappens(name, dice);
     }

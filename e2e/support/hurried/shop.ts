@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import type { Company, TestClient } from '../../../apps/server/test/support/company.ts';
 import { MINUTE } from '../chat.ts';
-import type { Dice } from './dice.ts';
+import { type Dice, withHabits } from './dice.ts';
 
 export const USER = 'Ann';
 export const CLIENTS = ['Carla', 'Dora', 'Emil', 'Fay', 'Gus'];
@@ -10,7 +10,7 @@ const picture = sharp({ create: { width: 30, height: 20, channels: 3, background
 const LONG_STORY = ' and then one more thing about the table'.repeat(12);
 
 /** Everyone but the hurried user: five waiting clients, and a head who also works on them. */
-export async function openShop(company: Company, role: 'head' | 'manager') {
+export async function openShop(company: Company, role: 'head' | 'manager', cast: Dice) {
   const { head, standIn, messenger } = company;
   const user = await company.hire(USER, role);
   const diary: { at: number; line: string }[] = [];
@@ -89,6 +89,7 @@ export async function openShop(company: Company, role: 'head' | 'manager') {
       },
     ],
   ];
+  const chooseEvent = withHabits(events, cast);
 
   return {
     head,
@@ -100,8 +101,7 @@ export async function openShop(company: Company, role: 'head' | 'manager') {
     newTag,
     letPhotosArrive,
     write,
-    somethingHappens: (name: string, dice: Dice) =>
-      dice.weighted(events, ([weight]) => weight)![1](name, dice),
+    somethingHappens: (name: string, dice: Dice) => chooseEvent(dice)(name, dice),
   };
 }
 

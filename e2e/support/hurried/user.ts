@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Page } from 'playwright-core';
 import type { Phone } from '../phone.ts';
-import type { Dice } from './dice.ts';
+import { type Dice, withHabits } from './dice.ts';
 import { CLIENTS, type Shop } from './shop.ts';
 
 interface Control {
@@ -74,7 +74,7 @@ function lookAround(clients: string[]) {
 }
 
 /** A person in a hurry. Pauses here are their pace: no check depends on how long one really took. */
-export async function hurriedUser({ page, context, keptForOffline }: Phone, shop: Shop) {
+export async function hurriedUser({ page, context, keptForOffline }: Phone, shop: Shop, cast: Dice) {
   const screen = page.viewportSize()!;
   const touch = await context.newCDPSession(page);
   const look = () => page.evaluate(lookAround, CLIENTS);
@@ -148,6 +148,8 @@ export async function hurriedUser({ page, context, keptForOffline }: Phone, shop
     [4, () => type('Message', 'T')],
     [10, async (dice) => (await type('Message', 'T')) && tap(dice, /^Send$/)],
     [6, (dice) => tap(dice, /^Remind me$/)],
+    [6, (dice) => tap(dice, /^(Send now|Retry|Undo|Done|Later)$|not (sent|saved)$/)],
+    [2, (dice) => tap(dice, /^(Back|Next)$/)],
     [60, async (dice) => (await type('Note (optional)', 'N')) && tap(dice, /^(In \d hour|Tomorrow)/)],
     [
       4,
@@ -189,13 +191,14 @@ export async function hurriedUser({ page, context, keptForOffline }: Phone, shop
       },
     ],
   ];
+  const chooseMove = withHabits(moves, cast);
 
   return {
     setOffline,
     reload,
     openClient: async () => (await look()).client,
     async move(dice: Dice) {
-      while ((await dice.weighted(moves, ([weight]) => weight)![1](dice)) === false);
+      while ((await chooseMove(dice)(dice)) === false);
       await pause(dice.oneOf([0, 30, 80, 200]));
     },
   };
