@@ -61,6 +61,23 @@ test.each([
   expect(await client.received()).toEqual(['You are welcome']);
 });
 
+test('case 62: a Done that is undone before it leaves keeps the follow-up, whatever was queued after it', async () => {
+  const { phone, row } = await bothWaiting('follow-up');
+  await phone.open('Carla');
+  await phone.bubble('thanks').waitFor();
+  await phone.setOffline(true);
+  await phone.button('Done').click();
+  await phone.dismiss();
+  const pending = phone.page.getByTestId('dismissal').filter({ hasText: 'pending' });
+  await expect.poll(() => pending.count()).toBe(2);
+
+  await pending.first().getByRole('button', { name: 'Undo' }).click();
+  await expect.poll(() => pending.count()).toBe(1);
+  await phone.setOffline(false);
+
+  await expect.poll(row).toMatchObject(STILL_DUE);
+});
+
 test('case 62: a template asks too', async () => {
   const { phone, row } = await bothWaiting('thanks', Date.now() - 30 * HOUR);
   await phone.open('Carla');

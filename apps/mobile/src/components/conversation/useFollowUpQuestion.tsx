@@ -19,9 +19,11 @@ export function useFollowUpQuestion(conversationId: string): FollowUpQuestion {
 
   const askingIfDue: FollowUpQuestion['askingIfDue'] = (answer) => (seenSeq) => {
     const row = knownRow(conversationId);
-    const due = row?.waitingFor === 'client' ? stillDue(row, actionsOf(row.id)) : [];
-    const ended = due.filter(({ seq }) => seq <= seenSeq);
-    if (ended.length === 0) return answer({ seenSeq });
+    if (row?.waitingFor !== 'client' || !row.dueFollowUps.some(({ seq }) => seq <= seenSeq))
+      return answer({ seenSeq });
+    const ended = stillDue(row, actionsOf(row.id)).filter(({ seq }) => seq <= seenSeq);
+    // A queued action ends them. If that one is taken back, this answer must not end them in its place.
+    if (ended.length === 0) return answer({ seenSeq, keepFollowUps: true });
 
     const choose = (keepFollowUps: boolean) => (): void => {
       setDialog(null);
