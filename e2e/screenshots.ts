@@ -80,6 +80,8 @@ try {
   await phone.button(/^In 1 hour/).click();
 
   await phone.button('Next').click();
+  // It takes a tap once the client's message has been seen.
+  await phone.button('No reply needed').click({ trial: true });
   await phone.button('Send a template').click();
   await phone.button(/^quote ready/).click();
   await phone.field('Quote').fill('Q-117');
