@@ -49,6 +49,9 @@ function witness(clients: string[]) {
   const LOOK_EVERY_MS = 40;
   /** So that rounding and padding do not count against the app. */
   const EDGE_SLACK = 12;
+  /** The last is the wait bar's line for a due follow-up, which shows its note as well. */
+  const MESSAGES =
+    '[data-testid="message"], [data-testid="follow-up"], [data-testid="wait-bar"] :has(> [dir]):not([role="button"] *)';
   const testimony: Testimony = JSON.parse(sessionStorage.testimony ?? '{"sights":[],"taps":[],"typed":[]}');
   window.testimony = testimony;
   addEventListener('pagehide', () => (sessionStorage.testimony = JSON.stringify(testimony)));
@@ -77,7 +80,7 @@ function witness(clients: string[]) {
       draft: (all('textarea[aria-label="Message"]')[0] as HTMLTextAreaElement | undefined)?.value ?? '',
       dialog: all('[aria-modal="true"]').at(-1)?.ariaLabel ?? '',
       followUp: all('[aria-label^="Follow-up: "]')[0]?.ariaLabel ?? '',
-      edges: all('[data-testid="message"], [data-testid$="follow-up"]').flatMap(edgesInView),
+      edges: [...new Set(all(MESSAGES).flatMap(edgesInView))],
     };
     const now = { at: Date.now(), json: JSON.stringify(screen) };
     if (last.json) testimony.sights.at(-1)!.to = now.at;
