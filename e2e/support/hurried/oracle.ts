@@ -78,7 +78,7 @@ function* waitsEndedUnseen(story: Story) {
       const tapped = (control: RegExp) =>
         taps.some(({ label, at }) => control.test(label) && at >= writtenAt.get(tag)! && at <= tap.at);
       // "Later" ends a due follow-up only to set it again.
-      const isPutOff = SET_FOLLOW_UP.test(tap.label);
+      const isPutOff = direction === 'note' && tapped(SET_FOLLOW_UP);
       const isSeen = (edge: string) =>
         msInView(story, edge, reply ? tap.at : tap.downAt) >= SEEN_MS ||
         (reply !== undefined && msInView(story, edge, typingBegan(story, tap.at)) > 0);
