@@ -1,6 +1,6 @@
 import type { Company, Role, User } from '@sales-chat/core';
 import type { FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
+import { type Nullable, sql } from 'kysely';
 import { Refusal } from '../common/errors.ts';
 import type { Database } from '../database/connect.ts';
 import type { CompanyRecord } from '../database/schema.ts';
@@ -25,24 +25,33 @@ export interface Actor {
   sessionId?: string;
 }
 
+interface SignedIn extends Nullable<CompanyRecord> {
+  session_id: string;
+  user_id: string;
+  last_used_at: Date;
+  email: string;
+  display_name: string;
+  notifications_on: boolean;
+  language: User['language'] | null;
+  role: Role | null;
+  away: boolean | null;
+}
+
 /** One for each sign-in. Read on every request, so that a deactivation or a role change takes effect at once. */
 export async function findIdentities(
   db: Database,
   column: 's.token_hash' | 's.id' | 's.user_id' | 'm.company_id',
   value: string,
 ): Promise<Identity[]> {
-  const sessions = await db
-    .selectFrom('sessions as s')
-    .innerJoin('users as u', 'u.id', 's.user_id')
-    .leftJoin('members as m', (join) =>
-      join.onRef('m.user_id', '=', 'u.id').on('m.status', '=', sql.lit('active')),
-    )
-    .leftJoin('companies as c', 'c.id', 'm.company_id')
-    .selectAll('c')
-    .select(['s.id as session_id', 's.user_id', 's.last_used_at', 'm.role', 'm.away'])
-    .select(['u.email', 'u.display_name', 'u.notifications_on', 'u.language'])
-    .where(column, '=', value)
-    .execute();
+  // Plain SQL, as the query builder would add its own time to every request.
+  const { rows: sessions } = await sql<SignedIn>`
+    select c.*, s.id as session_id, s.user_id, s.last_used_at,
+      u.email, u.display_name, u.notifications_on, u.language, m.role, m.away
+    from sessions s
+    join users u on u.id = s.user_id
+    left join members m on m.user_id = u.id and m.status = 'active'
+    left join companies c on c.id = m.company_id
+    where ${sql.raw(column)} = ${value}`.execute(db);
   return sessions.map((found) => ({
     sessionId: found.session_id,
     lastUsedAt: found.last_used_at,
